@@ -1,0 +1,27 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Space } from '../../theme';
+import { Row } from './Layout';
+
+interface ColumnsProps {
+  children: ReactNode;
+  /** The narrowest that a column may be before it wraps to a line of its own. */
+  min?: number;
+  gap?: Space;
+}
+
+/** Equal columns where there is room, and a stack where there is not. */
+export function Columns({ children, min = 260, gap = 'md' }: ColumnsProps) {
+  return (
+    <Row wrap gap={gap} align="stretch">
+      {Children.toArray(children).map((child, index) => (
+        <View
+          key={isValidElement(child) ? child.key : index}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: min }}
+        >
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}

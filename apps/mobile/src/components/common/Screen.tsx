@@ -1,0 +1,96 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { contentWidth, makeStyles, space, type ContentWidth } from '../../theme';
+import { Row } from './Layout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** What every screen shows under its header. The app puts the sync banner here. */
+export const ScreenBanner = createContext<ReactNode>(null);
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** False for a body that scrolls itself, such as a list. It then has no padding. */
+  scroll?: boolean;
+  width?: ContentWidth;
+  /** In place of the usual header. */
+  header?: ReactNode;
+  /** Stays under the header, such as search and filters, or progress. */
+  toolbar?: ReactNode;
+  /** Buttons, laid out in a row that stays above the keyboard. */
+  footer?: ReactNode;
+  banner?: boolean;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  testID?: string;
+}
+
+export function Screen(props: ScreenProps) {
+  const {
+    children,
+    scroll = true,
+    width = 'form',
+    toolbar,
+    footer,
+    banner = true,
+    onRefresh,
+    refreshing = false,
+    scrollRef,
+    testID,
+    header,
+    ...heading
+  } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bannerContent = useContext(ScreenBanner);
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth: contentWidth[width] }];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {header ?? <ScreenHeader {...heading} />}
+      {banner && bannerContent}
+      {!!toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+          contentContainerStyle={[
+            column,
+            styles.content,
+            { paddingBottom: space.xl + (footer ? 0 : bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <Row gap="md" justify="flex-end" style={[column, styles.buttons]}>
+            {footer}
+          </Row>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  toolbar: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  body: { flex: 1 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.divider },
+  buttons: { paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

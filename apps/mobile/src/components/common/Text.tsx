@@ -1,0 +1,42 @@
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, typography, type Tone } from '../../theme';
+
+export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onSolidMuted';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  align?: 'start' | 'center' | 'end';
+  bold?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', align = 'start', bold, style, ...rest }: TextProps) {
+  const styles = useStyles();
+  return (
+    <NativeText
+      {...rest}
+      style={[styles[variant], styles[color], styles[align], bold && styles.bold, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, rtl }) => {
+  // A device mirrors left and right itself. A browser aligns by the text's own script, which scatters plates.
+  const mirror = rtl && Platform.OS === 'web';
+  return {
+    ...typography,
+    text: { color: colors.text },
+    muted: { color: colors.muted },
+    onSolid: { color: colors.onSolid },
+    onSolidMuted: { color: colors.onSolidMuted },
+    primary: { color: tones.primary.text },
+    ok: { color: tones.ok.text },
+    nok: { color: tones.nok.text },
+    warning: { color: tones.warning.text },
+    neutral: { color: tones.neutral.text },
+    start: { textAlign: mirror ? 'right' : 'left' },
+    center: { textAlign: 'center' },
+    end: { textAlign: mirror ? 'left' : 'right' },
+    bold: { fontWeight: '700' },
+  };
+});

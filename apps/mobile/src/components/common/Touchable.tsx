@@ -1,0 +1,33 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  /** `wash` shades a surface with no fill of its own; `fade` suits one that has a fill. */
+  feedback?: 'wash' | 'fade';
+}
+
+/** Anything that can be tapped, showing that it was. */
+export function Touchable({ style, feedback = 'wash', role = 'button', disabled, ...rest }: TouchableProps) {
+  const styles = useStyles();
+  const wash = feedback === 'wash';
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      disabled={disabled}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && !disabled && (wash ? styles.hoverWash : styles.hoverFade),
+        pressed && (wash ? styles.pressWash : styles.pressFade),
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  hoverWash: { backgroundColor: colors.hovered },
+  pressWash: { backgroundColor: colors.pressed },
+  hoverFade: { opacity: 0.96 },
+  pressFade: { opacity: 0.75 },
+}));

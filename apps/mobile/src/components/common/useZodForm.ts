@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useForm, type FieldValues, type Path, type UseFormProps } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { errorMessage, serverFieldErrors } from './api-failure';
+
+function describeIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined || issue.input === null || issue.input === '')
+    return t('ui.invalid.required');
+  return t('ui.invalid.value');
+}
+
+/** A form checked by the schema that the server uses too, with every error translated and beside its field. */
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  options: Omit<UseFormProps<Input, unknown, Output>, 'resolver'>,
+) {
+  const { t } = useTranslation();
+  const form = useForm<Input, unknown, Output>({
+    ...options,
+    resolver: zodResolver(schema, { error: (issue) => describeIssue(t, issue) }),
+  });
+
+  const showFailure = (error: unknown) => {
+    for (const [name, message] of Object.entries(serverFieldErrors(error))) {
+      // The server names fields of the same schema.
+      form.setError(name as Path<Input>, { message }, { shouldFocus: true });
+    }
+    form.setError('root', { message: errorMessage(t, error) });
+  };
+
+  /** Makes the handler of a Save button. What `save` throws shows in the form, and nothing typed is lost. */
+  const submit = (save: (values: Output) => unknown) => () =>
+    form.handleSubmit(
+      async (values) => {
+        try {
+          await save(values);
+        } catch (error) {
+          showFailure(error);
+        }
+      },
+      () => form.setError('root', { message: t('ui.invalid.form') }),
+    )();
+
+  return Object.assign(form, { submit });
+}

@@ -1,0 +1,43 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { LayoutDirection } from './LayoutDirection';
+import { buildTheme, ThemeContext, type Theme } from './theme';
+
+function toPaperTheme({ dark, colors, tones }: Theme): MD3Theme {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    roundness: 8,
+    colors: {
+      ...base.colors,
+      primary: tones.primary.text,
+      error: tones.nok.text,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.page,
+      inversePrimary: dark ? tones.primary.solid : tones.primary.tint,
+      elevation: { ...base.colors.elevation, level2: dark ? tones.neutral.tint : colors.card },
+    },
+  };
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { i18n } = useTranslation();
+  const dark = useColorScheme() === 'dark';
+  const rtl = i18n.dir() === 'rtl';
+  const theme = useMemo(() => buildTheme(dark, rtl), [dark, rtl]);
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <LayoutDirection>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </LayoutDirection>
+    </ThemeContext>
+  );
+}

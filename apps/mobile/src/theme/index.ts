@@ -1,0 +1,4 @@
+export * from './metrics';
+export type { Tone } from './palette';
+export { makeStyles, useTheme, type Theme } from './theme';
+export { useBreakpoint } from './useBreakpoint';

@@ -1,0 +1,25 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export type Space = keyof typeof space;
+
+export const radius = { control: 8, card: 12, chip: 20, header: 24 } as const;
+
+/** Heights of what can be tapped: the least, a button or input, and one for gloves. */
+export const target = { min: 44, control: 48, glove: 56 } as const;
+
+export const contentWidth = { form: 720, list: 1200, full: '100%' } as const;
+export type ContentWidth = keyof typeof contentWidth;
+
+export const typography = {
+  display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  section: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  cardTitle: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  meta: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+} as const;
+
+export const shadow = {
+  card: '0 1px 3px rgba(0, 0, 0, 0.1)',
+  raised: '0 8px 28px rgba(0, 0, 0, 0.28)',
+} as const;

@@ -1,0 +1,70 @@
+export type Tone = 'primary' | 'ok' | 'nok' | 'warning' | 'neutral';
+
+export interface ToneColors {
+  /** A fill that carries `colors.onSolid` text. */
+  solid: string;
+  /** A quiet background for this tone's `text`. */
+  tint: string;
+  /** Text, icons and outlines, on the page, a card or the tint. */
+  text: string;
+}
+
+const light = {
+  page: '#F5F5F5',
+  card: '#FFFFFF',
+  text: '#212121',
+  muted: '#616161',
+  divider: '#E0E0E0',
+  outline: '#8A8A8A',
+  pressed: 'rgba(0, 0, 0, 0.08)',
+  hovered: 'rgba(0, 0, 0, 0.04)',
+  header: '#1565C0',
+  onSolid: '#FFFFFF',
+  onSolidMuted: '#E3F2FD',
+  onSolidWash: 'rgba(0, 0, 0, 0.18)',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+  /** Behind the camera and full-screen photos, in both schemes. */
+  stage: '#000000',
+  /** Signatures and documents are dark ink on white paper, in both schemes. */
+  paper: '#FFFFFF',
+  ink: '#212121',
+};
+
+export interface Palette {
+  colors: typeof light;
+  tones: Record<Tone, ToneColors>;
+}
+
+export const lightPalette: Palette = {
+  colors: light,
+  tones: {
+    primary: { solid: '#1565C0', tint: '#E3F2FD', text: '#1565C0' },
+    ok: { solid: '#2E7D32', tint: '#E8F5E9', text: '#256B29' },
+    nok: { solid: '#C62828', tint: '#FFEBEE', text: '#C62828' },
+    warning: { solid: '#BF360C', tint: '#FFF3E0', text: '#BF360C' },
+    neutral: { solid: '#616161', tint: '#EEEEEE', text: '#545454' },
+  },
+};
+
+export const darkPalette: Palette = {
+  colors: {
+    ...light,
+    page: '#000000',
+    card: '#1F1F1F',
+    text: '#F5F5F5',
+    muted: '#B3B3B3',
+    divider: '#383838',
+    outline: '#858585',
+    pressed: 'rgba(255, 255, 255, 0.12)',
+    hovered: 'rgba(255, 255, 255, 0.06)',
+    header: '#0F3460',
+    scrim: 'rgba(0, 0, 0, 0.7)',
+  },
+  tones: {
+    primary: { solid: '#1565C0', tint: '#112A45', text: '#90CAF9' },
+    ok: { solid: '#2E7D32', tint: '#16301A', text: '#A5D6A7' },
+    nok: { solid: '#C62828', tint: '#3D1618', text: '#FFA4A2' },
+    warning: { solid: '#BF360C', tint: '#3A2210', text: '#FFCC80' },
+    neutral: { solid: '#616161', tint: '#303030', text: '#D0D0D0' },
+  },
+};
