@@ -1,0 +1,32 @@
+import type { Section, VehicleType } from '@loadgate/shared';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, syncedColumns } from './columns';
+
+export const templates = pgTable(
+  'templates',
+  {
+    ...syncedColumns(),
+    /** The draft, if it is above `publishedVersion`. */
+    latestVersion: integer().notNull(),
+    publishedVersion: integer(),
+    archived: boolean().notNull(),
+  },
+  (table) => [index('templates_changes').on(table.orgId, table.changeNumber, table.id)],
+);
+
+/** A row with `publishedAt` never changes again. */
+export const templateVersions = pgTable(
+  'template_versions',
+  {
+    templateId: uuid()
+      .notNull()
+      .references(() => templates.id),
+    version: integer().notNull(),
+    name: text().notNull(),
+    sections: jsonb().$type<Section[]>().notNull(),
+    vehicleTypes: text().array().$type<VehicleType[]>().notNull(),
+    branchIds: uuid().array().notNull(),
+    publishedAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.templateId, table.version] })],
+);

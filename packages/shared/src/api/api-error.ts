@@ -1,0 +1,32 @@
+import type { Texts } from '../i18n/resources';
+import type { ErrorBody } from '../types/common.types';
+
+/** Stable for programs; each is also the key of its message under `errors`. */
+export type ErrorCode = keyof Texts['errors'];
+
+/** The server answered, and said no. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  readonly details: Record<string, unknown>;
+
+  constructor(
+    readonly status: number,
+    body: Omit<ErrorBody, 'requestId'>,
+  ) {
+    super(body.message);
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+    this.details = body.details ?? {};
+  }
+
+  is(code: ErrorCode): boolean {
+    return this.code === code;
+  }
+}
+
+/** No answer from our server: no network, a timeout, or someone else's page such as a Wi-Fi portal. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}

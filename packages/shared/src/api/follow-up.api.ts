@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { MANAGERS, ROLES } from '../types/account.types';
+import {
+  actionFieldsSchema,
+  actionKindSchema,
+  actionSchema,
+  actionStatusSchema,
+  newActionSchema,
+} from '../types/action.types';
+import { alertSchema } from '../types/alert.types';
+import { idParamsSchema, idSchema, pageOf, pageQuerySchema, queryFlagSchema } from '../types/common.types';
+import { kpiQuerySchema, kpisSchema } from '../types/kpi.types';
+import { crudRoutes, type RouteGroups } from './route';
+
+const actions = crudRoutes({
+  path: '/actions',
+  noun: 'an action',
+  fields: actionFieldsSchema,
+  record: actionSchema,
+  read: ROLES,
+  write: MANAGERS,
+  query: pageQuerySchema.extend({
+    status: actionStatusSchema.optional(),
+    kind: actionKindSchema.optional(),
+    overdue: queryFlagSchema.optional(),
+    inspectionId: idSchema.optional(),
+    branchId: idSchema.optional(),
+  }),
+});
+
+export const followUpRoutes = {
+  alerts: {
+    list: {
+      method: 'GET',
+      path: '/alerts',
+      summary: 'List alerts, newest first',
+      access: ROLES,
+      query: pageQuerySchema.extend({ open: queryFlagSchema.optional(), branchId: idSchema.optional() }),
+      reply: pageOf(alertSchema).extend({ openCount: z.int() }),
+    },
+    acknowledge: {
+      method: 'POST',
+      path: '/alerts/:id/ack',
+      summary: 'Acknowledge an alert',
+      access: MANAGERS,
+      params: idParamsSchema,
+      reply: alertSchema,
+    },
+  },
+  actions: { ...actions, create: { ...actions.create, body: newActionSchema } },
+  kpis: {
+    get: {
+      method: 'GET',
+      path: '/kpis',
+      summary: "Compute a period's figures",
+      access: MANAGERS,
+      query: kpiQuerySchema,
+      reply: kpisSchema,
+    },
+  },
+} as const satisfies RouteGroups;

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { MANAGERS, ROLES, STAFF } from '../types/account.types';
+import { idParamsSchema, idSchema, mediaPathSchema, pageOf } from '../types/common.types';
+import { receiptSchema, submissionSchema } from '../types/inspection.types';
+import {
+  reportChoicesQuerySchema,
+  reportChoicesSchema,
+  reportQuerySchema,
+  reportSchema,
+  reportSummarySchema,
+} from '../types/report.types';
+import type { RouteGroups } from './route';
+
+export const inspectionRoutes = {
+  inspections: {
+    submit: {
+      method: 'POST',
+      path: '/inspections',
+      summary: 'Hand in an inspection; safe to repeat',
+      access: STAFF,
+      body: submissionSchema,
+      reply: receiptSchema,
+    },
+    uploadPhoto: {
+      method: 'POST',
+      path: '/photos',
+      summary: 'Hand in a photo or signature that an inspection lists',
+      access: STAFF,
+      form: { fields: z.object({ id: idSchema, inspectionId: idSchema }), files: ['original', 'annotated'] },
+      reply: idParamsSchema,
+    },
+  },
+  media: {
+    get: {
+      method: 'GET',
+      path: '/media/*',
+      summary: 'Fetch a stored file',
+      access: ROLES,
+      params: z.object({ '*': mediaPathSchema }),
+      reply: 'file',
+    },
+  },
+  reports: {
+    list: {
+      method: 'GET',
+      path: '/reports',
+      summary: 'Search reports, newest first',
+      access: ROLES,
+      query: reportQuerySchema,
+      reply: pageOf(reportSummarySchema),
+    },
+    choices: {
+      method: 'GET',
+      path: '/reports/choices',
+      summary: "List a filter's values",
+      access: ROLES,
+      query: reportChoicesQuerySchema,
+      reply: reportChoicesSchema,
+    },
+    get: {
+      method: 'GET',
+      path: '/reports/:id',
+      summary: 'Read a report',
+      access: ROLES,
+      params: idParamsSchema,
+      reply: reportSchema,
+    },
+    pdf: {
+      method: 'GET',
+      path: '/reports/:id/pdf',
+      summary: 'Fetch the PDF; 202 with `missingMedia` while files are outstanding',
+      access: ROLES,
+      params: idParamsSchema,
+      reply: 'file',
+    },
+    close: {
+      method: 'POST',
+      path: '/reports/:id/close',
+      summary: 'Mark outstanding files as never received',
+      access: MANAGERS,
+      params: idParamsSchema,
+      reply: reportSchema,
+    },
+  },
+} as const satisfies RouteGroups;

@@ -1,0 +1,113 @@
+import type { Facts, VehicleFacts } from '../types/facts.types';
+import type { Unit } from '../types/inspection.types';
+import type { HazardClass } from '../types/master-data.types';
+import type {
+  Comparison,
+  Condition,
+  ConditionRule,
+  RuleSubject,
+  VehicleAttribute,
+} from '../types/template.types';
+import type { Judgement } from './answers';
+
+/** Something that the template needs and master data does not say. Step 1 asks for it. */
+export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}`;
+
+/** True, false, or undecided for want of these facts. Undecided shows the point: a gap never hides a check. */
+export type Outcome = boolean | FactGap[];
+
+export type AnswerRule = Extract<ConditionRule, { pointId: string }>;
+
+export interface ConditionScope {
+  facts: Facts;
+  /** The vehicle or trailer that the current repeat is about. */
+  unit: Unit | undefined;
+  judgeAnswerRule: (rule: AnswerRule) => Outcome;
+}
+
+const COMPARE: Record<Comparison, (value: number, limit: number) => boolean> = {
+  under: (value, limit) => value < limit,
+  atMost: (value, limit) => value <= limit,
+  equals: (value, limit) => value === limit,
+  atLeast: (value, limit) => value >= limit,
+  over: (value, limit) => value > limit,
+};
+
+export interface PresentUnit {
+  unit: Unit;
+  facts: VehicleFacts;
+}
+
+export function unitsOf({ vehicle, trailer }: Facts): PresentUnit[] {
+  const front: PresentUnit = { unit: 'vehicle', facts: vehicle };
+  return trailer ? [front, { unit: 'trailer', facts: trailer }] : [front];
+}
+
+/** Null where unknown. A tractor carries no load, so nobody is asked for its compartments. */
+export function attributeOf(vehicle: VehicleFacts, attribute: VehicleAttribute): number | null {
+  return vehicle[attribute] ?? (attribute === 'compartments' && vehicle.type === 'tractor' ? 0 : null);
+}
+
+export function attributeGaps(units: PresentUnit[], attribute: VehicleAttribute): FactGap[] {
+  return units
+    .filter(({ facts }) => attributeOf(facts, attribute) === null)
+    .map(({ unit }) => `${unit}.${attribute}` as const);
+}
+
+function subjectUnits(subject: RuleSubject, { facts, unit = 'vehicle' }: ConditionScope): PresentUnit[] {
+  const wanted = subject === 'unit' ? unit : subject;
+  return unitsOf(facts).filter((present) => wanted === 'combination' || present.unit === wanted);
+}
+
+function judgeHazardClass({ product }: Facts, classes: HazardClass[], negated: boolean): Outcome {
+  if (!product) return ['product'];
+  const actual = product.hazardClass;
+  if (actual === null) return ['hazardClass'];
+  if (classes.some((listed) => listed === actual || actual.startsWith(`${listed}.`))) return !negated;
+  // "Class 2" does not say whether the gas is the toxic 2.3 that a rule asks about.
+  return classes.some((listed) => listed.startsWith(`${actual}.`)) ? ['hazardClass'] : negated;
+}
+
+function judgeRule(rule: ConditionRule, scope: ConditionScope): Outcome {
+  switch (rule.kind) {
+    case 'vehicleType': {
+      const units = subjectUnits(rule.subject, scope);
+      return (
+        units.length > 0 && units.some(({ facts }) => rule.types.includes(facts.type)) !== Boolean(rule.not)
+      );
+    }
+    case 'attribute': {
+      const units = subjectUnits(rule.subject, scope);
+      const gaps = attributeGaps(units, rule.attribute);
+      if (gaps.length > 0) return gaps;
+      const total = units.reduce((sum, { facts }) => sum + (attributeOf(facts, rule.attribute) ?? 0), 0);
+      return units.length > 0 && COMPARE[rule.comparison](total, rule.value);
+    }
+    case 'trailer':
+      return (scope.facts.trailer !== null) === rule.present;
+    case 'fleet':
+      return scope.facts.carrier.ownFleet === rule.ownFleet;
+    case 'hazardClass':
+      return judgeHazardClass(scope.facts, rule.classes, Boolean(rule.not));
+    default:
+      return scope.judgeAnswerRule(rule);
+  }
+}
+
+export function judgeCondition(condition: Condition | undefined, scope: ConditionScope): Outcome {
+  if (!condition || condition.rules.length === 0) return true;
+  const outcomes = condition.rules.map((rule) => judgeRule(rule, scope));
+  const deciding = condition.match === 'any';
+  if (outcomes.includes(deciding)) return deciding;
+  const undecided = outcomes.filter((outcome) => typeof outcome !== 'boolean');
+  return undecided.length > 0 ? undecided.flat() : !deciding;
+}
+
+/** An unanswered point meets no rule; it blocks Submit itself, so nothing is skipped by waiting for it. */
+export function meetsAnswerRule(rule: AnswerRule, { verdict, value }: Judgement): boolean {
+  if (verdict === null) return false;
+  if (rule.kind === 'verdict') return rule.verdicts.includes(verdict);
+  if (rule.kind === 'number') return typeof value === 'number' && COMPARE[rule.comparison](value, rule.value);
+  const chosen = [value].flat();
+  return verdict !== 'na' && rule.optionIds.some((id) => chosen.includes(id)) !== Boolean(rule.not);
+}

@@ -1,0 +1,34 @@
+import type { Facts } from '../types/facts.types';
+import type { Section } from '../types/template.types';
+import {
+  attributeGaps,
+  judgeCondition,
+  unitsOf,
+  type ConditionScope,
+  type FactGap,
+  type Outcome,
+} from './conditions';
+import { instancesOf, REPEAT_ATTRIBUTES } from './repeats';
+
+const gapsIn = (outcome: Outcome) => (typeof outcome === 'boolean' ? [] : outcome);
+
+function sectionGaps(section: Section, facts: Facts): FactGap[] {
+  const kind = section.repeat?.kind;
+  return instancesOf(section, facts, []).flatMap((instance) => {
+    // No point is answered yet, so a rule on an answer may go either way.
+    const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule: () => [] };
+    const shown = judgeCondition(section.condition, scope);
+    if (shown === false) return [];
+    const counted = unitsOf(facts).filter(({ unit }) => unit === instance?.unit);
+    return [
+      ...gapsIn(shown),
+      ...(kind === 'axle' || kind === 'compartment' ? attributeGaps(counted, REPEAT_ATTRIBUTES[kind]) : []),
+      ...section.points.flatMap((point) => gapsIn(judgeCondition(point.condition, scope))),
+    ];
+  });
+}
+
+/** What Step 1 asks for: the unknown facts that could change which points apply. */
+export function factGaps(sections: readonly Section[], facts: Facts): FactGap[] {
+  return [...new Set(sections.flatMap((section) => sectionGaps(section, facts)))];
+}

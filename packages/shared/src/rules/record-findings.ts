@@ -1,0 +1,70 @@
+import { inEveryLanguage } from '../i18n/translator';
+import type { LocalizedText } from '../types/common.types';
+import { HOLDERS, type DocumentFact, type Facts, type Holder } from '../types/facts.types';
+import type { Finding } from '../types/inspection.types';
+import { daysBetween, isPast } from './calendar';
+
+export const LICENCE_POINT_ID = '@licence';
+export const BLOCK_POINT_ID = '@block';
+export const documentPointId = (typeId: string) => `@document:${typeId}`;
+
+export type DocumentState = 'valid' | 'expiring' | 'expired' | 'missing';
+
+export function documentState(
+  { expiresOn, warningDays }: Pick<DocumentFact, 'expiresOn' | 'warningDays'>,
+  today: string,
+): DocumentState {
+  if (expiresOn === null) return 'missing';
+  if (isPast(expiresOn, today)) return 'expired';
+  return daysBetween(today, expiresOn) <= warningDays ? 'expiring' : 'valid';
+}
+
+const labels: Partial<Record<'licence' | 'block', LocalizedText>> = {};
+const labelOf = (kind: 'licence' | 'block') =>
+  (labels[kind] ??= inEveryLanguage((t) => t(`finding.${kind}`)));
+
+function holderFindings(facts: Facts, holder: Holder, today: string): Finding[] {
+  const record = facts[holder];
+  if (!record) return [];
+  const about = { holder, instance: holder, comment: '' };
+  const findings: Finding[] = [];
+
+  if ('blockedReason' in record && record.blockedReason !== null) {
+    findings.push({
+      ...about,
+      kind: 'block',
+      pointId: BLOCK_POINT_ID,
+      critical: true,
+      label: labelOf('block'),
+      comment: record.blockedReason,
+    });
+  }
+  if ('licenceExpiry' in record && isPast(record.licenceExpiry, today)) {
+    findings.push({
+      ...about,
+      kind: 'licence',
+      pointId: LICENCE_POINT_ID,
+      critical: false,
+      label: labelOf('licence'),
+      expiresOn: record.licenceExpiry,
+    });
+  }
+  for (const { typeId, name, expiresOn, whenExpired, whenMissing } of record.documents) {
+    if (expiresOn !== null && !isPast(expiresOn, today)) continue;
+    const critical = (expiresOn === null ? whenMissing : whenExpired) === 'refusal';
+    findings.push({
+      ...about,
+      kind: 'document',
+      pointId: documentPointId(typeId),
+      critical,
+      label: name,
+      expiresOn,
+    });
+  }
+  return findings;
+}
+
+/** What master data alone says against a truck: blocks, the licence, documents. These need no comment or photo. */
+export function recordFindings(facts: Facts, today: string): Finding[] {
+  return HOLDERS.flatMap((holder) => holderFindings(facts, holder, today));
+}

@@ -1,0 +1,78 @@
+import type { Facts } from '../types/facts.types';
+import type { Answer, Instance } from '../types/inspection.types';
+import { LIMITS } from '../types/limits';
+import type { Section, VehicleAttribute } from '../types/template.types';
+import { emptyAnswer } from './answers';
+import { attributeOf, unitsOf } from './conditions';
+
+export const REPEAT_ATTRIBUTES = { axle: 'axles', compartment: 'compartments' } as const satisfies Record<
+  string,
+  VehicleAttribute
+>;
+
+const countUpTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+const pointIdsOf = (section: Section) => new Set(section.points.map(({ id }) => id));
+
+/** The answers say how many items the inspector added, so none of them can be left out by a wrong count. */
+function manualCount(section: Section, answers: readonly Answer[]): number {
+  const pointIds = pointIdsOf(section);
+  const highest = answers.reduce(
+    (most, { pointId, instance }) =>
+      pointIds.has(pointId) && /^\d+$/.test(instance) ? Math.max(most, Number(instance)) : most,
+    1,
+  );
+  return Math.min(highest, LIMITS.sectionRepeats);
+}
+
+/** The passes through a section, in order: a single `undefined` where it does not repeat. */
+export function instancesOf(
+  section: Section,
+  facts: Facts,
+  answers: readonly Answer[],
+): (Instance | undefined)[] {
+  if (!section.repeat) return [undefined];
+  const { kind, itemLabel } = section.repeat;
+  if (kind === 'manual')
+    return countUpTo(manualCount(section, answers)).map((number) => ({
+      key: String(number),
+      kind,
+      number,
+      itemLabel,
+    }));
+  if (kind === 'unit') return unitsOf(facts).map(({ unit }) => ({ key: unit, kind, unit }));
+
+  const counted = unitsOf(facts)
+    // An unknown count still shows the section once.
+    .map(({ unit, facts: unitFacts }) => ({
+      unit,
+      count: attributeOf(unitFacts, REPEAT_ATTRIBUTES[kind]) ?? 1,
+    }))
+    .filter(({ count }) => count > 0);
+  return counted.flatMap(({ unit, count }) =>
+    countUpTo(count).map((number) => ({
+      key: `${unit}.${number}`,
+      kind,
+      unit,
+      number,
+      namesUnit: counted.length > 1,
+    })),
+  );
+}
+
+/** Adds one item to a section that the inspector repeats by hand. */
+export function addRepeat(section: Section, answers: readonly Answer[]): Answer[] {
+  const next = manualCount(section, answers) + 1;
+  const added =
+    next > LIMITS.sectionRepeats ? [] : section.points.map(({ id }) => emptyAnswer(id, String(next)));
+  return [...answers, ...added];
+}
+
+/** Drops that item's answers and closes the gap in the numbering. */
+export function removeRepeat(section: Section, answers: readonly Answer[], number: number): Answer[] {
+  const pointIds = pointIdsOf(section);
+  return answers.flatMap((answer) => {
+    const position = Number(answer.instance);
+    if (!pointIds.has(answer.pointId) || !(position >= number)) return [answer];
+    return position === number ? [] : [{ ...answer, instance: String(position - 1) }];
+  });
+}

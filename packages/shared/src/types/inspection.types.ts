@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  localizedTextSchema,
+  longitudeSchema,
+  longTextSchema,
+  shortTextSchema,
+} from './common.types';
+import { factsSchema, HOLDERS } from './facts.types';
+import { LIMITS } from './limits';
+import { localIdSchema, REPEAT_KINDS } from './template.types';
+
+/** From best to worst. */
+export const RESULTS = ['pass', 'passWithRemarks', 'fail'] as const;
+export const resultSchema = z.enum(RESULTS);
+export type InspectionResult = z.infer<typeof resultSchema>;
+
+/** "ok", "nok" or "na"; a number, or its text as typed; a text; one or several option ids; a date; a media id. */
+export const answerValueSchema = z.union([longTextSchema, z.number(), z.array(z.string()), z.null()]);
+export type AnswerValue = z.infer<typeof answerValueSchema>;
+
+export const answerSchema = z.object({
+  pointId: localIdSchema,
+  /** Empty unless the section repeats: `trailer`, `trailer.3` (axle or compartment), or `3` (added by hand). */
+  instance: z.string().max(20).default(''),
+  value: answerValueSchema.default(null),
+  comment: longTextSchema.default(''),
+  photoIds: z.array(idSchema).default([]),
+  signerName: shortTextSchema.optional(),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+const sha256Schema = z
+  .string()
+  .regex(/^[0-9a-fA-F]{64}$/)
+  .toLowerCase();
+export const mediaEntrySchema = z.object({
+  id: idSchema,
+  kind: z.enum(['photo', 'signature']),
+  sha256: sha256Schema,
+  annotatedSha256: sha256Schema.nullish(),
+});
+export type MediaEntry = z.infer<typeof mediaEntrySchema>;
+
+export const unitSchema = z.enum(['vehicle', 'trailer']);
+export type Unit = z.infer<typeof unitSchema>;
+
+/** One pass through a repeated section. */
+export const instanceSchema = z.object({
+  key: z.string(),
+  kind: z.enum(REPEAT_KINDS),
+  unit: unitSchema.optional(),
+  number: z.int().optional(),
+  /** Whether the number alone would be ambiguous, because both vehicle and trailer have one. */
+  namesUnit: z.boolean().optional(),
+  itemLabel: localizedTextSchema.optional(),
+});
+export type Instance = z.infer<typeof instanceSchema>;
+
+/** A NOK: from an answer, or from master data under a reserved point id. */
+export const findingSchema = z.object({
+  kind: z.enum(['answer', 'licence', 'document', 'block']),
+  pointId: z.string(),
+  instance: z.string(),
+  critical: z.boolean(),
+  label: localizedTextSchema,
+  /** The inspector's comment, or the reason for a block. */
+  comment: z.string(),
+  repeat: instanceSchema.optional(),
+  holder: z.enum(HOLDERS).optional(),
+  /** Of a licence or document; null where the document is missing. */
+  expiresOn: calendarDateSchema.nullish(),
+  /** Found by the server, from its own date and records; the inspector did not see it. */
+  foundOnReceipt: z.boolean().optional(),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+export const followUpSchema = z.object({ kind: z.enum(['replacement', 'repeat']), inspectionId: idSchema });
+export type FollowUp = z.infer<typeof followUpSchema>;
+
+export const submissionSchema = z.object({
+  id: idSchema,
+  branchId: idSchema,
+  depotId: idSchema,
+  /** Vehicle, trailer and driver may be new ids, where their facts say `provisional`. */
+  vehicleId: idSchema,
+  trailerId: idSchema.nullable().default(null),
+  carrierId: idSchema,
+  driverId: idSchema,
+  productId: idSchema.nullable().default(null),
+  templateId: idSchema,
+  templateVersion: z.int().min(1).max(1_000_000),
+  startedAt: instantSchema,
+  submittedAt: instantSchema,
+  lat: latitudeSchema.nullable().default(null),
+  lng: longitudeSchema.nullable().default(null),
+  comment: longTextSchema.default(''),
+  inspectorSig: idSchema.nullable().default(null),
+  driverSig: idSchema.nullable().default(null),
+  answers: z.array(answerSchema).max(LIMITS.templatePoints * LIMITS.sectionRepeats),
+  media: z.array(mediaEntrySchema).default([]),
+  /** The device's own verdict. */
+  result: resultSchema.nullish(),
+  /** The day that the device judged dates by. */
+  evaluatedOn: calendarDateSchema.optional(),
+  facts: factsSchema.optional(),
+  /** The refusal that this inspection answers. */
+  follows: followUpSchema.nullable().default(null),
+  /** The revision of each sheet that the device held, by sheet id. */
+  sheetRevisions: z.record(idSchema, z.int().min(1).max(1_000_000)).default({}),
+  /** Only for a manager who sends another person's work. Otherwise the inspector is the signed-in user. */
+  onBehalfOf: idSchema.optional(),
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+export const receiptSchema = z.object({
+  id: idSchema,
+  result: resultSchema,
+  missingMedia: z.array(idSchema),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { actionKindSchema, actionStatusSchema } from './action.types';
+import { calendarDateSchema, idSchema, localizedTextSchema } from './common.types';
+
+export const kpiQuerySchema = z.object({
+  from: calendarDateSchema,
+  to: calendarDateSchema,
+  branchId: idSchema.optional(),
+});
+
+/** Percentages; null for a period with no inspection. */
+const ratesSchema = z.object({
+  submitted: z.int(),
+  passRate: z.number().nullable(),
+  conditionScore: z.number().nullable(),
+});
+
+export const kpisSchema = ratesSchema.extend({
+  /** The period of the same length that ends the day before `from`. */
+  previous: ratesSchema,
+  carriers: z.array(ratesSchema.extend({ carrierId: idSchema, name: z.string() })),
+  topNonConformities: z.array(z.object({ pointId: z.string(), label: localizedTextSchema, count: z.int() })),
+  openActions: z.int(),
+  overdueActions: z.int(),
+  actionCounts: z.array(z.object({ kind: actionKindSchema, status: actionStatusSchema, count: z.int() })),
+});
+export type Kpis = z.infer<typeof kpisSchema>;

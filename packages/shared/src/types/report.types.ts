@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { calendarDateSchema, idSchema, instantSchema, languageSchema, pageQuerySchema } from './common.types';
+import { factsSchema } from './facts.types';
+import { findingSchema, resultSchema, submissionSchema } from './inspection.types';
+import { templateSnapshotSchema } from './template.types';
+
+export const reportFiltersSchema = z.object({
+  from: calendarDateSchema.optional(),
+  to: calendarDateSchema.optional(),
+  branchId: idSchema.optional(),
+  depotId: idSchema.optional(),
+  carrierId: idSchema.optional(),
+  /** As vehicle or as trailer. */
+  vehicleId: idSchema.optional(),
+  plate: z.string().max(64).optional(),
+  driverId: idSchema.optional(),
+  productId: idSchema.optional(),
+  inspectorId: idSchema.optional(),
+  result: resultSchema.optional(),
+  templateId: idSchema.optional(),
+  /** Reports with a NOK on this point. */
+  pointId: z.string().max(100).optional(),
+});
+export type ReportFilters = z.infer<typeof reportFiltersSchema>;
+export const reportQuerySchema = reportFiltersSchema.extend(pageQuerySchema.shape);
+
+export const reportSummarySchema = z.object({
+  id: idSchema,
+  branchId: idSchema,
+  depotId: idSchema,
+  vehicleId: idSchema,
+  trailerId: idSchema.nullable(),
+  carrierId: idSchema,
+  driverId: idSchema,
+  templateId: idSchema,
+  templateVersion: z.int(),
+  inspectorId: idSchema,
+  submittedAt: instantSchema,
+  receivedAt: instantSchema,
+  status: z.enum(['draft', 'submitted', 'synced']),
+  result: resultSchema,
+  plate: z.string(),
+  trailerPlate: z.string().nullable(),
+  carrierName: z.string(),
+  driverName: z.string(),
+  depotName: z.string(),
+  findingCount: z.int(),
+});
+export type ReportSummary = z.infer<typeof reportSummarySchema>;
+
+/** Paths are null until the file arrives. */
+export const reportFileSchema = z.object({
+  id: idSchema,
+  originalPath: z.string().nullable(),
+  annotatedPath: z.string().nullable(),
+});
+export type ReportFile = z.infer<typeof reportFileSchema>;
+
+/** Whole in itself: it needs no master data to be shown. */
+export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: true }).extend({
+  ...reportSummarySchema.shape,
+  orgId: idSchema,
+  branchName: z.string(),
+  timezone: z.string(),
+  inspectorName: z.string(),
+  /** The inspector's language on receipt, then the organisation's: the PDF is set in these. */
+  languages: z.array(languageSchema),
+  /** The manager who sent it on the inspector's behalf. */
+  sentByName: z.string().nullable(),
+  /** What the inspector saw at the gate. The report says so where it differs from `result`. */
+  deviceResult: resultSchema,
+  evaluatedOn: calendarDateSchema,
+  facts: factsSchema,
+  template: templateSnapshotSchema,
+  findings: z.array(findingSchema),
+  photos: z.array(reportFileSchema),
+  signatures: z.array(reportFileSchema),
+  missingMedia: z.array(idSchema),
+  /** The manager who closed it with files marked as never received. */
+  closedByName: z.string().nullable(),
+  followedBy: z.array(
+    z.object({
+      id: idSchema,
+      kind: z.enum(['replacement', 'repeat']),
+      plate: z.string(),
+      result: resultSchema,
+    }),
+  ),
+  pdfPath: z.string().nullable(),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+const choices = z.array(z.object({ id: z.string(), name: z.string() }));
+/** What a filter can be set to. Carrier users have no master data to pick from. */
+export const reportChoicesQuerySchema = z.object({
+  filter: z.enum(['branchId', 'depotId', 'carrierId', 'driverId', 'templateId', 'pointId']),
+  search: z.string().max(100).default(''),
+});
+export const reportChoicesSchema = z.object({ items: choices });

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './common.types';
+import { findingSchema, resultSchema } from './inspection.types';
+import {
+  carrierSchema,
+  depotSchema,
+  documentTypeSchema,
+  driverSchema,
+  productSchema,
+  vehicleSchema,
+} from './master-data.types';
+import { sheetSchema } from './sheet.types';
+import { templateSchema } from './template.types';
+
+export const syncQuerySchema = z.object({
+  branchId: idSchema,
+  /** An opaque cursor from an earlier reply; empty for everything. */
+  since: z.string().max(500).optional(),
+});
+
+const progressShape = {
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  /** The cursor was not this server's, as after a restore: the reply starts over, and so must the cache. */
+  reset: z.boolean(),
+};
+
+/** Archived records come too, flagged. A template is its newest published version. */
+export const masterRecordsSchema = z.object({
+  vehicles: z.array(vehicleSchema),
+  carriers: z.array(carrierSchema),
+  depots: z.array(depotSchema),
+  drivers: z.array(driverSchema),
+  products: z.array(productSchema),
+  documentTypes: z.array(documentTypeSchema),
+  templates: z.array(templateSchema),
+  sheets: z.array(sheetSchema),
+});
+export type MasterRecords = z.infer<typeof masterRecordsSchema>;
+export const syncEntitySchema = masterRecordsSchema.keyof();
+export type SyncEntity = z.infer<typeof syncEntitySchema>;
+
+export const masterPageSchema = masterRecordsSchema.extend({
+  removed: z.array(z.object({ entity: syncEntitySchema, id: idSchema })),
+  serverTime: instantSchema,
+  ...progressShape,
+});
+export type MasterPage = z.infer<typeof masterPageSchema>;
+
+/** A vehicle's last result and open defects in the user's branches. `id` is the vehicle's. */
+export const vehicleHistorySchema = z.object({
+  id: idSchema,
+  inspectionId: idSchema,
+  submittedAt: instantSchema,
+  result: resultSchema,
+  openDefects: z.array(findingSchema),
+});
+export type VehicleHistory = z.infer<typeof vehicleHistorySchema>;
+
+export const historyPageSchema = z.object({ items: z.array(vehicleHistorySchema), ...progressShape });
+export type HistoryPage = z.infer<typeof historyPageSchema>;

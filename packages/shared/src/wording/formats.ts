@@ -1,0 +1,47 @@
+/** Latin digits in every language, as plates and gauges have them. */
+const LOCALES: Record<string, string> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
+const localeOf = (language: string) => LOCALES[language] ?? language;
+
+// Building a formatter costs far more than using one, and lists format a date a row.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+function formatDate(date: Date, language: string, options: Intl.DateTimeFormatOptions): string {
+  const key = language + JSON.stringify(options);
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(localeOf(language), options);
+  dateFormats.set(key, format);
+  return format.format(date);
+}
+
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
+/** A calendar date or a month (`YYYY-MM`), the same in every time zone. */
+export function formatDay(day: string, language: string): string {
+  const isMonth = day.length === 7;
+  const options = isMonth ? ({ month: 'long', year: 'numeric' } as const) : DAY;
+  return formatDate(new Date(`${day}${isMonth ? '-01' : ''}T00:00:00Z`), language, {
+    ...options,
+    timeZone: 'UTC',
+  });
+}
+
+export function formatInstant(instant: string | number, language: string, timeZone?: string): string {
+  return formatDate(new Date(instant), language, { ...DAY, ...TIME, timeZone });
+}
+
+export function formatTime(instant: string | number, language: string, timeZone?: string): string {
+  return formatDate(new Date(instant), language, { ...TIME, timeZone });
+}
+
+export function formatNumber(value: number, language: string, maxDecimals = 10): string {
+  const key = `${language} ${maxDecimals}`;
+  const format =
+    numberFormats.get(key) ??
+    new Intl.NumberFormat(localeOf(language), { maximumFractionDigits: maxDecimals });
+  numberFormats.set(key, format);
+  return format.format(value);
+}
+
+/** Keeps a plate, number or coordinate in its own order inside right-to-left text. */
+export const isolateLeftToRight = (text: string) => `\u2066${text}\u2069`;

@@ -1,0 +1,125 @@
+import { translatorFor, type Translate } from '../i18n/translator';
+import { optionsOf } from '../rules/answers';
+import type { Blocker, Check, PointProblem } from '../rules/evaluate';
+import type { RefusedInspection } from '../rules/submission';
+import { localize } from '../rules/text';
+import type { Language } from '../types/common.types';
+import type { Finding, Instance } from '../types/inspection.types';
+import { LIMITS } from '../types/limits';
+import type { HazardClass } from '../types/master-data.types';
+import type { Point } from '../types/template.types';
+import { formatDay, formatNumber } from './formats';
+
+/** Who a text is for: their language, then those that content falls back to. */
+export interface Reader {
+  t: Translate;
+  language: Language;
+  languages: readonly Language[];
+}
+
+export function readerFor(language: Language, ...fallbacks: Language[]): Reader {
+  return { t: translatorFor(language), language, languages: [language, ...fallbacks] };
+}
+
+/** "Trailer", "Compartment 3", "Axle 2, trailer". */
+export function instanceText(
+  { kind, unit = 'vehicle', number, namesUnit, itemLabel }: Instance,
+  { t, languages }: Reader,
+): string {
+  if (kind === 'unit') return t(`holder.${unit}`);
+  const name =
+    kind === 'manual' ? localize(itemLabel, languages) || t('instance.item') : t(`instance.${kind}`);
+  return namesUnit ? t(`instance.of.${unit}`, { name, number }) : `${name} ${number}`;
+}
+
+const withPlace = (label: string, place: string | undefined) => (place ? `${label} (${place})` : label);
+
+export function checkTitle({ point, instance }: Pick<Check, 'point' | 'instance'>, reader: Reader): string {
+  return withPlace(localize(point.label, reader.languages), instance && instanceText(instance, reader));
+}
+
+export function findingTitle({ kind, label, repeat, holder }: Finding, reader: Reader): string {
+  const owner = holder && kind !== 'licence' ? reader.t(`holder.${holder}`) : undefined;
+  return withPlace(localize(label, reader.languages), repeat ? instanceText(repeat, reader) : owner);
+}
+
+/** The inspector's comment, a block's reason, or what is wrong with a document. */
+export function findingDetail({ comment, expiresOn }: Finding, { t, language }: Reader): string {
+  if (expiresOn === undefined) return comment;
+  return expiresOn === null
+    ? t('finding.missing')
+    : t('finding.expiredOn', { date: formatDay(expiresOn, language) });
+}
+
+const quantity = (value: number, { unit }: Point, language: string) =>
+  [formatNumber(value, language), unit].filter(Boolean).join(' ');
+
+/** An answer as a report shows it. For a signature, the signer's name. */
+export function answerText(
+  { point, verdict, answer: { value, signerName } }: Check,
+  { t, language, languages }: Reader,
+): string {
+  if (verdict === null) return '';
+  if (verdict === 'na' || point.type === 'okNokNa') return t(`verdict.${verdict}`);
+  if (typeof value === 'number') return quantity(value, point, language);
+  if (point.type === 'signature') return signerName ?? '';
+  if (point.type === 'date') return formatDay(String(value), language);
+  if (point.type === 'text') return String(value);
+  return optionsOf(point)
+    .filter(({ id }) => [value].flat().includes(id))
+    .map(({ label }) => localize(label, languages))
+    .join(t('answer.separator'));
+}
+
+/** What a number or date must be to pass: "At least 1.6 mm". Empty where anything does. */
+export function requirementText(point: Point, { t, language }: Reader): string {
+  if (point.type === 'date' && point.dateRule) {
+    const rule = point.dateRule;
+    if (rule.kind === 'maxAgeMonths') return t('requirement.maxAge', { count: rule.months });
+    return rule.graceMonths
+      ? t('requirement.grace', { count: rule.graceMonths })
+      : t('requirement.notExpired');
+  }
+  if (point.type !== 'number') return '';
+  const [min, max] = [point.min, point.max].map((limit) =>
+    limit == null ? '' : quantity(limit, point, language),
+  );
+  if (min && max) return t(point.outsideLimits ? 'requirement.outside' : 'requirement.between', { min, max });
+  if (min) return t('requirement.atLeast', { min });
+  return max ? t('requirement.atMost', { max }) : '';
+}
+
+export function problemText(problem: PointProblem, { decimals }: Point, { t }: Reader): string {
+  return problem === 'tooManyDecimals' && decimals === 0
+    ? t('blocker.wholeNumber')
+    : t(`blocker.${problem}`, { decimals });
+}
+
+/** The reason alone; `checkTitle` names its point. */
+export function blockerText({ reason, check }: Blocker, reader: Reader): string {
+  return check
+    ? problemText(reason, check.point, reader)
+    : reader.t(`blocker.${reason}`, { photos: LIMITS.inspectionPhotos });
+}
+
+/** The `fields` of the 422 for an inspection that could not have passed Submit. */
+export function refusalFields(
+  { blockers, irregularities }: RefusedInspection,
+  reader: Reader,
+): Record<string, string> {
+  const messages = new Map<string, Set<string>>();
+  const add = (key: string, message: string) =>
+    messages.set(key, (messages.get(key) ?? new Set<string>()).add(message));
+  for (const blocker of blockers)
+    add(
+      blocker.check?.key ?? (blocker.reason === 'tooManyPhotos' ? 'media' : blocker.reason),
+      blockerText(blocker, reader),
+    );
+  for (const { key, reason } of irregularities) add(key, reader.t(`blocker.${reason}`));
+  return Object.fromEntries(
+    [...messages].map(([key, texts]) => [key, [...texts].join(reader.t('answer.separator'))]),
+  );
+}
+
+export const hazardClassText = (hazardClass: HazardClass, { t }: Pick<Reader, 't'>) =>
+  hazardClass === 'none' ? t('hazardClass.none') : t('hazardClass.numbered', { number: hazardClass });
