@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@loadgate/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -30,7 +31,7 @@ function toPaperTheme({ dark, colors, tones }: Theme): MD3Theme {
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { i18n } = useTranslation();
   const dark = useColorScheme() === 'dark';
-  const rtl = i18n.dir() === 'rtl';
+  const rtl = isRightToLeft(i18n.language);
   const theme = useMemo(() => buildTheme(dark, rtl), [dark, rtl]);
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
   return (

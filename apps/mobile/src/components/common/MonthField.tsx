@@ -53,13 +53,13 @@ export function MonthField({ value, onChange, ...field }: CalendarFieldProps) {
               testID="year-next"
             />
           </Row>
-          <Columns min={130} gap="sm">
+          <Columns min={150} gap="sm">
             {monthsOf(year).map((month) => (
               <Button
                 key={month}
                 size="glove"
                 variant={month === value ? 'solid' : 'tint'}
-                label={format.monthName(month)}
+                label={format.day(month)}
                 onPress={() => pick(month)}
                 testID={`month-${month}`}
               />

@@ -19,7 +19,7 @@ export function ResultBadge({
     <Badge
       {...resultLook[result]}
       solid={result === 'fail'}
-      label={t(`ui.result.${result}`)}
+      label={t(`result.${result}`)}
       testID={testID}
     />
   );

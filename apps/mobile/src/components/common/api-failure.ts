@@ -1,14 +1,9 @@
-import type { TFunction } from 'i18next';
+import { ApiError, NetworkError, type Translate } from '@loadgate/shared';
 
-export const isUnreachable = (error: unknown) =>
-  error instanceof Error && !('status' in error && error.status);
+export const isUnreachable = (error: unknown) => error instanceof NetworkError;
 
-/** What went wrong, in words for the user. */
-export function errorMessage(t: TFunction, error: unknown): string {
-  if (isUnreachable(error)) return t('ui.offline.message');
-  return error instanceof Error ? error.message : t('ui.error.message');
-}
-
-export function serverFieldErrors(_error: unknown): Record<string, string> {
-  return {};
+/** What went wrong, in words for the user. The server words its own refusals. */
+export function errorMessage(t: Translate, error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  return t(isUnreachable(error) ? 'ui.offline.message' : 'ui.error.message');
 }

@@ -14,7 +14,7 @@ export * from './FormFields';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
-export { languageNames, languageOptions } from './languages';
+export { languageOptions } from './languages';
 export { Divider, Row, Stack } from './Layout';
 export { Fact, ListRow } from './ListRow';
 export { LocalizedTextField } from './LocalizedTextField';

@@ -1,7 +1,3 @@
-/** Each language in its own words, so that anyone can find theirs. */
-export const languageNames = { en: 'English', fr: 'Français', ar: 'العربية' } as const;
+import { LANGUAGE_NAMES, LANGUAGES } from '@loadgate/shared';
 
-export const languageOptions = (['en', 'fr', 'ar'] as const).map((value) => ({
-  value,
-  label: languageNames[value],
-}));
+export const languageOptions = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

@@ -1,3 +1,4 @@
+import { foldText } from '@loadgate/shared';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Option } from './Chip';
 
@@ -7,11 +8,7 @@ export interface OptionSource<Value extends string> {
   search?: (query: string) => readonly Option<Value>[] | Promise<readonly Option<Value>[]>;
 }
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\u064b-\u065f\s.-]/g, '')
-    .toLowerCase();
+const fold = (text: string) => foldText(text).replace(/[\s.-]/g, '');
 
 // Folding 20,000 labels is slow enough to do once a list, and only when someone types.
 const foldedLists = new WeakMap<readonly Option[], string[]>();

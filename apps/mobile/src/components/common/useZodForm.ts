@@ -1,15 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
+import { ApiError, fieldErrorMap } from '@loadgate/shared';
 import { useForm, type FieldValues, type Path, type UseFormProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { errorMessage, serverFieldErrors } from './api-failure';
-
-function describeIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined || issue.input === null || issue.input === '')
-    return t('ui.invalid.required');
-  return t('ui.invalid.value');
-}
+import { errorMessage } from './api-failure';
 
 /** A form checked by the schema that the server uses too, with every error translated and beside its field. */
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
@@ -19,11 +13,11 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   const { t } = useTranslation();
   const form = useForm<Input, unknown, Output>({
     ...options,
-    resolver: zodResolver(schema, { error: (issue) => describeIssue(t, issue) }),
+    resolver: zodResolver(schema, { error: fieldErrorMap(t) }),
   });
 
   const showFailure = (error: unknown) => {
-    for (const [name, message] of Object.entries(serverFieldErrors(error))) {
+    for (const [name, message] of Object.entries(error instanceof ApiError ? error.fields : {})) {
       // The server names fields of the same schema.
       form.setError(name as Path<Input>, { message }, { shouldFocus: true });
     }

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="theme-color" content="#1565C0" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Loadgate</title>
+    <link rel="icon" href="/app/icon.png" />
+    <link rel="apple-touch-icon" href="/app/icon.png" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: url('/app/icon.png') center / 72px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Loadgate needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

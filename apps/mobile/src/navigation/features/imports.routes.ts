@@ -1,0 +1,8 @@
+import type { MasterKind } from '@loadgate/shared';
+import type { ScreenTable } from '../screen-table';
+
+export type ImportsParams = {
+Import: { kind: MasterKind };
+};
+
+export const importsRoutes: ScreenTable<ImportsParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '../screen-table';
+
+export type SyncParams = {
+SyncStatus: undefined; SwitchUser: undefined; SetPin: undefined;
+};
+
+export const syncRoutes: ScreenTable<SyncParams> = {};

@@ -1,0 +1,16 @@
+import type { Role } from '@loadgate/shared';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export interface ScreenEntry {
+  /** In a browser, after `/app/`. `:name` takes a param; the others go in the query. */
+  path: string;
+  /** `anyone` includes someone who is not signed in. */
+  roles: readonly Role[] | 'anyone';
+  /** Called when the screen is first shown, so that starting the app runs none of its code. */
+  load: () => ComponentType<object>;
+  options?: NativeStackNavigationOptions;
+}
+
+/** A feature's screens. One that is left out can be named in links, but not opened. */
+export type ScreenTable<Params> = Partial<Record<keyof Params, ScreenEntry>>;
