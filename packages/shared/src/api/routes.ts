@@ -30,6 +30,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** From 0 to 1, as a file goes up or comes down. */
   onProgress?: (fraction: number) => void;
+  /** How long to wait while nothing moves, for work that takes the server longer than the usual 20 s. */
+  timeoutMs?: number;
 }
 
 type Part<R, Name extends string> =

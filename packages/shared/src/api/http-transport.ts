@@ -1,0 +1,131 @@
+import axios, { type AxiosAdapter, type AxiosProgressEvent, type AxiosResponse } from 'axios';
+import { errorBodySchema } from '../types/common.types';
+import { ApiError, NetworkError } from './api-error';
+import { createApi, type AnyRequest, type TokenStore, type Transport } from './client';
+import type { Route } from './route';
+import type { FileReply, LoadgateApi } from './routes';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export interface HttpOptions {
+  baseUrl: string;
+  /** For the messages of errors that arise before the server knows who is asking. */
+  language?: () => string;
+  adapter?: AxiosAdapter;
+}
+
+function pathOf({ path }: Route, params: AnyRequest['params'] = {}): string {
+  return path.replace(/:(\w+)|\*/g, (_, name: string | undefined) =>
+    name
+      ? encodeURIComponent(params[name] ?? '')
+      : String(params['*']).split('/').map(encodeURIComponent).join('/'),
+  );
+}
+
+/** The server reads the parts as they arrive, so text comes first and files follow in the route's order. */
+function formOf(fileNames: readonly string[], { fields = {}, files = {} }: AnyRequest): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) if (value !== undefined) form.append(name, value);
+  for (const name of fileNames) {
+    // React Native's FormData also takes `{uri, name, type}`, which the DOM's types don't know.
+    if (files[name]) form.append(name, files[name] as Blob);
+  }
+  return form;
+}
+
+function jsonOf({ data }: AxiosResponse<string | ArrayBuffer>): unknown {
+  try {
+    return JSON.parse(typeof data === 'string' ? data : new TextDecoder().decode(data));
+  } catch (cause) {
+    throw new NetworkError('The reply is not JSON', { cause });
+  }
+}
+
+function fileOf(response: AxiosResponse<string | ArrayBuffer>): FileReply {
+  const [mimeType = ''] = String(response.headers['content-type'] ?? '').split(';');
+  if (response.status === 202) {
+    throw new ApiError(202, { code: 'notReady', message: '', details: { reply: jsonOf(response) } });
+  }
+  if (typeof response.data === 'string' || ['', 'text/html', 'text/plain'].includes(mimeType)) {
+    throw new NetworkError('The reply is a page, not a file');
+  }
+  return { bytes: new Uint8Array(response.data), mimeType };
+}
+
+/** A portal or proxy can answer with any status, so only a body in our own shape counts as an answer. */
+function replyOf(route: Route, response: AxiosResponse<string | ArrayBuffer>): unknown {
+  if (response.status >= 300) {
+    const body = errorBodySchema.safeParse(jsonOf(response));
+    throw body.success
+      ? new ApiError(response.status, body.data)
+      : new NetworkError(`Status ${response.status} from another server`);
+  }
+  if (route.reply === 'file') return fileOf(response);
+  const reply = route.reply.safeParse(jsonOf(response));
+  if (!reply.success) throw new NetworkError('The reply has the wrong shape', { cause: reply.error });
+  return reply.data;
+}
+
+export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Transport {
+  const http = axios.create({
+    baseURL: baseUrl,
+    // Never fetch: Expo's cannot send a file from disk, and no fetch reports an upload's progress.
+    adapter: adapter ?? ['xhr', 'http'],
+    proxy: false,
+    maxRedirects: 0,
+    validateStatus: null,
+    transformResponse: [],
+    paramsSerializer: { indexes: null },
+  });
+
+  return async (route, request, accessToken) => {
+    const { signal, onProgress, timeoutMs = REQUEST_TIMEOUT_MS } = request;
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    // The time runs from the last byte that moved, so a large file gets through a slow link.
+    let timer = setTimeout(abort, timeoutMs);
+    const moved =
+      (isFile: boolean) =>
+      ({ progress }: AxiosProgressEvent) => {
+        if (controller.signal.aborted) return;
+        clearTimeout(timer);
+        timer = setTimeout(abort, timeoutMs);
+        if (isFile && progress !== undefined) onProgress?.(progress);
+      };
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+
+    const data = route.form ? formOf(route.form.files, request) : route.body && (request.body ?? {});
+    const response = await http
+      .request<string | ArrayBuffer>({
+        method: route.method,
+        url: pathOf(route, request.params),
+        params: request.query,
+        data,
+        headers: {
+          // Left unsaid, axios labels a form as URL-encoded on React Native, and Android refuses to send it.
+          'Content-Type': route.form ? 'multipart/form-data' : data ? 'application/json' : false,
+          'Accept-Language': language?.(),
+          Authorization: accessToken && `Bearer ${accessToken}`,
+        },
+        responseType: route.reply === 'file' ? 'arraybuffer' : 'text',
+        signal: controller.signal,
+        onUploadProgress: data ? moved(route.form !== undefined) : undefined,
+        onDownloadProgress: moved(route.reply === 'file'),
+      })
+      .catch((error: unknown) => {
+        // No cause is attached: axios's error holds the request, with its token and content.
+        throw new NetworkError(axios.isAxiosError(error) ? error.code : 'No reply');
+      })
+      .finally(() => {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', abort);
+        abort();
+      });
+    return replyOf(route, response);
+  };
+}
+
+export function createHttpApi(options: HttpOptions & { tokens?: TokenStore }): LoadgateApi {
+  return createApi(httpTransport(options), options.tokens);
+}
