@@ -167,7 +167,8 @@ CREATE TABLE "sheets" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"content" jsonb NOT NULL,
-	"archived" boolean NOT NULL
+	"archived" boolean NOT NULL,
+	"starter_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "template_versions" (

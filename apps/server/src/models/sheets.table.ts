@@ -1,12 +1,16 @@
-import type { Sheet } from '@loadgate/shared';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { SheetContent } from '@loadgate/shared';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, syncedColumns } from './columns';
-
-export type SheetContent = Omit<Sheet, 'id' | 'orgId' | 'revision' | 'updatedAt' | 'archived'>;
 
 export const sheets = pgTable(
   'sheets',
-  { ...syncedColumns(), content: jsonb().$type<SheetContent>().notNull(), archived: boolean().notNull() },
+  {
+    ...syncedColumns(),
+    content: jsonb().$type<SheetContent>().notNull(),
+    archived: boolean().notNull(),
+    /** Set on a sheet that came with a starter template, so that the next starter shares it. */
+    starterKey: text(),
+  },
   (table) => [index('sheets_changes').on(table.orgId, table.changeNumber, table.id)],
 );
 

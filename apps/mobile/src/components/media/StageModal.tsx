@@ -1,0 +1,78 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '../../theme';
+import { mediaColors } from '../../theme/media-colors';
+import { IconButton, OverlayHost, Row, Text } from '../common';
+
+interface StageModalProps {
+  title: string;
+  onClose: () => void;
+  /** At the end of the title bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+  testID: string;
+}
+
+/** The black, full-screen frame of the camera, the annotator and the viewers. */
+export function StageModal({ title, onClose, actions, children, testID }: StageModalProps) {
+  const { t } = useTranslation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={styles.stage}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            testID={testID}
+            style={[
+              styles.fill,
+              { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+            ]}
+          >
+            <Row style={styles.bar}>
+              <IconButton
+                icon="close"
+                size="glove"
+                color="onSolid"
+                label={t('ui.close')}
+                onPress={onClose}
+                testID={`${testID}-close`}
+              />
+              <Text
+                variant="cardTitle"
+                color="onSolid"
+                role="heading"
+                aria-level={2}
+                numberOfLines={2}
+                style={styles.fill}
+              >
+                {title}
+              </Text>
+              {actions}
+            </Row>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+        <OverlayHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, backgroundColor: mediaColors.backdrop },
+  fill: { flex: 1 },
+  bar: { padding: space.xs, paddingEnd: space.md },
+});

@@ -1,0 +1,5 @@
+import * as editor from './skia-editor';
+
+export async function loadEditor() {
+  return editor;
+}

@@ -1,0 +1,8 @@
+export interface FileContent {
+  bytes: Uint8Array;
+  mimeType: string;
+}
+
+export interface NamedFile extends FileContent {
+  name: string;
+}

@@ -1,0 +1,16 @@
+import type { FileContent } from './file-content';
+import type { TemporaryFile } from './temporary-file';
+
+export function createTemporaryFile({ bytes, mimeType }: FileContent): TemporaryFile {
+  const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }));
+  return { uri, discard: () => discardUri(uri) };
+}
+
+export async function readUri(uri: string): Promise<Uint8Array> {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function discardUri(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
