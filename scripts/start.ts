@@ -1,0 +1,11 @@
+import { main as loadgate } from './loadgate';
+import { buildWebApp } from './support/builds';
+import { announce } from './support/commands';
+
+export async function main(args: string[]): Promise<void> {
+  await buildWebApp();
+  announce('Starting the server');
+  // A line for every request would scroll the address and the sign-ins away.
+  process.env.LOG_LEVEL ||= 'warn';
+  await loadgate(args.includes('--no-demo') ? ['serve'] : ['serve', '--demo']);
+}
