@@ -40,6 +40,8 @@ export * from './types/report.types';
 export * from './types/sheet.types';
 export * from './types/sync.types';
 export * from './types/template.types';
+export * from './wording/bidi';
 export * from './wording/field-errors';
 export * from './wording/formats';
 export * from './wording/inspection-wording';
+export * from './wording/report-wording';

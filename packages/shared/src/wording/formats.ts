@@ -42,6 +42,3 @@ export function formatNumber(value: number, language: string, maxDecimals = 10):
   numberFormats.set(key, format);
   return format.format(value);
 }
-
-/** Keeps a plate, number or coordinate in its own order inside right-to-left text. */
-export const isolateLeftToRight = (text: string) => `\u2066${text}\u2069`;

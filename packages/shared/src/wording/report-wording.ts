@@ -1,0 +1,79 @@
+import { effectiveTime } from '../rules/calendar';
+import { positionOf } from '../rules/geography';
+import type { VehicleFacts } from '../types/facts.types';
+import type { Report } from '../types/report.types';
+import { formatDay, formatInstant } from './formats';
+import { hazardClassText, type Reader } from './inspection-wording';
+
+export interface DetailRow {
+  label: string;
+  value: string;
+}
+
+export function positionText(report: Pick<Report, 'lat' | 'lng'>, { t }: Reader): string {
+  const position = positionOf(report);
+  return position ? `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}` : t('reportText.noPosition');
+}
+
+/** Who, what, where and when, as the screen, the PDF and the mail list them. Times are the branch's. */
+export function reportDetails(report: Report, reader: Reader): DetailRow[] {
+  const { t, language } = reader;
+  const { vehicle, trailer, carrier, driver, depot, product } = report.facts;
+  const join = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+  const unit = ({ plate, type, fleetNumber, provisional }: VehicleFacts) =>
+    join(plate, t(`vehicleType.${type}`), fleetNumber, provisional && t('reportText.unlisted'));
+  const time = (instant: string) => formatInstant(instant, language, report.timezone);
+
+  const rows: [string, string | null][] = [
+    [t('holder.vehicle'), unit(vehicle)],
+    [t('holder.trailer'), trailer && unit(trailer)],
+    [t('holder.carrier'), carrier.name],
+    [t('holder.driver'), join(driver.fullName, driver.provisional && t('reportText.unlisted'))],
+    [
+      t('reportText.licence'),
+      t('reportText.licenceValue', {
+        number: driver.licenceNo,
+        date: formatDay(driver.licenceExpiry, language),
+      }),
+    ],
+    [
+      t('reportText.product'),
+      product &&
+        join(
+          product.name,
+          product.unNumber,
+          product.hazardClass && hazardClassText(product.hazardClass, reader),
+        ),
+    ],
+    [t('reportText.depot'), depot.name],
+    [t('reportText.branch'), report.branchName],
+    [t('reportText.inspector'), report.inspectorName],
+    [
+      t('reportText.template'),
+      t('reportText.templateValue', { name: report.template.name, version: report.templateVersion }),
+    ],
+    [t('reportText.started'), time(report.startedAt)],
+    [t('reportText.submitted'), time(report.submittedAt)],
+    [t('reportText.received'), report.status === 'synced' ? time(report.receivedAt) : null],
+    [t('reportText.timezone'), report.timezone],
+  ];
+  return rows.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+/** What a reader must know about how the report came to be. Usually nothing. */
+export function reportNotes(report: Report, { t, language }: Reader): string[] {
+  const { result, deviceResult, submittedAt, receivedAt, sentByName, closedByName } = report;
+  const deviceTime = new Date(submittedAt);
+  const time = (instant: string) => formatInstant(instant, language, report.timezone);
+  return [
+    result !== deviceResult &&
+      t('reportText.note.resultDiffers', {
+        device: t(`result.${deviceResult}`),
+        server: t(`result.${result}`),
+      }),
+    effectiveTime(deviceTime, new Date(receivedAt)) !== deviceTime &&
+      t('reportText.note.wrongClock', { device: time(submittedAt), server: time(receivedAt) }),
+    sentByName && t('reportText.note.sentBy', { manager: sentByName, inspector: report.inspectorName }),
+    closedByName && t('reportText.note.closedBy', { manager: closedByName }),
+  ].filter((note) => typeof note === 'string');
+}
