@@ -54,6 +54,8 @@ CREATE TABLE "carriers" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"name" text NOT NULL,
 	"own_fleet" boolean NOT NULL,
 	"alert_emails" text[] NOT NULL,
@@ -70,7 +72,10 @@ CREATE TABLE "depots" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"branch_id" uuid NOT NULL,
+	"former_branch_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"name" text NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
@@ -85,6 +90,8 @@ CREATE TABLE "document_types" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"name" jsonb NOT NULL,
 	"applies_to" text[] NOT NULL,
 	"warning_days" integer NOT NULL,
@@ -101,6 +108,8 @@ CREATE TABLE "drivers" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"carrier_id" uuid NOT NULL,
 	"full_name" text NOT NULL,
 	"licence_no" text NOT NULL,
@@ -119,10 +128,25 @@ CREATE TABLE "products" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"name" text NOT NULL,
 	"un_number" text NOT NULL,
 	"hazard_class" text,
 	"archived" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "record_changes" (
+	"record_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"revision" integer NOT NULL,
+	"event" text NOT NULL,
+	"source" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"changes" jsonb NOT NULL,
+	"merged_name" text,
+	CONSTRAINT "record_changes_record_id_kind_revision_pk" PRIMARY KEY("record_id","kind","revision")
 );
 --> statement-breakpoint
 CREATE TABLE "vehicles" (
@@ -133,6 +157,8 @@ CREATE TABLE "vehicles" (
 	"change_number" bigint NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"merged_into_id" uuid,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL,
 	"carrier_id" uuid NOT NULL,
 	"plate" text NOT NULL,
 	"plate_key" text NOT NULL,
@@ -206,9 +232,11 @@ CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpo
 CREATE INDEX "carriers_changes" ON "carriers" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "depots_changes" ON "depots" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "document_types_changes" ON "document_types" USING btree ("org_id","change_number","id");--> statement-breakpoint
+CREATE INDEX "drivers_order" ON "drivers" USING btree ("org_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "drivers_changes" ON "drivers" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "products_changes" ON "products" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_plate" ON "vehicles" USING btree ("org_id","plate_key") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "vehicles_order" ON "vehicles" USING btree ("org_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "vehicles_changes" ON "vehicles" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "sheets_changes" ON "sheets" USING btree ("org_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "templates_changes" ON "templates" USING btree ("org_id","change_number","id");

@@ -1,4 +1,12 @@
-import type { DocumentType, HazardClass, HeldDocument, LocalizedText, VehicleType } from '@loadgate/shared';
+import type {
+  DocumentType,
+  HazardClass,
+  FieldChanges,
+  HeldDocument,
+  LocalizedText,
+  RecordChange,
+  VehicleType,
+} from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -8,16 +16,21 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { syncedColumns } from './columns';
+import { instant, syncedColumns } from './columns';
 
 const masterColumns = () => ({
   ...syncedColumns(),
   /** On the tombstone of a duplicate: the record that replaced it. */
   mergedIntoId: uuid(),
+  /** The plate or name without case, accents or punctuation. */
+  sortKey: text().notNull(),
+  /** All that a search looks through, in the same form. */
+  searchText: text().notNull(),
 });
 const archived = () => boolean().notNull();
 const documents = () => jsonb().$type<HeldDocument[]>().notNull();
@@ -60,6 +73,7 @@ export const vehicles = pgTable(
     uniqueIndex('vehicles_plate')
       .on(table.orgId, table.plateKey)
       .where(sql`deleted_at is null`),
+    index('vehicles_order').on(table.orgId, table.sortKey, table.id),
     index('vehicles_changes').on(table.orgId, table.changeNumber, table.id),
   ],
 );
@@ -76,7 +90,10 @@ export const drivers = pgTable(
     ...gateColumns(),
     archived: archived(),
   },
-  (table) => [index('drivers_changes').on(table.orgId, table.changeNumber, table.id)],
+  (table) => [
+    index('drivers_order').on(table.orgId, table.sortKey, table.id),
+    index('drivers_changes').on(table.orgId, table.changeNumber, table.id),
+  ],
 );
 
 export const depots = pgTable(
@@ -84,6 +101,8 @@ export const depots = pgTable(
   {
     ...masterColumns(),
     branchId: uuid().notNull(),
+    /** The tablets of these branches are told to forget it. */
+    formerBranchIds: uuid().array().notNull().default([]),
     name: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -116,4 +135,22 @@ export const documentTypes = pgTable(
     archived: archived(),
   },
   (table) => [index('document_types_changes').on(table.orgId, table.changeNumber, table.id)],
+);
+
+/** Who changed what and when: one row for each revision of a record of any kind. */
+export const recordChanges = pgTable(
+  'record_changes',
+  {
+    recordId: uuid().notNull(),
+    /** An id is the client's to choose, so it is unique only within its kind. */
+    kind: text().notNull(),
+    revision: integer().notNull(),
+    event: text().$type<RecordChange['event']>().notNull(),
+    source: text().$type<RecordChange['source']>().notNull(),
+    authorId: uuid().notNull(),
+    at: instant().notNull(),
+    changes: jsonb().$type<FieldChanges>().notNull(),
+    mergedName: text(),
+  },
+  (table) => [primaryKey({ columns: [table.recordId, table.kind, table.revision] })],
 );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../types/account.types';
-import { pageQuerySchema, queryFlagSchema } from '../types/common.types';
+import { idSchema, pageOf, pageQuerySchema } from '../types/common.types';
 import {
   carrierFieldsSchema,
   carrierSchema,
@@ -10,63 +10,114 @@ import {
   documentTypeSchema,
   driverFieldsSchema,
   driverSchema,
+  masterKindSchema,
   productFieldsSchema,
   productSchema,
   vehicleFieldsSchema,
   vehicleSchema,
 } from '../types/master-data.types';
+import {
+  bulkActionSchema,
+  dueDayQuerySchema,
+  dueDocumentSchema,
+  dueQuerySchema,
+  mergeRequestSchema,
+  namesSchema,
+  recordChangeSchema,
+  recordKindSchema,
+  recordOverviewSchema,
+  recordPageOf,
+  recordQuerySchema,
+  recordUsesSchema,
+} from '../types/record.types';
 import { historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
 import { crudRoutes, type RouteGroups } from './route';
 
-const query = pageQuerySchema.extend({
-  search: z.string().max(100).optional(),
-  archived: queryFlagSchema.optional(),
-});
-const common = { query, read: STAFF, write: MANAGERS };
+function recordRoutes<Fields extends z.ZodRawShape, Stored extends z.ZodType>(
+  path: string,
+  noun: string,
+  fields: z.ZodObject<Fields>,
+  record: Stored,
+) {
+  const crud = crudRoutes({
+    path,
+    noun,
+    fields,
+    record,
+    query: recordQuerySchema,
+    read: STAFF,
+    write: MANAGERS,
+  });
+  return { ...crud, list: { ...crud.list, reply: recordPageOf(record) } };
+}
+
+const oneRecord = z.object({ kind: recordKindSchema, id: idSchema });
 
 export const masterDataRoutes = {
-  vehicles: crudRoutes({
-    ...common,
-    path: '/vehicles',
-    noun: 'a vehicle',
-    fields: vehicleFieldsSchema,
-    record: vehicleSchema,
-  }),
-  carriers: crudRoutes({
-    ...common,
-    path: '/carriers',
-    noun: 'a carrier',
-    fields: carrierFieldsSchema,
-    record: carrierSchema,
-  }),
-  drivers: crudRoutes({
-    ...common,
-    path: '/drivers',
-    noun: 'a driver',
-    fields: driverFieldsSchema,
-    record: driverSchema,
-  }),
-  depots: crudRoutes({
-    ...common,
-    path: '/depots',
-    noun: 'a depot',
-    fields: depotFieldsSchema,
-    record: depotSchema,
-  }),
-  products: crudRoutes({
-    ...common,
-    path: '/products',
-    noun: 'a product',
-    fields: productFieldsSchema,
-    record: productSchema,
-  }),
-  documentTypes: crudRoutes({
-    ...common,
-    path: '/document-types',
-    noun: 'a document type',
-    fields: documentTypeFieldsSchema,
-    record: documentTypeSchema,
-  }),
+  vehicles: recordRoutes('/vehicles', 'a vehicle', vehicleFieldsSchema, vehicleSchema),
+  carriers: recordRoutes('/carriers', 'a carrier', carrierFieldsSchema, carrierSchema),
+  drivers: recordRoutes('/drivers', 'a driver', driverFieldsSchema, driverSchema),
+  depots: recordRoutes('/depots', 'a depot', depotFieldsSchema, depotSchema),
+  products: recordRoutes('/products', 'a product', productFieldsSchema, productSchema),
+  documentTypes: recordRoutes(
+    '/document-types',
+    'a document type',
+    documentTypeFieldsSchema,
+    documentTypeSchema,
+  ),
+  records: {
+    overview: {
+      method: 'GET',
+      path: '/records/overview',
+      summary: 'Count the master data, and what in it needs attention',
+      access: MANAGERS,
+      query: dueDayQuerySchema,
+      reply: recordOverviewSchema,
+    },
+    dueDocuments: {
+      method: 'GET',
+      path: '/records/due-documents',
+      summary: 'List the documents and licences that are expired, expiring or missing',
+      access: MANAGERS,
+      query: dueQuerySchema,
+      reply: pageOf(dueDocumentSchema),
+    },
+    bulk: {
+      method: 'POST',
+      path: '/records/:kind/bulk',
+      summary: 'Archive, restore or approve several records, all or none',
+      access: MANAGERS,
+      params: z.object({ kind: recordKindSchema }),
+      body: bulkActionSchema,
+      reply: z.object({ changed: z.int() }),
+    },
+    merge: {
+      method: 'POST',
+      path: '/records/:kind/:id/merge',
+      summary: 'Merge a duplicate into the record that stays',
+      access: MANAGERS,
+      params: oneRecord.extend({ kind: masterKindSchema }),
+      body: mergeRequestSchema,
+      reply: z.object({ id: idSchema }),
+    },
+    links: {
+      method: 'GET',
+      path: '/records/:kind/:id/links',
+      summary: 'Name what a record cites, and count what cites it',
+      access: MANAGERS,
+      params: oneRecord,
+      reply: z.object({ names: namesSchema, uses: recordUsesSchema }),
+    },
+    changes: {
+      method: 'GET',
+      path: '/records/:kind/:id/changes',
+      summary: 'List who changed a record, and when',
+      access: MANAGERS,
+      params: oneRecord,
+      query: pageQuerySchema,
+      reply: pageOf(recordChangeSchema).extend({ names: namesSchema }),
+    },
+  },
   sync: {
     master: {
       method: 'GET',

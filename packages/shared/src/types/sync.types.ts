@@ -16,6 +16,8 @@ export const syncQuerySchema = z.object({
   branchId: idSchema,
   /** An opaque cursor from an earlier reply; empty for everything. */
   since: z.string().max(500).optional(),
+  /** About how many records a page holds. */
+  limit: z.coerce.number<number>().int().min(1).max(5000).optional(),
 });
 
 const progressShape = {

@@ -1,0 +1,1 @@
+export { PositionCard as PositionMap } from './PositionCard';

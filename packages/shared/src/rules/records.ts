@@ -1,0 +1,42 @@
+import { dequal } from 'dequal';
+import type { VehicleType } from '../types/master-data.types';
+import {
+  RECORD_FIELDS,
+  type AnyFields,
+  type FieldChanges,
+  type RecordField,
+  type RecordKind,
+} from '../types/record.types';
+import { plateKey } from './plates';
+import { foldText, localize } from './text';
+
+export const TOWED_TYPES: readonly VehicleType[] = ['trailer', 'tanker'];
+export const LICENCE_WARNING_DAYS = 30;
+
+// Object.keys forgets that the keys are the schema's.
+export const fieldNamesOf = (kind: RecordKind) => Object.keys(RECORD_FIELDS[kind].shape) as RecordField[];
+
+export const hasField = (kind: RecordKind, field: RecordField) => field in RECORD_FIELDS[kind].shape;
+
+/** The plate or name that a record goes by. */
+export function recordName({ plate, fullName, name }: AnyFields, languages: readonly string[] = []): string {
+  return plate ?? fullName ?? (typeof name === 'string' ? name : localize(name, languages));
+}
+
+export const isArchived = (record: AnyFields) => record.archived ?? record.active === false;
+
+/** A carrier says the same thing the other way round. */
+export const archivedPatch = (kind: RecordKind, archived: boolean): AnyFields =>
+  kind === 'carriers' ? { active: !archived } : { archived };
+
+/** Letters and digits alone, so that `ab123` finds `AB-123-CD` and `muller` finds `Müller`. */
+export const searchKey = (text: string) => plateKey(foldText(text));
+
+/** A field that `after` leaves out counts as unchanged. */
+export function changedFields(kind: RecordKind, before: AnyFields, after: AnyFields): FieldChanges {
+  return Object.fromEntries(
+    fieldNamesOf(kind)
+      .filter((field) => after[field] !== undefined && !dequal(before[field], after[field]))
+      .map((field) => [field, { from: before[field], to: after[field] }]),
+  );
+}
