@@ -19,3 +19,7 @@ export const importOutcomeSchema = z.object({
   problems: z.array(importProblemSchema),
 });
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
+
+export const TABLE_FORMATS = ['xlsx', 'csv'] as const;
+export const tableFormatSchema = z.enum(TABLE_FORMATS);
+export type TableFormat = z.infer<typeof tableFormatSchema>;

@@ -1,0 +1,47 @@
+import { LIMITS } from '@loadgate/shared';
+import { findHeader, nameColumns } from './find-header';
+import { readDelimited } from './read-delimited';
+import { readWorkbook } from './read-workbook';
+import { type IsHeading, type Table, tooManyRows } from './table';
+import { TableError } from './table-error';
+
+const ZIP_SIGNATURE = '504b0304';
+// Both an .xls workbook and a password-protected .xlsx start so.
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+export interface ReadOptions {
+  /** Tells the headings from titles above them, and the right sheet from the others. */
+  isHeading: IsHeading;
+  sheet?: string;
+  headerRow?: number;
+}
+
+/** Reads CSV, TSV or XLSX, judged by content. Throws a `TableError` that says why a file cannot be read. */
+export async function readTable(bytes: Buffer, { isHeading, sheet, headerRow }: ReadOptions): Promise<Table> {
+  if (bytes.length > LIMITS.fileBytes)
+    throw new TableError('tableTooLarge', { limit: LIMITS.fileBytes / 2 ** 20 });
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) throw new TableError('tableOldWorkbook');
+  const format = signature === ZIP_SIGNATURE ? 'xlsx' : 'csv';
+  const content =
+    format === 'xlsx'
+      ? await readWorkbook(bytes, isHeading, sheet)
+      : { rows: await readDelimited(bytes, isHeading), sheets: [], sheet: null };
+  if (content.rows.length === 0) throw new TableError('tableEmpty');
+
+  const headerIndex = headerRow
+    ? content.rows.findIndex(({ number }) => number === headerRow)
+    : findHeader(content.rows, isHeading).index;
+  const header = content.rows[headerIndex];
+  if (!header) throw new TableError('tableNoSuchHeaderRow', { row: headerRow ?? 1 });
+  const rows = content.rows.slice(headerIndex + 1);
+  if (rows.length > LIMITS.importRows) throw tooManyRows();
+
+  let width = header.cells.length;
+  for (const row of rows) {
+    width = Math.max(width, row.cells.length);
+    // A workbook's cells cannot slip sideways.
+    if (format === 'csv' && row.cells.length > header.length) row.overflows = true;
+  }
+  return { ...content, format, columns: nameColumns(header.cells, width), headerRow: header.number, rows };
+}

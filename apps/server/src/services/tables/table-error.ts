@@ -1,0 +1,28 @@
+const STATUSES = {
+  tableTooLarge: 413,
+  tableTooManyRows: 413,
+  tableTooManyCells: 413,
+  tableTooWide: 413,
+  tableUnpacksTooLarge: 413,
+  tableOldWorkbook: 415,
+  tableOpenDocument: 415,
+  tableUnknownFormat: 415,
+  tableDamaged: 422,
+  tableEmpty: 422,
+  tableBrokenQuotes: 422,
+  tableNoSuchSheet: 422,
+  tableNoSuchHeaderRow: 422,
+} as const;
+
+/** Why a file cannot be read as a table. Its text is under `errors`, by code. */
+export class TableError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: keyof typeof STATUSES,
+    readonly values: Record<string, string | number> = {},
+  ) {
+    super(code);
+    this.status = STATUSES[code];
+  }
+}
