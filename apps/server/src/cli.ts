@@ -1,0 +1,41 @@
+import { translatorFor } from '@loadgate/shared';
+import { program } from 'commander';
+import { version } from '../package.json';
+import { createOrgCommand, resetPasswordCommand } from './commands/accounts';
+import { serveCommand } from './commands/serve';
+import { Refusal } from './services/refusal';
+import { StartupError } from './startup-error';
+
+program.name('loadgate').description('Pre-loading vehicle inspections').version(version);
+
+program
+  .command('serve')
+  .description('serve the API and the browser app')
+  .option('--demo', 'on an empty database, create a demo organisation and print its sign-ins')
+  .action(serveCommand);
+
+program
+  .command('create-org')
+  .description(
+    'create an organisation, its first branch and its admin; the password is ADMIN_PASSWORD, or generated',
+  )
+  .requiredOption('--name <name>', "the organisation's name")
+  .requiredOption('--admin-email <email>', "the admin's e-mail address")
+  .option('--language <code>', 'en, fr or ar', 'en')
+  .option('--timezone <zone>', "the first branch's time zone", 'UTC')
+  .action(createOrgCommand);
+
+program
+  .command('reset-password')
+  .description("set a user's password to ADMIN_PASSWORD, or to a generated one, and sign them out everywhere")
+  .requiredOption('--email <email>', "the user's e-mail address")
+  .action(resetPasswordCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof StartupError) program.error(error.message);
+  if (error instanceof Refusal)
+    program.error(translatorFor('en')(`errors.${error.code}`, { replace: error.options.values ?? {} }));
+  throw error;
+}

@@ -1,0 +1,11 @@
+import type { JobQueue, Resources } from '../context';
+
+export function startJobs(_resources: Resources): Promise<JobQueue> {
+  const nothing = () => Promise.resolve();
+  return Promise.resolve({
+    inspectionsAccepted: nothing,
+    reportsCompleted: nothing,
+    wake: () => undefined,
+    stop: nothing,
+  });
+}

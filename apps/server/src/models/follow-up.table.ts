@@ -1,0 +1,50 @@
+import type { ActionStatus, AlertKind, CorrectiveAction, Finding } from '@loadgate/shared';
+import { sql } from 'drizzle-orm';
+import { date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, recordColumns } from './columns';
+import { ownerColumns } from './inspections.table';
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: uuid().primaryKey(),
+    ...ownerColumns(),
+    inspectionId: uuid().notNull().unique(),
+    kind: text().$type<AlertKind>().notNull(),
+    createdAt: instant().notNull(),
+    recipients: text().array().notNull(),
+    acknowledgedBy: uuid(),
+    acknowledgedAt: instant(),
+  },
+  (table) => [
+    index('alerts_newest').on(table.orgId, table.createdAt, table.id),
+    index('alerts_branch').on(table.branchId, table.createdAt),
+    index('alerts_carrier').on(table.carrierId, table.createdAt),
+    index('alerts_open')
+      .on(table.orgId, table.branchId, table.carrierId)
+      .where(sql`acknowledged_at is null`),
+  ],
+);
+
+export const actions = pgTable(
+  'actions',
+  {
+    ...recordColumns(),
+    ...ownerColumns(),
+    inspectionId: uuid().notNull(),
+    pointId: text(),
+    finding: json().$type<Finding>(),
+    kind: text().$type<CorrectiveAction['kind']>().notNull(),
+    status: text().$type<ActionStatus>().notNull(),
+    ownerId: uuid(),
+    dueDate: date(),
+    note: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('actions_newest').on(table.orgId, table.createdAt, table.id),
+    index('actions_carrier').on(table.carrierId, table.createdAt),
+    index('actions_inspection').on(table.inspectionId),
+    index('actions_counts').on(table.orgId, table.status, table.kind, table.branchId, table.dueDate),
+  ],
+);

@@ -1,0 +1,178 @@
+import type { InspectionResult, LocalizedText, MediaEntry, Report } from '@loadgate/shared';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+/** What the access policy reads. */
+export const ownerColumns = () => ({
+  orgId: uuid().notNull(),
+  branchId: uuid().notNull(),
+  carrierId: uuid().notNull(),
+});
+
+const timeColumns = () => ({
+  /** The device's time, or the time of receipt where that is impossible. Lists are ordered by it. */
+  effectiveAt: instant().notNull(),
+  /** Its date in the branch's time zone. Periods are cut by it. */
+  day: date().notNull(),
+});
+
+/** What lists and filters need, kept narrow. No row is ever deleted, and its labels and result never change. */
+export const inspections = pgTable(
+  'inspections',
+  {
+    id: uuid().primaryKey(),
+    ...ownerColumns(),
+    ...timeColumns(),
+    depotId: uuid().notNull(),
+    vehicleId: uuid().notNull(),
+    trailerId: uuid(),
+    driverId: uuid().notNull(),
+    productId: uuid(),
+    templateId: uuid().notNull(),
+    templateVersion: integer().notNull(),
+    inspectorId: uuid().notNull(),
+    followsId: uuid(),
+    submittedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+    /** The id of the transaction that stored it or last changed one of its actions. With `pg_snapshot_xmin`, a cursor that misses no late commit. */
+    writtenIn: bigint({ mode: 'number' })
+      .notNull()
+      .default(sql`pg_current_xact_id()::text::bigint`),
+    result: text().$type<InspectionResult>().notNull(),
+    findingCount: integer().notNull(),
+    plate: text().notNull(),
+    plateKey: text().notNull(),
+    trailerPlate: text(),
+    trailerPlateKey: text(),
+    carrierName: text().notNull(),
+    driverName: text().notNull(),
+    depotName: text().notNull(),
+  },
+  (table) => [
+    index('inspections_newest').on(table.orgId, table.effectiveAt, table.id),
+    index('inspections_branch').on(table.branchId, table.effectiveAt),
+    index('inspections_carrier').on(table.carrierId, table.effectiveAt),
+    index('inspections_depot').on(table.depotId, table.effectiveAt),
+    index('inspections_vehicle').on(table.vehicleId, table.effectiveAt),
+    index('inspections_trailer')
+      .on(table.trailerId, table.effectiveAt)
+      .where(sql`trailer_id is not null`),
+    index('inspections_driver').on(table.driverId, table.effectiveAt),
+    index('inspections_product')
+      .on(table.productId, table.effectiveAt)
+      .where(sql`product_id is not null`),
+    index('inspections_template').on(table.templateId, table.effectiveAt),
+    index('inspections_inspector').on(table.inspectorId, table.effectiveAt),
+    index('inspections_result').on(table.orgId, table.result, table.effectiveAt),
+    index('inspections_plate').on(table.plateKey),
+    index('inspections_trailer_plate')
+      .on(table.trailerPlateKey)
+      .where(sql`trailer_plate_key is not null`),
+    index('inspections_follows')
+      .on(table.followsId)
+      .where(sql`follows_id is not null`),
+    index('inspections_written').on(table.orgId, table.writtenIn),
+    index('inspections_kpis').on(table.orgId, table.day, table.branchId, table.carrierId, table.result),
+  ],
+);
+
+export type InspectionContent = Pick<
+  Report,
+  | 'startedAt'
+  | 'lat'
+  | 'lng'
+  | 'comment'
+  | 'inspectorSig'
+  | 'driverSig'
+  | 'answers'
+  | 'findings'
+  | 'facts'
+  | 'evaluatedOn'
+  | 'deviceResult'
+  | 'follows'
+  | 'sheetRevisions'
+  | 'branchName'
+  | 'timezone'
+  | 'inspectorName'
+  | 'sentByName'
+  | 'languages'
+>;
+
+export const inspectionContents = pgTable('inspection_contents', {
+  inspectionId: uuid().primaryKey(),
+  /** Of the request, to tell a repeat from other content under the same id. */
+  requestHash: text().notNull(),
+  content: json().$type<InspectionContent>().notNull(),
+});
+
+/** The little that changes after receipt, kept apart so that no write touches the many indexes above. */
+export const reportStates = pgTable('report_states', {
+  inspectionId: uuid().primaryKey(),
+  missingFiles: integer().notNull(),
+  closedByName: text(),
+  pdfPath: text(),
+});
+
+/** The photos and signatures that an inspection lists. Paths are set once the bytes are stored. */
+export const inspectionFiles = pgTable(
+  'inspection_files',
+  {
+    inspectionId: uuid().notNull(),
+    id: uuid().notNull(),
+    position: integer().notNull(),
+    kind: text().$type<MediaEntry['kind']>().notNull(),
+    sha256: text().notNull(),
+    annotatedSha256: text(),
+    originalPath: text(),
+    annotatedPath: text(),
+  },
+  (table) => [primaryKey({ columns: [table.inspectionId, table.id] })],
+);
+
+/** A point with at least one NOK in an inspection, for the filter and the top 10. */
+export const nokPoints = pgTable(
+  'nok_points',
+  {
+    inspectionId: uuid().notNull(),
+    pointId: text().notNull(),
+    orgId: uuid().notNull(),
+    branchId: uuid().notNull(),
+    ...timeColumns(),
+    count: integer().notNull(),
+  },
+  (table) => [
+    index('nok_points_newest').on(table.orgId, table.pointId, table.effectiveAt, table.inspectionId),
+    index('nok_points_kpis').on(table.orgId, table.day, table.branchId, table.pointId, table.count),
+  ],
+);
+
+export type ReportValueKind =
+  'branchId' | 'depotId' | 'carrierId' | 'driverId' | 'templateId' | 'pointId' | 'plate';
+
+/** Each value that reports hold, once for every branch and carrier, so that a filter offers only what the user may see. */
+export const reportValues = pgTable(
+  'report_values',
+  {
+    ...ownerColumns(),
+    kind: text().$type<ReportValueKind>().notNull(),
+    value: text().notNull(),
+    /** A name that is in no particular language is under `und`. */
+    label: jsonb().$type<LocalizedText>().notNull(),
+    labelledAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.kind, table.value, table.branchId, table.carrierId] }),
+  ],
+);

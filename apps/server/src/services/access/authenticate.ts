@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import { perServer, type Resources } from '../../context';
+import type { Db } from '../../models/connection';
+import { prepared } from '../../models/prepared';
+import { sessionIdOf } from '../accounts/tokens';
+import { createBatcher } from '../batcher';
+import { Refusal } from '../refusal';
+import type { Caller } from './policy';
+
+type Account = Caller & { active: boolean };
+
+const selectAccounts = prepared<Account, { sessionIds: string[] }>(
+  'accounts_of_sessions',
+  sql`select u.id, s.id as "sessionId", u.org_id as "orgId", u.role, u.email, u.display_name as "displayName",
+             u.branch_ids as "branchIds", u.carrier_id as "carrierId", u.language, u.active,
+             o.default_language as "defaultLanguage"
+      from sessions s join users u on u.id = s.user_id join organisations o on o.id = u.org_id
+      where s.id = any(${sql.placeholder('sessionIds')}::uuid[]) and s.expires_at > now() and u.deleted_at is null`,
+);
+
+/** The account behind each session, in order; none where the session has ended. */
+export async function accountsOf(db: Db, sessionIds: string[]): Promise<(Account | undefined)[]> {
+  const accounts = new Map(
+    (await selectAccounts(db, { sessionIds })).map((account) => [account.sessionId, account]),
+  );
+  return sessionIds.map((id) => accounts.get(id));
+}
+
+// Nothing is cached: requests that arrive together only share the query.
+const accountReader = perServer(({ db }: Resources) =>
+  createBatcher({ run: (sessionIds: string[]) => accountsOf(db, sessionIds), maxItems: 200, maxRunning: 2 }),
+);
+
+export function admit(account: Account | undefined): Caller {
+  if (!account) throw new Refusal(401, 'notSignedIn');
+  if (!account.active) throw new Refusal(403, 'accountDisabled');
+  return account;
+}
+
+/** The token only names a session. Role and branches are read now, so a change takes effect at once. */
+export async function authenticate(ctx: Resources, accessToken: string): Promise<Caller> {
+  const sessionId = sessionIdOf(ctx, accessToken);
+  return admit(sessionId ? await accountReader(ctx)(sessionId) : undefined);
+}

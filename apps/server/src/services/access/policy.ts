@@ -1,0 +1,88 @@
+import { type Language, MANAGERS, type Role } from '@loadgate/shared';
+import { and, arrayContains, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { branches, users } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { notFound } from '../refusal';
+
+/** The signed-in user, as their record stands at this request. */
+export interface Caller {
+  id: string;
+  sessionId: string;
+  orgId: string;
+  role: Role;
+  email: string;
+  displayName: string;
+  /** Ask the policy rather than this list: an admin works in every branch, whatever it holds. */
+  branchIds: string[];
+  carrierId: string | null;
+  language: Language;
+  /** The organisation's. */
+  defaultLanguage: Language;
+}
+
+/** Inspections, and all that follows from one. */
+export interface Owned<Value = string> {
+  orgId: Value;
+  branchId: Value;
+  carrierId: Value;
+}
+
+const allOf = (...conditions: (SQL | undefined)[]) => and(...conditions) ?? sql`false`;
+
+/** For what belongs to a branch and is for staff only, such as depots. */
+export function inBranchesOf(caller: Caller, table: Omit<Owned<PgColumn>, 'carrierId'>): SQL {
+  if (caller.role === 'carrier') return sql`false`;
+  return allOf(
+    eq(table.orgId, caller.orgId),
+    caller.role === 'admin' ? undefined : inArray(table.branchId, caller.branchIds),
+  );
+}
+
+export function worksIn(caller: Caller, { orgId, branchId }: Omit<Owned, 'carrierId'>): boolean {
+  if (orgId !== caller.orgId || caller.role === 'carrier') return false;
+  return caller.role === 'admin' || caller.branchIds.includes(branchId);
+}
+
+/** Staff see their branches' rows, and a carrier user their carrier's. `canSee` says the same of a loaded row. */
+export function visibleTo(caller: Caller, table: Owned<PgColumn>): SQL {
+  if (caller.role !== 'carrier') return inBranchesOf(caller, table);
+  return caller.carrierId
+    ? allOf(eq(table.orgId, caller.orgId), eq(table.carrierId, caller.carrierId))
+    : sql`false`;
+}
+
+export function canSee(caller: Caller, row: Owned): boolean {
+  if (caller.role !== 'carrier') return worksIn(caller, row);
+  return row.orgId === caller.orgId && row.carrierId === caller.carrierId;
+}
+
+/** Alerts are pushed to the branch's managers and to the carrier's users. `alertAudience` finds the same people. */
+export const hearsOf = (caller: Caller, alert: Owned) => caller.role !== 'inspector' && canSee(caller, alert);
+
+export const alertAudience = (alert: Owned): SQL =>
+  allOf(
+    eq(users.orgId, alert.orgId),
+    eq(users.active, true),
+    isNull(users.deletedAt),
+    or(
+      eq(users.role, 'admin'),
+      and(eq(users.role, 'manager'), arrayContains(users.branchIds, [alert.branchId])),
+      and(eq(users.role, 'carrier'), eq(users.carrierId, alert.carrierId)),
+    ),
+  );
+
+export const isManager = (caller: Caller) => MANAGERS.includes(caller.role);
+
+export const branchesOf = (caller: Caller): SQL =>
+  allOf(inBranchesOf(caller, { orgId: branches.orgId, branchId: branches.id }), isNull(branches.deletedAt));
+
+/** The branch, if the caller works in it; otherwise 404, naming the field that cited it. */
+export async function requireBranch(db: Db, caller: Caller, branchId: string, field = 'branchId') {
+  const [branch] = await db
+    .select()
+    .from(branches)
+    .where(and(branchesOf(caller), eq(branches.id, branchId)));
+  if (!branch) throw notFound(field);
+  return branch;
+}

@@ -1,0 +1,94 @@
+import type { Branch, Page, Routes } from '@loadgate/shared';
+import { and, arrayContains, eq, isNull, ne, sql } from 'drizzle-orm';
+import { branches, users } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { inspections } from '../../models/inspections.table';
+import { depots } from '../../models/master-data.table';
+import { branchesOf, type Caller, requireBranch } from '../access/policy';
+import { keyset } from '../paging';
+import { found, Refusal, requireRevision } from '../refusal';
+import type { BodyOf, QueryOf } from '../request-types';
+import { asStored, nextRevision } from '../stored';
+import { changeAccounts } from './account-lock';
+
+type BranchRoutes = Routes['branches'];
+
+export async function listBranches(
+  db: Db,
+  caller: Caller,
+  query: QueryOf<BranchRoutes['list']>,
+): Promise<Page<Branch>> {
+  const paging = keyset(query, {
+    by: [
+      [branches.name, 'text'],
+      [branches.id, 'uuid'],
+    ],
+  });
+  const rows = await db
+    .select()
+    .from(branches)
+    .where(and(branchesOf(caller), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows.map(asStored), ({ name, id }) => [name, id]);
+}
+
+export const readBranch = async (db: Db, caller: Caller, id: string): Promise<Branch> =>
+  asStored(await requireBranch(db, caller, id, 'id'));
+
+export async function createBranch(
+  db: Db,
+  { orgId }: Caller,
+  fields: BodyOf<BranchRoutes['create']>,
+): Promise<Branch> {
+  const [branch] = await db
+    .insert(branches)
+    .values({ ...fields, orgId })
+    .returning();
+  return asStored(found(branch));
+}
+
+export function updateBranch(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { revision, ...fields }: BodyOf<BranchRoutes['update']>,
+): Promise<Branch> {
+  return changeAccounts(db, caller.orgId, async (tx) => {
+    requireRevision(await readBranch(tx, caller, id), revision);
+    const [branch] = await tx
+      .update(branches)
+      .set({ ...fields, ...nextRevision(branches) })
+      .where(eq(branches.id, id))
+      .returning();
+    return asStored(found(branch));
+  });
+}
+
+export function removeBranch(db: Db, caller: Caller, id: string): Promise<Branch> {
+  return changeAccounts(db, caller.orgId, async (tx) => {
+    const branch = await readBranch(tx, caller, id);
+    const members = and(eq(users.orgId, caller.orgId), arrayContains(users.branchIds, [id]));
+    const uses = {
+      depots: await tx.$count(
+        depots,
+        and(eq(depots.orgId, caller.orgId), eq(depots.branchId, id), isNull(depots.deletedAt)),
+      ),
+      users: await tx.$count(users, and(members, ne(users.role, 'admin'), isNull(users.deletedAt))),
+      reports: await tx.$count(inspections, eq(inspections.branchId, id)),
+    };
+    if (Object.values(uses).some((count) => count > 0))
+      throw new Refusal(409, 'branchInUse', { values: uses, details: uses });
+    if ((await tx.$count(branches, branchesOf(caller))) === 1) throw new Refusal(409, 'lastBranch');
+
+    await tx
+      .update(branches)
+      .set({ deletedAt: new Date(), ...nextRevision(branches) })
+      .where(eq(branches.id, id));
+    await tx
+      .update(users)
+      .set({ branchIds: sql`array_remove(${users.branchIds}, ${id})` })
+      .where(members);
+    return branch;
+  });
+}

@@ -1,0 +1,44 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Resources } from '../../context';
+import { users } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import type { Caller } from '../access/policy';
+import { hashPassword } from '../passwords';
+import { Refusal } from '../refusal';
+import { checkPassword, endSessions } from './sessions';
+import { forgetFailures } from './sign-in-limits';
+
+/** Also signs the user out everywhere, except in the session that made the change. */
+export async function storePassword(
+  tx: Db,
+  user: { id: string; email: string },
+  passwordHash: string,
+  keptSessionId?: string,
+) {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+  await endSessions(tx, user.id, keptSessionId);
+  await forgetFailures(tx, user.email);
+}
+
+export async function changePassword(
+  ctx: Resources,
+  caller: Caller,
+  change: { currentPassword: string; newPassword: string; address: string },
+) {
+  if (!(await checkPassword(ctx, { email: caller.email, address: change.address }, change.currentPassword))) {
+    throw new Refusal(422, 'wrongPassword', { field: 'currentPassword' });
+  }
+  const passwordHash = await hashPassword(change.newPassword);
+  await ctx.db.transaction((tx) => storePassword(tx, caller, passwordHash, caller.sessionId));
+}
+
+/** For the operator. Returns whether there is such an account. */
+export async function resetPassword(db: Db, email: string, password: string): Promise<boolean> {
+  const passwordHash = await hashPassword(password);
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.email, email), isNull(users.deletedAt)));
+  if (user) await db.transaction((tx) => storePassword(tx, user, passwordHash));
+  return user !== undefined;
+}

@@ -1,0 +1,33 @@
+import type { Language, Profile } from '@loadgate/shared';
+import { eq } from 'drizzle-orm';
+import { branches, organisations, users } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { branchesOf, type Caller } from '../access/policy';
+import { found } from '../refusal';
+import { asStored, nextRevision } from '../stored';
+
+export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
+  const [[row], ownBranches] = await Promise.all([
+    db
+      .select()
+      .from(users)
+      .innerJoin(organisations, eq(organisations.id, users.orgId))
+      .where(eq(users.id, caller.id)),
+    db.select().from(branches).where(branchesOf(caller)).orderBy(branches.name, branches.id),
+  ]);
+  const { users: user, organisations: organisation } = found(row);
+  return {
+    user: { ...asStored(user), branchIds: ownBranches.map(({ id }) => id) },
+    organisation,
+    branches: ownBranches.map(asStored),
+    serverTime: new Date().toISOString(),
+  };
+}
+
+export async function setLanguage(db: Db, caller: Caller, language: Language): Promise<Profile> {
+  await db
+    .update(users)
+    .set({ language, ...nextRevision(users) })
+    .where(eq(users.id, caller.id));
+  return readProfile(db, caller);
+}

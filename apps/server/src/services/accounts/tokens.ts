@@ -1,0 +1,40 @@
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { z } from 'zod';
+import { perServer, type Resources } from '../../context';
+import type { Db } from '../../models/connection';
+import { installation } from '../../models/sign-in.table';
+import { found } from '../refusal';
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+/** Made on first start and kept in the database, so that every server on it accepts the others' tokens. */
+export async function loadSigningSecret(db: Db): Promise<string> {
+  await db.insert(installation).values({ signingSecret: randomToken() }).onConflictDoNothing();
+  const [row] = await db.select().from(installation);
+  return found(row).signingSecret;
+}
+
+const jwt = perServer(({ signingSecret: key, config }: Resources) => ({
+  sign: createSigner({ key, algorithm: 'HS256', expiresIn: config.ACCESS_TOKEN_SECONDS * 1000 }),
+  verify: createVerifier({ key, algorithms: ['HS256'], requiredClaims: ['exp'] }),
+}));
+
+export const signAccessToken = (ctx: Resources, session: { id: string; userId: string }) =>
+  jwt(ctx).sign({ sub: session.userId, sid: session.id });
+
+const claimsSchema = z.object({ sid: z.guid() });
+
+export function sessionIdOf(ctx: Resources, accessToken: string): string | undefined {
+  try {
+    return claimsSchema.parse(jwt(ctx).verify(accessToken)).sid;
+  } catch {
+    return undefined;
+  }
+}
+
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
+
+/** The same token always has the same successor, so a refresh can be repeated when its reply is lost. */
+export const successorOf = ({ signingSecret }: Resources, refreshToken: string) =>
+  createHmac('sha256', `refresh:${signingSecret}`).update(refreshToken).digest('base64url');
