@@ -47,4 +47,5 @@ export * from './wording/bidi';
 export * from './wording/field-errors';
 export * from './wording/formats';
 export * from './wording/inspection-wording';
+export * from './wording/record-wording';
 export * from './wording/report-wording';

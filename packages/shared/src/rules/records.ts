@@ -40,3 +40,23 @@ export function changedFields(kind: RecordKind, before: AnyFields, after: AnyFie
       .map((field) => [field, { from: before[field], to: after[field] }]),
   );
 }
+
+/** `key` names a text under `field.custom`. */
+export interface RecordProblem {
+  path: (string | number)[];
+  key: 'halfPosition' | 'documentTwice' | 'nameInOneLanguage';
+}
+
+/** What a record's schema cannot say field by field. Forms, the server and imports all ask. */
+export function recordProblems({ lat, lng, name, documents = [] }: AnyFields): RecordProblem[] {
+  const problems: RecordProblem[] = [];
+  if ((lat === null) !== (lng === null))
+    problems.push({ path: [lat === null ? 'lat' : 'lng'], key: 'halfPosition' });
+  if (typeof name === 'object' && !localize(name, []))
+    problems.push({ path: ['name'], key: 'nameInOneLanguage' });
+  documents.forEach(({ typeId }, index) => {
+    if (documents.findIndex((other) => other.typeId === typeId) < index)
+      problems.push({ path: ['documents', index, 'typeId'], key: 'documentTwice' });
+  });
+  return problems;
+}

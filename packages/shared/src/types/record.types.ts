@@ -99,11 +99,10 @@ export const recordChangeSchema = z.object({
 });
 export type RecordChange = z.infer<typeof recordChangeSchema>;
 
+export const RECORD_USERS = ['inspections', 'vehicles', 'drivers', 'carriers', 'users'] as const;
+
 /** How many of each cite a record. Those with none are left out. */
-export const recordUsesSchema = z.partialRecord(
-  z.enum(['inspections', 'vehicles', 'drivers', 'carriers', 'users', 'templates']),
-  z.int(),
-);
+export const recordUsesSchema = z.partialRecord(z.enum(RECORD_USERS), z.int());
 export type RecordUses = z.infer<typeof recordUsesSchema>;
 
 export const bulkActionSchema = z.object({

@@ -1,0 +1,62 @@
+import type { MasterKind } from '@loadgate/shared';
+import { and, eq, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { users } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { actions, alerts } from '../../models/follow-up.table';
+import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
+import { nextRevision } from '../stored';
+import { INSPECTION_LINKS } from './record-links';
+
+interface Move {
+  orgId: string;
+  kind: MasterKind;
+  fromId: string;
+  toId: string;
+  toName: string;
+}
+
+const FILTER_OF: Partial<Record<MasterKind, ReportValueKind>> = {
+  carriers: 'carrierId',
+  drivers: 'driverId',
+  depots: 'depotId',
+};
+
+/** The report filters stop offering the duplicate, and offer the survivor wherever they did. */
+async function moveFilterChoices(tx: Db, { orgId, kind, fromId, toId, toName }: Move) {
+  const filter = FILTER_OF[kind];
+  if (!filter) return;
+  const isChoice = sql`(kind = ${filter} and value = ${fromId})`;
+  const isOwner = kind === 'carriers' ? sql`carrier_id = ${fromId}` : sql`false`;
+  await tx.execute(sql`
+    with gone as (delete from ${reportValues} where org_id = ${orgId} and (${isChoice} or ${isOwner}) returning *)
+    insert into ${reportValues} (org_id, branch_id, carrier_id, kind, value, label)
+    select org_id, branch_id, case when ${isOwner} then ${toId}::uuid else carrier_id end, kind,
+      case when ${isChoice} then ${toId}::text else value end,
+      case when ${isChoice} then jsonb_build_object('und', ${toName}::text) else label end
+    from gone on conflict do nothing`);
+}
+
+/** Files a duplicate's reports under the survivor. Their facts, plates and names stay as they were. */
+export async function moveReports(tx: Db, move: Move) {
+  const { orgId, kind, fromId, toId } = move;
+  // A renewed `written_in` makes tablets fetch the survivor's history again.
+  const renewed = kind === 'vehicles' ? sql`, written_in = default` : sql``;
+  for (const column of INSPECTION_LINKS[kind]) {
+    await tx.execute(sql`
+      update ${inspections} set ${sql.identifier(toSnakeCase(column.name))} = ${toId} ${renewed}
+      where ${inspections.orgId} = ${orgId} and ${column} = ${fromId}`);
+  }
+  await moveFilterChoices(tx, move);
+  if (kind !== 'carriers') return;
+
+  for (const table of [alerts, actions])
+    await tx
+      .update(table)
+      .set({ carrierId: toId })
+      .where(and(eq(table.orgId, orgId), eq(table.carrierId, fromId)));
+  await tx
+    .update(users)
+    .set({ carrierId: toId, ...nextRevision(users) })
+    .where(and(eq(users.orgId, orgId), eq(users.carrierId, fromId)));
+}

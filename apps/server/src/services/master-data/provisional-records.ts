@@ -1,0 +1,70 @@
+import { plateKey, searchKey, type FieldsOf, type Submission, type VehicleFacts } from '@loadgate/shared';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../models/connection';
+import { carriers, drivers, vehicles } from '../../models/master-data.table';
+import { takeChangeNumber } from '../change-number';
+import { liveIn, selectRecords, tableOf } from './record-store';
+import { writeRecords, type Change } from './record-writer';
+
+type Cited = Pick<Submission, 'vehicleId' | 'trailerId' | 'driverId' | 'carrierId' | 'facts'>;
+
+// An inspector vouches for no document, and blocks and approves nothing.
+const UNVERIFIED = { documents: [], blockedReason: null, provisional: true, archived: false };
+
+async function adopt<Kind extends 'vehicles' | 'drivers'>(
+  change: Change,
+  kind: Kind,
+  id: string,
+  fields: FieldsOf<Kind>,
+  twinId: string | undefined,
+) {
+  const table = tableOf(kind);
+  const [taken] = await change.tx.select({ id: table.id }).from(table).where(eq(table.id, id));
+  if (taken) return;
+  const removal = twinId === undefined ? undefined : { mergedIntoId: twinId };
+  await writeRecords(change, kind, [{ id, fields, removal }], 'gate');
+}
+
+async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrierId: string) {
+  const [twin] = await selectRecords(
+    change.tx,
+    'vehicles',
+    and(liveIn('vehicles', change.orgId), eq(vehicles.plateKey, plateKey(facts.plate))),
+  );
+  const fields = { ...facts, ...UNVERIFIED, carrierId, usualTrailerId: null, usualDriverId: null };
+  await adopt(change, 'vehicles', id, fields, twin?.id);
+}
+
+/** Namesakes exist, and so do licence numbers such as "none": only both together make the same driver. */
+async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers'>) {
+  const namesakes = await selectRecords(
+    change.tx,
+    'drivers',
+    and(liveIn('drivers', change.orgId), eq(drivers.sortKey, searchKey(fields.fullName))),
+  );
+  const twin = namesakes.find(({ licenceNo }) => searchKey(licenceNo) === searchKey(fields.licenceNo));
+  await adopt(change, 'drivers', id, fields, twin?.id);
+}
+
+/**
+ * Gives a row to each vehicle, trailer or driver that was typed in at the gate: a provisional record, or, where the
+ * organisation already knows them, a tombstone that points to the known record. It waits for other master data
+ * writes, so call it only when a cited id has no row.
+ */
+export async function adoptProvisionalRecords(tx: Db, orgId: string, inspectorId: string, cited: Cited) {
+  if (!cited.facts) return;
+  const { vehicle, trailer, driver } = cited.facts;
+  if (!vehicle.provisional && !trailer?.provisional && !driver.provisional) return;
+
+  const change = { tx, orgId, authorId: inspectorId, changeNumber: await takeChangeNumber(tx, orgId) };
+  const [carrier] = await tx
+    .select({ id: carriers.id, mergedIntoId: carriers.mergedIntoId })
+    .from(carriers)
+    .where(and(eq(carriers.orgId, orgId), eq(carriers.id, cited.carrierId)));
+  if (!carrier) return;
+  const carrierId = carrier.mergedIntoId ?? carrier.id;
+
+  if (vehicle.provisional) await adoptUnit(change, cited.vehicleId, vehicle, carrierId);
+  if (trailer?.provisional && cited.trailerId) await adoptUnit(change, cited.trailerId, trailer, carrierId);
+  if (driver.provisional) await adoptDriver(change, cited.driverId, { ...driver, ...UNVERIFIED, carrierId });
+}

@@ -1,0 +1,62 @@
+import { plateKey, recordProblems, type AnyFields, type RecordKind } from '@loadgate/shared';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Db } from '../../models/connection';
+import { vehicles } from '../../models/master-data.table';
+import { ownerOfPath } from '../access/media-paths';
+import { requireBranch, type Caller } from '../access/policy';
+import { Refusal, unknownReference } from '../refusal';
+import { citationsOf } from './record-links';
+import { isOneOf, liveIn, selectRecords, tableOf } from './record-store';
+
+const breaks = (
+  field: string,
+  key: 'ownTrailer' | 'scanUnknown' | ReturnType<typeof recordProblems>[number]['key'],
+) => new Refusal(422, 'invalidRequest', { fields: { [field]: (t) => t(`field.custom.${key}`) } });
+
+async function requireFreePlate(tx: Db, orgId: string, id: string, plate: string) {
+  const [holder] = await selectRecords(
+    tx,
+    'vehicles',
+    and(liveIn('vehicles', orgId), eq(vehicles.plateKey, plateKey(plate)), ne(vehicles.id, id)),
+  );
+  if (!holder) return;
+  const details = { id: holder.id, plate: holder.plate, archived: holder.archived };
+  throw new Refusal(409, 'plateExists', { field: 'plate', details });
+}
+
+async function requireCited(tx: Db, orgId: string, fields: AnyFields) {
+  const citations = citationsOf(fields);
+  const kinds = new Set<RecordKind>(citations.map(({ kind }) => kind));
+  for (const kind of kinds) {
+    const table = tableOf(kind);
+    const cited = citations.filter((citation) => citation.kind === kind);
+    const rows = await tx
+      .select({ id: table.id })
+      .from(table)
+      .where(
+        and(
+          liveIn(kind, orgId),
+          isOneOf(
+            table.id,
+            cited.map(({ id }) => id),
+          ),
+        ),
+      );
+    const unknown = cited.find(({ id }) => !rows.some((row) => row.id === id));
+    if (unknown) throw unknownReference(unknown.path);
+  }
+}
+
+/** Refuses a record that breaks a rule, cites what is not the organisation's, or takes another's plate. */
+export async function checkRecord(tx: Db, caller: Caller, id: string, fields: AnyFields) {
+  const [problem] = recordProblems(fields);
+  if (problem) throw breaks(problem.path.join('.'), problem.key);
+  if (fields.plate && fields.usualTrailerId === id) throw breaks('usualTrailerId', 'ownTrailer');
+  fields.documents?.forEach(({ scanPath }, index) => {
+    if (scanPath && ownerOfPath(scanPath).orgId !== caller.orgId)
+      throw breaks(`documents.${index}.scanPath`, 'scanUnknown');
+  });
+  if (fields.branchId) await requireBranch(tx, caller, fields.branchId);
+  await requireCited(tx, caller.orgId, fields);
+  if (fields.plate) await requireFreePlate(tx, caller.orgId, id, fields.plate);
+}

@@ -1,0 +1,133 @@
+import { createHash } from 'node:crypto';
+import {
+  answerKey,
+  idSchema,
+  type Finding,
+  type HistoryPage,
+  type Routes,
+  type VehicleHistory,
+} from '@loadgate/shared';
+import { and, desc, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Db } from '../../models/connection';
+import { actions } from '../../models/follow-up.table';
+import { inspections } from '../../models/inspections.table';
+import { vehicles } from '../../models/master-data.table';
+import { inBranchesOf, type Caller } from '../access/policy';
+import { isOneOf, isoInstant, liveIn } from '../master-data/record-store';
+import type { QueryOf } from '../request-types';
+import { readCursor, readSyncState, writeCursor } from './cursor';
+
+const PAGE_SIZE = 1000;
+const MOST_DEFECTS = 50;
+
+/**
+ * Intake takes no lock and no number for this. Its rows carry their transaction's id, and a round ends at `to`, the
+ * oldest transaction still running when it began. The next round starts there, so a late commit is never missed.
+ */
+const positionSchema = z.object({
+  scope: z.string(),
+  from: z.int().optional(),
+  round: z.object({ to: z.int(), after: idSchema }).optional(),
+});
+
+async function oldestRunningTransaction(db: Db): Promise<number> {
+  const { rows } = await db.execute<{ id: string }>(
+    sql`select pg_snapshot_xmin(pg_current_snapshot())::text as id`,
+  );
+  return Number(rows[0]?.id);
+}
+
+/** The vehicles and trailers of the inspections written since a transaction. A change of an action counts as one. */
+function touchedSince(caller: Caller, from: number): SQL {
+  // Rows restored from another database may carry ids that this one has yet to reach.
+  const newest = sql`(select pg_snapshot_xmax(pg_current_snapshot())::text::bigint)`;
+  return sql`${vehicles.id} = any(array(
+    select distinct unnest(array[${inspections.vehicleId}, ${inspections.trailerId}]) from ${inspections}
+    where ${inBranchesOf(caller, inspections)} and ${inspections.writtenIn} between ${from} and ${newest}))`;
+}
+
+async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limit: number) {
+  const lastAs = (column: PgColumn) => sql`(
+    select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} from ${inspections}
+    where ${column} = ${vehicles.id} and ${inBranchesOf(caller, inspections)}
+    order by ${inspections.effectiveAt} desc, ${inspections.receivedAt} desc limit 1)`;
+  const { rows } = await db.execute<Omit<VehicleHistory, 'openDefects'>>(sql`
+    select ${vehicles.id}, ${inspections.id} as "inspectionId", ${inspections.result},
+      ${isoInstant(inspections.effectiveAt)} as "submittedAt"
+    from ${vehicles}, lateral (
+      ${lastAs(inspections.vehicleId)} union all ${lastAs(inspections.trailerId)}
+      order by effective_at desc, received_at desc limit 1
+    ) ${inspections}
+    where ${and(liveIn('vehicles', caller.orgId), wanted)}
+    order by ${vehicles.id} limit ${limit}`);
+  return rows;
+}
+
+/** What master data says is left out, since Step 1 shows it as it stands today. */
+async function openDefects(
+  db: Db,
+  caller: Caller,
+  vehicleIds: string[],
+): Promise<Map<string, Map<string, Finding>>> {
+  const defects = new Map(vehicleIds.map((id) => [id, new Map<string, Finding>()]));
+  if (vehicleIds.length === 0) return defects;
+  const rows = await db
+    .select({ finding: actions.finding, vehicle: inspections.vehicleId, trailer: inspections.trailerId })
+    .from(actions)
+    .innerJoin(inspections, eq(inspections.id, actions.inspectionId))
+    .where(
+      and(
+        inBranchesOf(caller, actions),
+        inArray(actions.status, ['open', 'inProgress']),
+        or(isOneOf(inspections.vehicleId, vehicleIds), isOneOf(inspections.trailerId, vehicleIds)),
+      ),
+    )
+    .orderBy(desc(inspections.effectiveAt), actions.id);
+  for (const { finding, ...units } of rows) {
+    if (finding?.kind !== 'answer') continue;
+    // A point that is not about one unit may be about either.
+    const about = finding.repeat?.unit ? [units[finding.repeat.unit]] : Object.values(units);
+    const key = answerKey(finding.pointId, finding.instance);
+    for (const known of about.map((id) => defects.get(id ?? '')))
+      if (known && !known.has(key)) known.set(key, finding);
+  }
+  return defects;
+}
+
+const worstFirst = (findings: Iterable<Finding> = []) =>
+  [...findings].sort((one, other) => Number(other.critical) - Number(one.critical)).slice(0, MOST_DEFECTS);
+
+export async function syncHistory(
+  db: Db,
+  caller: Caller,
+  { since, limit = PAGE_SIZE }: QueryOf<Routes['sync']['history']>,
+): Promise<HistoryPage> {
+  const { epoch } = await readSyncState(db, caller.orgId);
+  const branches = caller.role === 'admin' ? 'all' : caller.branchIds.toSorted().join();
+  const scope = createHash('sha256').update(`${epoch} ${branches}`).digest('base64url').slice(0, 22);
+  const oldest = await oldestRunningTransaction(db);
+  const sent = readCursor(positionSchema, since);
+  const resumes = sent?.scope === scope && (sent.round?.to ?? sent.from ?? 0) <= oldest;
+  const { from, round }: Partial<z.infer<typeof positionSchema>> = resumes ? sent : {};
+
+  const wanted = and(
+    from === undefined ? undefined : touchedSince(caller, from),
+    round && gt(vehicles.id, round.after),
+  );
+  const rows = await lastResults(db, caller, wanted, limit);
+  const defects = await openDefects(
+    db,
+    caller,
+    rows.map(({ id }) => id),
+  );
+  const to = round?.to ?? oldest;
+  const last = rows[limit - 1];
+  return {
+    items: rows.map((row) => ({ ...row, openDefects: worstFirst(defects.get(row.id)?.values()) })),
+    cursor: writeCursor(last ? { scope, from, round: { to, after: last.id } } : { scope, from: to }),
+    hasMore: last !== undefined,
+    reset: !!since && !resumes,
+  };
+}

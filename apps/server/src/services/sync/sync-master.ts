@@ -1,0 +1,136 @@
+import {
+  idSchema,
+  type MasterPage,
+  type MasterRecords,
+  type Routes,
+  type SyncEntity,
+} from '@loadgate/shared';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from '../../models/connection';
+import { requireBranch, type Caller } from '../access/policy';
+import type { QueryOf } from '../request-types';
+import { readCursor, readSyncState, writeCursor } from './cursor';
+import { MASTER_SOURCES, type MasterSource } from './master-sources';
+
+const PAGE_SIZE = 2000;
+
+const changeNumberSchema = z.int().min(0);
+
+/**
+ * A round sends, kind by kind, every row numbered above `from`, in the order of those numbers. It ends at `to`, the
+ * organisation's number when it began: a row that changes meanwhile is numbered above that, so the next round has it.
+ */
+const roundSchema = z.object({
+  to: changeNumberSchema,
+  source: z.int().min(0),
+  after: z.tuple([changeNumberSchema, idSchema]).optional(),
+});
+type Round = z.infer<typeof roundSchema>;
+
+const positionSchema = z.object({
+  epoch: z.string(),
+  branchId: z.string(),
+  from: changeNumberSchema,
+  round: roundSchema.optional(),
+});
+type Position = z.infer<typeof positionSchema>;
+
+type Row<Entity extends SyncEntity> = {
+  id: string;
+  number: number;
+  record: MasterRecords[Entity][number] | null;
+};
+
+async function readRows(
+  db: Db,
+  orgId: string,
+  source: MasterSource,
+  { branchId, from }: Position,
+  round: Round,
+  limit: number,
+) {
+  const { table } = source;
+  const held = and(sql`${table.deletedAt} is null`, source.held?.(branchId));
+  const wanted = and(
+    eq(table.orgId, orgId),
+    round.after
+      ? sql`(${table.changeNumber}, ${table.id}) > (${round.after[0]}::bigint, ${round.after[1]}::uuid)`
+      : gt(table.changeNumber, from),
+    source.known?.(branchId),
+    // A first round need not remove what went before it began.
+    from === 0 ? sql`(${held} or ${table.changeNumber} > ${round.to})` : undefined,
+  );
+  // The page is chosen first, so that whatever the plan, only its rows are turned into JSON.
+  const { rows } = await db.execute<Row<SyncEntity>>(sql`
+    select ${table.id}, ${table.changeNumber}::float8 as number, case when ${held} then ${source.record} end as record
+    from (select * from ${table} where ${wanted} order by ${table.changeNumber}, ${table.id} limit ${limit}) ${table}
+    order by ${table.changeNumber}, ${table.id}`);
+  return rows;
+}
+
+type Content = MasterRecords & Pick<MasterPage, 'removed'>;
+
+/** Adds rows to `content` until it is full. Returns where the round has got to, or nothing once it is over. */
+async function fillPage(
+  db: Db,
+  orgId: string,
+  content: Content,
+  position: Position,
+  start: Round,
+  size: number,
+) {
+  let room = size;
+  for (const [index, source] of MASTER_SOURCES.entries()) {
+    if (index < start.source) continue;
+    const round = index === start.source ? start : { to: start.to, source: index };
+    if (room <= 0) return round;
+    const limit = Math.ceil(room / source.weight);
+    const rows = await readRows(db, orgId, source, position, round, limit);
+    const records: unknown[] = content[source.entity];
+    for (const { id, record } of rows) {
+      if (record) records.push(record);
+      else content.removed.push({ entity: source.entity, id });
+    }
+    const last = rows[limit - 1];
+    if (last) return { ...round, after: [last.number, last.id] } satisfies Round;
+    room -= rows.length * source.weight;
+  }
+  return undefined;
+}
+
+export async function syncMaster(
+  db: Db,
+  caller: Caller,
+  { branchId, since, limit = PAGE_SIZE }: QueryOf<Routes['sync']['master']>,
+): Promise<MasterPage> {
+  await requireBranch(db, caller, branchId);
+  const { epoch, changeNumber } = await readSyncState(db, caller.orgId);
+  const sent = readCursor(positionSchema, since);
+  // A number from the future means that the database was put back to an earlier copy.
+  const resumes =
+    sent?.epoch === epoch && sent.branchId === branchId && (sent.round?.to ?? sent.from) <= changeNumber;
+  const position: Position = resumes ? sent : { epoch, branchId, from: 0 };
+  const start = position.round ?? { to: changeNumber, source: 0 };
+
+  const content: Content = {
+    vehicles: [],
+    carriers: [],
+    depots: [],
+    drivers: [],
+    products: [],
+    documentTypes: [],
+    templates: [],
+    sheets: [],
+    removed: [],
+  };
+  const idle = !position.round && position.from === changeNumber;
+  const round = idle ? undefined : await fillPage(db, caller.orgId, content, position, start, limit);
+  return {
+    ...content,
+    cursor: writeCursor({ epoch, branchId, from: round ? position.from : start.to, round }),
+    hasMore: round !== undefined || start.to < changeNumber,
+    reset: !!since && !resumes,
+    serverTime: new Date().toISOString(),
+  };
+}
