@@ -1,0 +1,5 @@
+export { device } from './device';
+export * from './inspections';
+export * from './master-data';
+export * from './session';
+export { useFileUri } from './useFileUri';

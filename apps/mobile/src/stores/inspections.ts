@@ -1,0 +1,45 @@
+import type { Draft, LocalInspection, QueueState } from '@loadgate/offline';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { device } from './device';
+import { useSession } from './session';
+
+const useUserId = () => useSession(({ user }) => user?.id);
+
+/** The current user's, newest first. */
+export function useDrafts(): Draft[] {
+  const userId = useUserId();
+  return useStore(
+    device().drafts.stored.store,
+    useShallow(({ items }) =>
+      Object.values(items)
+        .filter(({ authorId }) => authorId === userId)
+        .sort((a, b) => b.startedAt.localeCompare(a.startedAt)),
+    ),
+  );
+}
+
+/** Undefined once it is submitted or discarded, and for someone else's. */
+export function useDraft(id: string | undefined): Draft | undefined {
+  const userId = useUserId();
+  return useStore(device().drafts.stored.store, ({ items }) => {
+    const draft = items[id ?? ''];
+    return draft?.authorId === userId ? draft : undefined;
+  });
+}
+
+export const useDraftSaveFailed = (id: string) =>
+  useStore(device().drafts.stored.store, ({ unsaved }) => unsaved.includes(id));
+
+export function useQueue<T>(select: (queue: QueueState) => T): T {
+  return useStore(device().queue.store, select);
+}
+
+/** Everyone's unsent inspections on this device. */
+export const usePendingCount = () => useQueue(({ pending }) => pending);
+
+/** Those that the current user submitted here, newest first, sent or not. */
+export const useLocalInspections = (): LocalInspection[] => useQueue(({ mine }) => mine);
+
+export const useLocalInspection = (id: string | undefined) =>
+  useQueue(({ mine }) => mine.find((item) => item.id === id));

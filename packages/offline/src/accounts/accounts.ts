@@ -1,0 +1,122 @@
+import {
+  createApi,
+  type Language,
+  type LoadgateApi,
+  type Profile,
+  type Tokens,
+  type TokenStore,
+  type Transport,
+} from '@loadgate/shared';
+import { readJson } from '../storage/json';
+import { createStoredMap } from '../storage/stored-map';
+import type { Context } from '../tasks';
+import type { Settings } from './settings';
+
+/** Someone who has signed in on this device. It outlives their sign-out, as their unsent work does. */
+export interface Account extends Omit<Profile, 'serverTime'> {
+  id: string;
+  /** Their tokens and their work go to this server only. */
+  serverAddress: string;
+  signedIn: boolean;
+  hasPin: boolean;
+  /** By the server's clock, while they were the one using the device. */
+  lastContactAt: number;
+  branchId: string | null;
+  /** Chosen here, and not yet known to the server. */
+  unsentLanguage: Language | null;
+  preferences: Record<string, string>;
+}
+
+const tokensKey = (id: string) => `tokens.${id}`;
+export const pinKey = (id: string) => `pin.${id}`;
+
+export type Accounts = ReturnType<typeof createAccounts>;
+
+export function createAccounts(
+  context: Context,
+  settings: Settings,
+  transportTo: (address: string) => Transport,
+) {
+  const { secrets, background } = context;
+  const stored = createStoredMap<Account>(context, 'account');
+  const apis = new Map<string, LoadgateApi>();
+  // A full disk must not stop uploads, which are how it empties.
+  const unwrittenTokens = new Map<string, Tokens>();
+
+  const update = (id: string, changes: Partial<Account>) =>
+    stored.change(id, (account) => ({ ...account, ...changes }));
+  const heldTokens = async (id: string) =>
+    unwrittenTokens.get(id) ?? readJson<Tokens>(secrets, tokensKey(id));
+  const publicApi = (address: string) => createApi(transportTo(address));
+
+  async function keepTokens(id: string, { accessToken, refreshToken }: Tokens) {
+    const tokens = { accessToken, refreshToken };
+    unwrittenTokens.set(id, tokens);
+    await background.attempt(
+      secrets.set(tokensKey(id), JSON.stringify(tokens)).then(() => unwrittenTokens.delete(id)),
+    );
+  }
+
+  function dropTokens(id: string) {
+    unwrittenTokens.delete(id);
+    return secrets.remove(tokensKey(id));
+  }
+
+  /** The tokens stay, unused, until `revoke` has reached the server. */
+  async function end(id: string, endedBecause: 'disabled' | 'expired' | null) {
+    await Promise.all([
+      settings.get().activeUserId === id && settings.set({ activeUserId: null, endedBecause }),
+      update(id, { signedIn: false, hasPin: false }),
+      background.attempt(secrets.remove(pinKey(id))),
+    ]);
+    // Unrecorded, the sign-out would be undone by a restart.
+    if (endedBecause || stored.store.getState().unsaved.includes(id)) await dropTokens(id);
+  }
+
+  async function revoke({ id, serverAddress }: Account) {
+    const tokens = await heldTokens(id);
+    if (!tokens || stored.get(id)?.signedIn) return;
+    await publicApi(serverAddress).auth.logout({ body: { refreshToken: tokens.refreshToken } });
+    // They may have signed in again meanwhile.
+    if ((await heldTokens(id))?.refreshToken === tokens.refreshToken) await dropTokens(id);
+  }
+
+  const tokenStore = (id: string): TokenStore => ({
+    async read() {
+      if (!stored.get(id)?.signedIn) return null;
+      const tokens = await heldTokens(id);
+      // A device restored from a backup has its records but not its secrets.
+      if (!tokens) await end(id, 'expired');
+      return tokens;
+    },
+    write: (tokens) => keepTokens(id, tokens),
+    refused: (error) => end(id, error.code === 'accountDisabled' ? 'disabled' : 'expired'),
+  });
+
+  return {
+    stored,
+    update,
+    end,
+    revoke,
+    keepTokens,
+    heldTokens,
+    publicApi,
+
+    active(): Account | undefined {
+      const account = stored.get(settings.get().activeUserId ?? '');
+      return account?.signedIn ? account : undefined;
+    },
+
+    /** Always acts as this person, whoever is using the device by the time it is called. */
+    apiOf({ id, serverAddress }: Account): LoadgateApi {
+      const key = `${id} ${serverAddress}`;
+      const api = apis.get(key) ?? createApi(transportTo(serverAddress), tokenStore(id));
+      apis.set(key, api);
+      return api;
+    },
+  };
+}
+
+export function activeBranchOf({ branches, branchId }: Account) {
+  return (branches.length === 1 ? branches[0] : branches.find(({ id }) => id === branchId)) ?? null;
+}

@@ -1,0 +1,104 @@
+import { ApiError, NetworkError, type Profile } from '@loadgate/shared';
+import { createStore } from 'zustand/vanilla';
+import type { Context } from '../tasks';
+import type { Account, Accounts } from './accounts';
+import type { Settings } from './settings';
+
+/** `ailing`: the server answers, but with errors of its own. */
+type Health = 'up' | 'ailing' | 'unreachable';
+
+export type Connection = ReturnType<typeof createConnection>;
+
+/** Whether a server can be reached is decided by asking it, never by what the system says of the network. */
+export function createConnection(
+  context: Context,
+  settings: Settings,
+  accounts: Accounts,
+  onReconnect: () => void,
+) {
+  const store = createStore<Record<string, Health>>(() => ({}));
+  const newestAnswered = new Map<string, number>();
+  let asked = 0;
+  let inFlight = 0;
+
+  const isReachable = (address: string) => store.getState()[address] !== 'unreachable';
+
+  async function takeProfile(
+    { id }: Account,
+    { serverTime, ...profile }: Profile,
+    sentLanguage: Account['unsentLanguage'],
+  ) {
+    const isActive = accounts.active()?.id === id;
+    await Promise.all([
+      settings.noteContact(serverTime),
+      accounts.stored.change(id, (account) => {
+        const unsentLanguage = account.unsentLanguage === sentLanguage ? null : account.unsentLanguage;
+        const user = { ...profile.user, language: unsentLanguage ?? profile.user.language };
+        // Equal values keep their identity, or every screen would render again each minute.
+        const newer = <T>(held: T, next: T) => (JSON.stringify(held) === JSON.stringify(next) ? held : next);
+        return {
+          ...account,
+          unsentLanguage,
+          user: newer(account.user, user),
+          organisation: newer(account.organisation, profile.organisation),
+          branches: newer(account.branches, profile.branches),
+          lastContactAt: isActive ? Date.parse(serverTime) : account.lastContactAt,
+        };
+      }),
+    ]);
+  }
+
+  async function ask(account: Account): Promise<Health> {
+    const { me } = accounts.apiOf(account);
+    const language = account.unsentLanguage;
+    try {
+      await takeProfile(account, await (language ? me.update({ body: { language } }) : me.get()), language);
+      return 'up';
+    } catch (error) {
+      if (error instanceof NetworkError) return 'unreachable';
+      context.background.note(error);
+      return error instanceof ApiError && error.status >= 500 ? 'ailing' : 'up';
+    }
+  }
+
+  /** Reads a person's profile, which also gives the time and shows whether they are still let in. */
+  async function checkIn(account: Account): Promise<boolean> {
+    const address = account.serverAddress;
+    const turn = ++asked;
+    inFlight++;
+    const health = await ask(account).finally(() => inFlight--);
+    // A question that hung on a dead link says nothing about the link that has answered since.
+    if (turn > (newestAnswered.get(address) ?? 0)) {
+      newestAnswered.set(address, turn);
+      const before = store.getState()[address] ?? 'up';
+      if (health !== before) {
+        store.setState({ [address]: health });
+        if (before === 'unreachable' || health === 'up') onReconnect();
+      }
+    }
+    return health !== 'unreachable';
+  }
+
+  /** One signed-in person for each server, the current user first. */
+  function spokespeople(): Account[] {
+    const active = accounts.active();
+    const signedIn = accounts.stored.all().filter((account) => account.signedIn);
+    const inOrder = active ? [...signedIn, active] : signedIn;
+    return [...new Map(inOrder.map((account) => [account.serverAddress, account])).values()];
+  }
+
+  const probe = async () => void (await Promise.all(spokespeople().map(checkIn)));
+
+  return {
+    store,
+    isReachable,
+    checkIn,
+    probe,
+    allReachable: () => spokespeople().every(({ serverAddress }) => isReachable(serverAddress)),
+
+    /** Any call that goes against what we believe is a reason to ask. */
+    noteCall(address: string, answered: boolean) {
+      if (inFlight === 0 && answered !== isReachable(address)) context.background.run(probe());
+    },
+  };
+}

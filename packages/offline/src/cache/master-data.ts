@@ -1,0 +1,164 @@
+import {
+  STAFF,
+  syncEntitySchema,
+  type LoadgateApi,
+  type MasterRecords,
+  type SyncEntity,
+  type VehicleHistory,
+} from '@loadgate/shared';
+import { createStore } from 'zustand/vanilla';
+import { activeBranchOf, type Account, type Accounts } from '../accounts/accounts';
+import type { Settings } from '../accounts/settings';
+import { oneAtATime, type Context } from '../tasks';
+import { createFeed, type FeedPage, type Row, type Tables } from './feed';
+import { searchText, tableOf, type Indexed, type Table } from './table';
+
+type RecordOf<Entity extends SyncEntity> = MasterRecords[Entity][number];
+type MasterTables = { [Entity in SyncEntity]: Table<RecordOf<Entity>> };
+
+export interface MasterData extends MasterTables {
+  /** A whole copy is in memory. Until then every table is empty. */
+  ready: boolean;
+  /** It is being read from storage or fetched for the first time. */
+  loading: boolean;
+  syncedAt: number | null;
+}
+
+const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => string } = {
+  vehicles: ({ plate, fleetNumber }) => searchText([plate, fleetNumber]),
+  drivers: ({ fullName, licenceNo }) => searchText([licenceNo], [fullName]),
+  carriers: ({ name }) => searchText([], [name]),
+  depots: ({ name }) => searchText([], [name]),
+  products: ({ name, unNumber }) => searchText([unNumber], [name]),
+  documentTypes: ({ name }) => searchText([], Object.values(name)),
+  templates: ({ name }) => searchText([], [name]),
+  sheets: ({ title, tags }) => searchText([], [...Object.values(title), ...tags]),
+};
+
+function rowsOf<Entity extends SyncEntity>(entity: Entity, records: RecordOf<Entity>[]): Row[] {
+  return records.map((record) => [entity, record.id, record, SEARCH_TEXTS[entity](record)]);
+}
+
+async function masterPage(api: LoadgateApi, branchId: string, since: string | undefined): Promise<FeedPage> {
+  const page = await api.sync.master({ query: { branchId, since } });
+  const removed = page.removed.map(({ entity, id }): Row => [entity, id, null, '']);
+  return {
+    ...page,
+    rows: [...syncEntitySchema.options.flatMap((entity) => rowsOf(entity, page[entity])), ...removed],
+  };
+}
+
+async function historyPage(api: LoadgateApi, since: string | undefined): Promise<FeedPage> {
+  const page = await api.sync.history({ query: { since } });
+  return { ...page, rows: page.items.map((item): Row => ['history', item.id, item, '']) };
+}
+
+const NO_ROWS = new Map<string, Indexed<never>>();
+const built = new WeakMap<object, Table<unknown>>();
+
+function masterTables(tables: Tables): MasterTables {
+  const entries = syncEntitySchema.options.map((entity) => {
+    const rows = tables.get(entity) ?? NO_ROWS;
+    const table = built.get(rows) ?? tableOf<unknown>(rows, entity !== 'vehicles');
+    built.set(rows, table);
+    return [entity, table];
+  });
+  // Each row was stored under the name of the list that it arrived in.
+  return Object.fromEntries(entries) as MasterTables;
+}
+
+const NOTHING: MasterData = { ...masterTables(new Map()), ready: false, loading: false, syncedAt: null };
+
+/** The caches that a person may hold. History spans their branches, so a change of these starts it afresh. */
+export function cacheNamesOf({ id, branches }: Account) {
+  const branchIds = branches.map((branch) => branch.id).sort();
+  const fingerprint = branchIds.reduce(
+    (sum, branchId) => (sum * 31 + parseInt(branchId.slice(-8), 16)) % 2 ** 32,
+    0,
+  );
+  return {
+    master: (branchId: string) => `${id}/master-${branchId}`,
+    history: `${id}/history-${fingerprint}`,
+  };
+}
+
+export type MasterCache = ReturnType<typeof createMasterCache>;
+
+/** The current user's copy of their active branch's master data, and of vehicles' last results. */
+export function createMasterCache(
+  context: Context,
+  settings: Settings,
+  accounts: Accounts,
+  onRefreshed: () => void,
+) {
+  const { background } = context;
+  const store = createStore<MasterData>(() => NOTHING);
+  const history = createStore(() => ({ get: (_vehicleId: string): VehicleHistory | undefined => undefined }));
+  let current:
+    { scope: string; feeds: ReturnType<typeof createFeed>[]; refresh: () => Promise<void> } | undefined;
+
+  function open(account: Account, branchId: string, scope: string) {
+    const api = accounts.apiOf(account);
+    const names = cacheNamesOf(account);
+    const isCurrent = () => current === opened;
+    const master = createFeed(context, {
+      name: names.master(branchId),
+      now: settings.now,
+      fetchPage: (since) => masterPage(api, branchId, since),
+      show(tables, syncedAt) {
+        if (isCurrent()) store.setState({ ...masterTables(tables), ready: true, loading: false, syncedAt });
+      },
+    });
+    const results = createFeed(context, {
+      name: names.history,
+      now: settings.now,
+      fetchPage: (since) => historyPage(api, since),
+      show(tables) {
+        // This feed stores nothing else.
+        const get = (vehicleId: string) =>
+          tables.get('history')?.get(vehicleId)?.value as VehicleHistory | undefined;
+        if (isCurrent()) history.setState({ get });
+      },
+    });
+    const refresh = oneAtATime(async () => {
+      if (!isCurrent()) return;
+      if (!store.getState().ready) store.setState({ loading: true });
+      await background.attempt(master.refresh());
+      if (!isCurrent()) return;
+      if (store.getState().loading) store.setState({ loading: false });
+      onRefreshed();
+      background.run(refreshHistory());
+    });
+    const refreshHistory = oneAtATime(() => results.refresh());
+    const opened = { scope, feeds: [master, results], refresh };
+    return opened;
+  }
+
+  /** Never throws: without a network the copy stays as it was. */
+  const refresh = () => background.attempt(current?.refresh() ?? Promise.resolve());
+
+  /** Empties the tables in the same step as the user or branch changes, so no one sees another's. */
+  function follow(afresh = false) {
+    const account = accounts.active();
+    const branch = account && STAFF.includes(account.user.role) ? activeBranchOf(account) : null;
+    const scope =
+      account && branch
+        ? `${cacheNamesOf(account).history} ${branch.id} ${account.serverAddress}`
+        : undefined;
+    if (scope === current?.scope && !afresh) return;
+    current = account && branch && scope ? open(account, branch.id, scope) : undefined;
+    store.setState({ ...NOTHING, loading: current !== undefined });
+    history.setState(history.getInitialState());
+    for (const feed of current?.feeds ?? []) background.run(feed.load());
+    void refresh();
+  }
+
+  return {
+    store,
+    history,
+    follow,
+    refresh,
+    onAnnounced: async (key: string) =>
+      void (await current?.feeds.find(({ headKey }) => headKey === key)?.load()),
+  };
+}

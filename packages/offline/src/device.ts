@@ -1,0 +1,204 @@
+import { dayIn, NetworkError, type Transport } from '@loadgate/shared';
+import { createAccounts } from './accounts/accounts';
+import { createConnection } from './accounts/connection';
+import { createPins } from './accounts/pins';
+import { createSession } from './accounts/session';
+import { createSettings } from './accounts/settings';
+import { createMasterCache } from './cache/master-data';
+import { createSheetFiles } from './cache/sheet-files';
+import { derive } from './derive';
+import { createDrafts } from './inspections/drafts';
+import { createKits } from './inspections/kits';
+import { createOutbox } from './inspections/outbox';
+import { createQueue } from './inspections/queue';
+import { createUploader } from './inspections/uploader';
+import type { Platform } from './platform';
+import { withLargeRecords } from './storage/large-records';
+import { createBackground, oneAtATime, type Context } from './tasks';
+import { createUpkeep } from './upkeep';
+
+const SYNC_EVERY_MS = 60_000;
+const PROBE_EVERY_MS = 5000;
+const TIDY_EVERY_MS = 3_600_000;
+/** Late enough not to compete with the first screen. */
+const FIRST_TIDY_MS = 15_000;
+
+export type Device = ReturnType<typeof createDevice>;
+
+/** One tablet: its users, their drafts, the upload queue and the caches, and what keeps these in sync. */
+export function createDevice(platform: Platform) {
+  const background = createBackground(platform);
+  const timers = new Set<() => void>();
+  let stopped = false;
+
+  function schedule(run: () => void, delayMs: number) {
+    if (stopped) return () => undefined;
+    const cancelTimer = platform.schedule(() => {
+      timers.delete(cancel);
+      run();
+    }, delayMs);
+    const cancel = () => {
+      timers.delete(cancel);
+      cancelTimer();
+    };
+    timers.add(cancel);
+    return cancel;
+  }
+
+  const context: Context = { ...platform, records: withLargeRecords(platform), background, schedule };
+
+  function transportTo(address: string): Transport {
+    const transport = platform.connect(address, () => session.store.getState().language);
+    return async (route, request, accessToken) => {
+      try {
+        const reply = await transport(route, request, accessToken);
+        connection.noteCall(address, true);
+        return reply;
+      } catch (error) {
+        if (!request.signal?.aborted) connection.noteCall(address, !(error instanceof NetworkError));
+        throw error;
+      }
+    };
+  }
+
+  const settings = createSettings(context);
+  const accounts = createAccounts(context, settings, transportTo);
+  const connection = createConnection(context, settings, accounts, () => {
+    uploader.newRound();
+    void master.refresh();
+    background.run(checkEveryone());
+  });
+  const session = createSession(context, settings, accounts, () => background.run(connection.probe()));
+  const pins = createPins(context, settings, accounts);
+  const master = createMasterCache(context, settings, accounts, () => background.run(sheetFiles.update()));
+  const kits = createKits(context);
+  const drafts = createDrafts(context, accounts, kits, (id) => master.store.getState().sheets.get(id));
+  const outbox = createOutbox(context, { settings, accounts, drafts, kits, onQueued: () => uploader.wake() });
+  const uploader = createUploader(context, { settings, accounts, connection, outbox });
+  const queue = createQueue({ settings, accounts, outbox, uploader });
+  const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });
+  const upkeep = createUpkeep(context, { settings, accounts, drafts, kits, outbox, sheetFiles });
+  const storedMaps = [settings.stored, accounts.stored, drafts.stored, outbox.entries];
+
+  const network = derive([connection.store, session.store], () => ({
+    online: connection.isReachable(session.store.getState().serverAddress),
+  }));
+
+  async function restore() {
+    const keys = await context.records.keys();
+    await Promise.all(storedMaps.map((map) => map.load(keys)));
+    await outbox.recover(keys);
+  }
+
+  /** Learns who has been disabled, and revokes the tokens of those who signed out with no network. */
+  const checkEveryone = oneAtATime(async () => {
+    for (const account of accounts.stored.all()) {
+      if (!account.signedIn) await background.attempt(accounts.revoke(account));
+      else if (account.id !== accounts.active()?.id && connection.isReachable(account.serverAddress))
+        await connection.checkIn(account);
+    }
+  });
+
+  let cancelSync: (() => void) | undefined;
+  function planSync() {
+    cancelSync?.();
+    cancelSync = schedule(() => void sync(), connection.allReachable() ? SYNC_EVERY_MS : PROBE_EVERY_MS);
+  }
+
+  async function syncOnce() {
+    planSync();
+    for (const map of storedMaps) background.run(map.saveUnsaved());
+    const anyUnreadable =
+      outbox.unreadable.getState().count > 0 ||
+      storedMaps.some(({ store }) => store.getState().unreadable.length > 0);
+    if (anyUnreadable) await background.attempt(restore());
+    await connection.probe();
+    uploader.wake();
+    if (!network.getState().online && master.store.getState().ready) return;
+    background.run(checkEveryone());
+    await master.refresh();
+  }
+
+  /** Asks the server now, and sends and fetches what there is. Never throws. */
+  const sync = () => background.attempt(syncOnce());
+
+  function tidyIn(delayMs: number) {
+    schedule(() => {
+      background.run(pins.noteTime().then(restore).then(upkeep.tidy));
+      tidyIn(TIDY_EVERY_MS);
+    }, delayMs);
+  }
+
+  const stopListening = platform.tabs.listen((key) => {
+    for (const part of [...storedMaps, master, sheetFiles]) background.run(part.onAnnounced(key));
+  });
+
+  async function start() {
+    try {
+      await restore();
+    } catch (error) {
+      background.note(error);
+      session.startUp.setState({ failed: true });
+      schedule(() => background.run(start()), PROBE_EVERY_MS);
+      return;
+    }
+    master.follow();
+    session.store.subscribe((now, before) => {
+      master.follow();
+      if (now.user && now.user.id !== before.user?.id) resume();
+    });
+    connection.store.subscribe(planSync);
+    background.run(sheetFiles.load());
+    tidyIn(FIRST_TIDY_MS);
+    session.startUp.setState({ restored: true, failed: false });
+    if (!accounts.active()) void sync();
+  }
+
+  /** For a return to the foreground, or a new network: whatever had failed gets five more attempts. */
+  function resume() {
+    uploader.newRound();
+    void sync();
+  }
+
+  return {
+    session,
+    pins,
+    accounts: accounts.stored.store,
+    network,
+    master,
+    drafts,
+    outbox,
+    queue,
+    uploads: { store: uploader.store, progress: uploader.progress },
+    sheetFiles: sheetFiles.store,
+    sheetRevisions: kits.sheetRevisions,
+    files: platform.files,
+    start: () => background.attempt(start()),
+    sync,
+    resume,
+    checkIn: () => background.attempt(connection.probe()),
+    settled: background.settled,
+    now: settings.now,
+    isClockWrong: settings.isClockWrong,
+    today: () => dayIn(session.store.getState().activeBranch?.timezone ?? 'UTC', settings.now()),
+
+    /** As the current user, or as no one. */
+    api() {
+      const account = accounts.active();
+      return account ? accounts.apiOf(account) : accounts.publicApi(settings.serverAddress());
+    },
+
+    async clearCache() {
+      await restore();
+      if (queue.store.getState().pending > 0) throw new Error('Uploads are pending');
+      await upkeep.clear();
+      master.follow(true);
+    },
+
+    stop() {
+      stopped = true;
+      stopListening();
+      for (const cancel of timers) cancel();
+    },
+  };
+}

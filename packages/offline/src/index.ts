@@ -1,0 +1,15 @@
+export type { Account } from './accounts/accounts';
+export { DAY_MS } from './accounts/clock';
+export { PIN_DAYS, PIN_LENGTH, type PinOutcome } from './accounts/pins';
+export type { SessionState } from './accounts/session';
+export type { MasterData } from './cache/master-data';
+export { countReadySheets, sheetFilePath } from './cache/sheet-files';
+export type { Table } from './cache/table';
+export { latestHistory } from './cache/vehicle-history';
+export { createDevice, type Device } from './device';
+export type { Draft, DraftFields, LocalMedia } from './inspections/draft';
+export { revisionKey } from './inspections/kits';
+export type { LocalInspection, QueueState, UploadState } from './inspections/queue';
+export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
+export { SaveError } from './storage/save-error';
+export { singleTab } from './tasks';

@@ -1,0 +1,172 @@
+import { LIMITS, type FileReply, type Sheet } from '@loadgate/shared';
+import { activeBranchOf, type Accounts } from '../accounts/accounts';
+import { parseStored } from '../storage/json';
+import { SaveError } from '../storage/save-error';
+import { createStoredMap } from '../storage/stored-map';
+import { writeWholeFile } from '../storage/whole-file';
+import type { Context } from '../tasks';
+import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
+import { sheetIdsOf, type Kits } from './kits';
+import { inspectionKey, mediaFolder } from './stored-inspection';
+
+type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null };
+type Changes = Partial<DraftFields> | ((draft: Draft) => Partial<DraftFields>);
+
+export const DRAFTS = 'draft';
+const EXTENSIONS: Record<string, string> = { 'image/png': 'png', 'image/webp': 'webp' };
+
+function withoutMedia(draft: Draft, mediaId: string): Draft {
+  const unless = <T>(value: T) => (value === mediaId ? null : value);
+  return {
+    ...draft,
+    media: draft.media.filter(({ id }) => id !== mediaId),
+    inspectorSig: unless(draft.inspectorSig),
+    driverSig: unless(draft.driverSig),
+    answers: draft.answers.map((answer) =>
+      answer.value === mediaId || answer.photoIds.includes(mediaId)
+        ? { ...answer, value: unless(answer.value), photoIds: answer.photoIds.filter((id) => id !== mediaId) }
+        : answer,
+    ),
+  };
+}
+
+export type Drafts = ReturnType<typeof createDrafts>;
+
+export function createDrafts(
+  context: Context,
+  accounts: Accounts,
+  kits: Kits,
+  cachedSheet: (id: string) => Sheet | undefined,
+) {
+  const { records, files, background } = context;
+  /** The kit last stored for each draft. Upkeep spares a kit while a stored draft cites it. */
+  const kept = new Map<string, string>();
+
+  const stored = createStoredMap<Draft>(context, DRAFTS, {
+    async encode({ template, sheets, ...draft }) {
+      const kitId = template && (await kits.idOf({ template, sheets }));
+      const isSafe = kept.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
+      if (template && kitId && !isSafe) await kits.keep(kitId, { template, sheets });
+      kept.set(draft.id, kitId ?? '');
+      return JSON.stringify({ ...draft, kitId } satisfies StoredDraft);
+    },
+    async decode(text) {
+      const { kitId, ...draft } = parseStored<StoredDraft>(text);
+      kept.delete(draft.id);
+      return {
+        ...EMPTY_FIELDS,
+        ...draft,
+        ...(kitId ? await kits.open(kitId) : { template: null, sheets: [] }),
+      };
+    },
+  });
+
+  const stamp = () => new Date(context.now()).toISOString();
+
+  function withFields(draft: Draft, fields: Partial<DraftFields>): Draft {
+    const { template = draft.template } = fields;
+    if (!template) return { ...draft, ...fields, sheets: [] };
+    if (template.id === draft.template?.id && template.version === draft.template.version) {
+      return { ...draft, ...fields, template: draft.template };
+    }
+    const { id, version, name, sections } = template;
+    const kit = {
+      template: { id, version, name, sections },
+      sheets: sheetIdsOf(template).flatMap((sheetId) => cachedSheet(sheetId) ?? []),
+    };
+    kits.show(kit);
+    return { ...draft, ...fields, ...kit };
+  }
+
+  const change = (id: string, next: (draft: Draft) => Draft) =>
+    stored.change(id, (draft) => ({ ...next(draft), updatedAt: stamp() }));
+
+  async function saveChange(id: string, next: (draft: Draft) => Draft) {
+    await change(id, next);
+    await stored.save(id);
+    if (!stored.get(id)) throw new SaveError('storage');
+  }
+
+  async function keepFile(id: string, content: FileReply): Promise<LocalFile> {
+    const size = content.bytes.length;
+    if (size === 0) throw new SaveError('emptyFile');
+    if (size > LIMITS.fileBytes) throw new SaveError('fileTooLarge');
+    const path = `${mediaFolder(id)}/${context.newId()}.${EXTENSIONS[content.mimeType] ?? 'jpg'}`;
+    const [sha256] = await Promise.all([context.sha256(content.bytes), writeWholeFile(files, path, content)]);
+    return { path, size, sha256 };
+  }
+
+  /** A draft left behind by a crash, or by another tab, shares its files with the inspection that it became. */
+  const isSubmitted = async (id: string) => (await records.get(inspectionKey(id))) !== null;
+
+  async function removeFiles(id: string, unused: (LocalFile | null | undefined)[]) {
+    if (await isSubmitted(id)) return;
+    for (const file of unused) if (file) await files.remove(file.path);
+  }
+
+  const mediaOf = (id: string, mediaId: string) =>
+    stored.get(id)?.media.find((media) => media.id === mediaId);
+
+  return {
+    stored,
+    get: stored.get,
+    /** Writes what a failed save left unwritten, or throws `SaveError`. */
+    save: stored.save,
+
+    create(fields: Partial<DraftFields> = {}): Draft {
+      const author = accounts.active();
+      const branch = author && activeBranchOf(author);
+      if (!branch) throw new Error('An inspection needs a signed-in user and a branch');
+      const startedAt = stamp();
+      const blank = {
+        ...EMPTY_FIELDS,
+        id: context.newId(),
+        authorId: author.id,
+        branchId: branch.id,
+        startedAt,
+        updatedAt: startedAt,
+        sheets: [],
+        media: [],
+      };
+      const draft = withFields(blank, fields);
+      void stored.add(draft.id, draft);
+      return draft;
+    },
+
+    update(id: string, changes: Changes): void {
+      void change(id, (draft) => withFields(draft, typeof changes === 'function' ? changes(draft) : changes));
+    },
+
+    discard: (id: string) =>
+      stored.exclusively(async () => {
+        const submitted = await isSubmitted(id);
+        await stored.erase(id);
+        if (!submitted) await background.attempt(files.removeFolder(mediaFolder(id)));
+      }),
+
+    /** Resolves with the new id once the file and the draft are both stored. */
+    async addMedia(id: string, kind: LocalMedia['kind'], content: FileReply): Promise<string> {
+      const added = { id: context.newId(), kind, original: await keepFile(id, content), annotated: null };
+      await saveChange(id, (draft) => ({ ...draft, media: [...withoutMedia(draft, added.id).media, added] }));
+      return added.id;
+    },
+
+    /** Keeps the original, and replaces any earlier drawing. */
+    async annotate(id: string, mediaId: string, content: FileReply): Promise<void> {
+      const annotated = await keepFile(id, content);
+      const earlier = mediaOf(id, mediaId)?.annotated;
+      await saveChange(id, (draft) => ({
+        ...draft,
+        media: draft.media.map((media) => (media.id === mediaId ? { ...media, annotated } : media)),
+      }));
+      await background.attempt(removeFiles(id, [earlier]));
+    },
+
+    /** Never throws: if the draft cannot be saved, it shows as unsaved and the files stay. */
+    removeMedia(id: string, mediaId: string): Promise<void> {
+      const media = mediaOf(id, mediaId);
+      const saved = saveChange(id, (draft) => withoutMedia(draft, mediaId));
+      return background.attempt(saved.then(() => removeFiles(id, [media?.original, media?.annotated])));
+    },
+  };
+}

@@ -1,0 +1,164 @@
+import {
+  dayIn,
+  prepareSubmission,
+  submissionSchema,
+  type Blocker,
+  type FilledInspection,
+  type Report,
+} from '@loadgate/shared';
+import { createStore } from 'zustand/vanilla';
+import type { Accounts } from '../accounts/accounts';
+import type { Settings } from '../accounts/settings';
+import type { FileStore } from '../platform';
+import { idsIn, readJson } from '../storage/json';
+import { SaveError } from '../storage/save-error';
+import { createStoredMap } from '../storage/stored-map';
+import type { Context } from '../tasks';
+import type { Draft, LocalMedia } from './draft';
+import type { Drafts } from './drafts';
+import { sheetRevisionsOf, type Kits } from './kits';
+import { localReport } from './local-report';
+import {
+  entryFor,
+  inspectionKey,
+  INSPECTIONS,
+  type OutboxEntry,
+  type StoredInspection,
+} from './stored-inspection';
+
+export async function isIntact(files: FileStore, { original, annotated }: LocalMedia): Promise<boolean> {
+  for (const file of [original, annotated])
+    if (file && (await files.size(file.path)) !== file.size) return false;
+  return true;
+}
+
+interface Parts {
+  settings: Settings;
+  accounts: Accounts;
+  drafts: Drafts;
+  kits: Kits;
+  onQueued: () => void;
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/** The inspections submitted on this device, sent or not. */
+export function createOutbox(context: Context, { settings, accounts, drafts, kits, onQueued }: Parts) {
+  const { records, files, background } = context;
+  const entries = createStoredMap<OutboxEntry>(context, 'outbox');
+  /** Inspections that are stored but could not be read. They count as pending. */
+  const unreadable = createStore(() => ({ count: 0 }));
+
+  const read = (id: string) => readJson<StoredInspection>(records, inspectionKey(id));
+
+  /** What follows the one write that counts. `recover` does it again if it is cut short. */
+  async function enqueue(id: string, inspection: StoredInspection | null) {
+    const added = inspection && entries.add(id, entryFor(inspection));
+    if (drafts.get(id)) await background.attempt(drafts.stored.erase(id));
+    drafts.stored.forget(id);
+    await added;
+  }
+
+  async function build(draft: Draft): Promise<StoredInspection | Blocker[]> {
+    const { template, facts, sheets } = draft;
+    const author = accounts.stored.get(draft.authorId);
+    if (!template || !facts || !author) throw new Error('The details of the inspection are incomplete');
+    // A branch taken away since must not strand the work: a manager can still send it.
+    const { name = '', timezone = 'UTC' } = author.branches.find(({ id }) => id === draft.branchId) ?? {};
+    const intact = await Promise.all(draft.media.map((media) => isIntact(files, media)));
+    const media = draft.media.filter((_, index) => intact[index]);
+    const evaluatedOn = dayIn(timezone, settings.now());
+    // The server's own schema, so that whatever is queued is also accepted.
+    const parsed = submissionSchema.parse({
+      ...draft,
+      templateId: template.id,
+      templateVersion: template.version,
+      submittedAt: new Date(context.now()).toISOString(),
+      sheetRevisions: sheetRevisionsOf(sheets),
+      media: media.map(({ id, kind, original, annotated }) => ({
+        id,
+        kind,
+        sha256: original.sha256,
+        annotatedSha256: annotated?.sha256,
+      })),
+    });
+    const filled: FilledInspection = { ...parsed, facts, evaluatedOn };
+    const { submission, evaluation, blockers } = prepareSubmission(filled, template);
+    if (blockers.length > 0) return blockers;
+    const used = new Set(submission.media.map(({ id }) => id));
+    return {
+      submission,
+      authorId: author.id,
+      kitId: await kits.idOf({ template, sheets }),
+      media: media.filter(({ id }) => used.has(id)),
+      result: evaluation.result,
+      findings: evaluation.findings,
+      queuedAt: entries.all().reduce((time, { queuedAt }) => Math.max(time, queuedAt + 1), settings.now()),
+      heading: {
+        orgId: author.organisation.id,
+        branchName: name,
+        timezone,
+        inspectorName: author.user.displayName,
+        languages: [author.user.language, author.organisation.defaultLanguage],
+      },
+    };
+  }
+
+  async function commit(id: string, inspection: StoredInspection, { template, sheets }: Draft) {
+    try {
+      if (template) await kits.keep(inspection.kitId, { template, sheets });
+      await records.set(inspectionKey(id), JSON.stringify(inspection));
+    } catch (cause) {
+      if (!(await read(id).catch(() => null))) throw new SaveError('storage', cause);
+    }
+  }
+
+  async function submit(id: string): Promise<Blocker[]> {
+    let inspection = await read(id);
+    if (!inspection) {
+      await drafts.stored.catchUp(id);
+      const draft = drafts.get(id);
+      if (!draft) throw new Error('There is no such draft');
+      const built = await build(draft);
+      if (Array.isArray(built)) return built;
+      await commit(id, built, draft);
+      inspection = built;
+    }
+    await enqueue(id, inspection);
+    onQueued();
+    return [];
+  }
+
+  return {
+    entries,
+    unreadable,
+    read,
+
+    /** Locks a draft and queues it, unless there are blockers. Safe to repeat. */
+    submit: async (id: string) => ({ blockers: await drafts.stored.exclusively(() => submit(id)) }),
+
+    /** Makes queue and drafts agree with the stored inspections. */
+    async recover(keys: readonly string[]) {
+      let count = 0;
+      for (const id of idsIn(INSPECTIONS, keys)) {
+        if (entries.get(id) && !drafts.get(id)) continue;
+        try {
+          await drafts.stored.exclusively(async () => enqueue(id, await read(id)));
+        } catch (error) {
+          background.note(error);
+          if (!entries.get(id)) count++;
+        }
+      }
+      unreadable.setState({ count });
+    },
+
+    /** One of the current user's own inspections, with no network. */
+    async report(id: string): Promise<Report | null> {
+      const entry = entries.get(id);
+      const inspection = entry && entry.authorId === accounts.active()?.id ? await read(id) : null;
+      return entry && inspection
+        ? localReport(inspection, entry, (await kits.open(inspection.kitId)).template)
+        : null;
+    },
+  };
+}

@@ -1,0 +1,147 @@
+import { MANAGERS } from '@loadgate/shared';
+import { shallow } from 'zustand/shallow';
+import type { Account, Accounts } from '../accounts/accounts';
+import type { Settings } from '../accounts/settings';
+import { derive } from '../derive';
+import type { Outbox } from './outbox';
+import { isPending, oldestFirst, type OutboxEntry } from './stored-inspection';
+import { MAX_ATTEMPTS, type Trial, type Uploader } from './uploader';
+
+/** `failed`: five attempts are used up. `rejected`: retrying unchanged would not help. */
+export type UploadState = 'waiting' | 'sending' | 'failed' | 'rejected' | 'signedOut' | 'synced';
+
+export interface LocalInspection extends OutboxEntry {
+  state: UploadState;
+  /** The server has the record, so any alert is out. */
+  received: boolean;
+  authorName: string;
+  /** What went wrong last, unless it was refused. */
+  cause: Trial['cause'] | null;
+  canSendOnBehalf: boolean;
+}
+
+export interface QueueState {
+  /** The current user's, newest first, sent or not. */
+  mine: LocalInspection[];
+  /** Unsent and oldest first: the user's own and, for a manager, those of their branches. */
+  waiting: LocalInspection[];
+  /** Unsent work that the current user may not see, counted by author. */
+  others: { authorId: string; authorName: string; signedOut: boolean; count: number }[];
+  unreadable: number;
+  /** Everyone's. */
+  pending: number;
+  /** Those of `waiting` that will not go without help. */
+  stuck: number;
+  oldestQueuedAt: number | null;
+}
+
+interface Parts {
+  settings: Settings;
+  accounts: Accounts;
+  outbox: Outbox;
+  uploader: Uploader;
+}
+
+function manages(
+  viewer: Account | undefined,
+  author: Account | undefined,
+  { branchId }: OutboxEntry,
+): boolean {
+  return (
+    viewer !== undefined &&
+    viewer.serverAddress === author?.serverAddress &&
+    MANAGERS.includes(viewer.user.role) &&
+    viewer.branches.some(({ id }) => id === branchId)
+  );
+}
+
+/** The queue as the current user may see it. */
+export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
+  const described = new WeakMap<OutboxEntry, { status: object; item: LocalInspection }>();
+  let last: QueueState | undefined;
+
+  function stateOf(entry: OutboxEntry, unsent: string[]): UploadState {
+    const { trials, record, file } = uploader.store.getState();
+    if (!isPending(entry)) return 'synced';
+    if (!uploader.senderOf(entry)) return 'signedOut';
+    if (unsent.includes(record) || unsent.includes(file)) return 'sending';
+    if (unsent.some((id) => entry.rejections[id])) return 'rejected';
+    return unsent.some((id) => (trials.get(id)?.failures ?? 0) >= MAX_ATTEMPTS) ? 'failed' : 'waiting';
+  }
+
+  /** An item keeps its identity while nothing in it changes, so its row does not render again. */
+  function describe(entry: OutboxEntry, viewer: Account | undefined): LocalInspection {
+    const author = accounts.stored.get(entry.authorId);
+    const unsent = entry.missing ?? [entry.id];
+    const state = stateOf(entry, unsent);
+    const isStranded = state === 'signedOut' || (state === 'rejected' && uploader.senderOf(entry) !== viewer);
+    const status = {
+      state,
+      received: entry.receivedAt !== null,
+      authorName: author?.user.displayName ?? '',
+      cause: unsent.map((id) => uploader.store.getState().trials.get(id)?.cause).find(Boolean) ?? null,
+      canSendOnBehalf: isStranded && author !== viewer && manages(viewer, author, entry),
+    };
+    const known = described.get(entry);
+    if (known && shallow<object>(known.status, status)) return known.item;
+    const item = { ...entry, ...status };
+    described.set(entry, { status, item });
+    return item;
+  }
+
+  function compute(): QueueState {
+    const viewer = accounts.active();
+    const all = outbox.entries
+      .all()
+      .sort(oldestFirst)
+      .map((entry) => describe(entry, viewer));
+    const pending = all.filter(isPending);
+    const waiting: LocalInspection[] = [];
+    const others = new Map<string, QueueState['others'][number]>();
+    for (const item of pending) {
+      const { authorId, authorName } = item;
+      if (authorId === viewer?.id || manages(viewer, accounts.stored.get(authorId), item)) waiting.push(item);
+      else
+        others.set(authorId, {
+          authorId,
+          authorName,
+          signedOut: item.state === 'signedOut',
+          count: (others.get(authorId)?.count ?? 0) + 1,
+        });
+    }
+    const mine = all.filter(({ authorId }) => authorId === viewer?.id).reverse();
+    const unreadable = outbox.unreadable.getState().count;
+    const same = <T>(next: T[], before: T[] | undefined) => (before && shallow(next, before) ? before : next);
+    return (last = {
+      mine: same(mine, last?.mine),
+      waiting: same(waiting, last?.waiting),
+      others: same([...others.values()], last?.others),
+      unreadable,
+      pending: pending.length + unreadable,
+      stuck: waiting.filter(({ state }) => state === 'failed' || state === 'rejected').length,
+      oldestQueuedAt: pending[0]?.queuedAt ?? null,
+    });
+  }
+
+  const store = derive(
+    [outbox.entries.store, outbox.unreadable, uploader.store, accounts.stored.store, settings.stored.store],
+    compute,
+  );
+
+  return {
+    store,
+    retry: (id: string) => uploader.retry(id),
+
+    async retryAll() {
+      const stuck = store.getState().waiting.filter(({ state }) => state === 'rejected');
+      uploader.newRound();
+      await Promise.all(stuck.map(({ id }) => uploader.retry(id)));
+    },
+
+    /** Sends it with the current user's tokens. The report keeps its author, and names the sender. */
+    async sendOnBehalf(id: string) {
+      const allowed = store.getState().waiting.some((item) => item.id === id && item.canSendOnBehalf);
+      if (allowed) await uploader.retry(id, { sentBy: accounts.active()?.id ?? null });
+    },
+  };
+}

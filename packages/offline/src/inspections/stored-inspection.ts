@@ -1,0 +1,92 @@
+import type { FilledInspection, Finding, InspectionResult, Report } from '@loadgate/shared';
+import type { LocalMedia } from './draft';
+
+export const INSPECTIONS = 'inspection';
+export const inspectionKey = (id: string) => `${INSPECTIONS}/${id}`;
+export const mediaFolder = (id: string) => `inspections/${id}`;
+
+/** Writing this one record is what submits an inspection. It never changes afterwards. */
+export interface StoredInspection {
+  submission: FilledInspection;
+  authorId: string;
+  kitId: string;
+  media: LocalMedia[];
+  result: InspectionResult;
+  findings: Finding[];
+  /** Rises with each submission, whatever the clock does. */
+  queuedAt: number;
+  heading: Pick<Report, 'orgId' | 'branchName' | 'timezone' | 'inspectorName' | 'languages'>;
+}
+
+/** Why sending stopped: the server's refusal in its own words, or `fileLost`. */
+export interface Rejection {
+  code: string;
+  message: string;
+}
+
+/** An inspection's place in the queue. It can always be rebuilt, at the cost of sending the record again. */
+export interface OutboxEntry extends Pick<
+  StoredInspection,
+  'authorId' | 'kitId' | 'result' | 'findings' | 'queuedAt'
+> {
+  id: string;
+  branchId: string;
+  vehicleId: string;
+  trailerId: string | null;
+  plate: string;
+  carrierName: string;
+  depotName: string;
+  /** In the branch's time zone. */
+  day: string;
+  submittedAt: string;
+  files: (Pick<LocalMedia, 'id' | 'kind'> & { size: number })[];
+  /** The files that the server still waits for; null while the record itself is to be sent. */
+  missing: string[] | null;
+  receivedAt: number | null;
+  syncedAt: number | null;
+  /** By the id of the inspection or of a file. */
+  rejections: Record<string, Rejection>;
+  /** The manager who sends it on its author's behalf. */
+  sentBy: string | null;
+}
+
+export function entryFor({
+  submission,
+  media,
+  authorId,
+  kitId,
+  result,
+  findings,
+  queuedAt,
+}: StoredInspection): OutboxEntry {
+  const { id, branchId, vehicleId, trailerId, submittedAt, facts, evaluatedOn } = submission;
+  return {
+    id,
+    authorId,
+    branchId,
+    vehicleId,
+    trailerId,
+    kitId,
+    result,
+    findings,
+    queuedAt,
+    submittedAt,
+    day: evaluatedOn,
+    plate: facts.vehicle.plate,
+    carrierName: facts.carrier.name,
+    depotName: facts.depot.name,
+    files: media.map((file) => ({
+      id: file.id,
+      kind: file.kind,
+      size: file.original.size + (file.annotated?.size ?? 0),
+    })),
+    missing: null,
+    receivedAt: null,
+    syncedAt: null,
+    rejections: {},
+    sentBy: null,
+  };
+}
+
+export const isPending = (entry: OutboxEntry) => entry.syncedAt === null;
+export const oldestFirst = (a: OutboxEntry, b: OutboxEntry) => a.queuedAt - b.queuedAt;

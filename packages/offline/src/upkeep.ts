@@ -1,0 +1,123 @@
+import type { Account, Accounts } from './accounts/accounts';
+import { DAY_MS } from './accounts/clock';
+import type { Settings } from './accounts/settings';
+import { CACHE } from './cache/feed';
+import { cacheNamesOf } from './cache/master-data';
+import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
+import { DRAFTS, type Drafts } from './inspections/drafts';
+import type { Kits } from './inspections/kits';
+import type { Outbox } from './inspections/outbox';
+import {
+  inspectionKey,
+  INSPECTIONS,
+  isPending,
+  mediaFolder,
+  type OutboxEntry,
+} from './inspections/stored-inspection';
+import { idsIn, readJson } from './storage/json';
+import type { Context } from './tasks';
+
+const KEEP_SYNCED_MS = 30 * DAY_MS;
+
+interface Parts {
+  settings: Settings;
+  accounts: Accounts;
+  drafts: Drafts;
+  kits: Kits;
+  outbox: Outbox;
+  sheetFiles: SheetFiles;
+}
+
+/** All that the app deletes unasked. None of it is unsent. */
+export function createUpkeep(
+  context: Context,
+  { settings, accounts, drafts, kits, outbox, sheetFiles }: Parts,
+) {
+  const { records, files, tabs } = context;
+  const { entries } = outbox;
+
+  /** The entry goes last: without it, what is left would pass for unsent. */
+  async function removeSynced(isDue: (syncedAt: number) => boolean) {
+    const due = (entry: OutboxEntry | undefined) =>
+      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt);
+    for (const { id } of entries.all().filter(due)) {
+      await entries.exclusively(async () => {
+        await entries.catchUp(id);
+        if (!due(entries.get(id))) return;
+        await records.remove(`${DRAFTS}/${id}`);
+        await records.remove(inspectionKey(id));
+        await files.removeFolder(mediaFolder(id));
+        await entries.erase(id);
+      });
+    }
+  }
+
+  /** Goes by what is stored, not by memory, and removes nothing if any of that cannot be read. */
+  const removeUnusedKits = () =>
+    drafts.stored.exclusively(async () => {
+      const keys = await records.keys();
+      const kitOf = async (key: string) =>
+        (await readJson<{ kitId: string | null }>(records, key))?.kitId ?? null;
+      const used = new Set<string | null>();
+      for (const id of idsIn(DRAFTS, keys)) used.add(await kitOf(`${DRAFTS}/${id}`));
+      for (const id of idsIn(INSPECTIONS, keys))
+        used.add(entries.get(id)?.kitId ?? (await kitOf(inspectionKey(id))));
+      await kits.removeAllBut(used);
+    });
+
+  /** Heads go first, so that a cache is never left pointing at chunks that are gone. */
+  const removeCaches = (keptNames: string[]) =>
+    tabs.exclusively(CACHE, async () => {
+      const unwanted = idsIn(CACHE, await records.keys()).filter(
+        (key) => !keptNames.some((name) => `${key}/`.startsWith(`${name}/`)),
+      );
+      const heads = unwanted.filter((key) => key.endsWith('/head'));
+      for (const key of new Set([...heads, ...unwanted])) await records.remove(`${CACHE}/${key}`);
+    });
+
+  function cachesKeptFor(account: Account): string[] {
+    if (!account.signedIn && settings.now() - account.lastContactAt > KEEP_SYNCED_MS) return [];
+    const names = cacheNamesOf(account);
+    return [
+      names.history,
+      `${account.id}/${SHEET_LIST}`,
+      ...account.branches.map(({ id }) => names.master(id)),
+    ];
+  }
+
+  /** Someone who has left the device, has no PIN to come back with and nothing to send, has no use for tokens. */
+  async function signOutIdle() {
+    const senders = new Set(
+      entries
+        .all()
+        .filter(isPending)
+        .flatMap(({ authorId, sentBy }) => [authorId, sentBy]),
+    );
+    const isIdle = ({ id, signedIn, hasPin, lastContactAt }: Account) =>
+      signedIn &&
+      !hasPin &&
+      !senders.has(id) &&
+      id !== settings.get().activeUserId &&
+      settings.now() - lastContactAt > DAY_MS;
+    if (outbox.unreadable.getState().count > 0) return;
+    for (const { id } of accounts.stored.all().filter(isIdle)) await accounts.end(id, null);
+  }
+
+  return {
+    async tidy() {
+      await signOutIdle();
+      await removeSynced((syncedAt) => settings.now() - syncedAt > KEEP_SYNCED_MS);
+      await removeCaches(accounts.stored.all().flatMap(cachesKeptFor));
+      await removeUnusedKits();
+      await sheetFiles.prune();
+    },
+
+    /** Removes all that the server can give back. Drafts stay, with their photos and sheets. */
+    async clear() {
+      await removeSynced(() => true);
+      await removeCaches([]);
+      await removeUnusedKits();
+      await sheetFiles.prune();
+    },
+  };
+}
