@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { copyMediaVendorFiles } from './media-vendor-files.mjs';
 
 const BASE = '/app';
 const project = path.join(__dirname, '..');
@@ -48,7 +49,10 @@ async function precompress() {
     compressible.map(async (name) => {
       const file = path.join(staging, name);
       const bytes = await readFile(file);
-      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+      await writeFile(
+        `${file}.br`,
+        await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
+      );
       await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
     }),
   );
@@ -56,6 +60,7 @@ async function precompress() {
 
 async function buildWeb() {
   exportApp();
+  await copyMediaVendorFiles(staging);
   await writeServiceWorker();
   await precompress();
   await rm(finished, { recursive: true, force: true });

@@ -9,6 +9,7 @@ export interface FieldProps {
   /** Keeps the label for screen readers only, where the context already shows it. */
   hideLabel?: boolean;
   optional?: boolean;
+  size?: 'control' | 'glove';
   hint?: string;
   error?: string;
   disabled?: boolean;
@@ -51,9 +52,18 @@ export function Field({
 }
 
 /** The outlined box that every input shares. */
-export function useInputBox({ error, disabled }: Pick<FieldProps, 'error' | 'disabled'>, focused = false) {
+export function useInputBox(
+  { error, disabled, size }: Pick<FieldProps, 'error' | 'disabled' | 'size'>,
+  focused = false,
+) {
   const styles = useStyles();
-  return [styles.box, focused && styles.focused, !!error && styles.invalid, disabled && styles.disabled];
+  return [
+    styles.box,
+    size === 'glove' && styles.glove,
+    focused && styles.focused,
+    !!error && styles.invalid,
+    disabled && styles.disabled,
+  ];
 }
 
 const useStyles = makeStyles(({ colors, tones }) => ({
@@ -67,6 +77,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  glove: { minHeight: target.glove },
   focused: { borderColor: tones.primary.text, boxShadow: `0 0 0 1px ${tones.primary.text}` },
   invalid: { borderColor: tones.nok.text, boxShadow: `0 0 0 1px ${tones.nok.text}` },
   disabled: { backgroundColor: tones.neutral.tint, borderColor: colors.divider },

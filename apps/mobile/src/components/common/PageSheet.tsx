@@ -18,6 +18,8 @@ interface PageSheetProps {
   children: ReactNode;
   /** Buttons, laid out in a row that stays in view. */
   footer?: ReactNode;
+  /** Stays in view above the footer, such as why a save failed. */
+  notice?: ReactNode;
   /** Asks before closing. */
   dirty?: boolean;
   /** False for a body that scrolls itself, such as a list. It then has no padding. */
@@ -38,6 +40,7 @@ function OpenSheet({
   onClose,
   children,
   footer,
+  notice,
   dirty,
   scroll = true,
   tall,
@@ -81,6 +84,7 @@ function OpenSheet({
                 ) : (
                   <View style={styles.body}>{children}</View>
                 )}
+                {!!notice && <View style={styles.notice}>{notice}</View>}
                 {!!footer && (
                   <Row justify="flex-end" gap="md" style={styles.footer}>
                     {footer}
@@ -115,6 +119,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wide: { maxWidth: 960 },
   header: { padding: space.sm, paddingStart: space.lg, borderBottomWidth: 1, borderColor: colors.divider },
   content: { padding: space.lg, gap: space.lg },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   body: { flexGrow: 1, flexShrink: 1 },
   footer: {
     paddingHorizontal: space.lg,

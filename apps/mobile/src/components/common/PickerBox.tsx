@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   box: { paddingStart: 0 },
   opener: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,9 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** What every screen shows under its header. The app puts the sync banner here. */
 export const ScreenBanner = createContext<ReactNode>(null);
+
+/** The tab bar keeps clear of the home bar, so a screen above it need not. */
+export const AboveTabBar = createContext(false);
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -45,7 +47,7 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bannerContent = useContext(ScreenBanner);
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabs = useContext(AboveTabBar);
   const bottom = aboveTabs ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   return (

@@ -24,6 +24,7 @@ export function TextField(props: TextFieldProps) {
     label,
     hideLabel,
     optional,
+    size,
     hint,
     error,
     disabled,
@@ -39,7 +40,7 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const box = useInputBox(props, focused);
+  const box = useInputBox({ error, disabled, size }, focused);
   return (
     <Field {...{ label, hideLabel, optional, hint, error }} testID={input.testID}>
       <View style={box}>
@@ -115,6 +116,7 @@ export function SearchField({ placeholder, ...input }: SearchFieldProps) {
 const useStyles = makeStyles(({ colors }) => ({
   input: {
     flex: 1,
+    alignSelf: 'stretch',
     minWidth: 0,
     minHeight: target.control - 2,
     paddingVertical: space.md,

@@ -27,7 +27,7 @@ export { ProgressBar } from './ProgressBar';
 export { ErrorState, QueryState } from './QueryState';
 export { ResultBadge, resultLook } from './ResultBadge';
 export { RowGroup } from './RowGroup';
-export { Screen, ScreenBanner } from './Screen';
+export { AboveTabBar, Screen, ScreenBanner } from './Screen';
 export { Section } from './Section';
 export { MultiSelectField, SelectField } from './SelectField';
 export { Checkbox, SwitchField } from './SwitchField';

@@ -1,0 +1,31 @@
+import { register } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+
+register('./e2e/support/json-imports.js', import.meta.url);
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: `${import.meta.dirname}/e2e/support/global-setup.ts`,
+  outputDir: `${import.meta.dirname}/test-results`,
+  fullyParallel: true,
+  forbidOnly: true,
+  // Each worker runs a server and a browser.
+  workers: Math.min(4, Math.max(1, availableParallelism() >> 1)),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 1024, height: 768 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    permissions: ['camera', 'geolocation'],
+    geolocation: { latitude: 49.4765, longitude: 0.1842 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH || undefined,
+      args: ['--use-fake-device-for-media-stream'],
+    },
+  },
+});
