@@ -325,6 +325,9 @@ CREATE TABLE "template_versions" (
 	"vehicle_types" text[] NOT NULL,
 	"branch_ids" uuid[] NOT NULL,
 	"published_at" timestamp (3) with time zone,
+	"published_by" uuid,
+	"point_count" integer DEFAULT 0 NOT NULL,
+	"critical_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "template_versions_template_id_version_pk" PRIMARY KEY("template_id","version")
 );
 --> statement-breakpoint

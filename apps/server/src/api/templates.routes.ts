@@ -1,3 +1,44 @@
+import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import {
+  listTemplates,
+  listTemplateSummaries,
+  listTemplateVersions,
+  readTemplate,
+  readTemplateVersion,
+} from '../services/templates/read-templates';
+import {
+  createTemplate,
+  discardTemplateDraft,
+  duplicateTemplate,
+  publishTemplate,
+  removeTemplate,
+  updateTemplate,
+} from '../services/templates/write-templates';
+import { implement } from './support/implement';
 
-export function addTemplateRoutes(_app: FastifyInstance) {}
+export function addTemplateRoutes(app: FastifyInstance) {
+  const { templates, templateLibrary: library } = routes;
+  const { db } = app.ctx;
+
+  implement(app, templates.list, ({ caller, query }) => listTemplates(db, caller, query));
+  implement(app, templates.create, ({ caller, body }) => createTemplate(db, caller, body));
+  implement(app, templates.get, ({ caller, params }) => readTemplate(db, caller, params.id));
+  implement(app, templates.update, ({ caller, params, body }) => updateTemplate(db, caller, params.id, body));
+  implement(app, templates.remove, ({ caller, params }) => removeTemplate(db, caller, params.id));
+  implement(app, templates.publish, ({ caller, params, query }) =>
+    publishTemplate(db, caller, { ...params, ...query }),
+  );
+
+  implement(app, library.summaries, ({ caller, query }) => listTemplateSummaries(db, caller, query));
+  implement(app, library.versions, ({ caller, params }) => listTemplateVersions(db, caller, params.id));
+  implement(app, library.version, ({ caller, params }) =>
+    readTemplateVersion(db, caller, params.id, params.version),
+  );
+  implement(app, library.discardDraft, ({ caller, params, query }) =>
+    discardTemplateDraft(db, caller, { ...params, ...query }),
+  );
+  implement(app, library.duplicate, ({ caller, params, body }) =>
+    duplicateTemplate(db, caller, params.id, body.name),
+  );
+}

@@ -27,6 +27,10 @@ export const templateVersions = pgTable(
     vehicleTypes: text().array().$type<VehicleType[]>().notNull(),
     branchIds: uuid().array().notNull(),
     publishedAt: instant(),
+    publishedBy: uuid(),
+    /** Kept beside the sections, so that lists need not read them. */
+    pointCount: integer().notNull().default(0),
+    criticalCount: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.templateId, table.version] })],
 );

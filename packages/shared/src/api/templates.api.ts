@@ -1,7 +1,19 @@
+import { z } from 'zod';
 import { MANAGERS, STAFF } from '../types/account.types';
-import { idParamsSchema, pageQuerySchema } from '../types/common.types';
-import { templateFieldsSchema, templateSchema } from '../types/template.types';
+import { idParamsSchema, nameSchema, pageOf, pageQuerySchema } from '../types/common.types';
+import {
+  STARTER_TEMPLATES,
+  templateFieldsSchema,
+  templateSchema,
+  templateSummarySchema,
+  templateVersionSchema,
+} from '../types/template.types';
 import { crudRoutes, type RouteGroups } from './route';
+
+const counterSchema = z.coerce.number<number>().pipe(z.int32().min(1));
+
+/** With the revision that the user last saw, nobody publishes or discards a colleague's edits unseen. */
+const seenRevisionSchema = z.object({ revision: counterSchema.optional() });
 
 export const templateRoutes = {
   templates: {
@@ -17,10 +29,65 @@ export const templateRoutes = {
     publish: {
       method: 'POST',
       path: '/templates/:id/publish',
-      summary: "Publish a template's draft",
+      summary: "Check and publish a template's draft",
       access: MANAGERS,
       params: idParamsSchema,
+      query: seenRevisionSchema,
       reply: templateSchema,
+    },
+  },
+  templateLibrary: {
+    summaries: {
+      method: 'GET',
+      path: '/template-summaries',
+      summary: 'List templates without their points',
+      access: STAFF,
+      query: pageQuerySchema,
+      reply: pageOf(templateSummarySchema),
+    },
+    versions: {
+      method: 'GET',
+      path: '/templates/:id/versions',
+      summary: "List a template's published versions, newest first",
+      access: STAFF,
+      params: idParamsSchema,
+      reply: pageOf(templateVersionSchema),
+    },
+    version: {
+      method: 'GET',
+      path: '/templates/:id/versions/:version',
+      summary: 'Read one published version of a template',
+      access: STAFF,
+      params: idParamsSchema.extend({ version: counterSchema }),
+      reply: templateSchema,
+    },
+    discardDraft: {
+      method: 'DELETE',
+      path: '/templates/:id/draft',
+      summary: "Drop a template's draft and go back to its published version",
+      access: MANAGERS,
+      params: idParamsSchema,
+      query: seenRevisionSchema,
+      reply: templateSchema,
+    },
+    duplicate: {
+      method: 'POST',
+      path: '/templates/:id/duplicate',
+      summary: 'Copy a template into a new draft',
+      access: MANAGERS,
+      params: idParamsSchema,
+      body: z.object({ name: nameSchema }),
+      reply: templateSchema,
+      status: 201,
+    },
+    installStarter: {
+      method: 'POST',
+      path: '/starter-templates/:starter',
+      summary: 'Add a starter template as a draft, with its explanatory sheets',
+      access: MANAGERS,
+      params: z.object({ starter: z.enum(STARTER_TEMPLATES) }),
+      reply: templateSchema,
+      status: 201,
     },
   },
 } as const satisfies RouteGroups;

@@ -155,3 +155,30 @@ export const templateSnapshotSchema = templateSchema.pick({
   sections: true,
 });
 export type TemplateSnapshot = z.infer<typeof templateSnapshotSchema>;
+
+/** What a version holds, and what the editor changes. */
+export const templateContentSchema = templateFieldsSchema.omit({ archived: true });
+export type TemplateContent = z.infer<typeof templateContentSchema>;
+
+/** A template without its sections, for lists. It describes the newest version that the user may see. */
+export const templateSummarySchema = templateSchema.omit({ sections: true }).extend({
+  publishedVersion: z.int().nullable(),
+  pointCount: z.int(),
+  criticalCount: z.int(),
+});
+export type TemplateSummary = z.infer<typeof templateSummarySchema>;
+
+export const templateVersionSchema = z.object({
+  version: z.int(),
+  name: z.string(),
+  publishedAt: instantSchema,
+  publishedBy: z.string().nullable(),
+  pointCount: z.int(),
+});
+export type TemplateVersion = z.infer<typeof templateVersionSchema>;
+
+export const STARTER_TEMPLATES = ['tanker', 'truck', 'site'] as const;
+export type StarterTemplate = (typeof STARTER_TEMPLATES)[number];
+
+/** The longest label, hint or option, as `localizedTextSchema` has it. */
+export const TEMPLATE_TEXT_LENGTH = 1000;

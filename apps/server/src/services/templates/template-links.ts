@@ -1,0 +1,44 @@
+import { placePath, readerFor, sheetIdsOf, type TemplateContent, templatePlaces } from '@loadgate/shared';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { branches } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { sheets } from '../../models/sheets.table';
+import type { Caller } from '../access/policy';
+import { Refusal } from '../refusal';
+
+/**
+ * Refuses sheets and branches that are not the organisation's, naming the points. A draft may cite a sheet that
+ * was deleted meanwhile, so that saving never gets stuck; a published version may not.
+ */
+export async function requireLinks(
+  db: Db,
+  caller: Caller,
+  content: TemplateContent,
+  use: 'draft' | 'published',
+) {
+  const reader = readerFor(caller.language, caller.defaultLanguage);
+  const ownSheets = await db
+    .select({ id: sheets.id })
+    .from(sheets)
+    .where(
+      and(
+        eq(sheets.orgId, caller.orgId),
+        inArray(sheets.id, sheetIdsOf(content.sections)),
+        use === 'published' ? isNull(sheets.deletedAt) : undefined,
+      ),
+    );
+  const ownBranches = await db
+    .select({ id: branches.id })
+    .from(branches)
+    .where(eq(branches.orgId, caller.orgId));
+  const sheetIds = new Set(ownSheets.map(({ id }) => id));
+
+  const fields = new Map<string, string>();
+  for (const place of templatePlaces(content.sections)) {
+    if (place.point?.sheetId && !sheetIds.has(place.point.sheetId))
+      fields.set(place.point.id, `${placePath(place, reader)}: ${reader.t('templates.missingSheet')}`);
+  }
+  if (!content.branchIds.every((id) => ownBranches.some((branch) => branch.id === id)))
+    fields.set('branchIds', reader.t('templates.missingBranch'));
+  if (fields.size > 0) throw new Refusal(422, 'templateLinkMissing', { fields: Object.fromEntries(fields) });
+}

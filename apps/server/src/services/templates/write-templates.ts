@@ -1,0 +1,165 @@
+import {
+  checkTemplate,
+  contentOf,
+  readerFor,
+  type Routes,
+  type Template,
+  type TemplateContent,
+  templatePoints,
+  templateProblemFields,
+} from '@loadgate/shared';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../models/connection';
+import { inspections } from '../../models/inspections.table';
+import { templates, templateVersions } from '../../models/templates.table';
+import type { Caller } from '../access/policy';
+import { withChange } from '../change-number';
+import { found, Refusal, requireRevision } from '../refusal';
+import type { BodyOf } from '../request-types';
+import { nextRevision } from '../stored';
+import { readTemplate } from './read-templates';
+import { requireLinks } from './template-links';
+
+type TemplateRoutes = Routes['templates'];
+type Stored = Awaited<ReturnType<typeof readTemplate>>;
+
+/** A template, at the revision that the caller last saw, if they say. */
+interface Target {
+  id: string;
+  revision?: number;
+}
+
+const versionRow = ({ id, version }: Stored) =>
+  and(eq(templateVersions.templateId, id), eq(templateVersions.version, version));
+
+async function writeDraft(
+  tx: Db,
+  caller: Caller,
+  templateId: string,
+  version: number,
+  content: TemplateContent,
+) {
+  await requireLinks(tx, caller, content, 'draft');
+  const points = templatePoints(content.sections);
+  const values = {
+    ...contentOf(content),
+    pointCount: points.length,
+    criticalCount: points.filter(({ critical }) => critical).length,
+  };
+  await tx
+    .insert(templateVersions)
+    .values({ templateId, version, ...values })
+    .onConflictDoUpdate({ target: [templateVersions.templateId, templateVersions.version], set: values });
+}
+
+/**
+ * Runs one change at a time, and stores the columns that it returns. Only a change that tablets must hear of
+ * returns `changeNumber`, so that they download nothing while a draft is being typed.
+ */
+function changeTemplate(
+  db: Db,
+  caller: Caller,
+  { id, revision }: Target,
+  change: (
+    tx: Db,
+    stored: Stored,
+    changeNumber: number,
+  ) => Promise<Partial<typeof templates.$inferInsert> | null>,
+): Promise<Template> {
+  return withChange(db, caller.orgId, async (tx, changeNumber) => {
+    const stored = await readTemplate(tx, caller, id);
+    requireRevision(stored, revision);
+    const columns = await change(tx, stored, changeNumber);
+    if (!columns) return stored;
+    await tx
+      .update(templates)
+      .set({ ...columns, ...nextRevision(templates) })
+      .where(eq(templates.id, id));
+    return columns.deletedAt ? stored : readTemplate(tx, caller, id);
+  });
+}
+
+export function createTemplate(
+  db: Db,
+  caller: Caller,
+  fields: BodyOf<TemplateRoutes['create']>,
+): Promise<Template> {
+  return withChange(db, caller.orgId, async (tx, changeNumber) => {
+    const [created] = await tx
+      .insert(templates)
+      .values({
+        id: fields.id,
+        orgId: caller.orgId,
+        changeNumber,
+        latestVersion: 1,
+        archived: fields.archived,
+      })
+      .returning({ id: templates.id });
+    const { id } = found(created);
+    await writeDraft(tx, caller, id, 1, fields);
+    return readTemplate(tx, caller, id);
+  });
+}
+
+/** A published version is never touched: its edits go to the draft of the next. Retiring needs no new version. */
+export function updateTemplate(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { revision, archived, ...edits }: BodyOf<TemplateRoutes['update']>,
+) {
+  return changeTemplate(db, caller, { id, revision }, async (tx, stored, changeNumber) => {
+    const retirement =
+      archived !== undefined && archived !== stored.archived ? { archived, changeNumber } : null;
+    if (Object.keys(edits).length === 0) return retirement;
+    const latestVersion = stored.published ? stored.version + 1 : stored.version;
+    await writeDraft(tx, caller, id, latestVersion, { ...stored, ...edits });
+    return { ...retirement, latestVersion };
+  });
+}
+
+/** With no draft it answers with the published version, so a lost reply can be asked for again. */
+export function publishTemplate(db: Db, caller: Caller, target: Target) {
+  return changeTemplate(db, caller, target, async (tx, stored, changeNumber) => {
+    if (stored.published) return null;
+    const faults = checkTemplate(stored.sections).filter(({ blocking }) => blocking);
+    if (faults.length > 0) {
+      const fields = templateProblemFields(faults, readerFor(caller.language, caller.defaultLanguage));
+      throw new Refusal(422, 'templateInvalid', { fields });
+    }
+    await requireLinks(tx, caller, stored, 'published');
+    await tx
+      .update(templateVersions)
+      .set({ publishedAt: new Date(), publishedBy: caller.id })
+      .where(versionRow(stored));
+    return { publishedVersion: stored.version, changeNumber };
+  });
+}
+
+export function discardTemplateDraft(db: Db, caller: Caller, target: Target) {
+  return changeTemplate(db, caller, target, async (tx, stored) => {
+    if (stored.publishedVersion === null) throw new Refusal(409, 'templateNeverPublished');
+    if (stored.published) return null;
+    await tx.delete(templateVersions).where(versionRow(stored));
+    return { latestVersion: stored.publishedVersion };
+  });
+}
+
+/** Its versions stay behind the tombstone: a tablet that is offline may be using one now. */
+export function removeTemplate(db: Db, caller: Caller, id: string) {
+  return changeTemplate(db, caller, { id }, async (tx, _stored, changeNumber) => {
+    const [used] = await tx
+      .select({ id: inspections.id })
+      .from(inspections)
+      .where(eq(inspections.templateId, id))
+      .limit(1);
+    if (used) throw new Refusal(409, 'templateInUse');
+    return { deletedAt: new Date(), changeNumber };
+  });
+}
+
+/** The copy keeps its point ids, so the top 10 counts the same check as one across both templates. */
+export async function duplicateTemplate(db: Db, caller: Caller, id: string, name: string) {
+  const original = await readTemplate(db, caller, id);
+  return createTemplate(db, caller, { ...contentOf(original), name, archived: false });
+}

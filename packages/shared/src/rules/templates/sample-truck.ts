@@ -1,0 +1,46 @@
+import { factsSchema, type Facts } from '../../types/facts.types';
+import type { HazardClass, VehicleType } from '../../types/master-data.types';
+import type { VehicleAttribute } from '../../types/template.types';
+
+export type SampleUnit = { type: VehicleType } & Record<VehicleAttribute, number | null>;
+
+/** Everything that a condition or a repeat can read about a truck. */
+export interface SampleTruck {
+  vehicle: SampleUnit;
+  trailer: SampleUnit | null;
+  hazardClass: HazardClass;
+  ownFleet: boolean;
+}
+
+export const SAMPLE_UNITS: Record<VehicleType, SampleUnit> = {
+  tractor: { type: 'tractor', permittedMassKg: 18_000, axles: 2, compartments: 0 },
+  trailer: { type: 'trailer', permittedMassKg: 26_000, axles: 3, compartments: 1 },
+  rigid: { type: 'rigid', permittedMassKg: 18_000, axles: 2, compartments: 1 },
+  tanker: { type: 'tanker', permittedMassKg: 26_000, axles: 3, compartments: 2 },
+};
+
+export const SAMPLE_TRUCK: SampleTruck = {
+  vehicle: SAMPLE_UNITS.tanker,
+  trailer: null,
+  hazardClass: '3',
+  ownFleet: false,
+};
+
+let blankFacts: Facts | undefined;
+
+/** Facts with nothing against the truck, so that only the template decides the result. */
+export function truckFacts({ vehicle, trailer, hazardClass, ownFleet }: SampleTruck): Facts {
+  const blank = (blankFacts ??= factsSchema.parse({
+    vehicle: { plate: 'AB-123-CD', type: 'rigid' },
+    carrier: { name: '-' },
+    driver: { fullName: '-', licenceNo: '0', licenceExpiry: '9999-12-31' },
+    depot: { name: '-', lat: 0, lng: 0 },
+  }));
+  return {
+    ...blank,
+    vehicle: { ...blank.vehicle, ...vehicle },
+    trailer: trailer && { ...blank.vehicle, ...trailer },
+    carrier: { ...blank.carrier, ownFleet },
+    product: { name: '-', unNumber: '', hazardClass },
+  };
+}

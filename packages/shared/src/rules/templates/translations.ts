@@ -1,0 +1,87 @@
+import type { LocalizedText } from '../../types/common.types';
+import type { Point, Section } from '../../types/template.types';
+import { isBlank } from '../text';
+import { changePoint, changeSection } from './editing';
+import { templatePlaces, type TemplatePlace } from './outline';
+import { hasNoText } from './publishing-checks';
+
+export type TextRole = 'title' | 'itemLabel' | 'label' | 'hint' | 'options' | 'nokComments';
+
+/** One translatable text of a template. `index` tells a point's options and comments apart. */
+export interface TemplateText extends TemplatePlace {
+  key: string;
+  role: TextRole;
+  index: number;
+  text: LocalizedText;
+}
+
+type Slot = [role: TextRole, text: LocalizedText | undefined, index?: number];
+
+function slotsOf({ section, point }: TemplatePlace): Slot[] {
+  if (!point)
+    return [
+      ['title', section.title],
+      ['itemLabel', section.repeat?.kind === 'manual' ? section.repeat.itemLabel : undefined],
+    ];
+  const options = point.type === 'choice' ? (point.options ?? []) : [];
+  return [
+    ['label', point.label],
+    ['hint', point.hint],
+    // A plain string reads the same in every language.
+    ...options.map((option, at): Slot => [
+      'options',
+      typeof option === 'string' ? undefined : option.label,
+      at,
+    ]),
+    ...(point.nokComments ?? []).map((comment, at): Slot => ['nokComments', comment, at]),
+  ];
+}
+
+export function templateTexts(sections: readonly Section[]): TemplateText[] {
+  return templatePlaces(sections).flatMap((place) =>
+    slotsOf(place).flatMap(([role, text, index = 0]) =>
+      text
+        ? { ...place, key: `${role}|${index}|${(place.point ?? place.section).id}`, role, index, text }
+        : [],
+    ),
+  );
+}
+
+/** Missing, empty or only spaces in this language, while another has something to translate. */
+export const lacksTranslation = (text: LocalizedText, language: string) =>
+  isBlank(text[language]) && !hasNoText(text);
+
+/** The languages that any text is written in. */
+export const languagesUsed = (texts: readonly TemplateText[]): string[] => [
+  ...new Set(texts.flatMap(({ text }) => Object.keys(text).filter((language) => !isBlank(text[language])))),
+];
+
+export function withTranslation(text: LocalizedText | undefined, language: string, wording: string) {
+  const result: LocalizedText = { ...text, [language]: wording };
+  if (wording === '') delete result[language];
+  return result;
+}
+
+function pointPatch(point: Point, { role, index }: TemplateText, text: LocalizedText): Partial<Point> {
+  if (role === 'options')
+    return {
+      options: point.options?.map((option, at) =>
+        at === index && typeof option !== 'string' ? { ...option, label: text } : option,
+      ),
+    };
+  if (role === 'nokComments')
+    return { nokComments: point.nokComments?.map((comment, at) => (at === index ? text : comment)) };
+  return role === 'hint' ? { hint: text } : { label: text };
+}
+
+export function changeTemplateText(sections: readonly Section[], entry: TemplateText, text: LocalizedText) {
+  const { section, point, role } = entry;
+  if (!point)
+    return changeSection(
+      sections,
+      section.id,
+      role === 'title' ? { title: text } : { repeat: { kind: 'manual', itemLabel: text } },
+    );
+  const current = templatePlaces(sections).find((place) => place.point?.id === point.id)?.point;
+  return changePoint(sections, point.id, current ? pointPatch(current, entry, text) : {});
+}
