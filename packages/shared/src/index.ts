@@ -26,6 +26,7 @@ export * from './rules/record-merge';
 export * from './rules/records';
 export * from './rules/repeats';
 export * from './rules/results';
+export * from './rules/sheets';
 export * from './rules/submission';
 export * from './rules/templates/contradictions';
 export * from './rules/templates/differences';

@@ -70,5 +70,7 @@ export type PointReference = z.infer<typeof pointReferenceSchema>;
 export const sheetUsageSchema = z.object({
   pointsBySheet: z.record(idSchema, z.array(pointReferenceSchema)),
   criticalWithoutSheet: z.array(pointReferenceSchema),
+  /** The languages that active users have chosen: a sheet that lacks one needs translating. */
+  userLanguages: z.array(z.string()),
 });
 export type SheetUsage = z.infer<typeof sheetUsageSchema>;

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import { space, useTheme } from '../../theme';
-import { IconButton, Row, Text } from '../common';
+import { Chip, IconButton, Row, Text } from '../common';
 import type { Size } from './geometry';
 import type { MediaSource } from './media-source';
 import { StageModal } from './StageModal';
@@ -17,6 +17,8 @@ export interface ViewerItem {
   source: MediaSource;
   label: string;
   caption?: string;
+  /** The photo without its drawings, where `source` is the annotated copy. */
+  original?: MediaSource;
 }
 
 interface ImageViewerModalProps {
@@ -30,6 +32,7 @@ export function ImageViewerModal({ items, initialIndex = 0, onClose }: ImageView
   const { rtl } = useTheme();
   const zoom = useRef<ResumableZoomRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [plain, setPlain] = useState(false);
   const item = items[index];
   if (!item) return null;
 
@@ -47,7 +50,23 @@ export function ImageViewerModal({ items, initialIndex = 0, onClose }: ImageView
         <ZoomButtons onZoom={(factor) => zoom.current?.zoom(zoom.current.getState().scale * factor)} />
       }
     >
-      <ZoomableImage key={item.id} item={item} zoomRef={zoom} onSwipe={swipe} />
+      <ZoomableImage
+        key={item.id}
+        item={plain && item.original ? { ...item, source: item.original } : item}
+        zoomRef={zoom}
+        onSwipe={swipe}
+      />
+      {item.original && (
+        <Row justify="center" style={styles.caption}>
+          <Chip
+            icon="image-outline"
+            label={t('media.viewer.original')}
+            selected={plain}
+            onPress={() => setPlain(!plain)}
+            testID="image-viewer-original"
+          />
+        </Row>
+      )}
       {!!item.caption && (
         <Text color="onSolid" align="center" numberOfLines={6} style={styles.caption}>
           {item.caption}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { makeStyles, radius, target } from '../../theme';
@@ -12,9 +12,11 @@ interface ThumbnailStripProps {
   items: readonly ViewerItem[];
   onRemove?: (id: string) => void;
   onAnnotate?: (id: string) => void;
+  /** Another control under a photo. */
+  renderAction?: (id: string) => ReactNode;
 }
 
-export function ThumbnailStrip({ items, onRemove, onAnnotate }: ThumbnailStripProps) {
+export function ThumbnailStrip({ items, onRemove, onAnnotate, renderAction }: ThumbnailStripProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewed, setViewed] = useState<number>();
@@ -31,7 +33,7 @@ export function ThumbnailStrip({ items, onRemove, onAnnotate }: ThumbnailStripPr
           >
             <MediaImage source={source} label={label} style={styles.image} />
           </Touchable>
-          {(onAnnotate ?? onRemove) && (
+          {(onAnnotate ?? onRemove ?? renderAction) && (
             <Row gap="none" justify="center">
               {onAnnotate && (
                 <IconButton
@@ -42,6 +44,7 @@ export function ThumbnailStrip({ items, onRemove, onAnnotate }: ThumbnailStripPr
                   testID="thumbnail-annotate"
                 />
               )}
+              {renderAction?.(id)}
               {onRemove && (
                 <IconButton
                   icon="trash-can-outline"
