@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useOnline } from '../../stores';
+import { isUnreachable } from '../common';
 import { mediaKey, openMediaUri, type MediaSource } from './media-source';
 import { useLoaded } from './useLoaded';
 
@@ -11,6 +13,12 @@ export function useMediaUri(source: MediaSource) {
     (file) => file.discard(),
   );
   const [undecodable, setUndecodable] = useState<string>();
+  const online = useOnline();
+  const retryIfCutOff = useEffectEvent(() => isUnreachable(error) && retry());
+  useEffect(() => {
+    if (online) retryIfCutOff();
+  }, [online]);
+
   const damaged = value !== undefined && value.uri === undecodable;
   return {
     uri: damaged ? undefined : value?.uri,
