@@ -8,8 +8,14 @@ import type { SheetsParams } from './features/sheets.routes';
 import type { SyncParams } from './features/sync.routes';
 import type { TemplatesParams } from './features/templates.routes';
 
-export type TabName = 'Home' | 'Reports' | 'Alerts' | 'Actions' | 'Settings';
-export type TabParams = Record<TabName, undefined>;
+export type TabParams = {
+  Home: undefined;
+  Reports: undefined;
+  Alerts: undefined;
+  Actions: { view?: string } | undefined;
+  Settings: undefined;
+};
+export type TabName = keyof TabParams;
 
 export type RootParams = {
   SignIn: { email?: string } | undefined;

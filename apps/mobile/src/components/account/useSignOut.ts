@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { stopPush } from '../../device/push';
+import { device, useOnline, usePendingCount } from '../../stores';
+import { confirm, errorMessage, toast } from '../common';
+
+/** Asks first where signing out has a cost: work still waiting, or no network to sign in again with. */
+export function useSignOut() {
+  const { t } = useTranslation();
+  const pending = usePendingCount();
+  const online = useOnline();
+  return async () => {
+    const costs = [
+      pending > 0 && t('settings.signOut.pending', { count: pending }),
+      !online && t('settings.signOut.offline'),
+    ].filter(Boolean);
+    const question = {
+      title: t('settings.signOut.question'),
+      message: costs.join('\n\n'),
+      confirmLabel: t('settings.signOut.label'),
+    };
+    if (costs.length > 0 && !(await confirm(question))) return;
+    void stopPush();
+    await device()
+      .session.signOut()
+      .catch((error: unknown) => toast(errorMessage(t, error)));
+  };
+}

@@ -1,0 +1,41 @@
+import { findingDetail, findingTitle, type CorrectiveAction } from '@loadgate/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useReader } from '../../hooks/useReader';
+import { Badge, Button, Card, Row, Text } from '../common';
+import { ActionStatusBadge } from './ActionStatusBadge';
+
+/** What an action is about, with the way to its report. */
+export function ActionSubject({ action }: { action: CorrectiveAction }) {
+  const { t } = useTranslation();
+  const reader = useReader();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { finding } = action;
+  const detail = finding && findingDetail(finding, reader);
+  return (
+    <Card>
+      <Row wrap gap="xs">
+        <ActionStatusBadge action={action} />
+        {finding?.critical && <Badge tone="nok" label={t('finding.critical')} />}
+      </Row>
+      <Text variant="section">{finding ? findingTitle(finding, reader) : t('actions.wholeInspection')}</Text>
+      {!!detail && <Text>{detail}</Text>}
+      <Text
+        variant="meta"
+        color="muted"
+      >{`${action.plate} · ${action.carrierName} · ${format.dateTime(action.createdAt)}`}</Text>
+      <Row>
+        <Button
+          variant="tint"
+          size="min"
+          icon="file-document-outline"
+          label={t('alerts.openReport')}
+          onPress={() => navigation.navigate('Report', { id: action.inspectionId })}
+          testID="open-report"
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,137 @@
+import { MANAGERS, type Alert } from '@loadgate/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { usePagedList } from '../../hooks/usePagedList';
+import { device, useUser } from '../../stores';
+import { useBreakpoint } from '../../theme';
+import {
+  Badge,
+  Button,
+  DataList,
+  errorMessage,
+  IconButton,
+  resultLook,
+  Row,
+  Text,
+  toast,
+  type Column,
+} from '../common';
+
+interface AlertListProps {
+  alerts: readonly Alert[];
+  paging: ReturnType<typeof usePagedList>['paging'];
+}
+
+export function AlertList({ alerts, paging }: AlertListProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const manages = MANAGERS.includes(useUser().role);
+  const findings = (alert: Alert) => t('alerts.findings', { count: alert.findingCount });
+  const acknowledgement = ({ acknowledgedAt, acknowledgedByName: name }: Alert) =>
+    acknowledgedAt ? t('alerts.acknowledgedBy', { name }) : t('alerts.waiting');
+  const lines = (first: string, second: string) => (
+    <>
+      <Text numberOfLines={2}>{first}</Text>
+      <Text variant="meta" color="muted">
+        {second}
+      </Text>
+    </>
+  );
+
+  const columns: Column<Alert>[] = [
+    { key: 'plate', title: t('holder.vehicle'), render: (alert) => alert.plate },
+    { key: 'kind', title: t('alerts.alert'), flex: 1.3, render: (alert) => <KindBadge alert={alert} /> },
+    {
+      key: 'carrier',
+      title: t('holder.carrier'),
+      flex: 1.5,
+      render: (alert) => lines(alert.carrierName, alert.depotName),
+    },
+    {
+      key: 'time',
+      title: t('reportList.date'),
+      flex: 1.4,
+      render: (alert) => lines(format.dateTime(alert.createdAt), findings(alert)),
+    },
+    {
+      key: 'state',
+      title: t('actions.status.label'),
+      flex: 1.3,
+      render: (alert) => (
+        <Text variant="meta" color="muted">
+          {acknowledgement(alert)}
+        </Text>
+      ),
+    },
+  ];
+
+  return (
+    <DataList
+      {...paging}
+      testID="alerts"
+      items={alerts}
+      keyOf={(alert) => alert.id}
+      columns={columns}
+      onPress={(alert) => navigation.navigate('Report', { id: alert.inspectionId })}
+      renderAction={
+        manages ? (alert) => !alert.acknowledgedAt && <AcknowledgeButton alert={alert} /> : undefined
+      }
+      actionWidth={150}
+      renderCard={(alert) => (
+        <>
+          <Row wrap>
+            <Text variant="cardTitle">{alert.plate}</Text>
+            <KindBadge alert={alert} />
+          </Row>
+          {lines(
+            `${alert.carrierName} · ${alert.depotName}`,
+            `${format.dateTime(alert.createdAt)} · ${findings(alert)}`,
+          )}
+          {!!alert.acknowledgedAt && (
+            <Text variant="meta" color="ok">
+              {acknowledgement(alert)}
+            </Text>
+          )}
+        </>
+      )}
+    />
+  );
+}
+
+function KindBadge({ alert: { kind, acknowledgedAt } }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const refused = kind === 'refused';
+  return (
+    <Badge
+      {...resultLook[refused ? 'fail' : 'passWithRemarks']}
+      solid={refused && !acknowledgedAt}
+      label={t(`alertKind.${kind}`)}
+    />
+  );
+}
+
+function AcknowledgeButton({ alert }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const client = useQueryClient();
+  const phone = useBreakpoint() === 'phone';
+  const { mutate, isPending } = useMutation({
+    mutationFn: () =>
+      device()
+        .api()
+        .alerts.acknowledge({ params: { id: alert.id } }),
+    onSuccess: () => {
+      toast(t('alerts.acknowledged', { plate: alert.plate }));
+      return client.invalidateQueries({ queryKey: ['alerts'] });
+    },
+    onError: (error) => toast(errorMessage(t, error)),
+  });
+  const action = { label: t('alerts.acknowledge'), onPress: mutate, testID: 'acknowledge' };
+  if (phone)
+    return (
+      <IconButton {...action} icon="check-circle-outline" color="primary" size="glove" disabled={isPending} />
+    );
+  return <Button {...action} variant="tint" size="min" loading={isPending} />;
+}

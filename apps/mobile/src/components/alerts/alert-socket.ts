@@ -1,0 +1,52 @@
+import { liveEventSchema, type LiveEvent } from '@loadgate/shared';
+
+interface AlertSocketOptions {
+  serverAddress: string;
+  /** Asked before each attempt, since the last token may have expired. */
+  accessToken: () => Promise<string>;
+  onEvent: (event: LiveEvent) => void;
+}
+
+const FIRST_DELAY_MS = 1000;
+const LONGEST_DELAY_MS = 30_000;
+
+/** Listens to `/live`, reconnecting with backoff, until the returned function is called. */
+export function openAlertSocket({ serverAddress, accessToken, onEvent }: AlertSocketOptions) {
+  let socket: WebSocket | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let stopped = false;
+
+  function reconnectLater() {
+    if (stopped) return;
+    // Spread out, so that a restarted server is not met by every device at once.
+    const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures++) * (0.5 + Math.random() / 2);
+    timer = setTimeout(connect, delay);
+  }
+
+  function listen(token: string) {
+    if (stopped) return;
+    const opened = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/live`);
+    opened.onopen = () => opened.send(JSON.stringify({ accessToken: token }));
+    opened.onclose = reconnectLater;
+    opened.onmessage = ({ data }) => {
+      // A newer server may send events that this version does not know.
+      const event = liveEventSchema.safeParse(JSON.parse(String(data))).data;
+      if (!event || stopped) return;
+      failures = 0;
+      onEvent(event);
+    };
+    socket = opened;
+  }
+
+  function connect() {
+    accessToken().then(listen).catch(reconnectLater);
+  }
+
+  connect();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    socket?.close();
+  };
+}

@@ -1,0 +1,81 @@
+import { dayIn } from '@loadgate/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession, useToday } from '../../stores';
+import { Badge, Card, ListRow, ResultBadge, Row, RowGroup, Section, Text } from '../common';
+import type { TodaysInspection, useTodaysInspections } from './useTodaysInspections';
+
+const MOST_SHOWN = 12;
+
+const stateLooks = {
+  synced: { word: 'synced', tone: 'neutral', icon: 'cloud-check-outline' },
+  waiting: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
+  sending: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
+  signedOut: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
+  failed: { word: 'failed', tone: 'nok', icon: 'cloud-alert' },
+  rejected: { word: 'failed', tone: 'nok', icon: 'cloud-alert' },
+} as const;
+
+export function TodaysInspections({
+  today,
+  onSeeAll,
+}: {
+  today: ReturnType<typeof useTodaysInspections>;
+  onSeeAll: () => void;
+}) {
+  const { t } = useTranslation();
+  const { inspections, loading } = today;
+  return (
+    <Section
+      title={t('home.today')}
+      testID="todays-inspections"
+      action={inspections.length > MOST_SHOWN ? { label: t('home.seeAll'), onPress: onSeeAll } : undefined}
+    >
+      {inspections.length === 0 ? (
+        <Card>
+          <Text color="muted">{t(loading ? 'ui.loading' : 'home.noneToday')}</Text>
+        </Card>
+      ) : (
+        <RowGroup>
+          {inspections.slice(0, MOST_SHOWN).map((inspection) => (
+            <InspectionRow key={inspection.id} {...inspection} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+function InspectionRow({ id, plate, carrierName, result, submittedAt, state }: TodaysInspection) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const zone = useSession((session) => session.activeBranch?.timezone);
+  const when =
+    zone && dayIn(zone, submittedAt) !== today
+      ? format.dateTime(submittedAt, zone)
+      : format.time(submittedAt, zone);
+  const look = state && stateLooks[state];
+  return (
+    <ListRow
+      title={plate}
+      subtitle={`${when} · ${carrierName}`}
+      onPress={() => navigation.navigate('Report', { id })}
+      testID="todays-inspection"
+    >
+      <Row wrap gap="xs" style={{ marginTop: 2 }}>
+        <ResultBadge result={result} />
+        {look && (
+          <Badge
+            tone={look.tone}
+            icon={look.icon}
+            label={t(`home.state.${look.word}`)}
+            testID="inspection-state"
+          />
+        )}
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,53 @@
+import type { InspectionResult } from '@loadgate/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { device, useLocalInspections, useSession, useToday, useUser } from '../../stores';
+
+export interface TodaysInspection {
+  id: string;
+  plate: string;
+  carrierName: string;
+  result: InspectionResult;
+  submittedAt: string;
+  /** Only for one made on this device. */
+  state?: ReturnType<typeof useLocalInspections>[number]['state'];
+}
+
+const MOST_COUNTED = 200;
+
+/** The branch's inspections of the day, from the server and this device, and any older one that has yet to be sent. */
+export function useTodaysInspections() {
+  const today = useToday();
+  const isCarrier = useUser().role === 'carrier';
+  const branchId = useSession((session) => (isCarrier ? undefined : session.activeBranch?.id));
+  const local = useLocalInspections();
+  const { data, isPending } = useQuery({
+    queryKey: ['reports', 'today', today, branchId],
+    queryFn: ({ signal }) =>
+      device()
+        .api()
+        .reports.list({ query: { from: today, to: today, branchId, limit: MOST_COUNTED }, signal }),
+  });
+
+  return useMemo(() => {
+    const byId = new Map<string, TodaysInspection>(data?.items.map((report) => [report.id, report]));
+    const madeToday = new Set(byId.keys());
+    for (const inspection of local) {
+      const isTodays = inspection.day === today && inspection.branchId === branchId;
+      if (isTodays) madeToday.add(inspection.id);
+      // The server's result wins, where it found a worse one.
+      if (isTodays || inspection.state !== 'synced')
+        byId.set(inspection.id, { ...inspection, ...byId.get(inspection.id), state: inspection.state });
+    }
+    const inspections = [...byId.values()].sort(
+      (one, other) => Date.parse(other.submittedAt) - Date.parse(one.submittedAt),
+    );
+    return {
+      inspections,
+      count: madeToday.size,
+      hasMore: !!data?.nextCursor,
+      loading: isPending,
+      filters: { from: today, to: today, ...(branchId && { branchId }) },
+    };
+  }, [data, local, today, branchId, isPending]);
+}

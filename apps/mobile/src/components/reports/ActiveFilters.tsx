@@ -1,0 +1,43 @@
+import { reportFiltersSchema } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { Chip, Row } from '../common';
+import type { ReportSearch } from './report-filters';
+
+const KEYS = reportFiltersSchema.keyof().exclude(['plate']).options;
+
+/** A chip for each filter in force; pressing one lifts it. */
+export function ActiveFilters({
+  search: { filters, names },
+  onChange,
+}: {
+  search: ReportSearch;
+  onChange: (search: ReportSearch) => void;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const active = KEYS.filter((key) => filters[key]);
+  const values: ReportSearch['names'] = {
+    ...names,
+    from: filters.from && format.day(filters.from),
+    to: filters.to && format.day(filters.to),
+    result: filters.result && t(`result.${filters.result}`),
+  };
+  if (active.length === 0) return null;
+  return (
+    <Row wrap>
+      {active.map((key) => (
+        <Chip
+          key={key}
+          icon="close"
+          label={t('reportList.activeFilter', {
+            name: t(`reportList.filter.${key}`),
+            value: values[key] ?? t('reportList.chosen'),
+          })}
+          onPress={() => onChange({ filters: { ...filters, [key]: undefined }, names })}
+          testID="active-filter"
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,98 @@
+import { RESULTS, type ReportFilters } from '@loadgate/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { device, useUser } from '../../stores';
+import { Button, ChipGroup, Columns, DateField, Field, PageSheet, SelectField } from '../common';
+import { CHOICE_FILTERS, isBackwards, type ChoiceFilter, type ReportSearch } from './report-filters';
+
+interface ReportFilterSheetProps {
+  search: ReportSearch;
+  onApply: (search: ReportSearch) => void;
+  onClose: () => void;
+}
+
+async function findChoices(filter: ChoiceFilter, search: string) {
+  const { items } = await device().api().reports.choices({ query: { filter, search } });
+  return items.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterSheetProps) {
+  const { t } = useTranslation();
+  const isCarrier = useUser().role === 'carrier';
+  const [{ filters, names }, setDraft] = useState(search);
+  const set = <Key extends keyof ReportFilters>(key: Key, value: ReportFilters[Key] | null, name?: string) =>
+    setDraft((draft) => ({
+      filters: { ...draft.filters, [key]: value ?? undefined },
+      names: { ...draft.names, [key]: name },
+    }));
+  const results = [
+    { value: 'all', label: t('ui.all') } as const,
+    ...RESULTS.map((value) => ({ value, label: t(`result.${value}`) })),
+  ];
+
+  return (
+    <PageSheet
+      visible
+      title={t('reportList.filters')}
+      onClose={onClose}
+      testID="report-filters"
+      footer={
+        <>
+          <Button
+            variant="outline"
+            label={t('ui.clear')}
+            onPress={() => onApply({ filters: {}, names: {} })}
+            testID="filters-clear"
+          />
+          <Button
+            grow
+            label={t('reportList.apply')}
+            disabled={isBackwards(filters)}
+            onPress={() => onApply({ filters, names })}
+            testID="filters-apply"
+          />
+        </>
+      }
+    >
+      <Columns min={150}>
+        <DateField
+          label={t('reportList.filter.from')}
+          value={filters.from}
+          onChange={(day) => set('from', day)}
+          testID="filter-from"
+        />
+        <DateField
+          label={t('reportList.filter.to')}
+          value={filters.to}
+          onChange={(day) => set('to', day)}
+          error={isBackwards(filters) ? t('reportList.backwards') : undefined}
+          testID="filter-to"
+        />
+      </Columns>
+      <Field label={t('reportList.filter.result')}>
+        <ChipGroup
+          label={t('reportList.filter.result')}
+          options={results}
+          value={filters.result ?? 'all'}
+          onChange={(result) => set('result', result === 'all' ? null : result)}
+          testID="filter-result"
+        />
+      </Field>
+      <Columns min={240}>
+        {CHOICE_FILTERS.filter((filter) => !(isCarrier && filter === 'carrierId')).map((filter) => (
+          <SelectField
+            key={filter}
+            label={t(`reportList.filter.${filter}`)}
+            placeholder={t('ui.all')}
+            value={filters[filter]}
+            valueLabel={filters[filter] && (names[filter] ?? t('reportList.chosen'))}
+            search={(text) => findChoices(filter, text)}
+            onChange={(id, { label }) => set(filter, id, label)}
+            onClear={() => set(filter, null)}
+            testID={`filter-${filter.replace('Id', '')}`}
+          />
+        ))}
+      </Columns>
+    </PageSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReportSummary } from '@loadgate/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { usePagedList } from '../../hooks/usePagedList';
+import { useSession } from '../../stores';
+import { DataList, ResultBadge, Row, Text, type Column } from '../common';
+
+interface ReportSummaryListProps {
+  reports: readonly ReportSummary[];
+  paging: ReturnType<typeof usePagedList>['paging'];
+}
+
+export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const branches = useSession((session) => session.branches);
+  // The date filters go by the branch's clock, so the list does too.
+  const when = ({ submittedAt, branchId }: ReportSummary) =>
+    format.dateTime(submittedAt, branches.find(({ id }) => id === branchId)?.timezone);
+
+  const columns: Column<ReportSummary>[] = [
+    {
+      key: 'plate',
+      title: t('holder.vehicle'),
+      render: ({ plate, trailerPlate }) => (
+        <>
+          <Text variant="cardTitle">{plate}</Text>
+          {!!trailerPlate && (
+            <Text variant="meta" color="muted">
+              {trailerPlate}
+            </Text>
+          )}
+        </>
+      ),
+    },
+    {
+      key: 'result',
+      title: t('reportList.filter.result'),
+      flex: 1.6,
+      render: ({ result }) => <ResultBadge result={result} />,
+    },
+    { key: 'carrier', title: t('holder.carrier'), flex: 1.4, render: (report) => report.carrierName },
+    { key: 'driver', title: t('holder.driver'), flex: 1.2, render: (report) => report.driverName },
+    { key: 'depot', title: t('reportList.filter.depotId'), flex: 1.2, render: (report) => report.depotName },
+    { key: 'date', title: t('reportList.date'), flex: 1.3, render: when },
+  ];
+
+  return (
+    <DataList
+      {...paging}
+      testID="reports"
+      items={reports}
+      keyOf={(report) => report.id}
+      columns={columns}
+      onPress={({ id }) => navigation.navigate('Report', { id })}
+      renderCard={(report) => (
+        <>
+          <Row wrap justify="space-between">
+            <Text variant="cardTitle">{report.plate}</Text>
+            <ResultBadge result={report.result} />
+          </Row>
+          <Text>{`${report.carrierName} · ${report.driverName}`}</Text>
+          <Text variant="meta" color="muted">{`${when(report)} · ${report.depotName}`}</Text>
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { reportChoicesQuerySchema, type ReportFilters } from '@loadgate/shared';
+
+/** The filters whose values the server offers. */
+export const CHOICE_FILTERS = reportChoicesQuerySchema.shape.filter.options;
+export type ChoiceFilter = (typeof CHOICE_FILTERS)[number];
+
+export interface ReportSearch {
+  filters: ReportFilters;
+  /** What to call the ids in `filters`. */
+  names: Partial<Record<keyof ReportFilters, string>>;
+}
+
+export const isBackwards = ({ from, to }: Pick<ReportFilters, 'from' | 'to'>) => !!from && !!to && from > to;

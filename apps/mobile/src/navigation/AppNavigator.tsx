@@ -1,0 +1,94 @@
+import { STAFF, type User } from '@loadgate/shared';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AlertListener } from '../components/alerts/AlertListener';
+import { ScreenBanner } from '../components/common';
+import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useSession } from '../stores';
+import { useBreakpoint, useTheme } from '../theme';
+import { CrashBoundary } from './CrashBoundary';
+import { linkingFor } from './linking';
+import { navigationRef } from './navigation-ref';
+import { RoleTabs } from './RoleTabs';
+import { stackScreensFor } from './screens';
+import { SideRail } from './SideRail';
+import type { RootParams } from './types';
+
+const Stack = createNativeStackNavigator<RootParams>();
+const documentTitle = { formatter: () => 'Loadgate' };
+const banner = null;
+
+/** Sign-in and the first choice of branch leave the address alone, so that a link still leads to its page after them. */
+export function AppNavigator() {
+  const user = useSession((session) => session.user);
+  const mustChoose = useSession(({ activeBranch, branches }) => !activeBranch && branches.length > 1);
+  const theme = useNavigationTheme();
+  if (user && !(mustChoose && STAFF.includes(user.role)))
+    return <SignedIn key={`${user.id} ${user.role}`} role={user.role} />;
+  return (
+    <NavigationContainer key={user?.id} ref={navigationRef} theme={theme} documentTitle={documentTitle}>
+      <RootStack>
+        {user ? (
+          <Stack.Screen name="BranchPicker" component={BranchPickerScreen} />
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </RootStack>
+    </NavigationContainer>
+  );
+}
+
+function SignedIn({ role }: Pick<User, 'role'>) {
+  const theme = useNavigationTheme();
+  const hasRail = useBreakpoint() === 'desktop';
+  const [linking] = useState(() => linkingFor(role));
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
+      <View style={styles.frame}>
+        {hasRail && <SideRail />}
+        <View role="main" style={styles.main}>
+          <ScreenBanner value={banner}>
+            <RootStack role={role}>
+              <Stack.Screen name="Tabs" component={RoleTabs} />
+            </RootStack>
+          </ScreenBanner>
+        </View>
+      </View>
+      {ready && role !== 'inspector' && <AlertListener />}
+    </NavigationContainer>
+  );
+}
+
+function RootStack({ role, children }: { role?: User['role']; children: ReactNode }) {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children: screen }) => <CrashBoundary>{screen}</CrashBoundary>}
+    >
+      {children}
+      {stackScreensFor(role).map(({ name, load, options }) => (
+        <Stack.Screen key={name} name={name} getComponent={load} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function useNavigationTheme() {
+  const { dark } = useTheme();
+  return dark ? DarkTheme : DefaultTheme;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

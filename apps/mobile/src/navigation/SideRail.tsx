@@ -1,0 +1,139 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandMark } from '../components/account/BrandMark';
+import { useOpenAlertCount } from '../components/alerts/useOpenAlertCount';
+import { CountBadge, Divider, Icon, Row, Stack, Text, Touchable, type IconName } from '../components/common';
+import { useSession, useUser } from '../stores';
+import { makeStyles, radius, space, target } from '../theme';
+import { goToTab, navigationRef } from './navigation-ref';
+import { shortcutsFor, tabsFor, testName } from './screens';
+
+/** Shows a screen straight above the tabs, so that moving along the rail does not pile screens up. */
+function openAboveTabs(name: string) {
+  const state = navigationRef.getRootState();
+  if (state)
+    navigationRef.resetRoot({
+      ...state,
+      index: 1,
+      routes: [...state.routes.slice(0, 1), { name, key: `${name}-${Date.now()}` }],
+    });
+}
+
+const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
+
+/** The last of `sections` on the way to the screen in view. */
+function currentSection(sections: string[]) {
+  if (!navigationRef.isReady()) return undefined;
+  const [tabs, ...stacked] = navigationRef.getRootState()?.routes ?? [];
+  const tab = tabs?.state?.routes[tabs.state.index ?? 0];
+  return [tab, ...stacked].findLast((route) => route && sections.includes(route.name))?.name ?? 'Home';
+}
+
+export function SideRail() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const user = useUser();
+  const organisation = useSession((session) => session.organisation);
+  const openAlerts = useOpenAlertCount();
+  const current = useSyncExternalStore(onNavigation, () =>
+    currentSection([...tabsFor(user.role), ...shortcutsFor(user.role)].map(({ name }) => name)),
+  );
+  const shortcuts = shortcutsFor(user.role);
+  return (
+    <View role="navigation" style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Row gap="md" style={styles.brand}>
+        <BrandMark size={36} />
+        <Stack grow gap="none">
+          <Text variant="cardTitle">Loadgate</Text>
+          <Text variant="meta" color="muted" numberOfLines={1}>
+            {organisation?.name}
+          </Text>
+        </Stack>
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {tabsFor(user.role).map(({ name, icon }) => (
+          <RailLink
+            key={name}
+            {...{ name, icon, current }}
+            label={t(`nav.${name}`)}
+            count={name === 'Alerts' ? openAlerts : 0}
+            onPress={() => goToTab(name)}
+          />
+        ))}
+        {shortcuts.length > 0 && (
+          <View style={styles.gap}>
+            <Divider />
+          </View>
+        )}
+        {shortcuts.map(({ name, icon }) => (
+          <RailLink
+            key={name}
+            {...{ name, icon, current }}
+            label={t(`nav.${name}`)}
+            onPress={() => openAboveTabs(name)}
+          />
+        ))}
+      </ScrollView>
+      <Divider />
+      <View style={styles.user}>
+        <Text variant="label" numberOfLines={1}>
+          {user.displayName}
+        </Text>
+        <Text variant="meta" color="muted">
+          {t(`roles.${user.role}.name`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface RailLinkProps {
+  name: string;
+  icon: IconName;
+  label: string;
+  current: string | undefined;
+  count?: number;
+  onPress: () => void;
+}
+
+function RailLink({ name, icon, label, current, count, onPress }: RailLinkProps) {
+  const styles = useStyles();
+  const here = current === name;
+  const testID = `nav-${testName(name)}`;
+  return (
+    <Touchable
+      feedback={here ? 'fade' : 'wash'}
+      aria-current={here && 'page'}
+      onPress={onPress}
+      testID={testID}
+      style={[styles.link, here && styles.here]}
+    >
+      <Icon name={icon} color={here ? 'primary' : 'muted'} />
+      <Text color={here ? 'primary' : 'text'} bold={here} style={styles.label}>
+        {label}
+      </Text>
+      {!!count && <CountBadge count={count} />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones }) => ({
+  rail: { width: 232, backgroundColor: colors.card, borderEndWidth: 1, borderColor: colors.divider },
+  brand: { minHeight: 60, paddingHorizontal: space.lg },
+  links: { gap: 2, padding: space.sm },
+  gap: { padding: space.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: target.min,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  here: { backgroundColor: tones.primary.tint },
+  label: { flex: 1 },
+  user: { padding: space.lg },
+}));

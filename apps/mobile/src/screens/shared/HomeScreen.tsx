@@ -1,0 +1,88 @@
+import { STAFF } from '@loadgate/shared';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOpenAlertCount } from '../../components/alerts/useOpenAlertCount';
+import { Callout, Columns, Row, Screen, Stack } from '../../components/common';
+import { Drafts } from '../../components/home/Drafts';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { SetupGuide } from '../../components/home/SetupGuide';
+import { Shortcuts } from '../../components/home/Shortcuts';
+import { StartCard } from '../../components/home/StartCard';
+import { TodaysInspections } from '../../components/home/TodaysInspections';
+import { useTodaysInspections } from '../../components/home/useTodaysInspections';
+import { FigureCard } from '../../components/kpis/FigureCard';
+import { useFormat } from '../../hooks/useFormat';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { goToTab } from '../../navigation/navigation-ref';
+import { usePendingCount, useSession, useUser } from '../../stores';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const inspects = STAFF.includes(useUser().role);
+  const branch = useSession((session) => session.activeBranch);
+  const pending = usePendingCount();
+  const openAlerts = useOpenAlertCount();
+  const today = useTodaysInspections();
+  // Drafts change with every tap of an inspection, and Home lies hidden under it.
+  const focused = useIsFocused();
+  useRefetchOnFocus('reports');
+  useRefetchOnFocus('alerts');
+  const seeToday = () =>
+    navigation.navigate('ReportSearch', {
+      ...today.filters,
+      ...(inspects && branch && { branchName: branch.name }),
+    });
+
+  return (
+    <Screen testID="home-screen" title={t('nav.Home')} header={<HomeHeader />} width="list">
+      <Columns min={400} gap="lg">
+        <Stack gap="lg">
+          {inspects && !branch && (
+            <Callout tone="warning" title={t('home.noBranch.title')} message={t('home.noBranch.message')} />
+          )}
+          {inspects && branch && (
+            <>
+              <SetupGuide />
+              <StartCard />
+            </>
+          )}
+          <Row gap="sm" align="stretch">
+            <Stack grow>
+              <FigureCard
+                label={t('home.count.today')}
+                value={format.number(today.count) + (today.hasMore ? '+' : '')}
+                onPress={seeToday}
+                testID="count-today"
+              />
+            </Stack>
+            {inspects && (
+              <Stack grow>
+                <FigureCard
+                  label={t('home.count.pending')}
+                  value={format.number(pending)}
+                  tone={pending > 0 ? 'warning' : undefined}
+                  onPress={() => navigation.navigate('SyncStatus')}
+                  testID="count-pending"
+                />
+              </Stack>
+            )}
+            <Stack grow>
+              <FigureCard
+                label={t('home.count.alerts')}
+                value={openAlerts === undefined ? '—' : format.number(openAlerts)}
+                tone={openAlerts ? 'nok' : undefined}
+                onPress={() => goToTab('Alerts')}
+                testID="count-alerts"
+              />
+            </Stack>
+          </Row>
+          {focused && <Drafts />}
+          <TodaysInspections today={today} onSeeAll={seeToday} />
+        </Stack>
+        <Shortcuts />
+      </Columns>
+    </Screen>
+  );
+}
