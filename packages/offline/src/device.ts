@@ -179,6 +179,7 @@ export function createDevice(platform: Platform) {
     checkIn: () => background.attempt(connection.probe()),
     settled: background.settled,
     now: settings.now,
+    deviceTime: () => platform.now(),
     isClockWrong: settings.isClockWrong,
     today: () => dayIn(session.store.getState().activeBranch?.timezone ?? 'UTC', settings.now()),
 

@@ -1,4 +1,4 @@
-import { foldText, plateKey } from '@loadgate/shared';
+import { searchKey } from '@loadgate/shared';
 
 export interface SearchOptions<T> {
   limit?: number;
@@ -19,7 +19,6 @@ export interface Indexed<T> {
   text: string;
 }
 
-const searchKey = (text: string) => foldText(plateKey(text));
 const wordsOf = (text: string) =>
   text
     .split(/[\s,'’-]+/)

@@ -1,7 +1,22 @@
+import { ROLES, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
 export type SyncParams = {
-SyncStatus: undefined; SwitchUser: undefined; SetPin: undefined;
+  SyncStatus: undefined;
+  SwitchUser: undefined;
+  SetPin: undefined;
 };
 
-export const syncRoutes: ScreenTable<SyncParams> = {};
+export const syncRoutes: ScreenTable<SyncParams> = {
+  SyncStatus: {
+    path: 'sync',
+    roles: ROLES,
+    load: () => require('../../screens/shared/SyncStatusScreen').SyncStatusScreen,
+  },
+  SwitchUser: {
+    path: 'switch-user',
+    roles: 'anyone',
+    load: () => require('../../screens/auth/SwitchUserScreen').SwitchUserScreen,
+  },
+  SetPin: { path: 'pin', roles: STAFF, load: () => require('../../screens/auth/SetPinScreen').SetPinScreen },
+};

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, EmptyState, ListRow, RowGroup, Screen, Section, Stack, Text } from '../../components/common';
+import { SyncOverview } from '../../components/sync/SyncOverview';
+import { UploadCard } from '../../components/sync/UploadCard';
+import { device, usePendingCount, useQueue } from '../../stores';
+import { space } from '../../theme';
+
+/** Only how much and whose: what is in it is for its author and their managers. */
+function OthersWork() {
+  const { t } = useTranslation();
+  const others = useQueue((queue) => queue.others);
+  if (others.length === 0) return null;
+  return (
+    <Section title={t('sync.others')} testID="others-work">
+      <RowGroup>
+        {others.map(({ authorId, authorName, count, signedOut }) => (
+          <ListRow
+            key={authorId}
+            icon={signedOut ? 'account-off-outline' : 'account-outline'}
+            tone={signedOut ? 'warning' : 'primary'}
+            title={authorName}
+            subtitle={t('sync.count', { count })}
+          >
+            {signedOut && <Text variant="meta">{t('sync.signedOutNote', { name: authorName })}</Text>}
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function SyncStatusScreen() {
+  const { t } = useTranslation();
+  const waiting = useQueue((queue) => queue.waiting);
+  const pending = usePendingCount();
+  const [syncing, setSyncing] = useState(false);
+
+  async function syncNow() {
+    setSyncing(true);
+    await Promise.all([device().queue.retryAll(), device().sync()]);
+    setSyncing(false);
+  }
+
+  return (
+    <Screen
+      testID="sync-screen"
+      title={t('sync.title')}
+      subtitle={pending > 0 ? t('sync.count', { count: pending }) : undefined}
+      scroll={false}
+      footer={
+        <Button
+          grow
+          testID="sync-now"
+          icon="sync"
+          label={t('sync.now')}
+          loading={syncing}
+          onPress={() => void syncNow()}
+        />
+      }
+    >
+      <FlatList
+        data={waiting}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <UploadCard item={item} />}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Stack gap="lg">
+            <SyncOverview />
+            <OthersWork />
+            {waiting.length > 0 && (
+              <Text variant="section" role="heading" aria-level={2}>
+                {t('sync.waitingTitle')}
+              </Text>
+            )}
+            {pending === 0 && (
+              <EmptyState
+                icon="check-all"
+                tone="ok"
+                title={t('sync.allSent')}
+                message={t('sync.allSentNote')}
+              />
+            )}
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md, padding: space.lg } });

@@ -1,0 +1,3 @@
+export { detailsOf, fillDraft, submitInspection } from './sample-inspection';
+export { openTestSite } from './test-site';
+export { createTestTablet } from './test-tablet';
