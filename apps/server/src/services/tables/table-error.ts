@@ -1,3 +1,5 @@
+import { Refusal } from '../refusal';
+
 const STATUSES = {
   tableTooLarge: 413,
   tableTooManyRows: 413,
@@ -14,15 +16,9 @@ const STATUSES = {
   tableNoSuchHeaderRow: 422,
 } as const;
 
-/** Why a file cannot be read as a table. Its text is under `errors`, by code. */
-export class TableError extends Error {
-  readonly status: number;
-
-  constructor(
-    readonly code: keyof typeof STATUSES,
-    readonly values: Record<string, string | number> = {},
-  ) {
-    super(code);
-    this.status = STATUSES[code];
+/** Why a file cannot be read as a table. */
+export class TableError extends Refusal {
+  constructor(code: keyof typeof STATUSES, values?: Record<string, string | number>) {
+    super(STATUSES[code], code, { values });
   }
 }

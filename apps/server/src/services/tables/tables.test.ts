@@ -67,7 +67,7 @@ describe('delimited text', () => {
   it('names the row of a quote that is never closed', async () => {
     await expect(read('Plate,Carrier\nA,B\nC,"D\nE,F\n')).rejects.toMatchObject({
       code: 'tableBrokenQuotes',
-      values: { row: 3 },
+      options: { values: { row: 3 } },
     });
   });
 

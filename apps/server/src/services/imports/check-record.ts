@@ -1,0 +1,49 @@
+import {
+  type AnyFields,
+  fieldErrorMap,
+  fieldMessages,
+  type FieldsOf,
+  type MasterKind,
+  RECORD_FIELDS,
+  type Translate,
+} from '@loadgate/shared';
+import { quoted } from './import-field';
+import type { RowFault } from './read-rows';
+import { isPlaceholder } from './values/words';
+
+const IDENTIFYING = ['plate', 'name', 'fullName', 'licenceNo'] as const;
+
+/** Holds a row to the rules of the form, and fills in what a new record leaves out. */
+export function checkRecord(
+  kind: MasterKind,
+  record: AnyFields,
+  changed: AnyFields,
+  t: Translate,
+): FieldsOf<MasterKind> | RowFault[] {
+  const faults: RowFault[] = [];
+  for (const field of IDENTIFYING) {
+    const value = changed[field];
+    if (typeof value === 'string' && isPlaceholder(value))
+      faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
+  }
+  if ((typeof record.lat === 'number') !== (typeof record.lng === 'number')) {
+    faults.push({
+      field: typeof record.lat === 'number' ? 'lng' : 'lat',
+      message: () => t('field.custom.halfPosition'),
+    });
+  }
+
+  const schema = RECORD_FIELDS[kind];
+  const { data, error } = schema.safeParse(record);
+  if (data && faults.length === 0) return data;
+  for (const path of error?.issues.map((issue) => issue.path.join('.')) ?? []) {
+    const [field = ''] = path.split('.');
+    const message = () => {
+      const worded = schema.safeParse(record, { error: fieldErrorMap(t) }).error;
+      return (worded && fieldMessages(worded)[path]) ?? t('field.invalid');
+    };
+    if (!faults.some((fault) => fault.field === field))
+      faults.push({ field, message: field in record ? message : () => t('field.required') });
+  }
+  return faults;
+}

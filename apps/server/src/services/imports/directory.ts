@@ -1,0 +1,102 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  type DocumentType,
+  type MasterKind,
+  nameKey,
+  plateKey,
+  type RecordKind,
+  type RecordOf,
+} from '@loadgate/shared';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { branches, organisations } from '../../models/accounts.table';
+import type { Db } from '../../models/connection';
+import { depots } from '../../models/master-data.table';
+import { branchesOf, type Caller, inBranchesOf } from '../access/policy';
+import { liveIn, recordJson, tableOf } from '../master-data/record-store';
+import { forEachPaced } from '../pacing';
+import { found } from '../refusal';
+import { cleanText } from '../tables/table';
+
+const PAGE_ROWS = 2000;
+
+/** A stored name may hold what the table reader leaves out of a cell. */
+export const keyOfName = (name: string) => nameKey(cleanText(name));
+/** A licence number is compared as a plate is. */
+export const keyOfCode = (code: string) => plateKey(code) || code;
+
+export async function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  await forEachPaced(items, (item) => {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  });
+  return groups;
+}
+
+/** In pages, since the embedded database holds the event loop for as long as a query takes. */
+async function loadRecords<Kind extends RecordKind>(db: Db, caller: Caller, kind: Kind) {
+  const table = tableOf(kind);
+  const visible = and(
+    liveIn(kind, caller.orgId),
+    kind === 'depots' ? inBranchesOf(caller, depots) : undefined,
+  );
+  const records = new Map<string, RecordOf[Kind]>();
+  let after = sql`true`;
+  for (;;) {
+    const { rows } = await db.execute<{ record: RecordOf[Kind]; change: string }>(sql`
+      select ${recordJson(kind)} as record, ${table.changeNumber}::text as change
+      from (select * from ${table} where ${visible} and ${after}
+            order by ${table.changeNumber}, ${table.id} limit ${PAGE_ROWS}) ${table}
+      order by ${table.changeNumber}, ${table.id}`);
+    for (const { record } of rows) records.set(record.id, record);
+    const last = rows[PAGE_ROWS - 1];
+    if (!last) return records;
+    after = sql`(${table.changeNumber}, ${table.id}) > (${last.change}::bigint, ${last.record.id}::uuid)`;
+    await setImmediate();
+  }
+}
+
+/** What the records of each kind can cite or hold. */
+const SOURCES: Record<MasterKind, RecordKind[]> = {
+  vehicles: ['vehicles', 'carriers', 'drivers', 'documentTypes'],
+  drivers: ['drivers', 'carriers', 'documentTypes'],
+  carriers: ['carriers', 'documentTypes'],
+  depots: ['depots'],
+  products: ['products'],
+};
+
+function appliesTo(kind: MasterKind, type: DocumentType): boolean {
+  const kindOf = (holder: string) =>
+    holder === 'driver' || holder === 'carrier' ? `${holder}s` : 'vehicles';
+  return !type.archived && type.appliesTo.some((holder) => kindOf(holder) === kind);
+}
+
+/** Everything that an import or export of one kind reads, as far as the caller may see it. */
+export async function loadDirectory(db: Db, caller: Caller, kind: MasterKind, sources = SOURCES[kind]) {
+  const [organisation] = await db.select().from(organisations).where(eq(organisations.id, caller.orgId));
+  const load = async <Kind extends RecordKind>(source: Kind) =>
+    sources.includes(source) ? loadRecords(db, caller, source) : new Map<string, RecordOf[Kind]>();
+  const documentTypes = [...(await load('documentTypes')).values()].filter((type) => appliesTo(kind, type));
+  return {
+    kind,
+    changeNumber: found(organisation).changeNumber,
+    languages: [caller.language, caller.defaultLanguage] as const,
+    branches: await db.select().from(branches).where(branchesOf(caller)).orderBy(branches.name, branches.id),
+    documentTypes: documentTypes.sort((a, b) => a.id.localeCompare(b.id)),
+    vehicles: await load('vehicles'),
+    carriers: await load('carriers'),
+    drivers: await load('drivers'),
+    depots: await load('depots'),
+    products: await load('products'),
+  };
+}
+export type Directory = Awaited<ReturnType<typeof loadDirectory>>;
+
+/** Whether anything that the directory holds has been written since it was read. */
+export async function isOutdated(db: Db, orgId: string, { kind, changeNumber }: Directory): Promise<boolean> {
+  for (const table of SOURCES[kind].map(tableOf)) {
+    const newer = and(eq(table.orgId, orgId), gt(table.changeNumber, changeNumber));
+    if ((await db.select({ id: table.id }).from(table).where(newer).limit(1)).length > 0) return true;
+  }
+  return false;
+}
