@@ -31,7 +31,7 @@ export const sheetContentSchema = z.object({
   title: localizedTextSchema.refine((title) => Object.values(title).some((text) => text.trim()), {
     params: { key: 'sheetTitleRequired' },
   }),
-  /** Headings, lists, bold and italic in Markdown's notation. Anything else is plain text. */
+  /** Headings, lists and bold in Markdown's notation. Anything else is plain text. */
   body: localizedTextOf(SHEET_LIMITS.bodyLength).default({}),
   refuseWhen: z.array(localizedTextSchema).max(SHEET_LIMITS.criteria).default([]),
   regulation: shortTextSchema.default(''),

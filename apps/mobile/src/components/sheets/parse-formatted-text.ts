@@ -3,7 +3,6 @@ import MarkdownIt from 'markdown-it';
 export interface TextRun {
   text: string;
   bold: boolean;
-  italic: boolean;
 }
 
 export interface TextBlock {
@@ -20,7 +19,7 @@ const markdown = new MarkdownIt('zero').enable(['heading', 'list', 'emphasis', '
 
 type Token = ReturnType<typeof markdown.parse>[number];
 
-/** Reads a sheet's text: `#` headings, `-` and `1.` lists, `**bold**` and `*italic*`. */
+/** Reads a sheet's text: `#` headings, `-` and `1.` lists and `**bold**`. */
 export function parseFormattedText(source: string): TextBlock[] {
   const blocks: TextBlock[] = [];
   /** The next number of each open list; null for bullets. */
@@ -66,13 +65,12 @@ export function parseFormattedText(source: string): TextBlock[] {
 function runsOf(tokens: readonly Token[]): TextRun[] {
   const runs: TextRun[] = [];
   let bold = 0;
-  let italic = 0;
   for (const token of tokens) {
     if (token.tag === 'strong') bold += token.nesting;
-    else if (token.tag === 'em') italic += token.nesting;
     else {
-      const text = token.tag === 'br' ? '\n' : token.content;
-      if (text) runs.push({ text, bold: bold > 0, italic: italic > 0 });
+      // A single star is far more often "2*6 kg" than italics, so it stays.
+      const text = token.tag === 'br' ? '\n' : token.tag === 'em' ? token.markup : token.content;
+      if (text) runs.push({ text, bold: bold > 0 });
     }
   }
   return runs;

@@ -1,0 +1,126 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { contentWidth, makeStyles, radius, space } from '../../theme';
+import { Icon, IconButton, OverlayHost, Row, Text } from '../common';
+
+const SNAP_POINTS = ['100%'];
+const RISE = { duration: 180 };
+const GAP_ABOVE = 32;
+
+interface SheetDrawerProps {
+  onClose: () => void;
+  /** Buttons that stay in view. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** In a modal, so that the screen below keeps its place and its focus, and Back or Escape closes only this. */
+export function SheetDrawer({ onClose, footer, children }: SheetDrawerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const margin = Math.max(0, (useWindowDimensions().width - contentWidth.form) / 2);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('sheets.one')}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={SNAP_POINTS}
+          topInset={insets.top + GAP_ABOVE}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          animationConfigs={RISE}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={{ marginHorizontal: margin }}
+        >
+          <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
+            <View style={styles.grip} />
+            <Row style={styles.bar}>
+              <Icon name="information-outline" size={20} color="primary" />
+              <Text variant="label" color="primary" style={styles.fill}>
+                {t('sheets.one')}
+              </Text>
+              <IconButton
+                icon="close"
+                size="control"
+                label={t('ui.close')}
+                onPress={onClose}
+                testID="sheet-panel-close"
+              />
+            </Row>
+            <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
+              {children}
+            </BottomSheetScrollView>
+            {!!footer && (
+              <Row gap="md" style={styles.footer}>
+                {footer}
+              </Row>
+            )}
+          </View>
+        </BottomSheet>
+        <OverlayHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('ui.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  drawer: {
+    flex: 1,
+    borderTopStartRadius: radius.chip,
+    borderTopEndRadius: radius.chip,
+    backgroundColor: colors.card,
+  },
+  grip: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+  bar: { paddingStart: space.lg, paddingEnd: space.xs, paddingTop: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

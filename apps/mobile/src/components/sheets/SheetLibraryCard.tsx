@@ -1,0 +1,48 @@
+import { localize, type Sheet } from '@loadgate/shared';
+
+import { useReader } from '../../hooks/useReader';
+import { Badge, Row, Text } from '../common';
+import { languageName } from './language-names';
+import { useSheetChange } from './useSheetChange';
+
+interface SheetLibraryCardProps {
+  sheet: Sheet;
+  /** For managers. */
+  missingLanguages?: readonly string[];
+  pointCount?: number;
+}
+
+export function SheetLibraryCard({ sheet, missingLanguages = [], pointCount }: SheetLibraryCardProps) {
+  const { t, languages } = useReader();
+  const { changed } = useSheetChange(sheet.id, sheet);
+  const usage =
+    pointCount === undefined
+      ? ''
+      : pointCount === 0
+        ? t('sheets.unused')
+        : t('sheets.usedByCount', { count: pointCount });
+  const details = [sheet.regulation, sheet.tags.join(', '), usage].filter(Boolean).join(' · ');
+  return (
+    <>
+      <Text variant="cardTitle">{localize(sheet.title, languages)}</Text>
+      {!!details && (
+        <Text variant="meta" color="muted" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
+      {(changed || missingLanguages.length > 0) && (
+        <Row wrap gap="xs">
+          {changed && <Badge tone="warning" icon="update" label={t('sheets.changed')} />}
+          {missingLanguages.length > 0 && (
+            <Badge
+              icon="translate"
+              label={t('sheets.toTranslateInto', {
+                languages: missingLanguages.map(languageName).join(', '),
+              })}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
