@@ -56,6 +56,7 @@ CREATE TABLE "actions" (
 	"inspection_id" uuid NOT NULL,
 	"point_id" text,
 	"finding" json,
+	"automatic" boolean NOT NULL,
 	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"owner_id" uuid,

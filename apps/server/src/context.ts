@@ -15,8 +15,6 @@ export interface JobQueue {
   inspectionsAccepted(tx: Db, accepted: AcceptedForJobs[]): Promise<void>;
   /** The last file of each has arrived, or a manager has closed it. */
   reportsCompleted(tx: Db, inspectionIds: string[]): Promise<void>;
-  /** Called after a commit that queued something. */
-  wake(): void;
   stop(): Promise<void>;
 }
 

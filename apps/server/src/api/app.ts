@@ -7,7 +7,10 @@ import type { ServerContext } from '../context';
 import { checkHealth } from '../services/health';
 import { notFound } from '../services/refusal';
 import { addAccountRoutes } from './accounts.routes';
+import { addFollowUpRoutes } from './follow-up.routes';
 import { addImportRoutes } from './imports.routes';
+import { addInspectionRoutes } from './inspections.routes';
+import { addLiveRoute } from './live.routes';
 import { addMasterDataRoutes } from './master-data.routes';
 import { addPdfRoutes } from './pdf.routes';
 import { addSheetRoutes } from './sheets.routes';
@@ -78,6 +81,9 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
   addTemplateRoutes(app);
   addSheetRoutes(app);
   addImportRoutes(app);
+  addInspectionRoutes(app);
   addPdfRoutes(app);
+  addFollowUpRoutes(app);
+  await addLiveRoute(app);
   return app;
 }

@@ -5,7 +5,6 @@ export function startJobs(_resources: Resources): Promise<JobQueue> {
   return Promise.resolve({
     inspectionsAccepted: nothing,
     reportsCompleted: nothing,
-    wake: () => undefined,
     stop: nothing,
   });
 }

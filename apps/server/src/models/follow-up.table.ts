@@ -1,6 +1,6 @@
 import type { ActionStatus, AlertKind, CorrectiveAction, Finding } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import { date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { ownerColumns } from './inspections.table';
 
@@ -34,6 +34,8 @@ export const actions = pgTable(
     inspectionId: uuid().notNull(),
     pointId: text(),
     finding: json().$type<Finding>(),
+    /** Raised by a NOK on receipt, not by a manager. */
+    automatic: boolean().notNull(),
     kind: text().$type<CorrectiveAction['kind']>().notNull(),
     status: text().$type<ActionStatus>().notNull(),
     ownerId: uuid(),

@@ -21,6 +21,8 @@ export interface Caller {
   defaultLanguage: Language;
 }
 
+type Rights = Pick<Caller, 'orgId' | 'role' | 'branchIds' | 'carrierId'>;
+
 /** Inspections, and all that follows from one. */
 export interface Owned<Value = string> {
   orgId: Value;
@@ -39,7 +41,7 @@ export function inBranchesOf(caller: Caller, table: Omit<Owned<PgColumn>, 'carri
   );
 }
 
-export function worksIn(caller: Caller, { orgId, branchId }: Omit<Owned, 'carrierId'>): boolean {
+export function worksIn(caller: Rights, { orgId, branchId }: Omit<Owned, 'carrierId'>): boolean {
   if (orgId !== caller.orgId || caller.role === 'carrier') return false;
   return caller.role === 'admin' || caller.branchIds.includes(branchId);
 }
@@ -52,7 +54,7 @@ export function visibleTo(caller: Caller, table: Owned<PgColumn>): SQL {
     : sql`false`;
 }
 
-export function canSee(caller: Caller, row: Owned): boolean {
+export function canSee(caller: Rights, row: Owned): boolean {
   if (caller.role !== 'carrier') return worksIn(caller, row);
   return row.orgId === caller.orgId && row.carrierId === caller.carrierId;
 }

@@ -1,0 +1,26 @@
+import { routes } from '@loadgate/shared';
+import type { FastifyInstance } from 'fastify';
+import { receivePhoto } from '../services/intake/receive-photo';
+import { submitInspection } from '../services/intake/submit-inspection';
+import { openMedia } from '../services/reports/open-media';
+import { closeReport, readReport } from '../services/reports/read-report';
+import { listChoices } from '../services/reports/report-values';
+import { searchReports } from '../services/reports/search-reports';
+import { implement } from './support/implement';
+
+export function addInspectionRoutes(app: FastifyInstance) {
+  const { inspections, media, reports } = routes;
+  const { ctx } = app;
+
+  implement(app, inspections.submit, ({ caller, body }) => submitInspection(ctx, caller, body));
+  implement(app, inspections.uploadPhoto, async ({ caller, fields, files }) => {
+    await receivePhoto(ctx, caller, fields, { original: files.original.bytes, annotated: files.annotated?.bytes });
+    return { id: fields.id };
+  });
+  implement(app, media.get, ({ caller, params }) => openMedia(ctx, caller, params['*']));
+
+  implement(app, reports.list, ({ caller, query }) => searchReports(ctx.db, caller, query));
+  implement(app, reports.choices, ({ caller, query }) => listChoices(ctx.db, caller, query));
+  implement(app, reports.get, ({ caller, params }) => readReport(ctx.db, caller, params.id));
+  implement(app, reports.close, ({ caller, params }) => closeReport(ctx, caller, params.id));
+}

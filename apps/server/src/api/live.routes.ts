@@ -1,0 +1,49 @@
+import type { WebSocket } from '@fastify/websocket';
+import { liveHelloSchema } from '@loadgate/shared';
+import type { FastifyInstance } from 'fastify';
+import { CLOSE_CODES, startLiveHub } from '../services/follow-up/live-hub';
+import { Refusal } from '../services/refusal';
+
+const HELLO_TIMEOUT_MS = 10_000;
+const PING_INTERVAL_MS = 30_000;
+
+function readHello(message: string): string {
+  try {
+    return liveHelloSchema.parse(JSON.parse(message)).accessToken;
+  } catch {
+    throw new Refusal(400, 'malformedRequest');
+  }
+}
+
+/** Keeps proxies from closing a quiet socket, and drops one whose other end has vanished. */
+function keepAlive(socket: WebSocket) {
+  let answered = true;
+  const timer = setInterval(() => {
+    if (answered) socket.ping();
+    else socket.terminate();
+    answered = false;
+  }, PING_INTERVAL_MS);
+  socket.on('pong', () => (answered = true)).once('close', () => clearInterval(timer));
+}
+
+export async function addLiveRoute(app: FastifyInstance) {
+  const hub = await startLiveHub(app.ctx);
+  app.addHook('onClose', () => hub.stop());
+
+  app.get('/live', { websocket: true }, (socket) => {
+    const closed = new Promise((resolve) => socket.once('close', resolve));
+    const silence = setTimeout(() => socket.close(CLOSE_CODES.notSignedIn), HELLO_TIMEOUT_MS);
+    void closed.then(() => clearTimeout(silence));
+    keepAlive(socket);
+
+    async function greet(message: Buffer) {
+      clearTimeout(silence);
+      try {
+        void closed.then(await hub.join(socket, readHello(message.toString())));
+      } catch (error) {
+        socket.close(error instanceof Refusal ? 4000 + error.status : CLOSE_CODES.reconnect);
+      }
+    }
+    socket.once('message', (message: Buffer) => void greet(message));
+  });
+}

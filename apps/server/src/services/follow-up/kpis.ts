@@ -1,0 +1,82 @@
+import { type InspectionResult, type Kpis, type Routes, UNFINISHED_STATUSES } from '@loadgate/shared';
+import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Db } from '../../models/connection';
+import { actions } from '../../models/follow-up.table';
+import { inspections, nokPoints } from '../../models/inspections.table';
+import { carriers } from '../../models/master-data.table';
+import { type Caller, inBranchesOf, requireBranch } from '../access/policy';
+import { matching, within } from '../filters';
+import { labelsOf } from '../reports/report-values';
+import type { QueryOf } from '../request-types';
+import { overdueIn } from './overdue';
+
+type Tally = { result: InspectionResult; count: number };
+
+const total = (rows: { count: number }[]) => rows.reduce((sum, row) => sum + row.count, 0);
+
+function ratesOf(tallies: Tally[]) {
+  const submitted = total(tallies);
+  const share = (counts: (tally: Tally) => boolean) => (submitted === 0 ? null : (100 * total(tallies.filter(counts))) / submitted);
+  return { submitted, passRate: share(({ result }) => result !== 'fail'), conditionScore: share(({ result }) => result === 'pass') };
+}
+
+async function rankCarriers(db: Db, orgId: string, tallies: (Tally & { carrierId: string })[]): Promise<Kpis['carriers']> {
+  const byCarrier = new Map<string, Tally[]>();
+  for (const tally of tallies) byCarrier.set(tally.carrierId, [...(byCarrier.get(tally.carrierId) ?? []), tally]);
+  const names = await db
+    .select({ carrierId: carriers.id, name: carriers.name })
+    .from(carriers)
+    .where(and(eq(carriers.orgId, orgId), inArray(carriers.id, [...byCarrier.keys()])));
+  return names
+    .map((carrier) => ({ ...carrier, ...ratesOf(byCarrier.get(carrier.carrierId) ?? []) }))
+    .sort(
+      (a, b) =>
+        Number(b.conditionScore) - Number(a.conditionScore) ||
+        Number(b.passRate) - Number(a.passRate) ||
+        b.submitted - a.submitted ||
+        a.name.localeCompare(b.name),
+    );
+}
+
+async function topNonConformities(db: Db, caller: Caller, scope: SQL | undefined) {
+  const noks = sql`sum(${nokPoints.count})`.mapWith(Number);
+  const top = await db
+    .select({ pointId: nokPoints.pointId, count: noks })
+    .from(nokPoints)
+    .where(scope)
+    .groupBy(nokPoints.pointId)
+    .orderBy(desc(noks), nokPoints.pointId)
+    .limit(10);
+  const labels = await labelsOf(db, caller, 'pointId', top.map(({ pointId }) => pointId));
+  return top.map((point) => ({ ...point, label: labels.get(point.pointId) ?? {} }));
+}
+
+/** Rates and the top 10 are the period's. Actions are counted as they stand today, whenever they were raised. */
+export async function computeKpis(db: Db, caller: Caller, query: QueryOf<Routes['kpis']['get']>): Promise<Kpis> {
+  const { from, to, branchId } = query;
+  if (branchId) await requireBranch(db, caller, branchId);
+  const scopeOf = (table: { orgId: PgColumn; branchId: PgColumn }) => and(inBranchesOf(caller, table), matching(table.branchId, branchId));
+  const { carrierId, result, day } = inspections;
+  const { kind, status } = actions;
+  const inPeriod = within(day, query);
+  const inPreviousPeriod = sql`${day} < ${from}::date and ${day} >= ${from}::date - (${to}::date - ${from}::date + 1)`;
+  const overdue = await overdueIn(db, caller.orgId);
+
+  const [current, previous, top, actionCounts, overdueActions] = await Promise.all([
+    db.select({ carrierId, result, count: count() }).from(inspections).where(and(scopeOf(inspections), inPeriod)).groupBy(carrierId, result),
+    db.select({ result, count: count() }).from(inspections).where(and(scopeOf(inspections), inPreviousPeriod)).groupBy(result),
+    topNonConformities(db, caller, and(scopeOf(nokPoints), within(nokPoints.day, query))),
+    db.select({ kind, status, count: count() }).from(actions).where(scopeOf(actions)).groupBy(status, kind).orderBy(status, kind),
+    db.$count(actions, and(scopeOf(actions), overdue)),
+  ]);
+  return {
+    ...ratesOf(current),
+    previous: ratesOf(previous),
+    carriers: await rankCarriers(db, caller.orgId, current),
+    topNonConformities: top,
+    openActions: total(actionCounts.filter((row) => UNFINISHED_STATUSES.some((unfinished) => unfinished === row.status))),
+    overdueActions,
+    actionCounts,
+  };
+}

@@ -1,0 +1,102 @@
+import { alertSchema, type LiveEvent } from '@loadgate/shared';
+import type { Resources } from '../../context';
+import { accountsOf, authenticate } from '../access/authenticate';
+import { type Caller, hearsOf } from '../access/policy';
+import { LIVE_CHANNEL, type LiveNotice } from '../live-events';
+import { loadAlerts } from './alerts';
+
+/** 4000 plus the HTTP status that a request would get; 1012 asks the app to reconnect and refetch. */
+export const CLOSE_CODES = { notSignedIn: 4401, disabled: 4403, reconnect: 1012 };
+
+export interface LiveSocket {
+  send(message: string): void;
+  close(code: number): void;
+}
+
+interface Listener {
+  socket: LiveSocket;
+  caller: Caller;
+}
+
+/** Tells this process's open sockets of the alerts that any process raises. */
+export async function startLiveHub(ctx: Resources) {
+  const byOrganisation = new Map<string, Set<Listener>>();
+  const everyone = () => [...byOrganisation.values()].flatMap((listeners) => [...listeners]);
+
+  function remove(listener: Listener) {
+    const listeners = byOrganisation.get(listener.caller.orgId);
+    listeners?.delete(listener);
+    if (listeners?.size === 0) byOrganisation.delete(listener.caller.orgId);
+  }
+
+  function dismiss(listener: Listener, code: number) {
+    remove(listener);
+    listener.socket.close(code);
+  }
+
+  // Whatever may have been missed, the app gets by refetching when it reconnects.
+  const dismissAll = () => everyone().forEach((listener) => dismiss(listener, CLOSE_CODES.reconnect));
+
+  async function recheck(listeners: Listener[]) {
+    if (listeners.length === 0) return;
+    const accounts = await accountsOf(ctx.db, listeners.map(({ caller }) => caller.sessionId));
+    listeners.forEach((listener, index) => {
+      const account = accounts[index];
+      if (account?.active) listener.caller = account;
+      else dismiss(listener, account ? CLOSE_CODES.disabled : CLOSE_CODES.notSignedIn);
+    });
+  }
+
+  async function deliver(alertIds: string[]) {
+    if (alertIds.length === 0) return;
+    for (const alert of await loadAlerts(ctx.db, alertIds)) {
+      const message = JSON.stringify({ type: 'alert', alert: alertSchema.parse(alert) } satisfies LiveEvent);
+      for (const { socket, caller } of byOrganisation.get(alert.orgId) ?? []) if (hearsOf(caller, alert)) socket.send(message);
+    }
+  }
+
+  // Notices come in commit order and are handled in turn, changes of access first. So no alert raised
+  // after someone has lost access can reach them.
+  const notices: LiveNotice[] = [];
+  let handled = Promise.resolve();
+
+  async function handleWaiting() {
+    const waiting = notices.splice(0, 1000);
+    const changed = new Set(waiting.flatMap((notice) => ('accessOf' in notice ? notice.accessOf : [])));
+    if (changed.size > 0) await recheck(everyone().filter(({ caller }) => changed.has(caller.id)));
+    await deliver(waiting.flatMap((notice) => ('alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [])));
+  }
+
+  function onNotice(payload: string) {
+    // Only our own servers write to the channel.
+    notices.push(JSON.parse(payload) as LiveNotice);
+    handled = handled.then(handleWaiting).catch((err: unknown) => {
+      ctx.log.warn({ err }, 'live alerts interrupted');
+      dismissAll();
+    });
+  }
+
+  await ctx.database.listen(LIVE_CHANNEL, onNotice, dismissAll);
+
+  return {
+    /** Throws as a request with this token would. Returns how to leave. */
+    async join(socket: LiveSocket, accessToken: string): Promise<() => void> {
+      const listener = { socket, caller: await authenticate(ctx, accessToken) };
+      const { orgId } = listener.caller;
+      byOrganisation.set(orgId, (byOrganisation.get(orgId) ?? new Set<Listener>()).add(listener));
+      try {
+        // A change of access announced before the listener was added has passed it by.
+        listener.caller = await authenticate(ctx, accessToken);
+      } catch (error) {
+        remove(listener);
+        throw error;
+      }
+      socket.send(JSON.stringify({ type: 'ready' } satisfies LiveEvent));
+      return () => remove(listener);
+    },
+    async stop() {
+      dismissAll();
+      await handled;
+    },
+  };
+}

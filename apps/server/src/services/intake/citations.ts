@@ -1,0 +1,71 @@
+import type { InspectionResult, Language, RecordKind, RecordOf, Submission } from '@loadgate/shared';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../models/connection';
+import { documentTypes } from '../../models/master-data.table';
+import { prepared } from '../../models/prepared';
+import { recordJson, tableOf } from '../master-data/record-store';
+
+const CITED_IDS = ['id', 'branchId', 'depotId', 'vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId'] as const;
+
+export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & { orgId: string; authorId: string; followsId: string | null };
+
+/** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
+export interface Cited {
+  /** An inspection already stored under this id, whoever it belongs to. */
+  stored: { requestHash: string; result: InspectionResult; missingMedia: string[] } | null;
+  branch: { name: string; timezone: string } | null;
+  author: { displayName: string; language: Language } | null;
+  vehicle: RecordOf['vehicles'] | null;
+  trailer: RecordOf['vehicles'] | null;
+  carrier: RecordOf['carriers'] | null;
+  driver: RecordOf['drivers'] | null;
+  depot: RecordOf['depots'] | null;
+  product: RecordOf['products'] | null;
+  documentTypes: RecordOf['documentTypes'][];
+  /** Now or formerly: a tablet that was offline cannot know that a depot has moved. */
+  depotIsInBranch: boolean;
+  followsForeign: boolean;
+}
+
+export function citationOf(submission: Submission, orgId: string, authorId: string): Citation {
+  const { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, follows } = submission;
+  return { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, orgId, authorId, followsId: follows?.inspectionId ?? null };
+}
+
+// Archived and deleted records count, and a merged one stands for the record that replaced it. Each row is found by
+// its id alone: given the organisation as well, a plan made while the table was small may scan all of its rows.
+function record(kind: RecordKind, field: keyof Citation) {
+  const table = tableOf(kind);
+  return sql`(select ${recordJson(kind)} from ${table} where ${table.id} = (
+    select case when named.org_id = c."orgId" then coalesce(named.merged_into_id, named.id) end
+    from ${table} named where named.id = c.${sql.identifier(field)}))`;
+}
+
+const columns = sql.raw([...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '));
+
+const selectCited = prepared<Cited, { citations: string }>(
+  'cited_records',
+  sql`select
+    (select json_build_object('requestHash', request_hash, 'result', (select result from inspections where id = c.id),
+       'missingMedia', array(select id from inspection_files where inspection_id = c.id and original_path is null order by position))
+     from inspection_contents where inspection_id = c.id) as stored,
+    (select case when org_id = c."orgId" then json_build_object('name', name, 'timezone', timezone) end
+     from branches where id = c."branchId") as branch,
+    (select case when org_id = c."orgId" and role <> 'carrier' then json_build_object('displayName', display_name, 'language', language) end
+     from users where id = c."authorId") as author,
+    ${record('vehicles', 'vehicleId')} as vehicle,
+    ${record('vehicles', 'trailerId')} as trailer,
+    ${record('carriers', 'carrierId')} as carrier,
+    ${record('drivers', 'driverId')} as driver,
+    ${record('depots', 'depotId')} as depot,
+    ${record('products', 'productId')} as product,
+    (select coalesce(json_agg(${recordJson('documentTypes')} order by ${documentTypes.id}), '[]') from ${documentTypes}
+     where org_id = c."orgId" and deleted_at is null) as "documentTypes",
+    coalesce((select c."branchId" = any(former_branch_ids || branch_id) from depots where id = c."depotId"), false) as "depotIsInBranch",
+    coalesce((select org_id <> c."orgId" from inspections where id = c."followsId"), false) as "followsForeign"
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns})) with ordinality as c
+  order by c.ordinality`,
+);
+
+/** One query for any number of submissions. */
+export const readCited = (db: Db, citations: Citation[]) => selectCited(db, { citations: JSON.stringify(citations) });

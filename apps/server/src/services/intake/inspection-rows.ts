@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { plateKey } from '@loadgate/shared';
+import type { actions, alerts } from '../../models/follow-up.table';
+import type { inspectionContents, inspectionFiles, inspections, nokPoints, reportStates } from '../../models/inspections.table';
+import { type ReportValue, reportValue } from '../reports/report-values';
+import type { Judged } from './judge';
+
+/** All that one inspection adds to the database. */
+export interface InspectionRows {
+  inspection: typeof inspections.$inferInsert;
+  content: typeof inspectionContents.$inferInsert;
+  state: typeof reportStates.$inferInsert;
+  files: (typeof inspectionFiles.$inferInsert)[];
+  nokPoints: (typeof nokPoints.$inferInsert)[];
+  alert: typeof alerts.$inferInsert | undefined;
+  actions: (typeof actions.$inferInsert)[];
+  values: ReportValue[];
+}
+
+const ownerOf = ({ sender, submission, records }: Judged) => ({ orgId: sender.orgId, branchId: submission.branchId, carrierId: records.carrier.id });
+
+function summaryOf(judged: Judged): InspectionRows['inspection'] {
+  const { submission, records, template, judgement, authorId, receivedAt } = judged;
+  const { vehicle, trailer, carrier, driver, depot } = judgement.facts;
+  return {
+    id: submission.id,
+    ...ownerOf(judged),
+    effectiveAt: judgement.effectiveAt,
+    day: judgement.day,
+    depotId: records.depot.id,
+    vehicleId: records.vehicle.id,
+    trailerId: records.trailer?.id,
+    driverId: records.driver.id,
+    productId: records.product?.id,
+    templateId: template.id,
+    templateVersion: template.version,
+    inspectorId: authorId,
+    followsId: submission.follows?.inspectionId,
+    submittedAt: new Date(submission.submittedAt),
+    receivedAt,
+    result: judgement.result,
+    findingCount: judgement.findings.length,
+    plate: vehicle.plate,
+    plateKey: plateKey(vehicle.plate),
+    trailerPlate: trailer?.plate,
+    trailerPlateKey: trailer && plateKey(trailer.plate),
+    carrierName: carrier.name,
+    driverName: driver.fullName,
+    depotName: depot.name,
+  };
+}
+
+function contentOf({ submission, sender, authorId, records, judgement }: Judged): InspectionRows['content']['content'] {
+  const { startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions } = submission;
+  const { answers, findings, facts, evaluatedOn, deviceResult } = judgement;
+  return {
+    startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions,
+    answers, findings, facts, evaluatedOn, deviceResult,
+    branchName: records.branch.name,
+    timezone: records.branch.timezone,
+    inspectorName: records.author.displayName,
+    sentByName: sender.id === authorId ? null : sender.displayName,
+    languages: [records.author.language, sender.defaultLanguage],
+  };
+}
+
+function valuesOf(judged: Judged, { plateKey, trailerPlateKey }: InspectionRows['inspection']): ReportValue[] {
+  const { records, template, judgement } = judged;
+  const owner = ownerOf(judged);
+  return [
+    reportValue(owner, 'branchId', owner.branchId, records.branch.name),
+    reportValue(owner, 'depotId', records.depot.id, records.depot.name),
+    reportValue(owner, 'carrierId', owner.carrierId, records.carrier.name),
+    reportValue(owner, 'driverId', records.driver.id, records.driver.fullName),
+    reportValue(owner, 'templateId', template.id, template.name),
+    ...[plateKey, trailerPlateKey].flatMap((key) => (key ? reportValue(owner, 'plate', key, key) : [])),
+    ...judgement.findings.map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
+  ];
+}
+
+export function rowsOf(judged: Judged): InspectionRows {
+  const { submission, requestHash, receivedAt: createdAt, records } = judged;
+  const { findings, alertKind, effectiveAt, day } = judged.judgement;
+  const inspectionId = submission.id;
+  const about = { ...ownerOf(judged), inspectionId };
+  const inspection = summaryOf(judged);
+  const counts = new Map<string, number>();
+  for (const { pointId } of findings) counts.set(pointId, (counts.get(pointId) ?? 0) + 1);
+
+  return {
+    inspection,
+    content: { inspectionId, requestHash, content: contentOf(judged) },
+    state: { inspectionId, missingFiles: submission.media.length },
+    files: submission.media.map((entry, position) => ({ ...entry, inspectionId, position })),
+    nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),
+    alert: alertKind ? { ...about, id: randomUUID(), kind: alertKind, createdAt, recipients: records.carrier.alertEmails } : undefined,
+    actions: findings.map((finding) => ({ ...about, pointId: finding.pointId, finding, automatic: true, kind: 'corrective', status: 'open', note: '', createdAt })),
+    values: valuesOf(judged, inspection),
+  };
+}

@@ -1,0 +1,67 @@
+import { type AcceptedInspection, factsFrom, judgeSubmission, readerFor, refusalFields, type Submission } from '@loadgate/shared';
+import type { Caller } from '../access/policy';
+import { Refusal } from '../refusal';
+import type { Cited } from './citations';
+import type { PublishedTemplate } from './published-templates';
+
+/** A submission, with what is known of it before any record is read. */
+export interface Arrival {
+  submission: Submission;
+  sender: Caller;
+  authorId: string;
+  requestHash: string;
+  receivedAt: Date;
+}
+
+type Required = 'branch' | 'author' | 'vehicle' | 'carrier' | 'driver' | 'depot';
+type Records = Omit<Cited, Required> & { [Name in Required]: NonNullable<Cited[Name]> };
+
+export interface Judged extends Arrival {
+  records: Records;
+  template: PublishedTemplate;
+  judgement: AcceptedInspection;
+}
+
+function requireRecords(submission: Submission, cited: Cited): Records {
+  const { branch, author, vehicle, carrier, driver, depot } = cited;
+  const known = {
+    onBehalfOf: author,
+    vehicleId: vehicle,
+    trailerId: cited.trailer ?? submission.trailerId === null,
+    carrierId: carrier,
+    driverId: driver,
+    depotId: depot,
+    productId: cited.product ?? submission.productId === null,
+    'follows.inspectionId': !cited.followsForeign,
+  };
+  const unknown = Object.entries(known).filter(([, record]) => !record);
+  if (unknown.length > 0 || !(branch && author && vehicle && carrier && driver && depot)) {
+    throw new Refusal(422, 'unknownReference', {
+      fields: Object.fromEntries(unknown.map(([field]) => [field, (t) => t('errors.unknownReference')])),
+    });
+  }
+  if (!cited.depotIsInBranch) throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
+  return { ...cited, branch, author, vehicle, carrier, driver, depot };
+}
+
+/** Refuses what cites another organisation's records, or could not have passed Submit. */
+export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplate | undefined): Judged {
+  const { submission, sender, receivedAt } = arrival;
+  const records = requireRecords(submission, cited);
+  if (template?.orgId !== sender.orgId) {
+    const message = 'errors.unpublishedTemplate';
+    throw new Refusal(422, 'unpublishedTemplate', { fields: { templateId: (t) => t(message), templateVersion: (t) => t(message) } });
+  }
+
+  // Facts that leave out a cited trailer would hide its points and documents.
+  if (submission.facts && !submission.facts.trailer !== !submission.trailerId) {
+    const field = submission.trailerId ? 'facts.trailer' : 'trailerId';
+    throw new Refusal(422, 'inspectionIncomplete', { fields: { [field]: (t) => t('field.required') } });
+  }
+
+  const judgement = judgeSubmission(submission, { template, currentFacts: factsFrom(records), timezone: records.branch.timezone, receivedAt });
+  if (!judgement.accepted) {
+    throw new Refusal(422, 'inspectionIncomplete', { fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)) });
+  }
+  return { ...arrival, records, template, judgement };
+}

@@ -1,0 +1,67 @@
+import { sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { ServerContext } from '../../context';
+import type { Db } from '../../models/connection';
+import { actions, alerts } from '../../models/follow-up.table';
+import { inspectionContents, inspectionFiles, inspections, nokPoints, reportStates } from '../../models/inspections.table';
+import { insertFromJson } from '../../models/json-rows';
+import { prepared } from '../../models/prepared';
+import { LIVE_CHANNEL } from '../live-events';
+import { rememberReportValues, saveReportValues } from '../reports/report-values';
+import type { InspectionRows } from './inspection-rows';
+
+const dependent = (table: PgTable, placeholder: string) =>
+  sql`${insertFromJson(table, placeholder)} where sent."inspectionId" in (select id from added)`;
+
+// An id that is already there adds nothing at all. Ids go in sorted, so that two servers given the same
+// inspections wait for each other instead of deadlocking.
+const insertAll = prepared<{ id: string }, Record<string, string>>(
+  'store_inspections',
+  sql`with added as (${insertFromJson(inspections, 'inspections')} order by sent.id on conflict (id) do nothing returning id),
+    contents as (${dependent(inspectionContents, 'contents')}),
+    states as (${dependent(reportStates, 'states')}),
+    files as (${dependent(inspectionFiles, 'files')}),
+    noks as (${dependent(nokPoints, 'nokPoints')}),
+    opened as (${dependent(actions, 'actions')}),
+    raised as (${dependent(alerts, 'alerts')} returning id, org_id)
+  select id, (select count(pg_notify(${LIVE_CHANNEL}, json_build_object('alertId', id, 'orgId', org_id)::text)) from raised)
+  from added`,
+);
+
+async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): Promise<InspectionRows[]> {
+  // Of copies in one batch, only one is written.
+  const distinct = [...new Map(batch.map((rows) => [rows.inspection.id, rows])).values()];
+  const json = (pick: (rows: InspectionRows) => object) => JSON.stringify(distinct.flatMap(pick));
+  const inserted = await insertAll(tx, {
+    inspections: json((rows) => rows.inspection),
+    contents: json((rows) => rows.content),
+    states: json((rows) => rows.state),
+    files: json((rows) => rows.files),
+    nokPoints: json((rows) => rows.nokPoints),
+    actions: json((rows) => rows.actions),
+    alerts: json((rows) => rows.alert ?? []),
+  });
+  const ids = new Set(inserted.map(({ id }) => id));
+  const added = distinct.filter(({ inspection }) => ids.has(inspection.id));
+  if (added.length === 0) return added;
+
+  await saveReportValues(ctx, tx, added.flatMap(({ values }) => values));
+  await ctx.jobs.inspectionsAccepted(
+    tx,
+    added.map(({ inspection, alert, files }) => ({ inspectionId: inspection.id, alertId: alert?.id ?? null, mediaComplete: files.length === 0 })),
+  );
+  return added;
+}
+
+/**
+ * Stores inspections with their alerts, actions and jobs in one transaction, in which `prepare` runs first.
+ * Says of each whether it was stored; one was not if its id was taken.
+ */
+export async function storeInspections(ctx: ServerContext, prepare: (tx: Db) => InspectionRows[] | Promise<InspectionRows[]>): Promise<boolean[]> {
+  const { batch, added } = await ctx.db.transaction(async (tx) => {
+    const batch = await prepare(tx);
+    return { batch, added: await insertNew(ctx, tx, batch) };
+  });
+  rememberReportValues(ctx, added.flatMap(({ values }) => values));
+  return batch.map((rows) => added.includes(rows));
+}

@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import type { Receipt, Submission } from '@loadgate/shared';
+import { perServer, type ServerContext } from '../../context';
+import { type Caller, isManager, worksIn } from '../access/policy';
+import { createBatcher } from '../batcher';
+import { adoptProvisionalRecords } from '../master-data/provisional-records';
+import { found, notFound, Refusal } from '../refusal';
+import { type Citation, citationOf, type Cited, readCited } from './citations';
+import { type InspectionRows, rowsOf } from './inspection-rows';
+import { type Arrival, judge } from './judge';
+import { publishedTemplate } from './published-templates';
+import { storeInspections } from './store-inspections';
+
+// Inspections that arrive together share one read and one commit.
+const batchers = perServer((ctx: ServerContext) => ({
+  read: createBatcher({ run: (citations: Citation[]) => readCited(ctx.db, citations), maxItems: 64, maxRunning: 2 }),
+  store: createBatcher({ run: (batch: InspectionRows[]) => storeInspections(ctx, () => batch), maxItems: 32, maxRunning: 2 }),
+}));
+
+const withSortedKeys = (_key: string, value: unknown) =>
+  value instanceof Object && !Array.isArray(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+
+/** The same for the same content by the same author, whoever sends it and in whatever order its keys come. */
+function hashOf({ facts, sheetRevisions, ...rest }: Submission, authorId: string): string {
+  // Parsing has already put every key in the schema's order, except those of maps.
+  return createHash('sha256')
+    .update(JSON.stringify({ ...rest, onBehalfOf: undefined }))
+    .update(JSON.stringify([authorId, facts, sheetRevisions], withSortedKeys))
+    .digest('hex');
+}
+
+function repeatReceipt({ submission, requestHash }: Arrival, stored: NonNullable<Cited['stored']>): Receipt {
+  if (stored.requestHash !== requestHash) throw new Refusal(409, 'inspectionConflict', { field: 'id' });
+  return { id: submission.id, result: stored.result, missingMedia: stored.missingMedia };
+}
+
+const citesUnlisted = ({ trailerId, facts }: Submission, { vehicle, trailer, driver }: Cited) =>
+  facts !== undefined && (!vehicle || !driver || (trailerId !== null && !trailer));
+
+/** Takes in an inspection. It is durable before this resolves, and the same one again gets the same answer. */
+export async function submitInspection(ctx: ServerContext, sender: Caller, submission: Submission): Promise<Receipt> {
+  const { orgId } = sender;
+  const authorId = submission.onBehalfOf ?? sender.id;
+  if (!worksIn(sender, { orgId, branchId: submission.branchId })) throw notFound('branchId');
+  if (authorId !== sender.id && !isManager(sender)) throw new Refusal(403, 'forbidden', { field: 'onBehalfOf' });
+
+  const arrival = { submission, sender, authorId, requestHash: hashOf(submission, authorId), receivedAt: new Date() };
+  const citation = citationOf(submission, orgId, authorId);
+  const { read, store } = batchers(ctx);
+  const [cited, template] = await Promise.all([read(citation), publishedTemplate(ctx, submission.templateId, submission.templateVersion)]);
+  if (!cited.branch) throw notFound('branchId');
+  if (cited.stored) return repeatReceipt(arrival, cited.stored);
+
+  if (citesUnlisted(submission, cited)) {
+    // On its own, since adding master data waits for other such writes. A refusal undoes the new records.
+    await storeInspections(ctx, async (tx) => {
+      await adoptProvisionalRecords(tx, orgId, authorId, submission);
+      const [adopted] = await readCited(tx, [citation]);
+      const judged = judge(arrival, found(adopted), template);
+      return [rowsOf(judged)];
+    });
+  } else {
+    const rows = rowsOf(judge(arrival, cited, template));
+    if (await store(rows)) return { id: submission.id, result: rows.inspection.result, missingMedia: submission.media.map(({ id }) => id) };
+  }
+  // Either this request or a copy of it has stored the inspection by now.
+  return repeatReceipt(arrival, found((await read(citation)).stored));
+}

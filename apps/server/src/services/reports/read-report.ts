@@ -1,0 +1,79 @@
+import type { MediaEntry, Report, ReportSummary } from '@loadgate/shared';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import type { Db } from '../../models/connection';
+import { inspectionContents, inspectionFiles, inspections, reportStates } from '../../models/inspections.table';
+import { type Caller, visibleTo } from '../access/policy';
+import { loadPublishedTemplate } from '../intake/published-templates';
+import { found } from '../refusal';
+
+export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row) {
+  const times = { submittedAt: row.submittedAt.toISOString(), receivedAt: row.receivedAt.toISOString() };
+  return { ...row, ...times, status: 'synced' } satisfies ReportSummary;
+}
+
+async function selectReport(db: Db, id: string, visible: SQL | undefined): Promise<Report | undefined> {
+  const [row] = await db
+    .select({ inspection: inspections, content: inspectionContents.content, state: reportStates })
+    .from(inspections)
+    .innerJoin(inspectionContents, eq(inspectionContents.inspectionId, inspections.id))
+    .innerJoin(reportStates, eq(reportStates.inspectionId, inspections.id))
+    .where(and(eq(inspections.id, id), visible));
+  if (!row) return undefined;
+
+  const { inspection, content, state } = row;
+  const [template, files, followers] = await Promise.all([
+    loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
+    db.select().from(inspectionFiles).where(eq(inspectionFiles.inspectionId, id)).orderBy(inspectionFiles.position),
+    db
+      .select({
+        id: inspections.id,
+        plate: inspections.plate,
+        result: inspections.result,
+        kind: sql<'replacement' | 'repeat'>`${inspectionContents.content} -> 'follows' ->> 'kind'`,
+      })
+      .from(inspections)
+      .innerJoin(inspectionContents, eq(inspectionContents.inspectionId, inspections.id))
+      .where(and(eq(inspections.followsId, id), visible ?? eq(inspections.orgId, inspection.orgId)))
+      .orderBy(inspections.effectiveAt),
+  ]);
+  const filesOf = (kind: MediaEntry['kind']) =>
+    files.filter((file) => file.kind === kind).map(({ id, originalPath, annotatedPath }) => ({ id, originalPath, annotatedPath }));
+
+  return {
+    ...summaryOf(inspection),
+    ...content,
+    template: found(template),
+    photos: filesOf('photo'),
+    signatures: filesOf('signature'),
+    missingMedia: files.filter(({ originalPath }) => originalPath === null).map((file) => file.id),
+    closedByName: state.closedByName,
+    pdfPath: state.pdfPath,
+    followedBy: followers,
+  };
+}
+
+/** For jobs, which act for nobody in particular. */
+export const loadReport = (db: Db, id: string) => selectReport(db, id, undefined);
+
+export const readReport = async (db: Db, caller: Caller, id: string) => found(await selectReport(db, id, visibleTo(caller, inspections)));
+
+/** The inspection's own row, if the caller may see it. */
+export async function findInspection(db: Db, caller: Caller, id: string) {
+  const [inspection] = await db.select().from(inspections).where(and(eq(inspections.id, id), visibleTo(caller, inspections)));
+  return inspection;
+}
+
+/** Gives up waiting for files, so that the PDF can be made. One that does arrive later is still kept. */
+export async function closeReport({ db, jobs }: ServerContext, caller: Caller, id: string): Promise<Report> {
+  found(await findInspection(db, caller, id));
+  await db.transaction(async (tx) => {
+    const closed = await tx
+      .update(reportStates)
+      .set({ closedByName: caller.displayName })
+      .where(and(eq(reportStates.inspectionId, id), sql`missing_files > 0 and closed_by_name is null`))
+      .returning();
+    if (closed.length > 0) await jobs.reportsCompleted(tx, [id]);
+  });
+  return readReport(db, caller, id);
+}

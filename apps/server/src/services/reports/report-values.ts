@@ -1,0 +1,65 @@
+import { foldText, localize, type LocalizedText, type Routes } from '@loadgate/shared';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { perServer, type Resources } from '../../context';
+import type { Db } from '../../models/connection';
+import { type ReportValueKind, reportValues } from '../../models/inspections.table';
+import { insertFromJson } from '../../models/json-rows';
+import { prepared } from '../../models/prepared';
+import { type Caller, type Owned, visibleTo } from '../access/policy';
+import type { QueryOf } from '../request-types';
+
+export type ReportValue = Owned & { kind: ReportValueKind; value: string; label: LocalizedText };
+
+const MOST_CHOICES = 100;
+
+export function reportValue(owner: Owned, kind: ReportValueKind, value: string, label: string | LocalizedText): ReportValue {
+  return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
+}
+
+const keyOf = ({ kind, value, branchId, carrierId }: ReportValue) => `${kind} ${branchId} ${carrierId} ${value}`;
+
+// Nearly every inspection cites values that are already there, and then none is written.
+const savedLabels = perServer(() => new LRUCache<string, string>({ max: 50_000 }));
+
+const upsert = prepared<never, { values: string }>(
+  'save_report_values',
+  sql`${insertFromJson(reportValues, 'values')} order by sent."orgId", sent.kind, sent.value, sent."branchId", sent."carrierId"
+      on conflict (org_id, kind, value, branch_id, carrier_id) do update
+      set label = excluded.label, labelled_at = now()
+      where report_values.label <> excluded.label`,
+);
+
+export async function saveReportValues(ctx: Resources, tx: Db, values: ReportValue[]) {
+  const unsaved = [...new Map(values.map((value) => [keyOf(value), value]))]
+    .filter(([key, { label }]) => savedLabels(ctx).get(key) !== JSON.stringify(label))
+    .map(([, value]) => value);
+  if (unsaved.length > 0) await upsert(tx, { values: JSON.stringify(unsaved) });
+}
+
+/** Call only once the transaction that saved them has committed. */
+export function rememberReportValues(ctx: Resources, values: ReportValue[]) {
+  for (const value of values) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
+}
+
+export const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) => and(visibleTo(caller, reportValues), eq(reportValues.kind, kind));
+
+/** The newest label of each of these values, or of all. */
+export async function labelsOf(db: Db, caller: Caller, kind: ReportValueKind, values?: string[]): Promise<Map<string, LocalizedText>> {
+  const rows = await db
+    .selectDistinctOn([reportValues.value], { value: reportValues.value, label: reportValues.label })
+    .from(reportValues)
+    .where(and(valuesVisibleTo(caller, kind), values && inArray(reportValues.value, values)))
+    .orderBy(reportValues.value, desc(reportValues.labelledAt));
+  return new Map(rows.map(({ value, label }) => [value, label]));
+}
+
+export async function listChoices(db: Db, caller: Caller, { filter, search }: QueryOf<Routes['reports']['choices']>) {
+  const wanted = foldText(search.trim());
+  const { compare } = new Intl.Collator(caller.language);
+  const items = [...(await labelsOf(db, caller, filter))]
+    .map(([id, label]) => ({ id, name: localize(label, [caller.language, caller.defaultLanguage]) }))
+    .filter(({ name }) => foldText(name).includes(wanted))
+    .sort((a, b) => compare(a.name, b.name));
+  return { items: items.slice(0, MOST_CHOICES) };
+}
