@@ -1,4 +1,17 @@
-import type { Answer, Facts, FollowUp, MediaEntry, Sheet, TemplateSnapshot } from '@loadgate/shared';
+import type {
+  Answer,
+  Driver,
+  FactGap,
+  Facts,
+  FollowUp,
+  MediaEntry,
+  Sheet,
+  TemplateSnapshot,
+  Vehicle,
+} from '@loadgate/shared';
+
+export type UnlistedUnit = Pick<Vehicle, 'plate' | 'type'>;
+export type UnlistedDriver = Pick<Driver, 'fullName' | 'licenceNo' | 'licenceExpiry'>;
 
 /** What the inspection's screens may change. */
 export interface DraftFields {
@@ -10,6 +23,11 @@ export interface DraftFields {
   carrierId: string | null;
   driverId: string | null;
   productId: string | null;
+  /** What was typed in at the gate, for an id that master data does not have. */
+  unlisted: { vehicle?: UnlistedUnit; trailer?: UnlistedUnit; driver?: UnlistedDriver };
+  /** The inspector's answers to gaps in master data, as typed. */
+  supplied: Partial<Record<FactGap, string>>;
+  /** Null until Step 1 is confirmed, and again after any change to it. */
   facts: Facts | null;
   template: TemplateSnapshot | null;
   answers: Answer[];
@@ -29,6 +47,8 @@ export const EMPTY_FIELDS: DraftFields = {
   carrierId: null,
   driverId: null,
   productId: null,
+  unlisted: {},
+  supplied: {},
   facts: null,
   template: null,
   answers: [],

@@ -1,7 +1,39 @@
+import { ROLES, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
 export type InspectionParams = {
-InspectionDetails: { draftId?: string } | undefined; ControlPoints: { draftId: string }; Conclusion: { draftId: string }; Report: { id: string };
+  InspectionDetails: { draftId?: string } | undefined;
+  /** `point` is the answer key of the point to bring into view. */
+  ControlPoints: { draftId: string; point?: string };
+  Conclusion: { draftId: string };
+  Refusal: { id: string };
+  Report: { id: string };
 };
 
-export const inspectionRoutes: ScreenTable<InspectionParams> = {};
+export const inspectionRoutes: ScreenTable<InspectionParams> = {
+  InspectionDetails: {
+    path: 'inspection/details',
+    roles: STAFF,
+    load: () => require('../../screens/inspector/DetailsScreen').DetailsScreen,
+  },
+  ControlPoints: {
+    path: 'inspection/:draftId/points',
+    roles: STAFF,
+    load: () => require('../../screens/inspector/ControlPointsScreen').ControlPointsScreen,
+  },
+  Conclusion: {
+    path: 'inspection/:draftId/conclusion',
+    roles: STAFF,
+    load: () => require('../../screens/inspector/ConclusionScreen').ConclusionScreen,
+  },
+  Refusal: {
+    path: 'inspection/:id/refusal',
+    roles: STAFF,
+    load: () => require('../../screens/inspector/RefusalScreen').RefusalScreen,
+  },
+  Report: {
+    path: 'reports/:id',
+    roles: ROLES,
+    load: () => require('../../screens/shared/ReportScreen').ReportScreen,
+  },
+};

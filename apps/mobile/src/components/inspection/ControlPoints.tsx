@@ -1,0 +1,85 @@
+import type { Sheet } from '@loadgate/shared';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChecklistContext, MediaContext, type PointTask } from './checklist/checklist-context';
+import { FILTERS, missingAfter, type PointFilter } from './checklist/checklist-state';
+import { ChecklistFooter } from './checklist/ChecklistFooter';
+import { ChecklistToolbar } from './checklist/ChecklistToolbar';
+import { PointList } from './checklist/PointList';
+import { PointTasks } from './checklist/PointTasks';
+import { useChecklist, type ChecklistInput } from './checklist/useChecklist';
+import { useGuidedScroll } from './checklist/useGuidedScroll';
+import { useLeadingTools } from './checklist/useLeadingTools';
+import type { InspectionMedia } from './inspection-media';
+
+interface ControlPointsProps extends ChecklistInput {
+  media: InspectionMedia;
+  /** The sheets that a draft began with. Without them, the newest are shown. */
+  sheets?: readonly Sheet[];
+  /** Shows the result at all times, and not only a refusal. */
+  showResult?: boolean;
+  /** Each new object brings a point into view, by answer key or point id. */
+  focus?: { key: string };
+  onFinish?: () => void;
+}
+
+const UNFILTERED: { filter: PointFilter; hidden: ReadonlySet<string> } = { filter: 'all', hidden: new Set() };
+
+/** Step 2 of an inspection, and the template editor's preview. It fills its parent. */
+export function ControlPoints({
+  media,
+  sheets = [],
+  showResult = false,
+  focus,
+  onFinish,
+  ...input
+}: ControlPointsProps) {
+  const checklist = useChecklist(input);
+  const { store } = checklist;
+  const { listRef, guide } = useGuidedScroll();
+  const [task, setTask] = useState<PointTask>();
+  const tools = useLeadingTools(checklist, guide, setTask);
+  const [view, setView] = useState(UNFILTERED);
+
+  // A filter is applied once. A card that vanished when answered would pull the next one under the thumb.
+  const applyFilter = (filter: PointFilter) => {
+    const left = store.getState().evaluation.checks.filter((check) => !FILTERS[filter](check));
+    setView({ filter, hidden: new Set(left.map(({ key }) => key)) });
+  };
+
+  const goTo = (key: string | undefined) => {
+    if (!key) return;
+    if (view.hidden.has(key)) setView(UNFILTERED);
+    store.setState({ current: key, spotlit: true });
+    guide.jumpTo(key);
+  };
+
+  const goToNextMissing = () => {
+    const { evaluation, current } = store.getState();
+    goTo((missingAfter(evaluation, current) ?? missingAfter(evaluation, undefined))?.key);
+  };
+
+  const showFocus = useEffectEvent((wanted: string) =>
+    goTo(
+      store.getState().evaluation.checks.find(({ key, point }) => key === wanted || point.id === wanted)?.key,
+    ),
+  );
+  useEffect(() => {
+    if (focus) showFocus(focus.key);
+  }, [focus]);
+
+  return (
+    <ChecklistContext value={tools}>
+      <MediaContext value={media}>
+        <View style={styles.fill} testID="control-points">
+          <ChecklistToolbar filter={view.filter} onFilter={applyFilter} />
+          <PointList {...view} guide={guide} listRef={listRef} />
+          <ChecklistFooter showResult={showResult} onNextMissing={goToNextMissing} onFinish={onFinish} />
+          <PointTasks task={task} sheets={sheets} onEnd={() => setTask(undefined)} />
+        </View>
+      </MediaContext>
+    </ChecklistContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

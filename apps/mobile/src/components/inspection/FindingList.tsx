@@ -1,0 +1,35 @@
+import { answerKey, type Check, type Finding } from '@loadgate/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Section } from '../common';
+import { FindingRow } from './FindingRow';
+import { LongRowGroup } from './LongRowGroup';
+
+interface FindingListProps {
+  findings: readonly Finding[];
+  checks?: readonly Check[];
+  onOpen?: (check: Check) => void;
+  /** Under a point's finding, such as its photos. */
+  renderEvidence?: (check: Check) => ReactNode;
+}
+
+export function FindingList({ findings, checks = [], onOpen, renderEvidence }: FindingListProps) {
+  const { t } = useTranslation();
+  if (findings.length === 0) return null;
+  const renderRow = (finding: Finding) => {
+    const key = answerKey(finding.pointId, finding.instance);
+    const check = checks.find((candidate) => candidate.key === key);
+    return (
+      <View key={key}>
+        <FindingRow finding={finding} check={check} onPress={check && onOpen && (() => onOpen(check))} />
+        {check && renderEvidence?.(check)}
+      </View>
+    );
+  };
+  return (
+    <Section title={`${t('reportText.findings')} (${findings.length})`}>
+      <LongRowGroup items={findings} first={20} renderRow={renderRow} testID="findings" />
+    </Section>
+  );
+}

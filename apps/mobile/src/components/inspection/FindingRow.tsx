@@ -1,0 +1,44 @@
+import {
+  answerText,
+  findingDetail,
+  findingTitle,
+  requirementText,
+  type Check,
+  type Finding,
+} from '@loadgate/shared';
+import { useReader } from '../../hooks/useReader';
+import { Badge, ListRow, Row, Text } from '../common';
+
+interface FindingRowProps {
+  finding: Finding;
+  /** The point that gave it, unless it comes from master data. */
+  check: Check | undefined;
+  onPress?: () => void;
+}
+
+export function FindingRow({ finding, check, onPress }: FindingRowProps) {
+  const reader = useReader();
+  const { t } = reader;
+  const tone = finding.critical ? 'nok' : 'warning';
+  const detail = findingDetail(finding, reader);
+  const measured =
+    check && check.point.type !== 'okNokNa'
+      ? [answerText(check, reader), requirementText(check.point, reader)]
+      : [];
+  return (
+    <ListRow
+      icon={finding.critical ? 'close-octagon' : 'alert'}
+      tone={tone}
+      title={findingTitle(finding, reader)}
+      subtitle={measured.filter(Boolean).join(' · ')}
+      onPress={onPress}
+      testID="finding"
+    >
+      {!!detail && <Text>{detail}</Text>}
+      <Row wrap gap="xs">
+        <Badge tone={tone} label={t(finding.critical ? 'finding.critical' : 'finding.remark')} />
+        {finding.foundOnReceipt && <Badge icon="server" label={t('finding.foundOnReceipt')} />}
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,82 @@
+import { findingTitle } from '@loadgate/shared';
+import { View } from 'react-native';
+import { makeStyles, radius, space, useTheme } from '../../../theme';
+import { Button, Icon, resultLook, Row, Text } from '../../common';
+import { useChecklistState, useChecklistTools } from './checklist-context';
+import { isMissing } from './checklist-state';
+
+interface ChecklistFooterProps {
+  showResult: boolean;
+  onNextMissing: () => void;
+  onFinish?: () => void;
+}
+
+/** The verdict shows down here: above the list, it would push the cards from under the thumb. */
+export function ChecklistFooter({ showResult, onNextMissing, onFinish }: ChecklistFooterProps) {
+  const { t } = useChecklistTools().reader;
+  const styles = useStyles();
+  const incomplete = useChecklistState(({ evaluation }) => evaluation.checks.some(isMissing));
+  const refused = useChecklistState(({ evaluation }) => evaluation.result === 'fail');
+  return (
+    <View style={styles.footer}>
+      {(refused || showResult) && <RunningResult />}
+      <Row gap="md">
+        {onFinish && (
+          <Button
+            grow={!incomplete}
+            size="glove"
+            variant={incomplete ? 'outline' : 'solid'}
+            icon={incomplete ? undefined : 'arrow-right'}
+            label={t('inspection.steps.conclusion')}
+            onPress={onFinish}
+            testID="to-conclusion"
+          />
+        )}
+        {incomplete && (
+          <Button
+            grow
+            size="glove"
+            icon="arrow-down"
+            label={t('checklist.nextMissing')}
+            onPress={onNextMissing}
+            testID="next-missing"
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+function RunningResult() {
+  const { reader } = useChecklistTools();
+  const styles = useStyles();
+  const result = useChecklistState(({ evaluation }) => evaluation.result);
+  const cause = useChecklistState(
+    ({ evaluation: { findings } }) => findings[0] && findingTitle(findings[0], reader),
+  );
+  const { tone, icon } = resultLook[result];
+  const backgroundColor = useTheme().tones[tone].solid;
+  return (
+    <Row role="alert" testID="running-result" style={[styles.result, { backgroundColor }]}>
+      <Icon name={icon} color="onSolid" />
+      <Text color="onSolid" numberOfLines={1} style={styles.words}>
+        <Text variant="cardTitle" color="onSolid" bold>
+          {reader.t(`result.${result}`)}
+        </Text>
+        {!!cause && ` · ${cause}`}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  result: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.control },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,95 @@
+import {
+  addRepeat,
+  instanceText,
+  LIMITS,
+  localize,
+  removeRepeat,
+  signatureIdOf,
+  type CheckGroup,
+  type Section,
+} from '@loadgate/shared';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+import { Badge, Button, confirm, IconButton, Row, Text } from '../../common';
+import { useChecklistState, useChecklistTools, useInspectionMedia } from './checklist-context';
+
+export function GroupHeading({ group, removable }: { group: CheckGroup; removable: boolean }) {
+  const { reader } = useChecklistTools();
+  const { section, instance, checks } = group;
+  const done = useChecklistState(
+    (state) => checks.filter(({ key }) => state.checks.get(key)?.problems.length === 0).length,
+  );
+  return (
+    <Row style={styles.heading} testID={`section-${group.key}`}>
+      <Row grow wrap>
+        <Text variant="section" role="heading" aria-level={2} style={styles.title}>
+          {localize(section.title, reader.languages)}
+        </Text>
+        {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
+      </Row>
+      <Text variant="label" color={done === checks.length ? 'ok' : 'muted'}>
+        {`${done}/${checks.length}`}
+      </Text>
+      {removable && <RemoveRepeatButton group={group} />}
+    </Row>
+  );
+}
+
+function RemoveRepeatButton({ group: { key, section, instance } }: { group: CheckGroup }) {
+  const { reader, store, answerTo, rearrange } = useChecklistTools();
+  const media = useInspectionMedia();
+  if (!instance?.number) return null;
+  const { number } = instance;
+  const { t } = reader;
+  const name = instanceText(instance, reader);
+
+  const remove = async () => {
+    const question = {
+      title: t('checklist.repeat.removeQuestion', { name }),
+      message: t('checklist.repeat.removeWarning'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('checklist.remove'), destructive: true }))) return;
+    const checks = store.getState().evaluation.groups.find((group) => group.key === key)?.checks ?? [];
+    const mediaIds = checks.flatMap((check) => [signatureIdOf(check) ?? [], answerTo(check).photoIds].flat());
+    rearrange((answers) => removeRepeat(section, answers, number));
+    mediaIds.forEach((id) => media.discard(id));
+  };
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('checklist.repeat.remove', { name })}
+      onPress={remove}
+      testID="remove-repeat"
+    />
+  );
+}
+
+export function AddRepeatButton({ section, count }: { section: Section; count: number }) {
+  const { reader, rearrange } = useChecklistTools();
+  const next = count + 1;
+  const name = instanceText(
+    { key: String(next), kind: 'manual', number: next, itemLabel: section.repeat?.itemLabel },
+    reader,
+  );
+  const full = next > LIMITS.sectionRepeats;
+  return (
+    <Button
+      variant="outline"
+      size="glove"
+      icon="plus"
+      label={
+        full
+          ? reader.t('checklist.repeat.full', { most: LIMITS.sectionRepeats })
+          : reader.t('checklist.repeat.add', { name })
+      }
+      disabled={full}
+      onPress={() => rearrange((answers) => addRepeat(section, answers))}
+      testID={`add-repeat-${section.id}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm, minHeight: 36 },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import { checkTitle, type Sheet } from '@loadgate/shared';
+import type { FileContent } from '../../../device/file-content';
+import { AnnotatorModal } from '../../media/AnnotatorModal';
+import { CameraModal } from '../../media/CameraModal';
+import { SignatureModal } from '../../media/SignatureModal';
+import { SheetPanel } from '../../sheets/SheetPanel';
+import { shownSource } from '../inspection-media';
+import { useChecklistTools, useInspectionMedia, type PointTask } from './checklist-context';
+
+interface PointTasksProps {
+  task: PointTask | undefined;
+  sheets: readonly Sheet[];
+  onEnd: () => void;
+}
+
+/** The camera, the annotator, the signature pad or the sheet, for the point that asked. */
+export function PointTasks({ task, sheets, onEnd }: PointTasksProps) {
+  const { reader, answerTo, change, answer, begin } = useChecklistTools();
+  const media = useInspectionMedia();
+  if (!task) return null;
+  const { check } = task;
+
+  const keepPhoto = async (photo: FileContent) => {
+    const photoId = await media.add('photo', photo);
+    change(check, { photoIds: [...answerTo(check).photoIds, photoId] });
+    begin({ kind: 'annotate', check, photoId });
+  };
+
+  const keepSignature = async (png: FileContent) => {
+    const replaced = answerTo(check).value;
+    answer(check, await media.add('signature', png));
+    if (typeof replaced === 'string' && replaced in media.files) media.discard(replaced);
+    onEnd();
+  };
+
+  if (task.kind === 'photo') return <CameraModal onCapture={keepPhoto} onClose={onEnd} />;
+  if (task.kind === 'sign')
+    return <SignatureModal title={checkTitle(check, reader)} onSave={keepSignature} onClose={onEnd} />;
+  if (task.kind !== 'annotate') {
+    const { sheetId = null, type } = check.point;
+    return (
+      <SheetPanel
+        sheetId={sheetId}
+        revision={sheets.find(({ id }) => id === sheetId)?.revision}
+        answer={
+          type === 'okNokNa'
+            ? { value: check.verdict, onAnswer: (verdict) => answer(check, verdict) }
+            : undefined
+        }
+        onClose={onEnd}
+      />
+    );
+  }
+
+  const file = media.files[task.photoId];
+  const keepDrawing = async (annotated: FileContent) => {
+    await media.annotate(task.photoId, annotated);
+    onEnd();
+  };
+  return file && <AnnotatorModal source={shownSource(file)} onSave={keepDrawing} onClose={onEnd} />;
+}

@@ -1,0 +1,53 @@
+import { evaluateInspection, type Check, type Evaluation, type InspectionInput } from '@loadgate/shared';
+
+export type PointFilter = 'all' | 'missing' | 'nok';
+
+export const isMissing = (check: Check) => check.problems.length > 0;
+
+export const FILTERS: Record<PointFilter, (check: Check) => boolean> = {
+  all: () => true,
+  missing: isMissing,
+  nok: ({ verdict }) => verdict === 'nok',
+};
+
+export interface ChecklistState {
+  template: InspectionInput['template'];
+  evaluation: Evaluation;
+  /** By answer key. A check keeps its identity until its card has something new to show. */
+  checks: ReadonlyMap<string, Check>;
+  /** Keeps its identity until a point appears or disappears. Its verdicts may be old. */
+  outline: Evaluation;
+  /** The point that the inspector was last led to, or worked on. */
+  current?: string;
+  /** Whether that point is outlined, because the list jumped to it. */
+  spotlit?: boolean;
+}
+
+const showsTheSame = (before: Check, after: Check) =>
+  before.point === after.point &&
+  before.verdict === after.verdict &&
+  before.problems.length === after.problems.length &&
+  before.problems.every((problem, index) => problem === after.problems[index]);
+
+export function judgeChecklist(input: InspectionInput, previous?: ChecklistState): ChecklistState {
+  const evaluation = evaluateInspection(input);
+  const checks = new Map<string, Check>();
+  let samePoints = previous?.template === input.template && previous.checks.size === evaluation.checks.length;
+  for (const check of evaluation.checks) {
+    const before = previous?.checks.get(check.key);
+    samePoints &&= before !== undefined;
+    checks.set(check.key, before && showsTheSame(before, check) ? before : check);
+  }
+  return {
+    template: input.template,
+    evaluation,
+    checks,
+    outline: previous && samePoints ? previous.outline : evaluation,
+  };
+}
+
+/** The first incomplete point after `key`, or from the top when there is no key. */
+export function missingAfter({ checks }: Evaluation, key: string | undefined): Check | undefined {
+  const start = checks.findIndex((check) => check.key === key);
+  return checks.find((check, index) => index > start && isMissing(check));
+}

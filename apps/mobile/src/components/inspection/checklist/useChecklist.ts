@@ -1,0 +1,63 @@
+import { emptyAnswer, type Answer, type Check, type InspectionInput } from '@loadgate/shared';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { createStore } from 'zustand';
+import { fieldName, toAnswers, toFields, type AnswerFields } from './answer-fields';
+import { judgeChecklist } from './checklist-state';
+
+export interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'evaluatedOn'> {
+  defaultAnswers: readonly Answer[];
+  /** Gets every answer as typed, hidden ones included. */
+  onChange?: (answers: Answer[]) => void;
+}
+
+/** The form holds what was typed and the store what it amounts to, so that a tap renders only its own card. */
+export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onChange }: ChecklistInput) {
+  const [defaultValues] = useState(() => toFields(defaultAnswers));
+  const { control, getValues, setValue, reset } = useForm<AnswerFields>({ defaultValues });
+  const [store] = useState(() =>
+    createStore(() => judgeChecklist({ template, facts, evaluatedOn, answers: defaultAnswers })),
+  );
+
+  const latest = useRef({ template, facts, evaluatedOn, onChange });
+  useLayoutEffect(() => {
+    const before = latest.current;
+    latest.current = { template, facts, evaluatedOn, onChange };
+    if (before.template === template && before.facts === facts && before.evaluatedOn === evaluatedOn) return;
+    // Other facts can rename a repeat, so only a changed template keeps the cards that it did not touch.
+    const previous = before.facts === facts ? store.getState() : undefined;
+    store.setState(
+      judgeChecklist({ template, facts, evaluatedOn, answers: toAnswers(getValues()) }, previous),
+    );
+  }, [template, facts, evaluatedOn, onChange, store, getValues]);
+
+  return useMemo(() => {
+    const publish = (answers: Answer[], current?: string) => {
+      store.setState((state) => ({
+        ...judgeChecklist({ ...latest.current, answers }, state),
+        current,
+        spotlit: false,
+      }));
+      latest.current.onChange?.(answers);
+    };
+    const answerTo = ({ key, point, instance }: Check) =>
+      getValues(fieldName(key)) ?? emptyAnswer(point.id, instance?.key);
+    return {
+      control,
+      store,
+      answerTo,
+      change(check: Check, changes: Partial<Answer>) {
+        setValue(fieldName(check.key), { ...answerTo(check), ...changes });
+        publish(toAnswers(getValues()), check.key);
+      },
+      /** For adding and removing repeats, which renumbers answers. */
+      rearrange(transform: (answers: Answer[]) => Answer[]) {
+        const answers = transform(toAnswers(getValues()));
+        reset(toFields(answers));
+        publish(answers);
+      },
+    };
+  }, [control, store, getValues, setValue, reset]);
+}
+
+export type Checklist = ReturnType<typeof useChecklist>;

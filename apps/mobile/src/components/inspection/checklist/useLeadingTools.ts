@@ -1,0 +1,53 @@
+import type { Check } from '@loadgate/shared';
+import { useEffect, useMemo } from 'react';
+import { Keyboard } from 'react-native';
+import { useReader } from '../../../hooks/useReader';
+import type { ChecklistTools } from './checklist-context';
+import { isMissing, missingAfter } from './checklist-state';
+import type { Checklist } from './useChecklist';
+import type { Guide } from './useGuidedScroll';
+
+/** Joins answering to scrolling: a finished point leads to the next, and a NOK stays for its evidence. */
+export function useLeadingTools(
+  checklist: Checklist,
+  guide: Guide,
+  begin: ChecklistTools['begin'],
+): ChecklistTools {
+  const reader = useReader();
+  const { store } = checklist;
+
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      const { current } = store.getState();
+      if (current) guide.showEnd(current);
+    });
+    return () => shown.remove();
+  }, [store, guide]);
+
+  return useMemo(() => {
+    const nextAfter = ({ key }: Check) => {
+      const { checks, evaluation } = store.getState();
+      const check = checks.get(key);
+      return check && !isMissing(check) && check.verdict !== 'nok'
+        ? missingAfter(evaluation, key)?.key
+        : undefined;
+    };
+    return {
+      ...checklist,
+      reader,
+      begin,
+      answer(check, value) {
+        const before = store.getState();
+        const was = before.checks.get(check.key);
+        checklist.change(check, { value });
+        const after = store.getState();
+        const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
+        // Correcting an earlier answer keeps the place.
+        const next = was && isMissing(was) ? nextAfter(check) : undefined;
+        guide.leadOn(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
+      },
+      leave: (check) => guide.leadOn(check.key, nextAfter(check), true),
+      typeIn: ({ key }) => store.setState({ current: key, spotlit: false }),
+    };
+  }, [checklist, store, guide, reader, begin]);
+}

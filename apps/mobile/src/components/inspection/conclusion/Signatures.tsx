@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import type { FileContent } from '../../../device/file-content';
+import { device, useUser } from '../../../stores';
+import { Columns, Field } from '../../common';
+import { SignatureModal } from '../../media/SignatureModal';
+import { SignatureBox } from '../SignatureBox';
+import { useDraftMedia } from '../steps/useDraftMedia';
+import type { DetailedDraft } from '../steps/useStepDraft';
+
+export type Signer = 'inspectorSig' | 'driverSig';
+
+interface SignaturesProps {
+  draft: DetailedDraft;
+  /** Whose pad is open. */
+  signing: Signer | undefined;
+  onSigning: (signer: Signer | undefined) => void;
+}
+
+export function Signatures({ draft, signing, onSigning }: SignaturesProps) {
+  const { t } = useTranslation();
+  const media = useDraftMedia(draft);
+  const names = {
+    inspectorSig: `${t('reportText.inspector')} · ${useUser().displayName}`,
+    driverSig: `${t('holder.driver')} · ${draft.facts.driver.fullName}`,
+  };
+
+  const keep = async (signer: Signer, png: FileContent) => {
+    const replaced = draft[signer];
+    device().drafts.update(draft.id, { [signer]: await media.add('signature', png) });
+    if (replaced) media.discard(replaced);
+    onSigning(undefined);
+  };
+
+  const box = (signer: Signer, testID: string) => (
+    <Field label={names[signer]}>
+      <SignatureBox
+        tall
+        label={names[signer]}
+        source={media.files[draft[signer] ?? '']?.original}
+        onPress={() => onSigning(signer)}
+        testID={testID}
+      />
+    </Field>
+  );
+  return (
+    <>
+      <Columns>
+        {box('inspectorSig', 'sign-inspector')}
+        {box('driverSig', 'sign-driver')}
+      </Columns>
+      {signing && (
+        <SignatureModal
+          title={names[signing]}
+          onSave={(png) => keep(signing, png)}
+          onClose={() => onSigning(undefined)}
+        />
+      )}
+    </>
+  );
+}

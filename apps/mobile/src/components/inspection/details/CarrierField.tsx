@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { SelectField, Stack } from '../../common';
+import type { DetailsProps } from './resolve-details';
+import { Standing } from './Standing';
+
+export function CarrierField({ details: { carrier }, master, checked, onChange }: DetailsProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm">
+      <SelectField
+        size="glove"
+        label={t('holder.carrier')}
+        value={carrier?.id}
+        valueLabel={carrier?.name ?? ''}
+        search={(query) =>
+          master.carriers
+            .search(query, { where: ({ active }) => active })
+            .map(({ id, name }) => ({ value: id, label: name }))
+        }
+        emptyTitle={t('inspection.details.noCarriers')}
+        error={checked && !carrier ? t('field.required') : undefined}
+        onChange={(carrierId) => onChange({ carrierId })}
+        testID="field-carrier"
+      />
+      {carrier && <Standing holder="carrier" kind="carrier" record={carrier} master={master} />}
+    </Stack>
+  );
+}

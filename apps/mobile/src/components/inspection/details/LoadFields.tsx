@@ -1,0 +1,128 @@
+import { hazardClassText, type Product } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { Button, confirm, SelectField, Stack } from '../../common';
+import { snapshotOf, type DetailsProps } from './resolve-details';
+import { withoutSupplied } from './supplied-facts';
+
+export function ProductField({ fields, details: { product, gaps }, master, onChange }: DetailsProps) {
+  const { t } = useTranslation();
+  const describe = ({ unNumber, hazardClass }: Product) =>
+    [unNumber, hazardClass && hazardClassText(hazardClass, { t })].filter(Boolean).join(' · ');
+  const choose = (productId: string | null) =>
+    onChange({ productId, supplied: withoutSupplied(fields.supplied, 'hazardClass') });
+  const needed = gaps.includes('product');
+  return (
+    <SelectField
+      size="glove"
+      label={t('reportText.product')}
+      optional={!needed}
+      value={product?.id}
+      valueLabel={product?.name ?? ''}
+      options={master.products.all
+        .filter(({ archived }) => !archived)
+        .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }))}
+      hint={product ? describe(product) : needed ? t('inspection.gaps.product') : undefined}
+      onChange={choose}
+      onClear={() => choose(null)}
+      testID="field-product"
+    />
+  );
+}
+
+export function DepotField({ details: { depot, depots, nearest }, checked, onChange }: DetailsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const distance =
+    nearest &&
+    t('inspection.details.kilometres', { distance: format.number(Math.round(nearest.metres / 100) / 10) });
+  return (
+    <Stack gap="sm">
+      <SelectField
+        size="glove"
+        label={t('reportText.depot')}
+        value={depot?.id}
+        options={depots.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          detail: id === nearest?.depot.id ? distance : undefined,
+        }))}
+        emptyTitle={t('inspection.details.noDepots')}
+        error={
+          depots.length === 0
+            ? t('inspection.details.noDepots')
+            : checked && !depot
+              ? t('field.required')
+              : undefined
+        }
+        onChange={(depotId) => onChange({ depotId })}
+        testID="field-depot"
+      />
+      {nearest && nearest.depot !== depot && (
+        <Button
+          variant="tint"
+          size="min"
+          icon="map-marker-radius-outline"
+          label={t('inspection.details.useNearest', { depot: nearest.depot.name, distance })}
+          onPress={() => onChange({ depotId: nearest.depot.id })}
+          testID="use-nearest-depot"
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function TemplateField({ fields, details: { template, templates }, checked, onChange }: DetailsProps) {
+  const { t } = useTranslation();
+  const describe = (version: number) => t('inspection.details.version', { version });
+
+  const choose = async (id: string) => {
+    const chosen = templates.find((offered) => offered.id === id);
+    if (!chosen || id === template?.id) return;
+    const question = {
+      title: t('inspection.details.changeTemplate'),
+      message: t('inspection.details.answersLost'),
+    };
+    if (
+      fields.answers.length > 0 &&
+      !(await confirm({ ...question, confirmLabel: t('inspection.details.change'), destructive: true }))
+    )
+      return;
+    onChange({ template: snapshotOf(chosen), answers: [] });
+  };
+
+  const newest = templates.find(({ id }) => id === template?.id);
+  const hint = !template
+    ? undefined
+    : !newest
+      ? t('inspection.details.templateNotOffered')
+      : newest.version === template.version
+        ? describe(template.version)
+        : t('inspection.details.versionKept', { version: template.version });
+  return (
+    <SelectField
+      size="glove"
+      label={t('reportText.template')}
+      value={template?.id}
+      valueLabel={template?.name ?? ''}
+      options={templates.map(({ id, name, version }) => ({
+        value: id,
+        label: name,
+        detail: describe(version),
+      }))}
+      emptyTitle={t('inspection.details.noTemplates')}
+      hint={hint}
+      error={
+        template
+          ? undefined
+          : templates.length === 0
+            ? t('inspection.details.noTemplates')
+            : checked
+              ? t('field.required')
+              : undefined
+      }
+      onChange={choose}
+      testID="field-template"
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import type { DraftFields, MasterData } from '@loadgate/offline';
+import {
+  factGaps,
+  factsFrom,
+  metresBetween,
+  positionOf,
+  templateFits,
+  type Depot,
+  type FactSources,
+  type Position,
+  type Template,
+  type TemplateSnapshot,
+  type Unit,
+} from '@loadgate/shared';
+import { withSupplied } from './supplied-facts';
+
+export interface GateContext {
+  master: MasterData;
+  branchId: string;
+  position: Position | null | undefined;
+  remembered: { depotId: string | undefined; templateId: string | undefined };
+}
+
+const ADDED_AT_GATE = { blockedReason: null, provisional: true, documents: [] };
+const UNKNOWN_ATTRIBUTES = {
+  fleetNumber: '',
+  capacityLitres: null,
+  permittedMassKg: null,
+  axles: null,
+  compartments: null,
+};
+
+export const snapshotOf = ({ id, version, name, sections }: Template): TemplateSnapshot => ({
+  id,
+  version,
+  name,
+  sections,
+});
+
+function unitOf(
+  unit: Unit,
+  fields: DraftFields,
+  { vehicles }: MasterData,
+): FactSources['vehicle'] | undefined {
+  const typed = fields.unlisted[unit];
+  return (
+    vehicles.get(fields[`${unit}Id`]) ?? (typed && { ...typed, ...UNKNOWN_ATTRIBUTES, ...ADDED_AT_GATE })
+  );
+}
+
+function driverOf(
+  { driverId, unlisted }: DraftFields,
+  { drivers }: MasterData,
+): FactSources['driver'] | undefined {
+  return drivers.get(driverId) ?? (unlisted.driver && { ...unlisted.driver, ...ADDED_AT_GATE });
+}
+
+function nearestOf(depots: Depot[], here: GateContext['position']) {
+  const placed = depots.flatMap((depot) => {
+    const position = positionOf(depot);
+    return here && position ? [{ depot, metres: metresBetween(here, position) }] : [];
+  });
+  return placed.sort((a, b) => a.metres - b.metres)[0];
+}
+
+const onlyOne = <Item>(items: Item[]) => (items.length === 1 ? items[0] : undefined);
+
+/** What Step 1 shows: the inspector's choices, with defaults wherever they made none. */
+export function resolveDetails(fields: DraftFields, { master, branchId, position, remembered }: GateContext) {
+  const vehicle = unitOf('vehicle', fields, master);
+  const trailer = unitOf('trailer', fields, master);
+  const driver = driverOf(fields, master);
+  const carrier = master.carriers.get(fields.carrierId);
+  const product = master.products.get(fields.productId);
+
+  const depots = master.depots.all.filter(
+    (depot) => depot.branchId === branchId && (!depot.archived || depot.id === fields.depotId),
+  );
+  const nearest = nearestOf(depots, position);
+  const depotWith = (id: string | null | undefined) => depots.find((depot) => depot.id === id);
+  const depot =
+    depotWith(fields.depotId) ?? depotWith(remembered.depotId) ?? onlyOne(depots) ?? nearest?.depot;
+
+  const unitTypes = [vehicle?.type, trailer?.type].filter((type) => type !== undefined);
+  const templates = master.templates.all.filter((template) => templateFits(template, branchId, unitTypes));
+  const templateWith = (id: string | undefined) => templates.find((template) => template.id === id);
+  const offered =
+    templateWith(fields.template?.id) ?? templateWith(remembered.templateId) ?? onlyOne(templates);
+  // Answers belong to the version that they were given on.
+  const template =
+    fields.answers.length > 0 && fields.template ? fields.template : offered && snapshotOf(offered);
+
+  const documentTypes = master.documentTypes.all;
+  const onRecord =
+    vehicle && carrier && driver && depot && (trailer || !fields.trailerId)
+      ? factsFrom({
+          vehicle,
+          trailer: trailer ?? null,
+          carrier,
+          driver,
+          depot,
+          product: product ?? null,
+          documentTypes,
+        })
+      : undefined;
+  // Gaps are those of the records, so that a question stays in view once it is answered.
+  const gaps = onRecord && template ? factGaps(template.sections, onRecord) : [];
+  const facts = onRecord && withSupplied(onRecord, gaps, fields.supplied);
+
+  return {
+    vehicle,
+    trailer,
+    driver,
+    carrier,
+    product,
+    depots,
+    depot,
+    nearest,
+    templates,
+    template,
+    gaps,
+    facts,
+  };
+}
+
+export type Details = ReturnType<typeof resolveDetails>;
+
+export interface DetailsProps {
+  fields: DraftFields;
+  details: Details;
+  master: MasterData;
+  /** Whether Next was pressed, after which a missing choice is an error. */
+  checked: boolean;
+  onChange: (changes: Partial<DraftFields>) => void;
+}

@@ -1,0 +1,59 @@
+import type { DraftFields } from '@loadgate/offline';
+import {
+  hazardClassSchema,
+  latinDigits,
+  parseDecimal,
+  VEHICLE_ATTRIBUTES,
+  vehicleAttributesShape,
+  type FactGap,
+  type Facts,
+  type Unit,
+  type VehicleAttribute,
+  type VehicleFacts,
+} from '@loadgate/shared';
+
+type Supplied = DraftFields['supplied'];
+
+/** Anything less is a mass in tonnes, and would hide the checks for heavy vehicles. */
+const LEAST_MASS_KG = 100;
+
+/** Null unless it is a whole number in range. "26,000" is refused rather than read as 26. */
+export function readAttribute(attribute: VehicleAttribute, typed = ''): number | null {
+  const value = /^[\d\s]+$/.test(latinDigits(typed)) ? parseDecimal(typed) : null;
+  if (value === null || (attribute === 'permittedMassKg' && value < LEAST_MASS_KG)) return null;
+  return vehicleAttributesShape[attribute].safeParse(value).data ?? null;
+}
+
+export const attributeQuestions = (gaps: readonly FactGap[]) =>
+  (['vehicle', 'trailer'] as const)
+    .flatMap((unit) =>
+      VEHICLE_ATTRIBUTES.map((attribute) => ({ unit, attribute, gap: `${unit}.${attribute}` as const })),
+    )
+    .filter(({ gap }) => gaps.includes(gap));
+
+export const isUnreadable = (attribute: VehicleAttribute, typed = '') =>
+  typed.trim() !== '' && readAttribute(attribute, typed) === null;
+
+/** The facts with what the inspector said about their gaps. What master data knows is never replaced. */
+export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: Supplied): Facts {
+  const completed = (unit: Unit, known: VehicleFacts) =>
+    attributeQuestions(gaps)
+      .filter((question) => question.unit === unit)
+      .reduce(
+        (sum, { attribute, gap }) => ({ ...sum, [attribute]: readAttribute(attribute, supplied[gap]) }),
+        known,
+      );
+  const hazardClass = gaps.includes('hazardClass')
+    ? hazardClassSchema.safeParse(supplied.hazardClass).data
+    : undefined;
+  return {
+    ...facts,
+    vehicle: completed('vehicle', facts.vehicle),
+    trailer: facts.trailer && completed('trailer', facts.trailer),
+    product: facts.product && hazardClass ? { ...facts.product, hazardClass } : facts.product,
+  };
+}
+
+/** Forgets what was said about a truck, trailer or product that has been swapped. */
+export const withoutSupplied = (supplied: Supplied, about: Unit | 'hazardClass'): Supplied =>
+  Object.fromEntries(Object.entries(supplied).filter(([gap]) => !gap.startsWith(about)));

@@ -1,0 +1,23 @@
+import type { MediaEntry } from '@loadgate/shared';
+import type { FileContent } from '../../device/file-content';
+import type { MediaSource } from '../media/media-source';
+
+export interface ShownFile {
+  original: MediaSource;
+  annotated?: MediaSource;
+}
+
+/** By media id. */
+export type ShownFiles = Readonly<Record<string, ShownFile>>;
+
+/** Where an inspection's photos and signatures are kept: in a draft, or in memory for a preview. */
+export interface InspectionMedia {
+  files: ShownFiles;
+  /** Resolves to the new id once the file is stored. */
+  add: (kind: MediaEntry['kind'], content: FileContent) => Promise<string>;
+  annotate: (id: string, annotated: FileContent) => Promise<void>;
+  /** For a file that nothing cites any more. */
+  discard: (id: string) => void;
+}
+
+export const shownSource = ({ annotated, original }: ShownFile) => annotated ?? original;

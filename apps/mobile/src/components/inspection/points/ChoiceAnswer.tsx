@@ -1,0 +1,66 @@
+import { localize, optionsOf } from '@loadgate/shared';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+import { MultiSelectField, Row, SelectField, type IconName } from '../../common';
+import { toggled } from '../../common/Chip';
+import { useChecklistTools } from '../checklist/checklist-context';
+import type { AnswerInputProps } from './answer-input';
+import { AnswerButton, VerdictButton } from './AnswerButton';
+import { offersNotApplicable, OrNotApplicable } from './OrNotApplicable';
+
+const MOST_BUTTONS = 8;
+
+function markFor(multiple: boolean | undefined, chosen: boolean): IconName {
+  if (multiple) return chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
+  return chosen ? 'radiobox-marked' : 'radiobox-blank';
+}
+
+export function ChoiceAnswer({ check, given, title }: AnswerInputProps) {
+  const { reader, change, answer } = useChecklistTools();
+  const { multiple } = check.point;
+  const options = optionsOf(check.point).map(({ id, label, nok }) => ({
+    value: id,
+    label: localize(label, reader.languages),
+    nok,
+  }));
+  const chosen = options.map(({ value }) => value).filter((id) => [given.value].flat().includes(id));
+  const chooseSeveral = (value: string[]) => change(check, { value });
+
+  if (options.length > MOST_BUTTONS) {
+    const field = { label: title, hideLabel: true, size: 'glove', options, testID: 'answer-input' } as const;
+    return (
+      <OrNotApplicable check={check}>
+        {multiple ? (
+          <MultiSelectField {...field} value={chosen} onChange={chooseSeveral} />
+        ) : (
+          <SelectField {...field} value={chosen[0]} onChange={(id) => answer(check, id)} />
+        )}
+      </OrNotApplicable>
+    );
+  }
+  return (
+    <Row wrap align="stretch" role={multiple ? 'group' : 'radiogroup'} aria-label={title}>
+      {options.map(({ value, label, nok }) => {
+        const isChosen = chosen.includes(value);
+        return (
+          <AnswerButton
+            key={value}
+            label={label}
+            tone={nok ? 'nok' : 'primary'}
+            icon={markFor(multiple, isChosen)}
+            role={multiple ? 'checkbox' : 'radio'}
+            chosen={isChosen}
+            onPress={() => (multiple ? chooseSeveral(toggled(chosen, value)) : answer(check, value))}
+            style={styles.option}
+            testID={`answer-option-${value}`}
+          />
+        );
+      })}
+      {offersNotApplicable(check) && <VerdictButton narrow check={check} verdict="na" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, maxWidth: '100%', gap: space.sm, paddingHorizontal: space.md },
+});

@@ -1,0 +1,23 @@
+import { isNotApplicable, type Check } from '@loadgate/shared';
+import type { ReactNode } from 'react';
+import { Row, Stack } from '../../common';
+import { VerdictButton } from './AnswerButton';
+
+export const offersNotApplicable = ({ point }: Check) =>
+  point.naAllowed !== false && isNotApplicable(point, 'na');
+
+interface OrNotApplicableProps {
+  check: Check;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+/** An input, with the NA button beside it where the point allows one. */
+export function OrNotApplicable({ check, onPress, children }: OrNotApplicableProps) {
+  return (
+    <Row align="flex-start">
+      <Stack grow>{children}</Stack>
+      {offersNotApplicable(check) && <VerdictButton narrow check={check} verdict="na" onPress={onPress} />}
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Draft } from '@loadgate/offline';
+import { useMemo } from 'react';
+import { device } from '../../../stores';
+import type { InspectionMedia } from '../inspection-media';
+
+export function useDraftMedia({ id, media }: Draft): InspectionMedia {
+  return useMemo(
+    () => ({
+      files: Object.fromEntries(
+        media.map((file) => [
+          file.id,
+          {
+            original: { file: file.original.path },
+            annotated: file.annotated ? { file: file.annotated.path } : undefined,
+          },
+        ]),
+      ),
+      add: (kind, content) => device().drafts.addMedia(id, kind, content),
+      annotate: (mediaId, content) => device().drafts.annotate(id, mediaId, content),
+      discard: (mediaId) => void device().drafts.removeMedia(id, mediaId),
+    }),
+    [id, media],
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  answerText,
+  instanceText,
+  localize,
+  requirementText,
+  signatureIdOf,
+  type Check,
+  type CheckGroup,
+} from '@loadgate/shared';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReader } from '../../hooks/useReader';
+import { space } from '../../theme';
+import { Badge, Card, Divider, Icon, IconButton, Row, Section, Stack, Text, Touchable } from '../common';
+import { verdictLook } from '../inspection/verdict-look';
+import { ReportPhotos } from './ReportPhotos';
+import { ReportSignature } from './ReportSignature';
+import type { ShownReport } from './useReport';
+
+interface AnswersProps {
+  shown: ShownReport;
+  onOpenSheet: (sheetId: string) => void;
+}
+
+/** Beyond this, sections open one at a time, so that the verdict shows at once. */
+const MOST_OPEN_POINTS = 120;
+
+export const ReportAnswers = memo(function ReportAnswers(props: AnswersProps) {
+  const { t } = useReader();
+  return (
+    <Section title={t('reportText.answers')} testID="report-answers">
+      {props.shown.groups.map((group) => (
+        <GroupCard key={group.key} group={group} {...props} />
+      ))}
+    </Section>
+  );
+});
+
+function GroupCard({ group: { section, instance, checks }, ...props }: AnswersProps & { group: CheckGroup }) {
+  const reader = useReader();
+  const [open, setOpen] = useState(props.shown.checks.length <= MOST_OPEN_POINTS);
+  const failed = checks.filter(({ verdict }) => verdict === 'nok').length;
+  return (
+    <Card flush>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.heading}>
+        <Row grow wrap>
+          <Text variant="cardTitle" bold style={styles.shrink}>
+            {localize(section.title, reader.languages)}
+          </Text>
+          {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
+        </Row>
+        {failed > 0 && <Badge tone="nok" label={`${reader.t('verdict.nok')} ${failed}`} />}
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />
+      </Touchable>
+      {open && checks.map((check) => <AnswerRow key={check.key} check={check} {...props} />)}
+    </Card>
+  );
+}
+
+function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check }) {
+  const reader = useReader();
+  const { point, verdict, answer } = check;
+  const { sheetId } = point;
+  const label = localize(point.label, reader.languages);
+  const value = verdict === 'na' || point.type === 'okNokNa' ? '' : answerText(check, reader);
+  const note = [
+    point.critical && reader.t('finding.critical'),
+    requirementText(point, reader),
+    point.legalReference,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const signatureId = signatureIdOf(check);
+  return (
+    <>
+      <Divider />
+      <Stack gap="sm" style={styles.answer} testID={`report-answer-${check.key}`}>
+        <Row>
+          <Stack grow gap="none">
+            <Text>{label}</Text>
+            {!!value && (
+              <Text variant="cardTitle" selectable>
+                {value}
+              </Text>
+            )}
+            {!!note && (
+              <Text variant="meta" color="muted">
+                {note}
+              </Text>
+            )}
+          </Stack>
+          {!!sheetId && (
+            <IconButton
+              icon="information-outline"
+              color="primary"
+              label={reader.t('report.openSheet', { label })}
+              onPress={() => onOpenSheet(sheetId)}
+              testID="open-sheet"
+            />
+          )}
+          {verdict && <Badge {...verdictLook[verdict]} label={reader.t(`verdict.${verdict}`)} />}
+        </Row>
+        {!!answer.comment && (
+          <Text color="muted" selectable>
+            {answer.comment}
+          </Text>
+        )}
+        {!!signatureId && <ReportSignature id={signatureId} label={label} shown={shown} />}
+        {verdict !== 'nok' && answer.photoIds.length > 0 && <ReportPhotos check={check} shown={shown} />}
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  answer: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import { STAFF, type Check } from '@loadgate/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSession, useUser } from '../../stores';
+import { space, useBreakpoint } from '../../theme';
+import { Card, Columns, Section, Stack, Text } from '../common';
+import { CarrierPhone } from '../inspection/CarrierPhone';
+import { FindingList } from '../inspection/FindingList';
+import { FollowUpButtons } from '../inspection/FollowUpButtons';
+import { truckName } from '../inspection/truck-name';
+import { VerdictBanner } from '../inspection/VerdictBanner';
+import { ReportActions } from './ReportActions';
+import { ReportAnswers } from './ReportAnswers';
+import { ReportFacts } from './ReportFacts';
+import { ReportLinks } from './ReportLinks';
+import { ReportNotices } from './ReportNotices';
+import { ReportPhotos } from './ReportPhotos';
+import type { ShownReport } from './useReport';
+
+/** The verdict and what was found come first; the record of every answer last. */
+export function ReportBody({
+  shown,
+  onOpenSheet,
+}: {
+  shown: ShownReport;
+  onOpenSheet: (sheetId: string) => void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = STAFF.includes(useUser().role);
+  const { report, checks, received } = shown;
+  const inThisBranch = useSession((session) => session.activeBranch?.id === report.branchId);
+  const refused = report.result === 'fail' && isStaff;
+  const wide = useBreakpoint() !== 'phone';
+  const answers = <ReportAnswers shown={shown} onOpenSheet={onOpenSheet} />;
+
+  const renderEvidence = (check: Check) =>
+    check.answer.photoIds.length > 0 && (
+      <View style={styles.evidence}>
+        <ReportPhotos check={check} shown={shown} />
+      </View>
+    );
+
+  return (
+    <Stack gap="lg">
+      <VerdictBanner result={report.result} detail={truckName(report.facts)} />
+      <ReportNotices shown={shown} />
+      <Columns min={330} gap="lg">
+        <Stack gap="lg">
+          <FindingList findings={report.findings} checks={checks} renderEvidence={renderEvidence} />
+          {report.findings.length === 0 && (
+            <Section title={t('reportText.findings')}>
+              <Card>
+                <Text>{t('reportText.noFindings')}</Text>
+              </Card>
+            </Section>
+          )}
+          {!!report.comment.trim() && (
+            <Section title={t('reportText.comment')}>
+              <Card>
+                <Text selectable>{report.comment}</Text>
+              </Card>
+            </Section>
+          )}
+          {refused && <CarrierPhone carrier={report.facts.carrier} />}
+          {refused && inThisBranch && (
+            <FollowUpButtons
+              report={report}
+              onOpen={(draftId) => navigation.navigate('InspectionDetails', { draftId })}
+            />
+          )}
+          <ReportLinks report={report} />
+          {received && <ReportActions inspectionId={report.id} />}
+          {wide && answers}
+        </Stack>
+        <Stack gap="lg">
+          <ReportFacts shown={shown} />
+          {!wide && answers}
+        </Stack>
+      </Columns>
+    </Stack>
+  );
+}
+
+// Lines the photos up with the finding's text, past its icon.
+const styles = StyleSheet.create({
+  evidence: { paddingStart: 68, paddingEnd: space.lg, paddingBottom: space.md },
+});

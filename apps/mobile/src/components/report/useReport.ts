@@ -1,0 +1,90 @@
+import { evaluateInspection, type Evaluation, type Report } from '@loadgate/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { device, useApi, useLocalInspection } from '../../stores';
+import type { ShownFiles } from '../inspection/inspection-media';
+import type { MediaSource } from '../media/media-source';
+
+export interface ShownReport extends Pick<Evaluation, 'groups' | 'checks'> {
+  report: Report;
+  /** Those that can be shown; the others have not arrived. */
+  files: ShownFiles;
+  /** Of each photo that has arrived, with its drawings. */
+  serverPaths: Readonly<Record<string, string | null>>;
+  /** Whether the server has the record, and so has raised its alert. */
+  received: boolean;
+  /** Whether the server has every file, or has stopped waiting for them. */
+  complete: boolean;
+}
+
+const WHILE_INCOMPLETE_MS = 5000;
+
+export const reportKey = (id: string) => ['report', id];
+
+const isComplete = ({ missingMedia, closedByName }: Report) =>
+  missingMedia.length === 0 || closedByName !== null;
+
+function filesOf(report: Report | null | undefined, sourceOf: (path: string) => MediaSource): ShownFiles {
+  const listed = report ? [...report.photos, ...report.signatures] : [];
+  return Object.fromEntries(
+    listed.flatMap(({ id, originalPath, annotatedPath }) =>
+      originalPath
+        ? [
+            [
+              id,
+              {
+                original: sourceOf(originalPath),
+                annotated: annotatedPath ? sourceOf(annotatedPath) : undefined,
+              },
+            ],
+          ]
+        : [],
+    ),
+  );
+}
+
+/** The server's report where it can be had, else this device's own. Files come from the device while it holds them. */
+export function useReport(id: string) {
+  const api = useApi();
+  const local = useLocalInspection(id);
+  const onServer = !local || local.received;
+
+  const kept = useQuery({
+    queryKey: ['local-report', id],
+    queryFn: () => device().outbox.report(id),
+    enabled: !!local,
+    gcTime: 0,
+  });
+  const served = useQuery({
+    queryKey: reportKey(id),
+    queryFn: ({ signal }) => api.reports.get({ params: { id }, signal }),
+    enabled: onServer,
+    refetchInterval: ({ state }) => !!state.data && !isComplete(state.data) && WHILE_INCOMPLETE_MS,
+  });
+
+  const synced = local?.state === 'synced';
+  const data = useMemo((): ShownReport | undefined => {
+    const report = served.data ?? kept.data;
+    if (!report) return undefined;
+    const { groups, checks } = evaluateInspection(report);
+    const files = {
+      ...filesOf(served.data, (media) => ({ media })),
+      ...filesOf(kept.data, (file) => ({ file })),
+    };
+    const serverPaths = Object.fromEntries(
+      served.data?.photos.map((photo) => [photo.id, photo.annotatedPath ?? photo.originalPath]) ?? [],
+    );
+    return {
+      report,
+      groups,
+      checks,
+      files,
+      serverPaths,
+      received: onServer,
+      complete: synced || (!!served.data && isComplete(served.data)),
+    };
+  }, [served.data, kept.data, onServer, synced]);
+
+  const source = onServer ? served : kept;
+  return { data, error: kept.isLoading ? null : source.error, refetch: source.refetch };
+}

@@ -1,0 +1,132 @@
+import { evaluateInspection, LIMITS, type Blocker, type Check } from '@loadgate/shared';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, Card, Columns, Section, Stack, Text, TextField } from '../../components/common';
+import { BlockerList } from '../../components/inspection/conclusion/BlockerList';
+import { Signatures, type Signer } from '../../components/inspection/conclusion/Signatures';
+import { SkippedCriticalPoints } from '../../components/inspection/conclusion/SkippedCriticalPoints';
+import { FindingList } from '../../components/inspection/FindingList';
+import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
+import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
+import { StepScreen } from '../../components/inspection/steps/StepScreen';
+import { hasDetails, useStepDraft, type DetailedDraft } from '../../components/inspection/steps/useStepDraft';
+import { truckName } from '../../components/inspection/truck-name';
+import { VerdictBanner } from '../../components/inspection/VerdictBanner';
+import { useAttempt } from '../../components/media/useAttempt';
+import { signalRefusal } from '../../device/haptics';
+import type { ScreenProps } from '../../navigation/types';
+import { device, useToday } from '../../stores';
+
+type Props = ScreenProps<'Conclusion'>;
+
+export function ConclusionScreen({ route, navigation }: Props) {
+  const { draftId } = route.params;
+  const draft = useStepDraft(draftId);
+  // Submit ends the draft, and ClosedStep then leads to Home or to the refusal.
+  return draft && hasDetails(draft) ? (
+    <ConclusionStep draft={draft} navigation={navigation} />
+  ) : (
+    <ClosedStep draftId={draftId} draft={draft} />
+  );
+}
+
+function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { draft: DetailedDraft }) {
+  const { t } = useTranslation();
+  const { id, template, facts, answers, inspectorSig, driverSig } = draft;
+  const evaluatedOn = useToday();
+  const evaluation = useMemo(
+    () => evaluateInspection({ template, facts, answers, inspectorSig, driverSig, evaluatedOn }),
+    [template, facts, answers, inspectorSig, driverSig, evaluatedOn],
+  );
+  const { result, findings, checks } = evaluation;
+  const [signing, setSigning] = useState<Signer>();
+  const { busy, error, run } = useAttempt();
+  // Submit checks the files and the size too. What it finds holds until the draft changes.
+  const [refused, setRefused] = useState<{ draft: DetailedDraft; blockers: Blocker[] }>();
+  const blockers = refused?.draft === draft ? refused.blockers : evaluation.blockers;
+
+  useEffect(() => {
+    if (result === 'fail') signalRefusal();
+  }, [result]);
+
+  const showPoints = (check?: Check) => navigation.popTo('ControlPoints', { draftId: id, point: check?.key });
+  const openBlocker = ({ reason, check }: Blocker) =>
+    reason === 'inspectorSig' || reason === 'driverSig' ? setSigning(reason) : showPoints(check);
+  const submit = () =>
+    run(async () => {
+      const { blockers: found } = await device().outbox.submit(id);
+      if (found.length > 0) setRefused({ draft, blockers: found });
+    });
+
+  // A truck is never shown as cleared while a point could still fail it.
+  const decided = result === 'fail' || checks.every(({ verdict }) => verdict !== null);
+  const footer = (
+    <Stack grow gap="sm">
+      {!!error && (
+        <Callout
+          tone="nok"
+          title={t('inspection.conclusion.notSubmitted')}
+          message={t('inspection.saveFailed.message')}
+          testID="submit-failed"
+        />
+      )}
+      {blockers.length > 0 && (
+        <Text variant="meta" color="muted" align="center">
+          {t('inspection.conclusion.remaining', { total: blockers.length })}
+        </Text>
+      )}
+      <SettlingRow>
+        <Button
+          grow
+          size="glove"
+          icon="send"
+          tone={result === 'fail' ? 'nok' : 'primary'}
+          label={t(
+            result === 'fail' ? 'inspection.conclusion.submitRefusal' : 'inspection.conclusion.submit',
+          )}
+          disabled={blockers.length > 0}
+          loading={busy}
+          onPress={submit}
+          testID="submit-inspection"
+        />
+      </SettlingRow>
+    </Stack>
+  );
+
+  return (
+    <StepScreen
+      step="conclusion"
+      draftId={id}
+      plate={draft.plate}
+      onBack={() => showPoints()}
+      footer={footer}
+    >
+      <Columns min={340} gap="lg">
+        <Stack gap="lg">
+          <VerdictBanner result={decided ? result : null} detail={truckName(facts)} />
+          <BlockerList blockers={blockers} onOpen={openBlocker} />
+          <FindingList findings={findings} checks={checks} onOpen={showPoints} />
+          <SkippedCriticalPoints checks={checks} onOpen={showPoints} />
+        </Stack>
+        <Stack gap="lg">
+          <Card>
+            <TextField
+              multiline
+              optional
+              label={t('reportText.comment')}
+              value={draft.comment}
+              maxLength={LIMITS.longText}
+              onChangeText={(comment) => device().drafts.update(id, { comment })}
+              testID="inspection-comment"
+            />
+          </Card>
+          <Section title={t('reportText.signatures')}>
+            <Card>
+              <Signatures draft={draft} signing={signing} onSigning={setSigning} />
+            </Card>
+          </Section>
+        </Stack>
+      </Columns>
+    </StepScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Answer } from '@loadgate/shared';
+import { memo, useMemo, useState, type ComponentProps } from 'react';
+import { ControlPoints } from '../../components/inspection/ControlPoints';
+import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
+import { StepScreen } from '../../components/inspection/steps/StepScreen';
+import { useDraftMedia } from '../../components/inspection/steps/useDraftMedia';
+import { usePosition } from '../../components/inspection/steps/usePosition';
+import { hasDetails, useStepDraft, type DetailedDraft } from '../../components/inspection/steps/useStepDraft';
+import type { ScreenProps } from '../../navigation/types';
+import { device, useToday } from '../../stores';
+
+type Props = ScreenProps<'ControlPoints'>;
+
+export function ControlPointsScreen(props: Props) {
+  const { draftId } = props.route.params;
+  const draft = useStepDraft(draftId);
+  return draft && hasDetails(draft) ? (
+    <OpenDraft key={draftId} {...props} draft={draft} />
+  ) : (
+    <ClosedStep draftId={draftId} draft={draft} />
+  );
+}
+
+/** The draft changes with every tap. Only what seldom changes is passed on, so that a tap renders only its card. */
+function OpenDraft({ draft, ...screen }: Props & { draft: DetailedDraft }) {
+  const [defaultAnswers] = useState(draft.answers);
+  const media = useDraftMedia(draft);
+  usePosition(draft, { ask: false });
+  return (
+    <PointsStep
+      {...screen}
+      template={draft.template}
+      facts={draft.facts}
+      sheets={draft.sheets}
+      defaultAnswers={defaultAnswers}
+      media={media}
+    />
+  );
+}
+
+type PointsStepProps = Props &
+  Pick<ComponentProps<typeof ControlPoints>, 'template' | 'facts' | 'sheets' | 'defaultAnswers' | 'media'>;
+
+const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...points }: PointsStepProps) {
+  const { draftId } = params;
+  const today = useToday();
+  const focus = useMemo(() => (params.point ? { key: params.point } : undefined), [params]);
+  const save = (answers: Answer[]) => device().drafts.update(draftId, { answers });
+  // No sync banner here: coming and going with the signal, it would push the cards about.
+  return (
+    <StepScreen
+      step="points"
+      draftId={draftId}
+      plate={points.facts.vehicle.plate}
+      scroll={false}
+      banner={false}
+      onBack={() => navigation.popTo('InspectionDetails', { draftId })}
+    >
+      <ControlPoints
+        {...points}
+        evaluatedOn={today}
+        focus={focus}
+        onChange={save}
+        onFinish={() => navigation.navigate('Conclusion', { draftId })}
+      />
+    </StepScreen>
+  );
+});

@@ -1,0 +1,121 @@
+import type { Draft } from '@loadgate/offline';
+import { findingTitle, recordFindings } from '@loadgate/shared';
+import { memo } from 'react';
+import {
+  Button,
+  Callout,
+  Card,
+  Columns,
+  EmptyState,
+  LoadingState,
+  Stack,
+  Text,
+} from '../../components/common';
+import { CarrierField } from '../../components/inspection/details/CarrierField';
+import { DriverField } from '../../components/inspection/details/DriverField';
+import { GapFields } from '../../components/inspection/details/GapFields';
+import { DepotField, ProductField, TemplateField } from '../../components/inspection/details/LoadFields';
+import { TimeAndPlace } from '../../components/inspection/details/TimeAndPlace';
+import { UnitField } from '../../components/inspection/details/UnitField';
+import { useDetails } from '../../components/inspection/details/useDetails';
+import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
+import { StepScreen } from '../../components/inspection/steps/StepScreen';
+import { useStepDraft } from '../../components/inspection/steps/useStepDraft';
+import { VerdictBanner } from '../../components/inspection/VerdictBanner';
+import { useReader } from '../../hooks/useReader';
+import type { ScreenProps } from '../../navigation/types';
+import { device, useLocalInspection, useToday } from '../../stores';
+
+export function DetailsScreen({ route }: ScreenProps<'InspectionDetails'>) {
+  const draftId = route.params?.draftId;
+  const draft = useStepDraft(draftId);
+  return draftId && !draft ? <ClosedStep draftId={draftId} draft={draft} /> : <DetailsStep draft={draft} />;
+}
+
+const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefined }) {
+  const reader = useReader();
+  const { t } = reader;
+  const today = useToday();
+  const { form, position, incomplete, goOn } = useDetails(draft);
+  const { fields, details, master } = form;
+  const refused = useLocalInspection(fields.follows?.inspectionId);
+  const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
+
+  if (!master.ready) {
+    const retry = {
+      label: t('ui.retry'),
+      icon: 'refresh',
+      onPress: () => void device().master.refresh(),
+    } as const;
+    return (
+      <StepScreen {...frame}>
+        {master.loading ? (
+          <LoadingState label={t('inspection.details.loading')} />
+        ) : (
+          <EmptyState
+            icon="cloud-off-outline"
+            title={t('inspection.details.noData')}
+            message={t('inspection.details.connectOnce')}
+            action={retry}
+          />
+        )}
+      </StepScreen>
+    );
+  }
+
+  const refusals = details.facts
+    ? recordFindings(details.facts, today).filter(({ critical }) => critical)
+    : [];
+  const footer = (
+    <Stack grow gap="sm">
+      {incomplete && (
+        <Text variant="label" color="nok" align="center" role="alert">
+          {t('inspection.details.incomplete')}
+        </Text>
+      )}
+      <Button
+        size="glove"
+        icon="arrow-right"
+        label={t('inspection.details.next')}
+        onPress={goOn}
+        testID="to-points"
+      />
+    </Stack>
+  );
+  return (
+    <StepScreen {...frame} footer={footer}>
+      {fields.follows && (
+        <Callout
+          icon="link-variant"
+          message={[t(`inspection.followUp.linked.${fields.follows.kind}`), refused?.plate]
+            .filter(Boolean)
+            .join(' · ')}
+          testID="follows"
+        />
+      )}
+      {refusals.length > 0 && (
+        <VerdictBanner
+          result="fail"
+          detail={refusals.map((finding) => findingTitle(finding, reader)).join('\n')}
+        />
+      )}
+      <Columns min={340} gap="lg">
+        <Card>
+          <UnitField unit="vehicle" {...form} />
+          <UnitField unit="trailer" {...form} />
+          <CarrierField {...form} />
+          <DriverField {...form} />
+        </Card>
+        <Stack gap="lg">
+          <Card>
+            <ProductField {...form} />
+            <TemplateField {...form} />
+            <DepotField {...form} />
+          </Card>
+          <GapFields {...form} />
+          <TimeAndPlace startedAt={draft?.startedAt} position={position} />
+        </Stack>
+      </Columns>
+    </StepScreen>
+  );
+});

@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, QueryState, Screen, Stack } from '../../components/common';
+import { CarrierPhone } from '../../components/inspection/CarrierPhone';
+import { FindingList } from '../../components/inspection/FindingList';
+import { FollowUpButtons } from '../../components/inspection/FollowUpButtons';
+import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
+import { RefusalHeader } from '../../components/inspection/RefusalHeader';
+import { useReport } from '../../components/report/useReport';
+import { signalRefusal } from '../../device/haptics';
+import { goHome } from '../../navigation/navigation-ref';
+import type { ScreenProps } from '../../navigation/types';
+
+/** What follows the Submit of a fail: the verdict for the driver, who knows of it, and the ways on. */
+export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const query = useReport(id);
+  useEffect(signalRefusal, []);
+
+  const footer = (
+    <SettlingRow>
+      <Button
+        grow
+        size="glove"
+        variant="outline"
+        label={t('inspection.refusal.openReport')}
+        onPress={() => navigation.navigate('Report', { id })}
+        testID="open-report"
+      />
+      <Button
+        grow
+        size="glove"
+        variant="outline"
+        label={t('ui.done')}
+        onPress={goHome}
+        testID="refusal-done"
+      />
+    </SettlingRow>
+  );
+  return (
+    <Screen
+      title={t('result.fail')}
+      header={<RefusalHeader facts={query.data?.report.facts} />}
+      banner={false}
+      footer={footer}
+      testID="refusal"
+    >
+      <QueryState query={query}>
+        {({ report, checks, received }) => (
+          <Stack gap="lg">
+            {received ? (
+              <Callout
+                tone="ok"
+                icon="bell-check-outline"
+                title={t('inspection.refusal.notified')}
+                testID="notified"
+              />
+            ) : (
+              <Callout
+                tone="warning"
+                icon="bell-off-outline"
+                title={t('inspection.refusal.notNotified')}
+                message={t('inspection.refusal.tellThem')}
+                testID="not-notified"
+              />
+            )}
+            <CarrierPhone carrier={report.facts.carrier} />
+            <FindingList findings={report.findings} checks={checks} />
+            <FollowUpButtons
+              report={report}
+              onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
+            />
+          </Stack>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
