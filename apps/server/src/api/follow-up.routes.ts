@@ -1,6 +1,12 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { createAction, listActions, readAction, removeAction, updateAction } from '../services/follow-up/actions';
+import {
+  createAction,
+  listActions,
+  readAction,
+  removeAction,
+  updateAction,
+} from '../services/follow-up/actions';
 import { acknowledgeAlert, listAlerts } from '../services/follow-up/alerts';
 import { computeKpis } from '../services/follow-up/kpis';
 import { implement } from './support/implement';

@@ -14,7 +14,10 @@ export function addInspectionRoutes(app: FastifyInstance) {
 
   implement(app, inspections.submit, ({ caller, body }) => submitInspection(ctx, caller, body));
   implement(app, inspections.uploadPhoto, async ({ caller, fields, files }) => {
-    await receivePhoto(ctx, caller, fields, { original: files.original.bytes, annotated: files.annotated?.bytes });
+    await receivePhoto(ctx, caller, fields, {
+      original: files.original.bytes,
+      annotated: files.annotated?.bytes,
+    });
     return { id: fields.id };
   });
   implement(app, media.get, ({ caller, params }) => openMedia(ctx, caller, params['*']));

@@ -14,4 +14,5 @@ export function within(day: PgColumn, { from, to }: Period) {
 }
 
 /** Equality with a filter's value, or no condition where the filter is not set. */
-export const matching = (column: PgColumn, value: string | undefined) => (value === undefined ? undefined : eq(column, value));
+export const matching = (column: PgColumn, value: string | undefined) =>
+  value === undefined ? undefined : eq(column, value);

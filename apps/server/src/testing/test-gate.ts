@@ -9,8 +9,15 @@ type Point = 'tyres' | 'lights' | 'horn';
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
-export const plainImage = (format: 'jpeg' | 'png' | 'webp' | 'gif', background = 'grey', width = 64, height = 48) =>
-  sharp({ create: { width, height, channels: 3, background } }).toFormat(format).toBuffer();
+export const plainImage = (
+  format: 'jpeg' | 'png' | 'webp' | 'gif',
+  background = 'grey',
+  width = 64,
+  height = 48,
+) =>
+  sharp({ create: { width, height, channels: 3, background } })
+    .toFormat(format)
+    .toBuffer();
 
 export interface Filled {
   body: SubmissionBody;
@@ -38,16 +45,32 @@ export async function uploadFiles(sender: TestUser, { body, files }: Filled) {
  * All that an inspection needs, made through the API: a depot, a carrier with a vehicle and a driver,
  * and a published template with the points tyres (critical), lights and horn.
  */
-export async function setUpGate(org: TestOrganisation, { branchId = org.branchId, plate = 'AB-123-CD' } = {}) {
+export async function setUpGate(
+  org: TestOrganisation,
+  { branchId = org.branchId, plate = 'AB-123-CD' } = {},
+) {
   const { api } = org.admin;
-  const carrier = await api.carriers.create({ body: { name: `Carrier of ${plate}`, alertEmails: ['dispatch@carrier.example'] } });
+  const carrier = await api.carriers.create({
+    body: { name: `Carrier of ${plate}`, alertEmails: ['dispatch@carrier.example'] },
+  });
   const carrierId = carrier.id;
   const vehicle = await api.vehicles.create({ body: { carrierId, plate, type: 'rigid' } });
-  const driver = await api.drivers.create({ body: { carrierId, fullName: `Driver of ${plate}`, licenceNo: plate, licenceExpiry: '2099-12-31' } });
+  const driver = await api.drivers.create({
+    body: { carrierId, fullName: `Driver of ${plate}`, licenceNo: plate, licenceExpiry: '2099-12-31' },
+  });
   const depot = await api.depots.create({ body: { branchId, name: `Depot of ${plate}` } });
-  const draft = await api.templates.create({ body: { name: `Checklist of ${plate}`, sections: [{ id: 'outside', title: { en: 'Outside' }, points: [...POINTS] }] } });
+  const draft = await api.templates.create({
+    body: {
+      name: `Checklist of ${plate}`,
+      sections: [{ id: 'outside', title: { en: 'Outside' }, points: [...POINTS] }],
+    },
+  });
   const template = await api.templates.publish({ params: { id: draft.id } });
-  const [signature, original, annotated] = await Promise.all([plainImage('png', 'white'), plainImage('jpeg'), plainImage('jpeg', 'red')]);
+  const [signature, original, annotated] = await Promise.all([
+    plainImage('png', 'white'),
+    plainImage('jpeg'),
+    plainImage('jpeg', 'red'),
+  ]);
 
   /** A complete inspection, all OK but for `nok`. A NOK on tyres comes with an annotated photo. */
   function fill({ nok = [], ...overrides }: FillOptions = {}): Filled {
@@ -56,13 +79,28 @@ export async function setUpGate(org: TestOrganisation, { branchId = org.branchId
     if (nok.includes('tyres')) files.push({ id: photoId, original, annotated });
     const now = new Date().toISOString();
     const body: SubmissionBody = {
-      id: randomUUID(), branchId, depotId: depot.id, vehicleId: vehicle.id, carrierId, driverId: driver.id,
-      templateId: template.id, templateVersion: template.version, startedAt: now, submittedAt: now, inspectorSig, driverSig,
+      id: randomUUID(),
+      branchId,
+      depotId: depot.id,
+      vehicleId: vehicle.id,
+      carrierId,
+      driverId: driver.id,
+      templateId: template.id,
+      templateVersion: template.version,
+      startedAt: now,
+      submittedAt: now,
+      inspectorSig,
+      driverSig,
       answers: POINTS.map(({ id }) =>
-        nok.includes(id) ? { pointId: id, value: 'nok', comment: `Faulty ${id}`, photoIds: id === 'tyres' ? [photoId] : [] } : { pointId: id, value: 'ok' },
+        nok.includes(id)
+          ? { pointId: id, value: 'nok', comment: `Faulty ${id}`, photoIds: id === 'tyres' ? [photoId] : [] }
+          : { pointId: id, value: 'ok' },
       ),
       media: files.map((file) => ({
-        id: file.id, kind: file.id === photoId ? 'photo' : 'signature', sha256: sha256(file.original), annotatedSha256: file.annotated && sha256(file.annotated),
+        id: file.id,
+        kind: file.id === photoId ? 'photo' : 'signature',
+        sha256: sha256(file.original),
+        annotatedSha256: file.annotated && sha256(file.annotated),
       })),
       ...overrides,
     };

@@ -17,30 +17,57 @@ type ActionRoutes = Routes['actions'];
 
 const selectActions = (db: Db, overdue: SQL<boolean>) =>
   db
-    .select({ action: actions, overdue, ownerName: users.displayName, plate: inspections.plate, carrierName: inspections.carrierName })
+    .select({
+      action: actions,
+      overdue,
+      ownerName: users.displayName,
+      plate: inspections.plate,
+      carrierName: inspections.carrierName,
+    })
     .from(actions)
     .innerJoin(inspections, eq(inspections.id, actions.inspectionId))
     .leftJoin(users, eq(users.id, actions.ownerId));
 
 function asAction({ action, ...labels }: Awaited<ReturnType<typeof selectActions>>[number]) {
-  return { ...asStored(action), ...labels, createdAt: action.createdAt.toISOString() } satisfies CorrectiveAction;
+  return {
+    ...asStored(action),
+    ...labels,
+    createdAt: action.createdAt.toISOString(),
+  } satisfies CorrectiveAction;
 }
 
-export async function listActions(db: Db, caller: Caller, query: QueryOf<ActionRoutes['list']>): Promise<Page<CorrectiveAction>> {
+export async function listActions(
+  db: Db,
+  caller: Caller,
+  query: QueryOf<ActionRoutes['list']>,
+): Promise<Page<CorrectiveAction>> {
   const overdue = await overdueIn(db, caller.orgId);
-  const paging = keyset(query, { by: [[actions.createdAt, 'timestamptz'], [actions.id, 'uuid']], descending: true });
+  const paging = keyset(query, {
+    by: [
+      [actions.createdAt, 'timestamptz'],
+      [actions.id, 'uuid'],
+    ],
+    descending: true,
+  });
   const conditions = and(
     visibleTo(caller, actions),
-    ...(['status', 'kind', 'inspectionId', 'branchId'] as const).map((name) => matching(actions[name], query[name])),
+    ...(['status', 'kind', 'inspectionId', 'branchId'] as const).map((name) =>
+      matching(actions[name], query[name]),
+    ),
     query.overdue === undefined ? undefined : query.overdue ? overdue : not(overdue),
     paging.where,
   );
-  const rows = await selectActions(db, overdue).where(conditions).orderBy(...paging.orderBy).limit(paging.limit);
+  const rows = await selectActions(db, overdue)
+    .where(conditions)
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
   return paging.page(rows.map(asAction), ({ createdAt, id }) => [createdAt, id]);
 }
 
 export async function readAction(db: Db, caller: Caller, id: string) {
-  const [row] = await selectActions(db, await overdueIn(db, caller.orgId)).where(and(eq(actions.id, id), visibleTo(caller, actions)));
+  const [row] = await selectActions(db, await overdueIn(db, caller.orgId)).where(
+    and(eq(actions.id, id), visibleTo(caller, actions)),
+  );
   return asAction(found(row));
 }
 
@@ -51,35 +78,59 @@ async function requireOwner(db: Db, ownerId: string, action: Owned) {
 }
 
 /** Tablets show a vehicle's open defects, and learn of changes through its inspection. */
-const touchInspection = (tx: Db, id: string) => tx.update(inspections).set({ writtenIn: sql`default` }).where(eq(inspections.id, id));
+const touchInspection = (tx: Db, id: string) =>
+  tx
+    .update(inspections)
+    .set({ writtenIn: sql`default` })
+    .where(eq(inspections.id, id));
 
-export async function createAction(db: Db, caller: Caller, fields: BodyOf<ActionRoutes['create']>): Promise<CorrectiveAction> {
+export async function createAction(
+  db: Db,
+  caller: Caller,
+  fields: BodyOf<ActionRoutes['create']>,
+): Promise<CorrectiveAction> {
   const { inspectionId, pointId, ownerId } = fields;
   if (!(await findInspection(db, caller, inspectionId))) throw notFound('inspectionId');
   const { orgId, branchId, carrierId, findings, answers } = await readReport(db, caller, inspectionId);
   const finding = findings.find((candidate) => candidate.pointId === pointId);
-  if (pointId !== null && !finding && !answers.some((answer) => answer.pointId === pointId)) throw unknownReference('pointId');
+  if (pointId !== null && !finding && !answers.some((answer) => answer.pointId === pointId))
+    throw unknownReference('pointId');
   const owned = { orgId, branchId, carrierId };
   if (ownerId) await requireOwner(db, ownerId, owned);
 
   return db.transaction(async (tx) => {
-    const [action] = await tx.insert(actions).values({ ...fields, ...owned, finding, automatic: false, createdAt: new Date() }).returning();
+    const [action] = await tx
+      .insert(actions)
+      .values({ ...fields, ...owned, finding, automatic: false, createdAt: new Date() })
+      .returning();
     await touchInspection(tx, inspectionId);
     return readAction(tx, caller, found(action).id);
   });
 }
 
 async function lockAction(tx: Db, caller: Caller, id: string) {
-  const [action] = await tx.select().from(actions).where(and(eq(actions.id, id), visibleTo(caller, actions))).for('update');
+  const [action] = await tx
+    .select()
+    .from(actions)
+    .where(and(eq(actions.id, id), visibleTo(caller, actions)))
+    .for('update');
   return found(action);
 }
 
-export function updateAction(db: Db, caller: Caller, id: string, { revision, ...fields }: BodyOf<ActionRoutes['update']>): Promise<CorrectiveAction> {
+export function updateAction(
+  db: Db,
+  caller: Caller,
+  id: string,
+  { revision, ...fields }: BodyOf<ActionRoutes['update']>,
+): Promise<CorrectiveAction> {
   return db.transaction(async (tx) => {
     const before = await lockAction(tx, caller, id);
     requireRevision(before, revision);
     if (fields.ownerId && fields.ownerId !== before.ownerId) await requireOwner(tx, fields.ownerId, before);
-    await tx.update(actions).set({ ...fields, ...nextRevision(actions) }).where(eq(actions.id, id));
+    await tx
+      .update(actions)
+      .set({ ...fields, ...nextRevision(actions) })
+      .where(eq(actions.id, id));
     await touchInspection(tx, before.inspectionId);
     return readAction(tx, caller, id);
   });

@@ -14,13 +14,28 @@ const { plate, carrierName, depotName, findingCount } = inspections;
 
 const selectAlerts = (db: Db) =>
   db
-    .select({ alert: alerts, plate, carrierName, depotName, findingCount, acknowledgedByName: users.displayName })
+    .select({
+      alert: alerts,
+      plate,
+      carrierName,
+      depotName,
+      findingCount,
+      acknowledgedByName: users.displayName,
+    })
     .from(alerts)
     .innerJoin(inspections, eq(inspections.id, alerts.inspectionId))
     .leftJoin(users, eq(users.id, alerts.acknowledgedBy));
 
-function asAlert({ alert, ...labels }: Awaited<ReturnType<typeof selectAlerts>>[number]): Alert & { orgId: string } {
-  return { ...alert, ...labels, createdAt: alert.createdAt.toISOString(), acknowledgedAt: alert.acknowledgedAt?.toISOString() ?? null };
+function asAlert({
+  alert,
+  ...labels
+}: Awaited<ReturnType<typeof selectAlerts>>[number]): Alert & { orgId: string } {
+  return {
+    ...alert,
+    ...labels,
+    createdAt: alert.createdAt.toISOString(),
+    acknowledgedAt: alert.acknowledgedAt?.toISOString() ?? null,
+  };
 }
 
 /** For sockets and jobs, which apply the policy to each recipient. Oldest first. */
@@ -30,10 +45,20 @@ export async function loadAlerts(db: Db, ids: string[]) {
 
 export async function listAlerts(db: Db, caller: Caller, query: QueryOf<Routes['alerts']['list']>) {
   const scope = and(visibleTo(caller, alerts), matching(alerts.branchId, query.branchId));
-  const state = query.open === undefined ? undefined : (query.open ? isNull : isNotNull)(alerts.acknowledgedAt);
-  const paging = keyset(query, { by: [[alerts.createdAt, 'timestamptz'], [alerts.id, 'uuid']], descending: true });
+  const state =
+    query.open === undefined ? undefined : (query.open ? isNull : isNotNull)(alerts.acknowledgedAt);
+  const paging = keyset(query, {
+    by: [
+      [alerts.createdAt, 'timestamptz'],
+      [alerts.id, 'uuid'],
+    ],
+    descending: true,
+  });
   const [rows, openCount] = await Promise.all([
-    selectAlerts(db).where(and(scope, state, paging.where)).orderBy(...paging.orderBy).limit(paging.limit),
+    selectAlerts(db)
+      .where(and(scope, state, paging.where))
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit),
     db.$count(alerts, and(scope, isNull(alerts.acknowledgedAt))),
   ]);
   return { ...paging.page(rows.map(asAlert), ({ createdAt, id }) => [createdAt, id]), openCount };
@@ -42,7 +67,10 @@ export async function listAlerts(db: Db, caller: Caller, query: QueryOf<Routes['
 /** The first acknowledgement stands. */
 export async function acknowledgeAlert(db: Db, caller: Caller, id: string): Promise<Alert> {
   const target = and(eq(alerts.id, id), visibleTo(caller, alerts));
-  await db.update(alerts).set({ acknowledgedBy: caller.id, acknowledgedAt: sql`now()` }).where(and(target, isNull(alerts.acknowledgedAt)));
+  await db
+    .update(alerts)
+    .set({ acknowledgedBy: caller.id, acknowledgedAt: sql`now()` })
+    .where(and(target, isNull(alerts.acknowledgedAt)));
   const [row] = await selectAlerts(db).where(target);
   return asAlert(found(row));
 }

@@ -17,13 +17,23 @@ const total = (rows: { count: number }[]) => rows.reduce((sum, row) => sum + row
 
 function ratesOf(tallies: Tally[]) {
   const submitted = total(tallies);
-  const share = (counts: (tally: Tally) => boolean) => (submitted === 0 ? null : (100 * total(tallies.filter(counts))) / submitted);
-  return { submitted, passRate: share(({ result }) => result !== 'fail'), conditionScore: share(({ result }) => result === 'pass') };
+  const share = (counts: (tally: Tally) => boolean) =>
+    submitted === 0 ? null : (100 * total(tallies.filter(counts))) / submitted;
+  return {
+    submitted,
+    passRate: share(({ result }) => result !== 'fail'),
+    conditionScore: share(({ result }) => result === 'pass'),
+  };
 }
 
-async function rankCarriers(db: Db, orgId: string, tallies: (Tally & { carrierId: string })[]): Promise<Kpis['carriers']> {
+async function rankCarriers(
+  db: Db,
+  orgId: string,
+  tallies: (Tally & { carrierId: string })[],
+): Promise<Kpis['carriers']> {
   const byCarrier = new Map<string, Tally[]>();
-  for (const tally of tallies) byCarrier.set(tally.carrierId, [...(byCarrier.get(tally.carrierId) ?? []), tally]);
+  for (const tally of tallies)
+    byCarrier.set(tally.carrierId, [...(byCarrier.get(tally.carrierId) ?? []), tally]);
   const names = await db
     .select({ carrierId: carriers.id, name: carriers.name })
     .from(carriers)
@@ -48,15 +58,25 @@ async function topNonConformities(db: Db, caller: Caller, scope: SQL | undefined
     .groupBy(nokPoints.pointId)
     .orderBy(desc(noks), nokPoints.pointId)
     .limit(10);
-  const labels = await labelsOf(db, caller, 'pointId', top.map(({ pointId }) => pointId));
+  const labels = await labelsOf(
+    db,
+    caller,
+    'pointId',
+    top.map(({ pointId }) => pointId),
+  );
   return top.map((point) => ({ ...point, label: labels.get(point.pointId) ?? {} }));
 }
 
 /** Rates and the top 10 are the period's. Actions are counted as they stand today, whenever they were raised. */
-export async function computeKpis(db: Db, caller: Caller, query: QueryOf<Routes['kpis']['get']>): Promise<Kpis> {
+export async function computeKpis(
+  db: Db,
+  caller: Caller,
+  query: QueryOf<Routes['kpis']['get']>,
+): Promise<Kpis> {
   const { from, to, branchId } = query;
   if (branchId) await requireBranch(db, caller, branchId);
-  const scopeOf = (table: { orgId: PgColumn; branchId: PgColumn }) => and(inBranchesOf(caller, table), matching(table.branchId, branchId));
+  const scopeOf = (table: { orgId: PgColumn; branchId: PgColumn }) =>
+    and(inBranchesOf(caller, table), matching(table.branchId, branchId));
   const { carrierId, result, day } = inspections;
   const { kind, status } = actions;
   const inPeriod = within(day, query);
@@ -64,10 +84,23 @@ export async function computeKpis(db: Db, caller: Caller, query: QueryOf<Routes[
   const overdue = await overdueIn(db, caller.orgId);
 
   const [current, previous, top, actionCounts, overdueActions] = await Promise.all([
-    db.select({ carrierId, result, count: count() }).from(inspections).where(and(scopeOf(inspections), inPeriod)).groupBy(carrierId, result),
-    db.select({ result, count: count() }).from(inspections).where(and(scopeOf(inspections), inPreviousPeriod)).groupBy(result),
+    db
+      .select({ carrierId, result, count: count() })
+      .from(inspections)
+      .where(and(scopeOf(inspections), inPeriod))
+      .groupBy(carrierId, result),
+    db
+      .select({ result, count: count() })
+      .from(inspections)
+      .where(and(scopeOf(inspections), inPreviousPeriod))
+      .groupBy(result),
     topNonConformities(db, caller, and(scopeOf(nokPoints), within(nokPoints.day, query))),
-    db.select({ kind, status, count: count() }).from(actions).where(scopeOf(actions)).groupBy(status, kind).orderBy(status, kind),
+    db
+      .select({ kind, status, count: count() })
+      .from(actions)
+      .where(scopeOf(actions))
+      .groupBy(status, kind)
+      .orderBy(status, kind),
     db.$count(actions, and(scopeOf(actions), overdue)),
   ]);
   return {
@@ -75,7 +108,9 @@ export async function computeKpis(db: Db, caller: Caller, query: QueryOf<Routes[
     previous: ratesOf(previous),
     carriers: await rankCarriers(db, caller.orgId, current),
     topNonConformities: top,
-    openActions: total(actionCounts.filter((row) => UNFINISHED_STATUSES.some((unfinished) => unfinished === row.status))),
+    openActions: total(
+      actionCounts.filter((row) => UNFINISHED_STATUSES.some((unfinished) => unfinished === row.status)),
+    ),
     overdueActions,
     actionCounts,
   };

@@ -39,7 +39,10 @@ export async function startLiveHub(ctx: Resources) {
 
   async function recheck(listeners: Listener[]) {
     if (listeners.length === 0) return;
-    const accounts = await accountsOf(ctx.db, listeners.map(({ caller }) => caller.sessionId));
+    const accounts = await accountsOf(
+      ctx.db,
+      listeners.map(({ caller }) => caller.sessionId),
+    );
     listeners.forEach((listener, index) => {
       const account = accounts[index];
       if (account?.active) listener.caller = account;
@@ -51,7 +54,8 @@ export async function startLiveHub(ctx: Resources) {
     if (alertIds.length === 0) return;
     for (const alert of await loadAlerts(ctx.db, alertIds)) {
       const message = JSON.stringify({ type: 'alert', alert: alertSchema.parse(alert) } satisfies LiveEvent);
-      for (const { socket, caller } of byOrganisation.get(alert.orgId) ?? []) if (hearsOf(caller, alert)) socket.send(message);
+      for (const { socket, caller } of byOrganisation.get(alert.orgId) ?? [])
+        if (hearsOf(caller, alert)) socket.send(message);
     }
   }
 
@@ -64,7 +68,11 @@ export async function startLiveHub(ctx: Resources) {
     const waiting = notices.splice(0, 1000);
     const changed = new Set(waiting.flatMap((notice) => ('accessOf' in notice ? notice.accessOf : [])));
     if (changed.size > 0) await recheck(everyone().filter(({ caller }) => changed.has(caller.id)));
-    await deliver(waiting.flatMap((notice) => ('alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [])));
+    await deliver(
+      waiting.flatMap((notice) =>
+        'alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [],
+      ),
+    );
   }
 
   function onNotice(payload: string) {

@@ -15,7 +15,10 @@ export async function overdueIn(db: Db, orgId: string): Promise<SQL<boolean>> {
     .groupBy(branches.timezone);
   const now = new Date();
   const pastDue = zones.map(({ timezone, ids }) =>
-    and(lt(actions.dueDate, dayIn(timezone, now)), zones.length > 1 ? inArray(actions.branchId, ids) : undefined),
+    and(
+      lt(actions.dueDate, dayIn(timezone, now)),
+      zones.length > 1 ? inArray(actions.branchId, ids) : undefined,
+    ),
   );
   return sql`(${isUnfinished} and ${actions.dueDate} is not null and ${or(...pastDue) ?? sql`false`})`;
 }

@@ -5,9 +5,22 @@ import { documentTypes } from '../../models/master-data.table';
 import { prepared } from '../../models/prepared';
 import { recordJson, tableOf } from '../master-data/record-store';
 
-const CITED_IDS = ['id', 'branchId', 'depotId', 'vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId'] as const;
+const CITED_IDS = [
+  'id',
+  'branchId',
+  'depotId',
+  'vehicleId',
+  'trailerId',
+  'carrierId',
+  'driverId',
+  'productId',
+] as const;
 
-export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & { orgId: string; authorId: string; followsId: string | null };
+export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & {
+  orgId: string;
+  authorId: string;
+  followsId: string | null;
+};
 
 /** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
 export interface Cited {
@@ -29,7 +42,19 @@ export interface Cited {
 
 export function citationOf(submission: Submission, orgId: string, authorId: string): Citation {
   const { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, follows } = submission;
-  return { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, orgId, authorId, followsId: follows?.inspectionId ?? null };
+  return {
+    id,
+    branchId,
+    depotId,
+    vehicleId,
+    trailerId,
+    carrierId,
+    driverId,
+    productId,
+    orgId,
+    authorId,
+    followsId: follows?.inspectionId ?? null,
+  };
 }
 
 // Archived and deleted records count, and a merged one stands for the record that replaced it. Each row is found by
@@ -41,7 +66,9 @@ function record(kind: RecordKind, field: keyof Citation) {
     from ${table} named where named.id = c.${sql.identifier(field)}))`;
 }
 
-const columns = sql.raw([...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '));
+const columns = sql.raw(
+  [...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '),
+);
 
 const selectCited = prepared<Cited, { citations: string }>(
   'cited_records',
@@ -68,4 +95,5 @@ const selectCited = prepared<Cited, { citations: string }>(
 );
 
 /** One query for any number of submissions. */
-export const readCited = (db: Db, citations: Citation[]) => selectCited(db, { citations: JSON.stringify(citations) });
+export const readCited = (db: Db, citations: Citation[]) =>
+  selectCited(db, { citations: JSON.stringify(citations) });

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { plateKey } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
-import type { inspectionContents, inspectionFiles, inspections, nokPoints, reportStates } from '../../models/inspections.table';
+import type {
+  inspectionContents,
+  inspectionFiles,
+  inspections,
+  nokPoints,
+  reportStates,
+} from '../../models/inspections.table';
 import { type ReportValue, reportValue } from '../reports/report-values';
 import type { Judged } from './judge';
 
@@ -17,7 +23,11 @@ export interface InspectionRows {
   values: ReportValue[];
 }
 
-const ownerOf = ({ sender, submission, records }: Judged) => ({ orgId: sender.orgId, branchId: submission.branchId, carrierId: records.carrier.id });
+const ownerOf = ({ sender, submission, records }: Judged) => ({
+  orgId: sender.orgId,
+  branchId: submission.branchId,
+  carrierId: records.carrier.id,
+});
 
 function summaryOf(judged: Judged): InspectionRows['inspection'] {
   const { submission, records, template, judgement, authorId, receivedAt } = judged;
@@ -50,12 +60,29 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
   };
 }
 
-function contentOf({ submission, sender, authorId, records, judgement }: Judged): InspectionRows['content']['content'] {
+function contentOf({
+  submission,
+  sender,
+  authorId,
+  records,
+  judgement,
+}: Judged): InspectionRows['content']['content'] {
   const { startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions } = submission;
   const { answers, findings, facts, evaluatedOn, deviceResult } = judgement;
   return {
-    startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions,
-    answers, findings, facts, evaluatedOn, deviceResult,
+    startedAt,
+    lat,
+    lng,
+    comment,
+    inspectorSig,
+    driverSig,
+    follows,
+    sheetRevisions,
+    answers,
+    findings,
+    facts,
+    evaluatedOn,
+    deviceResult,
     branchName: records.branch.name,
     timezone: records.branch.timezone,
     inspectorName: records.author.displayName,
@@ -64,7 +91,10 @@ function contentOf({ submission, sender, authorId, records, judgement }: Judged)
   };
 }
 
-function valuesOf(judged: Judged, { plateKey, trailerPlateKey }: InspectionRows['inspection']): ReportValue[] {
+function valuesOf(
+  judged: Judged,
+  { plateKey, trailerPlateKey }: InspectionRows['inspection'],
+): ReportValue[] {
   const { records, template, judgement } = judged;
   const owner = ownerOf(judged);
   return [
@@ -93,8 +123,19 @@ export function rowsOf(judged: Judged): InspectionRows {
     state: { inspectionId, missingFiles: submission.media.length },
     files: submission.media.map((entry, position) => ({ ...entry, inspectionId, position })),
     nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),
-    alert: alertKind ? { ...about, id: randomUUID(), kind: alertKind, createdAt, recipients: records.carrier.alertEmails } : undefined,
-    actions: findings.map((finding) => ({ ...about, pointId: finding.pointId, finding, automatic: true, kind: 'corrective', status: 'open', note: '', createdAt })),
+    alert: alertKind
+      ? { ...about, id: randomUUID(), kind: alertKind, createdAt, recipients: records.carrier.alertEmails }
+      : undefined,
+    actions: findings.map((finding) => ({
+      ...about,
+      pointId: finding.pointId,
+      finding,
+      automatic: true,
+      kind: 'corrective',
+      status: 'open',
+      note: '',
+      createdAt,
+    })),
     values: valuesOf(judged, inspection),
   };
 }

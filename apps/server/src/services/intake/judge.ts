@@ -1,4 +1,11 @@
-import { type AcceptedInspection, factsFrom, judgeSubmission, readerFor, refusalFields, type Submission } from '@loadgate/shared';
+import {
+  type AcceptedInspection,
+  factsFrom,
+  judgeSubmission,
+  readerFor,
+  refusalFields,
+  type Submission,
+} from '@loadgate/shared';
 import type { Caller } from '../access/policy';
 import { Refusal } from '../refusal';
 import type { Cited } from './citations';
@@ -50,7 +57,9 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
   const records = requireRecords(submission, cited);
   if (template?.orgId !== sender.orgId) {
     const message = 'errors.unpublishedTemplate';
-    throw new Refusal(422, 'unpublishedTemplate', { fields: { templateId: (t) => t(message), templateVersion: (t) => t(message) } });
+    throw new Refusal(422, 'unpublishedTemplate', {
+      fields: { templateId: (t) => t(message), templateVersion: (t) => t(message) },
+    });
   }
 
   // Facts that leave out a cited trailer would hide its points and documents.
@@ -59,9 +68,16 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
     throw new Refusal(422, 'inspectionIncomplete', { fields: { [field]: (t) => t('field.required') } });
   }
 
-  const judgement = judgeSubmission(submission, { template, currentFacts: factsFrom(records), timezone: records.branch.timezone, receivedAt });
+  const judgement = judgeSubmission(submission, {
+    template,
+    currentFacts: factsFrom(records),
+    timezone: records.branch.timezone,
+    receivedAt,
+  });
   if (!judgement.accepted) {
-    throw new Refusal(422, 'inspectionIncomplete', { fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)) });
+    throw new Refusal(422, 'inspectionIncomplete', {
+      fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
+    });
   }
   return { ...arrival, records, template, judgement };
 }

@@ -14,7 +14,9 @@ export interface ReceivedPaths extends FileKey {
 }
 
 /** Null where there is no such inspection, or it does not list the file. */
-type Listing = Record<'orgId' | 'branchId' | 'sha256' | 'annotatedSha256', string | null> & { received: boolean };
+type Listing = Record<'orgId' | 'branchId' | 'sha256' | 'annotatedSha256', string | null> & {
+  received: boolean;
+};
 
 // `limit 1` keeps each join a look-up by key, whatever the tables held when the plan was made.
 const selectListings = prepared<Listing, { inspectionIds: string[]; ids: string[] }>(
@@ -28,7 +30,10 @@ const selectListings = prepared<Listing, { inspectionIds: string[]; ids: string[
 );
 
 export const readListings = (db: Db, keys: FileKey[]) =>
-  selectListings(db, { inspectionIds: keys.map(({ inspectionId }) => inspectionId), ids: keys.map(({ id }) => id) });
+  selectListings(db, {
+    inspectionIds: keys.map(({ inspectionId }) => inspectionId),
+    ids: keys.map(({ id }) => id),
+  });
 
 // A file counts once however often it is sent, and the counter's row lock lets exactly one writer see it reach zero.
 const updateFiles = prepared<{ inspectionId: string }, { files: string; inspectionIds: string[] }>(
@@ -49,10 +54,20 @@ const updateFiles = prepared<{ inspectionId: string }, { files: string; inspecti
       select inspection_id as "inspectionId" from counted where missing_files = 0 and closed_by_name is null`,
 );
 
-export async function markReceived({ db, jobs }: ServerContext, files: ReceivedPaths[]): Promise<undefined[]> {
+export async function markReceived(
+  { db, jobs }: ServerContext,
+  files: ReceivedPaths[],
+): Promise<undefined[]> {
   await db.transaction(async (tx) => {
-    const rows = await updateFiles(tx, { files: JSON.stringify(files), inspectionIds: files.map(({ inspectionId }) => inspectionId) });
-    if (rows.length > 0) await jobs.reportsCompleted(tx, rows.map(({ inspectionId }) => inspectionId));
+    const rows = await updateFiles(tx, {
+      files: JSON.stringify(files),
+      inspectionIds: files.map(({ inspectionId }) => inspectionId),
+    });
+    if (rows.length > 0)
+      await jobs.reportsCompleted(
+        tx,
+        rows.map(({ inspectionId }) => inspectionId),
+      );
   });
   return files.map(() => undefined);
 }

@@ -8,12 +8,22 @@ import { templates, templateVersions } from '../../models/templates.table';
 export type PublishedTemplate = TemplateSnapshot & { orgId: string };
 
 /** Also of a template that has since been retired or deleted. */
-export async function loadPublishedTemplate(db: Db, id: string, version: number): Promise<PublishedTemplate | undefined> {
+export async function loadPublishedTemplate(
+  db: Db,
+  id: string,
+  version: number,
+): Promise<PublishedTemplate | undefined> {
   const [row] = await db
     .select({ orgId: templates.orgId, name: templateVersions.name, sections: templateVersions.sections })
     .from(templateVersions)
     .innerJoin(templates, eq(templates.id, templateVersions.templateId))
-    .where(and(eq(templates.id, id), eq(templateVersions.version, version), isNotNull(templateVersions.publishedAt)));
+    .where(
+      and(
+        eq(templates.id, id),
+        eq(templateVersions.version, version),
+        isNotNull(templateVersions.publishedAt),
+      ),
+    );
   return row && { ...row, id, version };
 }
 

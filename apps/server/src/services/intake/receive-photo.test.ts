@@ -2,7 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import { LIMITS, routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
-import { plainImage, refusalOf, setUpGate, sha256, sharedTestServer, type TestGate, type TestOrganisation, type TestServer, uploadFiles } from '../../testing';
+import {
+  plainImage,
+  refusalOf,
+  setUpGate,
+  sha256,
+  sharedTestServer,
+  type TestGate,
+  type TestOrganisation,
+  type TestServer,
+  uploadFiles,
+} from '../../testing';
 import { closeReport } from '../reports/read-report';
 import { receivePhoto } from './receive-photo';
 
@@ -14,22 +24,33 @@ beforeAll(async () => {
 });
 
 const read = (id: string) => org.manager.api.reports.get({ params: { id } });
-const download = async (path: string) => Buffer.from((await org.manager.api.media.get({ params: { '*': path } })).bytes);
+const download = async (path: string) =>
+  Buffer.from((await org.manager.api.media.get({ params: { '*': path } })).bytes);
 
 /** Submits an inspection that lists these bytes, then sends them. */
 async function uploadListed(original: Buffer) {
   const { body } = gate.fill();
   body.media[0].sha256 = sha256(original);
   await org.inspector.api.inspections.submit({ body });
-  const response = await org.inspector.send(routes.inspections.uploadPhoto, { fields: { id: body.media[0].id, inspectionId: body.id }, files: { original: new Blob([original]) } });
-  return { status: response.status, message: (await response.json()).message, stored: (await read(body.id)).missingMedia.length === 1 };
+  const response = await org.inspector.send(routes.inspections.uploadPhoto, {
+    fields: { id: body.media[0].id, inspectionId: body.id },
+    files: { original: new Blob([original]) },
+  });
+  return {
+    status: response.status,
+    message: (await response.json()).message,
+    stored: (await read(body.id)).missingMedia.length === 1,
+  };
 }
 
 /** A context that notes which reports it is told are complete. */
 function watched() {
   const completed: string[] = [];
   const reportsCompleted = async (_tx, ids: string[]) => void completed.push(...ids);
-  return { completed, ctx: { ...server.ctx, db: Object.create(server.ctx.db), jobs: { ...server.ctx.jobs, reportsCompleted } } };
+  return {
+    completed,
+    ctx: { ...server.ctx, db: Object.create(server.ctx.db), jobs: { ...server.ctx.jobs, reportsCompleted } },
+  };
 }
 
 test('Q5, acceptance 6: the report says what is outstanding, and keeps the original beside the annotated copy', async () => {
@@ -50,7 +71,11 @@ test('Q2: files sent together and twice over complete the report exactly once', 
   const [a, b] = [watched(), watched()];
   const sent = await gate.submit({ nok: ['tyres'] });
   await Promise.all(
-    [a, b, a].flatMap(({ ctx }) => sent.files.map((file) => receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file))),
+    [a, b, a].flatMap(({ ctx }) =>
+      sent.files.map((file) =>
+        receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file),
+      ),
+    ),
   );
   expect([...a.completed, ...b.completed]).toEqual([sent.id]);
 });
@@ -59,8 +84,12 @@ test('a manager closes a report whose files never came, and one that comes later
   const { ctx, completed } = watched();
   const sent = await gate.submit();
   await closeReport(ctx, org.manager.caller, sent.id);
-  expect(await closeReport(ctx, org.admin.caller, sent.id)).toMatchObject({ closedByName: 'Test manager', missingMedia: sent.missingMedia });
-  for (const file of sent.files) await receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file);
+  expect(await closeReport(ctx, org.admin.caller, sent.id)).toMatchObject({
+    closedByName: 'Test manager',
+    missingMedia: sent.missingMedia,
+  });
+  for (const file of sent.files)
+    await receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file);
   expect((await read(sent.id)).missingMedia).toEqual([]);
   expect(completed).toEqual([sent.id]);
 });
@@ -95,7 +124,11 @@ test('a photo may have 25 MB and 100 megapixels, and no more', async () => {
   const png = await plainImage('png');
   const padded = (size: number) => Buffer.concat([png], size);
   expect(await uploadListed(padded(LIMITS.fileBytes))).toMatchObject({ status: 200, stored: true });
-  expect(await uploadListed(padded(LIMITS.fileBytes + 1))).toEqual({ status: 413, stored: false, message: 'The file passes the limit of 25 MB.' });
+  expect(await uploadListed(padded(LIMITS.fileBytes + 1))).toEqual({
+    status: 413,
+    stored: false,
+    message: 'The file passes the limit of 25 MB.',
+  });
 
   function claiming(height: number) {
     const bytes = Buffer.from(png);
@@ -105,5 +138,9 @@ test('a photo may have 25 MB and 100 megapixels, and no more', async () => {
     return bytes;
   }
   expect(await uploadListed(claiming(10_000))).toMatchObject({ status: 200, stored: true });
-  expect(await uploadListed(claiming(10_001))).toEqual({ status: 413, stored: false, message: 'The image passes the limit of 100 megapixels.' });
+  expect(await uploadListed(claiming(10_001))).toEqual({
+    status: 413,
+    stored: false,
+    message: 'The image passes the limit of 100 megapixels.',
+  });
 });

@@ -11,8 +11,16 @@ import { type FileKey, markReceived, readListings, type ReceivedPaths } from './
 const EXTENSIONS: Partial<Record<string, string>> = { jpeg: 'jpg', png: 'png', webp: 'webp' };
 
 const batchers = perServer((ctx: ServerContext) => ({
-  readListing: createBatcher({ run: (keys: FileKey[]) => readListings(ctx.db, keys), maxItems: 200, maxRunning: 2 }),
-  mark: createBatcher({ run: (files: ReceivedPaths[]) => markReceived(ctx, files), maxItems: 200, maxRunning: 1 }),
+  readListing: createBatcher({
+    run: (keys: FileKey[]) => readListings(ctx.db, keys),
+    maxItems: 200,
+    maxRunning: 2,
+  }),
+  mark: createBatcher({
+    run: (files: ReceivedPaths[]) => markReceived(ctx, files),
+    maxItems: 200,
+    maxRunning: 1,
+  }),
 }));
 
 function requireHash(field: string, bytes: Buffer | undefined, listed: string | null) {
@@ -24,7 +32,12 @@ function requireHash(field: string, bytes: Buffer | undefined, listed: string | 
 
 /** Reads only the image's header, so a file that would unpack to gigabytes costs nothing. */
 async function extensionOf(field: string, bytes: Buffer): Promise<string> {
-  const image = bytes.length > 0 ? await sharp(bytes, { limitInputPixels: false }).metadata().catch(() => undefined) : undefined;
+  const image =
+    bytes.length > 0
+      ? await sharp(bytes, { limitInputPixels: false })
+          .metadata()
+          .catch(() => undefined)
+      : undefined;
   const extension = image && EXTENSIONS[image.format];
   if (!extension) throw new Refusal(415, 'photoFormat', { field });
   if (image.width * image.height > LIMITS.imagePixels) {
@@ -34,7 +47,12 @@ async function extensionOf(field: string, bytes: Buffer): Promise<string> {
 }
 
 /** Stores a photo or signature that an inspection lists. Bytes and record are both durable before this resolves. */
-export async function receivePhoto(ctx: ServerContext, caller: Caller, key: FileKey, { original, annotated }: { original: Buffer; annotated?: Buffer }) {
+export async function receivePhoto(
+  ctx: ServerContext,
+  caller: Caller,
+  key: FileKey,
+  { original, annotated }: { original: Buffer; annotated?: Buffer },
+) {
   const { readListing, mark } = batchers(ctx);
   const { orgId, branchId, sha256, annotatedSha256, received } = await readListing(key);
   if (!orgId || !branchId || !worksIn(caller, { orgId, branchId })) throw notFound('inspectionId');
@@ -43,8 +61,16 @@ export async function receivePhoto(ctx: ServerContext, caller: Caller, key: File
   requireHash('annotated', annotated, annotatedSha256);
   if (received) return;
 
-  const originalPath = inspectionFilePath(key.inspectionId, `${key.id}.${await extensionOf('original', original)}`);
-  const annotatedPath = annotated && inspectionFilePath(key.inspectionId, `${key.id}-annotated.${await extensionOf('annotated', annotated)}`);
-  await Promise.all([ctx.media.put(originalPath, original), annotated && annotatedPath && ctx.media.put(annotatedPath, annotated)]);
+  const originalPath = inspectionFilePath(
+    key.inspectionId,
+    `${key.id}.${await extensionOf('original', original)}`,
+  );
+  const annotatedPath =
+    annotated &&
+    inspectionFilePath(key.inspectionId, `${key.id}-annotated.${await extensionOf('annotated', annotated)}`);
+  await Promise.all([
+    ctx.media.put(originalPath, original),
+    annotated && annotatedPath && ctx.media.put(annotatedPath, annotated),
+  ]);
   await mark({ ...key, originalPath, annotatedPath });
 }

@@ -3,7 +3,13 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../models/connection';
 import { actions, alerts } from '../../models/follow-up.table';
-import { inspectionContents, inspectionFiles, inspections, nokPoints, reportStates } from '../../models/inspections.table';
+import {
+  inspectionContents,
+  inspectionFiles,
+  inspections,
+  nokPoints,
+  reportStates,
+} from '../../models/inspections.table';
 import { insertFromJson } from '../../models/json-rows';
 import { prepared } from '../../models/prepared';
 import { LIVE_CHANNEL } from '../live-events';
@@ -45,10 +51,18 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
   const added = distinct.filter(({ inspection }) => ids.has(inspection.id));
   if (added.length === 0) return added;
 
-  await saveReportValues(ctx, tx, added.flatMap(({ values }) => values));
+  await saveReportValues(
+    ctx,
+    tx,
+    added.flatMap(({ values }) => values),
+  );
   await ctx.jobs.inspectionsAccepted(
     tx,
-    added.map(({ inspection, alert, files }) => ({ inspectionId: inspection.id, alertId: alert?.id ?? null, mediaComplete: files.length === 0 })),
+    added.map(({ inspection, alert, files }) => ({
+      inspectionId: inspection.id,
+      alertId: alert?.id ?? null,
+      mediaComplete: files.length === 0,
+    })),
   );
   return added;
 }
@@ -57,11 +71,17 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
  * Stores inspections with their alerts, actions and jobs in one transaction, in which `prepare` runs first.
  * Says of each whether it was stored; one was not if its id was taken.
  */
-export async function storeInspections(ctx: ServerContext, prepare: (tx: Db) => InspectionRows[] | Promise<InspectionRows[]>): Promise<boolean[]> {
+export async function storeInspections(
+  ctx: ServerContext,
+  prepare: (tx: Db) => InspectionRows[] | Promise<InspectionRows[]>,
+): Promise<boolean[]> {
   const { batch, added } = await ctx.db.transaction(async (tx) => {
     const batch = await prepare(tx);
     return { batch, added: await insertNew(ctx, tx, batch) };
   });
-  rememberReportValues(ctx, added.flatMap(({ values }) => values));
+  rememberReportValues(
+    ctx,
+    added.flatMap(({ values }) => values),
+  );
   return batch.map((rows) => added.includes(rows));
 }

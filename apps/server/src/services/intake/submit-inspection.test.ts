@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { factsFrom, routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
-import { refusalOf, setUpGate, sharedTestServer, type TestGate, type TestOrganisation, type TestServer, uploadFiles } from '../../testing';
+import {
+  refusalOf,
+  setUpGate,
+  sharedTestServer,
+  type TestGate,
+  type TestOrganisation,
+  type TestServer,
+  uploadFiles,
+} from '../../testing';
 import { submitInspection } from './submit-inspection';
 
 let server: TestServer;
@@ -9,10 +17,15 @@ beforeAll(async () => void (server = await sharedTestServer()));
 
 async function setUp() {
   const org = await server.createOrg();
-  return { org, gate: await setUpGate(org), send: (body, user = org.inspector) => user.api.inspections.submit({ body }) };
+  return {
+    org,
+    gate: await setUpGate(org),
+    send: (body, user = org.inspector) => user.api.inspections.submit({ body }),
+  };
 }
 
-const factsOf = (gate: TestGate, changes = {}) => factsFrom({ ...gate, trailer: null, product: null, documentTypes: [], ...changes });
+const factsOf = (gate: TestGate, changes = {}) =>
+  factsFrom({ ...gate, trailer: null, product: null, documentTypes: [], ...changes });
 
 async function counts({ admin: { api } }: TestOrganisation) {
   const lists = await Promise.all([api.reports.list(), api.alerts.list(), api.actions.list()]);
@@ -29,27 +42,44 @@ test('the result decides the alert, and each NOK opens an action', async () => {
   expect(failed.missingMedia).toEqual(failed.files.map(({ id }) => id));
 
   expect((await org.manager.api.alerts.list()).items).toMatchObject([
-    { inspectionId: failed.id, kind: 'refused', findingCount: 2, plate: 'AB-123-CD', recipients: ['dispatch@carrier.example'] },
+    {
+      inspectionId: failed.id,
+      kind: 'refused',
+      findingCount: 2,
+      plate: 'AB-123-CD',
+      recipients: ['dispatch@carrier.example'],
+    },
     { inspectionId: remarks.id, kind: 'nonConformity', findingCount: 1 },
   ]);
   const { items } = await org.manager.api.actions.list({ query: { inspectionId: failed.id } });
-  expect(items.map(({ pointId, kind, status }) => `${pointId} ${kind} ${status}`).sort()).toEqual(['horn corrective open', 'tyres corrective open']);
+  expect(items.map(({ pointId, kind, status }) => `${pointId} ${kind} ${status}`).sort()).toEqual([
+    'horn corrective open',
+    'tyres corrective open',
+  ]);
 });
 
 test('Q2: eight copies at once, and one more after a lost reply, make one inspection and one alert', async () => {
   const { org, gate, send } = await setUp();
   const { body } = gate.fill({ nok: ['tyres'], facts: factsOf(gate) });
   const receipts = await Promise.all(Array.from({ length: 8 }, () => send(body)));
-  const reversed = JSON.parse(JSON.stringify(body), (_, value) => (value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value));
+  const reversed = JSON.parse(JSON.stringify(body), (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value,
+  );
   receipts.push(await send(reversed));
-  expect(receipts).toEqual(Array(9).fill({ id: body.id, result: 'fail', missingMedia: body.media.map(({ id }) => id) }));
+  expect(receipts).toEqual(
+    Array(9).fill({ id: body.id, result: 'fail', missingMedia: body.media.map(({ id }) => id) }),
+  );
   expect(await counts(org)).toEqual([1, 1, 1]);
 });
 
 test('other content under the same id gets 409, also in a race and from another author', async () => {
   const { org, gate, send } = await setUp();
   const { body } = gate.fill({ nok: ['horn'] });
-  const replies = await Promise.all(['a', 'b', 'c', 'd'].map((comment) => org.inspector.send(routes.inspections.submit, { body: { ...body, comment } })));
+  const replies = await Promise.all(
+    ['a', 'b', 'c', 'd'].map((comment) =>
+      org.inspector.send(routes.inspections.submit, { body: { ...body, comment } }),
+    ),
+  );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
   const comment = 'abcd'[replies.findIndex(({ ok }) => ok)];
   expect((await org.manager.api.reports.get({ params: body })).comment).toBe(comment);
@@ -59,12 +89,24 @@ test('other content under the same id gets 409, also in a race and from another 
 
 test('what could not have passed Submit is refused by point, in the sender’s language, and stores nothing', async () => {
   const { org, gate, send } = await setUp();
-  const answers = [{ pointId: 'tyres', value: 'nok', comment: 'Cut' }, { pointId: 'lights', value: 'nok' }, { pointId: 'brakes', value: 'ok' }];
-  const refusal = await refusalOf(send(gate.fill({ answers, driverSig: null }).body, await org.addUser('inspector', { language: 'fr' })));
+  const answers = [
+    { pointId: 'tyres', value: 'nok', comment: 'Cut' },
+    { pointId: 'lights', value: 'nok' },
+    { pointId: 'brakes', value: 'ok' },
+  ];
+  const refusal = await refusalOf(
+    send(gate.fill({ answers, driverSig: null }).body, await org.addUser('inspector', { language: 'fr' })),
+  );
   expect(refusal).toMatchObject({ status: 422, message: 'L’inspection est incomplète.' });
   expect(Object.keys(refusal.fields).sort()).toEqual(['brakes', 'driverSig', 'horn', 'lights', 'tyres']);
-  expect(await refusalOf(send(gate.fill({ templateVersion: 2 }).body))).toMatchObject({ status: 422, code: 'unpublishedTemplate' });
-  expect((await refusalOf(send({ ...gate.fill().body, lat: 91, submittedAt: 'today' }))).fields).toEqual({ lat: 'At most 90', submittedAt: 'Not valid' });
+  expect(await refusalOf(send(gate.fill({ templateVersion: 2 }).body))).toMatchObject({
+    status: 422,
+    code: 'unpublishedTemplate',
+  });
+  expect((await refusalOf(send({ ...gate.fill().body, lat: 91, submittedAt: 'today' }))).fields).toEqual({
+    lat: 'At most 90',
+    submittedAt: 'Not valid',
+  });
   expect(await counts(org)).toEqual([0, 0, 0]);
 });
 
@@ -75,8 +117,14 @@ test('a failure while queueing jobs stores nothing, and spares the inspections w
     if (accepted.some(({ inspectionId }) => inspectionId === bodies[1].id)) throw new Error('No job');
   };
   // A database handle of its own gives this context its own batches.
-  const ctx = { ...server.ctx, db: Object.create(server.ctx.db), jobs: { ...server.ctx.jobs, inspectionsAccepted } };
-  const outcomes = await Promise.allSettled(bodies.map((body) => submitInspection(ctx, org.inspector.caller, body)));
+  const ctx = {
+    ...server.ctx,
+    db: Object.create(server.ctx.db),
+    jobs: { ...server.ctx.jobs, inspectionsAccepted },
+  };
+  const outcomes = await Promise.allSettled(
+    bodies.map((body) => submitInspection(ctx, org.inspector.caller, body)),
+  );
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(await counts(org)).toEqual([2, 2, 2]);
 });
@@ -90,12 +138,20 @@ test('T1: records archived, deleted, moved or republished while the tablet was o
   await api.drivers.remove({ params: gate.driver });
   await api.depots.update({ params: gate.depot, body: { branchId: other.id } });
   const point = { id: 'new', label: { en: 'New' }, type: 'text' } as const;
-  await api.templates.update({ params: gate.template, body: { sections: [{ id: 's', title: { en: 'S' }, points: [point] }] } });
+  await api.templates.update({
+    params: gate.template,
+    body: { sections: [{ id: 's', title: { en: 'S' }, points: [point] }] },
+  });
   await api.templates.publish({ params: gate.template });
 
   expect((await send(body)).result).toBe('pass');
   const report = await api.reports.get({ params: body });
-  expect(report).toMatchObject({ plate: 'AB-123-CD', driverName: gate.driver.fullName, branchId: org.branchId, template: { version: 1, sections: gate.template.sections } });
+  expect(report).toMatchObject({
+    plate: 'AB-123-CD',
+    driverName: gate.driver.fullName,
+    branchId: org.branchId,
+    template: { version: 1, sections: gate.template.sections },
+  });
 });
 
 test('Q8: a tablet whose clock says 1980 cannot hide an expired licence, and both times are kept', async () => {
@@ -105,8 +161,14 @@ test('Q8: a tablet whose clock says 1980 cannot hide an expired licence, and bot
   const { id, result } = await gate.submit({ submittedAt, result: 'pass' });
   expect(result).toBe('passWithRemarks');
   const report = await org.manager.api.reports.get({ params: { id } });
-  expect(report).toMatchObject({ submittedAt, deviceResult: 'pass', findings: [{ pointId: '@licence', foundOnReceipt: true }] });
-  expect((await org.manager.api.reports.list({ query: { from: report.receivedAt.slice(0, 10) } })).items).toHaveLength(1);
+  expect(report).toMatchObject({
+    submittedAt,
+    deviceResult: 'pass',
+    findings: [{ pointId: '@licence', foundOnReceipt: true }],
+  });
+  expect(
+    (await org.manager.api.reports.list({ query: { from: report.receivedAt.slice(0, 10) } })).items,
+  ).toHaveLength(1);
 });
 
 test('two tablets that add the same plate end with one vehicle and both inspections', async () => {
@@ -115,7 +177,10 @@ test('two tablets that add the same plate end with one vehicle and both inspecti
     gate.fill({
       vehicleId: randomUUID(),
       driverId: randomUUID(),
-      facts: factsOf(gate, { vehicle: { ...gate.vehicle, plate, provisional: true }, driver: { ...gate.driver, fullName: 'New Driver', provisional: true } }),
+      facts: factsOf(gate, {
+        vehicle: { ...gate.vehicle, plate, provisional: true },
+        driver: { ...gate.driver, fullName: 'New Driver', provisional: true },
+      }),
     }).body;
   const plates = async () => (await org.manager.api.vehicles.list()).items.map(({ plate }) => plate);
 
@@ -144,14 +209,21 @@ test('a manager sends a disabled author’s work, and the report says so', async
   await send(late.body, org.manager);
   await uploadFiles(org.manager, late);
   const read = (id: string) => org.manager.api.reports.get({ params: { id } });
-  expect(await read(late.body.id)).toMatchObject({ inspectorId: org.inspector.id, inspectorName: 'Test inspector', sentByName: 'Test manager', missingMedia: [] });
+  expect(await read(late.body.id)).toMatchObject({
+    inspectorId: org.inspector.id,
+    inspectorName: 'Test inspector',
+    sentByName: 'Test manager',
+    missingMedia: [],
+  });
   expect((await read(early.id)).sentByName).toBeNull();
 });
 
 test('text is kept as typed, and a character that cannot be stored does not strand the inspection', async () => {
   const { org, gate } = await setUp();
   const { id } = await gate.submit({ comment: `إطار AB-123-CD 🚚 '); <b> \\u0000 \0 \ud83d.` });
-  expect((await org.manager.api.reports.get({ params: { id } })).comment).toBe(`إطار AB-123-CD 🚚 '); <b> \\u0000 \ufffd \ufffd.`);
+  expect((await org.manager.api.reports.get({ params: { id } })).comment).toBe(
+    `إطار AB-123-CD 🚚 '); <b> \\u0000 \ufffd \ufffd.`,
+  );
 });
 
 test('a refusal links to the inspection that follows it, for those who may see that one', async () => {
@@ -159,7 +231,9 @@ test('a refusal links to the inspection that follows it, for those who may see t
   const other = await setUpGate(org, { plate: 'EF-456-GH' });
   const refused = await gate.submit({ nok: ['tyres'] });
   const next = await other.submit({ follows: { kind: 'replacement', inspectionId: refused.id } });
-  expect((await org.manager.api.reports.get({ params: refused })).followedBy).toEqual([{ id: next.id, kind: 'replacement', plate: 'EF-456-GH', result: 'pass' }]);
+  expect((await org.manager.api.reports.get({ params: refused })).followedBy).toEqual([
+    { id: next.id, kind: 'replacement', plate: 'EF-456-GH', result: 'pass' },
+  ]);
   const contact = await org.addUser('carrier', { carrierId: gate.carrier.id });
   expect((await contact.api.reports.get({ params: refused })).followedBy).toEqual([]);
 });
@@ -168,10 +242,16 @@ test('an inspection holds 200 photos and no more', async () => {
   const { gate, send } = await setUp();
   const withPhotos = (length: number) => {
     const { body } = gate.fill();
-    const photos = Array.from({ length }, () => ({ id: randomUUID(), kind: 'photo', sha256: 'a'.repeat(64) }));
+    const photos = Array.from({ length }, () => ({
+      id: randomUUID(),
+      kind: 'photo',
+      sha256: 'a'.repeat(64),
+    }));
     body.answers[0].photoIds = photos.map(({ id }) => id);
     return { ...body, media: [...body.media, ...photos] };
   };
   expect((await send(withPhotos(200))).missingMedia).toHaveLength(202);
-  expect((await refusalOf(send(withPhotos(201)))).fields).toEqual({ media: 'An inspection holds at most 200 photos' });
+  expect((await refusalOf(send(withPhotos(201)))).fields).toEqual({
+    media: 'An inspection holds at most 200 photos',
+  });
 });

@@ -13,12 +13,22 @@ import { storeInspections } from './store-inspections';
 
 // Inspections that arrive together share one read and one commit.
 const batchers = perServer((ctx: ServerContext) => ({
-  read: createBatcher({ run: (citations: Citation[]) => readCited(ctx.db, citations), maxItems: 64, maxRunning: 2 }),
-  store: createBatcher({ run: (batch: InspectionRows[]) => storeInspections(ctx, () => batch), maxItems: 32, maxRunning: 2 }),
+  read: createBatcher({
+    run: (citations: Citation[]) => readCited(ctx.db, citations),
+    maxItems: 64,
+    maxRunning: 2,
+  }),
+  store: createBatcher({
+    run: (batch: InspectionRows[]) => storeInspections(ctx, () => batch),
+    maxItems: 32,
+    maxRunning: 2,
+  }),
 }));
 
 const withSortedKeys = (_key: string, value: unknown) =>
-  value instanceof Object && !Array.isArray(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+  value instanceof Object && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
 
 /** The same for the same content by the same author, whoever sends it and in whatever order its keys come. */
 function hashOf({ facts, sheetRevisions, ...rest }: Submission, authorId: string): string {
@@ -38,16 +48,30 @@ const citesUnlisted = ({ trailerId, facts }: Submission, { vehicle, trailer, dri
   facts !== undefined && (!vehicle || !driver || (trailerId !== null && !trailer));
 
 /** Takes in an inspection. It is durable before this resolves, and the same one again gets the same answer. */
-export async function submitInspection(ctx: ServerContext, sender: Caller, submission: Submission): Promise<Receipt> {
+export async function submitInspection(
+  ctx: ServerContext,
+  sender: Caller,
+  submission: Submission,
+): Promise<Receipt> {
   const { orgId } = sender;
   const authorId = submission.onBehalfOf ?? sender.id;
   if (!worksIn(sender, { orgId, branchId: submission.branchId })) throw notFound('branchId');
-  if (authorId !== sender.id && !isManager(sender)) throw new Refusal(403, 'forbidden', { field: 'onBehalfOf' });
+  if (authorId !== sender.id && !isManager(sender))
+    throw new Refusal(403, 'forbidden', { field: 'onBehalfOf' });
 
-  const arrival = { submission, sender, authorId, requestHash: hashOf(submission, authorId), receivedAt: new Date() };
+  const arrival = {
+    submission,
+    sender,
+    authorId,
+    requestHash: hashOf(submission, authorId),
+    receivedAt: new Date(),
+  };
   const citation = citationOf(submission, orgId, authorId);
   const { read, store } = batchers(ctx);
-  const [cited, template] = await Promise.all([read(citation), publishedTemplate(ctx, submission.templateId, submission.templateVersion)]);
+  const [cited, template] = await Promise.all([
+    read(citation),
+    publishedTemplate(ctx, submission.templateId, submission.templateVersion),
+  ]);
   if (!cited.branch) throw notFound('branchId');
   if (cited.stored) return repeatReceipt(arrival, cited.stored);
 
@@ -61,7 +85,12 @@ export async function submitInspection(ctx: ServerContext, sender: Caller, submi
     });
   } else {
     const rows = rowsOf(judge(arrival, cited, template));
-    if (await store(rows)) return { id: submission.id, result: rows.inspection.result, missingMedia: submission.media.map(({ id }) => id) };
+    if (await store(rows))
+      return {
+        id: submission.id,
+        result: rows.inspection.result,
+        missingMedia: submission.media.map(({ id }) => id),
+      };
   }
   // Either this request or a copy of it has stored the inspection by now.
   return repeatReceipt(arrival, found((await read(citation)).stored));

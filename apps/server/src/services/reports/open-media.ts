@@ -6,7 +6,12 @@ import type { Caller } from '../access/policy';
 import { found, notFound } from '../refusal';
 import { findInspection } from './read-report';
 
-const MIME_TYPES: Partial<Record<string, string>> = { '.jpg': 'image/jpeg', '.png': 'image/png', '.webp': 'image/webp', '.pdf': 'application/pdf' };
+const MIME_TYPES: Partial<Record<string, string>> = {
+  '.jpg': 'image/jpeg',
+  '.png': 'image/png',
+  '.webp': 'image/webp',
+  '.pdf': 'application/pdf',
+};
 
 async function mayRead({ db }: Resources, caller: Caller, path: string): Promise<boolean> {
   const { inspectionId, orgId } = ownerOfPath(path);

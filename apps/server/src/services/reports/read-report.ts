@@ -2,7 +2,12 @@ import type { MediaEntry, Report, ReportSummary } from '@loadgate/shared';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../models/connection';
-import { inspectionContents, inspectionFiles, inspections, reportStates } from '../../models/inspections.table';
+import {
+  inspectionContents,
+  inspectionFiles,
+  inspections,
+  reportStates,
+} from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { loadPublishedTemplate } from '../intake/published-templates';
 import { found } from '../refusal';
@@ -24,7 +29,11 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
   const { inspection, content, state } = row;
   const [template, files, followers] = await Promise.all([
     loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
-    db.select().from(inspectionFiles).where(eq(inspectionFiles.inspectionId, id)).orderBy(inspectionFiles.position),
+    db
+      .select()
+      .from(inspectionFiles)
+      .where(eq(inspectionFiles.inspectionId, id))
+      .orderBy(inspectionFiles.position),
     db
       .select({
         id: inspections.id,
@@ -38,7 +47,9 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
       .orderBy(inspections.effectiveAt),
   ]);
   const filesOf = (kind: MediaEntry['kind']) =>
-    files.filter((file) => file.kind === kind).map(({ id, originalPath, annotatedPath }) => ({ id, originalPath, annotatedPath }));
+    files
+      .filter((file) => file.kind === kind)
+      .map(({ id, originalPath, annotatedPath }) => ({ id, originalPath, annotatedPath }));
 
   return {
     ...summaryOf(inspection),
@@ -56,11 +67,15 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
 /** For jobs, which act for nobody in particular. */
 export const loadReport = (db: Db, id: string) => selectReport(db, id, undefined);
 
-export const readReport = async (db: Db, caller: Caller, id: string) => found(await selectReport(db, id, visibleTo(caller, inspections)));
+export const readReport = async (db: Db, caller: Caller, id: string) =>
+  found(await selectReport(db, id, visibleTo(caller, inspections)));
 
 /** The inspection's own row, if the caller may see it. */
 export async function findInspection(db: Db, caller: Caller, id: string) {
-  const [inspection] = await db.select().from(inspections).where(and(eq(inspections.id, id), visibleTo(caller, inspections)));
+  const [inspection] = await db
+    .select()
+    .from(inspections)
+    .where(and(eq(inspections.id, id), visibleTo(caller, inspections)));
   return inspection;
 }
 

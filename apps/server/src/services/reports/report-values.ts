@@ -13,11 +13,17 @@ export type ReportValue = Owned & { kind: ReportValueKind; value: string; label:
 
 const MOST_CHOICES = 100;
 
-export function reportValue(owner: Owned, kind: ReportValueKind, value: string, label: string | LocalizedText): ReportValue {
+export function reportValue(
+  owner: Owned,
+  kind: ReportValueKind,
+  value: string,
+  label: string | LocalizedText,
+): ReportValue {
   return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
 }
 
-const keyOf = ({ kind, value, branchId, carrierId }: ReportValue) => `${kind} ${branchId} ${carrierId} ${value}`;
+const keyOf = ({ kind, value, branchId, carrierId }: ReportValue) =>
+  `${kind} ${branchId} ${carrierId} ${value}`;
 
 // Nearly every inspection cites values that are already there, and then none is written.
 const savedLabels = perServer(() => new LRUCache<string, string>({ max: 50_000 }));
@@ -42,10 +48,16 @@ export function rememberReportValues(ctx: Resources, values: ReportValue[]) {
   for (const value of values) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
 }
 
-export const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) => and(visibleTo(caller, reportValues), eq(reportValues.kind, kind));
+export const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) =>
+  and(visibleTo(caller, reportValues), eq(reportValues.kind, kind));
 
 /** The newest label of each of these values, or of all. */
-export async function labelsOf(db: Db, caller: Caller, kind: ReportValueKind, values?: string[]): Promise<Map<string, LocalizedText>> {
+export async function labelsOf(
+  db: Db,
+  caller: Caller,
+  kind: ReportValueKind,
+  values?: string[],
+): Promise<Map<string, LocalizedText>> {
   const rows = await db
     .selectDistinctOn([reportValues.value], { value: reportValues.value, label: reportValues.label })
     .from(reportValues)
@@ -54,7 +66,11 @@ export async function labelsOf(db: Db, caller: Caller, kind: ReportValueKind, va
   return new Map(rows.map(({ value, label }) => [value, label]));
 }
 
-export async function listChoices(db: Db, caller: Caller, { filter, search }: QueryOf<Routes['reports']['choices']>) {
+export async function listChoices(
+  db: Db,
+  caller: Caller,
+  { filter, search }: QueryOf<Routes['reports']['choices']>,
+) {
   const wanted = foldText(search.trim());
   const { compare } = new Intl.Collator(caller.language);
   const items = [...(await labelsOf(db, caller, filter))]

@@ -9,7 +9,16 @@ import type { QueryOf } from '../request-types';
 import { summaryOf } from './read-report';
 import { valuesVisibleTo } from './report-values';
 
-const EXACT_FILTERS = ['branchId', 'depotId', 'carrierId', 'driverId', 'productId', 'inspectorId', 'templateId', 'result'] as const;
+const EXACT_FILTERS = [
+  'branchId',
+  'depotId',
+  'carrierId',
+  'driverId',
+  'productId',
+  'inspectorId',
+  'templateId',
+  'result',
+] as const;
 const FEW_PLATES = 100;
 
 /**
@@ -26,7 +35,11 @@ async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | u
     .limit(FEW_PLATES + 1);
   const keys = plates.map(({ key }) => key);
   const columns = [inspections.plateKey, inspections.trailerPlateKey];
-  return or(...columns.map((column) => (keys.length > FEW_PLATES ? sql`strpos(${column}, ${part}) > 0` : inArray(column, keys))));
+  return or(
+    ...columns.map((column) =>
+      keys.length > FEW_PLATES ? sql`strpos(${column}, ${part}) > 0` : inArray(column, keys),
+    ),
+  );
 }
 
 /** Days are the branch's own. The wider bounds on the instant let the index that gives the order skip to the period. */
@@ -38,11 +51,21 @@ function inPeriod({ day, effectiveAt }: typeof inspections | typeof nokPoints, {
   );
 }
 
-export async function searchReports(db: Db, caller: Caller, query: QueryOf<Routes['reports']['list']>): Promise<Page<ReportSummary>> {
+export async function searchReports(
+  db: Db,
+  caller: Caller,
+  query: QueryOf<Routes['reports']['list']>,
+): Promise<Page<ReportSummary>> {
   const { pointId, vehicleId, plate } = query;
   // With a point, its own index drives the search.
   const [ordered, id] = pointId ? [nokPoints, nokPoints.inspectionId] : [inspections, inspections.id];
-  const paging = keyset(query, { by: [[ordered.effectiveAt, 'timestamptz'], [id, 'uuid']], descending: true });
+  const paging = keyset(query, {
+    by: [
+      [ordered.effectiveAt, 'timestamptz'],
+      [id, 'uuid'],
+    ],
+    descending: true,
+  });
   const conditions = and(
     visibleTo(caller, inspections),
     ...EXACT_FILTERS.map((name) => matching(inspections[name], query[name])),
@@ -64,6 +87,12 @@ export async function searchReports(db: Db, caller: Caller, query: QueryOf<Route
         ),
       )
     : all;
-  const rows = await source.where(conditions).orderBy(...paging.orderBy).limit(paging.limit);
-  return paging.page(rows.map(({ inspection }) => summaryOf(inspection)), (report) => [report.effectiveAt, report.id]);
+  const rows = await source
+    .where(conditions)
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(
+    rows.map(({ inspection }) => summaryOf(inspection)),
+    (report) => [report.effectiveAt, report.id],
+  );
 }
