@@ -173,6 +173,8 @@ export function createDevice(platform: Platform) {
     sheetFiles: sheetFiles.store,
     sheetRevisions: kits.sheetRevisions,
     files: platform.files,
+    /** For what other features keep, under folders of their own, which nothing here removes. */
+    records: context.records,
     start: () => background.attempt(start()),
     sync,
     resume,

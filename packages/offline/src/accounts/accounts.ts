@@ -7,7 +7,7 @@ import {
   type TokenStore,
   type Transport,
 } from '@loadgate/shared';
-import { readJson } from '../storage/json';
+import { parseStored } from '../storage/json';
 import { createStoredMap } from '../storage/stored-map';
 import type { Context } from '../tasks';
 import type { Settings } from './settings';
@@ -40,21 +40,29 @@ export function createAccounts(
   const { secrets, background } = context;
   const stored = createStoredMap<Account>(context, 'account');
   const apis = new Map<string, LoadgateApi>();
-  // A full disk must not stop uploads, which are how it empties.
-  const unwrittenTokens = new Map<string, Tokens>();
+  /** Tokens that could not be stored, and the stored text that they stand in for. */
+  const unwrittenTokens = new Map<string, { tokens: Tokens; over: string | null }>();
 
   const update = (id: string, changes: Partial<Account>) =>
     stored.change(id, (account) => ({ ...account, ...changes }));
-  const heldTokens = async (id: string) =>
-    unwrittenTokens.get(id) ?? readJson<Tokens>(secrets, tokensKey(id));
   const publicApi = (address: string) => createApi(transportTo(address));
 
-  async function keepTokens(id: string, { accessToken, refreshToken }: Tokens) {
-    const tokens = { accessToken, refreshToken };
-    unwrittenTokens.set(id, tokens);
-    await background.attempt(
-      secrets.set(tokensKey(id), JSON.stringify(tokens)).then(() => unwrittenTokens.delete(id)),
-    );
+  async function heldTokens(id: string): Promise<Tokens | null> {
+    const text = await secrets.get(tokensKey(id));
+    const unwritten = unwrittenTokens.get(id);
+    if (unwritten?.over === text) return unwritten.tokens;
+    return text === null ? null : parseStored<Tokens>(text);
+  }
+
+  /** A full disk must not stop uploads, which are how it empties: `fallback` then serves until a restart. */
+  async function keepTokens(id: string, tokens: Tokens, fallback = tokens) {
+    try {
+      await secrets.set(tokensKey(id), JSON.stringify(tokens));
+      unwrittenTokens.delete(id);
+    } catch (error) {
+      background.note(error);
+      unwrittenTokens.set(id, { tokens: fallback, over: await secrets.get(tokensKey(id)) });
+    }
   }
 
   function dropTokens(id: string) {
@@ -89,7 +97,11 @@ export function createAccounts(
       if (!tokens) await end(id, 'expired');
       return tokens;
     },
-    write: (tokens) => keepTokens(id, tokens),
+    async write(tokens) {
+      // The stored refresh token holds only until its successor is used, so an unstored one never is.
+      const { refreshToken } = (await heldTokens(id)) ?? tokens;
+      await keepTokens(id, tokens, { ...tokens, refreshToken });
+    },
     refused: (error) => end(id, error.code === 'accountDisabled' ? 'disabled' : 'expired'),
   });
 
