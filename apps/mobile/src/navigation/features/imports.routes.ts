@@ -1,8 +1,14 @@
-import type { MasterKind } from '@loadgate/shared';
+import { MANAGERS, type MasterKind } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
 export type ImportsParams = {
-Import: { kind: MasterKind };
+  Import: { kind: MasterKind };
 };
 
-export const importsRoutes: ScreenTable<ImportsParams> = {};
+export const importsRoutes: ScreenTable<ImportsParams> = {
+  Import: {
+    path: 'import/:kind',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/ImportScreen').ImportScreen,
+  },
+};

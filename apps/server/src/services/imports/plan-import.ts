@@ -11,7 +11,7 @@ import {
 import type { RecordWrite } from '../master-data/record-writer';
 import { forEachPaced } from '../pacing';
 import type { Table, TableRow } from '../tables/table';
-import { checkRecord } from './check-record';
+import { checkRow } from './check-row';
 import type { Directory } from './directory';
 import { importFields } from './fields';
 import { headingMatcher } from './headings';
@@ -105,7 +105,7 @@ export async function planImport(
     }
     if (before && isEmpty(changed) && !trailerPlate && !driverName) return [];
 
-    const checked = checkRecord(kind, { ...stored, ...changed }, changed, t);
+    const checked = checkRow(kind, { ...stored, ...changed }, changed, t);
     if (Array.isArray(checked)) return checked;
     const id = before?.id ?? randomUUID();
     accepted.push({ row: row.number, id, fields: checked, before });

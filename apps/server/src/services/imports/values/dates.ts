@@ -35,16 +35,15 @@ function dayOf(yearText = '', month: string | number = '', day = ''): string | n
   return isReal && year >= 1900 ? date.toISOString().slice(0, 10) : null;
 }
 
+// Each may follow a weekday.
+const NAMED_MONTH_FORMS = [
+  /^(?:\p{L}+\.?,? )?(?<name>\p{L}+)[ ./-]+(?<day>\d\d?)(?:st|nd|rd|th)?[ ,/-]+(?<year>\d{4}|\d\d)$/u,
+  /^(?:\p{L}+\.?,? )?(?<day>\d\d?)(?:st|nd|rd|th|er)?[ ./-]*(?:of )?(?<name>\p{L}+(?: \p{L}+)?)[ .,/-]*(?<year>\d{4}|\d\d)$/u,
+  /^(?<year>\d{4})[ ./-]+(?<name>\p{L}+)[ ./-]+(?<day>\d\d?)$/u,
+];
+
 function readNamedMonth(text: string): string | null {
-  const match =
-    /^(?:\p{L}+\.?,? )?(?<day>\d\d?)(?:st|nd|rd|th|er)?[ ./-]*(?:of )?(?<name>\p{L}+(?: \p{L}+)?)[ .,/-]*(?<year>\d{4}|\d\d)$/u.exec(
-      text,
-    ) ??
-    /^(?:\p{L}+\.?,? )?(?<name>\p{L}+)[ ./-]+(?<day>\d\d?)(?:st|nd|rd|th)?[ ,/-]+(?<year>\d{4}|\d\d)$/u.exec(
-      text,
-    ) ??
-    /^(?<year>\d{4})[ ./-]+(?<name>\p{L}+)[ ./-]+(?<day>\d\d?)$/u.exec(text);
-  const { year, name, day } = match?.groups ?? {};
+  const { year, name, day } = NAMED_MONTH_FORMS.map((form) => form.exec(text)).find(Boolean)?.groups ?? {};
   return name ? dayOf(year, monthNamed(name), day) : null;
 }
 
@@ -53,7 +52,6 @@ function readUnambiguous(text: string): string | null {
     /^(\d{4})[ ./-](\d\d?)[ ./-](\d\d?)$/.exec(text) ?? /^(20[2-9]\d)(\d\d)(\d\d)$/.exec(text);
   if (yearFirst) return dayOf(yearFirst[1], yearFirst[2], yearFirst[3]);
   const serial = Number(/^(\d{5})(?:[.,]\d+)?$/.exec(text)?.[1]);
-  // 31227 may also be 3/12/27 that lost its zero; as a count of days it is long past, which is the safe reading.
   if (serial >= SERIALS.min && serial <= SERIALS.max)
     return new Date(SPREADSHEET_EPOCH + serial * DAY_MS).toISOString().slice(0, 10);
   return readNamedMonth(text);

@@ -5,6 +5,7 @@ import {
   type FieldsOf,
   type MasterKind,
   RECORD_FIELDS,
+  recordProblems,
   type Translate,
 } from '@loadgate/shared';
 import { quoted } from './import-field';
@@ -14,7 +15,7 @@ import { isPlaceholder } from './values/words';
 const IDENTIFYING = ['plate', 'name', 'fullName', 'licenceNo'] as const;
 
 /** Holds a row to the rules of the form, and fills in what a new record leaves out. */
-export function checkRecord(
+export function checkRow(
   kind: MasterKind,
   record: AnyFields,
   changed: AnyFields,
@@ -26,11 +27,8 @@ export function checkRecord(
     if (typeof value === 'string' && isPlaceholder(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
   }
-  if ((typeof record.lat === 'number') !== (typeof record.lng === 'number')) {
-    faults.push({
-      field: typeof record.lat === 'number' ? 'lng' : 'lat',
-      message: () => t('field.custom.halfPosition'),
-    });
+  for (const { path, key } of recordProblems({ lat: null, lng: null, ...record })) {
+    faults.push({ field: String(path[0]), message: () => t(`field.custom.${key}`) });
   }
 
   const schema = RECORD_FIELDS[kind];

@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, RowGroup, Stack, Text } from '../common';
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 50;
+
+interface ShortListProps<Item> {
+  items: readonly Item[];
+  /** Gives each row its key. */
+  render: (item: Item, index: number) => ReactNode;
+  /** Shown at the end, when the server sent only some. */
+  cutNote?: string | false;
+  testID?: string;
+}
+
+/** The first few rows of a list that may be very long, and more on request. */
+export function ShortList<Item>({ items, render, cutNote, testID }: ShortListProps<Item>) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_ROWS);
+  return (
+    <Stack gap="xs" testID={testID}>
+      <RowGroup>{items.slice(0, shown).map(render)}</RowGroup>
+      {shown < items.length ? (
+        <Button
+          variant="text"
+          icon="chevron-down"
+          label={t('imports.showMore')}
+          onPress={() => setShown(shown + MORE_ROWS)}
+        />
+      ) : (
+        !!cutNote && (
+          <Text variant="meta" color="muted" align="center">
+            {cutNote}
+          </Text>
+        )
+      )}
+    </Stack>
+  );
+}
