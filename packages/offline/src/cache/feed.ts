@@ -155,7 +155,7 @@ export function createFeed(
         const since = head.cursor;
         const page = await fetchPage(since);
         head = await exclusively(async () => {
-          const current = await startingPoint();
+          const current = await (since === undefined ? startingPoint() : catchUp());
           // Another tab moved the cache on, or it was cleared: this page no longer follows from it.
           if (current.cursor !== since) return current;
           more = page.hasMore;

@@ -106,6 +106,8 @@ export function createOutbox(context: Context, { settings, accounts, drafts, kit
 
   async function commit(id: string, inspection: StoredInspection, { template, sheets }: Draft) {
     try {
+      // Without its author on record, no one could send it.
+      await accounts.stored.save(inspection.authorId);
       if (template) await kits.keep(inspection.kitId, { template, sheets });
       await records.set(inspectionKey(id), JSON.stringify(inspection));
     } catch (cause) {

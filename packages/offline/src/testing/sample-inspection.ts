@@ -36,6 +36,7 @@ export async function fillDraft(
     inspectorSig: await drafts.addMedia(id, 'signature', sampleImage('inspector')),
     driverSig: await drafts.addMedia(id, 'signature', sampleImage('driver')),
   });
+  await drafts.save(id);
   return id;
 }
 

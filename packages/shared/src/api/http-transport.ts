@@ -46,7 +46,10 @@ function fileOf(response: AxiosResponse<string | ArrayBuffer>): FileReply {
   if (response.status === 202) {
     throw new ApiError(202, { code: 'notReady', message: '', details: { reply: jsonOf(response) } });
   }
-  if (typeof response.data === 'string' || ['', 'text/html', 'text/plain'].includes(mimeType)) {
+  if (
+    typeof response.data === 'string' ||
+    ['', 'text/html', 'text/plain', 'application/json'].includes(mimeType)
+  ) {
     throw new NetworkError('The reply is a page, not a file');
   }
   return { bytes: new Uint8Array(response.data), mimeType };
