@@ -1,5 +1,6 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { installStarterTemplate } from '../services/starter-templates/install-starter-template';
 import {
   listTemplates,
   listTemplateSummaries,
@@ -40,5 +41,8 @@ export function addTemplateRoutes(app: FastifyInstance) {
   );
   implement(app, library.duplicate, ({ caller, params, body }) =>
     duplicateTemplate(db, caller, params.id, body.name),
+  );
+  implement(app, library.installStarter, ({ ctx, caller, params }) =>
+    installStarterTemplate(ctx, caller, params.starter),
   );
 }

@@ -31,6 +31,9 @@ export function patched<Item extends object>(item: Item, patch: Partial<Item>): 
 export const sectionOfPoint = (sections: readonly Section[], pointId: string) =>
   sections.find(({ points }) => points.some(({ id }) => id === pointId));
 
+export const findPoint = (sections: readonly Section[], pointId: string) =>
+  sectionOfPoint(sections, pointId)?.points.find(({ id }) => id === pointId);
+
 /** At the end where `afterId` is not among the items. */
 function insertAfter<Item extends { id: string }>(items: readonly Item[], added: Item[], afterId?: string) {
   const index = items.findIndex(({ id }) => id === afterId) + 1 || items.length;
@@ -81,7 +84,7 @@ export const addPoints = (
 
 /** Puts a point at this index of a section, its own or another. */
 export function placePoint(sections: readonly Section[], pointId: string, sectionId: string, index: number) {
-  const point = templatePoints(sections).find(({ id }) => id === pointId);
+  const point = findPoint(sections, pointId);
   if (!point || !sections.some(({ id }) => id === sectionId)) return [...sections];
   return removePoint(sections, pointId).map((section) =>
     section.id === sectionId

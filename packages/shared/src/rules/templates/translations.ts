@@ -1,7 +1,7 @@
 import type { LocalizedText } from '../../types/common.types';
 import type { Point, Section } from '../../types/template.types';
 import { isBlank } from '../text';
-import { changePoint, changeSection } from './editing';
+import { changePoint, changeSection, findPoint } from './editing';
 import { templatePlaces, type TemplatePlace } from './outline';
 import { hasNoText } from './publishing-checks';
 
@@ -47,6 +47,16 @@ export function templateTexts(sections: readonly Section[]): TemplateText[] {
   );
 }
 
+/** What a text that was listed earlier says now. */
+export function currentTemplateText(sections: readonly Section[], entry: TemplateText) {
+  const section = sections.find(({ id }) => id === entry.section.id);
+  const point = entry.point && findPoint(sections, entry.point.id);
+  if (!section) return undefined;
+  return slotsOf({ section, point }).find(
+    ([role, , index = 0]) => role === entry.role && index === entry.index,
+  )?.[1];
+}
+
 /** Missing, empty or only spaces in this language, while another has something to translate. */
 export const lacksTranslation = (text: LocalizedText, language: string) =>
   isBlank(text[language]) && !hasNoText(text);
@@ -82,6 +92,6 @@ export function changeTemplateText(sections: readonly Section[], entry: Template
       section.id,
       role === 'title' ? { title: text } : { repeat: { kind: 'manual', itemLabel: text } },
     );
-  const current = templatePlaces(sections).find((place) => place.point?.id === point.id)?.point;
+  const current = findPoint(sections, point.id);
   return changePoint(sections, point.id, current ? pointPatch(current, entry, text) : {});
 }
