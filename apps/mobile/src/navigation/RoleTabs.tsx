@@ -40,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role="tab" feedback="fade"
             aria-selected={current}
             onPress={() => navigation.navigate(name)}
             testID={`nav-${testName(name)}`}

@@ -1,12 +1,12 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import type { Space } from '../../theme';
 import { Row } from './Layout';
 
 interface ColumnsProps {
   children: ReactNode;
   /** The narrowest that a column may be before it wraps to a line of its own. */
-  min?: number;
+  min?: DimensionValue;
   gap?: Space;
 }
 

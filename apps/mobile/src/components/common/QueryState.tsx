@@ -1,3 +1,4 @@
+import { ApiError } from '@loadgate/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage, isUnreachable } from './api-failure';
@@ -5,6 +6,9 @@ import { EmptyState, LoadingState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
+  if (error instanceof ApiError && error.status === 404) {
+    return <EmptyState testID="error-state" icon="file-search-outline" title={t('ui.absent.title')} message={t('ui.absent.message')} />;
+  }
   const offline = isUnreachable(error);
   return (
     <EmptyState

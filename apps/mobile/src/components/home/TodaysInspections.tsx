@@ -6,8 +6,6 @@ import { useSession, useToday } from '../../stores';
 import { Badge, Card, ListRow, ResultBadge, Row, RowGroup, Section, Text } from '../common';
 import type { TodaysInspection, useTodaysInspections } from './useTodaysInspections';
 
-const MOST_SHOWN = 12;
-
 const stateLooks = {
   synced: { word: 'synced', tone: 'neutral', icon: 'cloud-check-outline' },
   waiting: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
@@ -19,9 +17,11 @@ const stateLooks = {
 
 export function TodaysInspections({
   today,
+  most,
   onSeeAll,
 }: {
   today: ReturnType<typeof useTodaysInspections>;
+  most: number;
   onSeeAll: () => void;
 }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function TodaysInspections({
     <Section
       title={t('home.today')}
       testID="todays-inspections"
-      action={inspections.length > MOST_SHOWN ? { label: t('home.seeAll'), onPress: onSeeAll } : undefined}
+      action={inspections.length > most ? { label: t('home.seeAll'), onPress: onSeeAll } : undefined}
     >
       {inspections.length === 0 ? (
         <Card>
@@ -38,7 +38,7 @@ export function TodaysInspections({
         </Card>
       ) : (
         <RowGroup>
-          {inspections.slice(0, MOST_SHOWN).map((inspection) => (
+          {inspections.slice(0, most).map((inspection) => (
             <InspectionRow key={inspection.id} {...inspection} />
           ))}
         </RowGroup>

@@ -1,7 +1,7 @@
 import type { InspectionResult } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { device, useLocalInspections, useSession, useToday, useUser } from '../../stores';
+import { device, useLocalInspections, useOnline, useSession, useToday, useUser } from '../../stores';
 
 export interface TodaysInspection {
   id: string;
@@ -20,6 +20,7 @@ export function useTodaysInspections() {
   const today = useToday();
   const isCarrier = useUser().role === 'carrier';
   const branchId = useSession((session) => (isCarrier ? undefined : session.activeBranch?.id));
+  const online = useOnline();
   const local = useLocalInspections();
   const { data, isPending } = useQuery({
     queryKey: ['reports', 'today', today, branchId],
@@ -46,8 +47,8 @@ export function useTodaysInspections() {
       inspections,
       count: madeToday.size,
       hasMore: !!data?.nextCursor,
-      loading: isPending,
+      loading: isPending && online,
       filters: { from: today, to: today, ...(branchId && { branchId }) },
     };
-  }, [data, local, today, branchId, isPending]);
+  }, [data, local, today, branchId, isPending, online]);
 }

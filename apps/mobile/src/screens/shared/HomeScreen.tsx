@@ -15,6 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../navigation/navigation-ref';
 import { usePendingCount, useSession, useUser } from '../../stores';
+import { useBreakpoint } from '../../theme';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const inspects = STAFF.includes(useUser().role);
   const branch = useSession((session) => session.activeBranch);
+  const phone = useBreakpoint() === 'phone';
   const pending = usePendingCount();
   const openAlerts = useOpenAlertCount();
   const today = useTodaysInspections();
@@ -37,7 +39,7 @@ export function HomeScreen() {
 
   return (
     <Screen testID="home-screen" title={t('nav.Home')} header={<HomeHeader />} width="list">
-      <Columns min={400} gap="lg">
+      <Columns min={phone ? '100%' : 320} gap="lg">
         <Stack gap="lg">
           {inspects && !branch && (
             <Callout tone="warning" title={t('home.noBranch.title')} message={t('home.noBranch.message')} />
@@ -78,10 +80,13 @@ export function HomeScreen() {
               />
             </Stack>
           </Row>
-          {focused && <Drafts />}
-          <TodaysInspections today={today} onSeeAll={seeToday} />
+          {!phone && <Shortcuts />}
         </Stack>
-        <Shortcuts />
+        <Stack gap="lg">
+          {focused && <Drafts />}
+          <TodaysInspections today={today} most={phone ? 5 : 12} onSeeAll={seeToday} />
+          {phone && <Shortcuts />}
+        </Stack>
       </Columns>
     </Screen>
   );
