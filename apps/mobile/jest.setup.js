@@ -20,3 +20,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100, 100),
   };
 });
+// The Android date picker asks for its native modules as it loads.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}

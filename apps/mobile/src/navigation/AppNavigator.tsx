@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertListener } from '../components/alerts/AlertListener';
 import { ScreenBanner } from '../components/common';
+import { SyncBanner } from '../components/sync/SyncBanner';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSession } from '../stores';
@@ -19,7 +20,7 @@ import type { RootParams } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();
 const documentTitle = { formatter: () => 'Loadgate' };
-const banner = null;
+const banner = <SyncBanner />;
 
 /** Sign-in and the first choice of branch leave the address alone, so that a link still leads to its page after them. */
 export function AppNavigator() {

@@ -8,6 +8,7 @@ import { useOnline, usePendingCount, useSession, useUser } from '../../stores';
 import { contentWidth, makeStyles, radius, space, target } from '../../theme';
 import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { Icon, IconButton, Row, Text, Touchable, type IconName } from '../common';
+import { SyncBanner } from '../sync/SyncBanner';
 
 export function HomeHeader() {
   const { t } = useTranslation();
@@ -27,58 +28,65 @@ export function HomeHeader() {
   ];
 
   return (
-    <View style={[styles.header, { paddingTop: top + space.sm }]}>
-      <View style={styles.column}>
-        <Row gap="none">
-          <Text
-            variant="title"
-            color="onSolid"
-            role="heading"
-            aria-level={1}
-            numberOfLines={2}
-            style={styles.greeting}
-          >
-            {t('home.greeting', { name: user.displayName })}
-          </Text>
-          {inspects && (
-            <IconButton
-              icon="account-switch-outline"
+    <>
+      <View style={[styles.header, { paddingTop: top + space.sm }]}>
+        <View style={styles.column}>
+          <Row gap="none">
+            <Text
+              variant="title"
               color="onSolid"
-              label={t('settings.switchUser')}
-              onPress={() => navigation.navigate('SwitchUser')}
-              testID="home-switch-user"
+              role="heading"
+              aria-level={1}
+              numberOfLines={2}
+              style={styles.greeting}
+            >
+              {t('home.greeting', { name: user.displayName })}
+            </Text>
+            {inspects && (
+              <IconButton
+                icon="account-switch-outline"
+                color="onSolid"
+                label={t('settings.switchUser')}
+                onPress={() => navigation.navigate('SwitchUser')}
+                testID="home-switch-user"
+              />
+            )}
+            <IconButton
+              icon="bell-outline"
+              color="onSolid"
+              count={openAlerts}
+              label={t('nav.Alerts')}
+              onPress={() => goToTab('Alerts')}
+              testID="home-bell"
             />
-          )}
-          <IconButton
-            icon="bell-outline"
-            color="onSolid"
-            count={openAlerts}
-            label={t('nav.Alerts')}
-            onPress={() => goToTab('Alerts')}
-            testID="home-bell"
-          />
-        </Row>
-        <Row wrap>
-          {inspects && branch && (
+          </Row>
+          <Row wrap>
+            {inspects && branch && (
+              <Pill
+                icon="office-building-outline"
+                label={branch.name}
+                chevron={hasChoice}
+                onPress={hasChoice ? () => navigation.navigate('BranchPicker') : undefined}
+                testID="home-branch"
+              />
+            )}
             <Pill
-              icon="office-building-outline"
-              label={branch.name}
-              chevron={hasChoice}
-              onPress={hasChoice ? () => navigation.navigate('BranchPicker') : undefined}
-              testID="home-branch"
+              icon={
+                online ? (pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline') : 'cloud-off-outline'
+              }
+              label={connection.filter(Boolean).join(' · ')}
+              onPress={inspects ? () => navigation.navigate('SyncStatus') : undefined}
+              testID="home-sync-status"
             />
-          )}
-          <Pill
-            icon={
-              online ? (pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline') : 'cloud-off-outline'
-            }
-            label={connection.filter(Boolean).join(' · ')}
-            onPress={inspects ? () => navigation.navigate('SyncStatus') : undefined}
-            testID="home-sync-status"
-          />
-        </Row>
+          </Row>
+        </View>
       </View>
-    </View>
+      <View style={styles.column}>
+        <View style={styles.banner}>
+          <SyncBanner />
+        </View>
+      </View>
+    </>
   );
 }
 
@@ -118,6 +126,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.xs,
     paddingHorizontal: space.lg,
   },
+  banner: { marginTop: space.sm, borderRadius: radius.card, overflow: 'hidden' },
   greeting: { flex: 1 },
   pill: {
     flexDirection: 'row',

@@ -38,7 +38,7 @@ export function HomeScreen() {
     });
 
   return (
-    <Screen testID="home-screen" title={t('nav.Home')} header={<HomeHeader />} width="list">
+    <Screen testID="home-screen" title={t('nav.Home')} header={<HomeHeader />} banner={false} width="list">
       <Columns min={phone ? '100%' : 320} gap="lg">
         <Stack gap="lg">
           {inspects && !branch && (
