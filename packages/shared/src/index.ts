@@ -23,6 +23,7 @@ export * from './rules/numbers';
 export * from './rules/plates';
 export * from './rules/record-findings';
 export * from './rules/record-merge';
+export * from './rules/record-rebase';
 export * from './rules/records';
 export * from './rules/repeats';
 export * from './rules/results';

@@ -25,9 +25,11 @@ export function addMasterDataRoutes(app: FastifyInstance) {
   for (const kind of RECORD_KINDS) {
     const { list, create, get, update, remove } = routes[kind];
     implement<ListRoute>(app, list, ({ caller, query }) => listRecords(db, caller, kind, query));
-    implement(app, create, ({ caller, body }) => createRecord(db, caller, kind, body));
+    implement(app, create, ({ caller, body }) => createRecord(app.ctx, caller, kind, body));
     implement(app, get, ({ caller, params }) => readRecord(db, caller, kind, params.id));
-    implement(app, update, ({ caller, params, body }) => updateRecord(db, caller, kind, params.id, body));
+    implement(app, update, ({ caller, params, body }) =>
+      updateRecord(app.ctx, caller, kind, params.id, body),
+    );
     implement(app, remove, ({ caller, params }) => removeRecord(db, caller, kind, params.id));
   }
 

@@ -13,6 +13,13 @@ import { foldText, localize } from './text';
 export const TOWED_TYPES: readonly VehicleType[] = ['trailer', 'tanker'];
 export const LICENCE_WARNING_DAYS = 30;
 
+/** The fields by which one record cites another. */
+export const RECORD_LINKS = [
+  { field: 'carrierId', kind: 'carriers' },
+  { field: 'usualTrailerId', kind: 'vehicles' },
+  { field: 'usualDriverId', kind: 'drivers' },
+] as const;
+
 // Object.keys forgets that the keys are the schema's.
 export const fieldNamesOf = (kind: RecordKind) => Object.keys(RECORD_FIELDS[kind].shape) as RecordField[];
 
@@ -60,3 +67,7 @@ export function recordProblems({ lat, lng, name, documents = [] }: AnyFields): R
   });
   return problems;
 }
+
+/** One side of a set of changes, as fields. */
+export const sideOf = (changes: FieldChanges, side: 'from' | 'to'): AnyFields =>
+  Object.fromEntries(Object.entries(changes).map(([field, values]) => [field, values[side]]));

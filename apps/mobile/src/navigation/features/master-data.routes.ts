@@ -1,8 +1,46 @@
-import type { MasterKind } from '@loadgate/shared';
+import { MANAGERS, type DueState, type MasterKind, type RecordKind } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
 export type MasterDataParams = {
-MasterData: { kind?: MasterKind } | undefined;
+  /** Without a kind, the overview of them all. */
+  MasterData: { kind?: RecordKind } | undefined;
+  Record: { kind: RecordKind; id: string };
+  /** Without an id, adds a record. */
+  RecordForm: { kind: RecordKind; id?: string };
+  RecordMerge: { kind: MasterKind; id: string; intoId?: string };
+  DueDocuments: { state?: DueState } | undefined;
+  ProvisionalRecords: undefined;
 };
 
-export const masterDataRoutes: ScreenTable<MasterDataParams> = {};
+export const masterDataRoutes: ScreenTable<MasterDataParams> = {
+  MasterData: {
+    path: 'master-data/:kind?',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/MasterDataScreen').MasterDataScreen,
+  },
+  Record: {
+    path: 'master-data/:kind/:id',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/RecordScreen').RecordScreen,
+  },
+  RecordForm: {
+    path: 'edit-record/:kind/:id?',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/RecordFormScreen').RecordFormScreen,
+  },
+  RecordMerge: {
+    path: 'master-data/:kind/:id/merge',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/RecordMergeScreen').RecordMergeScreen,
+  },
+  DueDocuments: {
+    path: 'due-documents',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/DueDocumentsScreen').DueDocumentsScreen,
+  },
+  ProvisionalRecords: {
+    path: 'added-at-the-gate',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/ProvisionalRecordsScreen').ProvisionalRecordsScreen,
+  },
+};

@@ -9,24 +9,26 @@ import {
   type RecordOf,
 } from '@loadgate/shared';
 import { and } from 'drizzle-orm';
+import type { Resources } from '../../context';
 import type { Db } from '../../models/connection';
 import type { Caller } from '../access/policy';
 import { notFound, Refusal } from '../refusal';
 import { changeAs, readRecord, visibleRecords } from './record-access';
 import { requireCurrent } from './record-changes';
-import { checkRecord } from './record-checks';
+import { checkRecord, requireScans } from './record-checks';
 import { countUses } from './record-links';
 import { isOneOf, selectRecords, tableOf } from './record-store';
 import { rewrite, writeRecords, type RecordWrite } from './record-writer';
 
-export function createRecord<Kind extends RecordKind>(
-  db: Db,
+export async function createRecord<Kind extends RecordKind>(
+  { db, media }: Resources,
   caller: Caller,
   kind: Kind,
   fields: FieldsOf<Kind> & { id?: string },
 ): Promise<RecordOf[Kind]> {
   const id = fields.id ?? randomUUID();
   const write: RecordWrite<Kind> = { id, fields };
+  await requireScans(media, caller.orgId, write.fields);
   return changeAs(db, caller, async (change) => {
     await checkRecord(change.tx, caller, id, write.fields);
     await writeRecords(change, kind, [write], 'edit');
@@ -34,13 +36,14 @@ export function createRecord<Kind extends RecordKind>(
   });
 }
 
-export function updateRecord<Kind extends RecordKind>(
-  db: Db,
+export async function updateRecord<Kind extends RecordKind>(
+  { db, media }: Resources,
   caller: Caller,
   kind: Kind,
   id: string,
   patch: AnyFields & { revision?: number },
 ): Promise<RecordOf[Kind]> {
+  await requireScans(media, caller.orgId, patch);
   return changeAs(db, caller, async (change) => {
     const before = await readRecord(change.tx, caller, kind, id);
     await requireCurrent(change.tx, kind, before, patch.revision);

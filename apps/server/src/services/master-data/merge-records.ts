@@ -1,6 +1,7 @@
 import {
   mergeRecords,
   RECORD_FIELDS,
+  RECORD_LINKS,
   recordName,
   type AnyFields,
   type MasterKind,
@@ -13,12 +14,12 @@ import { Refusal } from '../refusal';
 import { moveReports } from './move-reports';
 import { changeAs, readRecord } from './record-access';
 import { requireCurrent } from './record-changes';
-import { citing, HOLDER_KINDS, LINKS } from './record-links';
+import { citing, HOLDER_KINDS } from './record-links';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { rewrite, writeRecords, type Change } from './record-writer';
 
 async function moveLinks(change: Change, kind: MasterKind, fromId: string, toId: string) {
-  const link = LINKS.find((candidate) => candidate.kind === kind);
+  const link = RECORD_LINKS.find((candidate) => candidate.kind === kind);
   if (!link) return;
   for (const holderKind of HOLDER_KINDS) {
     const cites = citing(holderKind, kind, fromId);

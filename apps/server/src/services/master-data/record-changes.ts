@@ -1,4 +1,4 @@
-import type { AnyFields, FieldChanges, MasterRecord, RecordKind, Routes } from '@loadgate/shared';
+import { sideOf, type FieldChanges, type MasterRecord, type RecordKind, type Routes } from '@loadgate/shared';
 import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
@@ -21,9 +21,6 @@ const selectChanges = (db: Db) =>
 const changesOf = (kind: RecordKind, id: string) =>
   and(eq(recordChanges.recordId, id), eq(recordChanges.kind, kind));
 
-const side = (changed: FieldChanges, end: 'from' | 'to'): AnyFields =>
-  Object.fromEntries(Object.entries(changed).map(([field, values]) => [field, values[end]]));
-
 export async function listChanges(
   db: Db,
   caller: Caller,
@@ -36,7 +33,7 @@ export async function listChanges(
     .where(and(changesOf(kind, id), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
-  const cited = rows.flatMap((row) => [side(row.changes, 'from'), side(row.changes, 'to')]);
+  const cited = rows.flatMap((row) => [sideOf(row.changes, 'from'), sideOf(row.changes, 'to')]);
   const items = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
   return { ...paging.page(items, (row) => [row.revision]), names: await namesCitedBy(db, caller, cited) };
 }

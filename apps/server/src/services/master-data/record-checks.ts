@@ -1,10 +1,11 @@
 import { plateKey, recordProblems, type AnyFields, type RecordKind } from '@loadgate/shared';
 import { and, eq, ne } from 'drizzle-orm';
+import type { MediaStore } from '../../adapters/media-store';
 import type { Db } from '../../models/connection';
 import { vehicles } from '../../models/master-data.table';
-import { ownerOfPath } from '../access/media-paths';
 import { requireBranch, type Caller } from '../access/policy';
 import { Refusal, unknownReference } from '../refusal';
+import { isLibraryFile } from '../sheets/library-files';
 import { citationsOf } from './record-links';
 import { isOneOf, liveIn, selectRecords, tableOf } from './record-store';
 
@@ -47,15 +48,19 @@ async function requireCited(tx: Db, orgId: string, fields: AnyFields) {
   }
 }
 
+/** Asked before the transaction, which must not wait for the media store. */
+export async function requireScans(media: MediaStore, orgId: string, { documents = [] }: AnyFields) {
+  for (const [index, { scanPath }] of documents.entries()) {
+    if (scanPath && !(await isLibraryFile(media, orgId, scanPath)))
+      throw breaks(`documents.${index}.scanPath`, 'scanUnknown');
+  }
+}
+
 /** Refuses a record that breaks a rule, cites what is not the organisation's, or takes another's plate. */
 export async function checkRecord(tx: Db, caller: Caller, id: string, fields: AnyFields) {
   const [problem] = recordProblems(fields);
   if (problem) throw breaks(problem.path.join('.'), problem.key);
   if (fields.plate && fields.usualTrailerId === id) throw breaks('usualTrailerId', 'ownTrailer');
-  fields.documents?.forEach(({ scanPath }, index) => {
-    if (scanPath && ownerOfPath(scanPath).orgId !== caller.orgId)
-      throw breaks(`documents.${index}.scanPath`, 'scanUnknown');
-  });
   if (fields.branchId) await requireBranch(tx, caller, fields.branchId);
   await requireCited(tx, caller.orgId, fields);
   if (fields.plate) await requireFreePlate(tx, caller.orgId, id, fields.plate);

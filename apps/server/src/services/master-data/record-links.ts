@@ -1,4 +1,11 @@
-import type { AnyFields, MasterKind, Names, RecordKind, RecordUses } from '@loadgate/shared';
+import {
+  RECORD_LINKS,
+  type AnyFields,
+  type MasterKind,
+  type Names,
+  type RecordKind,
+  type RecordUses,
+} from '@loadgate/shared';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { branches, users } from '../../models/accounts.table';
@@ -7,13 +14,6 @@ import { inspections } from '../../models/inspections.table';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
 import { branchesOf, type Caller } from '../access/policy';
 import { columnOf, isOneOf, liveIn, tableOf } from './record-store';
-
-/** The fields by which one record cites another. */
-export const LINKS = [
-  { field: 'carrierId', kind: 'carriers' },
-  { field: 'usualTrailerId', kind: 'vehicles' },
-  { field: 'usualDriverId', kind: 'drivers' },
-] as const;
 
 export const HOLDER_KINDS = ['vehicles', 'drivers', 'carriers'] as const;
 
@@ -28,7 +28,7 @@ export const INSPECTION_LINKS: Record<MasterKind, PgColumn[]> = {
 
 export function citationsOf(fields: AnyFields): { path: string; kind: RecordKind; id: string }[] {
   return [
-    ...LINKS.flatMap(({ field, kind }) => {
+    ...RECORD_LINKS.flatMap(({ field, kind }) => {
       const id = fields[field];
       return id ? { path: field, kind, id } : [];
     }),
@@ -44,7 +44,7 @@ export function citationsOf(fields: AnyFields): { path: string; kind: RecordKind
 export function citing(holderKind: RecordKind, kind: RecordKind, id: string): SQL | undefined {
   if (kind === 'documentTypes')
     return sql`${columnOf(holderKind, 'documents')} @> ${JSON.stringify([{ typeId: id }])}::text::jsonb`;
-  const link = LINKS.find((candidate) => candidate.kind === kind);
+  const link = RECORD_LINKS.find((candidate) => candidate.kind === kind);
   const column = link && columnOf(holderKind, link.field);
   return column && eq(column, id);
 }

@@ -1,0 +1,136 @@
+import { changedFields, hasField, type AnyFields, type RecordKind } from '@loadgate/shared';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import {
+  Button,
+  Callout,
+  Card,
+  Columns,
+  FormError,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  toast,
+  useUnsavedGuard,
+} from '../../common';
+import { KINDS } from '../record-kinds';
+import { recordOptions, type StoredRecord } from '../record-queries';
+import { useRecordChanges } from '../useRecordChanges';
+import { useRecordWording } from '../useRecordWording';
+import { ConflictNotice } from './ConflictNotice';
+import { DepotPosition } from './DepotPosition';
+import { DocumentInputs } from './DocumentInputs';
+import { RecordInput } from './RecordInput';
+import { useRecordForm, type PlateHolder } from './useRecordForm';
+
+/** Adds a record, or changes the one given. */
+export function RecordForm({ kind, record }: { kind: RecordKind; record?: StoredRecord }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queries = useQueryClient();
+  const wording = useRecordWording();
+  const { refresh } = useRecordChanges();
+  const [uploads, setUploads] = useState(0);
+  const scroll = useRef<ScrollView>(null);
+
+  const { form, save, conflict, plateHolder, saved } = useRecordForm(kind, record, (stored) => {
+    queries.setQueryData(recordOptions(kind, stored.id).queryKey, stored);
+    refresh();
+    toast(t('records.done.saved', { what: wording.name(stored) }));
+    allowLeave();
+    navigation.goBack();
+  });
+  const dirty = useWatch({
+    control: form.control,
+    compute: (values: AnyFields) => Object.keys(changedFields(kind, saved, values)).length > 0,
+  });
+  const allowLeave = useUnsavedGuard(dirty);
+
+  useEffect(() => {
+    if (conflict || plateHolder) scroll.current?.scrollTo({ y: 0 });
+  }, [conflict, plateHolder]);
+
+  return (
+    <Screen
+      testID="record-form"
+      title={record ? wording.name(record) : t(`records.kind.${kind}.add`)}
+      subtitle={record && t(`records.kind.${kind}.one`)}
+      scrollRef={scroll}
+      footer={
+        <Stack grow gap="sm">
+          {!plateHolder && <FormError control={form.control} />}
+          <Button
+            testID="save-record"
+            label={t('ui.save')}
+            disabled={uploads > 0}
+            loading={form.formState.isSubmitting}
+            onPress={save}
+          />
+        </Stack>
+      }
+    >
+      {conflict && <ConflictNotice kind={kind} conflict={conflict} form={form} />}
+      {plateHolder && <PlateHolderNotice holder={plateHolder} />}
+      {KINDS[kind].groups.map(({ title, rows }) => (
+        <Section key={title} title={t(`records.form.${title}`)}>
+          <Card>
+            {(title === 'usual' || title === 'position') && (
+              <Text variant="meta" color="muted">
+                {t(`records.hint.${title}`)}
+              </Text>
+            )}
+            {rows.map((row) => (
+              <Columns key={row[0]} min={220}>
+                {row.map((name) => (
+                  <RecordInput
+                    key={name}
+                    kind={kind}
+                    recordId={record?.id}
+                    control={form.control}
+                    name={name}
+                  />
+                ))}
+              </Columns>
+            ))}
+            {title === 'position' && <DepotPosition form={form} />}
+          </Card>
+        </Section>
+      ))}
+      {hasField(kind, 'documents') && (
+        <DocumentInputs
+          kind={kind}
+          form={form}
+          onBusy={(busy) => setUploads((count) => count + (busy ? 1 : -1))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** The other vehicle opens above the form, which keeps what was typed. */
+function PlateHolderNotice({ holder: { id, plate, archived } }: { holder: PlateHolder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { apply } = useRecordChanges();
+  const name = useRecordWording().name({ plate });
+  async function open() {
+    if (archived && !(await apply('vehicles', { action: 'restore', ids: [id] }, name))) return;
+    navigation.dispatch(StackActions.push('Record', { kind: 'vehicles', id }));
+  }
+  return (
+    <Callout
+      tone="warning"
+      message={t(archived ? 'records.form.plateArchived' : 'records.form.plateHeld', { plate: name })}
+      action={{
+        label: t(archived ? 'records.form.restoreHolder' : 'records.form.openHolder'),
+        onPress: open,
+        testID: 'plate-holder',
+      }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { positionOf, type RecordKind } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PositionMap } from '../../../device/map/PositionMap';
+import { space } from '../../../theme';
+import { Card, Fact, Section } from '../../common';
+import { KINDS } from '../record-kinds';
+import { useRecordNames, type StoredRecord } from '../record-queries';
+import { useRecordWording } from '../useRecordWording';
+
+export function RecordFacts({ kind, record }: { kind: RecordKind; record: StoredRecord }) {
+  const { t } = useTranslation();
+  const wording = useRecordWording();
+  const names = useRecordNames([record]);
+  const { groups, heading } = KINDS[kind];
+  const position = positionOf({ lat: record.lat ?? null, lng: record.lng ?? null });
+  const fields = groups
+    .filter(({ title }) => title !== 'position' || !position)
+    .flatMap(({ rows }) => rows.flat())
+    .filter((field) => field !== heading);
+  return (
+    <Section title={t('records.form.details')} testID="record-facts">
+      <Card>
+        <View style={styles.grid}>
+          {fields.map((field) => (
+            <View key={field} style={[styles.cell, Array.isArray(record[field]) && styles.wide]}>
+              <Fact label={wording.label(field)} value={wording.value(record, field, names)} />
+            </View>
+          ))}
+        </View>
+        {position && <PositionMap position={position} label={t('records.form.position')} />}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  cell: { width: '50%', paddingEnd: space.sm },
+  wide: { width: '100%' },
+});

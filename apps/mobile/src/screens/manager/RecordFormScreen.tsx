@@ -1,0 +1,14 @@
+import { recordKindSchema } from '@loadgate/shared';
+import { RecordForm } from '../../components/master-data/form/RecordForm';
+import { RecordGate, RecordGone } from '../../components/master-data/RecordGate';
+import type { ScreenProps } from '../../navigation/types';
+
+export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>) {
+  const { kind, id } = route.params;
+  if (!id) return recordKindSchema.safeParse(kind).success ? <RecordForm kind={kind} /> : <RecordGone />;
+  return (
+    <RecordGate keep kind={kind} id={id}>
+      {(record) => <RecordForm key={id} kind={kind} record={record} />}
+    </RecordGate>
+  );
+}
