@@ -15,7 +15,7 @@ const FOLDER = 'sheets';
 export const SHEET_LIST = 'sheet-files';
 
 /** A media path names its content, so a file that is here is never out of date, and one copy serves everyone. */
-export const sheetFilePath = (mediaPath: string) => `${FOLDER}/${mediaPath.replaceAll('/', '+')}`;
+export const sheetFilePath = (mediaPath: string) => `${FOLDER}/${mediaPath.replaceAll('/', '.')}`;
 const listKey = (userId: string) => `${CACHE}/${userId}/${SHEET_LIST}`;
 
 export function countReadySheets(sheets: readonly Sheet[], held: ReadonlySet<string>) {

@@ -1,0 +1,55 @@
+import { createTestTablet } from '@loadgate/offline/testing';
+import { addSampleFleet } from '@loadgate/shared/testing';
+import type { TestServer } from '../test-server';
+import { chanceFrom } from './chance';
+import { faultyLink } from './faulty-link';
+
+/** What the person at the tablet did and was told, kept apart from all that the code under test stores. */
+export interface Entered {
+  authorId: string;
+  site: object;
+  /** The highest comment that was reported as saved. */
+  savedComment: number;
+  /** `unsure`: the app died, or said that it had failed, before it answered. */
+  fate: 'draft' | 'unsure' | 'submitted' | 'discarded';
+  /** One for each time that Submit was pressed. */
+  submissions: { result: string; comment: string; files: Record<string, (Uint8Array | undefined)[]> }[];
+}
+
+export type World = Awaited<ReturnType<typeof createWorld>>;
+
+export async function createWorld(server: TestServer, seed: number, count: (event: string) => void) {
+  const chance = chanceFrom(seed);
+  const org = await server.createOrg();
+  const fleet = await addSampleFleet(org.manager.api, org.branchId);
+  const people = [org.inspector, await org.addUser('inspector'), org.manager];
+  const sites = [1, 2].map((number) => {
+    const link = faultyLink(server.url, chanceFrom(seed * 3 + number), count);
+    return { link, tablet: createTestTablet(link.transport), tabs: [] };
+  });
+  for (const { tablet, tabs } of sites) {
+    tabs.push(await tablet.open());
+    await tablet.signIn(chance.pick(people));
+    await tablet.device.pins.set('1234');
+  }
+  return {
+    chance,
+    count,
+    org,
+    fleet,
+    people,
+    sites,
+    disabled: new Set<string>(),
+    entered: new Map<string, Entered>(),
+    /** The bytes behind each stored file's hash. */
+    images: new Map<string, Uint8Array>(),
+    /** Master data as the manager's saves returned it. */
+    records: {
+      vehicles: new Map([[fleet.vehicle.id, fleet.vehicle]]),
+      drivers: new Map([[fleet.driver.id, fleet.driver]]),
+      templates: new Map([[fleet.template.id, fleet.template]]),
+      sheets: new Map(),
+    },
+    serial: 0,
+  };
+}
