@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 // This module sits one folder below the server's root, both as source (src/) and inside the bundle (dist/).
@@ -12,6 +13,7 @@ export const paths = {
   webApp: existsSync(fromRoot('web')) ? fromRoot('web') : fromRoot('../mobile/dist/web'),
   /** Fonts, layouts and other files kept under the server's `assets` folder. */
   asset: (name: string) => fromRoot(`assets/${name}`),
+  packageFile: (specifier: string) => createRequire(import.meta.url).resolve(specifier),
   /** A worker thread's entry, named by its path under `src` without the extension. */
   worker: (name: string) => fromRoot(isSource ? `src/${name}.ts` : `dist/${name.split('/').at(-1)}.js`),
 };

@@ -1,0 +1,28 @@
+import workerpool from 'workerpool';
+import { paths } from '../paths';
+import type { TypesetterTasks } from './typesetter.worker';
+
+const GIVE_UP_AFTER_MS = 5 * 60_000;
+
+export type Typesetter = ReturnType<typeof createTypesetter>;
+
+/** Typst blocks while it works and is native code, so it gets a process of its own, started on first use. */
+export function createTypesetter() {
+  const script = paths.worker('adapters/typesetter.worker');
+  const pool = workerpool.pool(script, {
+    workerType: 'process',
+    maxWorkers: 1,
+    forkOpts: { serialization: 'advanced', execArgv: script.endsWith('.ts') ? ['--import', 'tsx'] : [] },
+  });
+  const task =
+    <Name extends keyof TypesetterTasks>(name: Name) =>
+    async (...args: Parameters<TypesetterTasks[Name]>) =>
+      // The pool passes on whatever the worker returns, untyped.
+      (await pool.exec(name, args).timeout(GIVE_UP_AFTER_MS)) as Awaited<ReturnType<TypesetterTasks[Name]>>;
+
+  return {
+    shrink: task('shrink'),
+    typeset: task('typeset'),
+    close: async () => void (await pool.terminate(true)),
+  };
+}

@@ -1,0 +1,120 @@
+import http2 from 'node:http2';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { readSettings } from '../config';
+import { mailSettingsSchema } from '../adapters/mailer';
+import { pushSettingsSchema } from '../adapters/push/push-settings';
+import { devices } from '../models/accounts.table';
+import { createTestDatabase, setUpGate, startTestServer } from '../testing';
+import { startMailMock, startPushMocks } from '../testing/notice-mocks';
+
+let database, mail, push, server, trust;
+const start = async () =>
+  (server = await startTestServer({
+    ...database.env,
+    ...mail.settings,
+    ...push.settings,
+    PUBLIC_URL: 'https://gate.example',
+  }));
+const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 100 });
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  mail = await startMailMock();
+  push = await startPushMocks(database.env.DATA_DIR);
+  const { connect } = http2;
+  trust = vi
+    .spyOn(http2, 'connect')
+    .mockImplementation((url, options) => connect(url, { ...options, ca: push.certificate }));
+  await start();
+});
+
+afterAll(async () => {
+  await server.close();
+  trust.mockRestore();
+  mail.close();
+  push.close();
+  await database.drop();
+});
+
+test("a refusal is pushed once to the branch's managers and the carrier's users, and dead tokens are dropped", async () => {
+  const org = await server.createOrg();
+  const [gate, other] = [await setUpGate(org), await setUpGate(org, { plate: 'OTHER' })];
+  const register = async (user, platform, token) =>
+    (await user).api.devices.register({ body: { platform, token } });
+  const signedOut = await org.addUser('manager');
+  await register(org.manager, 'ios', 'aa01');
+  await register(
+    org.addUser('carrier', { carrierId: gate.carrier.id, language: 'fr' }),
+    'android',
+    'carrier',
+  );
+  await register(org.addUser('manager'), 'ios', 'dead01');
+  await register(org.addUser('manager'), 'android', 'dead02');
+  await register(org.addUser('carrier', { carrierId: other.carrier.id }), 'android', 'other-carrier');
+  await register(org.addUser('manager', { branchIds: [] }), 'android', 'other-branch');
+  await register(org.inspector, 'android', 'inspector');
+  await register(signedOut, 'android', 'signed-out');
+  await server.api.auth.logout({ body: { refreshToken: signedOut.refreshToken } });
+  push.fcmFailures = 1;
+
+  const { id } = await gate.submit({ nok: ['tyres'] });
+
+  await eventually(async () => {
+    const tokens = (await server.ctx.db.select().from(devices)).map(({ token }) => token);
+    expect(tokens.sort()).toEqual(['aa01', 'carrier', 'inspector', 'other-branch', 'other-carrier']);
+    expect(push.google).toMatchObject([
+      {
+        url: '/v1/projects/gate/messages:send',
+        token: 'carrier',
+        data: { inspectionId: id },
+        notification: { title: 'Véhicule refusé : AB-123-CD', body: expect.stringContaining('Pneus') },
+      },
+    ]);
+  });
+  expect(push.apple).toMatchObject([
+    {
+      token: 'aa01',
+      headers: {
+        'apns-topic': 'example.gate',
+        'apns-push-type': 'alert',
+        authorization: expect.stringMatching(/^bearer /i),
+      },
+      body: { aps: { alert: { title: 'Vehicle refused: AB-123-CD' } }, body: { inspectionId: id } },
+    },
+  ]);
+});
+
+test('mail outlasts a mail server that is down and a restart, and comments stay text', async () => {
+  const org = await server.createOrg();
+  const gate = await setUpGate(org, { plate: 'M\r\nBcc: x@test.example' });
+  mail.down = true;
+  const { id } = await gate.submit({ nok: ['lights'], comment: '<script>alert(1)</script>' });
+  expect((await org.manager.api.alerts.list()).items).toMatchObject([{ inspectionId: id }]);
+  await eventually(() => expect(mail.refusals).toBeGreaterThan(0));
+
+  await server.close();
+  mail.down = false;
+  await start();
+
+  const ofThisAlert = () => mail.received.filter(({ source }) => source.includes('Faulty lights'));
+  await eventually(() => expect(ofThisAlert()).toMatchObject([{ to: ['dispatch@carrier.example'] }]));
+  const [headers, ...body] = ofThisAlert()[0].source.replaceAll('=\r\n', '').split('\r\n\r\n');
+  expect(headers).toMatch(/^Content-Type: text\/plain/m);
+  expect(headers).not.toMatch(/^Bcc/im);
+  expect(body).toEqual(
+    expect.arrayContaining([
+      '<script>alert(1)</script>',
+      expect.stringContaining(`https://gate.example/app/reports/${id}`),
+    ]),
+  );
+});
+
+test('half-made settings are refused by name', () => {
+  expect(() => readSettings(mailSettingsSchema, { SMTP_URL: 'smtp://127.0.0.1' })).toThrow('MAIL_FROM');
+  expect(() => readSettings(pushSettingsSchema, { ...push.settings, APNS_TEAM_ID: '' })).toThrow(
+    'APNS_TEAM_ID',
+  );
+  expect(() =>
+    readSettings(pushSettingsSchema, { FCM_SERVICE_ACCOUNT_FILE: push.settings.APNS_KEY_FILE }),
+  ).toThrow('FCM_SERVICE_ACCOUNT_FILE');
+});

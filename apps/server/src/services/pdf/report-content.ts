@@ -1,0 +1,121 @@
+import {
+  answerText,
+  checkTitle,
+  evaluateInspection,
+  findingDetail,
+  findingTitle,
+  formatInstant,
+  inOwnDirection,
+  instanceText,
+  isRightToLeft,
+  localize,
+  positionText,
+  readerFor,
+  reportDetails,
+  reportNotes,
+  requirementText,
+  signatureIdOf,
+  type Check,
+  type Report,
+  type ReportFile,
+} from '@loadgate/shared';
+
+export interface Picture {
+  /** In the media store; null for a file that never arrived. */
+  path: string | null;
+  caption: string;
+}
+
+const RESULT_TONES = { pass: 'ok', passWithRemarks: 'remark', fail: 'nok' } as const;
+
+/** Typst breaks lines only between words, so a very long one would run off the page. */
+const breakable = (text: string) =>
+  text.replace(/\S{40}(?=\S)/gu, (word) => word.replace(/.{20}/gu, '$&\u200b'));
+
+/** Everything that `assets/report.typ` sets, worded in the inspector's language. */
+export function reportContent(report: Report) {
+  const [language = 'en', ...fallbacks] = report.languages;
+  const reader = readerFor(language, ...fallbacks);
+  const { t, languages } = reader;
+  const set = (text: string) => inOwnDirection(breakable(text), isRightToLeft(language));
+  const line = (...parts: (string | null | undefined)[]) =>
+    parts.flatMap((part) => (part ? [set(part)] : [])).join(' · ');
+  const { groups, checks } = evaluateInspection(report);
+
+  const picture = (files: ReportFile[], id: string | null, caption: string): Picture => {
+    const file = files.find((candidate) => candidate.id === id);
+    return { path: file?.annotatedPath ?? file?.originalPath ?? null, caption };
+  };
+  const answerRow = (check: Check) => ({
+    label: set(localize(check.point.label, languages)),
+    requirement: line(
+      check.point.critical ? t('finding.critical') : '',
+      requirementText(check.point, reader),
+      check.point.legalReference,
+    ),
+    value:
+      check.point.type === 'okNokNa' || check.verdict === 'na'
+        ? set(check.answer.comment)
+        : set(answerText(check, reader)),
+    comment: check.point.type === 'okNokNa' || check.verdict === 'na' ? '' : set(check.answer.comment),
+    verdict: t(`verdict.${check.verdict ?? 'na'}`),
+    tone: check.verdict ?? 'na',
+  });
+
+  return {
+    language,
+    documentTitle: `${t('reportText.title')} ${report.plate}`,
+    title: t('reportText.title'),
+    footer: line(report.plate, report.id),
+    tone: RESULT_TONES[report.result],
+    result: t(`result.${report.result}`),
+    subject: line(
+      report.plate,
+      report.trailerPlate,
+      report.carrierName,
+      formatInstant(report.submittedAt, language, report.timezone),
+    ),
+    notes: reportNotes(report, reader).map(set),
+    headings: Object.fromEntries(
+      (['findings', 'details', 'comment', 'answers', 'photos', 'signatures', 'page'] as const).map((name) => [
+        name,
+        t(`reportText.${name}`),
+      ]),
+    ),
+    noFindings: t('reportText.noFindings'),
+    findings: report.findings.map((finding) => ({
+      tone: finding.critical ? 'nok' : 'remark',
+      severity: t(finding.critical ? 'finding.critical' : 'finding.remark'),
+      title: set(findingTitle(finding, reader)),
+      lines: [set(findingDetail(finding, reader)), finding.foundOnReceipt ? t('finding.foundOnReceipt') : ''],
+    })),
+    details: [
+      ...reportDetails(report, reader),
+      { label: t('reportText.position'), value: positionText(report, reader) },
+    ].map(({ label, value }) => ({ label, value: set(value) })),
+    comment: set(report.comment.trim()),
+    groups: groups.map(({ section, instance, checks: rows }) => ({
+      title: line(localize(section.title, languages), instance && instanceText(instance, reader)),
+      rows: rows.map(answerRow),
+    })),
+    photos: checks.flatMap((check) =>
+      [...new Set(check.answer.photoIds)].map((id) =>
+        picture(report.photos, id, set(checkTitle(check, reader))),
+      ),
+    ),
+    signatures: [
+      picture(report.signatures, report.inspectorSig, line(t('reportText.inspector'), report.inspectorName)),
+      picture(report.signatures, report.driverSig, line(t('holder.driver'), report.driverName)),
+      ...checks
+        .filter(signatureIdOf)
+        .map((check) =>
+          picture(
+            report.signatures,
+            signatureIdOf(check),
+            line(checkTitle(check, reader), check.answer.signerName),
+          ),
+        ),
+    ],
+    absences: { neverReceived: t('reportText.neverReceived'), unreadable: t('reportText.unreadable') },
+  };
+}

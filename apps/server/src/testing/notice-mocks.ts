@@ -1,0 +1,99 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { createSecureServer } from 'node:http2';
+import { join } from 'node:path';
+import { json, text } from 'node:stream/consumers';
+import { generate } from 'selfsigned';
+import { SMTPServer } from 'smtp-server';
+
+// Stand-ins on loopback. Those for APNs and FCM follow the vendors' documented replies; they cannot prove the real ones.
+
+const pem = { type: 'pkcs8', format: 'pem' } as const;
+
+async function listening(server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `127.0.0.1:${server.address().port}`;
+}
+
+export async function startMailMock() {
+  const mock = { down: false, refusals: 0, received: [] as { to: string[]; source: string }[] };
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect(_session, done) {
+      if (mock.down) mock.refusals++;
+      done(mock.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : undefined);
+    },
+    async onData(stream, { envelope }, done) {
+      mock.received.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+      done();
+    },
+  }).on('error', () => undefined);
+  const settings = { SMTP_URL: `smtp://${await listening(server.server)}`, MAIL_FROM: 'gate@test.example' };
+  return Object.assign(mock, { settings, close: () => server.close() });
+}
+
+/** A token that starts with `dead` is refused as unregistered. */
+export async function startPushMocks(folder: string) {
+  const tls = await generate([{ name: 'commonName', value: '127.0.0.1' }], {
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+  });
+  const mock = { certificate: tls.cert, fcmFailures: 0, apple: [], google: [] };
+
+  const apns = createSecureServer({ key: tls.private, cert: tls.cert }, async (request, reply) => {
+    const token = request.url.replace('/3/device/', '');
+    const body = await json(request);
+    if (token.startsWith('dead')) return reply.writeHead(410).end('{"reason":"Unregistered","timestamp":1}');
+    mock.apple.push({ token, headers: request.headers, body });
+    reply.end();
+  });
+
+  const fcm = createServer(async (request, reply) => {
+    const body = await text(request);
+    const answer = (status, content) =>
+      reply.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(content));
+    const refuse = (code, errorCode) =>
+      answer(code, {
+        error: {
+          code,
+          details: [{ '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode }],
+        },
+      });
+    if (request.url === '/token')
+      return answer(body.includes('jwt-bearer') ? 200 : 400, { access_token: 'granted', expires_in: 3600 });
+    if (request.headers.authorization !== 'Bearer granted') return refuse(401, 'THIRD_PARTY_AUTH_ERROR');
+    const { message } = JSON.parse(body);
+    if (message.token.startsWith('dead')) return refuse(404, 'UNREGISTERED');
+    if (mock.fcmFailures-- > 0) return refuse(503, 'UNAVAILABLE');
+    mock.google.push({ url: request.url, ...message });
+    answer(200, { name: 'projects/gate/messages/1' });
+  });
+
+  const settings = {
+    APNS_URL: `https://${await listening(apns)}`,
+    APNS_KEY_FILE: join(folder, 'apns.p8'),
+    APNS_KEY_ID: 'KEY',
+    APNS_TEAM_ID: 'TEAM',
+    APNS_BUNDLE_ID: 'example.gate',
+    FCM_URL: `http://${await listening(fcm)}`,
+    FCM_SERVICE_ACCOUNT_FILE: join(folder, 'fcm.json'),
+  };
+  await writeFile(
+    settings.APNS_KEY_FILE,
+    generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export(pem),
+  );
+  await writeFile(
+    settings.FCM_SERVICE_ACCOUNT_FILE,
+    JSON.stringify({
+      project_id: 'gate',
+      client_email: 'gate@test.example',
+      private_key: tls.private,
+      token_uri: `${settings.FCM_URL}/token`,
+    }),
+  );
+  return Object.assign(mock, { settings, close: () => [apns, fcm].forEach((server) => server.close()) });
+}
