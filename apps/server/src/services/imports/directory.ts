@@ -19,8 +19,8 @@ import { cleanText } from '../tables/table';
 
 const PAGE_ROWS = 2000;
 
-/** A stored name may hold what the table reader leaves out of a cell. */
-export const keyOfName = (name: string) => nameKey(cleanText(name));
+/** The same for "Acme S.A." and "ACME SA". A stored name may also hold what the reader leaves out of a cell. */
+export const keyOfName = (name: string) => nameKey(cleanText(name).replace(/[.,](?!\d)/g, ''));
 /** A licence number is compared as a plate is. */
 export const keyOfCode = (code: string) => plateKey(code) || code;
 

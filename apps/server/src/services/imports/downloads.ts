@@ -62,7 +62,12 @@ export function rejectedRows(ctx: Resources, request: ImportRequest) {
       );
       rows.push([row.number, reasons.join(' · '), ...row.cells]);
     });
-    const headings = [t('imports.rejected.row'), t('imports.rejected.problem'), ...table.columns];
+    // Only the file's own headings, so that a row with too many values is still refused until it is fixed.
+    const headings = [
+      t('imports.rejected.row'),
+      t('imports.rejected.problem'),
+      ...table.columns.slice(0, table.headerLength),
+    ];
     return asFile(table.format, {
       title: t('imports.rejected.title'),
       columns: headings.map((heading) => ({ heading })),

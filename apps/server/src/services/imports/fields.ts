@@ -5,7 +5,6 @@ import {
   inEveryLanguage,
   localize,
   type MasterKind,
-  nameKey,
   recordName,
   type Translate,
   VEHICLE_TYPES,
@@ -94,7 +93,9 @@ function fieldRules(directory: Directory, interview: Interview): Record<FieldId,
   }));
   const branchChoices = branches.map(({ id, name }) => ({ value: id, label: name }));
   function branchNamed(cell: Cell) {
-    const named = branches.filter(({ id, name }) => id === cell || keyOfName(name) === nameKey(String(cell)));
+    const named = branches.filter(
+      ({ id, name }) => id === cell || keyOfName(name) === keyOfName(String(cell)),
+    );
     return named.length === 1 ? named[0]?.id : undefined;
   }
   const readPosition: ImportField['reader'] =

@@ -15,7 +15,7 @@ const DOCUMENT_PREFIX = 'document:';
 
 /** The same for "DUPONT Jean" and "Jean Dupont". */
 export const wordsOfName = (name: string) =>
-  keyOfName(name)
+  keyOfName(name.replace(/[.,]/g, ' '))
     .split(/[\s,.-]+/)
     .filter(Boolean)
     .sort();

@@ -79,8 +79,6 @@ export async function planImport(
     if (!hasKeyColumn) return [{ field: keyField, message: () => t('imports.problem.noKeyColumn') }];
     const { values: read, faults } = readRow(row);
     const { record: before, fault, warning } = match(read, row.number);
-    if (faults.length > 0 || fault)
-      return faults.length > 0 ? faults : [fault].filter((each) => each !== undefined);
     // A carrier or a depot may really be called Total, so for those only the last row is suspect.
     if (
       !before &&
@@ -88,6 +86,8 @@ export async function planImport(
     ) {
       return [{ field: '', message: () => t('imports.problem.totals') }];
     }
+    if (faults.length > 0) return faults;
+    if (fault) return [fault];
 
     const stored: AnyFields = before ?? {};
     const values = before ? read : { ...defaults, ...read };

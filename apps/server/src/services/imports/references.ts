@@ -19,9 +19,13 @@ export async function carrierFinder({ carriers }: Directory, t: Translate) {
   const drafts = new Map<string, RecordWrite<'carriers'>>();
   const keys = new Map<string, string>();
 
-  function choose(namesakes: Carrier[], presentId: string | undefined) {
-    const likely = namesakes.length > 1 ? namesakes.filter(({ active }) => active) : namesakes;
-    return namesakes.find(({ id }) => id === presentId) ?? (likely.length === 1 ? likely[0] : undefined);
+  function choose(namesakes: Carrier[], name: string, presentId: string | undefined) {
+    const narrowings = [
+      namesakes,
+      namesakes.filter((each) => each.name === name),
+      namesakes.filter(({ active }) => active),
+    ];
+    return namesakes.find(({ id }) => id === presentId) ?? narrowings.find(({ length }) => length === 1)?.[0];
   }
 
   function find(name: string, presentId?: string): string | Fault {
@@ -30,7 +34,7 @@ export async function carrierFinder({ carriers }: Directory, t: Translate) {
     const namesakes = stored.get(key);
     if (namesakes)
       return (
-        choose(namesakes, presentId)?.id ??
+        choose(namesakes, name, presentId)?.id ??
         (() => t('imports.problem.severalCarriers', { name: quoted(name) }))
       );
     const known = drafts.get(key) ?? carriers.get(key);

@@ -43,5 +43,12 @@ export async function readTable(bytes: Buffer, { isHeading, sheet, headerRow }: 
     // A workbook's cells cannot slip sideways.
     if (format === 'csv' && row.cells.length > header.length) row.overflows = true;
   }
-  return { ...content, format, columns: nameColumns(header.cells, width), headerRow: header.number, rows };
+  return {
+    ...content,
+    format,
+    columns: nameColumns(header.cells, width),
+    headerRow: header.number,
+    headerLength: header.length,
+    rows,
+  };
 }

@@ -20,6 +20,8 @@ export interface Table {
   /** Unique. A repeated heading is numbered, and a missing one is its column's letter in brackets. */
   columns: string[];
   headerRow: number;
+  /** How many of the columns the header row itself reaches. */
+  headerLength: number;
   /** Those below the headings that hold anything. */
   rows: TableRow[];
   /** The workbook's visible sheets, and the one that was read. */

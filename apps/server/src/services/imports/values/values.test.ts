@@ -135,12 +135,18 @@ it('reads words as people write them, and leaves the doubtful ones unread', () =
     undefined,
     undefined,
   ]);
-  expect(['UN 1203', '81', 'NA1993'].map(readUnNumber)).toEqual(['1203', '0081', 'NA1993']);
+  expect(['UN 1203', '81', '1,202', '1 830', 'NA1993'].map(readUnNumber)).toEqual([
+    '1203',
+    '0081',
+    '1202',
+    '1830',
+    'NA1993',
+  ]);
   expect(readEmails('Ann Lee <Ann@a.example>; b@a.example / ann@a.example')).toEqual([
     'ann@a.example',
     'b@a.example',
   ]);
-  expect(['N/A', '—', 'NONE', 'N-1'].map(isPlaceholder)).toEqual([true, true, true, false]);
+  expect(['N/A', '—', 'NONE', '```', 'N-1'].map(isPlaceholder)).toEqual([true, true, true, true, false]);
 });
 
 it('gives only real days and finite numbers, whatever the cell', () => {

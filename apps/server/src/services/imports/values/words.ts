@@ -9,6 +9,7 @@ import {
 } from '@loadgate/shared';
 import { headingKey, readYesNo, vocabulary } from '../../tables/cell-words';
 import type { Cell } from '../../tables/table';
+import { readNumber } from './numbers';
 
 /** What an export writes, whatever its language, followed by what people write. */
 const withOwn = (label: (t: Translate) => string, others: string) =>
@@ -46,20 +47,18 @@ const notDangerous = vocabulary<HazardClass>([
 
 /** `Class 3`, `6,1`, `1.4S`, and `3 (6.1)`, whose first class is the main one. */
 export function readHazardClass(cell: Cell): HazardClass | undefined {
-  const match = /^[\p{L} .:]*(\d)(?:[.,](\d))?(?:[A-S]?$| ?[(+]| -| \p{L}{4})/u.exec(
-    latinDigits(String(cell).normalize('NFKC')),
-  );
+  const text = latinDigits(String(readNumber(cell).point ?? cell).normalize('NFKC'));
+  const match = /^[\p{L} .:]*(\d)(?:[.,](\d))?(?:[A-S]?$| ?[(+]| -| \p{L}{4})/u.exec(text);
   const number = match && (match[2] && match[2] !== '0' ? `${match[1]}.${match[2]}` : match[1]);
   return HAZARD_CLASSES.find((known) => known === number) ?? notDangerous(cell);
 }
 
 /** Four digits, with the zeros that a spreadsheet drops. Other codes, such as NA1993, stay as written. */
 export function readUnNumber(text: string): string {
-  return (
-    /^(?:UN|ONU)?[ -]*(\d{1,4})(?:[.,]0+)?$/i
-      .exec(latinDigits(text.normalize('NFKC')))?.[1]
-      ?.padStart(4, '0') ?? text
+  const number = Object.values(readNumber(text.replace(/^(UN|ONU)[ -]*/i, ''))).find(
+    (value) => value !== null && Number.isInteger(value) && value > 0 && value < 10_000,
   );
+  return number ? String(number).padStart(4, '0') : text;
 }
 
 export function readEmails(text: string): string[] {
@@ -77,7 +76,7 @@ export const isPlaceholder = (cell: Cell) =>
   typeof cell === 'string' &&
   cell.length <= 12 &&
   !/\d/.test(cell) &&
-  (/^[-–—_.?/ ]+$/.test(cell) || PLACEHOLDERS.has(headingKey(cell)));
+  (/^[-–—_.?/*`~ ]+$/.test(cell) || PLACEHOLDERS.has(headingKey(cell)));
 
 const TOTALS = keysOf(
   'total, totals, grand total, subtotal, sum, totaux, total général, sous-total, somme, المجموع',
