@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { syncHistory } from '../services/sync/sync-history';
@@ -6,6 +7,10 @@ import { implement } from './support/implement';
 
 export function addSyncRoutes(app: FastifyInstance) {
   const { db } = app.ctx;
-  implement(app, routes.sync.master, ({ caller, query }) => syncMaster(db, caller, query));
-  implement(app, routes.sync.history, ({ caller, query }) => syncHistory(db, caller, query));
+  // Uncompressed, one page of a fleet would take most of a request's 20 s on a depot's weak link.
+  void app.register(async (scope) => {
+    await scope.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    implement(scope, routes.sync.master, ({ caller, query }) => syncMaster(db, caller, query));
+    implement(scope, routes.sync.history, ({ caller, query }) => syncHistory(db, caller, query));
+  });
 }

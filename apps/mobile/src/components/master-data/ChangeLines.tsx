@@ -1,14 +1,16 @@
 import { inOwnDirection } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { space, useTheme } from '../../theme';
 import { Fact, Stack } from '../common';
 import type { ChangeLine } from './useRecordWording';
 
 export function ChangeLines({ lines }: { lines: ChangeLine[] }) {
   const { t } = useTranslation();
   const { rtl } = useTheme();
+  if (lines.length === 0) return null;
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.lines}>
       {lines.map(({ key, label, from, to }) => (
         <Fact
           key={key}
@@ -19,3 +21,5 @@ export function ChangeLines({ lines }: { lines: ChangeLine[] }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ lines: { paddingVertical: space.xs } });

@@ -15,33 +15,27 @@ export function MasterDataHub() {
   const overview = useOverview();
   return (
     <Screen title={t('records.title')} testID="master-data" onRefresh={overview.refetch}>
-      <QueryState query={overview}>
-        {(data) => (
-          <>
-            <Section title={t('records.hub.records')}>
-              <RowGroup>
-                {ORDER.map((kind) => (
-                  <ListRow
-                    key={kind}
-                    testID={`kind-${kind}`}
-                    icon={KINDS[kind].icon}
-                    title={t(`records.kind.${kind}.title`)}
-                    subtitle={t(`records.kind.${kind}.about`)}
-                    trailing={
-                      <Row gap="xs">
-                        <Text color="muted">{format.number(data.counts[kind])}</Text>
-                        <Icon name="chevron-right" color="muted" />
-                      </Row>
-                    }
-                    onPress={() => navigation.dispatch(StackActions.push('MasterData', { kind }))}
-                  />
-                ))}
-              </RowGroup>
-            </Section>
-            <Attention overview={data} />
-          </>
-        )}
-      </QueryState>
+      <Section title={t('records.hub.records')}>
+        <RowGroup>
+          {ORDER.map((kind) => (
+            <ListRow
+              key={kind}
+              testID={`kind-${kind}`}
+              icon={KINDS[kind].icon}
+              title={t(`records.kind.${kind}.title`)}
+              subtitle={t(`records.kind.${kind}.about`)}
+              trailing={
+                <Row gap="xs">
+                  <Text color="muted">{overview.data && format.number(overview.data.counts[kind])}</Text>
+                  <Icon name="chevron-right" color="muted" />
+                </Row>
+              }
+              onPress={() => navigation.dispatch(StackActions.push('MasterData', { kind }))}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <QueryState query={overview}>{(data) => <Attention overview={data} />}</QueryState>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import {
   type RecordKind,
   type RecordQuery,
 } from '@loadgate/shared';
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   queryOptions,
@@ -44,8 +45,10 @@ export const FOLLOW_CURSOR = {
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
+/** Like the overview, it rests while another screen covers it, and asks again when it is back in view. */
 export function useRecordList(kind: RecordKind, query: Partial<RecordQuery>) {
   return useInfiniteQuery({
+    subscribed: useIsFocused(),
     ...FOLLOW_CURSOR,
     queryKey: [RECORDS, kind, 'list', query],
     queryFn: ({ pageParam, signal }) =>
@@ -88,6 +91,7 @@ export function useRecordLinks(kind: RecordKind, id: string | undefined) {
 export function useOverview() {
   const branchId = useSession((session) => session.activeBranch?.id);
   return useQuery({
+    subscribed: useIsFocused(),
     queryKey: [RECORDS, 'overview', branchId],
     queryFn: () => device().api().records.overview({ query: { branchId } }),
   });

@@ -1,5 +1,5 @@
 import { NetworkError } from '@loadgate/shared';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Text } from 'react-native';
 import { renderScreens } from '../../testing/render-screen';
@@ -33,8 +33,8 @@ test('a failed save keeps the typing, and is sent again under the same id', asyn
 
   sent.mockImplementation(create);
   fireEvent.press(screen.getByTestId('save-record'));
-  await waitFor(() => expect(screen.queryByTestId('record-form')).toBeNull());
+  expect(await screen.findByText('Saved: South quay')).toBeOnTheScreen();
   const [[first], [second]] = sent.mock.calls;
   expect(second.body).toEqual({ ...first.body, name: 'South quay', lat: -33.9, lng: 18.431 });
-  await tablet.settle();
+  await act(tablet.settle);
 });

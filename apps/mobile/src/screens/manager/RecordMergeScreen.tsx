@@ -8,6 +8,7 @@ import {
   Card,
   confirm,
   QueryState,
+  Row,
   Screen,
   Section,
   Stack,
@@ -103,17 +104,7 @@ function Merge({ kind, duplicate, intoId, onChoose }: MergeProps) {
         />
       }
     >
-      <Section
-        title={t('records.merge.duplicate')}
-        action={
-          survivor && {
-            label: t('records.merge.swap'),
-            icon: 'swap-vertical',
-            testID: 'swap',
-            onPress: () => onChoose({ id: survivor.id, intoId: duplicate.id }),
-          }
-        }
-      >
+      <Section title={t('records.merge.duplicate')}>
         <Card>
           <Stack gap="xs">
             <RecordCard kind={kind} record={duplicate} names={names} />
@@ -131,6 +122,18 @@ function Merge({ kind, duplicate, intoId, onChoose }: MergeProps) {
           value={intoId}
           onChange={(id) => onChoose({ intoId: id })}
         />
+        {survivor && (
+          <Row>
+            <Button
+              variant="text"
+              size="min"
+              icon="swap-vertical"
+              testID="swap"
+              label={t('records.merge.swap')}
+              onPress={() => onChoose({ id: survivor.id, intoId: duplicate.id })}
+            />
+          </Row>
+        )}
       </Section>
       {!!intoId && (
         <QueryState query={survivorQuery}>

@@ -48,7 +48,7 @@ export async function updateRecord<Kind extends RecordKind>(
     const before = await readRecord(change.tx, caller, kind, id);
     await requireCurrent(change.tx, kind, before, patch.revision);
     const write = rewrite<Kind>(before, patch);
-    await checkRecord(change.tx, caller, id, write.fields);
+    await checkRecord(change.tx, caller, id, write.fields, before);
     await writeRecords(change, kind, [write], 'edit');
     return readRecord(change.tx, caller, kind, id);
   });

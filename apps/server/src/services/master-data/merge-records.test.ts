@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { factsFrom } from '@loadgate/shared';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { inspections } from '../../models/inspections.table';
 import { refusalOf, setUpGate, sharedTestServer } from '../../testing';
+import { refileLateReports } from './move-reports';
 
 const server = await sharedTestServer();
 let org, api, gate;
@@ -40,6 +43,15 @@ describe('merging', () => {
     expect(await api.vehicles.get({ params: gate.vehicle })).toMatchObject({ plate: 'AB-123-CD', axles: 3 });
     const { items } = await api.records.changes({ params: { kind: 'vehicles', id: gate.vehicle.id } });
     expect(items[0]).toMatchObject({ mergedName: 'TYPO-2', changes: { axles: { from: null, to: 3 } } });
+  });
+
+  it('refiles a report that was being stored at the moment of the merge', async () => {
+    const duplicate = await addVehicle('TYPO-1');
+    await merge('vehicles', duplicate, gate.vehicle);
+    const { id } = await gate.submit();
+    await server.ctx.db.update(inspections).set({ vehicleId: duplicate.id }).where(eq(inspections.id, id));
+    await refileLateReports(server.ctx.db);
+    expect(await reportsOf({ vehicleId: gate.vehicle.id })).toMatchObject([{ id }]);
   });
 
   it('keeps a block, and the earlier of two dates unless the later is chosen', async () => {
@@ -135,6 +147,17 @@ describe('records added at the gate', () => {
     await gate.submit(unlisted('NEW-77', { licenceNo: 'A namesake’s' }));
     await api.records.bulk({ params: { kind: 'vehicles' }, body: { action: 'approve', ids: [items[0].id] } });
     expect((await api.records.overview()).provisional).toEqual({ vehicles: 0, drivers: 2 });
+  });
+
+  it('can be blocked even if its carrier was deleted while the tablet was offline', async () => {
+    const gone = await api.carriers.create({ body: { name: 'Gone' } });
+    await api.carriers.remove({ params: gone });
+    const { body } = await gate.submit({ ...unlisted('NEW-1'), carrierId: gone.id });
+    const blocked = await api.vehicles.update({
+      params: { id: body.vehicleId },
+      body: { blockedReason: 'Brakes' },
+    });
+    expect(blocked).toMatchObject({ blockedReason: 'Brakes', provisional: true });
   });
 
   it('does not let a blocked truck pass as an unlisted one', async () => {

@@ -1,12 +1,14 @@
-import type { MasterKind } from '@loadgate/shared';
-import { and, eq, sql } from 'drizzle-orm';
+import { MASTER_KINDS, recordName, type MasterKind } from '@loadgate/shared';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
+import { withChange } from '../change-number';
 import { nextRevision } from '../stored';
 import { INSPECTION_LINKS } from './record-links';
+import { selectRecords, tableOf } from './record-store';
 
 interface Move {
   orgId: string;
@@ -59,4 +61,28 @@ export async function moveReports(tx: Db, move: Move) {
     .update(users)
     .set({ carrierId: toId, ...nextRevision(users) })
     .where(and(eq(users.orgId, orgId), eq(users.carrierId, fromId)));
+}
+
+/** Intake takes no lock, so an inspection that was being stored during a merge may still cite the duplicate. */
+export async function refileLateReports(db: Db) {
+  for (const kind of MASTER_KINDS) {
+    const table = tableOf(kind);
+    const cited = INSPECTION_LINKS[kind].map(
+      (column) => sql`exists (select from ${inspections} where ${column} = ${table.id})`,
+    );
+    const duplicates = await db.execute<{ id: string; orgId: string }>(
+      sql`select ${table.id}, ${table.orgId} as "orgId" from ${table} where ${and(isNotNull(table.mergedIntoId), or(...cited))}`,
+    );
+    for (const { id, orgId } of duplicates.rows) {
+      await withChange(db, orgId, async (tx) => {
+        const [survivor] = await selectRecords(
+          tx,
+          kind,
+          sql`${table.id} = (select merged_into_id from ${table} where id = ${id})`,
+        );
+        if (survivor)
+          await moveReports(tx, { orgId, kind, fromId: id, toId: survivor.id, toName: recordName(survivor) });
+      });
+    }
+  }
 }

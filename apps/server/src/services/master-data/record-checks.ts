@@ -25,8 +25,12 @@ async function requireFreePlate(tx: Db, orgId: string, id: string, plate: string
   throw new Refusal(409, 'plateExists', { field: 'plate', details });
 }
 
-async function requireCited(tx: Db, orgId: string, fields: AnyFields) {
-  const citations = citationsOf(fields);
+/** What a record cited already passes: one added at the gate may name a carrier that was deleted meanwhile. */
+async function requireCited(tx: Db, orgId: string, fields: AnyFields, before: AnyFields) {
+  const known = citationsOf(before);
+  const citations = citationsOf(fields).filter(
+    ({ kind, id }) => !known.some((old) => old.kind === kind && old.id === id),
+  );
   const kinds = new Set<RecordKind>(citations.map(({ kind }) => kind));
   for (const kind of kinds) {
     const table = tableOf(kind);
@@ -57,11 +61,17 @@ export async function requireScans(media: MediaStore, orgId: string, { documents
 }
 
 /** Refuses a record that breaks a rule, cites what is not the organisation's, or takes another's plate. */
-export async function checkRecord(tx: Db, caller: Caller, id: string, fields: AnyFields) {
+export async function checkRecord(
+  tx: Db,
+  caller: Caller,
+  id: string,
+  fields: AnyFields,
+  before: AnyFields = {},
+) {
   const [problem] = recordProblems(fields);
   if (problem) throw breaks(problem.path.join('.'), problem.key);
   if (fields.plate && fields.usualTrailerId === id) throw breaks('usualTrailerId', 'ownTrailer');
   if (fields.branchId) await requireBranch(tx, caller, fields.branchId);
-  await requireCited(tx, caller.orgId, fields);
+  await requireCited(tx, caller.orgId, fields, before);
   if (fields.plate) await requireFreePlate(tx, caller.orgId, id, fields.plate);
 }

@@ -109,6 +109,37 @@ it('answers in under 1 KB when nothing has changed', async () => {
   expect(text.length).toBeLessThan(1024);
 });
 
+it('sends the newest published version of a template, sheets, and their removal, compressed', async () => {
+  const { org, api } = await setUp();
+  const device = tablet(org.inspector, org.branchId);
+  const sections = [
+    {
+      id: 'outside',
+      title: { en: 'Outside' },
+      points: [{ id: 'tyres', label: { en: 'Tyres' }, type: 'okNokNa' }],
+    },
+  ];
+  const params = await api.templates.create({ body: { name: 'First', sections } });
+  const sheet = await api.sheets.create({
+    body: { title: { en: 'Tread' }, body: { en: 'Measure it. '.repeat(200) } },
+  });
+  expect(await device.pullPage()).toMatchObject({ templates: [], sheets: [sheet], removed: [] });
+
+  const published = await api.templates.publish({ params });
+  expect((await device.pullPage()).templates).toEqual([published]);
+  await api.templates.update({ params, body: { name: 'Draft' } });
+  expect((await device.pullAll()).get(params.id)).toMatchObject({
+    name: 'First',
+    version: 1,
+    published: true,
+  });
+
+  const whole = await org.inspector.send(routes.sync.master, { query: { branchId: org.branchId } });
+  expect(whole.headers.get('content-encoding')).toBe('gzip');
+  await api.sheets.remove({ params: sheet });
+  expect((await device.pullPage()).removed).toEqual([{ entity: 'sheets', id: sheet.id }]);
+});
+
 it('removes a depot that leaves the branch, and says nothing of other branches', async () => {
   const { org, api, southId } = await setUp();
   const depot = await api.depots.create({ body: { name: 'Quay', branchId: org.branchId } });

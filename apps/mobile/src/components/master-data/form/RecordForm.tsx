@@ -55,6 +55,27 @@ export function RecordForm({ kind, record }: { kind: RecordKind; record?: Stored
     if (conflict || plateHolder) scroll.current?.scrollTo({ y: 0 });
   }, [conflict, plateHolder]);
 
+  // Documents are what changes most, so they come straight after the details.
+  const [details, ...otherGroups] = KINDS[kind].groups.map(({ title, rows }) => (
+    <Section key={title} title={t(`records.form.${title}`)}>
+      <Card>
+        {(title === 'usual' || title === 'position') && (
+          <Text variant="meta" color="muted">
+            {t(`records.hint.${title}`)}
+          </Text>
+        )}
+        {rows.map((row) => (
+          <Columns key={row[0]} min={220}>
+            {row.map((name) => (
+              <RecordInput key={name} kind={kind} recordId={record?.id} control={form.control} name={name} />
+            ))}
+          </Columns>
+        ))}
+        {title === 'position' && <DepotPosition form={form} />}
+      </Card>
+    </Section>
+  ));
+
   return (
     <Screen
       testID="record-form"
@@ -76,31 +97,7 @@ export function RecordForm({ kind, record }: { kind: RecordKind; record?: Stored
     >
       {conflict && <ConflictNotice kind={kind} conflict={conflict} form={form} />}
       {plateHolder && <PlateHolderNotice holder={plateHolder} />}
-      {KINDS[kind].groups.map(({ title, rows }) => (
-        <Section key={title} title={t(`records.form.${title}`)}>
-          <Card>
-            {(title === 'usual' || title === 'position') && (
-              <Text variant="meta" color="muted">
-                {t(`records.hint.${title}`)}
-              </Text>
-            )}
-            {rows.map((row) => (
-              <Columns key={row[0]} min={220}>
-                {row.map((name) => (
-                  <RecordInput
-                    key={name}
-                    kind={kind}
-                    recordId={record?.id}
-                    control={form.control}
-                    name={name}
-                  />
-                ))}
-              </Columns>
-            ))}
-            {title === 'position' && <DepotPosition form={form} />}
-          </Card>
-        </Section>
-      ))}
+      {details}
       {hasField(kind, 'documents') && (
         <DocumentInputs
           kind={kind}
@@ -108,6 +105,7 @@ export function RecordForm({ kind, record }: { kind: RecordKind; record?: Stored
           onBusy={(busy) => setUploads((count) => count + (busy ? 1 : -1))}
         />
       )}
+      {otherGroups}
     </Screen>
   );
 }

@@ -1,20 +1,11 @@
-import { RECORD_SORTS, type RecordKind } from '@loadgate/shared';
+import { RECORD_SORTS, type MasterKind, type RecordKind } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useBreakpoint } from '../../../theme';
-import {
-  Button,
-  Callout,
-  DataList,
-  EmptyState,
-  errorMessage,
-  QueryState,
-  Screen,
-  type Action,
-  type IconName,
-} from '../../common';
+import { Button, Callout, DataList, EmptyState, errorMessage, QueryState, Screen } from '../../common';
+import { useTransferActions } from '../../imports/useTransferActions';
 import { KINDS } from '../record-kinds';
 import { useRecordList } from '../record-queries';
 import { useRecordWording } from '../useRecordWording';
@@ -24,10 +15,14 @@ import { SelectionBar } from './SelectionBar';
 import { useListQuery } from './useListQuery';
 import { useRecordColumns } from './useRecordColumns';
 
+/** A list whose records can also come from, and go to, a spreadsheet. */
+export function TransferableRecordList({ kind }: { kind: MasterKind }) {
+  return <RecordList kind={kind} transfer={useTransferActions(kind)} />;
+}
+
 interface RecordListProps {
   kind: RecordKind;
-  /** For the kinds that can come from, and go to, a spreadsheet. */
-  transfer?: { importAction: Action & { icon: IconName }; exportActions: Action[] };
+  transfer?: ReturnType<typeof useTransferActions>;
 }
 
 export function RecordList({ kind, transfer }: RecordListProps) {
@@ -38,6 +33,7 @@ export function RecordList({ kind, transfer }: RecordListProps) {
   const phone = useBreakpoint() === 'phone';
   const list = useListQuery();
   const records = useRecordList(kind, list.query);
+  const total = records.data?.total;
   const columns = useRecordColumns(kind, records.data?.names);
 
   // A table always has its checkboxes; cards get them on request.
@@ -71,7 +67,7 @@ export function RecordList({ kind, transfer }: RecordListProps) {
     <Screen
       testID={`list-${kind}`}
       title={t(`records.kind.${kind}.title`)}
-      subtitle={records.data && t('records.list.total', { number: format.number(records.data.total) })}
+      subtitle={total ? t('records.list.total', { number: format.number(total) }) : undefined}
       scroll={false}
       width="list"
       actions={[transfer?.importAction, { ...add, label: t('ui.add'), testID: 'add-record' }]}

@@ -1,4 +1,4 @@
-import { positionOf, type RecordKind } from '@loadgate/shared';
+import { isUnset, positionOf, type RecordKind } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PositionMap } from '../../../device/map/PositionMap';
@@ -17,7 +17,9 @@ export function RecordFacts({ kind, record }: { kind: RecordKind; record: Stored
   const fields = groups
     .filter(({ title }) => title !== 'position' || !position)
     .flatMap(({ rows }) => rows.flat())
-    .filter((field) => field !== heading);
+    .filter((field) => field !== heading)
+    // A vehicle has so many optional fields that their blanks would bury the rest.
+    .filter((field) => kind !== 'vehicles' || !isUnset(record[field]));
   return (
     <Section title={t('records.form.details')} testID="record-facts">
       <Card>
