@@ -12,7 +12,7 @@ export async function openLive(url: string, accessToken: string) {
 
   async function next(): Promise<LiveEvent | number> {
     const { done, value } = await messages.next();
-    return done ? closed : (JSON.parse(String(value)) as LiveEvent);
+    return done ? closed : (JSON.parse(String(value[0])) as LiveEvent);
   }
   return { greeting: await next(), next, close: () => socket.close() };
 }

@@ -80,7 +80,8 @@ export async function computeKpis(
   const { carrierId, result, day } = inspections;
   const { kind, status } = actions;
   const inPeriod = within(day, query);
-  const inPreviousPeriod = sql`${day} < ${from}::date and ${day} >= ${from}::date - (${to}::date - ${from}::date + 1)`;
+  const daysBack = sql`least(${to}::date - ${from}::date + 1, ${from}::date - date '0001-01-01')`;
+  const inPreviousPeriod = sql`${day} < ${from}::date and ${day} >= ${from}::date - ${daysBack}`;
   const overdue = await overdueIn(db, caller.orgId);
 
   const [current, previous, top, actionCounts, overdueActions] = await Promise.all([
