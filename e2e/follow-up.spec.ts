@@ -1,10 +1,26 @@
 import { addDays } from '@loadgate/shared';
-import { addCarrier, choose, expect, expectAccessible, screenshots, shown, signIn, submitInspection, test } from './support';
+import {
+  addCarrier,
+  choose,
+  expect,
+  expectAccessible,
+  screenshots,
+  shown,
+  signIn,
+  submitInspection,
+  test,
+} from './support';
 
 const today = () => new Date().toISOString().slice(0, 10);
 const daysAgo = (days: number) => ({ submittedAt: `${addDays(today(), -days)}T10:00:00Z` });
 
-test('acceptance 5: a critical NOK fails, shows "Do not load", and the carrier receives a refused alert', async ({ page, org, fleet, link, openAs }) => {
+test('acceptance 5: a critical NOK fails, shows "Do not load", and the carrier receives a refused alert', async ({
+  page,
+  org,
+  fleet,
+  link,
+  openAs,
+}) => {
   const contact = await org.addUser('carrier', { carrierId: fleet.carrier.id });
   const listening = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
   await signIn(page, contact, 'alerts');
@@ -42,9 +58,14 @@ test('acceptance 5: a critical NOK fails, shows "Do not load", and the carrier r
   await expect(page.getByText('Do not load').filter({ visible: true }).first()).toBeVisible();
   await page.goBack();
   await expect(shown(page, 'alerts-screen')).toBeVisible();
+  await expect(page).toHaveTitle('Alerts · Loadgate');
 });
 
-test('acceptance 9: a search by carrier and date range lists only the matching reports', async ({ page, org, fleet }) => {
+test('acceptance 9: a search by carrier and date range lists only the matching reports', async ({
+  page,
+  org,
+  fleet,
+}) => {
   const south = { ...fleet, ...(await addCarrier(org, 'South Tankers', 'EF-456-GH', 'Sam South')) };
   await submitInspection(org.inspector, fleet, daysAgo(11));
   await submitInspection(org.inspector, fleet, { ...daysAgo(10), nok: ['lights'] });
@@ -75,8 +96,10 @@ test('acceptance 9: a search by carrier and date range lists only the matching r
 });
 
 test('acceptance 11: three fails on "Tyres" put it first in the top 10', async ({ page, org, fleet }) => {
-  for (const nok of [['tyres', 'lights'], ['tyres'], ['lights'], ['tyres'], []]) await submitInspection(org.inspector, fleet, { nok });
-  for (const days of [40, 41]) await submitInspection(org.inspector, fleet, { ...daysAgo(days), nok: ['lights'] });
+  for (const nok of [['tyres', 'lights'], ['tyres'], ['lights'], ['tyres'], []])
+    await submitInspection(org.inspector, fleet, { nok });
+  for (const days of [40, 41])
+    await submitInspection(org.inspector, fleet, { ...daysAgo(days), nok: ['lights'] });
 
   await signIn(page, org.manager);
   await shown(page, 'link-kpis').click();
@@ -120,13 +143,17 @@ test("acceptance 12: a carrier user sees only their own carrier's reports", asyn
   await expect(page.getByText('EF-456-GH')).toHaveCount(0);
 });
 
-test('a manager assigns a corrective action, sees it overdue, closes it, and adds a preventive one', async ({ page, org, fleet }) => {
+test('a manager assigns a corrective action, sees it overdue, closes it, and adds a preventive one', async ({
+  page,
+  org,
+  fleet,
+}) => {
   const { id } = await submitInspection(org.inspector, fleet, { nok: ['tyres'] });
   await signIn(page, org.manager, 'actions');
   await shown(page, 'actions-item').filter({ hasText: 'Tyres' }).click();
   await choose(page, 'field-owner-id', 'Ines Spector');
   await shown(page, 'field-due-date').fill(addDays(today(), -2));
-  await shown(page, 'field-status-inProgress').click();
+  await shown(page, 'field-status-inProgress').press('Space');
   await shown(page, 'field-note').fill('Replace both front tyres');
   await screenshots(page, 'action');
   await expectAccessible(page);

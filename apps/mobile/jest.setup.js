@@ -24,3 +24,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
   require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
+// Hermes lacks it, so code that calls it must fail here too.
+delete Array.prototype.toSorted;

@@ -19,7 +19,8 @@ import { SideRail } from './SideRail';
 import type { RootParams } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();
-const documentTitle = { formatter: () => 'Loadgate' };
+// Each screen names the page itself.
+const documentTitle = { enabled: false };
 const banner = <SyncBanner />;
 
 /** Sign-in and the first choice of branch leave the address alone, so that a link still leads to its page after them. */

@@ -5,19 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { usePagedList } from '../../hooks/usePagedList';
 import { device, useUser } from '../../stores';
-import { useBreakpoint } from '../../theme';
-import {
-  Badge,
-  Button,
-  DataList,
-  errorMessage,
-  IconButton,
-  resultLook,
-  Row,
-  Text,
-  toast,
-  type Column,
-} from '../common';
+import { Badge, Button, DataList, errorMessage, resultLook, Row, Text, toast, type Column } from '../common';
 
 interface AlertListProps {
   alerts: readonly Alert[];
@@ -80,6 +68,7 @@ export function AlertList({ alerts, paging }: AlertListProps) {
         manages ? (alert) => !alert.acknowledgedAt && <AcknowledgeButton alert={alert} /> : undefined
       }
       actionWidth={150}
+      actionBelow
       renderCard={(alert) => (
         <>
           <Row wrap>
@@ -116,7 +105,6 @@ function KindBadge({ alert: { kind, acknowledgedAt } }: { alert: Alert }) {
 function AcknowledgeButton({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const phone = useBreakpoint() === 'phone';
   const { mutate, isPending } = useMutation({
     mutationFn: () =>
       device()
@@ -128,10 +116,14 @@ function AcknowledgeButton({ alert }: { alert: Alert }) {
     },
     onError: (error) => toast(errorMessage(t, error)),
   });
-  const action = { label: t('alerts.acknowledge'), onPress: mutate, testID: 'acknowledge' };
-  if (phone)
-    return (
-      <IconButton {...action} icon="check-circle-outline" color="primary" size="glove" disabled={isPending} />
-    );
-  return <Button {...action} variant="tint" size="min" loading={isPending} />;
+  return (
+    <Button
+      label={t('alerts.acknowledge')}
+      variant="tint"
+      size="min"
+      onPress={mutate}
+      loading={isPending}
+      testID="acknowledge"
+    />
+  );
 }

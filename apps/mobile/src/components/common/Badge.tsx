@@ -27,11 +27,13 @@ export function Badge({ label, tone = 'neutral', icon, solid, testID }: BadgePro
   );
 }
 
+export const countText = (count: number) => (count > 99 ? '99+' : String(count));
+
 export function CountBadge({ count }: { count: number }) {
   return (
     <View style={[styles.count, { backgroundColor: useTheme().tones.nok.solid }]}>
       <Text variant="meta" color="onSolid" align="center" bold maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
+        {countText(count)}
       </Text>
     </View>
   );

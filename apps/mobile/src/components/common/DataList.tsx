@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, target, useBreakpoint, useTheme } from '../../theme';
 import { Card } from './Card';
 import { DataTableHeader, DataTableRow, type Column, type Sort } from './DataTableRow';
@@ -20,12 +20,14 @@ interface DataListProps<Item> {
   keyOf: (item: Item) => string;
   /** The inside of an item's card. */
   renderCard: (item: Item) => ReactNode;
-  /** Makes it a table on tablets and desktops. */
+  /** Makes it a table on tablets and desktops that have room for them. */
   columns?: readonly Column<Item>[];
   onPress?: (item: Item) => void;
   /** A control at the end of each item, such as a menu. */
   renderAction?: (item: Item) => ReactNode;
   actionWidth?: number;
+  /** On a card, puts the control on a line of its own. */
+  actionBelow?: boolean;
   sort?: Sort;
   onSort?: (sort: Sort) => void;
   selection?: Selection<Item>;
@@ -44,8 +46,10 @@ export function DataList<Item>(props: DataListProps<Item>) {
   const { items, keyOf, renderCard, onPress, renderAction, selection, testID } = props;
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const columns = useBreakpoint() === 'phone' ? undefined : props.columns;
   const actionWidth = renderAction ? (props.actionWidth ?? target.glove) : 0;
+  const tableWidth = Math.min(1000, (props.columns?.length ?? 0) * 150 + actionWidth);
+  const roomy = useWindowDimensions().width >= tableWidth;
+  const columns = useBreakpoint() !== 'phone' && roomy ? props.columns : undefined;
   const itemID = testID && `${testID}-item`;
 
   const renderItem = ({ item, index }: { item: Item; index: number }) => {
@@ -74,8 +78,9 @@ export function DataList<Item>(props: DataListProps<Item>) {
           >
             {renderCard(item)}
           </Body>
-          {!!action && <View style={styles.cardAction}>{action}</View>}
+          {!!action && !props.actionBelow && <View style={styles.cardAction}>{action}</View>}
         </Row>
+        {!!action && props.actionBelow && <View style={styles.actionBelow}>{action}</View>}
       </Card>
     );
   };
@@ -158,5 +163,6 @@ const styles = StyleSheet.create({
   cardBody: { flex: 1, gap: space.xs, padding: space.lg },
   afterCheckbox: { paddingStart: space.xs },
   cardAction: { paddingEnd: space.sm },
+  actionBelow: { paddingHorizontal: space.lg, paddingBottom: space.md },
   more: { padding: space.lg },
 });

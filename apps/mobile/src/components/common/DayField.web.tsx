@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
 import { space, target, useTheme } from '../../theme';
 import type { CalendarFieldProps } from './calendar-field';
 import { Field, useInputBox } from './Field';
 
 export function DayField({ value, onChange, ...field }: CalendarFieldProps) {
   const { colors, dark } = useTheme();
+  const format = useFormat();
   const [focused, setFocused] = useState(false);
   // While a year is being typed the browser reports 0002, 0020, 0202: those stay in the input and count as no date.
   const [partial, setPartial] = useState('');
   const box = useInputBox(field, focused);
   return (
-    <Field {...field}>
+    // The browser orders day and month by its own locale, so the date is also spelled out.
+    <Field {...field} hint={[value && format.day(value), field.hint].filter(Boolean).join(' · ')}>
       <View style={box}>
         <input
           type="date"
@@ -27,7 +30,7 @@ export function DayField({ value, onChange, ...field }: CalendarFieldProps) {
             setPartial('');
           }}
           onChange={({ target: { value: typed } }) => {
-            const whole = typed >= '1000';
+            const whole = typed.length === 10 && typed >= '1000';
             setPartial(whole ? '' : typed);
             onChange(whole ? typed : null);
           }}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { target } from '../../theme';
-import { CountBadge } from './Badge';
+import { CountBadge, countText } from './Badge';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { TextColor } from './Text';
@@ -26,7 +26,7 @@ export function IconButton({
   return (
     <Touchable
       {...rest}
-      aria-label={label}
+      aria-label={count ? `${label} (${countText(count)})` : label}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -1,6 +1,6 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { makeStyles, radius, shadow, space } from '../../theme';
 import { Button } from './Button';
@@ -53,13 +53,7 @@ function QuestionDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = t('ui.cancel'), destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <DialogLayer label={title} onDismiss={() => answer(false)}>
       <View style={styles.scrim}>
         <View testID="confirm-dialog" style={styles.dialog}>
           <Text variant="section" role="heading" aria-level={2}>
@@ -88,6 +82,31 @@ function QuestionDialog() {
           </Row>
         </View>
       </View>
+    </DialogLayer>
+  );
+}
+
+function DialogLayer({
+  label,
+  onDismiss,
+  children,
+}: {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}) {
+  useEffect(() => Keyboard.dismiss(), []);
+  // iOS cannot dismiss a modal and the one under it together, as discarding a sheet would ask of it.
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+      {children}
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidth, makeStyles, space, type ContentWidth } from '../../theme';
 import { Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { usePageTitle } from './usePageTitle';
 
 /** What every screen shows under its header. The app puts the sync banner here. */
 export const ScreenBanner = createContext<ReactNode>(null);
@@ -44,6 +45,7 @@ export function Screen(props: ScreenProps) {
     header,
     ...heading
   } = props;
+  usePageTitle(heading.title);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bannerContent = useContext(ScreenBanner);

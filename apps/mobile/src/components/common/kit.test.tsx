@@ -5,7 +5,17 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { renderInApp, renderScreens } from '../../testing/render-screen';
-import { Button, DateField, FormError, FormText, Screen, SelectField, Text, useUnsavedGuard, useZodForm } from '.';
+import {
+  Button,
+  DateField,
+  FormError,
+  FormText,
+  Screen,
+  SelectField,
+  Text,
+  useUnsavedGuard,
+  useZodForm,
+} from '.';
 
 function BranchForm({ save }) {
   const { control, submit, formState } = useZodForm(branchFieldsSchema, { defaultValues: { name: '' } });
@@ -29,6 +39,7 @@ test("a form shows its own and the server's errors beside the field, and keeps w
   expect(save).not.toHaveBeenCalled();
 
   await act(async () => fireEvent.changeText(screen.getByTestId('field-name'), ' Nord '));
+  expect(screen.queryByTestId('form-error')).toBeNull();
   await pressSave();
   expect(screen.getByTestId('field-name-error')).toHaveTextContent('Déjà pris');
   await pressSave();
@@ -52,10 +63,15 @@ test('leaving unsaved changes asks first', async () => {
 });
 
 test('a select of 20,000 options draws a screenful, and finds one whatever its case, accents and dashes', async () => {
-  const options = Array.from({ length: 20_000 }, (_, index) => ({ value: `v${index}`, label: `ÉT-${index}-CD` }));
+  const options = Array.from({ length: 20_000 }, (_, index) => ({
+    value: `v${index}`,
+    label: `ÉT-${index}-CD`,
+  }));
   function Picker() {
     const [value, setValue] = useState(null);
-    return <SelectField label="Vehicle" options={options} value={value} onChange={setValue} testID="vehicle" />;
+    return (
+      <SelectField label="Vehicle" options={options} value={value} onChange={setValue} testID="vehicle" />
+    );
   }
   renderInApp(<Picker />);
   await act(async () => fireEvent.press(screen.getByTestId('vehicle')));
@@ -71,7 +87,8 @@ test("a date goes through the system's picker as the same calendar day", () => {
   renderInApp(<DateField label="Expiry" value="2027-03-30" onChange={onChange} testID="expiry" />);
   fireEvent.press(screen.getByTestId('expiry'));
 
-  const picker = Platform.OS === 'android' ? open.mock.calls[0][0] : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+  const picker =
+    Platform.OS === 'android' ? open.mock.calls[0][0] : screen.UNSAFE_getByProps({ display: 'inline' }).props;
   expect(picker.value.getDate()).toBe(30);
   act(() => picker.onValueChange({}, new Date(2027, 2, 31, 23, 59)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByTestId('date-done'));

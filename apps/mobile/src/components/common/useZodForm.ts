@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError, fieldErrorMap } from '@loadgate/shared';
+import { useEffect } from 'react';
 import { useForm, type FieldValues, type Path, type UseFormProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -15,6 +16,14 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
     ...options,
     resolver: zodResolver(schema, { error: fieldErrorMap(t) }),
   });
+
+  // Why the last save failed is old news once the user starts to put it right.
+  const { watch, clearErrors } = form;
+  const failed = !!form.formState.errors.root;
+  useEffect(
+    () => (failed ? watch((_, { type }) => type === 'change' && clearErrors('root')).unsubscribe : undefined),
+    [failed, watch, clearErrors],
+  );
 
   const showFailure = (error: unknown) => {
     for (const [name, message] of Object.entries(error instanceof ApiError ? error.fields : {})) {

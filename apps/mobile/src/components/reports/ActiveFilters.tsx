@@ -1,5 +1,6 @@
 import { reportFiltersSchema } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { Chip, Row } from '../common';
 import type { ReportSearch } from './report-filters';
@@ -25,19 +26,21 @@ export function ActiveFilters({
   };
   if (active.length === 0) return null;
   return (
-    <Row wrap>
-      {active.map((key) => (
-        <Chip
-          key={key}
-          icon="close"
-          label={t('reportList.activeFilter', {
-            name: t(`reportList.filter.${key}`),
-            value: values[key] ?? t('reportList.chosen'),
-          })}
-          onPress={() => onChange({ filters: { ...filters, [key]: undefined }, names })}
-          testID="active-filter"
-        />
-      ))}
-    </Row>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+      <Row>
+        {active.map((key) => (
+          <Chip
+            key={key}
+            icon="close"
+            label={t('reportList.activeFilter', {
+              name: t(`reportList.filter.${key}`),
+              value: values[key] ?? t('reportList.chosen'),
+            })}
+            onPress={() => onChange({ filters: { ...filters, [key]: undefined }, names })}
+            testID="active-filter"
+          />
+        ))}
+      </Row>
+    </ScrollView>
   );
 }

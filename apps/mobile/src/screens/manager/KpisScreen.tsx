@@ -46,7 +46,6 @@ export function KpisScreen() {
     >
       <Columns min={420}>
         <ChipGroup
-          scroll
           label={t('kpis.period.label')}
           options={PERIODS.map((value) => ({ value, label: t(`kpis.period.${value}`) }))}
           value={period}

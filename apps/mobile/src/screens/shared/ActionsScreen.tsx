@@ -80,7 +80,6 @@ export function ActionsScreen() {
       width="list"
       toolbar={
         <ChipGroup
-          scroll
           label={t('actions.status.label')}
           options={views}
           value={view}
