@@ -1,6 +1,8 @@
-import { routes } from '@loadgate/shared';
+import { readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { installStarterTemplate } from '../services/starter-templates/install-starter-template';
+import { exportTemplateTable } from '../services/template-tables/export-table';
+import { previewTemplateTable } from '../services/template-tables/import-table';
 import {
   listTemplates,
   listTemplateSummaries,
@@ -45,4 +47,24 @@ export function addTemplateRoutes(app: FastifyInstance) {
   implement(app, library.installStarter, ({ ctx, caller, params }) =>
     installStarterTemplate(ctx, caller, params.starter),
   );
+
+  implement(app, library.exportTable, async ({ caller, params, query: { format } }) => {
+    const template = await readTemplate(db, caller, params.id);
+    const { bytes, mimeType } = await exportTemplateTable(
+      template,
+      format,
+      readerFor(caller.language, caller.defaultLanguage),
+    );
+    return { content: bytes, mimeType, fileName: `${template.name}.${format}` };
+  });
+  implement(app, library.previewTable, async ({ caller, params, query, files }) => {
+    const { language, defaultLanguage } = caller;
+    const { sections } = await readTemplate(db, caller, params.id);
+    return previewTemplateTable(
+      sections,
+      files.file.bytes,
+      { ...query, defaultLanguage },
+      readerFor(language, defaultLanguage),
+    );
+  });
 }

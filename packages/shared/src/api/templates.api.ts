@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../types/account.types';
-import { idParamsSchema, nameSchema, pageOf, pageQuerySchema } from '../types/common.types';
+import { idParamsSchema, nameSchema, pageOf, pageQuerySchema, queryFlagSchema } from '../types/common.types';
+import { tableFormatSchema } from '../types/import.types';
 import {
   STARTER_TEMPLATES,
   templateFieldsSchema,
   templateSchema,
   templateSummarySchema,
+  templateTablePreviewSchema,
   templateVersionSchema,
 } from '../types/template.types';
 import { crudRoutes, type RouteGroups } from './route';
@@ -79,6 +81,25 @@ export const templateRoutes = {
       body: z.object({ name: nameSchema }),
       reply: templateSchema,
       status: 201,
+    },
+    exportTable: {
+      method: 'GET',
+      path: '/templates/:id/table',
+      summary: "Export a template's points and translations as a spreadsheet",
+      access: MANAGERS,
+      params: idParamsSchema,
+      query: z.object({ format: tableFormatSchema.default('xlsx') }),
+      reply: 'file',
+    },
+    previewTable: {
+      method: 'POST',
+      path: '/templates/:id/table',
+      summary: 'Lay a spreadsheet over a template. Nothing is written: PATCH the sections of the reply',
+      access: MANAGERS,
+      params: idParamsSchema,
+      query: z.object({ removeUnlisted: queryFlagSchema.default(false) }),
+      form: { fields: z.object({}), files: ['file'] },
+      reply: templateTablePreviewSchema,
     },
     installStarter: {
       method: 'POST',

@@ -7,6 +7,7 @@ import {
   shortTextSchema,
   storedShape,
 } from './common.types';
+import { importProblemSchema } from './import.types';
 import { LIMITS } from './limits';
 import { hazardClassSchema, vehicleTypeSchema } from './master-data.types';
 
@@ -59,10 +60,10 @@ export const choiceOptionSchema = z.object({
 });
 export type ChoiceOption = z.infer<typeof choiceOptionSchema>;
 
-const months = z.int().min(0).max(1200);
+export const monthCountSchema = z.int().min(0).max(1200);
 export const dateRuleSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('notExpired'), graceMonths: months.optional() }),
-  z.object({ kind: z.literal('maxAgeMonths'), months }),
+  z.object({ kind: z.literal('notExpired'), graceMonths: monthCountSchema.optional() }),
+  z.object({ kind: z.literal('maxAgeMonths'), months: monthCountSchema }),
 ]);
 export type DateRule = z.infer<typeof dateRuleSchema>;
 
@@ -176,6 +177,15 @@ export const templateVersionSchema = z.object({
   pointCount: z.int(),
 });
 export type TemplateVersion = z.infer<typeof templateVersionSchema>;
+
+export const templateTablePreviewSchema = z.object({
+  /** The template's sections with the table laid over them; null while any row has a problem. */
+  sections: sectionsSchema.nullable(),
+  problems: z.array(importProblemSchema),
+  /** The headings of filled columns that were not read. */
+  ignoredColumns: z.array(z.string()),
+});
+export type TemplateTablePreview = z.infer<typeof templateTablePreviewSchema>;
 
 export const STARTER_TEMPLATES = ['tanker', 'truck', 'site'] as const;
 export type StarterTemplate = (typeof STARTER_TEMPLATES)[number];

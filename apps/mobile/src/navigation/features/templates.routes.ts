@@ -1,7 +1,20 @@
+import { MANAGERS } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
 export type TemplatesParams = {
-TemplateList: undefined; TemplateEditor: { id: string; pointId?: string };
+  TemplateList: undefined;
+  TemplateEditor: { id: string; pointId?: string };
 };
 
-export const templatesRoutes: ScreenTable<TemplatesParams> = {};
+export const templatesRoutes: ScreenTable<TemplatesParams> = {
+  TemplateList: {
+    path: 'templates',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/TemplateListScreen').TemplateListScreen,
+  },
+  TemplateEditor: {
+    path: 'templates/:id',
+    roles: MANAGERS,
+    load: () => require('../../screens/manager/TemplateEditorScreen').TemplateEditorScreen,
+  },
+};

@@ -1,0 +1,79 @@
+import { type Comparison, COMPARISONS } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { ChipGroup, Columns, SelectField } from '../../common';
+import { NumberInput } from '../form/NumberInput';
+
+export interface RuleProps<Rule> {
+  rule: Rule;
+  /** `typed` joins a run of keystrokes into one step of undo. */
+  onChange: (rule: Rule, typed?: string) => void;
+}
+
+interface EitherProps {
+  label: string;
+  yes: string;
+  no: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  testID: string;
+}
+
+export function Either({ label, yes, no, value, onChange, testID }: EitherProps) {
+  return (
+    <ChipGroup
+      label={label}
+      options={[
+        { value: 'yes', label: yes },
+        { value: 'no', label: no },
+      ]}
+      value={value ? 'yes' : 'no'}
+      onChange={(choice) => onChange(choice === 'yes')}
+      testID={testID}
+    />
+  );
+}
+
+export function Sense<Rule extends { not?: boolean }>({ rule, onChange }: RuleProps<Rule>) {
+  const { t } = useTranslation();
+  return (
+    <Either
+      label={t('templates.rule.test')}
+      yes={t('templates.rule.is')}
+      no={t('templates.rule.isNot')}
+      value={!rule.not}
+      onChange={(is) => onChange({ ...rule, not: !is })}
+      testID="rule-is"
+    />
+  );
+}
+
+export function Amount<Rule extends { comparison: Comparison; value: number }>({
+  rule,
+  onChange,
+  schema,
+  unit,
+}: RuleProps<Rule> & { schema: z.ZodType; unit?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Columns min={120} gap="sm">
+      <SelectField
+        hideLabel
+        label={t('templates.rule.test')}
+        options={COMPARISONS.map((value) => ({ value, label: t(`templates.comparison.${value}`) }))}
+        value={rule.comparison}
+        onChange={(comparison) => onChange({ ...rule, comparison })}
+        testID="rule-comparison"
+      />
+      <NumberInput
+        hideLabel
+        label={t('templates.rule.number')}
+        suffix={unit}
+        schema={schema}
+        value={rule.value}
+        onChange={(value = rule.value) => onChange({ ...rule, value }, 'value')}
+        testID="rule-value"
+      />
+    </Columns>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  type AnswerRule,
+  type ConditionRule,
+  type Point,
+  possibleVerdicts,
+  type RuleSubject,
+} from '@loadgate/shared';
+
+export const FACT_TOPICS = ['hazardClass', 'vehicleType', 'attribute', 'trailer', 'fleet'] as const;
+export type FactTopic = (typeof FACT_TOPICS)[number];
+
+/** Lists start empty, which the publishing checks report until something is chosen. */
+export function factRule(topic: FactTopic, subject: RuleSubject): ConditionRule {
+  switch (topic) {
+    case 'hazardClass':
+      return { kind: topic, classes: [] };
+    case 'vehicleType':
+      return { kind: topic, subject, types: [] };
+    case 'attribute':
+      return { kind: topic, subject, attribute: 'permittedMassKg', comparison: 'over', value: 3500 };
+    case 'trailer':
+      return { kind: topic, present: true };
+    case 'fleet':
+      return { kind: topic, ownFleet: true };
+  }
+}
+
+/** The ways that a condition can read this point, the usual one first. */
+export function answerKindsOf({ type }: Point): AnswerRule['kind'][] {
+  if (type === 'choice') return ['option', 'verdict'];
+  return type === 'number' ? ['number', 'verdict'] : ['verdict'];
+}
+
+export function answerRule(point: Point, kind = answerKindsOf(point)[0]): AnswerRule {
+  const pointId = point.id;
+  if (kind === 'option') return { kind, pointId, optionIds: [] };
+  if (kind === 'number') return { kind, pointId, comparison: 'over', value: 0 };
+  return { kind: 'verdict', pointId, verdicts: possibleVerdicts(point).includes('nok') ? ['nok'] : [] };
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Callout, useUnsavedGuard } from '../../common';
+import { useEditorSession, useSaverState } from './editor-context';
+
+/** Says why edits are not on the server, and where they are. */
+export function SaveNotice() {
+  const { t } = useTranslation();
+  const { editor, saver } = useEditorSession();
+  const status = useSaverState((state) => state.status);
+  const refusal = useSaverState((state) => state.refusal);
+  const unkept = useSaverState((state) => state.unkept);
+  useUnsavedGuard(unkept);
+
+  if (status === 'clashing') {
+    const action = { label: t('templates.clash.review'), onPress: () => editor.open('clashes') };
+    return (
+      <Callout tone="warning" message={t('templates.clash.notice')} action={action} testID="save-notice" />
+    );
+  }
+  if (status !== 'refused' && status !== 'offline') return null;
+  const reason =
+    refusal && status === 'refused' ? (Object.values(refusal.fields)[0] ?? refusal.message) : undefined;
+  return (
+    <Callout
+      tone={reason || unkept ? 'nok' : 'neutral'}
+      icon={reason ? undefined : 'cloud-off-outline'}
+      title={reason}
+      message={t(unkept ? 'templates.notKept' : reason ? 'templates.keptRefused' : 'templates.keptOffline')}
+      action={reason || unkept ? { label: t('ui.retry'), onPress: () => void saver.save() } : undefined}
+      testID="save-notice"
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  checkTemplate,
+  LIMITS,
+  SAMPLE_TRUCK,
+  type SampleTruck,
+  type Section,
+  type TemplateContent,
+  type TemplateProblem,
+} from '@loadgate/shared';
+import { createStore } from 'zustand';
+
+export type Selection = { kind: 'settings' } | { kind: 'section' | 'point'; id: string };
+export type EditorTab = 'points' | 'translations' | 'preview';
+export type EditorDialog = 'publish' | 'versions' | 'paste' | 'import' | 'clashes' | 'move';
+
+export interface EditorState {
+  content: TemplateContent;
+  /** The content once typing has paused. Outline, checks and preview follow it, so a keystroke renders one field. */
+  settled: TemplateContent;
+  problems: TemplateProblem[];
+  past: TemplateContent[];
+  future: TemplateContent[];
+  /** Counts the times that the content was replaced from outside its fields, as by undo. */
+  replacements: number;
+  /** Null shows a phone its outline, and a wider screen the settings. */
+  selection: Selection | null;
+  /** The language that the form's texts are typed in. */
+  language: string;
+  truck: SampleTruck;
+  tab: EditorTab;
+  dialog: EditorDialog | null;
+}
+
+const UNDO_STEPS = 200;
+const TYPING_PAUSE_MS = 300;
+const TYPING_RUN_MS = 2000;
+
+export const exceedsPointLimit = (sections: readonly Section[]) =>
+  Math.max(
+    sections.length,
+    sections.reduce((sum, { points }) => sum + points.length, 0),
+  ) > LIMITS.templatePoints;
+
+export type Editor = ReturnType<typeof createEditor>;
+
+export function createEditor(content: TemplateContent, language: string) {
+  const settle = (settled: TemplateContent) => ({ settled, problems: checkTemplate(settled.sections) });
+  const store = createStore<EditorState>(() => ({
+    content,
+    ...settle(content),
+    past: [],
+    future: [],
+    replacements: 0,
+    selection: null,
+    language,
+    truck: SAMPLE_TRUCK,
+    tab: 'points',
+    dialog: null,
+  }));
+  const { getState, setState } = store;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let typing: { field: string; at: number } | undefined;
+
+  function replace(next: TemplateContent, history: Pick<EditorState, 'past' | 'future'>) {
+    typing = undefined;
+    setState({ content: next, ...settle(next), ...history, replacements: getState().replacements + 1 });
+  }
+
+  /** A run of keystrokes in one `field` is one step of undo. */
+  function edit(patch: Partial<TemplateContent>, field?: string) {
+    const { content: before, past } = getState();
+    const next = { ...before, ...patch };
+    const continues = typing && typing.field === field && Date.now() - typing.at < TYPING_RUN_MS;
+    typing = field === undefined ? undefined : { field, at: Date.now() };
+    clearTimeout(pause);
+    if (typing) pause = setTimeout(() => setState(settle(getState().content)), TYPING_PAUSE_MS);
+    setState({
+      content: next,
+      past: continues ? past : [...past.slice(1 - UNDO_STEPS), before],
+      future: [],
+      ...(!typing && settle(next)),
+    });
+  }
+
+  return {
+    store,
+    edit,
+    editSections: (change: (sections: Section[]) => Section[], field?: string) =>
+      edit({ sections: change(getState().content.sections) }, field),
+
+    /** Takes other content whole, as one step of undo. */
+    adopt: (next: TemplateContent) =>
+      replace(next, { past: [...getState().past, getState().content], future: [] }),
+
+    /** Undo starts afresh, or it would also take back a colleague's work. */
+    restart: (next: TemplateContent) => replace(next, { past: [], future: [] }),
+
+    undo() {
+      const { past, future, content: now } = getState();
+      const previous = past.at(-1);
+      if (previous) replace(previous, { past: past.slice(0, -1), future: [...future, now] });
+    },
+
+    redo() {
+      const { past, future, content: now } = getState();
+      const next = future.at(-1);
+      if (next) replace(next, { past: [...past, now], future: future.slice(0, -1) });
+    },
+
+    select: (selection: Selection | null) => setState({ selection, tab: 'points', dialog: null }),
+    open: (dialog: EditorDialog | null) => setState({ dialog }),
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  type DateRule,
+  findPoint,
+  monthCountSchema,
+  type PointType,
+  requirementText,
+} from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import { useReader } from '../../../hooks/useReader';
+import { Callout, ChipGroup, Columns, Field } from '../../common';
+import { useEditorState, usePointField, useProblemText } from '../editor/editor-context';
+import { NumberInput } from './NumberInput';
+import { PointNumber, PointSwitch, PointText } from './PointInputs';
+import { OptionList } from './PointLists';
+
+interface SettingsProps {
+  pointId: string;
+}
+
+/** The limits as they were understood, in the words of the inspector's card. */
+function Requirement({ pointId }: SettingsProps) {
+  const reader = useReader();
+  const problem = useProblemText(pointId, 'minAboveMax', 'outsideNeedsRange');
+  const requirement = useEditorState(({ settled }) => {
+    const point = findPoint(settled.sections, pointId);
+    return point && requirementText(point, reader);
+  });
+  if (problem) return <Callout tone="nok" message={problem} testID="limits-problem" />;
+  return requirement ? (
+    <Callout tone="neutral" message={reader.t('templates.passesWhen', { requirement })} />
+  ) : null;
+}
+
+function NumberSettings({ pointId }: SettingsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Columns min={120}>
+        <PointNumber pointId={pointId} field="min" />
+        <PointNumber pointId={pointId} field="max" />
+      </Columns>
+      <Columns min={120}>
+        <PointText pointId={pointId} field="unit" />
+        <PointNumber pointId={pointId} field="decimals" />
+      </Columns>
+      <PointSwitch pointId={pointId} field="outsideLimits" hint={t('templates.hint.outsideLimits')} />
+      <Requirement pointId={pointId} />
+    </>
+  );
+}
+
+const DATE_RULES: Record<'none' | DateRule['kind'], DateRule | undefined> = {
+  none: undefined,
+  notExpired: { kind: 'notExpired' },
+  maxAgeMonths: { kind: 'maxAgeMonths', months: 12 },
+};
+
+function DateSettings({ pointId }: SettingsProps) {
+  const { t } = useTranslation();
+  const [rule, change] = usePointField(pointId, 'dateRule');
+  const label = t('templates.field.dateRule');
+  return (
+    <>
+      <Field label={label}>
+        <ChipGroup
+          label={label}
+          options={(['notExpired', 'maxAgeMonths', 'none'] as const).map((value) => ({
+            value,
+            label: t(`templates.dateRule.${value}`),
+          }))}
+          value={rule?.kind ?? 'none'}
+          onChange={(kind) => kind !== rule?.kind && change(DATE_RULES[kind])}
+          testID="date-rule"
+        />
+      </Field>
+      {rule?.kind === 'maxAgeMonths' && (
+        <NumberInput
+          label={t('templates.column.maxAgeMonths')}
+          schema={monthCountSchema}
+          value={rule.months}
+          onChange={(months = rule.months) => change({ ...rule, months }, '')}
+          testID="max-age-months"
+        />
+      )}
+      {rule?.kind === 'notExpired' && (
+        <NumberInput
+          optional
+          label={t('templates.graceMonths')}
+          schema={monthCountSchema.optional()}
+          value={rule.graceMonths}
+          onChange={(graceMonths) =>
+            change(graceMonths === undefined ? DATE_RULES.notExpired : { ...rule, graceMonths }, '')
+          }
+          testID="grace-months"
+        />
+      )}
+      <PointSwitch pointId={pointId} field="monthOnly" hint={t('templates.hint.monthOnly')} />
+    </>
+  );
+}
+
+export function TypeSettings({ pointId, type }: SettingsProps & { type: PointType }) {
+  switch (type) {
+    case 'number':
+      return <NumberSettings pointId={pointId} />;
+    case 'date':
+      return <DateSettings pointId={pointId} />;
+    case 'choice':
+      return (
+        <>
+          <OptionList pointId={pointId} />
+          <PointSwitch pointId={pointId} field="multiple" />
+        </>
+      );
+    case 'text':
+      return <PointSwitch pointId={pointId} field="multiline" />;
+    case 'signature':
+      return <PointSwitch pointId={pointId} field="signerNameRequired" />;
+    case 'okNokNa':
+      return null;
+  }
+}

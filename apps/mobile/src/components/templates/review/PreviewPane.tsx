@@ -1,0 +1,96 @@
+import { hazardClassText, truckFacts } from '@loadgate/shared';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToday } from '../../../stores';
+import { makeStyles, space } from '../../../theme';
+import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../common';
+import { ControlPoints } from '../../inspection/ControlPoints';
+import { useScratchMedia } from '../../inspection/useScratchMedia';
+import { useEditor, useEditorState } from '../editor/editor-context';
+import { SampleTruckSheet } from './SampleTruckSheet';
+
+const StepTwo = memo(ControlPoints);
+const NO_ANSWERS = [] as const;
+
+/** The inspector's own Step 2, for a sample truck. Its answers go nowhere. */
+export const PreviewPane = memo(function PreviewPane() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const editor = useEditor();
+  const media = useScratchMedia();
+  const today = useToday();
+  const truck = useEditorState((state) => state.truck);
+  const sections = useDeferredValue(useEditorState(({ settled }) => settled.sections));
+  const selection = useDeferredValue(useEditorState((state) => state.selection));
+  const [round, setRound] = useState(0);
+  const [choosing, setChoosing] = useState(false);
+
+  const template = useMemo(() => ({ sections }), [sections]);
+  const facts = useMemo(() => truckFacts(truck), [truck]);
+  const focusId =
+    selection?.kind === 'section'
+      ? sections.find(({ id }) => id === selection.id)?.points[0]?.id
+      : selection?.kind === 'point' && selection.id;
+  const focus = useMemo(() => (focusId ? { key: focusId } : undefined), [focusId]);
+
+  const units = [truck.vehicle, truck.trailer].flatMap((unit) => (unit ? t(`vehicleType.${unit.type}`) : []));
+  const fleet = t(truck.ownFleet ? 'templates.rule.ownFleet' : 'templates.rule.partner');
+  return (
+    <View style={styles.pane} testID="preview">
+      <Row gap="none" style={styles.bar}>
+        <Touchable onPress={() => setChoosing(true)} style={styles.truck} testID="sample-truck">
+          <Icon name="truck-outline" color="primary" />
+          <Stack grow gap="none">
+            <Text variant="label">{t('templates.preview.title')}</Text>
+            <Text variant="meta" color="muted">
+              {[units.join(' + '), hazardClassText(truck.hazardClass, { t }), fleet].join(' · ')}
+            </Text>
+          </Stack>
+          <Icon name="chevron-down" color="muted" />
+        </Touchable>
+        <IconButton
+          icon="restore"
+          label={t('templates.preview.clear')}
+          onPress={() => setRound(round + 1)}
+          testID="clear-preview"
+        />
+      </Row>
+      <StepTwo
+        key={round}
+        showResult
+        template={template}
+        facts={facts}
+        evaluatedOn={today}
+        defaultAnswers={NO_ANSWERS}
+        media={media}
+        focus={focus}
+      />
+      {choosing && (
+        <SampleTruckSheet
+          truck={truck}
+          onChange={(next) => editor.store.setState({ truck: next })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  pane: { flex: 1 },
+  bar: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    paddingEnd: space.xs,
+  },
+  truck: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

@@ -1,0 +1,104 @@
+import { mergeTemplates } from '@loadgate/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, ListRow, LoadingState, PageSheet, SwitchField, Text, toast } from '../../common';
+import { ImportProblems } from '../../imports/ImportProblems';
+import { tableErrorMessage } from '../../imports/pick-table';
+import { useEditor } from '../editor/editor-context';
+import { ChangeList } from '../review/ChangeList';
+import { useImportPreview } from './useImportPreview';
+import { useTemplateExports } from './useTemplateExports';
+
+export function ImportSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const { data: preview, error, isPending, mutate: read } = useImportPreview();
+  const [spreadsheetExport] = useTemplateExports();
+  const [removeUnlisted, setRemoveUnlisted] = useState(false);
+
+  function apply() {
+    if (!preview?.after) return;
+    // A colleague's save may have been joined in while the preview was open.
+    editor.adopt(mergeTemplates(preview.before, preview.after, editor.store.getState().content).merged);
+    onClose();
+    toast(t('templates.import.done'));
+  }
+
+  return (
+    <PageSheet
+      visible
+      title={t('templates.import.title')}
+      onClose={onClose}
+      testID="import-sheet"
+      footer={
+        <>
+          <Button
+            grow
+            variant={preview?.after ? 'outline' : 'solid'}
+            label={t(preview ? 'templates.import.other' : 'templates.import.choose')}
+            onPress={() => read({ removeUnlisted })}
+            testID="choose-file"
+          />
+          {preview?.after && (
+            <Button
+              grow
+              label={t('templates.import.apply')}
+              disabled={preview.changes.length === 0}
+              onPress={apply}
+              testID="apply-import"
+            />
+          )}
+        </>
+      }
+    >
+      {isPending && <LoadingState />}
+      {!!error && (
+        <Callout tone="nok" title={t('templates.import.refused')} message={tableErrorMessage(t, error)} />
+      )}
+      {!preview && !isPending && (
+        <>
+          <ListRow
+            icon="table"
+            title={t('templates.import.table')}
+            subtitle={t('templates.import.tableAbout')}
+          />
+          <ListRow
+            icon="code-json"
+            title={t('templates.import.json')}
+            subtitle={t('templates.import.jsonAbout')}
+          />
+          {spreadsheetExport && (
+            <Button
+              {...spreadsheetExport}
+              variant="text"
+              size="min"
+              label={t('templates.import.startFromExport')}
+            />
+          )}
+        </>
+      )}
+      {preview && <Text variant="cardTitle">{preview.file.name}</Text>}
+      {!!preview?.problems.length && (
+        <>
+          <Callout tone="nok" title={t('templates.import.refused')} message={t('templates.import.fix')} />
+          <ImportProblems problems={preview.problems} />
+        </>
+      )}
+      {!!preview?.notice && <Callout tone="warning" message={preview.notice} />}
+      {preview?.after && preview.isTable && preview.before.sections.length > 0 && (
+        <SwitchField
+          label={t('templates.import.removeUnlisted')}
+          value={removeUnlisted}
+          onChange={(remove) => {
+            setRemoveUnlisted(remove);
+            read({ file: preview.file, removeUnlisted: remove });
+          }}
+          testID="remove-unlisted"
+        />
+      )}
+      {preview?.after && (
+        <ChangeList changes={preview.changes} before={preview.before} after={preview.after} />
+      )}
+    </PageSheet>
+  );
+}

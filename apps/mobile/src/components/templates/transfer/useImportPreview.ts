@@ -1,0 +1,75 @@
+import { diffTemplates, type ImportProblem, type TemplateContent } from '@loadgate/shared';
+import { useMutation } from '@tanstack/react-query';
+import type { NamedFile } from '../../../device/file-content';
+import { useReader } from '../../../hooks/useReader';
+import { useApi } from '../../../stores';
+import { pickTable, withUpload } from '../../imports/pick-table';
+import { TABLE_TIMEOUT_MS } from '../../imports/useDownload';
+import { useEditorSession } from '../editor/editor-context';
+import { isJsonFile, readJsonTemplate } from './read-json-template';
+
+interface Reading {
+  /** Null while there are problems. */
+  after: TemplateContent | null;
+  problems: ImportProblem[];
+  notice?: string;
+}
+
+const refused = (messages: string[]): Reading => ({
+  after: null,
+  problems: messages.map((message) => ({ row: 0, field: '', message })),
+});
+
+/** Reads a file, asking for one if none is given, and says what it would change. It changes nothing. */
+export function useImportPreview() {
+  const reader = useReader();
+  const { t } = reader;
+  const api = useApi();
+  const { editor, saver } = useEditorSession();
+  const current = () => editor.store.getState().content;
+
+  async function readJson(file: NamedFile): Promise<Reading> {
+    const read = await readJsonTemplate(file, reader);
+    if (read.errors) return refused(read.errors);
+    // Its name, and where it is offered, are this template's own.
+    const after = { ...current(), sections: read.content.sections };
+    return { after, problems: [], notice: read.unlinked ? t('templates.import.unlinked') : undefined };
+  }
+
+  async function readTable(file: NamedFile, removeUnlisted: boolean): Promise<Reading> {
+    // The server lays the table over its own copy, which must therefore be ours.
+    if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
+    const params = { id: saver.store.getState().base.id };
+    const { sections, problems, ignoredColumns } = await withUpload(file, (upload) =>
+      api.templateLibrary.previewTable({
+        params,
+        query: { removeUnlisted },
+        files: { file: upload },
+        timeoutMs: TABLE_TIMEOUT_MS,
+      }),
+    );
+    const columns = ignoredColumns.join(t('answer.separator'));
+    return {
+      after: sections && { ...current(), sections },
+      problems,
+      notice: columns && t('templates.import.ignored', { columns }),
+    };
+  }
+
+  return useMutation({
+    async mutationFn({ file: given, removeUnlisted }: { file?: NamedFile; removeUnlisted: boolean }) {
+      const file = given ?? (await pickTable());
+      if (!file) return null;
+      const isTable = !isJsonFile(file);
+      const reading = await (isTable ? readTable(file, removeUnlisted) : readJson(file));
+      const before = current();
+      return {
+        ...reading,
+        file,
+        isTable,
+        before,
+        changes: reading.after ? diffTemplates(before, reading.after) : [],
+      };
+    },
+  });
+}

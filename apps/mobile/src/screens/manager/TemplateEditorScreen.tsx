@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState, LoadingState, Screen } from '../../components/common';
+import { EditorContext } from '../../components/templates/editor/editor-context';
+import { openEditor } from '../../components/templates/editor/open-editor';
+import { TemplateEditor } from '../../components/templates/editor/TemplateEditor';
+import { unsentShelf } from '../../components/templates/editor/unsent-edits';
+import type { ScreenProps } from '../../navigation/types';
+import { useApi, useSession, useUser } from '../../stores';
+
+export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
+  const { id, pointId } = route.params;
+  const { t } = useTranslation();
+  const api = useApi();
+  const user = useUser();
+  const language = useSession(({ organisation }) => organisation?.defaultLanguage) ?? user.language;
+  const visit = useId();
+  // Opened once a visit, and never again behind the user's back: from then on the saver keeps it up to date.
+  const {
+    data: session,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['template-editor', id, visit],
+    queryFn: () => openEditor(api, unsentShelf(user.id, id), id, language),
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+  });
+
+  useEffect(() => {
+    if (pointId) session?.editor.select({ kind: 'point', id: pointId });
+  }, [session, pointId]);
+
+  if (!session) {
+    return (
+      <Screen title={t('templates.title')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  return (
+    <EditorContext key={id} value={session}>
+      <TemplateEditor />
+    </EditorContext>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  type ChoiceOption,
+  type LocalizedText,
+  nameKey,
+  newLocalId,
+  optionsOf,
+  patched,
+  type Point,
+  withTranslation,
+} from '@loadgate/shared';
+import { CellError, type RowCell } from './row-cells';
+import { NO_TRANSLATION, oneLine, wordingIn } from './write-cells';
+
+/** A list is written with bars, or a line an entry. */
+const entriesOf = ({ text }: RowCell) =>
+  text
+    .split(/(?<!\\)\||\n/)
+    .map((entry) => oneLine(entry.replaceAll('\\|', '|')))
+    .filter(Boolean);
+
+const namesOf = (text: LocalizedText) => Object.values(text).map(nameKey).filter(Boolean);
+
+/** The entries of a list across its language columns, each with the old entry that it continues. */
+function readList<Old>(cells: RowCell[], olds: readonly Old[], textOf: (old: Old) => LocalizedText) {
+  const lists = cells.map((cell) => ({ cell, entries: entriesOf(cell) }));
+  const first = lists.find(({ entries }) => entries.length > 0);
+  const uneven = lists.find(({ entries }) => entries.length > 0 && entries.length !== first?.entries.length);
+  if (uneven && first) throw new CellError(uneven.cell, 'unevenList', { other: first.cell.heading });
+  if (first && first.entries.length > 200) throw new CellError(first.cell, 'longList');
+
+  const wordings = (first?.entries ?? []).map((_, index) =>
+    lists.map(({ cell, entries }) => {
+      const entry = entries[index] ?? '';
+      return { language: cell.language, wording: entry === NO_TRANSLATION ? '' : entry };
+    }),
+  );
+  // By wording first, so that reordering keeps ids and verdicts; what was reworded is found by its place.
+  const free = new Set(olds);
+  const claim = (old: Old | undefined) => (old !== undefined && free.delete(old) ? old : undefined);
+  const byWording = wordings.map((entry) =>
+    claim(
+      [...free].find((old) =>
+        entry.some(
+          ({ language, wording }) =>
+            wording && nameKey(wording) === nameKey(wordingIn(textOf(old), language)),
+        ),
+      ),
+    ),
+  );
+  // A column left empty for a translator says nothing about the list itself.
+  if (
+    !first &&
+    olds.some((old) =>
+      Object.keys(textOf(old)).some((used) => !cells.some(({ language }) => language === used)),
+    )
+  )
+    return olds.map((old) => ({
+      old,
+      text: cells.reduce((text, { language }) => withTranslation(text, language, ''), textOf(old)),
+    }));
+
+  return wordings.map((entry, index) => {
+    const old = byWording[index] ?? (olds.length === wordings.length ? claim(olds[index]) : undefined);
+    const text = entry.reduce(
+      (kept, { language, wording }) =>
+        wording === oneLine(wordingIn(kept, language)) ? kept : withTranslation(kept, language, wording),
+      old === undefined ? {} : textOf(old),
+    );
+    return { old, text };
+  });
+}
+
+export const readComments = (point: Point, cells: RowCell[]) =>
+  readList(cells, point.nokComments ?? [], (comment) => comment).map(({ text }) => text);
+
+export function readOptions(point: Point, cells: RowCell[], failing: RowCell | undefined): ChoiceOption[] {
+  const olds = optionsOf(point);
+  const read = cells.some(({ changed }) => changed)
+    ? readList(cells, olds, ({ label }) => label)
+    : olds.map((old) => ({ old, text: old.label }));
+  const [only] = read;
+  if (cells[0] && read.length === 1 && !only?.old && /[;,/]/.test(Object.values(only?.text ?? {}).join('')))
+    throw new CellError(cells[0], 'oneOption');
+
+  const options = read.map(({ old, text }) => ({ id: newLocalId(), ...old, label: text }));
+  if (!failing) return options;
+  const failingIds = entriesOf(failing).flatMap((entry) => {
+    const isNamed = (text: LocalizedText = {}) => namesOf(text).includes(nameKey(entry));
+    const named = options.filter(({ label }) => isNamed(label));
+    const found = named.length > 0 ? named : options.filter((_, index) => isNamed(read[index]?.old?.label));
+    if (found.length === 0) throw new CellError(failing, 'unknownOption', { value: entry });
+    return found.map(({ id }) => id);
+  });
+  return options.map((option) =>
+    Boolean(option.nok) === failingIds.includes(option.id)
+      ? option
+      : patched(option, { nok: !option.nok || undefined }),
+  );
+}

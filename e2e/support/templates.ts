@@ -1,0 +1,27 @@
+import { expect, type Page } from '@playwright/test';
+import { shown } from './pages';
+
+/** From the template list to the editor of an empty template. */
+export async function createTemplate(page: Page, name: string) {
+  await shown(page, 'blank-template').click();
+  await shown(page, 'field-name').fill(name);
+  await shown(page, 'create-template').click();
+  await expect(shown(page, 'template-editor')).toBeVisible();
+  return /templates\/([\w-]{36})/.exec(page.url())![1]!;
+}
+
+export const selectPoint = (page: Page, label: string) =>
+  page.getByTestId('outline-point').filter({ hasText: label }).click();
+
+export async function fromMenu(page: Page, item: string, menu = 'header-menu') {
+  await shown(page, menu).click();
+  await page.getByTestId(item).click();
+}
+
+export const expectSaved = (page: Page) => expect(shown(page, 'template-editor')).toContainText('· Saved');
+
+export async function publish(page: Page) {
+  await shown(page, 'publish').click();
+  await page.getByTestId('confirm-publish').click();
+  await expect(page.getByTestId('publish-sheet')).toHaveCount(0);
+}

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { contentWith, editedTemplate, THREE_SECTIONS as base } from '../../testing/template-arbitraries';
+import type { Point, Section, TemplateContent } from '../../types/template.types';
+import { diffTemplates } from './differences';
+import { changePoint, findPoint, placePoint, removeSection, stepSection } from './editing';
+import { mergeTemplates } from './merge';
+import { pointsById, templatePoints } from './outline';
+
+const RUNS = { seed: 3, numRuns: 500 };
+const changed = (id: string, patch: Partial<Point>) => contentWith(changePoint(base.sections, id, patch));
+const changesTo = (sections: Section[]) =>
+  diffTemplates(base, contentWith(sections)).map(({ kind, section, point, fields, moved }) =>
+    [moved ? 'moved' : kind, (point ?? section)?.id, ...fields].join(' '),
+  );
+
+test('the differences name what moved, and not what it moved past', () => {
+  expect(changesTo(placePoint(base.sections, 'a1', 'a', 2))).toEqual(['moved a1']);
+  expect(changesTo(placePoint(base.sections, 'a1', 'c', 0))).toEqual(['moved a1']);
+  expect(changesTo(stepSection(stepSection(base.sections, 'c', -1), 'c', -1))).toEqual(['moved c']);
+  expect(changesTo(removeSection(base.sections, 'b'))).toEqual([
+    'removed b',
+    'removed b1',
+    'removed b2',
+    'removed b3',
+  ]);
+});
+
+test('a limit of zero is a change, and a default written out is not', () => {
+  expect(changesTo(changed('a1', { min: 0, naAllowed: false }).sections)).toEqual([
+    'changed a1 naAllowed min',
+  ]);
+  expect(
+    changesTo(changed('a1', { min: null, naAllowed: true, hint: {}, multiple: false }).sections),
+  ).toEqual([]);
+});
+
+test('there are differences exactly when the templates differ', () => {
+  fc.assert(
+    fc.property(editedTemplate, (edited) => {
+      expect(diffTemplates(base, edited).length === 0).toBe(JSON.stringify(base) === JSON.stringify(edited));
+    }),
+    RUNS,
+  );
+});
+
+test('two translators of one label do not clash; two authors do, and the choice is kept', () => {
+  const french = changed('a1', { label: { en: 'a1', fr: 'Pneus' } });
+  const joined = mergeTemplates(base, french, changed('a1', { label: { en: 'Tyres' } }));
+  expect([joined.clashes, findPoint(joined.merged.sections, 'a1')?.label]).toEqual([
+    [],
+    { en: 'Tyres', fr: 'Pneus' },
+  ]);
+
+  const [mine, theirs] = [changed('a1', { min: 1, unit: 'mm' }), changed('a1', { min: 2, critical: true })];
+  const { clashes } = mergeTemplates(base, mine, theirs);
+  expect(clashes).toMatchObject([{ field: 'min', mine: { min: 1 }, theirs: { min: 2 } }]);
+  const { merged } = mergeTemplates(base, mine, theirs, { [clashes[0]!.key]: 'theirs' });
+  expect(findPoint(merged.sections, 'a1')).toMatchObject({ min: 2, unit: 'mm', critical: true });
+});
+
+test('a point that one edited stays, in its section, when the other deleted the section', () => {
+  const { merged } = mergeTemplates(
+    base,
+    contentWith(removeSection(base.sections, 'b')),
+    changed('b2', { critical: true }),
+  );
+  expect(merged.sections[1]).toMatchObject({ id: 'b', points: [{ id: 'b2', critical: true }] });
+});
+
+test('merging with someone who did nothing, or the same, changes nothing', () => {
+  fc.assert(
+    fc.property(editedTemplate, (edited) => {
+      for (const [mine, theirs] of [
+        [edited, base],
+        [base, edited],
+        [edited, edited],
+      ] as const)
+        expect(mergeTemplates(base, mine, theirs)).toEqual({ merged: edited, clashes: [] });
+    }),
+    RUNS,
+  );
+});
+
+test("a merge loses nobody's point or wording without a clash, and repeats no point", () => {
+  const before = pointsById(base.sections);
+  fc.assert(
+    fc.property(editedTemplate, editedTemplate, (mine: TemplateContent, theirs: TemplateContent) => {
+      const { merged, clashes } = mergeTemplates(base, mine, theirs);
+      const after = pointsById(merged.sections);
+      expect(after.size).toBe(templatePoints(merged.sections).length);
+      for (const { id, label, critical } of [mine, theirs].flatMap(({ sections }) =>
+        templatePoints(sections),
+      )) {
+        if (findPoint(mine.sections, id) && findPoint(theirs.sections, id)) expect(after.has(id)).toBe(true);
+        if (critical) expect(after.get(id)?.critical).toBe(true);
+        if (clashes.some(({ point }) => point?.id === id)) continue;
+        for (const [language, wording] of Object.entries(label))
+          if (wording !== before.get(id)?.label[language])
+            expect(after.get(id)?.label[language]).toBe(wording);
+      }
+    }),
+    RUNS,
+  );
+});
