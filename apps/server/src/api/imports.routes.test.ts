@@ -148,6 +148,19 @@ describe('vehicles', () => {
     });
   });
 
+  it('applies an answer about dates only to columns that do not show their own order', async () => {
+    for (const en of ['Insurance', 'Permit'])
+      await api.documentTypes.create({ body: { name: { en }, appliesTo: ['tanker'] } });
+    await commit('vehicles', 'Plate,Insurance,Permit\nA-1,03/04/2027,03/04/2027\nA-2,,12/31/2027\n', {
+      ...tankers(),
+      answers: { dateOrder: 'dmy' },
+    });
+    expect((await stored('vehicles'))[0].documents.map(({ expiresOn }) => expiresOn)).toEqual([
+      '2027-04-03',
+      '2027-03-04',
+    ]);
+  });
+
   it('asks about a doubtful mark, unit or word, and uses the answers', async () => {
     const file = 'Plate;Type;Capacity;GVW\nA-1;Truck;32,000;44\n';
     const asked = await preview('vehicles', file, tankers());
@@ -210,6 +223,7 @@ describe('vehicles', () => {
       { mapping: { plate: 'Nope' } },
       { mapping: { colour: 'Make' } },
       { defaults: { type: 'boat' } },
+      { defaults: { plate: 'A-1' } },
       { defaults: { carrierId: foreign.id } },
     ];
     for (const options of wrong)

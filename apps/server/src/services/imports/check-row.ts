@@ -27,7 +27,7 @@ export function checkRow(
     if (typeof value === 'string' && isPlaceholder(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
   }
-  for (const { path, key } of recordProblems({ lat: null, lng: null, ...record })) {
+  for (const { path, key } of recordProblems({ lat: record.lat ?? null, lng: record.lng ?? null })) {
     faults.push({ field: String(path[0]), message: () => t(`field.custom.${key}`) });
   }
 

@@ -12,7 +12,7 @@ import { branches, organisations } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
 import { depots } from '../../models/master-data.table';
 import { branchesOf, type Caller, inBranchesOf } from '../access/policy';
-import { liveIn, recordJson, tableOf } from '../master-data/record-store';
+import { isOneOf, liveIn, selectRecords, tableOf } from '../master-data/record-store';
 import { forEachPaced } from '../pacing';
 import { found } from '../refusal';
 import { cleanText } from '../tables/table';
@@ -33,27 +33,28 @@ export async function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) =
   return groups;
 }
 
-/** In pages, since the embedded database holds the event loop for as long as a query takes. */
+/**
+ * In pages, since the embedded database holds the event loop for as long as a query takes. The pages go by id:
+ * just after a large import the planner has no statistics, and would sort the whole table for each keyset page.
+ */
 async function loadRecords<Kind extends RecordKind>(db: Db, caller: Caller, kind: Kind) {
   const table = tableOf(kind);
   const visible = and(
     liveIn(kind, caller.orgId),
     kind === 'depots' ? inBranchesOf(caller, depots) : undefined,
   );
+  const [all] = await db
+    .select({ ids: sql<string | null>`string_agg(${table.id}::text, ',')` })
+    .from(table)
+    .where(visible);
+  const ids = all?.ids?.split(',') ?? [];
   const records = new Map<string, RecordOf[Kind]>();
-  let after = sql`true`;
-  for (;;) {
-    const { rows } = await db.execute<{ record: RecordOf[Kind]; change: string }>(sql`
-      select ${recordJson(kind)} as record, ${table.changeNumber}::text as change
-      from (select * from ${table} where ${visible} and ${after}
-            order by ${table.changeNumber}, ${table.id} limit ${PAGE_ROWS}) ${table}
-      order by ${table.changeNumber}, ${table.id}`);
-    for (const { record } of rows) records.set(record.id, record);
-    const last = rows[PAGE_ROWS - 1];
-    if (!last) return records;
-    after = sql`(${table.changeNumber}, ${table.id}) > (${last.change}::bigint, ${last.record.id}::uuid)`;
+  for (let start = 0; start < ids.length; start += PAGE_ROWS) {
+    const page = await selectRecords(db, kind, isOneOf(table.id, ids.slice(start, start + PAGE_ROWS)));
+    for (const record of page) records.set(record.id, record);
     await setImmediate();
   }
+  return records;
 }
 
 /** What the records of each kind can cite or hold. */

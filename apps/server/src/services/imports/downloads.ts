@@ -23,7 +23,7 @@ async function asFile(format: TableFormat, table: OutputTable) {
 }
 
 async function writeDirectory(directory: Directory, { kind, format, t }: ExportRequest) {
-  const fields = importFields(directory, new Interview(t, {})).filter((field) => field.write);
+  const fields = importFields(directory, new Interview(t)).filter((field) => field.write);
   const rows: { sortKey: string; cells: OutputRow }[] = [];
   await forEachPaced<StoredRecord>(directory[kind].values(), (record) =>
     rows.push({

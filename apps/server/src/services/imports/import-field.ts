@@ -1,4 +1,4 @@
-import type { AnyFields, ImportChoice, ImportQuestion, Translate } from '@loadgate/shared';
+import type { AnyFields, DateOrder, ImportChoice, ImportQuestion, Translate } from '@loadgate/shared';
 import type { Cell } from '../tables/table';
 
 /** Why a cell or row is refused. It is worded only if it is shown, since a file may hold a great many. */
@@ -45,10 +45,10 @@ export class Interview {
 
   constructor(
     readonly t: Translate,
-    private readonly answers: Record<string, string | undefined>,
+    private readonly answers: Record<string, string> = {},
+    /** Holds for every date, whereas an answer holds only for columns that do not show their own order. */
+    readonly dateOrder?: DateOrder,
   ) {}
-
-  given = (id: string) => this.answers[id];
 
   ask<Value extends string>(
     id: string,

@@ -31,7 +31,7 @@ const TEXT_KEYS: Partial<Record<RecordField, (text: string) => string>> = {
 
 /** Another spelling of the stored value is no change, and the stored spelling stays. */
 function isSame(field: RecordField, stored: unknown, read: unknown): boolean {
-  if (stored === read) return true;
+  if (stored === read || stored === undefined) return stored === read;
   if (typeof stored === 'number' && typeof read === 'number') return rounded(stored) === rounded(read);
   if (Array.isArray(stored) && Array.isArray(read))
     return [...new Set(stored)].sort().join() === read.toSorted().join();
@@ -49,13 +49,8 @@ function mergeDocuments(held: HeldDocument[], values: RowValues): HeldDocument[]
     const index = held.findIndex((document) => document.typeId === typeId);
     if (held[index]?.expiresOn === expiresOn) continue;
     documents ??= [...held];
-    documents[index < 0 ? documents.length : index] = {
-      typeId,
-      reference: '',
-      scanPath: null,
-      ...held[index],
-      expiresOn,
-    };
+    const { reference = '', scanPath = null } = held[index] ?? {};
+    documents[index < 0 ? documents.length : index] = { typeId, expiresOn, reference, scanPath };
   }
   return documents;
 }
@@ -66,7 +61,7 @@ export function differences(kind: MasterKind, record: AnyFields, values: RowValu
   for (const field of fieldNamesOf(kind)) {
     const value = field === 'documents' ? mergeDocuments(record.documents ?? [], values) : values[field];
     if (value !== undefined && (field === 'documents' || !isSame(field, record[field], value)))
-      Object.assign(changed, { [field]: value });
+      Reflect.set(changed, field, value);
   }
   return changed;
 }

@@ -49,10 +49,7 @@ export async function planImport(
   onProgress: (fraction: number) => void,
 ) {
   const { kind, branches } = directory;
-  const interview = new Interview(t, {
-    ...options.answers,
-    ...(options.dateOrder && { dateOrder: options.dateOrder }),
-  });
+  const interview = new Interview(t, options.answers, options.dateOrder);
   const fields = importFields(directory, interview);
   const mapping = headingMatcher(fields).guess(
     table.columns,
@@ -62,6 +59,8 @@ export async function planImport(
     ...(branches.length === 1 && { branchId: branches[0]?.id }),
     ...readDefaults(fields, options.defaults),
   };
+  const keyWithDefault = KEY_FIELDS[kind].find((field) => field in defaults);
+  if (keyWithDefault) throw badDefault(keyWithDefault, t('imports.problem.ownValue'));
   const readRow = rowReader(table, fields, mapping, t);
   const match = await createMatcher(directory, interview, defaults);
   const carriers = await carrierFinder(directory, t);
@@ -90,7 +89,8 @@ export async function planImport(
     if (fault) return [fault];
 
     const stored: AnyFields = before ?? {};
-    const values = before ? read : { ...defaults, ...read };
+    // Object.assign, because spreading a second object costs V8 a new hidden class for every row.
+    const values: RowValues = before ? read : Object.assign({}, defaults, read);
     const carrier = values.carrierName && carriers.find(values.carrierName, stored.carrierId);
     if (typeof carrier === 'function') return [{ field: 'carrierId', message: carrier }];
     if (carrier) values.carrierId = carrier;
@@ -105,7 +105,7 @@ export async function planImport(
     }
     if (before && isEmpty(changed) && !trailerPlate && !driverName) return [];
 
-    const checked = checkRow(kind, { ...stored, ...changed }, changed, t);
+    const checked = checkRow(kind, before ? Object.assign({}, stored, changed) : changed, changed, t);
     if (Array.isArray(checked)) return checked;
     const id = before?.id ?? randomUUID();
     accepted.push({ row: row.number, id, fields: checked, before });

@@ -58,7 +58,7 @@ export function createReaders(interview: Interview, language: Language) {
     return remembering((cell) => {
       const { dmy, mdy } = readings(cell);
       const value = quoted(cell);
-      const givenOrder = interview.given('dateOrder');
+      const givenOrder = interview.dateOrder;
       if (dmy === null || mdy === null || dmy === mdy) {
         const day = dmy ?? mdy;
         if (day === null) return () => t('imports.problem.notADate', { value });
@@ -70,7 +70,8 @@ export function createReaders(interview: Interview, language: Language) {
         label: t(`imports.question.${order}`, { day: formatDay({ dmy, mdy }[order], language) }),
       }));
       const order =
-        (!givenOrder && shownOrder()) ||
+        givenOrder ??
+        shownOrder() ??
         interview.ask('dateOrder', choices, () =>
           t('imports.question.dateOrder', { value, column: column.heading }),
         );

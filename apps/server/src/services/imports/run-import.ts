@@ -46,7 +46,7 @@ function planWith(
 export async function readAndPlan(db: Db, request: ImportRequest, progress: ImportProgress) {
   const { caller, kind, bytes, options, t } = request;
   const directory = await loadDirectory(db, caller, kind);
-  const { isHeading } = headingMatcher(importFields(directory, new Interview(t, {})));
+  const { isHeading } = headingMatcher(importFields(directory, new Interview(t)));
   const mapped = new Set(Object.values(options.mapping ?? {}));
   const table = await readTable(bytes, {
     ...options,
@@ -70,7 +70,11 @@ async function save(change: Change, plan: ImportPlan, progress: ImportProgress) 
     }
   }
   await saveAll('carriers', plan.newCarriers);
-  await saveAll(plan.directory.kind, plan.writes);
+  // In id order, three of the indexes grow at one end rather than all over.
+  await saveAll(
+    plan.directory.kind,
+    plan.writes.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
+  );
 }
 
 /** Reads and checks with no lock held, then writes every accepted row in one transaction. */

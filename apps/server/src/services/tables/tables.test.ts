@@ -82,6 +82,7 @@ describe('delimited text', () => {
   });
 
   it('refuses what is too large, too wide, empty or no table', async () => {
+    expect(await codeOf(Buffer.alloc(LIMITS.fileBytes, `${'a'.repeat(999)}\n`))).toBe('read');
     expect(await codeOf(Buffer.alloc(LIMITS.fileBytes + 1, 'a\n'))).toBe('tableTooLarge');
     expect(await codeOf(`${'a,'.repeat(499)}a`)).toBe('read');
     expect(await codeOf(`${'a,'.repeat(500)}a`)).toBe('tableTooWide');
