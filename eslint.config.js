@@ -69,6 +69,20 @@ export default defineConfig(
     },
   },
 
+  {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'ListFormat', 'RelativeTimeFormat'].map((property) => ({
+          property,
+          message: 'Hermes lacks it.',
+        })),
+      ],
+    },
+  },
+
   // Imports run one way: apps → offline → shared, and api → services → models.
   forbidImports(['packages/shared/src/**'], 'The shared package runs everywhere.', `${PLATFORM}|^@loadgate/`),
   forbidImports(['packages/offline/src/**'], 'The offline package is handed its platform.', PLATFORM),

@@ -18,7 +18,7 @@ export interface OrganisationRequest {
 
 export type Server = Awaited<ReturnType<typeof startServerProcess>>;
 
-export async function startServerProcess() {
+export async function startServerProcess(settings = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'loadgate-e2e-'));
   // None of the developer's own settings, so that no test reaches a real database or mail server.
   const env = {
@@ -27,6 +27,7 @@ export async function startServerProcess() {
     LOG_LEVEL: 'error',
     WEB_APP_DIR: join(apps, 'mobile/dist/web'),
     ACCESS_TOKEN_SECONDS: '3600',
+    ...settings,
   };
   const child = fork(TEST_SERVER_PROGRAM, { env, execArgv: [] });
   const exited = once(child, 'exit');

@@ -18,7 +18,7 @@
     [#report.headings.page #counter(page).display() / #counter(page).final().first()],
   )),
 )
-#set table(stroke: (top: rule, bottom: rule), inset: (x: 5pt, y: 6pt))
+#set table(stroke: (x: none, y: rule), inset: (x: 5pt, y: 6pt))
 #show heading.where(level: 1): set text(size: 13pt, fill: rgb("#1565C0"))
 #show heading.where(level: 1): set block(above: 18pt, below: 9pt)
 #show heading.where(level: 2): set text(size: 10.5pt)
@@ -28,7 +28,7 @@
 #let over(first, ..rest) = (first, ..rest.pos().filter(line => line != "").map(line => text(fill: muted, line))).join(linebreak())
 
 #let picture(entry, height) = block(breakable: false, {
-  block(width: 100%, height: height, stroke: rule, below: 6pt, align(center + horizon, if entry.file == none {
+  block(width: 100%, height: height, stroke: rule, inset: 1pt, below: 6pt, align(center + horizon, if entry.file == none {
     text(fill: muted, entry.absence)
   } else {
     image(entry.file, width: 100%, height: 100%, fit: "contain", alt: entry.caption)

@@ -8,9 +8,8 @@ export const isolateLeftToRight = (text: string) => `\u2066${text}\u2069`;
 
 /** Lets a text read in its own direction on a page of either, with its plates, numbers and dates unreversed. */
 export function inOwnDirection(text: string, pageIsRightToLeft: boolean): string {
-  const hasRightToLeft = RIGHT_TO_LEFT.test(text);
-  if (!hasRightToLeft && !pageIsRightToLeft) return text;
-  return text.replace(/.+/g, (line) =>
-    hasRightToLeft ? `\u2067${line.replace(LATIN_RUN, isolateLeftToRight)}\u2069` : isolateLeftToRight(line),
-  );
+  return text.replace(/.+/g, (line) => {
+    if (RIGHT_TO_LEFT.test(line)) return `\u2067${line.replace(LATIN_RUN, isolateLeftToRight)}\u2069`;
+    return pageIsRightToLeft ? isolateLeftToRight(line) : line;
+  });
 }
