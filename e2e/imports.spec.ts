@@ -53,6 +53,10 @@ test('a manager imports a messy fleet list, then its export changes nothing', as
   await shown(page, 'import-answer-dateOrder-dmy').click();
   await screenshots(page, 'import-questions');
   await shown(page, 'import-answer-word:type:CAMION-rigid').click();
+  await shown(page, 'import-default-carrierId').click();
+  await page.getByTestId('option-search').fill('Sud Route');
+  await page.getByText('Use the typed name as a new carrier').click();
+  await expect(shown(page, 'import-default-carrierId')).toContainText('Sud Route');
   await choose(page, 'import-default-carrierId', 'Acme Haulage');
   await expect(shown(page, 'import-preview')).toBeEnabled();
   await screenshots(page, 'import-columns');
@@ -83,8 +87,12 @@ test('a manager imports a messy fleet list, then its export changes nothing', as
     { plate: 'IJ-789-KL', carrierId: carrier.id },
   ]);
 
-  const exported = Buffer.from((await api.imports.export({ params: { kind: 'vehicles' } })).bytes);
-  await pick(page, 'import-other-file', 'Vehicles.xlsx', exported);
+  await shown(page, 'import-finish').click();
+  await expect(page.getByText('EF-456-GH').filter({ visible: true })).toBeVisible();
+  await page.getByRole('button', { name: 'More actions' }).filter({ visible: true }).first().click();
+  const exported = await download(page, 'export-xlsx');
+  await shown(page, 'import').click();
+  await pick(page, 'import-choose-file', 'Vehicles.xlsx', exported);
   await shown(page, 'import-preview').click();
   await expectCounts(page, { created: 0, updated: 0, unchanged: 3, rejected: 0 });
   await expect(shown(page, 'import-confirm')).toBeDisabled();

@@ -1,4 +1,4 @@
-import type { ImportFieldSummary } from '@loadgate/shared';
+import { type ImportFieldSummary, searchKey } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { makeStyles, space } from '../../theme';
 import { Columns, type Option, SelectField, Stack } from '../common';
@@ -45,6 +45,9 @@ export function FieldMapping({ field, columns, column, fallback, onColumn, onFal
             onChange={onFallback}
             onClear={() => onFallback(null)}
             {...(id === 'carrierId' && {
+              // The search box is also where a new name is typed, so it shows however few carriers there are.
+              search: (query: string) =>
+                choices.filter((choice) => searchKey(choice.label).includes(searchKey(query))),
               searchPlaceholder: t('imports.columns.carrierSearch'),
               create: {
                 label: t('imports.columns.newCarrier'),
