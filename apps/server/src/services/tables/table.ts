@@ -37,8 +37,8 @@ export const MAX_COLUMNS = 500;
 const MAX_CELLS = 6_000_000;
 
 const PLAIN_TEXT = /^[ -~]*$/;
-// eslint-disable-next-line no-control-regex -- control characters are what it removes
 const INVISIBLE =
+  // eslint-disable-next-line no-control-regex -- control characters are what it removes
   /\u001b\[[\d;]*m|[\0-\b\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 /** Leaves out what cannot be seen, so that two cells that look alike are alike. */
