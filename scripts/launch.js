@@ -5,6 +5,10 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+const [name] = process.argv.splice(2, 1);
+// `prepare` builds the package for npm. pnpm calls it too, at the end of every install.
+if (name === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit(0);
+
 const root = fileURLToPath(new URL('..', import.meta.url));
 const stamp = join(root, 'node_modules', '.loadgate-lockfile');
 const lockfile = createHash('sha256')
@@ -18,6 +22,8 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile) {
     `npx --yes ${packageManager} install --frozen-lockfile --prod=false --config.confirm-modules-purge=false`,
     {
       cwd: root,
+      // Settings of an npm that called us, such as --global, are not meant for this install.
+      env: { ...process.env, npm_config_global: 'false', npm_config_user_agent: undefined },
       shell: true,
       // Standard output belongs to the command that was asked for.
       stdio: ['ignore', 2, 2],
@@ -27,7 +33,6 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile) {
   writeFileSync(stamp, lockfile);
 }
 
-const [name] = process.argv.splice(2, 1);
 const { register } = await import('tsx/esm/api');
 const unregister = register();
 const script = await import(`./${name}.ts`);

@@ -44,6 +44,7 @@ export function buildServer(): Promise<void> {
       entryPoints: [fromRoot('apps/server/src/cli.ts'), ...workers],
       entryNames: '[name]',
       outdir: fromRoot('apps/server/dist'),
+      banner: { js: '#!/usr/bin/env node' },
       bundle: true,
       splitting: true,
       format: 'esm',

@@ -6,8 +6,8 @@ import type { Environment } from '../config';
 export { buildServer } from '../../../../scripts/support/builds';
 
 /** Runs the built program with these settings alone. Call `buildServer` first. */
-export function runProgram(env: Environment, ...args: string[]) {
-  const child = spawn(process.execPath, [SERVER_PROGRAM, ...args], {
+export function runProgram({ PROGRAM = SERVER_PROGRAM, ...env }: Environment, ...args: string[]) {
+  const child = spawn(process.execPath, [PROGRAM, ...args], {
     env: { PORT: '0', LOG_LEVEL: 'error', ...env },
   });
   let output = '';

@@ -1,0 +1,81 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import server from '../apps/server/package.json';
+import { connect, setUpGate, uploadFiles } from '../apps/server/src/testing';
+import { pdfContents } from '../apps/server/src/testing/pdf-contents';
+import { serveProgram } from '../apps/server/src/testing/server-process';
+import root from '../package.json';
+import { fromRoot } from './support/commands';
+
+const run = (file, args, options) => promisify(execFile)(file, args, { maxBuffer: 2 ** 26, ...options });
+
+async function installAndInspect(source: (folder: string) => Promise<string>) {
+  const folder = await mkdtemp(join(tmpdir(), 'loadgate-package-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  await writeFile(join(folder, 'package.json'), '{}');
+  await run('npm', ['install', '--prefer-offline', await source(folder)], { cwd: folder });
+
+  const program = join(folder, 'node_modules/.bin/loadgate');
+  const credentials = { email: 'admin@test.example', password: 'a password for tests' };
+  const env = {
+    PATH: process.env.PATH,
+    DATA_DIR: join(folder, 'data'),
+    ADMIN_PASSWORD: credentials.password,
+  };
+  await run(program, ['create-org', '--name', 'Test Fuels', '--admin-email', credentials.email], {
+    cwd: folder,
+    env,
+  });
+  const { url, stop } = await serveProgram({ ...env, PROGRAM: program });
+  onTestFinished(() => stop());
+
+  const { accessToken, branches } = await connect(url).auth.login({ body: credentials });
+  const admin = { api: connect(url, accessToken) };
+  const gate = await setUpGate({ admin, inspector: admin, branchId: branches[0].id });
+  const sent = await gate.submit({ nok: ['tyres'] });
+  await uploadFiles(admin, sent);
+  expect((await admin.api.alerts.list()).items).toMatchObject([{ kind: 'refused', inspectionId: sent.id }]);
+  expect((await pdfContents((await admin.api.reports.pdf({ params: sent })).bytes)).text).toContain(
+    'Do not load',
+  );
+
+  // The app works offline only if every file that its service worker lists is served.
+  const worker = await readFile(
+    join(folder, 'node_modules/loadgate/apps/mobile/dist/web/service-worker.js'),
+    'utf8',
+  );
+  const files = [...worker.matchAll(/url:"([^"]+)"/g)].map(([, path]) => path);
+  expect(files).toContain('index.html');
+  for (const path of files) {
+    const reply = await fetch(new URL(path, `${url}/app/`), { method: 'HEAD' });
+    expect([path, reply.status, reply.headers.get('content-type').includes('html')]).toEqual([
+      path,
+      200,
+      path.endsWith('.html'),
+    ]);
+  }
+}
+
+test("the package depends on exactly the server's libraries", () => {
+  expect({ ...root.dependencies, '@loadgate/shared': 'workspace:*' }).toEqual(server.dependencies);
+});
+
+test('installed from its tarball, loadgate runs the main job', () =>
+  installAndInspect(async (folder) => {
+    await run('npm', ['pack', '--pack-destination', folder], { cwd: fromRoot() });
+    return join(
+      folder,
+      (await readdir(folder)).find((name) => name.endsWith('.tgz')),
+    );
+  }));
+
+test('installed from a git URL, loadgate runs the main job', () =>
+  installAndInspect(async () => {
+    const { stdout: commit } = await run('git', ['rev-parse', 'HEAD'], { cwd: fromRoot() });
+    return `git+${pathToFileURL(fromRoot().replace(/\/$/, ''))}#${commit.trim()}`;
+  }));
