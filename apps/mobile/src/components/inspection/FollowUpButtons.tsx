@@ -13,7 +13,7 @@ export function FollowUpButtons({ report, onOpen }: { report: Report; onOpen: (d
     onOpen((begun ?? device().drafts.create(followUpFields(report, kind))).id);
   };
   return (
-    <Columns min={220}>
+    <Columns min={250}>
       <Button
         size="glove"
         icon="swap-horizontal"

@@ -28,7 +28,7 @@ export function RefusalHeader({ facts }: { facts: Facts | undefined }) {
         {t('result.fail')}
       </Text>
       <Text variant="cardTitle" color="onSolid" align="center" numberOfLines={2}>
-        {facts ? truckName(facts) : ' '}
+        {facts ? truckName(facts) : '\n'}
       </Text>
     </Stack>
   );

@@ -1,5 +1,5 @@
 import type { Facts } from '@loadgate/shared';
 
-/** "AB-123-CD + TR-456-EF · Sample Haulage". */
+/** The plates, and the carrier on a line of its own. */
 export const truckName = ({ vehicle, trailer, carrier }: Facts) =>
-  `${[vehicle.plate, trailer?.plate].filter(Boolean).join(' + ')} · ${carrier.name}`;
+  `${[vehicle.plate, trailer?.plate].filter(Boolean).join(' + ')}\n${carrier.name}`;

@@ -1,6 +1,8 @@
 import { positionOf, reportDetails } from '@loadgate/shared';
+import { StyleSheet, View } from 'react-native';
 import { PositionMap } from '../../device/map/PositionMap';
 import { useReader } from '../../hooks/useReader';
+import { space } from '../../theme';
 import { Card, Columns, Fact, Icon, Row, Section, Text } from '../common';
 import { ReportSignature } from './ReportSignature';
 import type { ShownReport } from './useReport';
@@ -18,11 +20,13 @@ export function ReportFacts({ shown }: { shown: ShownReport }) {
     <>
       <Section title={t('reportText.details')} testID="report-details">
         <Card>
-          <Columns min={140}>
+          <Row wrap gap="none" align="flex-start" style={styles.facts}>
             {reportDetails(report, reader).map((row) => (
-              <Fact key={row.label} {...row} />
+              <View key={row.label} style={styles.fact}>
+                <Fact {...row} />
+              </View>
             ))}
-          </Columns>
+          </Row>
         </Card>
       </Section>
       <Section title={t('reportText.position')} testID="report-position">
@@ -48,3 +52,8 @@ export function ReportFacts({ shown }: { shown: ShownReport }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { rowGap: space.md },
+  fact: { width: '50%', paddingEnd: space.sm },
+});

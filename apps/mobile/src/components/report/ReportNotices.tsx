@@ -19,7 +19,7 @@ export function ReportNotices({ shown }: { shown: ShownReport }) {
           tone="warning"
           icon="cloud-upload-outline"
           title={t('report.unsent')}
-          message={t(report.result === 'pass' ? 'report.sentLater' : 'inspection.refusal.notNotified')}
+          message={report.result === 'pass' ? undefined : t('inspection.refusal.notNotified')}
           action={{ label: t('report.seeQueue'), onPress: () => navigation.navigate('SyncStatus') }}
           testID="report-unsent"
         />

@@ -1,13 +1,13 @@
-import type { Answer } from '@loadgate/shared';
-import { memo, useMemo, useState, type ComponentProps } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 import { ControlPoints } from '../../components/inspection/ControlPoints';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
+import { useDraftAnswers } from '../../components/inspection/steps/useDraftAnswers';
 import { useDraftMedia } from '../../components/inspection/steps/useDraftMedia';
 import { usePosition } from '../../components/inspection/steps/usePosition';
 import { hasDetails, useStepDraft, type DetailedDraft } from '../../components/inspection/steps/useStepDraft';
 import type { ScreenProps } from '../../navigation/types';
-import { device, useToday } from '../../stores';
+import { useToday } from '../../stores';
 
 type Props = ScreenProps<'ControlPoints'>;
 
@@ -23,29 +23,32 @@ export function ControlPointsScreen(props: Props) {
 
 /** The draft changes with every tap. Only what seldom changes is passed on, so that a tap renders only its card. */
 function OpenDraft({ draft, ...screen }: Props & { draft: DetailedDraft }) {
-  const [defaultAnswers] = useState(draft.answers);
+  const { generation, ...answers } = useDraftAnswers(draft);
   const media = useDraftMedia(draft);
   usePosition(draft, { ask: false });
   return (
     <PointsStep
+      key={generation}
       {...screen}
       template={draft.template}
       facts={draft.facts}
       sheets={draft.sheets}
-      defaultAnswers={defaultAnswers}
+      {...answers}
       media={media}
     />
   );
 }
 
 type PointsStepProps = Props &
-  Pick<ComponentProps<typeof ControlPoints>, 'template' | 'facts' | 'sheets' | 'defaultAnswers' | 'media'>;
+  Pick<
+    ComponentProps<typeof ControlPoints>,
+    'template' | 'facts' | 'sheets' | 'defaultAnswers' | 'onChange' | 'media'
+  >;
 
 const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...points }: PointsStepProps) {
   const { draftId } = params;
   const today = useToday();
   const focus = useMemo(() => (params.point ? { key: params.point } : undefined), [params]);
-  const save = (answers: Answer[]) => device().drafts.update(draftId, { answers });
   // No sync banner here: coming and going with the signal, it would push the cards about.
   return (
     <StepScreen
@@ -53,6 +56,7 @@ const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...
       draftId={draftId}
       plate={points.facts.vehicle.plate}
       scroll={false}
+      width="full"
       banner={false}
       onBack={() => navigation.popTo('InspectionDetails', { draftId })}
     >
@@ -60,7 +64,7 @@ const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...
         {...points}
         evaluatedOn={today}
         focus={focus}
-        onChange={save}
+
         onFinish={() => navigation.navigate('Conclusion', { draftId })}
       />
     </StepScreen>

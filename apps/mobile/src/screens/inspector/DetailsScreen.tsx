@@ -1,17 +1,10 @@
 import type { Draft } from '@loadgate/offline';
 import { findingTitle, recordFindings } from '@loadgate/shared';
-import { memo } from 'react';
-import {
-  Button,
-  Callout,
-  Card,
-  Columns,
-  EmptyState,
-  LoadingState,
-  Stack,
-  Text,
-} from '../../components/common';
+import { memo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { Callout, Card, Columns, EmptyState, LoadingState, Stack } from '../../components/common';
 import { CarrierField } from '../../components/inspection/details/CarrierField';
+import { DetailsFooter } from '../../components/inspection/details/DetailsFooter';
 import { DriverField } from '../../components/inspection/details/DriverField';
 import { GapFields } from '../../components/inspection/details/GapFields';
 import { DepotField, ProductField, TemplateField } from '../../components/inspection/details/LoadFields';
@@ -24,7 +17,7 @@ import { useStepDraft } from '../../components/inspection/steps/useStepDraft';
 import { VerdictBanner } from '../../components/inspection/VerdictBanner';
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
-import { device, useLocalInspection, useToday } from '../../stores';
+import { device, useLocalInspection, useSession, useToday } from '../../stores';
 
 export function DetailsScreen({ route }: ScreenProps<'InspectionDetails'>) {
   const draftId = route.params?.draftId;
@@ -35,12 +28,29 @@ export function DetailsScreen({ route }: ScreenProps<'InspectionDetails'>) {
 const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefined }) {
   const reader = useReader();
   const { t } = reader;
+  const scroll = useRef<ScrollView>(null);
+  const elsewhere = useSession(({ branches, activeBranch }) =>
+    draft && draft.branchId !== activeBranch?.id
+      ? branches.find(({ id }) => id === draft.branchId)
+      : undefined,
+  );
   const today = useToday();
   const { form, position, incomplete, goOn } = useDetails(draft);
   const { fields, details, master } = form;
   const refused = useLocalInspection(fields.follows?.inspectionId);
   const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
 
+  if (elsewhere) {
+    const action = {
+      label: t('inspection.details.switchBranch', { branch: elsewhere.name }),
+      onPress: () => void device().session.setBranch(elsewhere.id),
+    };
+    return (
+      <StepScreen {...frame}>
+        <EmptyState icon="swap-horizontal" title={t('inspection.details.otherBranch')} action={action} />
+      </StepScreen>
+    );
+  }
   if (!master.ready) {
     const retry = {
       label: t('ui.retry'),
@@ -66,24 +76,14 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   const refusals = details.facts
     ? recordFindings(details.facts, today).filter(({ critical }) => critical)
     : [];
-  const footer = (
-    <Stack grow gap="sm">
-      {incomplete && (
-        <Text variant="label" color="nok" align="center" role="alert">
-          {t('inspection.details.incomplete')}
-        </Text>
-      )}
-      <Button
-        size="glove"
-        icon="arrow-right"
-        label={t('inspection.details.next')}
-        onPress={goOn}
-        testID="to-points"
-      />
-    </Stack>
-  );
+  const showEnd = () => scroll.current?.scrollToEnd();
+  const next = () => {
+    goOn();
+    if (details.vehicle && details.driver && !(details.template && details.depot)) showEnd();
+  };
+  const footer = <DetailsFooter {...form} incomplete={incomplete} onShowQuestions={showEnd} onNext={next} />;
   return (
-    <StepScreen {...frame} footer={footer}>
+    <StepScreen {...frame} footer={footer} scrollRef={scroll}>
       {fields.follows && (
         <Callout
           icon="link-variant"

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, QueryState, Screen, Stack } from '../../components/common';
+import { Button, Callout, Columns, QueryState, Screen, Stack } from '../../components/common';
 import { CarrierPhone } from '../../components/inspection/CarrierPhone';
 import { FindingList } from '../../components/inspection/FindingList';
 import { FollowUpButtons } from '../../components/inspection/FollowUpButtons';
@@ -43,35 +43,39 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
       title={t('result.fail')}
       header={<RefusalHeader facts={query.data?.report.facts} />}
       banner={false}
+      width="list"
       footer={footer}
       testID="refusal"
     >
       <QueryState query={query}>
         {({ report, checks, received }) => (
-          <Stack gap="lg">
-            {received ? (
-              <Callout
-                tone="ok"
-                icon="bell-check-outline"
-                title={t('inspection.refusal.notified')}
-                testID="notified"
+          <Columns min={340} gap="lg">
+            <Stack gap="lg">
+              {received ? (
+                <Callout
+                  tone="ok"
+                  icon="bell-check-outline"
+                  title={t('inspection.refusal.notified')}
+                  testID="notified"
+                />
+              ) : (
+                <Callout
+                  tone="warning"
+                  icon="bell-off-outline"
+                  title={t('inspection.refusal.notNotified')}
+                  message={t('inspection.refusal.tellThem')}
+                  testID="not-notified"
+                />
+              )}
+              <CarrierPhone carrier={report.facts.carrier} />
+
+              <FollowUpButtons
+                report={report}
+                onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
               />
-            ) : (
-              <Callout
-                tone="warning"
-                icon="bell-off-outline"
-                title={t('inspection.refusal.notNotified')}
-                message={t('inspection.refusal.tellThem')}
-                testID="not-notified"
-              />
-            )}
-            <CarrierPhone carrier={report.facts.carrier} />
+            </Stack>
             <FindingList findings={report.findings} checks={checks} />
-            <FollowUpButtons
-              report={report}
-              onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
-            />
-          </Stack>
+          </Columns>
         )}
       </QueryState>
     </Screen>

@@ -1,9 +1,10 @@
 import { findingTitle } from '@loadgate/shared';
 import { View } from 'react-native';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
-import { Button, Icon, resultLook, Row, Text } from '../../common';
+import { Button, Icon, resultLook, Row, Stack, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { isMissing } from './checklist-state';
+import { column } from './column';
 
 interface ChecklistFooterProps {
   showResult: boolean;
@@ -19,30 +20,32 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   const refused = useChecklistState(({ evaluation }) => evaluation.result === 'fail');
   return (
     <View style={styles.footer}>
-      {(refused || showResult) && <RunningResult />}
-      <Row gap="md">
-        {onFinish && (
-          <Button
-            grow={!incomplete}
-            size="glove"
-            variant={incomplete ? 'outline' : 'solid'}
-            icon={incomplete ? undefined : 'arrow-right'}
-            label={t('inspection.steps.conclusion')}
-            onPress={onFinish}
-            testID="to-conclusion"
-          />
-        )}
-        {incomplete && (
-          <Button
-            grow
-            size="glove"
-            icon="arrow-down"
-            label={t('checklist.nextMissing')}
-            onPress={onNextMissing}
-            testID="next-missing"
-          />
-        )}
-      </Row>
+      <Stack gap="sm" style={column}>
+        {(refused || showResult) && <RunningResult />}
+        <Row gap="md">
+          {onFinish && (
+            <Button
+              grow={!incomplete}
+              size="glove"
+              variant={incomplete ? 'outline' : 'solid'}
+              icon={incomplete ? undefined : 'arrow-right'}
+              label={t('inspection.steps.conclusion')}
+              onPress={onFinish}
+              testID="to-conclusion"
+            />
+          )}
+          {incomplete && (
+            <Button
+              grow
+              size="glove"
+              icon="arrow-down"
+              label={t('checklist.nextMissing')}
+              onPress={onNextMissing}
+              testID="next-missing"
+            />
+          )}
+        </Row>
+      </Stack>
     </View>
   );
 }
@@ -71,9 +74,8 @@ function RunningResult() {
 
 const useStyles = makeStyles(({ colors }) => ({
   footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
+    backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },

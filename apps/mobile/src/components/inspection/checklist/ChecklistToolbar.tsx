@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { View } from 'react-native';
+import { makeStyles, space } from '../../../theme';
 import { Chip, ProgressBar, Row, Stack, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { FILTERS, type PointFilter } from './checklist-state';
+import { column } from './column';
 
 interface ChecklistToolbarProps {
   filter: PointFilter;
@@ -15,17 +16,20 @@ const useCount = (filter: PointFilter) =>
 /** One line whatever the counts, so that it never pushes the cards. */
 export function ChecklistToolbar({ filter, onFilter }: ChecklistToolbarProps) {
   const { t } = useChecklistTools().reader;
+  const styles = useStyles();
   const toggle = (chosen: PointFilter) => ({
     selected: filter === chosen,
     onPress: () => onFilter(filter === chosen ? 'all' : chosen),
     testID: `filter-${chosen}`,
   });
   return (
-    <Row style={styles.toolbar}>
-      <Progress />
-      <Chip {...toggle('missing')} label={t('checklist.filter.missing')} />
-      <Chip {...toggle('nok')} tone="nok" label={`${t('verdict.nok')} ${useCount('nok')}`} />
-    </Row>
+    <View style={styles.bar}>
+      <Row style={column}>
+        <Progress />
+        <Chip {...toggle('missing')} label={t('checklist.filter.missing')} />
+        <Chip {...toggle('nok')} tone="nok" label={`${t('verdict.nok')} ${useCount('nok')}`} />
+      </Row>
+    </View>
   );
 }
 
@@ -35,7 +39,7 @@ function Progress() {
   const done = total - useCount('missing');
   const label = t('checklist.progress', { done, total });
   return (
-    <Stack grow gap="xs" style={styles.progress}>
+    <Stack grow gap="xs">
       <Text variant="label" numberOfLines={1} testID="progress">
         {label}
       </Text>
@@ -44,7 +48,11 @@ function Progress() {
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  progress: { marginEnd: space.xs },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    paddingVertical: space.xs,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

@@ -7,6 +7,7 @@ import { EmptyState } from '../../common';
 import { PointCard } from '../points/PointCard';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import type { PointFilter } from './checklist-state';
+import { column } from './column';
 import { AddRepeatButton, GroupHeading } from './GroupRows';
 import { listRows, type ListRow } from './list-rows';
 import type { Guide } from './useGuidedScroll';
@@ -68,5 +69,5 @@ function TapShield({ guide }: { guide: Guide }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingBottom: space.lg },
-  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { ...column, paddingVertical: space.xs },
 });

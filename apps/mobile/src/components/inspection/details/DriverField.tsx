@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../stores';
 import { Callout, SelectField, Stack, type Option } from '../../common';
 import { withDriver } from './detail-changes';
+import { matchLimit } from './match-limit';
 import type { DetailsProps } from './resolve-details';
 import { Standing } from './Standing';
 import { UnlistedDriverSheet } from './UnlistedDriverSheet';
@@ -27,14 +28,16 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
   });
 
   // The carrier's own drivers come first; a subcontractor's can still be found.
-  const search = (query: string) =>
-    [true, false].flatMap((own) =>
-      master.drivers
-        .search(query, {
-          where: ({ archived, carrierId }) => !archived && (carrierId === fields.carrierId) === own,
-        })
-        .map(toOption),
-    );
+  const search = (query: string) => {
+    const limit = matchLimit(query);
+    const isOwn = ({ carrierId }: Driver) => carrierId === fields.carrierId;
+    const found = master.drivers.search(query, { limit, where: ({ archived }) => !archived });
+    const mayHideOwn = found.length === limit && !found.every(isOwn);
+    const own = mayHideOwn
+      ? master.drivers.search(query, { limit, where: (other) => !other.archived && isOwn(other) })
+      : found.filter(isOwn);
+    return [...own, ...found.filter((other) => !isOwn(other))].slice(0, limit).map(toOption);
+  };
 
   // A licence on record is that driver, with their block and documents.
   const addUnlisted = (typed: UnlistedDriver) => {

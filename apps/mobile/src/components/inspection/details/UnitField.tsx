@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField, Stack, type Option } from '../../common';
 import { withTrailer, withVehicle } from './detail-changes';
 import { LastInspection } from './LastInspection';
+import { matchLimit } from './match-limit';
 import type { DetailsProps } from './resolve-details';
 import { Standing } from './Standing';
 import { UnlistedUnitSheet } from './UnlistedUnitSheet';
@@ -72,7 +73,9 @@ export function UnitField({
         }
         placeholder={t(isTrailer ? 'inspection.details.noTrailer' : 'inspection.details.searchPlate')}
         searchPlaceholder={t('inspection.details.plateOrFleetNumber')}
-        search={(query) => master.vehicles.search(query, { where: suits }).map(toOption)}
+        search={(query) =>
+          master.vehicles.search(query, { where: suits, limit: matchLimit(query) }).map(toOption)
+        }
         create={{ label: t(`inspection.unlisted.${unit}`), onPress: setUnlistedPlate }}
         error={missing ? t('field.required') : undefined}
         onChange={(value) => choose(value)}

@@ -1,5 +1,5 @@
 import { checkTitle, instanceText, type PointType } from '@loadgate/shared';
-import { memo, type ComponentType } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '../../../theme';
@@ -30,12 +30,14 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   const check = useChecklistState((state) => state.checks.get(answerKey));
   const spotlit = useChecklistState((state) => state.spotlit === true && state.current === answerKey);
   const typed = useWatch({ control, name: fieldName(answerKey), exact: true });
+  const hasEvidence = check?.verdict === 'nok' || !!typed?.photoIds.length || !!typed?.comment;
+  // The answer paints first, and the camera and comment a frame later.
+  const evidenceReady = useDeferredValue(hasEvidence);
   if (!check) return null;
 
   const { point, instance, verdict } = check;
   const given = typed ?? answerTo(check);
   const Input = INPUTS[point.type];
-  const hasEvidence = verdict === 'nok' || given.photoIds.length > 0 || given.comment !== '';
   return (
     <View
       testID={`point-${answerKey}`}
@@ -52,7 +54,7 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
           {point.type !== 'okNokNa' && <AnswerFeedback check={check} />}
         </View>
       </View>
-      {hasEvidence && <PointEvidence check={check} given={given} />}
+      {hasEvidence && evidenceReady && <PointEvidence check={check} given={given} />}
     </View>
   );
 });
@@ -75,7 +77,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     columnGap: space.lg,
-    rowGap: space.md,
+    rowGap: space.sm,
   },
   answer: { flexGrow: 1, flexShrink: 1, flexBasis: 300, gap: space.sm },
 }));

@@ -1,20 +1,22 @@
 import { LIMITS, localize, problemText } from '@loadgate/shared';
-import { Button, Chip, confirm, Row, Stack, Text, TextField } from '../../common';
+import { StyleSheet, View } from 'react-native';
+import { Button, Chip, Columns, confirm, Row, Stack, Text, TextField } from '../../common';
 import { ThumbnailStrip } from '../../media/ThumbnailStrip';
 import { useChecklistTools, useInspectionMedia } from '../checklist/checklist-context';
 import { shownSource } from '../inspection-media';
 import type { AnswerInputProps } from './answer-input';
 import { hasPhrase, togglePhrase } from './comment-phrases';
 
+type EvidenceProps = Omit<AnswerInputProps, 'title'>;
+
 /** A point's photos and comment. The comment comes last, so that the keyboard never covers it. */
-export function PointEvidence({ check, given }: Omit<AnswerInputProps, 'title'>) {
-  const { reader, change, typeIn, begin } = useChecklistTools();
-  const { t, languages } = reader;
+export function PointEvidence({ check, given }: EvidenceProps) {
+  const { reader, change, begin } = useChecklistTools();
+  const { t } = reader;
   const media = useInspectionMedia();
   const { point, problems } = check;
   const isNok = check.verdict === 'nok';
   const needsPhoto = problems.includes('photoRequired');
-  const phrases = (point.nokComments ?? []).map((phrase) => localize(phrase, languages)).filter(Boolean);
 
   const photos = given.photoIds.flatMap((id, index) => {
     const file = media.files[id];
@@ -36,15 +38,19 @@ export function PointEvidence({ check, given }: Omit<AnswerInputProps, 'title'>)
     media.discard(photoId);
   };
 
-  return (
-    <Stack>
-      <ThumbnailStrip
-        items={photos}
-        onRemove={removePhoto}
-        onAnnotate={(photoId) => begin({ kind: 'annotate', check, photoId })}
-      />
+  const photoPart = (isNok || photos.length > 0) && (
+    <Row wrap align="flex-start">
+      {photos.length > 0 && (
+        <View style={styles.photos}>
+          <ThumbnailStrip
+            items={photos}
+            onRemove={removePhoto}
+            onAnnotate={(photoId) => begin({ kind: 'annotate', check, photoId })}
+          />
+        </View>
+      )}
       {isNok && (
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.camera}>
           <Button
             size="glove"
             icon="camera-plus-outline"
@@ -60,37 +66,57 @@ export function PointEvidence({ check, given }: Omit<AnswerInputProps, 'title'>)
           )}
         </Stack>
       )}
-      {isNok && phrases.length > 0 && (
+    </Row>
+  );
+  return (
+    <Columns min={300}>
+      {photoPart}
+      {(isNok || given.comment !== '') && <PointComment check={check} given={given} />}
+    </Columns>
+  );
+}
+
+function PointComment({ check, given: { comment } }: EvidenceProps) {
+  const { reader, change, typeIn } = useChecklistTools();
+  const { t, languages } = reader;
+  const { point, verdict, problems } = check;
+  const phrases = new Set(point.nokComments?.map((phrase) => localize(phrase, languages)).filter(Boolean));
+  return (
+    <Stack gap="sm">
+      {verdict === 'nok' && phrases.size > 0 && (
         <Row wrap role="group" aria-label={t('checklist.readyComments')}>
-          {[...new Set(phrases)].map((phrase, index) => (
+          {[...phrases].map((phrase, index) => (
             <Chip
               key={phrase}
               label={phrase}
               tone="nok"
-              selected={hasPhrase(given.comment, phrase)}
+              selected={hasPhrase(comment, phrase)}
               onPress={() =>
-                change(check, { comment: togglePhrase(given.comment, phrase).slice(0, LIMITS.longText) })
+                change(check, { comment: togglePhrase(comment, phrase).slice(0, LIMITS.longText) })
               }
               testID={`ready-comment-${index}`}
             />
           ))}
         </Row>
       )}
-      {(isNok || given.comment !== '') && (
-        <TextField
-          multiline
-          lines={2}
-          label={t('checklist.comment')}
-          hint={
-            problems.includes('commentRequired') ? problemText('commentRequired', point, reader) : undefined
-          }
-          value={given.comment}
-          maxLength={LIMITS.longText}
-          onFocus={() => typeIn(check)}
-          onChangeText={(comment) => change(check, { comment })}
-          testID="nok-comment"
-        />
-      )}
+      <TextField
+        multiline
+        lines={2}
+        label={t('checklist.comment')}
+        hint={
+          problems.includes('commentRequired') ? problemText('commentRequired', point, reader) : undefined
+        }
+        value={comment}
+        maxLength={LIMITS.longText}
+        onFocus={() => typeIn(check)}
+        onChangeText={(typed) => change(check, { comment: typed })}
+        testID="nok-comment"
+      />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { maxWidth: '100%' },
+  camera: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+});

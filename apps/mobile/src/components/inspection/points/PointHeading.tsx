@@ -24,40 +24,43 @@ export const PointHeading = memo(function PointHeading({ answerKey, point, place
     if (check) begin({ kind, check });
   };
   return (
-    <Row gap="none" align="flex-start" style={styles.heading}>
-      <Stack grow gap="xs">
-        <Text variant="cardTitle">{label}</Text>
-        {!!hint && (
-          <Text variant="meta" color="muted">
-            {hint}
-          </Text>
-        )}
-        {!!(point.critical || place || point.legalReference) && (
-          <Row wrap gap="xs">
-            {point.critical && (
-              <Badge tone="nok" icon="alert-octagon-outline" label={t('finding.critical')} />
-            )}
-            {!!place && <Badge tone="primary" label={place} />}
-            {!!point.legalReference && <Badge icon="scale-balance" label={point.legalReference} />}
-          </Row>
-        )}
-      </Stack>
-      <Row gap="none" style={styles.tools}>
-        {!!point.sheetId && <SheetButton sheetId={point.sheetId} onPress={() => open('sheet')} />}
-        <IconButton
-          size="control"
-          icon="camera-outline"
-          label={t('checklist.photoOf', { label })}
-          onPress={() => open('photo')}
-          testID="add-photo"
-        />
+    <Stack gap="xs" style={styles.heading}>
+      <Row gap="none" align="flex-start">
+        <Text variant="cardTitle" style={styles.label}>
+          {label}
+        </Text>
+        <Row gap="none" style={styles.tools}>
+          {!!point.sheetId && <SheetButton sheetId={point.sheetId} onPress={() => open('sheet')} />}
+          <IconButton
+            size="control"
+            icon="camera-outline"
+            label={t('checklist.photoOf', { label })}
+            onPress={() => open('photo')}
+            testID="add-photo"
+          />
+        </Row>
       </Row>
-    </Row>
+      {!!hint && (
+        <Text variant="meta" color="muted" style={styles.untouchable}>
+          {hint}
+        </Text>
+      )}
+      {!!(point.critical || place || point.legalReference) && (
+        <Row wrap gap="xs" style={styles.untouchable}>
+          {point.critical && <Badge tone="nok" icon="alert-octagon-outline" label={t('finding.critical')} />}
+          {!!place && <Badge tone="primary" label={place} />}
+          {!!point.legalReference && <Badge icon="scale-balance" label={point.legalReference} />}
+        </Row>
+      )}
+    </Stack>
   );
 });
 
 const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  label: { flex: 1 },
   // The buttons' own padding lines their icons up with the first line of the label.
-  tools: { marginVertical: -space.md, marginEnd: -space.sm },
+  tools: { marginTop: -space.md, marginBottom: -space.sm, marginEnd: -space.sm },
+  // The buttons reach down into what follows the label.
+  untouchable: { pointerEvents: 'none' },
 });

@@ -1,13 +1,29 @@
-import { Row } from '../../common';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../theme';
+import { Row, Text } from '../../common';
+import { useChecklistTools } from '../checklist/checklist-context';
 import type { AnswerInputProps } from './answer-input';
 import { VerdictButton } from './AnswerButton';
 
+/** Three places even without NA, so that OK and NOK are under the same thumb on every card. */
 export function VerdictAnswer({ check, title }: AnswerInputProps) {
+  const { t } = useChecklistTools().reader;
   return (
     <Row role="radiogroup" aria-label={title} align="stretch">
       <VerdictButton check={check} verdict="ok" />
       <VerdictButton check={check} verdict="nok" />
-      {check.point.naAllowed !== false && <VerdictButton check={check} verdict="na" />}
+      {check.point.naAllowed === false ? (
+        <View style={styles.place}>
+          <Text variant="meta" color="muted" align="center">
+            {t('checklist.alwaysApplies')}
+          </Text>
+        </View>
+      ) : (
+        <VerdictButton check={check} verdict="na" />
+      )}
     </Row>
   );
 }
+
+// Padded like a button and its border, to be as wide as one.
+const styles = StyleSheet.create({ place: { flex: 1, justifyContent: 'center', padding: space.sm + 1 } });

@@ -11,7 +11,7 @@ const STEPS = ['details', 'points', 'conclusion'] as const;
 
 interface StepScreenProps extends Pick<
   ComponentProps<typeof Screen>,
-  'children' | 'footer' | 'scroll' | 'banner' | 'onBack'
+  'children' | 'footer' | 'scroll' | 'banner' | 'onBack' | 'width' | 'scrollRef'
 > {
   step: (typeof STEPS)[number];
   /** None until a truck is chosen. */
@@ -87,11 +87,12 @@ export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScre
   );
   return (
     <Screen
+      width="list"
       {...screen}
       title={title}
       header={header}
       toolbar={warning}
-      width="list"
+
       testID={`step-${step}`}
     />
   );

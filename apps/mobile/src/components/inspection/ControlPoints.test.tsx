@@ -1,0 +1,157 @@
+import { sampleAnswer, sampleFacts, samplePoint } from '@loadgate/shared/testing';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { renderInApp } from '../../testing/render-screen';
+import { startTestDevice } from '../../testing/test-device';
+import { ControlPoints } from './ControlPoints';
+import { useScratchMedia } from './useScratchMedia';
+
+jest.mock('../../device/PdfDocument', () => ({}));
+jest.mock('../media/annotation/load-editor', () => ({}));
+
+beforeAll(() => startTestDevice());
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function show(points, { repeat = undefined, facts = sampleFacts(), answers = [] } = {}) {
+  const template = { sections: [{ id: 'main', title: { en: 'Main' }, points, repeat }] };
+  const changes = { answers };
+  function Preview() {
+    return (
+      <ControlPoints
+        template={template}
+        facts={facts}
+        evaluatedOn="2027-01-06"
+        defaultAnswers={answers}
+        media={useScratchMedia()}
+        onChange={(given) => (changes.answers = given)}
+      />
+    );
+  }
+  renderInApp(<Preview />);
+  return changes;
+}
+
+const card = (key) => within(screen.getByTestId(`point-${key}`));
+const press = (key, testID) => fireEvent.press(card(key).getByTestId(testID));
+const type = (key, text, testID = 'answer-input') =>
+  fireEvent.changeText(card(key).getByTestId(testID), text);
+const progress = () => screen.getByTestId('progress');
+
+test('T2: a critical NOK refuses at once, leaves with its point, and returns with its comment', () => {
+  const condition = { match: 'all', rules: [{ kind: 'verdict', pointId: 'crane.fitted', verdicts: ['ok'] }] };
+  show([samplePoint('crane.fitted'), samplePoint('locked', { critical: true, naAllowed: false, condition })]);
+  expect(screen.queryByTestId('point-locked')).toBeNull();
+
+  press('crane.fitted', 'answer-ok');
+  expect(card('locked').queryByTestId('answer-na')).toBeNull();
+  press('locked', 'answer-nok');
+  type('locked', 'Pin missing', 'nok-comment');
+  expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load · locked/);
+
+  press('crane.fitted', 'answer-na');
+  expect(screen.queryByTestId('running-result')).toBeNull();
+  press('crane.fitted', 'answer-ok');
+  expect(card('locked').getByTestId('nok-comment')).toHaveDisplayValue('Pin missing');
+  expect(card('locked').getByText('A critical NOK needs a photo')).toBeOnTheScreen();
+});
+
+test('a blocked truck is refused before any answer', () => {
+  show([samplePoint('lights')], { facts: sampleFacts({ vehicle: { blockedReason: 'Recall' } }) });
+  expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load · Blocked by a manager/);
+});
+
+test('T3: a number is judged as it is typed, and stays as typed', () => {
+  show([samplePoint('tread', { type: 'number', min: 1.6, unit: 'mm' })]);
+  for (const [typed, feedback] of [
+    ['1,6', 'OK · At least 1.6 mm'],
+    ['0', 'NOK · At least 1.6 mm'],
+    ['1,2,3', 'Enter a number, such as 1.6 · At least 1.6 mm'],
+    ['', 'At least 1.6 mm'],
+  ]) {
+    type('tread', typed);
+    expect(card('tread').getByTestId('answer-feedback')).toHaveTextContent(feedback);
+    expect(card('tread').getByTestId('answer-input')).toHaveDisplayValue(typed);
+  }
+});
+
+test('a text that begins with "na" can be typed, and NA asks before replacing it', async () => {
+  const changes = show([samplePoint('load', { type: 'text' })]);
+  type('load', 'na');
+  expect(card('load').getByTestId('answer-input')).toHaveDisplayValue('na');
+  type('load', 'naphtha');
+  press('load', 'answer-na');
+  await act(async () => fireEvent.press(screen.getByTestId('confirm-cancel')));
+  expect(changes.answers).toMatchObject([{ value: 'naphtha' }]);
+});
+
+test('a failing option among several makes a NOK, whose ready-made comments leave typed text alone', () => {
+  const options = ['Dry', { id: 'residue', label: { en: 'Residue' }, nok: true }];
+  const changes = show([
+    samplePoint('state', {
+      type: 'choice',
+      multiple: true,
+      options,
+      nokComments: [{ en: 'Sludge' }, { en: 'Water' }],
+    }),
+  ]);
+  press('state', 'answer-option-Dry');
+  expect(progress()).toHaveTextContent('1 of 1');
+  press('state', 'answer-option-residue');
+  expect(progress()).toHaveTextContent('0 of 1');
+
+  type('state', 'At the valve', 'nok-comment');
+  for (const chip of [0, 1, 0]) press('state', `ready-comment-${chip}`);
+  expect(changes.answers).toMatchObject([{ value: ['Dry', 'residue'], comment: 'At the valve\nWater' }]);
+});
+
+test('a month is valid to its end', () => {
+  const month = { type: 'date', monthOnly: true, dateRule: { kind: 'notExpired' } };
+  show([samplePoint('test', month)], { answers: [sampleAnswer('test', '2026-12')] });
+  expect(card('test').getByTestId('answer-feedback')).toHaveTextContent(/^NOK/);
+  press('test', 'answer-input');
+  fireEvent.press(screen.getByTestId('year-next'));
+  fireEvent.press(screen.getByText(/^Jan/));
+  expect(card('test').getByTestId('answer-feedback')).toHaveTextContent(/^OK/);
+});
+
+test('removing a repeat moves the later answers up', async () => {
+  const changes = show([samplePoint('serial', { type: 'text' })], {
+    repeat: { kind: 'manual', itemLabel: { en: 'Extinguisher' } },
+  });
+  expect(screen.queryByTestId('remove-repeat')).toBeNull();
+  type('serial|1', 'A1');
+  fireEvent.press(screen.getByText('Add Extinguisher 2'));
+  type('serial|2', 'B2');
+  fireEvent.press(screen.getByLabelText('Remove Extinguisher 1'));
+  await act(async () => fireEvent.press(screen.getByTestId('confirm-accept')));
+
+  expect(card('serial|1').getByTestId('answer-input')).toHaveDisplayValue('B2');
+  expect(screen.queryByTestId('point-serial|2')).toBeNull();
+  expect(changes.answers).toMatchObject([{ instance: '1', value: 'B2' }]);
+});
+
+test('a filtered list keeps a card once it is answered', () => {
+  show(
+    ['a', 'b', 'c'].map((id) => samplePoint(id)),
+    { answers: [sampleAnswer('a', 'ok')] },
+  );
+  fireEvent.press(screen.getByTestId('filter-missing'));
+  expect(screen.queryByTestId('point-a')).toBeNull();
+  press('b', 'answer-ok');
+  expect(card('b').getByTestId('answer-ok')).toBeChecked();
+  fireEvent.press(screen.getByTestId('filter-nok'));
+  expect(screen.getByText('No point is NOK')).toBeOnTheScreen();
+});
+
+test('a long list draws few cards, and holds taps off only while it moves', () => {
+  show(Array.from({ length: 943 }, (_, number) => samplePoint(`p${number}`)));
+  expect(screen.getAllByTestId('answer-ok').length).toBeLessThan(30);
+  press('p0', 'answer-ok');
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
+
+  // Under jest the list is 900 high and each row 100, so this is the last card in view.
+  press('p7', 'answer-ok');
+  expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
