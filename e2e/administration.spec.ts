@@ -2,11 +2,20 @@ import { choose, expect, expectAccessible, screenshots, shown, signIn, submitSig
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
-test('an admin is guided through an empty organisation, adds a branch and a user, and cannot remove the last admin', async ({ page, org }) => {
+test('an admin is guided through an empty organisation, adds a branch and a user, and cannot remove the last admin', async ({
+  page,
+  org,
+}) => {
   await signIn(page, org.admin);
   await expect(shown(page, 'setup-guide')).toContainText('0 of 5 steps done');
   await screenshots(page, 'home-empty');
   await expectAccessible(page);
+
+  await page.goto('/app/master-data/vehicles');
+  await shown(page, 'header-menu').click();
+  await expect(page.getByRole('menu')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('menu')).toHaveCount(0);
 
   await shown(page, 'nav-branches').click();
   await shown(page, 'add-branch').click();

@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     package: appId,
     // A restored copy of the queue would be sent from two tablets.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND },
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
   },
@@ -37,10 +38,22 @@ const config: ExpoConfig = {
     bugsnag: { apiKey: env.BUGSNAG_API_KEY },
   },
   plugins: [
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
-      { photosPermission: 'Loadgate adds the pictures that you choose to sheets and documents.', cameraPermission, microphonePermission: false },
+      {
+        photosPermission: 'Loadgate adds the pictures that you choose to sheets and documents.',
+        cameraPermission,
+        microphonePermission: false,
+      },
     ],
     [
       'expo-location',

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
-import { useTheme } from '../../theme';
+import { space, target } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import type { TextColor } from './Text';
+import { Text, type TextColor } from './Text';
+import { Touchable } from './Touchable';
 
 export interface MenuItem extends Action {
   destructive?: boolean;
@@ -22,7 +24,6 @@ interface MenuProps {
 
 export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'menu' }: MenuProps) {
   const { t } = useTranslation();
-  const { tones } = useTheme();
   const [open, setOpen] = useState(false);
   const anchor = (
     <IconButton
@@ -44,22 +45,42 @@ export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'me
       overlayAccessibilityLabel={t('ui.close')}
       testID="open-menu"
     >
-      {items
-        .filter((item) => !!item)
-        .map(({ label: title, icon: name, destructive, disabled, onPress, testID: itemID }) => (
-          <PaperMenu.Item
-            key={title}
-            title={title}
-            disabled={disabled}
-            testID={itemID}
-            titleStyle={destructive && !disabled && { color: tones.nok.text }}
-            leadingIcon={name && (() => <Icon name={name} color={destructive ? 'nok' : 'muted'} />)}
-            onPress={() => {
-              setOpen(false);
-              onPress();
-            }}
-          />
-        ))}
+      <View role="menu">
+        {items
+          .filter((item) => !!item)
+          .map(({ label: title, icon: name, destructive, onPress, ...rest }) => (
+            <Touchable
+              key={title}
+              {...rest}
+              role="menuitem"
+              onPress={() => {
+                setOpen(false);
+                onPress();
+              }}
+              style={[styles.item, rest.disabled && styles.disabled]}
+            >
+              {name && <Icon name={name} color={destructive ? 'nok' : 'muted'} />}
+              <Text color={destructive ? 'nok' : 'text'} style={styles.label}>
+                {title}
+              </Text>
+            </Touchable>
+          ))}
+      </View>
     </PaperMenu>
   );
 }
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: target.control,
+    minWidth: 160,
+    maxWidth: 320,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.4 },
+});

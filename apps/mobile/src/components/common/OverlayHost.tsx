@@ -13,7 +13,8 @@ export function OverlayHost() {
   const id = useId();
   const onTop = useOverlays((state) => state.hosts.at(-1) === id);
   useEffect(() => {
-    useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    // An earlier "Saved" must not follow the user into the next form.
+    useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id], toast: undefined }));
     return () => useOverlays.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
   if (!onTop) return null;
