@@ -200,6 +200,11 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
     'ma',
     byId('template', () => ({ name: unique() })),
   ),
+  'templateLibrary.exportTable': ofOrg('ma', byId('template')),
+  'templateLibrary.previewTable': ofOrg('ma', ({ ids }) => ({
+    params: { id: ids.template },
+    files: { file: new Blob(['Label\nHorn']) },
+  })),
   'templateLibrary.installStarter': own('ma', () => ({ params: { starter: 'site' } })),
 
   'sheets.list': own('ima'),

@@ -36,6 +36,8 @@ function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
     case 'fleet':
       return t(rule.ownFleet ? 'templates.sentence.ownFleet' : 'templates.sentence.partner');
     case 'hazardClass':
+      if (rule.classes.join() === 'none')
+        return t(rule.not ? 'templates.sentence.dangerous' : 'templates.sentence.harmless');
       return t(`templates.sentence.product.${sense}`, {
         classes: anyOf(rule.classes.map((hazardClass) => hazardClassText(hazardClass, reader))),
       });

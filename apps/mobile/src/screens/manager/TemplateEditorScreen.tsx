@@ -6,6 +6,7 @@ import { EditorContext } from '../../components/templates/editor/editor-context'
 import { openEditor } from '../../components/templates/editor/open-editor';
 import { TemplateEditor } from '../../components/templates/editor/TemplateEditor';
 import { unsentShelf } from '../../components/templates/editor/unsent-edits';
+import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { useApi, useSession, useUser } from '../../stores';
 
@@ -14,7 +15,8 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation();
   const api = useApi();
   const user = useUser();
-  const language = useSession(({ organisation }) => organisation?.defaultLanguage) ?? user.language;
+  const { language } = useReader();
+  const defaultLanguage = useSession(({ organisation }) => organisation?.defaultLanguage) ?? language;
   const visit = useId();
   // Opened once a visit, and never again behind the user's back: from then on the saver keeps it up to date.
   const {
@@ -23,7 +25,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
     refetch,
   } = useQuery({
     queryKey: ['template-editor', id, visit],
-    queryFn: () => openEditor(api, unsentShelf(user.id, id), id, language),
+    queryFn: () => openEditor(api, unsentShelf(user.id, id), id, { language, defaultLanguage }),
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,

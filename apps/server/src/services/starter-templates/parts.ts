@@ -2,7 +2,7 @@ import type { ChoiceOption, Condition, ConditionRule, HazardClass, Point, Sectio
 import type { StarterSheetKey } from '../starter-sheets/install-starter-sheets';
 
 export const say = (en: string, fr: string, ar: string) => ({ en, fr, ar });
-type Wording = ReturnType<typeof say>;
+export type Wording = ReturnType<typeof say>;
 
 /** A point that names its sheet by topic, since the sheet's id differs in each organisation. */
 export type StarterPoint = Point & { sheet?: StarterSheetKey };

@@ -10,12 +10,13 @@ import {
   TYRE_FAULTS,
   when,
   type StarterSection,
+  type Wording,
 } from './parts';
 
 export const DANGEROUS: ConditionRule = { kind: 'hazardClass', classes: ['none'], not: true };
 const HAS_TANK: ConditionRule = { kind: 'vehicleType', subject: 'unit', types: ['tractor'], not: true };
 
-const tankTest = (id: string, label: ReturnType<typeof say>, letter: string, dateRule: DateRule) =>
+const tankTest = (id: string, label: Wording, letter: string, dateRule: DateRule) =>
   critical(id, 'tank-inspection', label, {
     type: 'date',
     monthOnly: true,
@@ -32,14 +33,14 @@ const mass = (comparison: Comparison, value: number): ConditionRule => ({
   value,
 });
 
-const powder = (min: number, ...band: ConditionRule[]) =>
+const powder = (min: number, { en, fr, ar }: Wording, ...band: ConditionRule[]) =>
   critical(
     `powder-${min}`,
     'extinguishers',
     say(
-      'Powder in all extinguishers together',
-      'Poudre, tous extincteurs confondus',
-      'مجموع المسحوق في كل الطفايات',
+      `Total extinguisher powder, ${en}`,
+      `Poudre totale des extincteurs, ${fr}`,
+      `مجموع مسحوق الطفايات، ${ar}`,
     ),
     {
       type: 'number',
@@ -265,9 +266,14 @@ export const fireFighting: StarterSection = {
       say('Extinguishers on board', 'Extincteurs à bord', 'عدد الطفايات في المركبة'),
       { type: 'number', decimals: 0, min: 2, legalReference: 'ADR 8.1.4.1' },
     ),
-    powder(4, mass('atMost', 3500)),
-    powder(8, mass('over', 3500), mass('atMost', 7500)),
-    powder(12, mass('over', 7500)),
+    powder(4, say('up to 3.5 t', 'jusqu’à 3,5 t', 'حتى 3.5 طن'), mass('atMost', 3500)),
+    powder(
+      8,
+      say('3.5 to 7.5 t', 'de 3,5 à 7,5 t', 'من 3.5 إلى 7.5 طن'),
+      mass('over', 3500),
+      mass('atMost', 7500),
+    ),
+    powder(12, say('over 7.5 t', 'plus de 7,5 t', 'فوق 7.5 طن'), mass('over', 7500)),
     critical(
       'largest-extinguisher',
       'extinguishers',

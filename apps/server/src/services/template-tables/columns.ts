@@ -61,7 +61,8 @@ export function columnOf(heading: string, defaultLanguage: string): Column | und
   if (field) return { field, language: TRANSLATED.includes(field) ? defaultLanguage : '' };
 
   const [, name = '', suffix = ''] =
-    /^(.+?)[\s_:.([-]+(\p{L}+(?:-[A-Za-z\d]{2,8})?)[)\]]?$/u.exec(heading.slice(0, 200)) ?? [];
+    /^(.+?)[\s_:.([-]+(\p{L}+(?:-[A-Za-z\d]{2,8})?)[)\]]?$/u.exec(heading.normalize('NFKC').slice(0, 200)) ??
+    [];
   const translated = fieldNamed(name);
   const tag = /^[a-z]{2,3}(-|$)/i.test(suffix)
     ? suffix.replace(/^\w+/, (code) => code.toLowerCase())

@@ -8,11 +8,15 @@ import {
   templatePlaces,
   templateTexts,
 } from '@loadgate/shared';
+import { type Cell, cleanText } from '../tables/table';
 import { writeTable } from '../tables/write-table';
 import { columnsFor, type Field, headingOf } from './columns';
 import { cellOf } from './write-cells';
 
 const NUMBERS: readonly Field[] = ['decimals', 'min', 'max', 'graceMonths', 'maxAgeMonths'];
+
+// As the reader would, so that each cell comes back just as it left.
+const tidy = (cell: Cell) => (typeof cell === 'string' ? cleanText(cell) : cell);
 
 /** A row a point, with a column for every language, so that a translator can fill the empty ones. */
 export function exportTemplateTable(
@@ -31,6 +35,6 @@ export function exportTemplateTable(
     })),
     rows: templatePlaces(sections)
       .filter(({ section, point }) => point ?? section.points.length === 0)
-      .map((place) => columns.map((column) => cellOf(place, column, points, reader))),
+      .map((place) => columns.map((column) => tidy(cellOf(place, column, points, reader)))),
   });
 }

@@ -93,10 +93,11 @@ export async function previewTemplateTable(
     }));
   const rows = table.rows
     .map((row) => ({ ...row, known: cellsOf(row) }))
-    // Printed lists repeat their headings on each page.
+    // Printed lists draw rules, and repeat their headings on each page.
     .filter(
       ({ known }) =>
-        known.some(({ text }) => text !== '') && known.some(({ text, heading }) => text !== heading),
+        known.some(({ text }) => /[\p{L}\p{N}]/u.test(text)) &&
+        known.some(({ text, heading }) => text !== heading),
     );
   if (rows.length === 0) return refuse(t('templates.table.noRows'));
   const rowReader = new RowReader(

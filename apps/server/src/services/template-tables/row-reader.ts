@@ -4,7 +4,7 @@ import { type Cell, cleanText } from '../tables/table';
 import type { Field } from './columns';
 import { readPoint, readSection } from './read-cells';
 import { CellError, type RowCell } from './row-cells';
-import { TableDraft } from './table-draft';
+import { TableDraft, wordingKey } from './table-draft';
 import { cellOf } from './write-cells';
 
 const SECTION_FIELDS: readonly Field[] = ['sectionId', 'title', 'repeat', 'itemLabel'];
@@ -54,7 +54,7 @@ export class RowReader {
       const key = `${cell.heading}|${sectionId}`;
       const first = this.sectionCells.get(key) ?? { row, text: cell.text };
       this.sectionCells.set(key, first);
-      if (first.text.toLowerCase() !== cell.text.toLowerCase())
+      if (wordingKey(first.text) !== wordingKey(cell.text))
         throw new CellError(cell, 'sectionDiffers', { row: first.row });
     }
   }

@@ -11,7 +11,10 @@ import {
 } from '@loadgate/shared';
 
 const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
-const keysOf = (text: LocalizedText) => [...new Set(Object.values(text).map(nameKey))].filter(Boolean);
+
+/** What makes two titles or labels the same: a closing full stop or colon does not count. */
+export const wordingKey = (text: string) => nameKey(text).replace(/ ?[.:]$/, '');
+const keysOf = (text: LocalizedText) => [...new Set(Object.values(text).map(wordingKey))].filter(Boolean);
 
 /** A template's sections while the rows of a table are laid over them. */
 export class TableDraft {
@@ -49,7 +52,7 @@ export class TableDraft {
 
   /** By id, else by title in any language, else a new one. */
   findSection(id: string, titles: string[]): Section {
-    const known = id || titles.map((title) => this.sectionIdsByTitle.get(nameKey(title))).find(Boolean);
+    const known = id || titles.map((title) => this.sectionIdsByTitle.get(wordingKey(title))).find(Boolean);
     return known ? (this.sections.get(known) ?? newSection({ id: known })) : newSection();
   }
 
@@ -61,7 +64,7 @@ export class TableDraft {
   ): { point: Point; section?: Section } {
     if (id) return this.oldPlaces.get(id) ?? { point: newPoint({ id }) };
     const place = labels
-      .flatMap((label) => this.oldPlacesByLabel.get(nameKey(label)) ?? [])
+      .flatMap((label) => this.oldPlacesByLabel.get(wordingKey(label)) ?? [])
       .find(({ section, point }) => !this.taken.has(point.id) && (sectionId ?? section.id) === section.id);
     return place ?? { point: newPoint() };
   }

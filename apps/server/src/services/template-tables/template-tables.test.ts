@@ -123,6 +123,14 @@ test('reads a checklist as people type it, and a second import changes nothing',
   expect((await lay(TYPED, sections!)).sections).toEqual(sections);
 });
 
+test('reads past rules, repeated headings, a stray full stop and full-width brackets', async () => {
+  const { sections } = await lay(
+    'Section,Label,Label（fr）\nCab.,Horn,Klaxon\n-----\nSection,Label,Label（fr）\nCab,Belt,',
+  );
+  expect(outlineOf(sections)).toEqual([['Cab', 'Horn', 'Belt']]);
+  expect(templatePoints(sections!)[0]?.label.fr).toBe('Klaxon');
+});
+
 test("a translator's partial file changes only its texts; options keep their ids and verdicts when reordered", async () => {
   const file =
     'Point id,Label (de),Options (en),Options (de)\nreversing,Rückfahrwarnung,"None that works | A spotter | Alarm, louder than the site | Strobe, at night only",Keine | Einweiser | - | -';

@@ -24,7 +24,7 @@ export const newSection = (fields: Partial<Section> = {}): Section => ({
 /** Applies a patch. An undefined value removes its field, as it would on the way through JSON. */
 export function patched<Item extends object>(item: Item, patch: Partial<Item>): Item {
   const result = { ...item, ...patch };
-  for (const field in patch) if (patch[field] === undefined) delete result[field];
+  for (const field in patch) if (patch[field] === undefined) Reflect.deleteProperty(result, field);
   return result;
 }
 

@@ -108,7 +108,7 @@ export function mergeTemplates(
     const [was, a, b] = [old.points.get(id), own.points.get(id), other.points.get(id)];
     const home = a && (!b || a.section.id !== was?.section.id) ? a : b;
     if (home?.section.id !== sectionId) return [];
-    if (a && b) return mergeFields([was?.point ?? {}, a.point, b.point], POINT_FIELDS, home);
+    if (a && b) return mergeFields([was?.point ?? {}, a.point, b.point], POINT_FIELDS, a);
     return survives(was?.point, home.point, POINT_FIELDS) || was?.section.id !== sectionId ? home.point : [];
   }
 

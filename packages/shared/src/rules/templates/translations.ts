@@ -68,7 +68,7 @@ export const languagesUsed = (texts: readonly TemplateText[]): string[] => [
 
 export function withTranslation(text: LocalizedText | undefined, language: string, wording: string) {
   const result: LocalizedText = { ...text, [language]: wording };
-  if (wording === '') delete result[language];
+  if (wording === '') Reflect.deleteProperty(result, language);
   return result;
 }
 

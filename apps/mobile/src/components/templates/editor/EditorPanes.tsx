@@ -21,7 +21,7 @@ export const EditorPanes = memo(function EditorPanes() {
   const formShown = !previewing && (!phone || selection !== null);
   const outlineCovered = phone && (previewing || formShown);
   return (
-    <View style={styles.panes}>
+    <View style={[styles.panes, !(phone && formShown) && styles.underTabs]}>
       {!outlineCovered && (
         <View style={[styles.outline, phone ? styles.fill : styles.narrow]}>
           <Outline />
@@ -40,15 +40,10 @@ export const EditorPanes = memo(function EditorPanes() {
 const SETTINGS = { kind: 'settings' } as const;
 
 const useStyles = makeStyles(({ colors }) => ({
-  panes: {
-    flex: 1,
-    flexDirection: 'row',
-    marginTop: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-  },
+  panes: { flex: 1, flexDirection: 'row' },
+  underTabs: { marginTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
   fill: { flex: 1, minWidth: 0 },
   outline: { backgroundColor: colors.card },
-  narrow: { width: 330, borderEndWidth: 1, borderColor: colors.divider },
-  preview: { width: 410, borderStartWidth: 1, borderColor: colors.divider },
+  narrow: { width: '29%', minWidth: 270, maxWidth: 360, borderEndWidth: 1, borderColor: colors.divider },
+  preview: { width: '34%', maxWidth: 440, borderStartWidth: 1, borderColor: colors.divider },
 }));

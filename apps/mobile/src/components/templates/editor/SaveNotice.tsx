@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../theme';
 import { Callout, useUnsavedGuard } from '../../common';
 import { useEditorSession, useSaverState } from './editor-context';
 
-/** Says why edits are not on the server, and where they are. */
-export function SaveNotice() {
+function Reason() {
   const { t } = useTranslation();
   const { editor, saver } = useEditorSession();
   const status = useSaverState((state) => state.status);
   const refusal = useSaverState((state) => state.refusal);
   const unkept = useSaverState((state) => state.unkept);
-  useUnsavedGuard(unkept);
 
   if (status === 'clashing') {
     const action = { label: t('templates.clash.review'), onPress: () => editor.open('clashes') };
@@ -17,7 +17,6 @@ export function SaveNotice() {
       <Callout tone="warning" message={t('templates.clash.notice')} action={action} testID="save-notice" />
     );
   }
-  if (status !== 'refused' && status !== 'offline') return null;
   const reason =
     refusal && status === 'refused' ? (Object.values(refusal.fields)[0] ?? refusal.message) : undefined;
   return (
@@ -31,3 +30,18 @@ export function SaveNotice() {
     />
   );
 }
+
+/** Says why edits are not on the server, and where they are. */
+export function SaveNotice() {
+  const stuck = useSaverState(({ status }) => status !== 'saved' && status !== 'saving');
+  useUnsavedGuard(useSaverState(({ unkept }) => unkept));
+  return (
+    stuck && (
+      <View style={styles.notice}>
+        <Reason />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: space.lg, paddingTop: space.sm } });

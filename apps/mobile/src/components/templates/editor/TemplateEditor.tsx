@@ -9,15 +9,12 @@ import { EditorPanes } from './EditorPanes';
 import { EditorToolbar, UndoButtons } from './EditorToolbar';
 import { SaveNotice } from './SaveNotice';
 import { useAutosave } from './useAutosave';
+import { useBackToOutline } from './useBackToOutline';
 import { useLiveSelection } from './useLiveSelection';
 import { useUndoKeys } from './useUndoKeys';
 
-const toolbar = (
-  <>
-    <EditorToolbar />
-    <SaveNotice />
-  </>
-);
+const tabs = <EditorToolbar />;
+const notice = <SaveNotice />;
 
 export function TemplateEditor() {
   const { t } = useTranslation();
@@ -29,7 +26,8 @@ export function TemplateEditor() {
   const phone = useBreakpoint() === 'phone';
   const name = useEditorState(({ settled }) => settled.name);
   const tab = useEditorState((state) => state.tab);
-  const inForm = useLiveSelection() !== null && tab === 'points';
+  const formCovers = useLiveSelection() !== null && tab === 'points' && phone;
+  useBackToOutline(editor, formCovers);
   const status = useSaverState((state) => state.status);
   const { id, published, version } = useSaverState(({ base }) => base);
   const exportActions = useTemplateExports();
@@ -69,7 +67,7 @@ export function TemplateEditor() {
           ? `${t('templates.draftOf', { version: draftVersion })} · ${t(`templates.status.${status}`)}`
           : t('templates.publishedAs', { version })
       }
-      onBack={phone && inForm ? () => editor.select(null) : undefined}
+      onBack={formCovers ? () => editor.select(null) : undefined}
       actions={[!phone && publish]}
       menu={[
         {
@@ -102,13 +100,13 @@ export function TemplateEditor() {
       ]}
       scroll={false}
       width="full"
-      toolbar={toolbar}
+      toolbar={!formCovers && tabs}
       footer={
         phone &&
         tab !== 'preview' && (
           <>
             <UndoButtons />
-            {inForm ? (
+            {formCovers ? (
               <Button
                 grow
                 variant="tint"
@@ -123,6 +121,7 @@ export function TemplateEditor() {
         )
       }
     >
+      {notice}
       <EditorPanes />
       <EditorDialogs />
     </Screen>

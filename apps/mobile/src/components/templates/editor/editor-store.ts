@@ -24,6 +24,8 @@ export interface EditorState {
   replacements: number;
   /** Null shows a phone its outline, and a wider screen the settings. */
   selection: Selection | null;
+  /** The selection, or the last one: where a phone's outline opens again after a form. */
+  place: Selection | null;
   /** The language that the form's texts are typed in. */
   language: string;
   truck: SampleTruck;
@@ -52,6 +54,7 @@ export function createEditor(content: TemplateContent, language: string) {
     future: [],
     replacements: 0,
     selection: null,
+    place: null,
     language,
     truck: SAMPLE_TRUCK,
     tab: 'points',
@@ -107,7 +110,8 @@ export function createEditor(content: TemplateContent, language: string) {
       if (next) replace(next, { past: [...past, now], future: future.slice(0, -1) });
     },
 
-    select: (selection: Selection | null) => setState({ selection, tab: 'points', dialog: null }),
+    select: (selection: Selection | null) =>
+      setState({ selection, place: selection ?? getState().selection, tab: 'points', dialog: null }),
     open: (dialog: EditorDialog | null) => setState({ dialog }),
   };
 }

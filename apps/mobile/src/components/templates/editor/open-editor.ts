@@ -1,4 +1,4 @@
-import type { LoadgateApi } from '@loadgate/shared';
+import { languagesUsed, type LoadgateApi, templateTexts } from '@loadgate/shared';
 import { createDraftSaver, editableContent } from './draft-saver';
 import type { EditorSession } from './editor-context';
 import { createEditor } from './editor-store';
@@ -9,9 +9,12 @@ export async function openEditor(
   api: Pick<LoadgateApi, 'templates'>,
   shelf: UnsentShelf,
   id: string,
-  language: string,
+  { language, defaultLanguage }: { language: string; defaultLanguage: string },
 ): Promise<EditorSession> {
   const start = (await shelf.read()) ?? (await api.templates.get({ params: { id } }));
-  const editor = createEditor('base' in start ? start.content : editableContent(start), language);
+  const content = 'base' in start ? start.content : editableContent(start);
+  // Every other language falls back to the organisation's, so a new template is written in that one.
+  const isTranslated = languagesUsed(templateTexts(content.sections.slice(0, 1))).includes(language);
+  const editor = createEditor(content, isTranslated ? language : defaultLanguage);
   return { editor, saver: createDraftSaver(editor, api, shelf, start) };
 }

@@ -80,7 +80,8 @@ export function useItemActions() {
     }
 
     function moveElsewhere(selection: ItemSelection) {
-      editor.store.setState({ selection, dialog: 'move' });
+      editor.select(selection);
+      editor.open('move');
     }
 
     const menuOf = (item: ItemSelection): MenuItem[] => [

@@ -21,7 +21,12 @@ const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function NumberInput({ value, onChange, schema, error, ...field }: NumberInputProps) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState<{ text: string; of: typeof value; fault?: string }>();
+  const [typed, setTyped] = useState<{
+    text: string;
+    of: typeof value;
+    start: typeof value;
+    fault?: string;
+  }>();
   // What was typed stands until the value is changed from elsewhere.
   const shown = typed && (typed.of ?? null) === (value ?? null) ? typed : undefined;
 
@@ -33,8 +38,11 @@ export function NumberInput({ value, onChange, schema, error, ...field }: Number
         : THOUSANDS_OR_DECIMALS.test(text.trim())
           ? t('templates.ambiguousNumber')
           : schema.safeParse(number, { error: fieldErrorMap(t) }).error?.issues[0]?.message;
-    setTyped({ text, fault, of: fault ? value : number });
-    if (!fault && number !== null) onChange(number);
+    // On the way to "1,2,3" the draft took 1.2. A fault puts back what it held before the typing began.
+    const start = shown ? shown.start : value;
+    const taken = (fault ? start : number) ?? undefined;
+    setTyped({ text, fault, start, of: taken });
+    if (taken !== (value ?? undefined)) onChange(taken);
   }
 
   return (
@@ -46,6 +54,7 @@ export function NumberInput({ value, onChange, schema, error, ...field }: Number
       value={shown?.text ?? textOf(value)}
       error={shown?.fault ?? error}
       onChangeText={change}
+      onBlur={() => shown && !shown.fault && setTyped(undefined)}
     />
   );
 }

@@ -1,6 +1,8 @@
 import { type ChoiceOption, movedItem, newLocalId, newPoint, optionsOf, patched } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
 import { Button, Chip, Field, IconButton, Menu, Row, Stack } from '../../common';
 import { useEditorState, usePointField, useProblemText } from '../editor/editor-context';
 import { WordingInput } from './WordingInput';
@@ -41,7 +43,7 @@ export function OptionList({ pointId }: { pointId: string }) {
       {options.map((option, index) => {
         const name = t('templates.option', { number: index + 1 });
         return (
-          <Row key={`${option.id}|${index}`} gap="xs" testID="option-row">
+          <Row key={`${option.id}|${index}`} gap="xs" style={styles.entry} testID="option-row">
             <Stack grow>
               <WordingInput
                 hideLabel
@@ -118,7 +120,7 @@ export function CommentList({ pointId }: { pointId: string }) {
       {comments.map((comment, index) => {
         const name = t('templates.comment', { number: index + 1 });
         return (
-          <Row key={index} gap="xs">
+          <Row key={index} gap="xs" style={styles.entry}>
             <Stack grow>
               <WordingInput
                 hideLabel
@@ -151,3 +153,5 @@ export function CommentList({ pointId }: { pointId: string }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ entry: { marginBottom: space.xs } });

@@ -58,8 +58,8 @@ export const Outline = memo(function Outline() {
   const [search, setSearch] = useState('');
   const sections = useEditorState(({ settled }) => settled.sections);
   const problems = useEditorState((state) => state.problems);
-  const selectedKey = useEditorState(({ selection }) =>
-    selection && 'id' in selection ? rowKey(selection.kind, selection.id) : '',
+  const selectedKey = useEditorState(({ place }) =>
+    place && 'id' in place ? rowKey(place.kind, place.id) : '',
   );
   const rows = useMemo(() => outlineRows(sections, problems, search), [sections, problems, search]);
   const list = useRef<FlashListRef<OutlineRow>>(null);

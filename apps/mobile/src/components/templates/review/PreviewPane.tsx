@@ -1,4 +1,11 @@
-import { hazardClassText, truckFacts } from '@loadgate/shared';
+import {
+  type Answer,
+  evaluateInspection,
+  findPoint,
+  hazardClassText,
+  type InspectionInput,
+  truckFacts,
+} from '@loadgate/shared';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +20,21 @@ import { SampleTruckSheet } from './SampleTruckSheet';
 const StepTwo = memo(ControlPoints);
 const NO_ANSWERS = [] as const;
 
+/** Without it, a point that is missing from the preview looks like a fault. */
+function NotShownNotice({ pointId, input }: { pointId: string | undefined; input: InspectionInput }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!pointId || evaluateInspection(input).checks.some(({ point }) => point.id === pointId)) return null;
+  return (
+    <Row style={styles.notice} testID="not-in-preview">
+      <Icon name="eye-off-outline" size={20} color="warning" />
+      <Stack grow>
+        <Text variant="meta">{t('templates.preview.notShown')}</Text>
+      </Stack>
+    </Row>
+  );
+}
+
 /** The inspector's own Step 2, for a sample truck. Its answers go nowhere. */
 export const PreviewPane = memo(function PreviewPane() {
   const { t } = useTranslation();
@@ -24,6 +46,7 @@ export const PreviewPane = memo(function PreviewPane() {
   const sections = useDeferredValue(useEditorState(({ settled }) => settled.sections));
   const selection = useDeferredValue(useEditorState((state) => state.selection));
   const [round, setRound] = useState(0);
+  const [answers, setAnswers] = useState<readonly Answer[]>(NO_ANSWERS);
   const [choosing, setChoosing] = useState(false);
 
   const template = useMemo(() => ({ sections }), [sections]);
@@ -31,7 +54,7 @@ export const PreviewPane = memo(function PreviewPane() {
   const focusId =
     selection?.kind === 'section'
       ? sections.find(({ id }) => id === selection.id)?.points[0]?.id
-      : selection?.kind === 'point' && selection.id;
+      : selection?.kind === 'point' && findPoint(sections, selection.id)?.id;
   const focus = useMemo(() => (focusId ? { key: focusId } : undefined), [focusId]);
 
   const units = [truck.vehicle, truck.trailer].flatMap((unit) => (unit ? t(`vehicleType.${unit.type}`) : []));
@@ -52,10 +75,17 @@ export const PreviewPane = memo(function PreviewPane() {
         <IconButton
           icon="restore"
           label={t('templates.preview.clear')}
-          onPress={() => setRound(round + 1)}
+          onPress={() => {
+            setRound(round + 1);
+            setAnswers(NO_ANSWERS);
+          }}
           testID="clear-preview"
         />
       </Row>
+      <NotShownNotice
+        pointId={focusId || undefined}
+        input={{ template, facts, answers, evaluatedOn: today }}
+      />
       <StepTwo
         key={round}
         showResult
@@ -64,6 +94,7 @@ export const PreviewPane = memo(function PreviewPane() {
         evaluatedOn={today}
         defaultAnswers={NO_ANSWERS}
         media={media}
+        onChange={setAnswers}
         focus={focus}
       />
       {choosing && (
@@ -77,7 +108,8 @@ export const PreviewPane = memo(function PreviewPane() {
   );
 });
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: tones.warning.tint },
   pane: { flex: 1 },
   bar: {
     backgroundColor: colors.card,

@@ -20,8 +20,8 @@ export function PasteSheet({ onClose }: { onClose: () => void }) {
   const language = useEditorState((state) => state.language);
   const [text, setText] = useState('');
   const [sectionId, setSectionId] = useState(() => {
-    const { selection } = editor.store.getState();
-    const id = selection && 'id' in selection ? selection.id : '';
+    const { place } = editor.store.getState();
+    const id = place && 'id' in place ? place.id : '';
     return (sections.find((section) => section.id === id) ?? sectionOfPoint(sections, id) ?? sections.at(-1))
       ?.id;
   });

@@ -1,0 +1,34 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderScreens } from '../../testing/render-screen';
+import { startTestDevice } from '../../testing/test-device';
+import { serveTemplate } from '../../testing/test-templates';
+import { TemplateEditorScreen } from './TemplateEditorScreen';
+
+jest.mock('../../device/PdfDocument', () => ({}));
+jest.mock('../../components/media/annotation/load-editor', () => ({}));
+
+test('a point becomes a number with a limit, a mistyped limit is not kept, and the draft saves itself', async () => {
+  const { fleet, tablet } = await startTestDevice({ role: 'manager' });
+  const api = tablet.device.api();
+  serveTemplate(api, fleet.template);
+  const params = { id: fleet.template.id };
+  renderScreens({ TemplateEditor: TemplateEditorScreen }, { ...params, pointId: 'tyres' });
+
+  const label = await screen.findByTestId('point-label-field');
+  for (const text of ['T', 'Tr', 'Tread']) fireEvent.changeText(label, text);
+  fireEvent.press(screen.getByTestId('undo'));
+  expect(label).toHaveDisplayValue('Tyres');
+  fireEvent.press(screen.getByTestId('redo'));
+
+  fireEvent.press(screen.getByTestId('point-type-number'));
+  fireEvent.changeText(screen.getByTestId('point-min-field'), '1,6');
+  for (const text of ['1', '1,5', '1,500']) fireEvent.changeText(screen.getByTestId('point-max-field'), text);
+  expect(screen.getByTestId('point-max-field-error')).toHaveTextContent(/thousands/);
+
+  await waitFor(() => expect(screen.getByText('Draft of version 2 · Saved')).toBeTruthy(), {
+    timeout: 10_000,
+  });
+  const [tread] = (await api.templates.get({ params })).sections[0].points;
+  expect(tread).toMatchObject({ label: { en: 'Tread' }, type: 'number', min: 1.6 });
+  expect(tread.max).toBeUndefined();
+});
