@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession, useUser } from '../../stores';
-import { space, useBreakpoint } from '../../theme';
+import { space } from '../../theme';
 import { Card, Columns, Section, Stack, Text } from '../common';
 import { CarrierPhone } from '../inspection/CarrierPhone';
 import { FindingList } from '../inspection/FindingList';
@@ -32,8 +32,6 @@ export function ReportBody({
   const { report, checks, received } = shown;
   const inThisBranch = useSession((session) => session.activeBranch?.id === report.branchId);
   const refused = report.result === 'fail' && isStaff;
-  const wide = useBreakpoint() !== 'phone';
-  const answers = <ReportAnswers shown={shown} onOpenSheet={onOpenSheet} />;
 
   const renderEvidence = (check: Check) =>
     check.answer.photoIds.length > 0 && (
@@ -72,13 +70,12 @@ export function ReportBody({
           )}
           <ReportLinks report={report} />
           {received && <ReportActions inspectionId={report.id} />}
-          {wide && answers}
         </Stack>
         <Stack gap="lg">
           <ReportFacts shown={shown} />
-          {!wide && answers}
         </Stack>
       </Columns>
+      <ReportAnswers shown={shown} onOpenSheet={onOpenSheet} />
     </Stack>
   );
 }

@@ -54,6 +54,6 @@ export function ReportFacts({ shown }: { shown: ShownReport }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: space.md },
-  fact: { width: '50%', paddingEnd: space.sm },
+  facts: { marginBottom: -space.md },
+  fact: { width: '50%', paddingEnd: space.sm, paddingBottom: space.md },
 });

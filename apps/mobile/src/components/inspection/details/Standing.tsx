@@ -56,7 +56,7 @@ function DocumentLine({ document }: { document: DocumentFact }) {
   return (
     <Row align="flex-start">
       <Icon name={icon} size={20} color={tone} />
-      <Row grow wrap justify="space-between" gap="none" style={styles.words}>
+      <Row grow wrap justify="space-between" gap="xs">
         <Text variant="label" style={styles.shrink}>
           {localize(document.name, languages)}
         </Text>
@@ -73,4 +73,4 @@ function DocumentLine({ document }: { document: DocumentFact }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { columnGap: 12 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
