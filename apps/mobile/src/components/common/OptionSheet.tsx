@@ -1,17 +1,14 @@
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { space, target } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { Button } from './Button';
 import type { Option } from './Chip';
 import { EmptyState, LoadingState } from './EmptyState';
-import { Icon } from './Icon';
-import { Divider, Stack } from './Layout';
+import { OptionList } from './OptionList';
 import { PageSheet } from './PageSheet';
 import { ErrorState } from './QueryState';
-import { Text } from './Text';
 import { SearchField } from './TextField';
-import { Touchable } from './Touchable';
 import { useOptionSearch, type OptionSource } from './useOptionSearch';
 
 export interface OptionSheetExtras<Value extends string> extends OptionSource<Value> {
@@ -33,12 +30,10 @@ const SEARCHABLE_FROM = 9;
 
 /** The list behind a select. Mount it to open it. */
 export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
-  const { title, selected, multiple, create, onPick, onClose } = props;
+  const { title, multiple, create, onClose } = props;
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const { matches, error } = useOptionSearch(props, query);
+  const typed = useRef('');
   const searchable = !!props.search || (props.options?.length ?? 0) >= SEARCHABLE_FROM;
-  const only = matches?.length === 1 ? matches[0] : undefined;
 
   const footer = (create || multiple) && (
     <>
@@ -51,21 +46,12 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
           testID="option-create"
           onPress={() => {
             onClose();
-            create.onPress(query.trim());
+            create.onPress(typed.current.trim());
           }}
         />
       )}
       {multiple && <Button grow label={t('ui.done')} onPress={onClose} testID="option-done" />}
     </>
-  );
-
-  const nothing = matches ? (
-    <EmptyState
-      icon="magnify"
-      title={query ? t('ui.noMatch') : (props.emptyTitle ?? t('ui.nothingToChoose'))}
-    />
-  ) : (
-    <LoadingState />
   );
 
   return (
@@ -78,84 +64,61 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
       footer={footer}
       testID="option-sheet"
     >
-      {searchable && (
-        <View style={styles.search}>
-          <SearchField
-            autoFocus
-            value={query}
-            onChangeText={setQuery}
-            placeholder={props.searchPlaceholder}
-            onSubmitEditing={() => only && onPick(only)}
-            testID="option-search"
-          />
-        </View>
-      )}
-      <FlatList
-        data={matches}
-        extraData={selected}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={3}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={error ? <ErrorState error={error} /> : nothing}
-        renderItem={({ item }) => (
-          <OptionRow
-            option={item}
-            multiple={multiple}
-            checked={selected.includes(item.value)}
-            onPress={() => onPick(item)}
-          />
-        )}
-      />
+      <Matches {...props} searchable={searchable} onType={(text) => (typed.current = text)} />
     </PageSheet>
   );
 }
 
-interface OptionRowProps {
-  option: Option;
-  multiple?: boolean;
-  checked: boolean;
-  onPress: () => void;
-}
+/** Holds the query, so that typing leaves the sheet around it alone. */
+function Matches<Value extends string>(
+  props: OptionSheetProps<Value> & { searchable: boolean; onType: (text: string) => void },
+) {
+  const { selected, multiple, emptyTitle, onPick } = props;
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const { matches, error } = useOptionSearch(props, query);
+  const searching = query !== '';
 
-function OptionRow({ option, multiple, checked, onPress }: OptionRowProps) {
+  const list = useMemo(() => {
+    const nothing = matches ? (
+      <EmptyState
+        icon="magnify"
+        title={searching ? t('ui.noMatch') : (emptyTitle ?? t('ui.nothingToChoose'))}
+      />
+    ) : (
+      <LoadingState />
+    );
+    return (
+      <OptionList
+        options={matches}
+        selected={selected}
+        multiple={multiple}
+        onPick={onPick}
+        empty={error ? <ErrorState error={error} /> : nothing}
+      />
+    );
+  }, [matches, error, searching, selected, multiple, emptyTitle, onPick, t]);
+
   return (
-    <Touchable
-      role={multiple ? 'checkbox' : 'radio'}
-      aria-checked={checked}
-      onPress={onPress}
-      testID={`option-${option.value}`}
-      style={styles.row}
-    >
-      {option.icon && <Icon name={option.icon} color={option.tone ?? 'muted'} />}
-      <Stack grow gap="none">
-        <Text variant="cardTitle" color={checked ? 'primary' : 'text'}>
-          {option.label}
-        </Text>
-        {!!option.detail && (
-          <Text variant="meta" color={option.tone ?? 'muted'}>
-            {option.detail}
-          </Text>
-        )}
-      </Stack>
-      {checked ? (
-        <Icon name={multiple ? 'checkbox-marked' : 'check'} color="primary" />
-      ) : (
-        multiple && <Icon name="checkbox-blank-outline" color="muted" />
+    <>
+      {props.searchable && (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            value={query}
+            onChangeText={(text) => {
+              setQuery(text);
+              props.onType(text);
+            }}
+            placeholder={props.searchPlaceholder}
+            onSubmitEditing={() => matches?.length === 1 && matches[0] && onPick(matches[0])}
+            testID="option-search"
+          />
+        </View>
       )}
-    </Touchable>
+      {list}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  search: { padding: space.lg, paddingBottom: space.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: target.glove,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
-});
+const styles = StyleSheet.create({ search: { padding: space.lg, paddingBottom: space.sm } });
