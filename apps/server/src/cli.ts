@@ -2,6 +2,7 @@ import { translatorFor } from '@loadgate/shared';
 import { program } from 'commander';
 import { version } from '../package.json';
 import { createOrgCommand, resetPasswordCommand } from './commands/accounts';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { serveCommand } from './commands/serve';
 import { Refusal } from './services/refusal';
 import { StartupError } from './startup-error';
@@ -30,6 +31,19 @@ program
   .description("set a user's password to ADMIN_PASSWORD, or to a generated one, and sign them out everywhere")
   .requiredOption('--email <email>', "the user's e-mail address")
   .action(resetPasswordCommand);
+
+program
+  .command('backup')
+  .description('copy the database and the media into a new folder')
+  .argument('<folder>')
+  .action(backupCommand);
+
+program
+  .command('restore')
+  .description('check a backup, then load it into the configured database and media store')
+  .argument('<folder>')
+  .option('--replace', 'overwrite a database that is not empty')
+  .action(restoreCommand);
 
 try {
   await program.parseAsync();

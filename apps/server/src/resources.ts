@@ -1,10 +1,20 @@
+import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { openDiskMediaStore } from './adapters/disk-media-store';
-import { type Environment, readConfig } from './config';
+import { type Config, type Environment, readConfig } from './config';
 import type { Resources } from './context';
 import { createLogger } from './logging';
 import { openDatabase } from './models/database';
 import { loadSigningSecret } from './services/accounts/tokens';
+
+/** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
+async function openMediaStore({ DATA_DIR }: Config, env: Environment) {
+  if (!env.S3_URL && !env.S3_BUCKET) return openDiskMediaStore(DATA_DIR);
+  // Free space is watched there, whatever holds the data.
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+  const { openS3MediaStore } = await import('./adapters/s3-media-store');
+  return openS3MediaStore(env);
+}
 
 /** Reads the settings, then opens the database and the media store. Close with `database.close()`. */
 export async function openResources(
@@ -15,7 +25,7 @@ export async function openResources(
   const log = createLogger(config.LOG_LEVEL, logDestination);
   const database = await openDatabase(config, (err) => log.warn({ err }, 'database fault'));
   try {
-    const media = await openDiskMediaStore(config.DATA_DIR);
+    const media = await openMediaStore(config, env);
     return {
       config,
       env,
@@ -29,4 +39,10 @@ export async function openResources(
     await database.close();
     throw error;
   }
+}
+
+/** For a command that runs once and ends. */
+export async function withResources(env: Environment, use: (resources: Resources) => Promise<void>) {
+  const resources = await openResources(env);
+  await use(resources).finally(() => resources.database.close());
 }

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import { readSettings } from '../config';
 import type { Db } from '../models/connection';
-import { openResources } from '../resources';
+import { withResources } from '../resources';
 import { createOrganisation } from '../services/accounts/organisations';
 import { resetPassword } from '../services/accounts/password-changes';
 import { generatePassword, hashPassword } from '../services/passwords';
@@ -32,13 +32,10 @@ async function withNewPassword(change: (db: Db, password: string) => Promise<str
     process.env,
   ).ADMIN_PASSWORD;
   const password = given ?? generatePassword();
-  const { database } = await openResources(process.env);
-  try {
-    console.log(await change(database.db, password));
+  await withResources(process.env, async ({ db }) => {
+    console.log(await change(db, password));
     if (!given) console.log(`Password (shown only now): ${password}`);
-  } finally {
-    await database.close();
-  }
+  });
 }
 
 export function createOrgCommand(options: unknown) {

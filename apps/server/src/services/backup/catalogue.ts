@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../models/connection';
+
+/** Read from the database itself, so that no new table can be left out of a backup. Those that cite another come last. */
+export async function storedTables(db: Db) {
+  const { rows } = await db.execute<{ name: string; columns: string[] }>(sql`
+    with recursive levels (relation, depth) as (
+      select oid, 0 from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace
+      union all
+      select conrelid, depth + 1 from pg_constraint join levels on confrelid = relation where conrelid <> confrelid
+    )
+    select relname::text as name, array(
+      -- Transaction ids mean nothing in another database, so those columns take their default again.
+      select column_name::text from information_schema.columns
+      where table_schema = 'public' and table_name = relname and coalesce(column_default, '') not like '%xact_id%'
+    ) as columns
+    from levels join pg_class on oid = relation group by relname order by max(depth), relname`);
+  return rows;
+}
+
+export async function migrationCount(db: Db): Promise<number> {
+  return (await db.execute(sql`select 1 from drizzle.__drizzle_migrations`)).rows.length;
+}
