@@ -26,35 +26,44 @@ const tabs: (ScreenEntry & { name: TabName; icon: IconName })[] = [
     icon: 'home-outline',
     path: 'home',
     roles: ROLES,
-    load: () => require('../screens/shared/HomeScreen').HomeScreen,
+    load: () =>
+      (require('../screens/shared/HomeScreen') as typeof import('../screens/shared/HomeScreen')).HomeScreen,
   },
   {
     name: 'Reports',
     icon: 'file-document-outline',
     path: 'reports',
     roles: ROLES,
-    load: () => require('../screens/shared/ReportsScreen').ReportsScreen,
+    load: () =>
+      (require('../screens/shared/ReportsScreen') as typeof import('../screens/shared/ReportsScreen'))
+        .ReportsScreen,
   },
   {
     name: 'Alerts',
     icon: 'bell-outline',
     path: 'alerts',
     roles: ROLES,
-    load: () => require('../screens/shared/AlertsScreen').AlertsScreen,
+    load: () =>
+      (require('../screens/shared/AlertsScreen') as typeof import('../screens/shared/AlertsScreen'))
+        .AlertsScreen,
   },
   {
     name: 'Actions',
     icon: 'wrench-outline',
     path: 'actions',
     roles: ['manager', 'admin', 'carrier'],
-    load: () => require('../screens/shared/ActionsScreen').ActionsScreen,
+    load: () =>
+      (require('../screens/shared/ActionsScreen') as typeof import('../screens/shared/ActionsScreen'))
+        .ActionsScreen,
   },
   {
     name: 'Settings',
     icon: 'cog-outline',
     path: 'settings',
     roles: ROLES,
-    load: () => require('../screens/shared/SettingsScreen').SettingsScreen,
+    load: () =>
+      (require('../screens/shared/SettingsScreen') as typeof import('../screens/shared/SettingsScreen'))
+        .SettingsScreen,
   },
 ];
 

@@ -9,6 +9,8 @@ export const importsRoutes: ScreenTable<ImportsParams> = {
   Import: {
     path: 'import/:kind',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/ImportScreen').ImportScreen,
+    load: () =>
+      (require('../../screens/manager/ImportScreen') as typeof import('../../screens/manager/ImportScreen'))
+        .ImportScreen,
   },
 };

@@ -14,26 +14,40 @@ export const inspectionRoutes: ScreenTable<InspectionParams> = {
   InspectionDetails: {
     path: 'inspection/details',
     roles: STAFF,
-    load: () => require('../../screens/inspector/DetailsScreen').DetailsScreen,
+    load: () =>
+      (
+        require('../../screens/inspector/DetailsScreen') as typeof import('../../screens/inspector/DetailsScreen')
+      ).DetailsScreen,
   },
   ControlPoints: {
     path: 'inspection/:draftId/points',
     roles: STAFF,
-    load: () => require('../../screens/inspector/ControlPointsScreen').ControlPointsScreen,
+    load: () =>
+      (
+        require('../../screens/inspector/ControlPointsScreen') as typeof import('../../screens/inspector/ControlPointsScreen')
+      ).ControlPointsScreen,
   },
   Conclusion: {
     path: 'inspection/:draftId/conclusion',
     roles: STAFF,
-    load: () => require('../../screens/inspector/ConclusionScreen').ConclusionScreen,
+    load: () =>
+      (
+        require('../../screens/inspector/ConclusionScreen') as typeof import('../../screens/inspector/ConclusionScreen')
+      ).ConclusionScreen,
   },
   Refusal: {
     path: 'inspection/:id/refusal',
     roles: STAFF,
-    load: () => require('../../screens/inspector/RefusalScreen').RefusalScreen,
+    load: () =>
+      (
+        require('../../screens/inspector/RefusalScreen') as typeof import('../../screens/inspector/RefusalScreen')
+      ).RefusalScreen,
   },
   Report: {
     path: 'reports/:id',
     roles: ROLES,
-    load: () => require('../../screens/shared/ReportScreen').ReportScreen,
+    load: () =>
+      (require('../../screens/shared/ReportScreen') as typeof import('../../screens/shared/ReportScreen'))
+        .ReportScreen,
   },
 };

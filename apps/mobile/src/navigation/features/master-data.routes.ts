@@ -16,31 +16,48 @@ export const masterDataRoutes: ScreenTable<MasterDataParams> = {
   MasterData: {
     path: 'master-data/:kind?',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/MasterDataScreen').MasterDataScreen,
+    load: () =>
+      (
+        require('../../screens/manager/MasterDataScreen') as typeof import('../../screens/manager/MasterDataScreen')
+      ).MasterDataScreen,
   },
   Record: {
     path: 'master-data/:kind/:id',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/RecordScreen').RecordScreen,
+    load: () =>
+      (require('../../screens/manager/RecordScreen') as typeof import('../../screens/manager/RecordScreen'))
+        .RecordScreen,
   },
   RecordForm: {
     path: 'edit-record/:kind/:id?',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/RecordFormScreen').RecordFormScreen,
+    load: () =>
+      (
+        require('../../screens/manager/RecordFormScreen') as typeof import('../../screens/manager/RecordFormScreen')
+      ).RecordFormScreen,
   },
   RecordMerge: {
     path: 'master-data/:kind/:id/merge',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/RecordMergeScreen').RecordMergeScreen,
+    load: () =>
+      (
+        require('../../screens/manager/RecordMergeScreen') as typeof import('../../screens/manager/RecordMergeScreen')
+      ).RecordMergeScreen,
   },
   DueDocuments: {
     path: 'due-documents',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/DueDocumentsScreen').DueDocumentsScreen,
+    load: () =>
+      (
+        require('../../screens/manager/DueDocumentsScreen') as typeof import('../../screens/manager/DueDocumentsScreen')
+      ).DueDocumentsScreen,
   },
   ProvisionalRecords: {
     path: 'added-at-the-gate',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/ProvisionalRecordsScreen').ProvisionalRecordsScreen,
+    load: () =>
+      (
+        require('../../screens/manager/ProvisionalRecordsScreen') as typeof import('../../screens/manager/ProvisionalRecordsScreen')
+      ).ProvisionalRecordsScreen,
   },
 };

@@ -11,11 +11,17 @@ export const sheetsRoutes: ScreenTable<SheetsParams> = {
   SheetLibrary: {
     path: 'sheets',
     roles: STAFF,
-    load: () => require('../../screens/shared/SheetLibraryScreen').SheetLibraryScreen,
+    load: () =>
+      (
+        require('../../screens/shared/SheetLibraryScreen') as typeof import('../../screens/shared/SheetLibraryScreen')
+      ).SheetLibraryScreen,
   },
   SheetEditor: {
     path: 'sheets/edit',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/SheetEditorScreen').SheetEditorScreen,
+    load: () =>
+      (
+        require('../../screens/manager/SheetEditorScreen') as typeof import('../../screens/manager/SheetEditorScreen')
+      ).SheetEditorScreen,
   },
 };

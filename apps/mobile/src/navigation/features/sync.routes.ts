@@ -11,12 +11,23 @@ export const syncRoutes: ScreenTable<SyncParams> = {
   SyncStatus: {
     path: 'sync',
     roles: ROLES,
-    load: () => require('../../screens/shared/SyncStatusScreen').SyncStatusScreen,
+    load: () =>
+      (
+        require('../../screens/shared/SyncStatusScreen') as typeof import('../../screens/shared/SyncStatusScreen')
+      ).SyncStatusScreen,
   },
   SwitchUser: {
     path: 'switch-user',
     roles: 'anyone',
-    load: () => require('../../screens/auth/SwitchUserScreen').SwitchUserScreen,
+    load: () =>
+      (require('../../screens/auth/SwitchUserScreen') as typeof import('../../screens/auth/SwitchUserScreen'))
+        .SwitchUserScreen,
   },
-  SetPin: { path: 'pin', roles: STAFF, load: () => require('../../screens/auth/SetPinScreen').SetPinScreen },
+  SetPin: {
+    path: 'pin',
+    roles: STAFF,
+    load: () =>
+      (require('../../screens/auth/SetPinScreen') as typeof import('../../screens/auth/SetPinScreen'))
+        .SetPinScreen,
+  },
 };

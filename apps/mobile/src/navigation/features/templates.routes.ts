@@ -10,11 +10,17 @@ export const templatesRoutes: ScreenTable<TemplatesParams> = {
   TemplateList: {
     path: 'templates',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/TemplateListScreen').TemplateListScreen,
+    load: () =>
+      (
+        require('../../screens/manager/TemplateListScreen') as typeof import('../../screens/manager/TemplateListScreen')
+      ).TemplateListScreen,
   },
   TemplateEditor: {
     path: 'templates/:id',
     roles: MANAGERS,
-    load: () => require('../../screens/manager/TemplateEditorScreen').TemplateEditorScreen,
+    load: () =>
+      (
+        require('../../screens/manager/TemplateEditorScreen') as typeof import('../../screens/manager/TemplateEditorScreen')
+      ).TemplateEditorScreen,
   },
 };
