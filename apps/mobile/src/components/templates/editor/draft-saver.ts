@@ -28,7 +28,8 @@ export interface SaverState {
   merges: number;
 }
 
-const SAVE_AFTER_MS = 700;
+const SAVE_AFTER_MS = 1500;
+const SLOW_SAVE_MS = 1000;
 const RETRY_AFTER_MS = 5000;
 
 export const editableContent = (template: TemplateContent): TemplateContent => ({
@@ -42,7 +43,7 @@ const isRefusal = (error: unknown): error is ApiError => error instanceof ApiErr
 
 export type DraftSaver = ReturnType<typeof createDraftSaver>;
 
-/** Saves the editor's content: on the device first, then on the server, joining in what colleagues saved meanwhile. */
+/** Saves the editor's content: to the server or, failing that, the device, and joins in what colleagues saved. */
 export function createDraftSaver(
   editor: Editor,
   { templates }: Pick<LoadgateApi, 'templates'>,
@@ -74,7 +75,7 @@ export function createDraftSaver(
 
   function saveIn(delayMs: number) {
     clearTimeout(timer);
-    if (running) timer = setTimeout(() => void save(), delayMs);
+    if (running) timer = setTimeout(() => void save({ unhurried: getState().status === 'saving' }), delayMs);
   }
 
   /** Has a queue of its own, so that a request that hangs never keeps edits off the device. */
@@ -154,11 +155,17 @@ export function createDraftSaver(
   }
 
   /** Resolves to whether the server now has everything. Never throws. */
-  async function save(first?: () => Promise<void>): Promise<boolean> {
+  async function save({ unhurried = false, catchingUp = false } = {}): Promise<boolean> {
     clearTimeout(timer);
-    void shelve();
-    saving = saving.then(first).then(send).catch(fail).then(shelve);
+    // Storing a long template is felt while typing, so a routine save does it only if the server is slow.
+    const slow = unhurried ? setTimeout(() => void shelve(), SLOW_SAVE_MS) : void shelve();
+    saving = saving
+      .then(catchingUp ? catchUp : undefined)
+      .then(send)
+      .catch(fail)
+      .then(shelve);
     await saving;
+    clearTimeout(slow);
     return getState().status === 'saved';
   }
 
@@ -166,7 +173,7 @@ export function createDraftSaver(
     store,
     save: () => save(),
     /** Saves, having first fetched what colleagues did. */
-    refresh: () => save(catchUp),
+    refresh: () => save({ catchingUp: true }),
     restartFrom,
     notePublished: (base: Template) => setState({ base }),
 

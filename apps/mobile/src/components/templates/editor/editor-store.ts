@@ -34,7 +34,7 @@ export interface EditorState {
 }
 
 const UNDO_STEPS = 200;
-const TYPING_PAUSE_MS = 300;
+const TYPING_PAUSE_MS = 450;
 const TYPING_RUN_MS = 2000;
 
 export const exceedsPointLimit = (sections: readonly Section[]) =>

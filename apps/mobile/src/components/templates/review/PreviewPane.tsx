@@ -9,6 +9,7 @@ import {
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSettled } from '../../../hooks/useSettled';
 import { useToday } from '../../../stores';
 import { makeStyles, space } from '../../../theme';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../common';
@@ -18,10 +19,15 @@ import { useEditor, useEditorState } from '../editor/editor-context';
 import { SampleTruckSheet } from './SampleTruckSheet';
 
 const StepTwo = memo(ControlPoints);
+/** Drawn in a turn of its own, so that a keystroke never waits for outline and preview together. */
+const AFTER_OUTLINE_MS = 150;
 const NO_ANSWERS = [] as const;
 
 /** Without it, a point that is missing from the preview looks like a fault. */
-function NotShownNotice({ pointId, input }: { pointId: string | undefined; input: InspectionInput }) {
+const NotShownNotice = memo(function NotShownNotice({
+  pointId,
+  ...input
+}: InspectionInput & { pointId?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!pointId || evaluateInspection(input).checks.some(({ point }) => point.id === pointId)) return null;
@@ -33,7 +39,7 @@ function NotShownNotice({ pointId, input }: { pointId: string | undefined; input
       </Stack>
     </Row>
   );
-}
+});
 
 /** The inspector's own Step 2, for a sample truck. Its answers go nowhere. */
 export const PreviewPane = memo(function PreviewPane() {
@@ -43,7 +49,10 @@ export const PreviewPane = memo(function PreviewPane() {
   const media = useScratchMedia();
   const today = useToday();
   const truck = useEditorState((state) => state.truck);
-  const sections = useDeferredValue(useEditorState(({ settled }) => settled.sections));
+  const sections = useSettled(
+    useEditorState(({ settled }) => settled.sections),
+    AFTER_OUTLINE_MS,
+  );
   const selection = useDeferredValue(useEditorState((state) => state.selection));
   const [round, setRound] = useState(0);
   const [answers, setAnswers] = useState<readonly Answer[]>(NO_ANSWERS);
@@ -82,10 +91,7 @@ export const PreviewPane = memo(function PreviewPane() {
           testID="clear-preview"
         />
       </Row>
-      <NotShownNotice
-        pointId={focusId || undefined}
-        input={{ template, facts, answers, evaluatedOn: today }}
-      />
+      <NotShownNotice pointId={focusId || undefined} {...{ template, facts, answers }} evaluatedOn={today} />
       <StepTwo
         key={round}
         showResult

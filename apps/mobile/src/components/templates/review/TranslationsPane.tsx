@@ -67,9 +67,10 @@ const TranslationRow = memo(function TranslationRow({ entry, languages }: RowPro
 
 /** Those that the template is written in, and at least one to translate into. */
 function startingLanguages(texts: TemplateText[], first: string): Language[] {
-  const used = [first, ...languagesUsed(texts)];
-  const wanted = new Set([...used, ...(new Set(used).size > 1 ? [] : [first === 'fr' ? 'en' : 'fr'])]);
-  return [...wanted].flatMap((tag) => LANGUAGES.filter((language) => language === tag));
+  const used = [...new Set([first, ...languagesUsed(texts)])].flatMap((tag) =>
+    LANGUAGES.filter((language) => language === tag),
+  );
+  return used.length > 1 ? used : [...used, first === 'fr' ? 'en' : 'fr'];
 }
 
 export const TranslationsPane = memo(function TranslationsPane() {
