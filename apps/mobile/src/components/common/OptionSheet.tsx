@@ -33,7 +33,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   const { title, multiple, create, onClose } = props;
   const { t } = useTranslation();
   const typed = useRef('');
-  const searchable = !!props.search || (props.options?.length ?? 0) >= SEARCHABLE_FROM;
+  const searchable = !!(props.find ?? props.search) || (props.options?.length ?? 0) >= SEARCHABLE_FROM;
 
   const footer = (create || multiple) && (
     <>

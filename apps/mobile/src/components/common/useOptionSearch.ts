@@ -4,7 +4,9 @@ import type { Option } from './Chip';
 
 export interface OptionSource<Value extends string> {
   options?: readonly Option<Value>[];
-  /** In place of searching `options`: an index of your own, or the server. */
+  /** In place of searching `options`: an index in memory. Its matches paint with the keystroke. */
+  find?: (query: string) => readonly Option<Value>[];
+  /** In place of searching `options`: a search that may take time, such as the server's. */
   search?: (query: string) => readonly Option<Value>[] | Promise<readonly Option<Value>[]>;
 }
 
@@ -23,7 +25,7 @@ function filterOptions<Value extends string>(options: readonly Option<Value>[], 
 }
 
 export function useOptionSearch<Value extends string>(
-  { options, search }: OptionSource<Value>,
+  { options, find, search }: OptionSource<Value>,
   query: string,
 ) {
   const [found, setFound] = useState<{ matches?: readonly Option<Value>[]; error?: unknown }>({});
@@ -40,8 +42,8 @@ export function useOptionSearch<Value extends string>(
   }, [query]);
   const searchesItself = !!search;
   const filtered = useMemo(
-    () => (searchesItself ? [] : filterOptions(options ?? [], query)),
-    [searchesItself, options, query],
+    () => find?.(query) ?? (searchesItself ? [] : filterOptions(options ?? [], query)),
+    [find, searchesItself, options, query],
   );
   return searchesItself ? found : { matches: filtered };
 }

@@ -12,7 +12,7 @@ export function CarrierField({ details: { carrier }, master, checked, onChange }
         label={t('holder.carrier')}
         value={carrier?.id}
         valueLabel={carrier?.name ?? ''}
-        search={(query) =>
+        find={(query) =>
           master.carriers
             .search(query, { where: ({ active }) => active })
             .map(({ id, name }) => ({ value: id, label: name }))

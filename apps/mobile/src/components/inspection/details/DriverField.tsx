@@ -28,7 +28,7 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
   });
 
   // The carrier's own drivers come first; a subcontractor's can still be found.
-  const search = (query: string) => {
+  const find = (query: string) => {
     const limit = matchLimit(query);
     const isOwn = ({ carrierId }: Driver) => carrierId === fields.carrierId;
     const found = master.drivers.search(query, { limit, where: ({ archived }) => !archived });
@@ -60,7 +60,7 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
         value={fields.driverId}
         valueLabel={driver?.fullName ?? ''}
         searchPlaceholder={t('inspection.details.nameOrLicence')}
-        search={search}
+        find={find}
         create={{ label: t('inspection.unlisted.driver'), onPress: setUnlistedName }}
         hint={licence && t('inspection.details.licence', { licence })}
         error={checked && !driver ? t('field.required') : undefined}

@@ -73,7 +73,7 @@ export function UnitField({
         }
         placeholder={t(isTrailer ? 'inspection.details.noTrailer' : 'inspection.details.searchPlate')}
         searchPlaceholder={t('inspection.details.plateOrFleetNumber')}
-        search={(query) =>
+        find={(query) =>
           master.vehicles.search(query, { where: suits, limit: matchLimit(query) }).map(toOption)
         }
         create={{ label: t(`inspection.unlisted.${unit}`), onPress: setUnlistedPlate }}
