@@ -1,5 +1,6 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
 import Constants from 'expo-constants';
+import { z } from 'zod';
 
 const SYNC_FAILURE = 'Sync failure';
 
@@ -14,10 +15,17 @@ function keepOnlyCodes(event: Event) {
 
 /** Does nothing unless the build has a Bugsnag key. */
 export function startCrashReports() {
-  const apiKey: unknown = Constants.expoConfig?.extra?.bugsnag?.apiKey;
-  if (typeof apiKey !== 'string' || !apiKey) return;
+  const apiKey = z.object({ apiKey: z.string() }).safeParse(Constants.expoConfig?.extra?.bugsnag)
+    .data?.apiKey;
+  if (!apiKey) return;
   // Automatic breadcrumbs would carry request addresses, and with them searched plates.
-  Bugsnag.start({ apiKey, enabledBreadcrumbTypes: [], autoTrackSessions: false, logger: null, onError: keepOnlyCodes });
+  Bugsnag.start({
+    apiKey,
+    enabledBreadcrumbTypes: [],
+    autoTrackSessions: false,
+    logger: null,
+    onError: keepOnlyCodes,
+  });
 }
 
 export function reportCrash(error: unknown) {

@@ -14,6 +14,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { linkingFor } from './linking';
 import { navigationRef } from './navigation-ref';
 import { RoleTabs } from './RoleTabs';
+import { componentLoader } from './screen-table';
 import { stackScreensFor } from './screens';
 import { SideRail } from './SideRail';
 import type { RootParams } from './types';
@@ -79,7 +80,7 @@ function RootStack({ role, children }: { role?: User['role']; children: ReactNod
     >
       {children}
       {stackScreensFor(role).map(({ name, load, options }) => (
-        <Stack.Screen key={name} name={name} getComponent={load} options={options} />
+        <Stack.Screen key={name} name={name} getComponent={componentLoader(load)} options={options} />
       ))}
     </Stack.Navigator>
   );

@@ -5,6 +5,7 @@ import { useOpenAlertCount } from '../components/alerts/useOpenAlertCount';
 import { AboveTabBar, CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useUser } from '../stores';
 import { makeStyles, radius, space, useBreakpoint } from '../theme';
+import { componentLoader } from './screen-table';
 import { tabsFor, testName } from './screens';
 import type { TabParams } from './types';
 
@@ -20,7 +21,7 @@ export function RoleTabs() {
         tabBar={(props) => !hasRail && <TabBar {...props} />}
       >
         {tabsFor(role).map(({ name, load }) => (
-          <Tabs.Screen key={name} name={name} getComponent={load} />
+          <Tabs.Screen key={name} name={name} getComponent={componentLoader(load)} />
         ))}
       </Tabs.Navigator>
     </AboveTabBar>
@@ -40,7 +41,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab" feedback="fade"
+            role="tab"
+            feedback="fade"
             aria-selected={current}
             onPress={() => navigation.navigate(name)}
             testID={`nav-${testName(name)}`}

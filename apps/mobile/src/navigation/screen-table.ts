@@ -1,6 +1,6 @@
 import type { Role } from '@loadgate/shared';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 export interface ScreenEntry {
   /** In a browser, after `/app/`. `:name` takes a param; the others go in the query. */
@@ -8,9 +8,12 @@ export interface ScreenEntry {
   /** `anyone` includes someone who is not signed in. */
   roles: readonly Role[] | 'anyone';
   /** Called when the screen is first shown, so that starting the app runs none of its code. */
-  load: () => ComponentType<object>;
+  load: () => FunctionComponent<never>;
   options?: NativeStackNavigationOptions;
 }
 
 /** A feature's screens. One that is left out can be named in links, but not opened. */
 export type ScreenTable<Params> = Partial<Record<keyof Params, ScreenEntry>>;
+
+// Each screen declares the props of its own route, which is what the navigator passes.
+export const componentLoader = (load: ScreenEntry['load']) => load as () => FunctionComponent;
