@@ -1,4 +1,5 @@
 import type { Check, Verdict } from '@loadgate/shared';
+import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles, radius, space, target, useTheme, type Tone } from '../../../theme';
 import { Icon, Text, Touchable, type IconName } from '../../common';
@@ -54,7 +55,20 @@ interface VerdictButtonProps {
   onPress?: () => void;
 }
 
-export function VerdictButton({ check, verdict, narrow, onPress }: VerdictButtonProps) {
+const isChosen = ({ check, verdict }: VerdictButtonProps) => check.verdict === verdict;
+
+/** A tap changes the check, but the look of at most two of its buttons. */
+const looksTheSame = (before: VerdictButtonProps, after: VerdictButtonProps) =>
+  before.check.point === after.check.point &&
+  before.onPress === after.onPress &&
+  isChosen(before) === isChosen(after);
+
+export const VerdictButton = memo(function VerdictButton({
+  check,
+  verdict,
+  narrow,
+  onPress,
+}: VerdictButtonProps) {
   const { reader, answer } = useChecklistTools();
   const styles = useStyles();
   return (
@@ -67,7 +81,7 @@ export function VerdictButton({ check, verdict, narrow, onPress }: VerdictButton
       testID={`answer-${verdict}`}
     />
   );
-}
+}, looksTheSame);
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {
