@@ -31,7 +31,7 @@ export function samplePdf(pages: string[], { locked = false } = {}): Buffer {
   );
 }
 
-export const plainImage = (background: string, width = 400, height = 300) =>
+export const colouredImage = (background: string, width = 400, height = 300) =>
   sharp({ create: { width, height, channels: 3, background } });
 
 /**
@@ -47,7 +47,7 @@ export async function sidewaysPhoto(): Promise<Buffer> {
     .toColourspace('srgb')
     .raw()
     .toBuffer();
-  const square = await plainImage('blue', 1000, 1000).png().toBuffer();
+  const square = await colouredImage('blue', 1000, 1000).png().toBuffer();
   return sharp(grey, { raw: { width: 4000, height: 3000, channels: 3 } })
     .composite([{ input: square, left: 0, top: 2000 }])
     .withMetadata({ orientation: 6 })

@@ -50,7 +50,7 @@ export function SheetHistory({
     onSuccess: (restored) => onRestored(restored),
   });
   const byline = ({ authorName, savedAt }: SheetRevisionSummary) =>
-    `${authorName} · ${format.dateTime(savedAt)}`;
+    `${format.dateTime(savedAt)} · ${authorName}`;
 
   const footer = viewed && (
     <>

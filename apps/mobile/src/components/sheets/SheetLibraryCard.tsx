@@ -1,4 +1,5 @@
 import { localize, type Sheet } from '@loadgate/shared';
+import { memo } from 'react';
 
 import { useReader } from '../../hooks/useReader';
 import { Badge, Row, Text } from '../common';
@@ -12,7 +13,11 @@ interface SheetLibraryCardProps {
   pointCount?: number;
 }
 
-export function SheetLibraryCard({ sheet, missingLanguages = [], pointCount }: SheetLibraryCardProps) {
+export const SheetLibraryCard = memo(function SheetLibraryCard({
+  sheet,
+  missingLanguages = [],
+  pointCount,
+}: SheetLibraryCardProps) {
   const { t, languages } = useReader();
   const { changed } = useSheetChange(sheet.id, sheet);
   const usage =
@@ -45,4 +50,4 @@ export function SheetLibraryCard({ sheet, missingLanguages = [], pointCount }: S
       )}
     </>
   );
-}
+});

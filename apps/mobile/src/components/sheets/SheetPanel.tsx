@@ -1,6 +1,6 @@
 import type { Sheet, Verdict } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -83,13 +83,12 @@ function OpenPanel({
 function CachedSheet({ sheet, newest }: { sheet: Sheet; newest: Sheet | undefined }) {
   const { t } = useTranslation();
   const change = useSheetChange(sheet.id, sheet);
-  // Kept for as long as it is open, although opening it clears the mark.
-  const [changed] = useState(change.changed);
   const markSeen = useEffectEvent(change.markSeen);
-  useEffect(() => markSeen(), [sheet]);
+  // On closing, so that the mark shows while it is read, and opening waits for no write.
+  useEffect(() => () => markSeen(), []);
   return (
     <>
-      {changed && (
+      {change.changed && (
         <Badge tone="warning" icon="update" label={t('sheets.changedSince')} testID="sheet-changed" />
       )}
       <SupersededNotice revision={sheet.revision} savedAt={sheet.updatedAt} newest={newest} />

@@ -1,6 +1,6 @@
-import { MANAGERS, searchSheets, untranslatedParts, type Sheet } from '@loadgate/shared';
+import { MANAGERS, searchableSheetText, searchSheets, untranslatedParts, type Sheet } from '@loadgate/shared';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import {
   Button,
@@ -36,7 +36,6 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string | null>(null);
   const [listingGaps, setListingGaps] = useState(false);
-  const searched = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
@@ -44,6 +43,9 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
       if (manages) void refetch();
     }, [manages, refetch]),
   );
+
+  // Done once the list is on screen, so that the first letter typed does not pay for it.
+  useEffect(() => sheets.forEach(searchableSheetText), [sheets]);
 
   const missingLanguages = useMemo(() => {
     const wanted = [...new Set([...languages, ...(usage?.userLanguages ?? [])])];
@@ -57,7 +59,10 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
     if (wanted === 'untranslated') return !!missingLanguages.get(sheet.id)?.length;
     return wanted === 'all' || sheet.tags.some((tag) => wanted === `tag:${tag}`);
   };
-  const tags = [...new Set(sheets.flatMap((sheet) => (sheet.archived ? [] : sheet.tags)))].sort();
+  const tags = useMemo(
+    () => [...new Set(sheets.flatMap((sheet) => (sheet.archived ? [] : sheet.tags)))].sort(),
+    [sheets],
+  );
   const managerFilters = (['untranslated', 'archived'] as const).filter(
     (value) => manages && (value === filter || sheets.some((sheet) => passes(sheet, value))),
   );
@@ -66,7 +71,7 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
     ...managerFilters.map((value) => ({ value, label: t(`sheets.filters.${value}`) })),
     ...tags.map((tag) => ({ value: `tag:${tag}` as const, label: tag, icon: 'tag-outline' as const })),
   ];
-  const found = searchSheets(sheets, searched).filter((sheet) => passes(sheet, filter));
+  const found = searchSheets(sheets, query).filter((sheet) => passes(sheet, filter));
 
   const edit = (id?: string) => {
     setOpenId(null);
@@ -130,7 +135,7 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
         }
         header={
           gaps.length > 0 &&
-          !searched && (
+          !query && (
             <Callout
               tone="warning"
               title={t('sheets.gaps.count', { count: gaps.length })}

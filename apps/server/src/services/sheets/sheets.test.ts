@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { localize, sheetContentSchema, untranslatedParts } from '@loadgate/shared';
 import { expect, test } from 'vitest';
 import { refusalOf, sharedTestServer, type TestOrganisation } from '../../testing';
-import { plainImage } from '../../testing/sample-files';
+import { colouredImage } from '../../testing/sample-files';
 import {
   installStarterSheets,
   STARTER_SHEETS,
@@ -12,7 +12,7 @@ import {
 const server = await sharedTestServer();
 
 async function uploadImage({ manager }: TestOrganisation, colour: string) {
-  const file = new File([new Uint8Array(await plainImage(colour).png().toBuffer())], 'tyre.png');
+  const file = new File([new Uint8Array(await colouredImage(colour).png().toBuffer())], 'tyre.png');
   return (await manager.api.library.upload({ files: { file } })).path;
 }
 

@@ -84,7 +84,7 @@ function BodyInput({
         ref={input}
         hideLabel
         multiline
-        lines={9}
+        lines={12}
         label={`${t('sheets.parts.body')} (${languageName(language)})`}
         direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
         value={text}
