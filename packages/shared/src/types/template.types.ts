@@ -107,7 +107,6 @@ export const pointSchema = z.object({
 export type Point = z.infer<typeof pointSchema>;
 
 export const REPEAT_KINDS = ['unit', 'compartment', 'axle', 'manual'] as const;
-export type RepeatKind = (typeof REPEAT_KINDS)[number];
 
 export const sectionSchema = z.object({
   id: localIdSchema,
