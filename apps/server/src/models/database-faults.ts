@@ -16,8 +16,6 @@ export const faultCode = (error: unknown) => detail(error, 'code');
 export const isDuplicate = (error: unknown, index?: string) =>
   faultCode(error) === '23505' && (index === undefined || detail(error, 'constraint') === index);
 
-export const isStillReferenced = (error: unknown) => ['23503', '23001'].includes(faultCode(error));
-
 /** A value that the database cannot hold: a number or date out of range, a key too long to index. */
 export const isUnstorable = (error: unknown) => /^(22...|54000)$/.test(faultCode(error));
 

@@ -8,7 +8,7 @@ import type {
   nokPoints,
   reportStates,
 } from '../../models/inspections.table';
-import { type ReportValue, reportValue } from '../reports/report-values';
+import { plateValue, type ReportValue, reportValue } from '../reports/report-values';
 import type { Judged } from './judge';
 
 /** All that one inspection adds to the database. */
@@ -103,7 +103,7 @@ function valuesOf(
     reportValue(owner, 'carrierId', owner.carrierId, records.carrier.name),
     reportValue(owner, 'driverId', records.driver.id, records.driver.fullName),
     reportValue(owner, 'templateId', template.id, template.name),
-    ...[plateKey, trailerPlateKey].flatMap((key) => (key ? reportValue(owner, 'plate', key, key) : [])),
+    ...[plateKey, trailerPlateKey].flatMap((key) => (key ? plateValue(owner.orgId, key) : [])),
     ...judgement.findings.map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
   ];
 }

@@ -22,8 +22,14 @@ export function reportValue(
   return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
 }
 
-const keyOf = ({ kind, value, branchId, carrierId }: ReportValue) =>
-  `${kind} ${branchId} ${carrierId} ${value}`;
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+
+/** Plates are never offered, only searched, so one row serves the organisation however many branches see the truck. */
+export const plateValue = (orgId: string, key: string) =>
+  reportValue({ orgId, branchId: NOBODY, carrierId: NOBODY }, 'plate', key, key);
+
+const keyOf = ({ orgId, kind, value, branchId, carrierId }: ReportValue) =>
+  `${orgId} ${kind} ${branchId} ${carrierId} ${value}`;
 
 // Nearly every inspection cites values that are already there, and then none is written.
 const savedLabels = perServer(() => new LRUCache<string, string>({ max: 50_000 }));
@@ -48,7 +54,7 @@ export function rememberReportValues(ctx: Resources, values: ReportValue[]) {
   for (const value of values) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
 }
 
-export const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) =>
+const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) =>
   and(visibleTo(caller, reportValues), eq(reportValues.kind, kind));
 
 /** The newest label of each of these values, or of all. */

@@ -7,7 +7,6 @@ import { matching, within } from '../filters';
 import { keyset } from '../paging';
 import type { QueryOf } from '../request-types';
 import { summaryOf } from './read-report';
-import { valuesVisibleTo } from './report-values';
 
 const EXACT_FILTERS = [
   'branchId',
@@ -31,7 +30,13 @@ async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | u
   const plates = await db
     .selectDistinct({ key: reportValues.value })
     .from(reportValues)
-    .where(and(valuesVisibleTo(caller, 'plate'), sql`strpos(${reportValues.value}, ${part}) > 0`))
+    .where(
+      and(
+        eq(reportValues.orgId, caller.orgId),
+        eq(reportValues.kind, 'plate'),
+        sql`strpos(${reportValues.value}, ${part}) > 0`,
+      ),
+    )
     .limit(FEW_PLATES + 1);
   const keys = plates.map(({ key }) => key);
   const columns = [inspections.plateKey, inspections.trailerPlateKey];
