@@ -1,5 +1,5 @@
 import type { FileStore } from '@loadgate/offline';
-import { randomUUID } from 'expo-crypto';
+
 import { Directory, File, Paths } from 'expo-file-system';
 
 const MIME_TYPES: Record<string, string> = {
@@ -25,7 +25,8 @@ export const files: FileStore = {
   write: (path, { bytes }) =>
     later(() => {
       const file = fileAt(path);
-      const unfinished = new File(Paths.cache, `unfinished-${randomUUID()}`);
+      // One name will do, since nothing else runs until this function returns.
+      const unfinished = fileAt('unfinished');
       try {
         unfinished.write(bytes);
         file.parentDirectory.create({ intermediates: true, idempotent: true });

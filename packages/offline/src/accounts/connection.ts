@@ -1,7 +1,7 @@
 import { ApiError, NetworkError, type Profile } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Context } from '../tasks';
-import type { Account, Accounts } from './accounts';
+import { activeBranchOf, type Account, type Accounts } from './accounts';
 import type { Settings } from './settings';
 
 /** `ailing`: the server answers, but with errors of its own. */
@@ -38,6 +38,8 @@ export function createConnection(
         const newer = <T>(held: T, next: T) => (JSON.stringify(held) === JSON.stringify(next) ? held : next);
         return {
           ...account,
+          // A sole branch stays the active one when the user is given a second.
+          branchId: activeBranchOf(account)?.id ?? null,
           unsentLanguage,
           user: newer(account.user, user),
           organisation: newer(account.organisation, profile.organisation),

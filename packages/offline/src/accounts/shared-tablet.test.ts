@@ -180,3 +180,10 @@ test('a language chosen offline holds, and reaches the server later', async () =
   await tablet.setOnline(true);
   expect([sessionOf(tablet).language, user.language]).toEqual(['fr', 'fr']);
 });
+
+test('a user who is given a second branch stays in the first', async () => {
+  const { tablet, server, fleet, user } = await openTestSite();
+  user.branchIds = [server.addBranch('Other').id, fleet.branchId];
+  await tablet.runTimers(60_000);
+  expect(sessionOf(tablet)).toMatchObject({ branches: { length: 2 }, activeBranch: { id: fleet.branchId } });
+});

@@ -106,8 +106,8 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
         params: request.query,
         data,
         headers: {
-          // Left unsaid, axios labels a form as URL-encoded on React Native, and Android refuses to send it.
-          'Content-Type': route.form ? 'multipart/form-data' : data ? 'application/json' : false,
+          // Left unsaid, axios labels an empty POST as a form.
+          'Content-Type': data ? undefined : false,
           'Accept-Language': language?.(),
           Authorization: accessToken && `Bearer ${accessToken}`,
         },
