@@ -18,7 +18,8 @@ interface OpenPdf {
 }
 
 async function startLoading(bytes: Uint8Array): Promise<PdfJs.PDFDocumentLoadingTask> {
-  const pdfJs: typeof PdfJs = await import(/* @metro-ignore */ vendorUrl('pdf/pdf.js'));
+  // Imported by address, so the compiler cannot see that it is the same package.
+  const pdfJs = (await import(/* @metro-ignore */ vendorUrl('pdf/pdf.js'))) as typeof PdfJs;
   pdfJs.GlobalWorkerOptions.workerSrc = vendorUrl('pdf/pdf.worker.js');
   // A copy, because pdf.js hands its buffer over to the worker.
   return pdfJs.getDocument({

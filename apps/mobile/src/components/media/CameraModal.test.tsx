@@ -5,12 +5,13 @@ import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { AppState, Linking } from 'react-native';
 
+import * as mockManipulator from '../../testing/image-manipulator';
 import { renderInApp } from '../../testing/render-screen';
 import { inspectPhoto, samplePhoto } from '../../testing/sample-photos';
 import { CameraModal } from './CameraModal';
 
 const mockTakePicture = jest.fn();
-jest.mock('expo-image-manipulator', () => require('../../testing/image-manipulator'));
+jest.mock('expo-image-manipulator', () => mockManipulator);
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: class extends require('react').Component {
