@@ -110,7 +110,7 @@ export const REPEAT_KINDS = ['unit', 'compartment', 'axle', 'manual'] as const;
 
 export const sectionSchema = z.object({
   id: localIdSchema,
-  title: localizedTextSchema,
+  title: localizedTextSchema.default({}),
   condition: conditionSchema.optional(),
   /** `itemLabel` names the items of a manual repeat: "Extinguisher" gives "Extinguisher 2". */
   repeat: z.object({ kind: z.enum(REPEAT_KINDS), itemLabel: localizedTextSchema.optional() }).optional(),

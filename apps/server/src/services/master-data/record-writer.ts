@@ -102,7 +102,11 @@ function toRow<Kind extends RecordKind>(kind: Kind, write: RecordWrite<Kind>) {
   if (before && !removal && !mergedName && Object.keys(changes).length === 0) return [];
   const event = removal ? 'deleted' : before ? 'changed' : 'created';
   const revision = (before?.revision ?? 0) + 1;
-  return [{ ...fields, ...searchColumns(fields), ...removal, id, revision, event, changes, mergedName }];
+  // Object.assign, because a spread followed by more fields costs V8 a new hidden class for every row.
+  // The new revision comes last, since `fields` may be a whole stored record.
+  return [
+    Object.assign({}, fields, searchColumns(fields), removal, { id, revision, event, changes, mergedName }),
+  ];
 }
 
 /**

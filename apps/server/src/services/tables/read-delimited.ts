@@ -1,9 +1,7 @@
-import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { decodeText } from './decode-text';
 import { findHeader } from './find-header';
 import { unguardFormulas } from './formula-guard';
 import {
@@ -18,15 +16,6 @@ import { TableError } from './table-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 128 * 1024;
-// On a short file chardet takes French for Czech, so it chooses only among what spreadsheets save in our languages.
-const LEGACY_ENCODINGS = /^(UTF-16|windows-125[26]|ISO-8859-1$)/;
-
-function decode(bytes: Buffer): string {
-  const guess = isUtf8(bytes)
-    ? 'UTF-8'
-    : chardet.analyse(bytes.subarray(0, 16_384)).find(({ name }) => LEGACY_ENCODINGS.test(name))?.name;
-  return iconv.decode(bytes, !guess || guess === 'ISO-8859-1' ? 'windows-1252' : guess);
-}
 
 function readCell(raw: string): string {
   // Quotes after a space, which the parser keeps, and ="001230", which exporters write to keep zeros.
@@ -62,7 +51,7 @@ async function* slicesOf(text: string) {
 }
 
 export async function readDelimited(bytes: Buffer, isHeading: IsHeading): Promise<TableRow[]> {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
   // eslint-disable-next-line no-control-regex -- no table starts with these
   if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
     throw new TableError('tableUnknownFormat');

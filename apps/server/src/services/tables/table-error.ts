@@ -9,6 +9,7 @@ const STATUSES = {
   tableOldWorkbook: 415,
   tableOpenDocument: 415,
   tableUnknownFormat: 415,
+  tableEncoding: 415,
   tableDamaged: 422,
   tableEmpty: 422,
   tableBrokenQuotes: 422,

@@ -33,9 +33,28 @@ describe('delimited text', () => {
     expect(cellsOf(table)).toEqual([['MÜ-1', 'Frères L’Œuf €']]);
   });
 
-  it('reads Arabic saved as Windows-1256', async () => {
-    const table = await read(iconv.encode('Plate,Carrier\n1,شركة النقل السريع\n', 'windows-1256'));
-    expect(cellsOf(table)).toEqual([['1', 'شركة النقل السريع']]);
+  const endingWith = (name, encoding) =>
+    iconv.encode(`Plate;Carrier\n${'AB-123-CD;Acme\n'.repeat(2000)}1;${name}\n`, encoding);
+
+  it.each([
+    ...['Hélène', 'Système à côté', 'Niño', 'Dépôt Sète', '£5'].map((name) => [name, 'windows-1252']),
+    ['شركة النقل السريع', 'windows-1256'],
+    ['محمد', 'windows-1256'],
+    ['Łódź', 'utf16le'],
+    ['Łódź', 'utf32'],
+  ])('reads %s saved as %s, however late it comes', async (name, encoding) => {
+    expect(cellsOf(await read(endingWith(name, encoding))).at(-1)).toEqual(['1', name]);
+  });
+
+  it.each([
+    ['Łukasz Żółć', 'windows-1250'],
+    ['Транспорт Иванов', 'windows-1251'],
+    ['Μεταφορές Αθήνα', 'windows-1253'],
+    ['Şahin Taşımacılık', 'windows-1254'],
+    ['Frères Société', 'macintosh'],
+    ['山田運送株式会社', 'shift_jis'],
+  ])('refuses %s saved as %s rather than change its letters', async (name, encoding) => {
+    expect(await codeOf(endingWith(name, encoding))).toBe('tableEncoding');
   });
 
   it.each([',', ';', '\t', '|'])(

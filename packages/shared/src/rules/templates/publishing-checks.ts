@@ -8,7 +8,6 @@ import { pointsById, templatePlaces, type TemplatePlace } from './outline';
 /** These stop publishing. */
 type Fault =
   | 'noPoints'
-  | 'emptyTitle'
   | 'emptyLabel'
   | 'duplicateId'
   | 'minAboveMax'
@@ -25,7 +24,7 @@ type Fault =
   | 'neverApplies';
 
 /** These are legal but seldom meant, so the manager reads them before publishing. */
-const WARNINGS = ['emptySection', 'criticalNeverFails', 'alwaysFails'] as const;
+const WARNINGS = ['emptyTitle', 'emptySection', 'criticalNeverFails', 'alwaysFails'] as const;
 
 export type TemplateProblemKind = Fault | (typeof WARNINGS)[number];
 
