@@ -49,8 +49,7 @@ export function createStoredMap<T>(
     for (const map of [unwritten, lastStored, lastTried]) map.delete(id);
     mark('unsaved', id, false);
     mark('unreadable', id, false);
-    const items = { ...store.getState().items };
-    delete items[id];
+    const { [id]: _forgotten, ...items } = store.getState().items;
     store.setState({ items });
   }
 

@@ -47,6 +47,8 @@ export function recordHandlers(state: MemoryState) {
 
   function updateTemplate({ params, body }) {
     const draft = templateDrafts.get(params.id);
+    const { revision } = draft ?? live(params.id);
+    if ((body.revision ?? revision) !== revision) throw refusal(409, 'staleRevision');
     return draftTemplate(
       changed(draft ?? live(params.id), body),
       draft?.version ?? live(params.id).version + 1,
@@ -84,6 +86,7 @@ export function recordHandlers(state: MemoryState) {
   return [
     ...syncEntitySchema.options.filter((entity) => entity !== 'templates').flatMap(crud),
     [routes.templates.create, ({ body }) => draftTemplate({ ...body, ...state.stamp(body.id) }, 1)],
+    [routes.templates.get, ({ params }) => templateDrafts.get(params.id) ?? live(params.id)],
     [routes.templates.update, updateTemplate],
     [routes.templates.publish, publish],
     [routes.sync.master, master],
