@@ -269,6 +269,10 @@ it('reports progress under the sender’s id while the work lasts', async () => 
     { stage: 'reading', fraction: 0.5 },
     { stage: null, fraction: 0 },
   ]);
+  const stranger = () => server.api.imports.progress({ params: { id: randomUUID() } });
+  expect(await takeTurn(server.ctx, id, stranger)).toEqual({ stage: null, fraction: 0 });
+  const guessable = { progressId: '00000000-0000-0000-0000-000000000001' };
+  expect((await refusalOf(preview('products', 'Name\nA\n', guessable))).fields).toHaveProperty('progressId');
 });
 
 it('matches drivers by licence or name, and never gives a licence to someone else', async () => {

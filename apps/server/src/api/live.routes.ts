@@ -3,6 +3,7 @@ import { liveHelloSchema } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { CLOSE_CODES, startLiveHub } from '../services/follow-up/live-hub';
 import { Refusal } from '../services/refusal';
+import { bearerTokenOf } from './support/input';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
@@ -30,20 +31,23 @@ export async function addLiveRoute(app: FastifyInstance) {
   const hub = await startLiveHub(app.ctx);
   app.addHook('onClose', () => hub.stop());
 
-  app.get('/live', { websocket: true }, (socket) => {
+  app.get('/live', { websocket: true }, (socket, request) => {
     const closed = new Promise((resolve) => socket.once('close', resolve));
     const silence = setTimeout(() => socket.close(CLOSE_CODES.notSignedIn), HELLO_TIMEOUT_MS);
     void closed.then(() => clearTimeout(silence));
     keepAlive(socket);
 
-    async function greet(message: Buffer) {
+    async function greet(readToken: () => string) {
       clearTimeout(silence);
       try {
-        void closed.then(await hub.join(socket, readHello(message.toString())));
+        void closed.then(await hub.join(socket, readToken()));
       } catch (error) {
         socket.close(error instanceof Refusal ? 4000 + error.status : CLOSE_CODES.reconnect);
       }
     }
-    socket.once('message', (message: Buffer) => void greet(message));
+    // A browser cannot set the header, so the app sends its token as the first message.
+    const token = bearerTokenOf(request);
+    if (token) void greet(() => token);
+    else socket.once('message', (message: Buffer) => void greet(() => readHello(message.toString())));
   });
 }

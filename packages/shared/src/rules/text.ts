@@ -1,6 +1,8 @@
 import type { LocalizedText } from '../types/common.types';
 
-export const isBlank = (text: string | null | undefined): boolean => !text?.trim();
+/** Direction marks and zero-width spaces, which keyboards and pasting leave behind, show nothing either. */
+export const isBlank = (text: string | null | undefined): boolean =>
+  !/[^\s\u061c\u200b-\u200f\u2060]/.test(text ?? '');
 
 /** The text in the first of `languages` that has one, else in any. Pass the user's, then the organisation's. */
 export function localize(text: LocalizedText | undefined, languages: readonly string[]): string {

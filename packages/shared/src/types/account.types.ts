@@ -64,6 +64,7 @@ export const credentialsSchema = z.object({
 
 export const deviceSchema = z.object({
   token: z.string().min(1).max(1024),
-  platform: z.enum(['ios', 'android']),
+  /** If left out, it is told from the token. */
+  platform: z.enum(['ios', 'android']).optional(),
 });
-export type Device = z.infer<typeof deviceSchema>;
+export type Device = Required<z.infer<typeof deviceSchema>>;

@@ -34,7 +34,13 @@ export const mediaPathSchema = z
 export const queryFlagSchema = z.union([z.boolean(), z.stringbool()]);
 
 export const pageQuerySchema = z.object({
-  limit: z.coerce.number<number>().int().min(1).max(1000).default(50),
+  /** Whoever asks for more gets a full page, and its cursor. */
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .overwrite((limit) => Math.min(limit, 1000))
+    .default(50),
   cursor: z.string().max(1000).optional(),
 });
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema } from './common.types';
 
 export const TABLE_FORMATS = ['xlsx', 'csv'] as const;
 export const tableFormatSchema = z.enum(TABLE_FORMATS);
@@ -23,8 +22,8 @@ export const importOptionsSchema = z.object({
   commit: z.boolean().default(false),
   /** A preview's own. The commit is refused if it would now do something else. */
   previewId: z.string().optional(),
-  /** A random id under which to follow the work. */
-  progressId: idSchema.optional(),
+  /** Under which to follow the work. It must be random, since whoever knows it can see the stage and fraction. */
+  progressId: z.uuidv4().toLowerCase().optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 

@@ -3,8 +3,9 @@ import { actionKindSchema, actionStatusSchema } from './action.types';
 import { calendarDateSchema, idSchema, localizedTextSchema } from './common.types';
 
 export const kpiQuerySchema = z.object({
-  from: calendarDateSchema,
-  to: calendarDateSchema,
+  /** An end that is left out is open. */
+  from: calendarDateSchema.optional(),
+  to: calendarDateSchema.optional(),
   branchId: idSchema.optional(),
 });
 
@@ -16,7 +17,7 @@ const ratesSchema = z.object({
 });
 
 export const kpisSchema = ratesSchema.extend({
-  /** The period of the same length that ends the day before `from`. */
+  /** The period of the same length that ends the day before `from`. Empty where an end is open. */
   previous: ratesSchema,
   carriers: z.array(ratesSchema.extend({ carrierId: idSchema, name: z.string() })),
   topNonConformities: z.array(z.object({ pointId: z.string(), label: localizedTextSchema, count: z.int() })),

@@ -8,7 +8,7 @@ import type { Caller } from '../../services/access/policy';
 import { notFound, Refusal } from '../../services/refusal';
 import { translatorOf } from './errors';
 import { type ReceivedFile, withForm } from './form';
-import { givenParameters, parseInput } from './input';
+import { bearerTokenOf, givenParameters, parseInput } from './input';
 import { describeRoute } from './openapi';
 
 declare module 'fastify' {
@@ -59,8 +59,7 @@ type Answer<R> = R extends { reply: infer Schema extends z.ZodType } ? z.input<S
 
 async function admitCaller({ access }: Route, request: FastifyRequest) {
   if (access === 'public') return;
-  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  request.caller = await authenticate(request.server.ctx, token);
+  request.caller = await authenticate(request.server.ctx, bearerTokenOf(request) ?? '');
   if (!access.includes(request.caller.role)) throw new Refusal(403, 'forbidden');
 }
 
@@ -76,7 +75,7 @@ function readCall(route: Route, request: FastifyRequest) {
     address: request.ip,
     params: params?.data,
     query: route.query && parseInput(route.query, givenParameters(request.query), t),
-    body: route.body && parseInput(route.body, request.body ?? {}, t),
+    body: route.body && parseInput(route.body, request.body ?? {}, t, { isPatch: route.method === 'PATCH' }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { fieldErrorMap, fieldMessages, type Translate } from '@loadgate/shared';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { Refusal } from '../../services/refusal';
 
@@ -19,7 +19,14 @@ export function acceptJsonBodies(app: FastifyInstance) {
     if (text === '') done(null, undefined);
     else void parseJson(request, storableJson(text), done);
   });
+  // Others, such as `curl -d ''`, call an empty body a form.
+  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_, text, done) =>
+    done(text === '' ? null : new Refusal(415, 'wrongContentType')),
+  );
 }
+
+export const bearerTokenOf = ({ headers }: FastifyRequest) =>
+  /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** A parameter left empty, as in `?from=&to=`, is one not given. */
 export function givenParameters(parameters: unknown): Record<string, unknown> {
@@ -30,13 +37,37 @@ export function givenParameters(parameters: unknown): Record<string, unknown> {
   );
 }
 
-/** The parsed input, or a 400 with a message for each bad field. */
+const isContainer = (value: unknown): value is Record<PropertyKey, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Removes each null that a complaint is about, from `depth` levels down, and tells whether there was one. */
+function dropNulls(input: unknown, issues: z.core.$ZodIssue[], depth: number): boolean {
+  let dropped = false;
+  for (const issue of issues) {
+    const [key] = issue.path.slice(-1);
+    const holder = issue.path.slice(0, -1).reduce((at, step) => (isContainer(at) ? at[step] : at), input);
+    if (key === undefined || !isContainer(holder)) continue;
+    if (holder[key] === null && typeof key === 'string' && issue.path.length >= depth)
+      dropped = Reflect.deleteProperty(holder, key);
+    else if (issue.code === 'invalid_union')
+      dropped = dropNulls(holder[key], issue.errors.flat(), 1) || dropped;
+  }
+  return dropped;
+}
+
+/**
+ * The parsed input, or a 400 with a message for each bad field. Many serialisers write null for an absent field,
+ * so a null that the field cannot hold counts as left out. Not so in a patch, whose sender may mean to clear it.
+ */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
   t: Translate,
+  { isPatch = false } = {},
 ): z.output<Schema> {
-  const parsed = schema.safeParse(input, { error: fieldErrorMap(t) });
+  const parse = () => schema.safeParse(input, { error: fieldErrorMap(t) });
+  let parsed = parse();
+  if (!parsed.success && dropNulls(input, parsed.error.issues, isPatch ? 2 : 1)) parsed = parse();
   if (parsed.success) return parsed.data;
   throw new Refusal(400, 'invalidRequest', { fields: fieldMessages(parsed.error) });
 }

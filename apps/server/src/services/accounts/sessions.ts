@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Device, Tokens } from '@loadgate/shared';
+import type { Routes, Tokens } from '@loadgate/shared';
 import { and, eq, gt, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { devices, sessions, users } from '../../models/accounts.table';
@@ -9,9 +9,13 @@ import type { Caller } from '../access/policy';
 import { announceAccessChange } from '../live-events';
 import { isRightPassword } from '../passwords';
 import { Refusal } from '../refusal';
+import type { BodyOf } from '../request-types';
 import { readProfile } from './profile';
 import { type Attempt, limitAttempts } from './sign-in-limits';
 import { hashToken, randomToken, signAccessToken, successorOf } from './tokens';
+
+/** Apple's push tokens are hexadecimal; Google's are not. */
+const APNS_TOKEN = /^[\da-f]{64,}$/i;
 
 /** Each refresh starts this anew, so only a device unused for so long must sign in again. */
 const idleExpiry = sql`now() + interval '90 days'`;
@@ -88,7 +92,8 @@ export async function endSessions(tx: Db, userId: string, keptSessionId?: string
 }
 
 /** A session has one token, and a token one session: on a shared tablet it moves to whoever registered last. */
-export function registerDevice(db: Db, { sessionId }: Caller, { token, platform }: Device) {
+export function registerDevice(db: Db, { sessionId }: Caller, device: BodyOf<Routes['devices']['register']>) {
+  const { token, platform = APNS_TOKEN.test(token) ? 'ios' : 'android' } = device;
   return db.transaction(async (tx) => {
     await tx.delete(devices).where(eq(devices.sessionId, sessionId));
     await tx

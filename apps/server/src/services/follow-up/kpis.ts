@@ -81,7 +81,8 @@ export async function computeKpis(
   const { kind, status } = actions;
   const inPeriod = within(day, query);
   const daysBack = sql`least(${to}::date - ${from}::date + 1, ${from}::date - date '0001-01-01')`;
-  const inPreviousPeriod = sql`${day} < ${from}::date and ${day} >= ${from}::date - ${daysBack}`;
+  const inPreviousPeriod =
+    from && to ? sql`${day} < ${from}::date and ${day} >= ${from}::date - ${daysBack}` : sql`false`;
   const overdue = await overdueIn(db, caller.orgId);
 
   const [current, previous, top, actionCounts, overdueActions] = await Promise.all([

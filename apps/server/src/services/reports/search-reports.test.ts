@@ -57,7 +57,7 @@ test('acceptance 9: each filter, alone and combined, finds just its reports, new
 });
 
 test('a bad filter names its field', async () => {
-  const cases = { from: '31/01/2027', carrierId: '7', result: 'good', limit: 1001, cursor: 'nonsense' };
+  const cases = { from: '31/01/2027', carrierId: '7', result: 'good', limit: 0, cursor: 'nonsense' };
   for (const [field, value] of Object.entries(cases)) {
     const { status, fields } = await refusalOf(org.admin.api.reports.list({ query: { [field]: value } }));
     expect([status, Object.keys(fields)]).toEqual([400, [field]]);

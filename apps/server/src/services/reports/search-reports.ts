@@ -26,7 +26,8 @@ const FEW_PLATES = 100;
  */
 async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | undefined> {
   const part = plateKey(typed);
-  if (part === '') return undefined;
+  // Spaces and dashes are ignored, but no plate holds only other signs.
+  if (part === '') return /^[\s\p{Pd}]*$/u.test(typed) ? undefined : sql`false`;
   const plates = await db
     .selectDistinct({ key: reportValues.value })
     .from(reportValues)
