@@ -27,11 +27,7 @@ export function RecordPicker({ kind, only, exceptId, ...field }: RecordPickerPro
       .map((record) => ({
         value: record.id,
         label: wording.name(record),
-        detail: KINDS[kind].summary
-          .slice(0, 2)
-          .map((name) => wording.value(record, name, names))
-          .filter(Boolean)
-          .join(' · '),
+        detail: wording.line(KINDS[kind].summary.filter((name) => name !== 'licenceExpiry').map((name) => wording.value(record, name, names))),
       }));
   }
 

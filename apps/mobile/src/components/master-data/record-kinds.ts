@@ -22,7 +22,7 @@ export const KINDS: Record<RecordKind, KindLayout> = {
   vehicles: {
     icon: 'truck-outline',
     heading: 'plate',
-    summary: ['type', 'carrierId', 'fleetNumber'],
+    summary: ['type', 'fleetNumber', 'carrierId'],
     sorts: ['name', 'type', 'carrier', 'updatedAt'],
     groups: [
       { title: 'details', rows: [['plate', 'fleetNumber'], ['type'], ['carrierId']] },

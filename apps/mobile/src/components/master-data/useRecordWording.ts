@@ -1,4 +1,5 @@
 import {
+  inOwnDirection,
   isolateLeftToRight,
   isUnset,
   localize,
@@ -36,6 +37,9 @@ export function useRecordWording() {
   const { rtl } = useTheme();
   const format = useFormat();
   const documentTypes = useDocumentTypes().data;
+
+  /** Several things on one line, each in its own direction. */
+  const line = (parts: (string | null | undefined)[]) => parts.flatMap((part) => (part ? inOwnDirection(part, rtl) : [])).join(' · ');
 
   const holder = (role: DocumentType['appliesTo'][number]) =>
     t(role === 'driver' || role === 'carrier' ? `holder.${role}` : `vehicleType.${role}`);
@@ -115,5 +119,5 @@ export function useRecordWording() {
   const name = (record: AnyFields) => (record.plate ? value(record, 'plate') : recordName(record, languages));
   const labelled = (record: AnyFields, field: RecordField) =>
     t('records.value.labelled', { label: label(field), value: value(record, field) });
-  return { name, label, value, labelled, holder, hazard, documentName, changeLines };
+  return { name, line, label, value, labelled, holder, hazard, documentName, changeLines };
 }

@@ -100,7 +100,7 @@ export function DueDocumentsScreen({ route, navigation }: ScreenProps<'DueDocume
             renderCard={(item) => (
               <>
                 <Text variant="cardTitle">{holder(item)}</Text>
-                <Text>{`${title(item)} · ${lastDay(item)}`}</Text>
+                <Text>{wording.line([title(item), lastDay(item)])}</Text>
                 <Text variant="meta" color="muted">
                   {item.carrierName}
                 </Text>

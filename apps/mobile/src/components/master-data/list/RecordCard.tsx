@@ -18,10 +18,7 @@ export function RecordCard({ kind, record, names }: RecordCardProps) {
   const wording = useRecordWording();
   const known = KINDS[kind].summary.filter((field) => wording.value(record, field, names));
   const lines = [
-    known
-      .filter((field) => !LABELLED.includes(field))
-      .map((field) => wording.value(record, field, names))
-      .join(' · '),
+    wording.line(known.filter((field) => !LABELLED.includes(field)).map((field) => wording.value(record, field, names))),
     ...known.filter((field) => LABELLED.includes(field)).map((field) => wording.labelled(record, field)),
   ];
   return (

@@ -66,6 +66,7 @@ interface DocumentRowProps extends Pick<DocumentLine, 'state' | 'refuses'> {
 function DocumentRow({ name, held, state, refuses }: DocumentRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { line } = useRecordWording();
   const [viewing, setViewing] = useState(false);
   const date =
     held &&
@@ -77,7 +78,7 @@ function DocumentRow({ name, held, state, refuses }: DocumentRowProps) {
       <ListRow
         {...DOCUMENT_LOOKS[state]}
         title={name}
-        subtitle={[date, held?.reference].filter(Boolean).join(' · ')}
+        subtitle={line([date, held?.reference])}
         action={
           held?.scanPath && (
             <IconButton

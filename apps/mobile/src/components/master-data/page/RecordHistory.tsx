@@ -23,7 +23,7 @@ function headline(
 export function RecordHistory({ kind, id }: { kind: RecordKind; id: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { changeLines } = useRecordWording();
+  const { changeLines, line } = useRecordWording();
   const history = useInfiniteQuery({
     ...FOLLOW_CURSOR,
     queryKey: [RECORDS, kind, 'changes', id],
@@ -43,7 +43,7 @@ export function RecordHistory({ kind, id }: { kind: RecordKind; id: string }) {
                   key={change.revision}
                   {...headline(change, t)}
                   tone="neutral"
-                  subtitle={`${change.authorName} · ${format.dateTime(change.at)}`}
+                  subtitle={line([change.authorName, format.dateTime(change.at)])}
                 >
                   <ChangeLines lines={changeLines(change.changes, names)} />
                 </ListRow>

@@ -54,9 +54,7 @@ export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }
               <ListRow
                 key={report.id}
                 title={format.dateTime(report.submittedAt)}
-                subtitle={[wording.name({ plate: report.plate }), report.driverName, report.depotName].join(
-                  ' · ',
-                )}
+                subtitle={wording.line([report.plate, report.driverName, report.depotName])}
                 onPress={() => navigation.navigate('Report', { id: report.id })}
               >
                 <ResultBadge result={report.result} />
