@@ -36,7 +36,7 @@ export function addMasterDataRoutes(app: FastifyInstance) {
   implement(app, records.overview, ({ caller, query }) => readOverview(db, caller, query.branchId));
   implement(app, records.dueDocuments, ({ caller, query }) => listDueDocuments(db, caller, query));
   implement(app, records.bulk, ({ caller, params, body }) => changeRecords(db, caller, params.kind, body));
-  implement(app, records.merge, ({ caller, params, body }) => mergeDuplicate(db, caller, params, body));
+  implement(app, records.merge, ({ caller, params, body }) => mergeDuplicate(app.ctx, caller, params, body));
   implement(app, records.changes, ({ caller, params, query }) => listChanges(db, caller, params, query));
   implement(app, records.links, async ({ caller, params: { kind, id } }) => ({
     names: await namesCitedBy(db, caller, [await readRecord(db, caller, kind, id)]),

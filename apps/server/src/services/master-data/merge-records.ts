@@ -8,7 +8,7 @@ import {
   type MergeRequest,
 } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { ServerContext } from '../../context';
 import type { Caller } from '../access/policy';
 import { Refusal } from '../refusal';
 import { moveReports } from './move-reports';
@@ -32,7 +32,7 @@ async function moveLinks(change: Change, kind: MasterKind, fromId: string, toId:
 
 /** The duplicate becomes a tombstone that points to the survivor, for tablets that still cite it. */
 export function mergeDuplicate(
-  db: Db,
+  { db, jobs }: ServerContext,
   caller: Caller,
   { kind, id }: { kind: MasterKind; id: string },
   { intoId, revision, intoRevision, laterDates }: MergeRequest,
@@ -63,6 +63,7 @@ export function mergeDuplicate(
       .where(and(eq(table.orgId, orgId), eq(table.mergedIntoId, id)));
     await moveLinks(change, kind, id, intoId);
     await moveReports(tx, { orgId, kind, fromId: id, toId: intoId, toName: recordName(survivor) });
+    await jobs.recordsMerged(tx);
     return { id: intoId };
   });
 }

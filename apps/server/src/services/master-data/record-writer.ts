@@ -104,9 +104,8 @@ function toRow<Kind extends RecordKind>(kind: Kind, write: RecordWrite<Kind>) {
   const revision = (before?.revision ?? 0) + 1;
   // Object.assign, because a spread followed by more fields costs V8 a new hidden class for every row.
   // The new revision comes last, since `fields` may be a whole stored record.
-  return [
-    Object.assign({}, fields, searchColumns(fields), removal, { id, revision, event, changes, mergedName }),
-  ];
+  const stamp = { id, revision, event, changes, mergedName, mergedIntoId: removal?.mergedIntoId };
+  return [Object.assign({}, fields, searchColumns(fields), stamp)];
 }
 
 /**
