@@ -2,4 +2,3 @@ export { device } from './device';
 export * from './inspections';
 export * from './master-data';
 export * from './session';
-export { useFileUri } from './useFileUri';

@@ -1,4 +1,4 @@
-import { latestHistory, revisionKey, sheetFilePath, type MasterData } from '@loadgate/offline';
+import { latestHistory, revisionKey, type MasterData } from '@loadgate/offline';
 import type { Sheet, VehicleHistory } from '@loadgate/shared';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -24,10 +24,4 @@ export function useSheet(sheetId: string | null | undefined, revision?: number):
     (sheets) => sheets[revisionKey(sheetId ?? '', revision ?? 0)],
   );
   return revision === undefined || newest?.revision === revision ? newest : kept;
-}
-
-/** Where the file store has a sheet's image or PDF; null until it has been downloaded. */
-export function useSheetFile(mediaPath: string): string | null {
-  const path = sheetFilePath(mediaPath);
-  return useStore(device().sheetFiles, ({ held }) => (held.has(path) ? path : null));
 }

@@ -45,5 +45,4 @@ function manipulate(source: string | ReturnType<typeof refOf>, size?: Size) {
   };
 }
 
-export const ImageManipulator = { manipulate };
-export const SaveFormat = { JPEG: 'jpeg' };
+export const mockManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };

@@ -73,10 +73,10 @@ export function createAccounts(
   /** The tokens stay, unused, until `revoke` has reached the server. */
   async function end(id: string, endedBecause: 'disabled' | 'expired' | null) {
     await Promise.all([
-      settings.get().activeUserId === id && settings.set({ activeUserId: null, endedBecause }),
-      update(id, { signedIn: false, hasPin: false }),
+      stored.changeOnceStored(id, (account) => ({ ...account, signedIn: false, hasPin: false })),
       background.attempt(secrets.remove(pinKey(id))),
     ]);
+    if (settings.get().activeUserId === id) await settings.set({ activeUserId: null, endedBecause });
     // Unrecorded, the sign-out would be undone by a restart.
     if (endedBecause || stored.store.getState().unsaved.includes(id)) await dropTokens(id);
   }

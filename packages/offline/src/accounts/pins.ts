@@ -46,7 +46,7 @@ export function createPins(context: Context, settings: Settings, accounts: Accou
     await keep(id, { ...pin, failures });
     if ((await hashOf(pin.salt, typed)) === pin.hash) {
       await keep(id, { ...pin, failures: 0 });
-      await settings.set({ activeUserId: id, endedBecause: null });
+      await settings.handTo(id);
       return { outcome: 'accepted' };
     }
     if (failures < PIN_TRIES) return { outcome: 'wrong', triesLeft: PIN_TRIES - failures };

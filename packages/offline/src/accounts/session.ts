@@ -78,10 +78,7 @@ export function createSession(
     };
     void accounts.stored.add(id, { ...fresh, id, hasPin: false, branchId: null, preferences: {} });
     await accounts.update(id, fresh);
-    await Promise.all([
-      settings.noteContact(serverTime),
-      settings.set({ activeUserId: id, endedBecause: null }),
-    ]);
+    await Promise.all([settings.noteContact(serverTime), settings.handTo(id)]);
   }
 
   return {
@@ -97,7 +94,7 @@ export function createSession(
     },
 
     /** Frees the device for someone else. The user stays signed in, so their work goes on uploading. */
-    stepAside: () => settings.set({ activeUserId: null, endedBecause: null }),
+    stepAside: () => settings.handTo(null),
 
     setBranch: (branchId: string) => changeActive((account) => ({ ...account, branchId })),
 

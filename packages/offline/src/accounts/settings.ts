@@ -40,6 +40,11 @@ export function createSettings(context: Context) {
     stored,
     get,
     set,
+    /** Whoever the screen shows is who a restart shows. */
+    handTo(activeUserId: string | null): Promise<void> {
+      void stored.add(ID, UNSET);
+      return stored.changeOnceStored(ID, (settings) => ({ ...settings, activeUserId, endedBecause: null }));
+    },
     serverAddress: () => get().serverAddress ?? context.defaultServerAddress,
     now: () => trustedTime(context.now(), get().contact),
     isClockWrong: () => isClockWrong(context.now(), get().contact),

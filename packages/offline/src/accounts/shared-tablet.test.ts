@@ -187,3 +187,26 @@ test('a user who is given a second branch stays in the first', async () => {
   await tablet.runTimers(60_000);
   expect(sessionOf(tablet)).toMatchObject({ branches: { length: 2 }, activeBranch: { id: fleet.branchId } });
 });
+
+test('a restart at the very moment that the screen changes hands shows the same person', async () => {
+  const { tablet, user, colleague } = await twoInspectors();
+  const handOvers = [
+    [({ session }) => session.stepAside(), undefined],
+    [({ pins }) => pins.unlock(user.id, '1234'), user.id],
+    [({ session }) => session.signOut(), undefined],
+    [({ session }) => session.signIn(colleague), colleague.id],
+  ];
+  for (const [handOver, expectedId] of handOvers) {
+    const { device } = tablet;
+    await new Promise((resolve) => {
+      const stop = device.session.store.subscribe((state) => {
+        if (state.user?.id !== expectedId) return;
+        stop();
+        resolve(tablet.kill());
+      });
+      handOver(device).catch(() => undefined);
+    });
+    await tablet.restart();
+    expect(sessionOf(tablet).user?.id).toBe(expectedId);
+  }
+});

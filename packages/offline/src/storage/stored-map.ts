@@ -16,8 +16,6 @@ interface State<T> {
   unreadable: readonly string[];
 }
 
-export type StoredMap<T> = ReturnType<typeof createStoredMap<T>>;
-
 /**
  * Records under `folder/<id>`, mirrored in memory. A change shows at once and is written behind it.
  * Changes are kept as functions until written, so they can be replayed on what another tab has stored since.
@@ -99,6 +97,26 @@ export function createStoredMap<T>(
     }
   }
 
+  /** `edit` may run again on another tab's version. The promise is as for `add`. */
+  function change(id: string, edit: (value: T) => T): Promise<void> {
+    const value = get(id);
+    if (value === undefined) return Promise.resolve();
+    const changes = unwritten.get(id) ?? [];
+    changes.push(edit);
+    unwritten.set(id, changes);
+    show(id, edit(value));
+    return background.attempt(save(id));
+  }
+
+  async function writeAhead(id: string, edit: (value: T) => T) {
+    await catchUp(id);
+    const value = get(id);
+    if (value === undefined) return;
+    const text = await codec.encode(edit(value));
+    lastTried.set(id, text);
+    await records.set(keyOf(id), text);
+  }
+
   /** Reads those that it does not hold yet, all in one step for whoever is watching. */
   async function load(keys: readonly string[]) {
     const read: Record<string, T> = {};
@@ -141,15 +159,16 @@ export function createStoredMap<T>(
       return background.attempt(save(id));
     },
 
-    /** `change` may run again on another tab's version. The promise is as for `add`. */
-    change(id: string, change: (value: T) => T): Promise<void> {
-      const value = get(id);
-      if (value === undefined) return Promise.resolve();
-      const changes = unwritten.get(id) ?? [];
-      changes.push(change);
-      unwritten.set(id, changes);
-      show(id, change(value));
-      return background.attempt(save(id));
+    change,
+
+    /** For a change that must outlast a restart from the moment that it shows. `edit` runs more than once. */
+    async changeOnceStored(id: string, edit: (value: T) => T): Promise<void> {
+      let saved: Promise<void> | undefined;
+      await exclusively(async () => {
+        await background.attempt(writeAhead(id, edit));
+        saved = change(id, edit);
+      });
+      await saved;
     },
 
     /** The caller holds the lock. */

@@ -5,8 +5,6 @@ import type { Platform } from '../platform';
 import { singleTab } from '../tasks';
 import { createDisk, storesOn } from './memory-storage';
 
-export type TestTablet = ReturnType<typeof createTestTablet>;
-
 /** A tablet whose disk, clock, timers and network are in the test's hands. */
 export function createTestTablet(transport: Transport, build: (platform: Platform) => Device = createDevice) {
   const disk = createDisk();

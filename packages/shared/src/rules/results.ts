@@ -1,7 +1,6 @@
 import type { ActionStatus } from '../types/action.types';
 import type { AlertKind } from '../types/alert.types';
 import { RESULTS, type Finding, type InspectionResult } from '../types/inspection.types';
-import { isPast } from './calendar';
 
 export function resultOf(findings: readonly Finding[]): InspectionResult {
   if (findings.some(({ critical }) => critical)) return 'fail';
@@ -18,14 +17,3 @@ export function alertKindFor(...results: InspectionResult[]): AlertKind | null {
 }
 
 export const UNFINISHED_STATUSES = ['open', 'inProgress'] as const satisfies ActionStatus[];
-
-export function isOverdue(
-  { dueDate, status }: { dueDate: string | null; status: ActionStatus },
-  today: string,
-): boolean {
-  return (
-    dueDate !== null &&
-    isPast(dueDate, today) &&
-    UNFINISHED_STATUSES.some((unfinished) => unfinished === status)
-  );
-}

@@ -6,8 +6,6 @@ import { inspectionHandlers } from './memory-inspections';
 import { recordHandlers } from './memory-records';
 import { createMemoryState, refusal } from './memory-state';
 
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
-
 /** The part of the API that a tablet uses, kept in maps. One contract suite holds it to the real server. */
 export function createMemoryServer() {
   const state = createMemoryState();

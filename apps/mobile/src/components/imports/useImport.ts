@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { NamedFile } from '../../device/file-content';
 import { device } from '../../stores';
-import { withUpload } from './pick-table';
+import { withUploadFile } from '../../device/upload-file';
 import { TABLE_TIMEOUT_MS, useDownload } from './useDownload';
 
 export type ImportChoices = Pick<ImportOptions, 'mapping' | 'defaults' | 'answers' | 'sheet' | 'headerRow'>;
@@ -28,7 +28,7 @@ export function useImport(kind: MasterKind, file: NamedFile) {
   function send(options: Partial<ImportOptions>, signal?: AbortSignal) {
     const progressId = randomUUID();
     setTransfer({ progressId, sent: 0 });
-    return withUpload(file, (upload) =>
+    return withUploadFile(file, (upload) =>
       device()
         .api()
         .imports.run({
@@ -80,7 +80,7 @@ export function useImport(kind: MasterKind, file: NamedFile) {
       download.mutate({
         name,
         load: (call) =>
-          withUpload(file, (upload) =>
+          withUploadFile(file, (upload) =>
             device()
               .api()
               .imports.rejected({

@@ -5,7 +5,7 @@ import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { AppState, Linking } from 'react-native';
 
-import * as mockManipulator from '../../testing/image-manipulator';
+import { mockManipulator } from '../../testing/image-manipulator';
 import { renderInApp } from '../../testing/render-screen';
 import { inspectPhoto, samplePhoto } from '../../testing/sample-photos';
 import { CameraModal } from './CameraModal';

@@ -3,7 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { NamedFile } from '../../../device/file-content';
 import { useReader } from '../../../hooks/useReader';
 import { useApi } from '../../../stores';
-import { pickTable, withUpload } from '../../imports/pick-table';
+import { withUploadFile } from '../../../device/upload-file';
+import { pickTable } from '../../imports/pick-table';
 import { TABLE_TIMEOUT_MS } from '../../imports/useDownload';
 import { useEditorSession } from '../editor/editor-context';
 import { isJsonFile, readJsonTemplate } from './read-json-template';
@@ -40,7 +41,7 @@ export function useImportPreview() {
     // The server lays the table over its own copy, which must therefore be ours.
     if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
     const params = { id: saver.store.getState().base.id };
-    const { sections, problems, ignoredColumns } = await withUpload(file, (upload) =>
+    const { sections, problems, ignoredColumns } = await withUploadFile(file, (upload) =>
       api.templateLibrary.previewTable({
         params,
         query: { removeUnlisted },
