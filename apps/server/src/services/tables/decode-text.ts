@@ -11,19 +11,24 @@ const CANDIDATES = [
 ];
 // On a few words the detector may rate French as Czech, but by less than this.
 const CLEAR_LEAD = 2.4;
+const MOST_CELLS = 2000;
 const CELL_BEYOND_ASCII = /(?<=^|[,;\t\n])[^,;\t\n\x80-\xff]*[\x80-\xff][^,;\t\n]*/g;
 
 /** What the detector is shown. Plates and figures would drown the few letters that tell code pages apart. */
-function evidenceIn(bytes: Buffer): Buffer {
-  if (bytes.includes(0)) return bytes;
-  return Buffer.from([...new Set(bytes.toString('latin1').match(CELL_BEYOND_ASCII))].join('\n'), 'latin1');
+function tellingCells(bytes: Buffer): Buffer[] {
+  if (bytes.includes(0)) return [bytes];
+  const cells = [...new Set(bytes.toString('latin1').match(CELL_BEYOND_ASCII))];
+  return cells.slice(0, MOST_CELLS).map((cell) => Buffer.from(`${cell}\n`, 'latin1'));
 }
 
 /** Reads Unicode and the code pages of our own languages. Others are refused: a guess among them is too often wrong. */
 export async function decodeText(bytes: Buffer): Promise<string> {
   if (isUtf8(bytes)) return iconv.decode(bytes, 'utf8');
+  const cells = tellingCells(bytes);
+  // Two exports pasted together, or UTF-8 cut short: no one encoding reads all of it.
+  if (cells.filter((cell) => isUtf8(cell)).length * 2 >= cells.length) throw new TableError('tableEncoding');
   const { chardet } = await import('jschardet');
-  const guesses = chardet.detectAll(evidenceIn(bytes), {
+  const guesses = chardet.detectAll(Buffer.concat(cells), {
     includeEncodings: CANDIDATES,
     ignoreThreshold: true,
   });

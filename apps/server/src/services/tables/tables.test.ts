@@ -57,6 +57,11 @@ describe('delimited text', () => {
     expect(await codeOf(endingWith(name, encoding))).toBe('tableEncoding');
   });
 
+  it('refuses UTF-8 with rows in a code page pasted below', async () => {
+    const mixed = Buffer.concat([endingWith('Hélène', 'utf8'), iconv.encode('2;Noël\n', 'windows-1252')]);
+    expect(await codeOf(mixed)).toBe('tableEncoding');
+  });
+
   it.each([',', ';', '\t', '|'])(
     'finds headings under titles and numbers rows truly, with %j',
     async (mark) => {
