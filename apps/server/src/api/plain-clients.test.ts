@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@loadgate/shared';
 import { inArray } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
@@ -93,4 +94,12 @@ test('a push token tells its own platform', async () => {
   await org.admin.api.devices.register({ body: { token: tokens[1] } });
   const rows = await server.ctx.db.select().from(devices).where(inArray(devices.token, tokens));
   expect(tokens.map((token) => rows.find((row) => row.token === token).platform)).toEqual(['ios', 'android']);
+});
+
+test('an action keeps the id that it is given, so sending it again makes no second one', async () => {
+  const inspectionId = (await gate.submit()).id;
+  const body = { id: randomUUID(), inspectionId };
+  expect((await api.actions.create({ body })).id).toBe(body.id);
+  expect((await refusalOf(api.actions.create({ body }))).status).toBe(409);
+  expect((await api.actions.list({ query: { inspectionId } })).items).toHaveLength(1);
 });

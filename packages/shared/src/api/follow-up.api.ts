@@ -47,7 +47,10 @@ export const followUpRoutes = {
       reply: alertSchema,
     },
   },
-  actions: { ...actions, create: { ...actions.create, body: newActionSchema } },
+  actions: {
+    ...actions,
+    create: { ...actions.create, body: newActionSchema.extend({ id: idSchema.optional() }) },
+  },
   kpis: {
     get: {
       method: 'GET',
