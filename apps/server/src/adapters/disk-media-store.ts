@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, relative, sep } from 'node:path';
-import { syncFolder } from './durable-files';
+import { syncFolder, writeNewFile } from './durable-files';
 import { isMediaPath, type MediaStore } from './media-store';
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
@@ -53,7 +53,7 @@ export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
       const unfinished = join(incoming, randomUUID());
       try {
         await ensureFolder(dirname(target));
-        await writeFile(unfinished, bytes, { flush: true });
+        await writeNewFile(unfinished, bytes);
         await rename(unfinished, target);
         await syncFolder(dirname(target));
       } catch (error) {

@@ -1,12 +1,29 @@
-import { open, readdir } from 'node:fs/promises';
+import { closeSync, fsync, open, openSync, writeFile } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+// Handing a call to another thread costs more than most calls do, so only those that wait for the disk go there.
+const flush = promisify(fsync);
+const create = promisify(open);
+const write = promisify(writeFile);
 
 async function syncPath(path: string, flags: string) {
-  const handle = await open(path, flags);
+  const descriptor = openSync(path, flags);
   try {
-    await handle.sync();
+    await flush(descriptor);
   } finally {
-    await handle.close();
+    closeSync(descriptor);
+  }
+}
+
+/** The path must be unused. Opened for synchronous writing, the file is on the disk when the write returns. */
+export async function writeNewFile(path: string, bytes: Uint8Array) {
+  const descriptor = await create(path, 'as');
+  try {
+    await write(descriptor, bytes);
+  } finally {
+    closeSync(descriptor);
   }
 }
 

@@ -65,7 +65,7 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
   acceptJsonBodies(app);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   logRequests(app);
   shedLoad(app);
 

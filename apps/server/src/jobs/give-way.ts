@@ -1,8 +1,9 @@
 import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const SAMPLE_MS = 25;
-const BUSY = 0.5;
+const SAMPLE_MS = 100;
+/** Well under a full thread: a burst of uploads spends much of its time waiting for the disk. */
+const BUSY = 0.25;
 /** So that work still gets done on a server that is never quiet. */
 const LONGEST_WAIT_MS = 5000;
 

@@ -32,11 +32,11 @@ export async function multiplyInspections(databaseUrl: string, days: number) {
         [table],
       );
       const { rows: indexes } = await client.query(
-        'select indexname, indexdef from pg_indexes where tablename = $1 and indexname not in (select conname from pg_constraint)',
+        'select quote_ident(indexname) as indexname, indexdef from pg_indexes where tablename = $1 and indexname not in (select conname from pg_constraint)',
         [table],
       );
       const { rows: keys } = await client.query(
-        'select conname, pg_get_constraintdef(oid) as definition from pg_constraint where conrelid = $1::regclass',
+        'select quote_ident(conname) as conname, pg_get_constraintdef(oid) as definition from pg_constraint where conrelid = $1::regclass',
         [table],
       );
       // Building indexes afterwards is many times quicker than filling them row by row.

@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export async function addSecurityHeaders(app: FastifyInstance) {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: FastifyInstance) {
+  // Built once: Fastify's plug-in would build it anew for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // Helmet's defaults include upgrade-insecure-requests, which breaks plain http://127.0.0.1.
       useDefaults: false,
@@ -29,4 +30,5 @@ export async function addSecurityHeaders(app: FastifyInstance) {
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

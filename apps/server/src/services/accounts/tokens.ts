@@ -17,7 +17,8 @@ export async function loadSigningSecret(db: Db): Promise<string> {
 
 const jwt = perServer(({ signingSecret: key, config }: Resources) => ({
   sign: createSigner({ key, algorithm: 'HS256', expiresIn: config.ACCESS_TOKEN_SECONDS * 1000 }),
-  verify: createVerifier({ key, algorithms: ['HS256'], requiredClaims: ['exp'] }),
+  // Remembers only that a whole token's signature was right, and never past its expiry.
+  verify: createVerifier({ key, algorithms: ['HS256'], requiredClaims: ['exp'], cache: true }),
 }));
 
 export const signAccessToken = (ctx: Resources, session: { id: string; userId: string }) =>

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { LIMITS } from '@loadgate/shared';
-import sharp from 'sharp';
+import { imageMeta } from 'image-meta';
 import { perServer, type ServerContext } from '../../context';
 import { inspectionFilePath } from '../access/media-paths';
 import { type Caller, worksIn } from '../access/policy';
@@ -8,7 +8,7 @@ import { createBatcher } from '../batcher';
 import { notFound, Refusal } from '../refusal';
 import { type FileKey, markReceived, readListings, type ReceivedPaths } from './listed-files';
 
-const EXTENSIONS: Partial<Record<string, string>> = { jpeg: 'jpg', png: 'png', webp: 'webp' };
+const EXTENSIONS = ['jpg', 'png', 'webp'];
 
 const batchers = perServer((ctx: ServerContext) => ({
   readListing: createBatcher({
@@ -31,15 +31,18 @@ function requireHash(field: string, bytes: Buffer | undefined, listed: string | 
 }
 
 /** Reads only the image's header, so a file that would unpack to gigabytes costs nothing. */
-async function extensionOf(field: string, bytes: Buffer): Promise<string> {
-  const image =
-    bytes.length > 0
-      ? await sharp(bytes, { limitInputPixels: false })
-          .metadata()
-          .catch(() => undefined)
-      : undefined;
-  const extension = image && EXTENSIONS[image.format];
-  if (!extension) throw new Refusal(415, 'photoFormat', { field });
+function headerOf(bytes: Buffer) {
+  try {
+    return imageMeta(bytes);
+  } catch {
+    return undefined;
+  }
+}
+
+function extensionOf(field: string, bytes: Buffer): string {
+  const image = headerOf(bytes);
+  const extension = EXTENSIONS.find((known) => known === image?.type);
+  if (!image?.height || !extension) throw new Refusal(415, 'photoFormat', { field });
   if (image.width * image.height > LIMITS.imagePixels) {
     throw new Refusal(413, 'photoPixels', { field, values: { megapixels: LIMITS.imagePixels / 1e6 } });
   }
@@ -61,13 +64,10 @@ export async function receivePhoto(
   requireHash('annotated', annotated, annotatedSha256);
   if (received) return;
 
-  const originalPath = inspectionFilePath(
-    key.inspectionId,
-    `${key.id}.${await extensionOf('original', original)}`,
-  );
+  const originalPath = inspectionFilePath(key.inspectionId, `${key.id}.${extensionOf('original', original)}`);
   const annotatedPath =
     annotated &&
-    inspectionFilePath(key.inspectionId, `${key.id}-annotated.${await extensionOf('annotated', annotated)}`);
+    inspectionFilePath(key.inspectionId, `${key.id}-annotated.${extensionOf('annotated', annotated)}`);
   await Promise.all([
     ctx.media.put(originalPath, original),
     annotated && annotatedPath && ctx.media.put(annotatedPath, annotated),
