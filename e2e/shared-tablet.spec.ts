@@ -28,6 +28,8 @@ async function signInInstead(page: Page, account: { email: string; password: str
 }
 
 async function inspect(page: Page) {
+  // Chromium draws a tab in the background only once a second.
+  await page.bringToFront();
   await startInspection(page);
   for (const key of ['tyres', 'lights']) await answer(page, key, 'ok');
   return finishInspection(page);
@@ -118,7 +120,7 @@ test('Q1, Q6: a draft survives a closed tab, two tabs share one queue, and sync 
 
   const third = await context.newPage();
   await third.goto('/app/');
-  const ids = [first, ...(await Promise.all([inspect(second), inspect(third)]))];
+  const ids = [first, await inspect(second), await inspect(third)];
   for (const tab of [second, third])
     await expect(shown(tab, 'sync-banner')).toHaveText(/Offline · 3 inspections/);
 

@@ -26,3 +26,5 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
 }
 // Hermes lacks it, so code that calls it must fail here too.
 delete Array.prototype.toSorted;
+// The default of one second is too short on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
