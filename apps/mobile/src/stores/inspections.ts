@@ -6,15 +6,17 @@ import { useSession } from './session';
 
 const useUserId = () => useSession(({ user }) => user?.id);
 
-/** The current user's, newest first. */
-export function useDrafts(): Draft[] {
+/** Picks from the current user's drafts, newest first. A screen renders again only when what it picked changes. */
+export function useDrafts<Picked>(pick: (drafts: Draft[]) => Picked): Picked {
   const userId = useUserId();
   return useStore(
     device().drafts.stored.store,
     useShallow(({ items }) =>
-      Object.values(items)
-        .filter(({ authorId }) => authorId === userId)
-        .sort((a, b) => b.startedAt.localeCompare(a.startedAt)),
+      pick(
+        Object.values(items)
+          .filter(({ authorId }) => authorId === userId)
+          .sort((a, b) => b.startedAt.localeCompare(a.startedAt)),
+      ),
     ),
   );
 }

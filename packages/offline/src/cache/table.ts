@@ -1,4 +1,5 @@
 import { searchKey } from '@loadgate/shared';
+import { indexTexts } from './text-index';
 
 export interface SearchOptions<T> {
   limit?: number;
@@ -38,19 +39,25 @@ export function searchText(codes: string[], names: string[] = []): string {
 /** With `anyOrder`, "dupont jean" finds Jean Dupont. The parts of a plate keep their order. */
 export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: boolean): Table<T> {
   const sorted = [...rows.values()].sort((a, b) => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0));
+  let index: ReturnType<typeof indexTexts<Indexed<T>>> | undefined;
+
+  /** The best first. A row comes again under each lesser rank that it meets. */
+  function* matches(query: string) {
+    const rowsWith = (index ??= indexTexts(sorted));
+    const key = searchKey(query);
+    for (const part of [`\n${key}\n`, `\n${key}`, key]) yield* rowsWith(part);
+    const [longest, ...others] = anyOrder ? wordsOf(query).sort((a, b) => b.length - a.length) : [];
+    if (!longest || others.length === 0) return;
+    for (const row of rowsWith(longest)) if (others.every((word) => row.text.includes(word))) yield row;
+  }
 
   function search(query: string, { limit = 30, where }: SearchOptions<T> = {}): T[] {
-    const key = searchKey(query);
-    const [beginning, whole] = [`\n${key}`, `\n${key}\n`];
-    const words = anyOrder ? wordsOf(query) : [];
-    const ranks: [T[], T[], T[], T[]] = [[], [], [], []];
-    for (const { text, value } of sorted) {
-      let rank: T[] | undefined;
-      if (text.includes(key)) rank = ranks[text.includes(whole) ? 0 : text.includes(beginning) ? 1 : 2];
-      else if (words.length > 1 && words.every((word) => text.includes(word))) rank = ranks[3];
-      if (rank && rank.length < limit && (where?.(value) ?? true)) rank.push(value);
+    const found = new Set<Indexed<T>>();
+    for (const row of matches(query)) {
+      if (where?.(row.value) ?? true) found.add(row);
+      if (found.size >= limit) break;
     }
-    return ranks.flat().slice(0, limit);
+    return [...found].slice(0, limit).map(({ value }) => value);
   }
 
   return { all: sorted.map(({ value }) => value), get: (id) => rows.get(id ?? '')?.value, search };

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { device, useDrafts } from '../../stores';
@@ -7,31 +6,30 @@ import { confirm, errorMessage, IconButton, ListRow, RowGroup, Section, toast } 
 
 export function Drafts() {
   const { t } = useTranslation();
-  const drafts = useDrafts();
-  if (drafts.length === 0) return null;
+  const ids = useDrafts((drafts) => drafts.map(({ id }) => id));
+  if (ids.length === 0) return null;
   return (
     <Section title={t('home.drafts')} testID="drafts">
       <RowGroup>
-        {drafts.map(({ id, plate, startedAt, answers }) => (
-          <DraftRow key={id} id={id} plate={plate} startedAt={startedAt} answered={answers.length > 0} />
+        {ids.map((id) => (
+          <DraftRow key={id} id={id} />
         ))}
       </RowGroup>
     </Section>
   );
 }
 
-interface DraftRowProps {
-  id: string;
-  plate: string;
-  startedAt: string;
-  answered: boolean;
-}
-
-// Home stays mounted under an inspection, whose draft changes with every tap.
-const DraftRow = memo(function DraftRow({ id, plate, startedAt, answered }: DraftRowProps) {
+// Home stays mounted under an inspection, whose draft changes with every tap: a row watches only what it shows.
+function DraftRow({ id }: { id: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const summary = useDrafts((drafts) => {
+    const draft = drafts.find((other) => other.id === id);
+    return draft && { plate: draft.plate, startedAt: draft.startedAt, answered: draft.answers.length > 0 };
+  });
+  if (!summary) return null;
+  const { plate, startedAt, answered } = summary;
 
   const discard = async () => {
     const question = {
@@ -64,4 +62,4 @@ const DraftRow = memo(function DraftRow({ id, plate, startedAt, answered }: Draf
       testID="draft"
     />
   );
-});
+}

@@ -32,7 +32,11 @@ function show(points, { repeat = undefined, facts = sampleFacts(), answers = [] 
 }
 
 const card = (key) => within(screen.getByTestId(`point-${key}`));
-const press = (key, testID) => fireEvent.press(card(key).getByTestId(testID));
+const nextFrame = () => act(() => jest.advanceTimersByTime(20));
+function press(key, testID) {
+  fireEvent.press(card(key).getByTestId(testID));
+  nextFrame();
+}
 const type = (key, text, testID = 'answer-input') =>
   fireEvent.changeText(card(key).getByTestId(testID), text);
 const progress = () => screen.getByTestId('progress');
@@ -53,6 +57,17 @@ test('T2: a critical NOK refuses at once, leaves with its point, and returns wit
   press('crane.fitted', 'answer-ok');
   expect(card('locked').getByTestId('nok-comment')).toHaveDisplayValue('Pin missing');
   expect(card('locked').getByText('A critical NOK needs a photo')).toBeOnTheScreen();
+});
+
+test('a tap is shown and saved at once, and counted in the next frame', () => {
+  const changes = show([samplePoint('a'), samplePoint('b', { critical: true })]);
+  fireEvent.press(card('a').getByTestId('answer-ok'));
+  fireEvent.press(card('b').getByTestId('answer-nok'));
+  expect(card('a').getByTestId('answer-ok')).toBeChecked();
+  expect(changes.answers).toMatchObject([{ value: 'ok' }, { value: 'nok' }]);
+  nextFrame();
+  expect(progress()).toHaveTextContent('1 of 2');
+  expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
 });
 
 test('a blocked truck is refused before any answer', () => {

@@ -7,9 +7,9 @@ import { followUpFields } from './details/follow-up';
 /** The two ways on from a refusal. One that is already under way is taken up again. */
 export function FollowUpButtons({ report, onOpen }: { report: Report; onOpen: (draftId: string) => void }) {
   const { t } = useTranslation();
-  const drafts = useDrafts();
+  const drafts = useDrafts((all) => all.filter(({ follows }) => follows?.inspectionId === report.id));
   const begin = (kind: FollowUp['kind']) => {
-    const begun = drafts.find(({ follows }) => follows?.inspectionId === report.id && follows.kind === kind);
+    const begun = drafts.find(({ follows }) => follows?.kind === kind);
     onOpen((begun ?? device().drafts.create(followUpFields(report, kind))).id);
   };
   return (

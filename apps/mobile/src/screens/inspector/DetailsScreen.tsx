@@ -1,6 +1,6 @@
 import type { Draft } from '@loadgate/offline';
 import { findingTitle, recordFindings } from '@loadgate/shared';
-import { memo, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Callout, Card, Columns, EmptyState, LoadingState, Stack } from '../../components/common';
 import { CarrierField } from '../../components/inspection/details/CarrierField';
@@ -19,9 +19,17 @@ import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { device, useLocalInspection, useSession, useToday } from '../../stores';
 
+/** Long enough for this step to be on screen, and over before anyone has read it. */
+const PRELOAD_AFTER_MS = 100;
+
 export function DetailsScreen({ route }: ScreenProps<'InspectionDetails'>) {
   const draftId = route.params?.draftId;
   const draft = useStepDraft(draftId);
+  // Running Step 2's code for the first time would otherwise take nearly half of its opening.
+  useEffect(() => {
+    const timer = setTimeout(() => require('./ControlPointsScreen'), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return draftId && !draft ? <ClosedStep draftId={draftId} draft={draft} /> : <DetailsStep draft={draft} />;
 }
 

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Text } from 'react-native';
+import { afterPaint } from '../../hooks/after-paint';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
@@ -45,8 +46,10 @@ async function open(name, params?) {
 
 const press = (testID) => act(async () => void fireEvent.press(screen.getByTestId(testID)));
 const type = (testID, text) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
-const answer = (key, verdict) =>
+async function answer(key, verdict) {
   fireEvent.press(within(screen.getByTestId(`point-${key}`)).getByTestId(`answer-${verdict}`));
+  await act(() => new Promise(afterPaint));
+}
 const draftOf = (tablet) => tablet.device.drafts.stored.all()[0];
 
 async function pick(field, record, query = '') {
@@ -83,7 +86,7 @@ describe('Step 1', () => {
     await pick('vehicle', fleet.vehicle, 'b123');
     expect(screen.getByTestId('licence-expired')).toBeOnTheScreen();
     await press('to-points');
-    answer('tyres', 'ok');
+    await answer('tyres', 'ok');
     expect(draftOf(tablet)).toMatchObject({ lat: null, carrierId, facts: { trailer: { plate: 'TR-1' } } });
 
     await press('header-back');
@@ -180,7 +183,7 @@ describe('Step 2', () => {
     await act(async () => tablet.device.drafts.update(draftId, { answers: [sampleAnswer('tyres', 'na')] }));
 
     tablet.disk.full = true;
-    answer('lights', 'nok');
+    await answer('lights', 'nok');
     await act(tablet.settle);
     expect(screen.getByTestId('draft-save-failed')).toBeOnTheScreen();
     tablet.disk.full = false;

@@ -32,29 +32,35 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onC
   }, [template, facts, evaluatedOn, onChange, store, getValues]);
 
   return useMemo(() => {
-    const publish = (answers: Answer[], current?: string) => {
+    const judge = (current?: string) =>
       store.setState((state) => ({
-        ...judgeChecklist({ ...latest.current, answers }, state),
+        ...judgeChecklist({ ...latest.current, answers: toAnswers(getValues()) }, state),
         current,
         spotlit: false,
       }));
-      latest.current.onChange?.(answers);
-    };
     const answerTo = ({ key, point, instance }: Check) =>
       getValues(fieldName(key)) ?? emptyAnswer(point.id, instance?.key);
+    /** Shows and saves an answer. What it amounts to waits for `judge`. */
+    const enter = (check: Check, changes: Partial<Answer>) => {
+      setValue(fieldName(check.key), { ...answerTo(check), ...changes });
+      latest.current.onChange?.(toAnswers(getValues()));
+    };
     return {
       control,
+      enter,
+      judge,
       store,
       answerTo,
       change(check: Check, changes: Partial<Answer>) {
-        setValue(fieldName(check.key), { ...answerTo(check), ...changes });
-        publish(toAnswers(getValues()), check.key);
+        enter(check, changes);
+        judge(check.key);
       },
       /** For adding and removing repeats, which renumbers answers. */
       rearrange(transform: (answers: Answer[]) => Answer[]) {
         const answers = transform(toAnswers(getValues()));
         reset(toFields(answers));
-        publish(answers);
+        latest.current.onChange?.(answers);
+        judge();
       },
     };
   }, [control, store, getValues, setValue, reset]);

@@ -1,9 +1,10 @@
 import type { Check } from '@loadgate/shared';
 import { useEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
+import { afterPaint } from '../../../hooks/after-paint';
 import { useReader } from '../../../hooks/useReader';
 import type { ChecklistTools } from './checklist-context';
-import { isMissing, missingAfter } from './checklist-state';
+import { isMissing, missingAfter, type ChecklistState } from './checklist-state';
 import type { Checklist } from './useChecklist';
 import type { Guide } from './useGuidedScroll';
 
@@ -32,19 +33,25 @@ export function useLeadingTools(
         ? missingAfter(evaluation, key)?.key
         : undefined;
     };
+    const leadOn = (check: Check, before: ChecklistState) => {
+      checklist.judge(check.key);
+      const after = store.getState();
+      const was = before.checks.get(check.key);
+      const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
+      // Correcting an earlier answer keeps the place.
+      const next = was && isMissing(was) ? nextAfter(check) : undefined;
+      guide.leadOn(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
+    };
     return {
       ...checklist,
       reader,
       begin,
       answer(check, value) {
         const before = store.getState();
-        const was = before.checks.get(check.key);
-        checklist.change(check, { value });
-        const after = store.getState();
-        const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
-        // Correcting an earlier answer keeps the place.
-        const next = was && isMissing(was) ? nextAfter(check) : undefined;
-        guide.leadOn(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
+        checklist.enter(check, { value });
+        // These buttons show the tap themselves, so it paints as fast on a long checklist as on a short one.
+        if (check.point.type === 'okNokNa') afterPaint(() => leadOn(check, before));
+        else leadOn(check, before);
       },
       leave: (check) => guide.leadOn(check.key, nextAfter(check), true),
       typeIn: ({ key }) => store.setState({ current: key, spotlit: false }),

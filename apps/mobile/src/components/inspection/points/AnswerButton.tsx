@@ -50,22 +50,22 @@ export function AnswerButton({
 interface VerdictButtonProps {
   check: Check;
   verdict: Verdict;
+  chosen: boolean;
   /** Beside an input, where it takes only the room that it needs. */
   narrow?: boolean;
   onPress?: () => void;
 }
 
-const isChosen = ({ check, verdict }: VerdictButtonProps) => check.verdict === verdict;
-
 /** A tap changes the check, but the look of at most two of its buttons. */
 const looksTheSame = (before: VerdictButtonProps, after: VerdictButtonProps) =>
   before.check.point === after.check.point &&
   before.onPress === after.onPress &&
-  isChosen(before) === isChosen(after);
+  before.chosen === after.chosen;
 
 export const VerdictButton = memo(function VerdictButton({
   check,
   verdict,
+  chosen,
   narrow,
   onPress,
 }: VerdictButtonProps) {
@@ -75,7 +75,7 @@ export const VerdictButton = memo(function VerdictButton({
     <AnswerButton
       {...verdictLook[verdict]}
       label={reader.t(`verdict.${verdict}`)}
-      chosen={check.verdict === verdict}
+      chosen={chosen}
       onPress={onPress ?? (() => answer(check, verdict))}
       style={narrow ? styles.narrow : styles.equal}
       testID={`answer-${verdict}`}

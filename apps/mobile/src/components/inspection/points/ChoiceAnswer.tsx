@@ -56,7 +56,9 @@ export function ChoiceAnswer({ check, given, title }: AnswerInputProps) {
           />
         );
       })}
-      {offersNotApplicable(check) && <VerdictButton narrow check={check} verdict="na" />}
+      {offersNotApplicable(check) && (
+        <VerdictButton narrow check={check} verdict="na" chosen={check.verdict === 'na'} />
+      )}
     </Row>
   );
 }

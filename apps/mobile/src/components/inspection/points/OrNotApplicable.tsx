@@ -17,7 +17,9 @@ export function OrNotApplicable({ check, onPress, children }: OrNotApplicablePro
   return (
     <Row align="flex-start">
       <Stack grow>{children}</Stack>
-      {offersNotApplicable(check) && <VerdictButton narrow check={check} verdict="na" onPress={onPress} />}
+      {offersNotApplicable(check) && (
+        <VerdictButton narrow check={check} verdict="na" chosen={check.verdict === 'na'} onPress={onPress} />
+      )}
     </Row>
   );
 }

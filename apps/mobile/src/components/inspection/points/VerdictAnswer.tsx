@@ -6,12 +6,12 @@ import type { AnswerInputProps } from './answer-input';
 import { VerdictButton } from './AnswerButton';
 
 /** Three places even without NA, so that OK and NOK are under the same thumb on every card. */
-export function VerdictAnswer({ check, title }: AnswerInputProps) {
+export function VerdictAnswer({ check, given, title }: AnswerInputProps) {
   const { t } = useChecklistTools().reader;
   return (
     <Row role="radiogroup" aria-label={title} align="stretch">
-      <VerdictButton check={check} verdict="ok" />
-      <VerdictButton check={check} verdict="nok" />
+      <VerdictButton check={check} verdict="ok" chosen={given.value === 'ok'} />
+      <VerdictButton check={check} verdict="nok" chosen={given.value === 'nok'} />
       {check.point.naAllowed === false ? (
         <View style={styles.place}>
           <Text variant="meta" color="muted" align="center">
@@ -19,7 +19,7 @@ export function VerdictAnswer({ check, title }: AnswerInputProps) {
           </Text>
         </View>
       ) : (
-        <VerdictButton check={check} verdict="na" />
+        <VerdictButton check={check} verdict="na" chosen={given.value === 'na'} />
       )}
     </Row>
   );

@@ -5,11 +5,12 @@ import { useDraft } from '../../../stores';
 
 /** A step that another covers keeps the draft that it last showed, so that it adds nothing to the cost of a tap. */
 export function useStepDraft(draftId: string | undefined): Draft | undefined {
-  const live = useDraft(draftId);
   const focused = useIsFocused();
-  const [shown, setShown] = useState(live);
-  if (focused && shown !== live) setShown(live);
-  return focused ? live : shown;
+  const [shown, setShown] = useState<Draft>();
+  const following = focused || !shown;
+  const live = useDraft(following ? draftId : undefined);
+  if (following && shown !== live) setShown(live);
+  return following ? live : shown;
 }
 
 export type DetailedDraft = Draft & {
