@@ -3,6 +3,8 @@ import { paths } from '../paths';
 import type { TypesetterTasks } from './typesetter.worker';
 
 const GIVE_UP_AFTER_MS = 5 * 60_000;
+/** glibc otherwise keeps, for each thread, the memory of the largest pictures that it has handled. */
+const THRIFTY_ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '262144' };
 
 export type Typesetter = ReturnType<typeof createTypesetter>;
 
@@ -12,7 +14,11 @@ export function createTypesetter() {
   const pool = workerpool.pool(script, {
     workerType: 'process',
     maxWorkers: 1,
-    forkOpts: { serialization: 'advanced', execArgv: script.endsWith('.ts') ? ['--import', 'tsx'] : [] },
+    forkOpts: {
+      serialization: 'advanced',
+      env: { ...process.env, ...THRIFTY_ALLOCATOR },
+      execArgv: ['--max-semi-space-size=1', ...(script.endsWith('.ts') ? ['--import', 'tsx'] : [])],
+    },
   });
   const task =
     <Name extends keyof TypesetterTasks>(name: Name) =>

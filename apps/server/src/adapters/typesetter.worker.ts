@@ -8,6 +8,8 @@ import { paths } from '../paths';
 // Whenever they compete for a core, intake and alerts come before PDFs.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 sharp.cache(false);
+// A report's pictures are already shrunk side by side.
+sharp.concurrency(1);
 
 const FONTS = ['noto-sans', 'noto-sans-arabic'].flatMap((family) =>
   ['400Regular', '700Bold'].map((weight) =>
@@ -35,9 +37,9 @@ const tasks = {
       for (const [name, bytes] of images) compiler.mapShadow(paths.asset(name), Buffer.from(bytes));
       return compiler.pdf({ mainFilePath: layout, inputs: { report } });
     } finally {
-      // Typst otherwise keeps every report's images and layout.
+      // Typst otherwise keeps every report's images and layout. What this one used mostly serves the next.
       compiler.resetShadow();
-      compiler.evictCache(0);
+      compiler.evictCache(1);
     }
   },
 };
