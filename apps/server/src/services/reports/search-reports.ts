@@ -88,7 +88,7 @@ export async function searchReports(
         and(
           eq(nokPoints.orgId, caller.orgId),
           eq(nokPoints.pointId, pointId),
-          eq(nokPoints.effectiveAt, inspections.effectiveAt),
+          // By id alone: with the instant as well, the planner expects one match and so reads and sorts them all.
           eq(nokPoints.inspectionId, inspections.id),
         ),
       )
