@@ -1,6 +1,9 @@
 import { expect, expectAccessible, screenshots, shown, signIn, submitSignIn, test } from './support';
 
-test('sign-in tells wrong credentials from a disabled account, then leads through the branch picker to the linked page', async ({ page, org }) => {
+test('sign-in tells wrong credentials from a disabled account, then leads through the branch picker to the linked page', async ({
+  page,
+  org,
+}) => {
   const south = await org.admin.api.branches.create({ body: { name: 'South' } });
   const roaming = await org.addUser('inspector', { branchIds: [org.branchId, south.id] });
   await org.admin.api.users.update({ params: { id: org.inspector.id }, body: { active: false } });
@@ -33,7 +36,12 @@ test('sign-in tells wrong credentials from a disabled account, then leads throug
   await expect(shown(page, 'home-screen')).toBeVisible();
 });
 
-test('the app opens with no network, changes language and direction, and takes a new password', async ({ page, org, fleet: _fleet, network }) => {
+test('the app opens with no network, changes language and direction, and takes a new password', async ({
+  page,
+  org,
+  fleet: _fleet,
+  network,
+}) => {
   await signIn(page, org.inspector);
   await expect(shown(page, 'home-sync-status')).toContainText('Online');
   await network.cut();

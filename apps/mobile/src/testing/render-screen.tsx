@@ -12,8 +12,14 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 const Stack = createNativeStackNavigator();
 
 /** Renders the first of `screens`, with `params`, in a real stack with the app's providers. */
-export function renderScreens(screens: Record<string, ComponentType<never>>, params?: object, language: Language = 'en') {
-  const client = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } } });
+export function renderScreens(
+  screens: Record<string, ComponentType<never>>,
+  params?: object,
+  language: Language = 'en',
+) {
+  const client = new QueryClient({
+    defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
   return render(
     <I18nextProvider i18n={createI18n(language)}>
       <QueryClientProvider client={client}>
@@ -21,7 +27,12 @@ export function renderScreens(screens: Record<string, ComponentType<never>>, par
           <NavigationContainer ref={navigationRef}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               {Object.entries(screens).map(([name, screen], index) => (
-                <Stack.Screen key={name} name={name} component={screen as ComponentType} initialParams={index === 0 ? params : undefined} />
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={screen as ComponentType}
+                  initialParams={index === 0 ? params : undefined}
+                />
               ))}
             </Stack.Navigator>
           </NavigationContainer>
@@ -32,4 +43,5 @@ export function renderScreens(screens: Record<string, ComponentType<never>>, par
   );
 }
 
-export const renderInApp = (element: ReactElement, language?: Language) => renderScreens({ Test: () => element }, undefined, language);
+export const renderInApp = (element: ReactElement, language?: Language) =>
+  renderScreens({ Test: () => element }, undefined, language);

@@ -23,7 +23,9 @@ test.each([
     [colors.muted, colors.divider],
     ...Object.values(tones).flatMap(({ solid, tint, text }) => [
       [colors.onSolid, solid],
-      ...[...surfaces, tint].flatMap((surface) => [text, colors.text, colors.muted].map((ink) => [ink, surface])),
+      ...[...surfaces, tint].flatMap((surface) =>
+        [text, colors.text, colors.muted].map((ink) => [ink, surface]),
+      ),
     ]),
   ];
   expect(texts.filter((pair) => contrast(pair) < 4.5)).toEqual([]);

@@ -5,7 +5,9 @@ test('the socket backs off to 30 s, starts again once served, sends a fresh toke
   jest.spyOn(Math, 'random').mockReturnValue(1);
   const sockets = [];
   globalThis.WebSocket = jest.fn(function (url) {
-    sockets.push(Object.assign(this, { url, openedAt: Date.now(), send: jest.fn(), close: () => this.onclose() }));
+    sockets.push(
+      Object.assign(this, { url, openedAt: Date.now(), send: jest.fn(), close: () => this.onclose() }),
+    );
   });
   const drop = async () => {
     const droppedAt = Date.now();
@@ -14,7 +16,11 @@ test('the socket backs off to 30 s, starts again once served, sends a fresh toke
     return sockets.at(-1).openedAt - droppedAt;
   };
   const onEvent = jest.fn();
-  const stop = openAlertSocket({ serverAddress: 'https://gate.test', accessToken: async () => `token ${sockets.length}`, onEvent });
+  const stop = openAlertSocket({
+    serverAddress: 'https://gate.test',
+    accessToken: async () => `token ${sockets.length}`,
+    onEvent,
+  });
   await jest.advanceTimersByTimeAsync(0);
 
   const waits = [];
@@ -23,7 +29,10 @@ test('the socket backs off to 30 s, starts again once served, sends a fresh toke
 
   const socket = sockets.at(-1);
   socket.onopen();
-  expect([socket.url, socket.send.mock.calls]).toEqual(['wss://gate.test/live', [['{"accessToken":"token 7"}']]]);
+  expect([socket.url, socket.send.mock.calls]).toEqual([
+    'wss://gate.test/live',
+    [['{"accessToken":"token 7"}']],
+  ]);
   socket.onmessage({ data: '{"type":"something new"}' });
   socket.onmessage({ data: '{"type":"ready"}' });
   expect(onEvent.mock.calls).toEqual([[{ type: 'ready' }]]);

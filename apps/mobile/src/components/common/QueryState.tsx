@@ -7,7 +7,14 @@ import { EmptyState, LoadingState } from './EmptyState';
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
   if (error instanceof ApiError && error.status === 404) {
-    return <EmptyState testID="error-state" icon="file-search-outline" title={t('ui.absent.title')} message={t('ui.absent.message')} />;
+    return (
+      <EmptyState
+        testID="error-state"
+        icon="file-search-outline"
+        title={t('ui.absent.title')}
+        message={t('ui.absent.message')}
+      />
+    );
   }
   const offline = isUnreachable(error);
   return (

@@ -1,5 +1,6 @@
 import { STAFF } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { Icon, IconButton, Row, Text, Touchable, type IconName } from '../common';
 import { SyncBanner } from '../sync/SyncBanner';
 
-export function HomeHeader() {
+export const HomeHeader = memo(function HomeHeader() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -88,7 +89,7 @@ export function HomeHeader() {
       </View>
     </>
   );
-}
+});
 
 interface PillProps {
   icon: IconName;

@@ -1,5 +1,6 @@
 import { MANAGERS } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMasterData, useUser } from '../../stores';
 import { Callout, Card, Icon, ListRow, ProgressBar, Stack, Text } from '../common';
@@ -14,7 +15,7 @@ const STEPS = [
 ] as const;
 
 /** What this branch still lacks for its first inspection. Gone once it lacks nothing. */
-export function SetupGuide() {
+export const SetupGuide = memo(function SetupGuide() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const manages = MANAGERS.includes(useUser().role);
@@ -58,4 +59,4 @@ export function SetupGuide() {
       ))}
     </Card>
   );
-}
+});

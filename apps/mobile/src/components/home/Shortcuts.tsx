@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goToTab } from '../../navigation/navigation-ref';
 import { shortcutsFor, testName } from '../../navigation/screens';
 import { useUser } from '../../stores';
 import { ListRow, RowGroup, Section } from '../common';
 
-export function Shortcuts() {
+export const Shortcuts = memo(function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useUser();
@@ -34,4 +35,4 @@ export function Shortcuts() {
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '../../theme';
 import { Icon, Stack, Text, Touchable } from '../common';
 
-export function StartCard() {
+export const StartCard = memo(function StartCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,7 +28,7 @@ export function StartCard() {
       <Icon name="chevron-right" size={28} color="onSolid" />
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, tones }) => ({
   card: {

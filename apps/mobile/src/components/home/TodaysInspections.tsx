@@ -1,5 +1,6 @@
 import { dayIn } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession, useToday } from '../../stores';
@@ -47,7 +48,15 @@ export function TodaysInspections({
   );
 }
 
-function InspectionRow({ id, plate, carrierName, result, submittedAt, state }: TodaysInspection) {
+// A backlog changes the list several times for each record sent, but only that record's row.
+const InspectionRow = memo(function InspectionRow({
+  id,
+  plate,
+  carrierName,
+  result,
+  submittedAt,
+  state,
+}: TodaysInspection) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -78,4 +87,4 @@ function InspectionRow({ id, plate, carrierName, result, submittedAt, state }: T
       </Row>
     </ListRow>
   );
-}
+});

@@ -27,7 +27,11 @@ export function RecordPicker({ kind, only, exceptId, ...field }: RecordPickerPro
       .map((record) => ({
         value: record.id,
         label: wording.name(record),
-        detail: wording.line(KINDS[kind].summary.filter((name) => name !== 'licenceExpiry').map((name) => wording.value(record, name, names))),
+        detail: wording.line(
+          KINDS[kind].summary
+            .filter((name) => name !== 'licenceExpiry')
+            .map((name) => wording.value(record, name, names)),
+        ),
       }));
   }
 

@@ -39,7 +39,8 @@ export function useRecordWording() {
   const documentTypes = useDocumentTypes().data;
 
   /** Several things on one line, each in its own direction. */
-  const line = (parts: (string | null | undefined)[]) => parts.flatMap((part) => (part ? inOwnDirection(part, rtl) : [])).join(' · ');
+  const line = (parts: (string | null | undefined)[]) =>
+    parts.flatMap((part) => (part ? inOwnDirection(part, rtl) : [])).join(' · ');
 
   const holder = (role: DocumentType['appliesTo'][number]) =>
     t(role === 'driver' || role === 'carrier' ? `holder.${role}` : `vehicleType.${role}`);

@@ -18,7 +18,9 @@ export function RecordCard({ kind, record, names }: RecordCardProps) {
   const wording = useRecordWording();
   const known = KINDS[kind].summary.filter((field) => wording.value(record, field, names));
   const lines = [
-    wording.line(known.filter((field) => !LABELLED.includes(field)).map((field) => wording.value(record, field, names))),
+    wording.line(
+      known.filter((field) => !LABELLED.includes(field)).map((field) => wording.value(record, field, names)),
+    ),
     ...known.filter((field) => LABELLED.includes(field)).map((field) => wording.labelled(record, field)),
   ];
   return (

@@ -16,7 +16,13 @@ export function useRecordColumns(kind: RecordKind, names: Names | undefined): Co
   const desktop = useBreakpoint() === 'desktop';
   const { heading, summary } = KINDS[kind];
   const columns: (Column<StoredRecord> | false)[] = [
-    { key: 'name', title: wording.label(heading), render: wording.name, flex: heading === 'plate' ? 1.3 : 2, sortable: true },
+    {
+      key: 'name',
+      title: wording.label(heading),
+      render: wording.name,
+      flex: heading === 'plate' ? 1.3 : 2,
+      sortable: true,
+    },
     ...summary.map((field) => ({
       key: SORT_OF[field] ?? field,
       title: wording.label(field),
