@@ -86,6 +86,8 @@ test('acceptance 9: a search by carrier and date range lists only the matching r
   await expectAccessible(page);
   await shown(page, 'filters-apply').click();
   await expect(reports).toHaveText([/AB-123-CD.*Do not load/, /AB-123-CD.*Cleared with remarks/]);
+  await page.reload();
+  await expect(reports).toHaveCount(2);
   await screenshots(page, 'reports');
   await expectAccessible(page);
 

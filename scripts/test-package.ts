@@ -1,6 +1,6 @@
 import { announce, run } from './support/commands';
 
-export function main(): void {
-  announce('The package, installed from its tarball and from a git URL');
-  run('vitest', ['run'], 'scripts');
+export function main(args: string[]): void {
+  announce('The package, installed outside the checkout');
+  run('vitest', ['run', ...args], 'scripts');
 }

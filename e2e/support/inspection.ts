@@ -42,11 +42,16 @@ export async function startInspection(page: Page, details: Details = {}) {
 /** A card of Step 2, by answer key: `tyres`, or `seal|vehicle.2` in a repeat. Only cards near the view exist. */
 export const point = (page: Page, key: string) => shown(page, `point-${key}`);
 
+/** The list leads on to the next point a frame after an answer, and takes no tap while it moves. */
+export const afterNextFrame = (page: Page) =>
+  page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+
 /** `choice` is `ok`, `nok`, `na`, or `option-<id>`. */
 export async function answer(page: Page, key: string, choice: string) {
   const button = point(page, key).getByTestId(`answer-${choice}`);
   await button.click();
   await expect(button).toBeChecked();
+  await afterNextFrame(page);
 }
 
 /** A number, a text, or a date as `YYYY-MM-DD`. */

@@ -96,7 +96,8 @@ export function createSession(
     /** Frees the device for someone else. The user stays signed in, so their work goes on uploading. */
     stepAside: () => settings.handTo(null),
 
-    setBranch: (branchId: string) => changeActive((account) => ({ ...account, branchId })),
+    setBranch: (branchId: string) =>
+      accounts.stored.changeOnceStored(accounts.active()?.id ?? '', (account) => ({ ...account, branchId })),
 
     async setLanguage(language: Language) {
       await Promise.all([

@@ -55,5 +55,5 @@ export function ReportFacts({ shown }: { shown: ShownReport }) {
 
 const styles = StyleSheet.create({
   facts: { marginBottom: -space.md },
-  fact: { width: '50%', paddingEnd: space.sm, paddingBottom: space.md },
+  fact: { width: '50%', paddingEnd: space.lg, paddingBottom: space.md },
 });

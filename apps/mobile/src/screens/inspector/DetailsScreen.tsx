@@ -27,7 +27,7 @@ export function DetailsScreen({ route }: ScreenProps<'InspectionDetails'>) {
   const draft = useStepDraft(draftId);
   // Running Step 2's code for the first time would otherwise take nearly half of its opening.
   useEffect(() => {
-    const timer = setTimeout(() => require('./ControlPointsScreen'), PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => void require('./ControlPointsScreen'), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return draftId && !draft ? <ClosedStep draftId={draftId} draft={draft} /> : <DetailsStep draft={draft} />;

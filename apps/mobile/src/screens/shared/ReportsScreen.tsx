@@ -1,5 +1,3 @@
-import { reportFiltersSchema } from '@loadgate/shared';
-import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryState, Row, Screen, SearchField, Stack } from '../../components/common';
@@ -7,27 +5,18 @@ import { ActiveFilters } from '../../components/reports/ActiveFilters';
 import type { ReportSearch } from '../../components/reports/report-filters';
 import { ReportFilterSheet } from '../../components/reports/ReportFilterSheet';
 import { ReportSummaryList } from '../../components/reports/ReportSummaryList';
+import { useReportSearch } from '../../components/reports/useReportSearch';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useSettled } from '../../hooks/useSettled';
-import type { ScreenProps } from '../../navigation/types';
 import { device } from '../../stores';
 
 const NO_SEARCH: ReportSearch = { filters: {}, names: {} };
 
-function searchFromLink(params: ScreenProps<'ReportSearch'>['route']['params']): ReportSearch {
-  const filters = reportFiltersSchema.safeParse(params).data ?? {};
-  const subject = Object.keys(filters).find((key) => key.endsWith('Id') && key !== 'branchId');
-  return { filters, names: { branchId: params?.branchName, ...(subject && { [subject]: params?.name }) } };
-}
-
 /** The Reports tab, and the same search opened from a link with filters set. */
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const { params } = useRoute<ScreenProps<'ReportSearch'>['route']>();
-  const [search, setSearch] = useState(() => searchFromLink(params));
+  const { search, setSearch, filters } = useReportSearch();
   const [choosing, setChoosing] = useState(false);
-  const filters = { ...search.filters, plate: useSettled(search.filters.plate?.trim()) || undefined };
   const { query, paging } = usePagedList(['reports', 'search', filters], (cursor, signal) =>
     device()
       .api()

@@ -2,19 +2,16 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { expect, onTestFinished, test } from 'vitest';
-import server from '../apps/server/package.json';
-import { connect, setUpGate, uploadFiles } from '../apps/server/src/testing';
-import { pdfContents } from '../apps/server/src/testing/pdf-contents';
-import { serveProgram } from '../apps/server/src/testing/server-process';
-import root from '../package.json';
-import { fromRoot } from './support/commands';
+import { expect, onTestFinished } from 'vitest';
+import { connect, setUpGate, uploadFiles } from '../../apps/server/src/testing';
+import { pdfContents } from '../../apps/server/src/testing/pdf-contents';
+import { serveProgram } from '../../apps/server/src/testing/server-process';
 
-const run = (file, args, options) => promisify(execFile)(file, args, { maxBuffer: 2 ** 26, ...options });
+export const run = (file, args, options) =>
+  promisify(execFile)(file, args, { maxBuffer: 2 ** 26, ...options });
 
-async function installAndInspect(source: (folder: string) => Promise<string>) {
+export async function installAndInspect(source: (folder: string) => Promise<string>) {
   const folder = await mkdtemp(join(tmpdir(), 'loadgate-package-'));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
   await writeFile(join(folder, 'package.json'), '{}');
@@ -53,22 +50,3 @@ async function installAndInspect(source: (folder: string) => Promise<string>) {
   expect(listed).toContain('index.html');
   expect(listed.filter((path) => !packed.includes(path))).toEqual([]);
 }
-
-test("the package depends on exactly the server's libraries", () => {
-  expect({ ...root.dependencies, '@loadgate/shared': 'workspace:*' }).toEqual(server.dependencies);
-});
-
-test('installed from its tarball, loadgate runs the main job', () =>
-  installAndInspect(async (folder) => {
-    await run('npm', ['pack', '--pack-destination', folder], { cwd: fromRoot() });
-    return join(
-      folder,
-      (await readdir(folder)).find((name) => name.endsWith('.tgz')),
-    );
-  }));
-
-test('installed from a git URL, loadgate runs the main job', () =>
-  installAndInspect(async () => {
-    const { stdout: commit } = await run('git', ['rev-parse', 'HEAD'], { cwd: fromRoot() });
-    return `git+${pathToFileURL(fromRoot().replace(/\/$/, ''))}#${commit.trim()}`;
-  }));
