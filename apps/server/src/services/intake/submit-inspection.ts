@@ -44,8 +44,8 @@ function repeatReceipt({ submission, requestHash }: Arrival, stored: NonNullable
   return { id: submission.id, result: stored.result, missingMedia: stored.missingMedia };
 }
 
-const citesUnlisted = ({ trailerId, facts }: Submission, { vehicle, trailer, driver }: Cited) =>
-  facts !== undefined && (!vehicle || !driver || (trailerId !== null && !trailer));
+const citesUnlisted = ({ facts }: Submission) =>
+  [facts?.vehicle, facts?.trailer, facts?.driver].some((cited) => cited?.provisional);
 
 /** Takes in an inspection. It is durable before this resolves, and the same one again gets the same answer. */
 export async function submitInspection(
@@ -75,7 +75,7 @@ export async function submitInspection(
   if (!cited.branch) throw notFound('branchId');
   if (cited.stored) return repeatReceipt(arrival, cited.stored);
 
-  if (citesUnlisted(submission, cited)) {
+  if (citesUnlisted(submission)) {
     // On its own, since adding master data waits for other such writes. A refusal undoes the new records.
     await storeInspections(ctx, async (tx) => {
       await adoptProvisionalRecords(tx, orgId, authorId, submission);

@@ -160,6 +160,29 @@ describe('records added at the gate', () => {
     expect(blocked).toMatchObject({ blockedReason: 'Brakes', provisional: true });
   });
 
+  it.each([
+    ['on the tablet', () => ({ vehicleId: gate.vehicle.id, driverId: gate.driver.id })],
+    ['unknown to the tablet', () => ({})],
+  ])('offers an archived truck and driver for approval, %s, and keeps the block', async (_, ids) => {
+    await api.vehicles.update({ params: gate.vehicle, body: { archived: true, blockedReason: 'Brakes' } });
+    await api.drivers.update({ params: gate.driver, body: { archived: true } });
+    // A tablet that listed them before they were archived brings nothing back.
+    await gate.submit();
+    expect((await api.records.overview()).provisional).toEqual({ vehicles: 0, drivers: 0 });
+
+    const { result } = await gate.submit({
+      ...unlisted('ab123cd', { ...gate.driver, provisional: true }),
+      ...ids(),
+    });
+    expect(result).toBe('fail');
+    expect((await api.records.overview()).provisional).toEqual({ vehicles: 1, drivers: 1 });
+    expect(await api.vehicles.get({ params: gate.vehicle })).toMatchObject({
+      provisional: true,
+      archived: false,
+      blockedReason: 'Brakes',
+    });
+  });
+
   it('does not let a blocked truck pass as an unlisted one', async () => {
     await api.vehicles.update({ params: gate.vehicle, body: { blockedReason: 'Brakes' } });
     const { id, result } = await gate.submit(unlisted('ab123cd'));

@@ -3,8 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
 import { takeChangeNumber } from '../change-number';
+import { archivedIn } from './list-records';
 import { liveIn, selectRecords, tableOf } from './record-store';
-import { writeRecords, type Change } from './record-writer';
+import { rewrite, writeRecords, type Change } from './record-writer';
 
 type Cited = Pick<Submission, 'vehicleId' | 'trailerId' | 'driverId' | 'carrierId' | 'facts'>;
 
@@ -19,10 +20,20 @@ async function adopt<Kind extends 'vehicles' | 'drivers'>(
   twinId: string | undefined,
 ) {
   const table = tableOf(kind);
-  const [taken] = await change.tx.select({ id: table.id }).from(table).where(eq(table.id, id));
-  if (taken) return;
-  const removal = twinId === undefined ? undefined : { mergedIntoId: twinId };
-  await writeRecords(change, kind, [{ id, fields, removal }], 'gate');
+  const [taken] = await change.tx
+    .select({ mergedIntoId: table.mergedIntoId })
+    .from(table)
+    .where(eq(table.id, id));
+  if (!taken) {
+    const removal = twinId === undefined ? undefined : { mergedIntoId: twinId };
+    await writeRecords(change, kind, [{ id, fields, removal }], 'gate');
+  }
+  // An archived record that turns up at the gate waits for approval like a new one, with its block and documents.
+  const recordId = (taken ? taken.mergedIntoId : twinId) ?? id;
+  const archived = and(liveIn(kind, change.orgId), eq(table.id, recordId), archivedIn(kind));
+  const returned = await selectRecords(change.tx, kind, archived);
+  const writes = returned.map((record) => rewrite<Kind>(record, { archived: false, provisional: true }));
+  await writeRecords(change, kind, writes, 'gate');
 }
 
 async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrierId: string) {
@@ -49,12 +60,11 @@ async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers
 /**
  * Gives a row to each vehicle, trailer or driver that was typed in at the gate: a provisional record, or, where the
  * organisation already knows them, a tombstone that points to the known record. It waits for other master data
- * writes, so call it only when a cited id has no row.
+ * writes, so call it only when the facts say that one is provisional.
  */
 export async function adoptProvisionalRecords(tx: Db, orgId: string, inspectorId: string, cited: Cited) {
   if (!cited.facts) return;
   const { vehicle, trailer, driver } = cited.facts;
-  if (!vehicle.provisional && !trailer?.provisional && !driver.provisional) return;
 
   const change = { tx, orgId, authorId: inspectorId, changeNumber: await takeChangeNumber(tx, orgId) };
   const [carrier] = await tx

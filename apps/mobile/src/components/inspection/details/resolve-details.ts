@@ -37,6 +37,10 @@ export const snapshotOf = ({ id, version, name, sections }: Template): TemplateS
   sections,
 });
 
+/** An archived record can only be chosen by typing it in, so it goes to a manager for approval like any other. */
+const atGate = <Stored extends { archived: boolean }>(record: Stored | undefined) =>
+  record?.archived ? { ...record, provisional: true } : record;
+
 function unitOf(
   unit: Unit,
   fields: DraftFields,
@@ -44,7 +48,8 @@ function unitOf(
 ): FactSources['vehicle'] | undefined {
   const typed = fields.unlisted[unit];
   return (
-    vehicles.get(fields[`${unit}Id`]) ?? (typed && { ...typed, ...UNKNOWN_ATTRIBUTES, ...ADDED_AT_GATE })
+    atGate(vehicles.get(fields[`${unit}Id`])) ??
+    (typed && { ...typed, ...UNKNOWN_ATTRIBUTES, ...ADDED_AT_GATE })
   );
 }
 
@@ -52,7 +57,7 @@ function driverOf(
   { driverId, unlisted }: DraftFields,
   { drivers }: MasterData,
 ): FactSources['driver'] | undefined {
-  return drivers.get(driverId) ?? (unlisted.driver && { ...unlisted.driver, ...ADDED_AT_GATE });
+  return atGate(drivers.get(driverId)) ?? (unlisted.driver && { ...unlisted.driver, ...ADDED_AT_GATE });
 }
 
 function nearestOf(depots: Depot[], here: GateContext['position']) {
