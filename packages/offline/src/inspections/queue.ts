@@ -1,5 +1,4 @@
 import { MANAGERS } from '@loadgate/shared';
-import { shallow } from 'zustand/shallow';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import { derive } from '../derive';
@@ -42,6 +41,8 @@ interface Parts {
   uploader: Uploader;
 }
 
+const STATUS = ['state', 'authorName', 'cause', 'canSendOnBehalf'] as const;
+
 function manages(
   viewer: Account | undefined,
   author: Account | undefined,
@@ -55,16 +56,19 @@ function manages(
   );
 }
 
+const same = <T>(next: T[], before: T[] | undefined) =>
+  before?.length === next.length && next.every((item, index) => item === before[index]) ? before : next;
+
 /** The queue as the current user may see it. */
 export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
-  const described = new WeakMap<OutboxEntry, { status: object; item: LocalInspection }>();
+  const described = new WeakMap<OutboxEntry, LocalInspection>();
   let last: QueueState | undefined;
 
   function stateOf(entry: OutboxEntry, unsent: string[]): UploadState {
-    const { trials, record, file } = uploader.store.getState();
+    const { trials, sending } = uploader.store.getState();
     if (!isPending(entry)) return 'synced';
     if (!uploader.senderOf(entry)) return 'signedOut';
-    if (unsent.includes(record) || unsent.includes(file)) return 'sending';
+    if (unsent.some((id) => sending.has(id))) return 'sending';
     if (unsent.some((id) => entry.rejections[id])) return 'rejected';
     return unsent.some((id) => (trials.get(id)?.failures ?? 0) >= MAX_ATTEMPTS) ? 'failed' : 'waiting';
   }
@@ -83,9 +87,9 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
       canSendOnBehalf: isStranded && author !== viewer && manages(viewer, author, entry),
     };
     const known = described.get(entry);
-    if (known && shallow<object>(known.status, status)) return known.item;
+    if (known && STATUS.every((field) => known[field] === status[field])) return known;
     const item = { ...entry, ...status };
-    described.set(entry, { status, item });
+    described.set(entry, item);
     return item;
   }
 
@@ -111,7 +115,6 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
     }
     const mine = all.filter(({ authorId }) => authorId === viewer?.id).reverse();
     const unreadable = outbox.unreadable.getState().count;
-    const same = <T>(next: T[], before: T[] | undefined) => (before && shallow(next, before) ? before : next);
     return (last = {
       mine: same(mine, last?.mine),
       waiting: same(waiting, last?.waiting),

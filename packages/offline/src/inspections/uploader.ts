@@ -1,20 +1,19 @@
-import { ApiError, isWorse, NetworkError } from '@loadgate/shared';
+import { ApiError, effectiveTime, isWorse, NetworkError } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Connection } from '../accounts/connection';
 import type { Settings } from '../accounts/settings';
 import { oneAtATime, type Context } from '../tasks';
+import { runLane, type Lane, type Transfer } from './lane';
 import { isIntact, type Outbox } from './outbox';
-import {
-  isPending,
-  oldestFirst,
-  type OutboxEntry,
-  type Rejection,
-  type StoredInspection,
-} from './stored-inspection';
+import { LostFileError, rejectionOf } from './rejection';
+import { isPending, oldestFirst, type OutboxEntry, type StoredInspection } from './stored-inspection';
 
 export const MAX_ATTEMPTS = 5;
 const FIRST_BACKOFF_MS = 2000;
+const RECORDS_AT_ONCE = 6;
+/** A browser opens six connections to a server, and a new refusal must find one free. */
+const FILES_AT_ONCE = 4;
 
 /** How a record or file has fared in this round. A restart begins a new one, so this is never stored. */
 export interface Trial {
@@ -37,28 +36,15 @@ interface Parts {
   outbox: Outbox;
 }
 
-class LostFileError extends Error {
-  override readonly name = 'LostFileError';
-}
-
-function rejectionOf(error: unknown): Rejection | null {
-  if (error instanceof LostFileError) return { code: 'fileLost', message: '' };
-  // These three say nothing against the inspection itself.
-  const isFinal = error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
-  return isFinal
-    ? { code: error.code, message: [error.message, ...Object.values(error.fields)].join('\n') }
-    : null;
-}
-
 export type Uploader = ReturnType<typeof createUploader>;
 
 /** Records and files go in separate lanes, so a new refusal never waits behind a slow photo. */
 export function createUploader(context: Context, { settings, accounts, connection, outbox }: Parts) {
   const { background, files, tabs } = context;
   const { entries } = outbox;
-  const store = createStore(() => ({ trials: new Map<string, Trial>(), record: '', file: '' }));
-  /** Of the file being sent. It changes often, so only its own bar watches it. */
-  const progress = createStore(() => ({ fraction: 0 }));
+  const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
+  /** The fraction sent of each file under way. It changes often, so only its own bar watches it. */
+  const progress = createStore<Record<string, number>>(() => ({}));
 
   const trialOf = (id: string) => store.getState().trials.get(id);
   function setTrial(id: string, trial: Trial | undefined) {
@@ -69,16 +55,26 @@ export function createUploader(context: Context, { settings, accounts, connectio
     store.setState({ trials });
   }
 
+  function setSending(id: string, isSending: boolean) {
+    const sending = new Set(store.getState().sending);
+    if (isSending) sending.add(id);
+    else sending.delete(id);
+    store.setState({ sending });
+    progress.setState(({ [id]: _ended, ...others }) => others, true);
+  }
+
   function senderOf({ sentBy, authorId }: OutboxEntry): Account | undefined {
     return [sentBy, authorId].map((id) => accounts.stored.get(id ?? '')).find((account) => account?.signedIn);
   }
 
   function nextTask(unsentIds: (entry: OutboxEntry) => string[]): Task | undefined {
+    const { sending } = store.getState();
     for (const entry of entries.all().filter(isPending).sort(oldestFirst)) {
-      const sender = senderOf(entry);
-      if (!sender || !connection.isReachable(sender.serverAddress)) continue;
-      const id = unsentIds(entry).find((unsent) => !entry.rejections[unsent] && !trialOf(unsent)?.resting);
-      if (id) return { id, entry, sender };
+      const id = unsentIds(entry).find(
+        (unsent) => !sending.has(unsent) && !entry.rejections[unsent] && !trialOf(unsent)?.resting,
+      );
+      const sender = id && senderOf(entry);
+      if (sender && connection.isReachable(sender.serverAddress)) return { id, entry, sender };
     }
     return undefined;
   }
@@ -104,14 +100,13 @@ export function createUploader(context: Context, { settings, accounts, connectio
   async function sendFile({ id, entry, sender }: Task, { media }: StoredInspection) {
     const file = media.find((candidate) => candidate.id === id);
     if (!file || !(await isIntact(files, file))) throw new LostFileError();
-    progress.setState({ fraction: 0 });
     const receipt = await accounts.apiOf(sender).inspections.uploadPhoto({
       fields: { id, inspectionId: entry.id },
       files: {
         original: await files.forUpload(file.original.path),
         annotated: file.annotated ? await files.forUpload(file.annotated.path) : undefined,
       },
-      onProgress: (fraction) => progress.setState({ fraction }),
+      onProgress: (fraction) => progress.setState({ [id]: fraction }),
     });
     if (receipt.id !== id) throw new NetworkError('The receipt is for another file');
     await entries.change(entry.id, (now) =>
@@ -152,37 +147,55 @@ export function createUploader(context: Context, { settings, accounts, connectio
     );
   }
 
-  /** Sends the next record or file, if there is one. Only one tab at a time works in a lane. */
-  async function step(lane: 'record' | 'file'): Promise<boolean> {
-    const pick = () =>
-      nextTask(({ id, missing }) => (lane === 'file' ? (missing ?? []) : missing ? [] : [id]));
-    if (!pick()) return false;
-    await tabs.exclusively(`send-${lane}`, async () => {
-      const task = pick();
-      if (!task) return;
-      store.setState({ [lane]: task.id });
-      try {
-        const inspection = await outbox.read(task.entry.id);
-        if (!inspection) throw new LostFileError();
-        await (lane === 'file' ? sendFile : sendRecord)(task, inspection);
-        setTrial(task.id, undefined);
-      } catch (error) {
-        await noteFailure(task, error);
-      } finally {
-        store.setState({ [lane]: '' });
-      }
-    });
-    return true;
+  async function attempt(task: Task, send: typeof sendRecord): Promise<boolean> {
+    setSending(task.id, true);
+    try {
+      const inspection = await outbox.read(task.entry.id);
+      if (!inspection) throw new LostFileError();
+      await send(task, inspection);
+      setTrial(task.id, undefined);
+      return true;
+    } catch (error) {
+      await background.attempt(noteFailure(task, error));
+      return false;
+    } finally {
+      setSending(task.id, false);
+    }
   }
 
+  /** What has failed goes alone, so that it never loses a second attempt to a crowded link. */
+  const transferOf = (task: Task, send: typeof sendRecord, size: number): Transfer => ({
+    size,
+    alone: trialOf(task.id) !== undefined,
+    send: () => attempt(task, send),
+  });
+
+  function nextRecord(): Transfer | undefined {
+    const task = nextTask(({ id, missing }) => (missing ? [] : [id]));
+    if (!task) return undefined;
+    const transfer = transferOf(task, sendRecord, 1);
+    // Made under a wrong clock, it will be dated by its arrival, which must then keep the order.
+    const made = new Date(task.entry.submittedAt);
+    return effectiveTime(made, new Date(settings.now())) === made ? transfer : { ...transfer, alone: true };
+  }
+
+  function nextFile(): Transfer | undefined {
+    const task = nextTask(({ missing }) => missing ?? []);
+    return task && transferOf(task, sendFile, task.entry.files.find(({ id }) => id === task.id)?.size ?? 0);
+  }
+
+  /** Only one tab at a time works in a lane. */
+  const run = (lane: string, mostAtOnce: number, next: Lane['next']) =>
+    tabs.exclusively(`send-${lane}`, () => runLane({ mostAtOnce, next, now: () => context.now() }));
+
   const sendRecords = oneAtATime(async () => {
-    while (await step('record'));
+    if (nextRecord()) await run('record', RECORDS_AT_ONCE, nextRecord);
   });
 
   /** Resolves once nothing can be sent for now. */
   const drain = oneAtATime(async () => {
-    do await sendRecords();
-    while (await step('file'));
+    await sendRecords();
+    if (nextFile()) await run('file', FILES_AT_ONCE, () => sendRecords().then(nextFile));
   });
 
   function wake() {

@@ -5,15 +5,18 @@ import { device } from '../../stores';
 import { Icon, ProgressBar, Row, Stack, Text } from '../common';
 import { sizeText } from './sync-wording';
 
-function FileProgress({ label }: { label: string }) {
+function FileProgress({ id, label }: { id: string; label: string }) {
   return (
-    <ProgressBar value={useStore(device().uploads.progress, ({ fraction }) => fraction)} label={label} />
+    <ProgressBar
+      value={useStore(device().uploads.progress, (fractions) => fractions[id] ?? 0)}
+      label={label}
+    />
   );
 }
 
 export function UploadFiles({ item }: { item: LocalInspection }) {
   const { t, i18n } = useTranslation();
-  const { file: sendingId, trials } = useStore(device().uploads.store);
+  const { sending, trials } = useStore(device().uploads.store);
   const counts = { photo: 0, signature: 0 };
   const named = item.files.map((file) => ({
     ...file,
@@ -23,15 +26,14 @@ export function UploadFiles({ item }: { item: LocalInspection }) {
     <Stack gap="sm">
       {named.map(({ id, name, size }) => {
         const sent = item.missing !== null && !item.missing.includes(id);
-        const troubled = !sent && id !== sendingId && (id in item.rejections || trials.has(id));
-        const state =
-          id === sendingId
-            ? 'sending'
-            : id in item.rejections
-              ? 'rejected'
-              : troubled && item.state === 'failed'
-                ? 'failed'
-                : 'waiting';
+        const troubled = !sent && !sending.has(id) && (id in item.rejections || trials.has(id));
+        const state = sending.has(id)
+          ? 'sending'
+          : id in item.rejections
+            ? 'rejected'
+            : troubled && item.state === 'failed'
+              ? 'failed'
+              : 'waiting';
         return (
           <Stack key={id} gap="xs" testID="upload-file">
             <Row gap="sm">
@@ -47,7 +49,7 @@ export function UploadFiles({ item }: { item: LocalInspection }) {
                 {`${sizeText(t, i18n.language, size)} · ${sent ? t('sync.sent') : t(`sync.state.${state}`)}`}
               </Text>
             </Row>
-            {id === sendingId && <FileProgress label={name} />}
+            {sending.has(id) && <FileProgress id={id} label={name} />}
           </Stack>
         );
       })}

@@ -1,0 +1,16 @@
+import { ApiError } from '@loadgate/shared';
+import type { Rejection } from './stored-inspection';
+
+export class LostFileError extends Error {
+  override readonly name = 'LostFileError';
+}
+
+/** Null where trying again might help. */
+export function rejectionOf(error: unknown): Rejection | null {
+  if (error instanceof LostFileError) return { code: 'fileLost', message: '' };
+  // These three say nothing against the inspection itself.
+  const isFinal = error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+  return isFinal
+    ? { code: error.code, message: [error.message, ...Object.values(error.fields)].join('\n') }
+    : null;
+}
