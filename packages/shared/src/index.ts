@@ -6,6 +6,7 @@ export * from './api/http-transport';
 export * from './api/imports.api';
 export * from './api/inspections.api';
 export * from './api/master-data.api';
+export * from './api/photo-batch';
 export * from './api/route';
 export * from './api/routes';
 export * from './api/sheets.api';

@@ -1,6 +1,6 @@
-import { routes } from '@loadgate/shared';
+import { routes, unpackPhotos } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { receivePhoto } from '../services/intake/receive-photo';
+import { receivePhotos } from '../services/intake/receive-photo';
 import { submitInspection } from '../services/intake/submit-inspection';
 import { openMedia } from '../services/reports/open-media';
 import { closeReport, readReport } from '../services/reports/read-report';
@@ -13,12 +13,13 @@ export function addInspectionRoutes(app: FastifyInstance) {
   const { ctx } = app;
 
   implement(app, inspections.submit, ({ caller, body }) => submitInspection(ctx, caller, body));
-  implement(app, inspections.uploadPhoto, async ({ caller, fields, files }) => {
-    await receivePhoto(ctx, caller, fields, {
-      original: files.original.bytes,
-      annotated: files.annotated?.bytes,
-    });
-    return { id: fields.id };
+  implement(app, inspections.uploadPhoto, async ({ caller, fields: { id, inspectionId }, files }) => {
+    await receivePhotos(ctx, caller, inspectionId, [{ id, ...files }]);
+    return { id };
+  });
+  implement(app, inspections.uploadPhotos, async ({ caller, fields: { ids, inspectionId }, files }) => {
+    await receivePhotos(ctx, caller, inspectionId, unpackPhotos(ids, files));
+    return { ids };
   });
   implement(app, media.get, ({ caller, params }) => openMedia(ctx, caller, params['*']));
 

@@ -249,6 +249,18 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
       },
     }) => ({ fields: { id: file.id, inspectionId: id }, files: { original: new Blob([file.original]) } }),
   ),
+  'inspections.uploadPhotos': ofBranch(
+    'ima',
+    ({
+      sent: {
+        id,
+        files: [file],
+      },
+    }) => ({
+      fields: { ids: file.id, inspectionId: id },
+      files: { original0: new Blob([file.original]) },
+    }),
+  ),
   'media.get': [
     ofBranch('imca', ({ ids }) => ({ params: { '*': ids.photoPath } })),
     ofOrg('ima', ({ ids }) => ({ params: { '*': ids.libraryPath } })),

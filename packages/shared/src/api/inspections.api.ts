@@ -9,6 +9,7 @@ import {
   reportSchema,
   reportSummarySchema,
 } from '../types/report.types';
+import { photoBatchForm } from './photo-batch';
 import type { RouteGroups } from './route';
 
 export const inspectionRoutes = {
@@ -28,6 +29,14 @@ export const inspectionRoutes = {
       access: STAFF,
       form: { fields: z.object({ id: idSchema, inspectionId: idSchema }), files: ['original', 'annotated'] },
       reply: idParamsSchema,
+    },
+    uploadPhotos: {
+      method: 'POST',
+      path: '/photos/batch',
+      summary: 'Hand in up to 8 photos or signatures of one inspection, all or none',
+      access: STAFF,
+      form: photoBatchForm,
+      reply: z.object({ ids: z.array(idSchema) }),
     },
   },
   media: {

@@ -1,3 +1,4 @@
+import { unpackPhotos } from '../api/photo-batch';
 import { routes } from '../api/routes';
 import { factsFrom } from '../rules/facts';
 import { plateKey } from '../rules/plates';
@@ -102,7 +103,7 @@ export function inspectionHandlers(state: MemoryState) {
     return found(canSee(caller, inspection) && inspection);
   }
 
-  async function uploadPhoto({ caller, fields: { id, inspectionId }, files: parts }) {
+  async function checkedFiles(caller, inspectionId, { id, ...parts }) {
     const listed = readable(caller, inspectionId).media.find((file) => file.id === id);
     if (!listed) throw refusal(422, 'photoNotListed');
     const received = [];
@@ -115,8 +116,22 @@ export function inspectionHandlers(state: MemoryState) {
       if (bytes)
         received.push([pathOf(inspectionId, id, part), { bytes, mimeType: parts[part].type, inspectionId }]);
     }
-    for (const [path, file] of received) files.set(path, file);
+    return received;
+  }
+
+  async function storeFiles(caller, inspectionId, uploads) {
+    const checked = await Promise.all(uploads.map((upload) => checkedFiles(caller, inspectionId, upload)));
+    for (const [path, file] of checked.flat()) files.set(path, file);
+  }
+
+  async function uploadPhoto({ caller, fields: { id, inspectionId }, files: parts }) {
+    await storeFiles(caller, inspectionId, [{ id, ...parts }]);
     return { id };
+  }
+
+  async function uploadPhotos({ caller, fields: { ids, inspectionId }, files: parts }) {
+    await storeFiles(caller, inspectionId, unpackPhotos(ids, parts));
+    return { ids };
   }
 
   function report({ caller, params }) {
@@ -200,6 +215,7 @@ export function inspectionHandlers(state: MemoryState) {
   return [
     [routes.inspections.submit, submit],
     [routes.inspections.uploadPhoto, uploadPhoto],
+    [routes.inspections.uploadPhotos, uploadPhotos],
     [routes.reports.get, report],
     [routes.reports.list, reports],
     [routes.alerts.list, listAlerts],

@@ -16,6 +16,8 @@ const FIELD_BYTES = 1024 * 1024;
 /** Uploads are held in memory until they are stored. Past this much in all, new bytes are answered with 503. */
 const MEMORY_BUDGET_BYTES = 200 * 1024 * 1024;
 let bytesHeld = 0;
+/** A photo and its annotated copy. */
+const REQUEST_BYTES = 2 * LIMITS.fileBytes;
 
 const tooLarge = (field: string, bytes: number) =>
   new Refusal(413, 'fileTooLarge', { field, values: { megabytes: inMegabytes(bytes) } });
@@ -39,7 +41,7 @@ async function readParts(
 ) {
   const fields: Record<string, string> = {};
   const files: Record<string, ReceivedFile> = {};
-  const limits = { fileSize: LIMITS.fileBytes + 1, fieldSize: FIELD_BYTES, parts: 10 };
+  const limits = { fileSize: LIMITS.fileBytes + 1, fieldSize: FIELD_BYTES, parts: 8 + fileNames.length };
   try {
     for await (const part of request.parts({
       limits,
@@ -68,6 +70,8 @@ export async function withForm<Result>(
   if (!request.isMultipart()) throw new Refusal(415, 'wrongContentType');
   let held = 0;
   function hold(bytes: number) {
+    if (held + bytes > REQUEST_BYTES)
+      throw new Refusal(413, 'bodyTooLarge', { values: { megabytes: inMegabytes(REQUEST_BYTES) } });
     if (bytesHeld + bytes > MEMORY_BUDGET_BYTES) throw new Refusal(503, 'overloaded');
     held += bytes;
     bytesHeld += bytes;

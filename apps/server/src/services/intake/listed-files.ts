@@ -54,10 +54,7 @@ const updateFiles = prepared<{ inspectionId: string }, { files: string; inspecti
       select inspection_id as "inspectionId" from counted where missing_files = 0 and closed_by_name is null`,
 );
 
-export async function markReceived(
-  { db, jobs }: ServerContext,
-  files: ReceivedPaths[],
-): Promise<undefined[]> {
+export async function markReceived({ db, jobs }: ServerContext, files: ReceivedPaths[]) {
   await db.transaction(async (tx) => {
     const rows = await updateFiles(tx, {
       files: JSON.stringify(files),
@@ -69,5 +66,4 @@ export async function markReceived(
         rows.map(({ inspectionId }) => inspectionId),
       );
   });
-  return files.map(() => undefined);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { LIMITS, routes } from '@loadgate/shared';
+import { LIMITS, packPhotos, routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
 import {
   plainImage,
@@ -14,7 +14,7 @@ import {
   uploadFiles,
 } from '../../testing';
 import { closeReport } from '../reports/read-report';
-import { receivePhoto } from './receive-photo';
+import { receivePhotos } from './receive-photo';
 
 let server: TestServer, org: TestOrganisation, gate: TestGate;
 beforeAll(async () => {
@@ -42,6 +42,12 @@ async function uploadListed(original: Buffer) {
     stored: (await read(body.id)).missingMedia.length === 1,
   };
 }
+
+const converted = ({ id, original, annotated }, convert) => ({
+  id,
+  original: original && convert(original),
+  annotated: annotated && convert(annotated),
+});
 
 /** A context that notes which reports it is told are complete. */
 function watched() {
@@ -73,7 +79,7 @@ test('Q2: files sent together and twice over complete the report exactly once', 
   await Promise.all(
     [a, b, a].flatMap(({ ctx }) =>
       sent.files.map((file) =>
-        receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file),
+        receivePhotos(ctx, org.inspector.caller, sent.id, [converted(file, (bytes) => ({ bytes }))]),
       ),
     ),
   );
@@ -89,7 +95,7 @@ test('a manager closes a report whose files never came, and one that comes later
     missingMedia: sent.missingMedia,
   });
   for (const file of sent.files)
-    await receivePhoto(ctx, org.inspector.caller, { inspectionId: sent.id, id: file.id }, file);
+    await receivePhotos(ctx, org.inspector.caller, sent.id, [converted(file, (bytes) => ({ bytes }))]);
   expect((await read(sent.id)).missingMedia).toEqual([]);
   expect(completed).toEqual([sent.id]);
 });
@@ -110,6 +116,35 @@ test('bytes other than those listed are refused by field, and nothing is stored'
     expect([status, Object.keys(fields)]).toEqual([422, [field]]);
   }
   expect((await read(sent.id)).missingMedia).toHaveLength(3);
+});
+
+test('a batch is stored whole or not at all, and may repeat a file', async () => {
+  const sent = await gate.submit({ nok: ['tyres'] });
+  const [first, second, photo] = sent.files;
+  const send = (...files) =>
+    org.inspector.api.inspections.uploadPhotos(
+      packPhotos(
+        sent.id,
+        files.map((file) => converted(file, (bytes) => new Blob([bytes]))),
+      ),
+    );
+  const large = { ...first, original: Buffer.alloc(18 * 2 ** 20) };
+  const refused = [
+    [422, first, { ...photo, annotated: photo.original }],
+    [422, first, { ...second, original: undefined }],
+    [422, first, { ...second, id: randomUUID() }],
+    [400, ...Array(9).fill(first)],
+    [413, large, large, large],
+  ];
+  for (const [status, ...files] of refused) expect((await refusalOf(send(...files))).status).toBe(status);
+  expect((await read(sent.id)).missingMedia).toHaveLength(3);
+
+  expect(await send(first, first)).toEqual({ ids: [first.id, first.id] });
+  expect((await org.manager.send(routes.reports.pdf, { params: sent })).status).toBe(202);
+  await send(first, photo, second);
+  const { missingMedia, photos } = await read(sent.id);
+  expect(missingMedia).toEqual([]);
+  expect(await download(photos[0].annotatedPath)).toEqual(photo.annotated);
 });
 
 test('a file is judged by its content', async () => {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { LIMITS } from '@loadgate/shared';
+import { LIMITS, type PhotoUpload } from '@loadgate/shared';
 import { imageMeta } from 'image-meta';
 import { perServer, type ServerContext } from '../../context';
 import { inspectionFilePath } from '../access/media-paths';
@@ -17,8 +17,8 @@ const batchers = perServer((ctx: ServerContext) => ({
     maxRunning: 2,
   }),
   mark: createBatcher({
-    run: (files: ReceivedPaths[]) => markReceived(ctx, files),
-    maxItems: 200,
+    run: (requests: ReceivedPaths[][]) => markReceived(ctx, requests.flat()).then(() => requests),
+    maxItems: 64,
     maxRunning: 1,
   }),
 }));
@@ -49,28 +49,51 @@ function extensionOf(field: string, bytes: Buffer): string {
   return extension;
 }
 
-/** Stores a photo or signature that an inspection lists. Bytes and record are both durable before this resolves. */
-export async function receivePhoto(
+type Upload = PhotoUpload<{ bytes: Buffer } | undefined>;
+
+/** Refuses a file unless the caller may send it and it is the one listed. Nothing is left to do for one already here. */
+async function check(
   ctx: ServerContext,
   caller: Caller,
-  key: FileKey,
-  { original, annotated }: { original: Buffer; annotated?: Buffer },
+  inspectionId: string,
+  { id, original, annotated }: Upload,
 ) {
-  const { readListing, mark } = batchers(ctx);
-  const { orgId, branchId, sha256, annotatedSha256, received } = await readListing(key);
+  const listed = await batchers(ctx).readListing({ inspectionId, id });
+  const { orgId, branchId } = listed;
   if (!orgId || !branchId || !worksIn(caller, { orgId, branchId })) throw notFound('inspectionId');
-  if (!sha256) throw new Refusal(422, 'photoNotListed', { field: 'id' });
-  requireHash('original', original, sha256);
-  requireHash('annotated', annotated, annotatedSha256);
-  if (received) return;
+  if (!listed.sha256) throw new Refusal(422, 'photoNotListed', { field: 'id' });
+  requireHash('original', original?.bytes, listed.sha256);
+  requireHash('annotated', annotated?.bytes, listed.annotatedSha256);
+  if (listed.received || !original) return [];
 
-  const originalPath = inspectionFilePath(key.inspectionId, `${key.id}.${extensionOf('original', original)}`);
-  const annotatedPath =
-    annotated &&
-    inspectionFilePath(key.inspectionId, `${key.id}-annotated.${extensionOf('annotated', annotated)}`);
-  await Promise.all([
-    ctx.media.put(originalPath, original),
-    annotated && annotatedPath && ctx.media.put(annotatedPath, annotated),
-  ]);
-  await mark({ ...key, originalPath, annotatedPath });
+  const placed = (field: string, name: string, bytes: Buffer) => ({
+    path: inspectionFilePath(inspectionId, `${name}.${extensionOf(field, bytes)}`),
+    bytes,
+  });
+  return {
+    id,
+    original: placed('original', id, original.bytes),
+    annotated: annotated && placed('annotated', `${id}-annotated`, annotated.bytes),
+  };
+}
+
+/** Stores photos and signatures that an inspection lists, all or none. Bytes and records are durable before this resolves. */
+export async function receivePhotos(
+  ctx: ServerContext,
+  caller: Caller,
+  inspectionId: string,
+  uploads: Upload[],
+) {
+  const fresh = (await Promise.all(uploads.map((upload) => check(ctx, caller, inspectionId, upload)))).flat();
+  if (fresh.length === 0) return;
+  const files = fresh.flatMap(({ original, annotated }) => (annotated ? [original, annotated] : original));
+  await Promise.all(files.map(({ path, bytes }) => ctx.media.put(path, bytes)));
+  await batchers(ctx).mark(
+    fresh.map(({ id, original, annotated }) => ({
+      inspectionId,
+      id,
+      originalPath: original.path,
+      annotatedPath: annotated?.path,
+    })),
+  );
 }
