@@ -17,3 +17,7 @@ ignoredBuiltDependencies:
 peerDependencyRules:
   allowedVersions:
     '@config-plugins/react-native-pdf>expo': '57'
+
+# On Android it deletes its database, and so the unsent queue, when it fails to open it, as on a full disk.
+patchedDependencies:
+  '@react-native-async-storage/async-storage@2.2.0': apps/mobile/patches/@react-native-async-storage__async-storage@2.2.0.patch

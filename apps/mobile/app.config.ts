@@ -1,10 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import ar from '../../packages/shared/src/i18n/ar.json';
+import en from '../../packages/shared/src/i18n/en.json';
+import fr from '../../packages/shared/src/i18n/fr.json';
 
 const { env } = process;
 const BRAND = '#1565C0';
 const appId = env.LOADGATE_APP_ID ?? 'app.loadgate';
-const cameraPermission = 'Loadgate uses the camera to photograph defects during an inspection.';
+
+/** What iOS shows when it asks for a permission. */
+const promptsIn = ({ permissions }: Pick<typeof en, 'permissions'>) => ({
+  NSCameraUsageDescription: permissions.camera,
+  NSPhotoLibraryUsageDescription: permissions.photos,
+  NSLocationWhenInUseUsageDescription: permissions.location,
+  NSLocalNetworkUsageDescription: permissions.localNetwork,
+});
 
 // Android's default of 6 MB holds neither a large fleet nor a week without signal.
 const withRoomyStorage: ConfigPlugin = (base) =>
@@ -21,12 +31,17 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: promptsIn(en) },
+  locales: { en: { ios: promptsIn(en) }, fr: { ios: promptsIn(fr) }, ar: { ios: promptsIn(ar) } },
   android: {
     package: appId,
     // A restored copy of the queue would be sent from two tablets.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+    ],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND },
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
   },
@@ -38,33 +53,19 @@ const config: ExpoConfig = {
     bugsnag: { apiKey: env.BUGSNAG_API_KEY },
   },
   plugins: [
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
+    // The layout follows the user's language, not the device's: see LayoutDirection.
+    ['expo-localization', { supportedLocales: ['en', 'fr', 'ar'], supportsRTL: false }],
     [
-      'expo-camera',
-      {
-        cameraPermission,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
-      },
+      'expo-notifications',
+      { icon: './assets/icon-notification.png', color: BRAND, defaultChannel: 'alerts' },
     ],
     [
-      'expo-image-picker',
-      {
-        photosPermission: 'Loadgate adds the pictures that you choose to sheets and documents.',
-        cameraPermission,
-        microphonePermission: false,
-      },
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: BRAND },
     ],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: 'Loadgate records where an inspection took place.',
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-      },
-    ],
-    ['expo-localization', { supportedLocales: ['en', 'fr', 'ar'] }],
-    ['expo-notifications', { icon: './assets/icon-foreground.png', color: BRAND, defaultChannel: 'alerts' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_API_KEY }],
     '@react-native-community/datetimepicker',

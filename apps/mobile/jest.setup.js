@@ -20,6 +20,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100, 100),
   };
 });
+// On iOS a modal that replaces another waits for it to leave. Only ModalLayer's own test waits with it.
+jest.mock('./src/device/modal-turns', () => ({
+  noteModalClosed() {},
+  whenModalMayOpen: (open) => (open(), () => {}),
+}));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 // The Android date picker asks for its native modules as it loads.
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
   require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };

@@ -1,3 +1,5 @@
+// Bugsnag uses NetInfo.
+import './network-state';
 import Bugsnag, { type Event } from '@bugsnag/expo';
 import Constants from 'expo-constants';
 import { z } from 'zod';
@@ -18,14 +20,20 @@ export function startCrashReports() {
   const apiKey = z.object({ apiKey: z.string() }).safeParse(Constants.expoConfig?.extra?.bugsnag)
     .data?.apiKey;
   if (!apiKey) return;
-  // Automatic breadcrumbs would carry request addresses, and with them searched plates.
-  Bugsnag.start({
-    apiKey,
-    enabledBreadcrumbTypes: [],
-    autoTrackSessions: false,
-    logger: null,
-    onError: keepOnlyCodes,
-  });
+  try {
+    Bugsnag.start({
+      apiKey,
+      // Automatic breadcrumbs would carry request addresses, and with them searched plates.
+      enabledBreadcrumbTypes: [],
+      // Whatever is thrown that is not an Error travels whole as metadata.
+      redactedKeys: [/^(?!code$)/],
+      autoTrackSessions: false,
+      logger: null,
+      onError: keepOnlyCodes,
+    });
+  } catch {
+    // It keeps an id in the secure store, which throws on a full disk. The app must still open.
+  }
 }
 
 export function reportCrash(error: unknown) {

@@ -8,11 +8,15 @@ export interface TemporaryFile {
   discard: () => void;
 }
 
+// Android throws on a bracket in a file's address, and neither system takes a name over 255 bytes.
+const safeName = (name: string) =>
+  name.replace(/[^\p{L}\p{M}\p{N} ._()-]/gu, '-').replace(/^(.{50}).+(\.\w+)$/u, '$1$2');
+
 /** Gives bytes an address that viewers and the share sheet can open. */
 export function createTemporaryFile({ bytes }: FileContent, name = 'file'): TemporaryFile {
   const folder = new Directory(Paths.cache, 'temporary', randomUUID());
   folder.create({ intermediates: true });
-  const file = new File(folder, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  const file = new File(folder, safeName(name));
   file.write(bytes);
   return {
     uri: file.uri,

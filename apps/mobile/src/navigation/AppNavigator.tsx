@@ -28,11 +28,11 @@ const banner = <SyncBanner />;
 export function AppNavigator() {
   const user = useSession((session) => session.user);
   const mustChoose = useSession(({ activeBranch, branches }) => !activeBranch && branches.length > 1);
-  const theme = useNavigationTheme();
+  const look = useNavigationLook();
   if (user && !(mustChoose && STAFF.includes(user.role)))
     return <SignedIn key={`${user.id} ${user.role}`} role={user.role} />;
   return (
-    <NavigationContainer key={user?.id} ref={navigationRef} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer key={user?.id} ref={navigationRef} {...look} documentTitle={documentTitle}>
       <RootStack>
         {user ? (
           <Stack.Screen name="BranchPicker" component={BranchPickerScreen} />
@@ -45,14 +45,14 @@ export function AppNavigator() {
 }
 
 function SignedIn({ role }: Pick<User, 'role'>) {
-  const theme = useNavigationTheme();
+  const look = useNavigationLook();
   const hasRail = useBreakpoint() === 'desktop';
   const [linking] = useState(() => linkingFor(role));
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={theme}
+      {...look}
       linking={linking}
       documentTitle={documentTitle}
       onReady={() => setReady(true)}
@@ -86,9 +86,9 @@ function RootStack({ role, children }: { role?: User['role']; children: ReactNod
   );
 }
 
-function useNavigationTheme() {
-  const { dark } = useTheme();
-  return dark ? DarkTheme : DefaultTheme;
+function useNavigationLook() {
+  const { dark, rtl } = useTheme();
+  return { theme: dark ? DarkTheme : DefaultTheme, direction: rtl ? 'rtl' : 'ltr' } as const;
 }
 
 const styles = StyleSheet.create({

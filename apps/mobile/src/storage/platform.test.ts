@@ -1,6 +1,8 @@
 // The modules that run on a phone, down to React Native's own FormData. Only what is native is stood in for.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => {
@@ -70,6 +72,8 @@ const { fillDraft } = require('@loadgate/offline/testing');
 const { installDevice } = require('../stores/device');
 const { files, openFileUri } = require('./files');
 const { appPlatform } = require('./platform');
+const { records } = require('./records');
+const { protectStorage } = require('./tabs');
 
 let device;
 async function launch() {
@@ -123,8 +127,8 @@ test('a photo goes up from disk as multipart, in order, and tokens stay in the k
     { fieldName: 'original', uri: expect.stringContaining(Paths.document.uri), type: 'image/png' },
     { fieldName: 'annotated' },
   ]);
-  const records = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-  expect(records).not.toContain(await device.session.accessToken());
+  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).not.toContain(await device.session.accessToken());
 });
 
 test('Q12: photos and signatures survive the system wiping the cache folder', async () => {
@@ -156,4 +160,25 @@ test('Q9: a write that fails half way leaves no file behind', async () => {
   });
   await expect(files.write('sheets/a.png', sampleImage())).rejects.toThrow('No space');
   expect([await files.size('sheets/a.png'), await files.size('unfinished')]).toEqual([null, null]);
+});
+
+test('Q9: the write after a failed one ends with a short value, which makes iOS store its manifest', async () => {
+  const long = 'x'.repeat(2000);
+  AsyncStorage.setItem.mockClear().mockRejectedValueOnce(new Error('Failed to write manifest file'));
+  await expect(records.set('draft/a', long)).rejects.toThrow('manifest');
+  await records.set('draft/a', long);
+  await records.set('draft/a', long);
+  expect(AsyncStorage.setItem.mock.calls.map(([, value]) => value.length)).toEqual([2000, 2000, 0, 2000]);
+});
+
+test("photos stay out of iCloud's backup, and Android's storage never deletes a database that it cannot open", () => {
+  protectStorage();
+  expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[new URL(Paths.document.uri).pathname]] : [],
+  );
+  const supplier = require('node:fs').readFileSync(
+    `${__dirname}/../../node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`,
+    'utf8',
+  );
+  expect(supplier.match(/boolean ensureDatabase\(\) \{[^]*?\n {2}\}/)[0]).not.toContain('deleteDatabase');
 });

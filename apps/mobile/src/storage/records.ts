@@ -2,9 +2,27 @@ import type { KeyValueStore, RecordStore } from '@loadgate/offline';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+const MANIFEST_NUDGE = 'nudge';
+let lastWriteFailed = false;
+
+/**
+ * iOS keeps a long value in a file, and lists it in a manifest. If the disk filled between the two, writing the
+ * value again would succeed with the manifest still unwritten. Writing a short value always writes the manifest.
+ */
+async function set(key: string, value: string) {
+  try {
+    await AsyncStorage.setItem(key, value);
+    if (lastWriteFailed) await AsyncStorage.setItem(MANIFEST_NUDGE, '');
+    lastWriteFailed = false;
+  } catch (error) {
+    lastWriteFailed = true;
+    throw error;
+  }
+}
+
 export const records: RecordStore = {
   get: (key) => AsyncStorage.getItem(key),
-  set: (key, value) => AsyncStorage.setItem(key, value),
+  set,
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
 };

@@ -14,4 +14,4 @@ export function openTabs(): Tabs {
 }
 
 /** Otherwise a browser that is short of space may evict unsent work. */
-export const askToKeepStorage = (): void => void navigator.storage.persist();
+export const protectStorage = (): void => void navigator.storage.persist();

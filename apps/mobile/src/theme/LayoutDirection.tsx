@@ -1,14 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import { I18nManager, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTheme } from './theme';
 
-/** Mirrors the layout at once; the system's own views follow at the next launch. */
+/**
+ * Mirrors the layout at once. I18nManager is left alone, and stays left to right: it changes only at a launch,
+ * so on a shared tablet it would place the menus of one user by the language of another.
+ */
 export function LayoutDirection({ children }: { children: ReactNode }) {
   const { rtl, colors } = useTheme();
-  useEffect(() => {
-    I18nManager.allowRTL(rtl);
-    I18nManager.forceRTL(rtl);
-  }, [rtl]);
   return (
     <View style={{ flex: 1, direction: rtl ? 'rtl' : 'ltr', backgroundColor: colors.page }}>{children}</View>
   );

@@ -13,6 +13,8 @@ export const mailSettingsSchema = z
   });
 
 export interface Mail {
+  /** A mail sent twice under one id shows once in most mailboxes. */
+  id: string;
   to: string;
   subject: string;
   /** Plain text only, so that nothing a user wrote can act as markup. */
@@ -21,10 +23,19 @@ export interface Mail {
 
 export interface Mailer {
   publicUrl: string | undefined;
-  send(mail: Mail): Promise<void>;
+  /** Throws when the mail should be tried again later. */
+  send(mail: Mail): Promise<'sent' | 'noSuchAddress'>;
 }
 
 const TIMEOUT_MS = 20_000;
+/** A server may scan a mail before it answers. Giving up meanwhile would send it twice. */
+const REPLY_TIMEOUT_MS = 120_000;
+
+/** These codes blame the mailbox. Other refusals, such as of relaying, end once the settings are put right. */
+const noSuchAddress = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^5\d\d[ -](5\.1\.(1|2|3|6|10)|5\.2\.1)\b/),
+});
 
 /** None until SMTP is configured. */
 export async function openMailer({
@@ -41,9 +52,22 @@ export async function openMailer({
       requireTLS: new URL(SMTP_URL).password !== '',
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
+      socketTimeout: REPLY_TIMEOUT_MS,
     },
-    { from: MAIL_FROM },
+    // The header keeps out-of-office replies away.
+    { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } },
   );
-  return { publicUrl: PUBLIC_URL, send: async (mail) => void (await transport.sendMail(mail)) };
+  const domain = MAIL_FROM?.match(/@([\w.-]+)>?\s*$/)?.[1] ?? 'loadgate.invalid';
+  return {
+    publicUrl: PUBLIC_URL,
+    async send({ id, ...mail }) {
+      try {
+        await transport.sendMail({ ...mail, messageId: `<${id}@${domain}>` });
+        return 'sent';
+      } catch (error) {
+        if (noSuchAddress.safeParse(error).success) return 'noSuchAddress';
+        throw error;
+      }
+    },
+  };
 }

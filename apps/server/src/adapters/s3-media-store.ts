@@ -21,6 +21,9 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
 });
 
+/** A download holds its socket for as long as the tablet takes, so with the SDK's 50, slow links would stop uploads. */
+const UNCAPPED = { maxSockets: Infinity };
+
 /** Whatever the store's reason, it is answered like a failing disk: 503, and the tablet tries again. */
 function unavailable(error: unknown): never {
   throw Object.assign(new Error(`The media store failed: ${String(error)}`), { code: 'EIO' });
@@ -36,7 +39,15 @@ export async function openS3MediaStore(env: Environment): Promise<MediaStore> {
     region: settings.S3_REGION,
     credentials: { accessKeyId: settings.S3_ACCESS_KEY_ID, secretAccessKey: settings.S3_SECRET_ACCESS_KEY },
     forcePathStyle: true,
-    requestHandler: { connectionTimeout: 5000, socketTimeout: 15_000 },
+    // Many self-hosted stores refuse the SDK's CRC32 headers. The signature already covers the body's SHA-256.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: {
+      connectionTimeout: 5000,
+      socketTimeout: 15_000,
+      httpAgent: UNCAPPED,
+      httpsAgent: UNCAPPED,
+    },
   });
   await client.send(new HeadBucketCommand({ Bucket })).catch((error: unknown) => {
     throw new StartupError(

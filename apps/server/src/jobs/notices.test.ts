@@ -1,7 +1,7 @@
 import http2 from 'node:http2';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { readSettings } from '../config';
-import { mailSettingsSchema } from '../adapters/mailer';
+import { mailSettingsSchema, openMailer } from '../adapters/mailer';
 import { pushSettingsSchema } from '../adapters/push/push-settings';
 import { devices } from '../models/accounts.table';
 import { createTestDatabase, setUpGate, startTestServer } from '../testing';
@@ -49,6 +49,8 @@ test("a refusal is pushed once to the branch's managers and the carrier's users,
     'carrier',
   );
   await register(org.addUser('manager'), 'ios', 'dead01');
+  await register(org.addUser('manager'), 'ios', 'bad001');
+  await register(org.addUser('manager'), 'ios', '5a01');
   await register(org.addUser('manager'), 'android', 'dead02');
   await register(org.addUser('carrier', { carrierId: other.carrier.id }), 'android', 'other-carrier');
   await register(org.addUser('manager', { branchIds: [] }), 'android', 'other-branch');
@@ -61,7 +63,7 @@ test("a refusal is pushed once to the branch's managers and the carrier's users,
 
   await eventually(async () => {
     const tokens = (await server.ctx.db.select().from(devices)).map(({ token }) => token);
-    expect(tokens.sort()).toEqual(['aa01', 'carrier', 'inspector', 'other-branch', 'other-carrier']);
+    expect(tokens.sort()).toEqual(['5a01', 'aa01', 'carrier', 'inspector', 'other-branch', 'other-carrier']);
     expect(push.google).toMatchObject([
       {
         url: '/v1/projects/gate/messages:send',
@@ -71,7 +73,9 @@ test("a refusal is pushed once to the branch's managers and the carrier's users,
       },
     ]);
   });
-  expect(push.apple).toMatchObject([
+  await eventually(() => expect(push.apple).toHaveLength(2));
+  expect(push.apple.sort((a, b) => a.token.localeCompare(b.token))).toMatchObject([
+    { token: '5a01' },
     {
       token: 'aa01',
       headers: {
@@ -107,6 +111,25 @@ test('mail outlasts a mail server that is down and a restart, and comments stay 
       expect.stringContaining(`https://gate.example/app/reports/${id}`),
     ]),
   );
+});
+
+test('a mailbox that does not exist ends the retries, a refusal to relay does not, and a resent mail keeps its id', async () => {
+  const mailer = await openMailer({ ...mail.settings, MAIL_FROM: 'The gate <gate@test.example>' });
+  const sendTo = (name) => mailer.send({ id: 'one', to: `${name}@carrier.example`, subject: 'A', text: 'B' });
+  expect(await sendTo('nobody')).toBe('noSuchAddress');
+  await expect(sendTo('relayed')).rejects.toThrow('Relaying denied');
+  expect(await sendTo('known')).toBe('sent');
+  const { source } = mail.received.find(({ to }) => to[0] === 'known@carrier.example');
+  expect(source).toMatch(/^Message-ID: <one@test\.example>/m);
+  expect(source).toMatch(/^Auto-Submitted: auto-generated/m);
+});
+
+test('a password is never sent to a mail server that offers no TLS', async () => {
+  const SMTP_URL = mail.settings.SMTP_URL.replace('//', '//gate:secret@');
+  const mailer = await openMailer({ ...mail.settings, SMTP_URL });
+  await expect(
+    mailer.send({ id: 'two', to: 'a@carrier.example', subject: 'A', text: 'B' }),
+  ).rejects.toMatchObject({ code: 'ETLS' });
 });
 
 test('half-made settings are refused by name', () => {

@@ -17,6 +17,7 @@ async function listening(server) {
   return `127.0.0.1:${server.address().port}`;
 }
 
+/** It has no mailbox for `nobody@`, and does not relay to `relayed@`. */
 export async function startMailMock() {
   const mock = { down: false, refusals: 0, received: [] as { to: string[]; source: string }[] };
   const server = new SMTPServer({
@@ -27,6 +28,12 @@ export async function startMailMock() {
       if (mock.down) mock.refusals++;
       done(mock.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : undefined);
     },
+    onRcptTo({ address }, _session, done) {
+      const refusal = { nobody: '5.1.1 User unknown', relayed: '5.7.1 Relaying denied' }[
+        address.split('@')[0]
+      ];
+      done(refusal && Object.assign(new Error(refusal), { responseCode: 550 }));
+    },
     async onData(stream, { envelope }, done) {
       mock.received.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
       done();
@@ -36,7 +43,7 @@ export async function startMailMock() {
   return Object.assign(mock, { settings, close: () => server.close() });
 }
 
-/** A token that starts with `dead` is refused as unregistered. */
+/** A token that starts with `dead` is refused as unregistered. One of Apple's that starts with `5a` is the sandbox's. */
 export async function startPushMocks(folder: string) {
   const tls = await generate([{ name: 'commonName', value: '127.0.0.1' }], {
     algorithm: 'sha256',
@@ -44,13 +51,18 @@ export async function startPushMocks(folder: string) {
   });
   const mock = { certificate: tls.cert, fcmFailures: 0, apple: [], google: [] };
 
-  const apns = createSecureServer({ key: tls.private, cert: tls.cert }, async (request, reply) => {
-    const token = request.url.replace('/3/device/', '');
-    const body = await json(request);
-    if (token.startsWith('dead')) return reply.writeHead(410).end('{"reason":"Unregistered","timestamp":1}');
-    mock.apple.push({ token, headers: request.headers, body });
-    reply.end();
-  });
+  const [apns, sandbox] = [false, true].map((isSandbox) =>
+    createSecureServer({ key: tls.private, cert: tls.cert }, async (request, reply) => {
+      const token = request.url.replace('/3/device/', '');
+      const body = await json(request);
+      if (token.startsWith('dead'))
+        return reply.writeHead(410).end('{"reason":"Unregistered","timestamp":1}');
+      if (token.startsWith('bad') || token.startsWith('5a') !== isSandbox)
+        return reply.writeHead(400).end('{"reason":"BadDeviceToken"}');
+      mock.apple.push({ token, headers: request.headers, body });
+      reply.end();
+    }),
+  );
 
   const fcm = createServer(async (request, reply) => {
     const body = await text(request);
@@ -74,7 +86,7 @@ export async function startPushMocks(folder: string) {
   });
 
   const settings = {
-    APNS_URL: `https://${await listening(apns)}`,
+    APNS_URL: `https://${await listening(apns)},https://${await listening(sandbox)}`,
     APNS_KEY_FILE: join(folder, 'apns.p8'),
     APNS_KEY_ID: 'KEY',
     APNS_TEAM_ID: 'TEAM',
@@ -95,5 +107,8 @@ export async function startPushMocks(folder: string) {
       token_uri: `${settings.FCM_URL}/token`,
     }),
   );
-  return Object.assign(mock, { settings, close: () => [apns, fcm].forEach((server) => server.close()) });
+  return Object.assign(mock, {
+    settings,
+    close: () => [apns, sandbox, fcm].forEach((server) => server.close()),
+  });
 }

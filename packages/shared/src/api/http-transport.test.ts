@@ -107,3 +107,17 @@ test('a file times out after 20 s without progress, however long it has been mov
   await vi.advanceTimersByTimeAsync(1);
   expect(await outcome).toBe('NetworkError');
 });
+
+test("a photo that the phone's socket took at once is given the time to cross a link of 80 kbit/s", async () => {
+  vi.useFakeTimers();
+  let sending;
+  const adapter = (config) =>
+    new Promise((_, reject) => (sending = config).signal.addEventListener('abort', reject));
+  const outcome = upload(createHttpApi({ baseUrl: '', adapter })).catch((error) => error.name);
+  await vi.advanceTimersByTimeAsync(0);
+  sending.onUploadProgress({ progress: 1, upload: true, loaded: 500_000 });
+  await vi.advanceTimersByTimeAsync(50_000 + 19_999);
+  expect(sending.signal.aborted).toBe(false);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(await outcome).toBe('NetworkError');
+});

@@ -7,6 +7,10 @@ import type { FileReply, LoadgateApi } from './routes';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
+// A phone reports bytes as sent once its socket has taken them, which can be a whole photo ahead of the link.
+const SOCKET_BUFFER_BYTES = 1_000_000;
+const SLOWEST_BYTES_PER_MS = 10;
+
 export interface HttpOptions {
   baseUrl: string;
   /** For the messages of errors that arise before the server knows who is asking. */
@@ -89,10 +93,11 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
     let timer = setTimeout(abort, timeoutMs);
     const moved =
       (isFile: boolean) =>
-      ({ progress }: AxiosProgressEvent) => {
+      ({ progress, upload, loaded }: AxiosProgressEvent) => {
         if (controller.signal.aborted) return;
         clearTimeout(timer);
-        timer = setTimeout(abort, timeoutMs);
+        const buffered = isFile && upload ? Math.min(loaded, SOCKET_BUFFER_BYTES) : 0;
+        timer = setTimeout(abort, timeoutMs + buffered / SLOWEST_BYTES_PER_MS);
         if (isFile && progress !== undefined) onProgress?.(progress);
       };
     if (signal?.aborted) abort();

@@ -21,15 +21,23 @@ export const daysBetween = (from: string, to: string) => dayjs.utc(to).diff(dayj
 /** A licence, document or due date holds through its last day. */
 export const isPast = (lastDay: string, today: string) => lastDay < today;
 
-// Building a formatter costs far more than using one.
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+// Building a formatter costs far more than using one, and lists format a date a row.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** An old tablet throws on a zone newer than its system, such as Europe/Kyiv. It stands at the branch, so its own zone serves. */
+export function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = locale + JSON.stringify(options);
+  let format = dateFormats.get(key);
+  if (!format) {
+    const timeZone = options.timeZone && isTimeZone(options.timeZone) ? options.timeZone : undefined;
+    dateFormats.set(key, (format = new Intl.DateTimeFormat(locale, { ...options, timeZone })));
+  }
+  return format;
+}
 
 /** The calendar date of an instant in a time zone. */
 export function dayIn(timeZone: string, instant: Date | string | number): string {
-  const format =
-    dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  dayFormats.set(timeZone, format);
+  const format = dateFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   const [month, day, year = ''] = format.format(new Date(instant)).split('/');
   return `${year.padStart(4, '0')}-${month}-${day}`;
 }

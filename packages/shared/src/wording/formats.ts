@@ -1,17 +1,17 @@
+import { dateFormat } from '../rules/calendar';
+import { latinDigits } from '../rules/numbers';
+
 /** Latin digits in every language, as plates and gauges have them. */
 const LOCALES: Record<string, string> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
 const localeOf = (language: string) => LOCALES[language] ?? language;
+/** On iOS, Hermes ignores the numbering system that a locale asks for. */
+const inLatin = (text: string) => latinDigits(text).replace('٫', '.').replaceAll('٬', ',');
 
-// Building a formatter costs far more than using one, and lists format a date a row.
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+// Building a formatter costs far more than using one.
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-function formatDate(date: Date, language: string, options: Intl.DateTimeFormatOptions): string {
-  const key = language + JSON.stringify(options);
-  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(localeOf(language), options);
-  dateFormats.set(key, format);
-  return format.format(date);
-}
+const formatDate = (date: Date, language: string, options: Intl.DateTimeFormatOptions) =>
+  inLatin(dateFormat(localeOf(language), options).format(date));
 
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
@@ -40,5 +40,5 @@ export function formatNumber(value: number, language: string, maxDecimals = 10):
     numberFormats.get(key) ??
     new Intl.NumberFormat(localeOf(language), { maximumFractionDigits: maxDecimals });
   numberFormats.set(key, format);
-  return format.format(value);
+  return inLatin(format.format(value));
 }

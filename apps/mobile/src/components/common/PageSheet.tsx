@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer } from '../../device/ModalLayer';
 import { makeStyles, radius, shadow, space, useBreakpoint } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -58,15 +58,8 @@ function OpenSheet({
     ? [styles.rising, { paddingBottom: insets.bottom }]
     : [styles.centred, wide && styles.wide];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={close}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
+    <ModalLayer label={title} onClose={close}>
+      <View style={styles.scrim}>
         <Portal.Host>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <View style={[phone ? styles.bottom : styles.middle, { marginTop: insets.top }]}>
@@ -96,8 +89,8 @@ function OpenSheet({
           </KeyboardAvoidingView>
         </Portal.Host>
         <OverlayHost />
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

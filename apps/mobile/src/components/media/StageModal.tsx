@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalLayer } from '../../device/ModalLayer';
 import { space } from '../../theme';
 import { mediaColors } from '../../theme/media-colors';
 import { IconButton, OverlayHost, Row, Text } from '../common';
@@ -23,16 +23,9 @@ export function StageModal({ title, onClose, actions, children, testID }: StageM
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.stage}>
+      <View style={styles.stage}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View
             testID={testID}
@@ -66,8 +59,8 @@ export function StageModal({ title, onClose, actions, children, testID }: StageM
           </View>
         </KeyboardAvoidingView>
         <OverlayHost />
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

@@ -5,10 +5,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalLayer } from '../../device/ModalLayer';
 import { contentWidth, makeStyles, radius, space } from '../../theme';
 import { Icon, IconButton, OverlayHost, Row, Text } from '../common';
 
@@ -30,58 +30,49 @@ export function SheetDrawer({ onClose, footer, children }: SheetDrawerProps) {
   const insets = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - contentWidth.form) / 2);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('sheets.one')}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          snapPoints={SNAP_POINTS}
-          topInset={insets.top + GAP_ABOVE}
-          enableDynamicSizing={false}
-          enablePanDownToClose
-          animationConfigs={RISE}
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={null}
-          handleComponent={null}
-          style={{ marginHorizontal: margin }}
-        >
-          <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
-            <View style={styles.grip} />
-            <Row style={styles.bar}>
-              <Icon name="information-outline" size={20} color="primary" />
-              <Text variant="label" color="primary" style={styles.fill}>
-                {t('sheets.one')}
-              </Text>
-              <IconButton
-                icon="close"
-                size="control"
-                label={t('ui.close')}
-                onPress={onClose}
-                testID="sheet-panel-close"
-              />
+    <ModalLayer label={t('sheets.one')} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={SNAP_POINTS}
+        topInset={insets.top + GAP_ABOVE}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        animationConfigs={RISE}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={null}
+        style={{ marginHorizontal: margin }}
+      >
+        <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
+          <View style={styles.grip} />
+          <Row style={styles.bar}>
+            <Icon name="information-outline" size={20} color="primary" />
+            <Text variant="label" color="primary" style={styles.fill}>
+              {t('sheets.one')}
+            </Text>
+            <IconButton
+              icon="close"
+              size="control"
+              label={t('ui.close')}
+              onPress={onClose}
+              testID="sheet-panel-close"
+            />
+          </Row>
+          <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
+            {children}
+          </BottomSheetScrollView>
+          {!!footer && (
+            <Row gap="md" style={styles.footer}>
+              {footer}
             </Row>
-            <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
-              {children}
-            </BottomSheetScrollView>
-            {!!footer && (
-              <Row gap="md" style={styles.footer}>
-                {footer}
-              </Row>
-            )}
-          </View>
-        </BottomSheet>
-        <OverlayHost />
-      </GestureHandlerRootView>
-    </Modal>
+          )}
+        </View>
+      </BottomSheet>
+      <OverlayHost />
+    </ModalLayer>
   );
 }
 

@@ -2,16 +2,17 @@ import apn from '@parse/node-apn';
 import type { PushSender } from './push-sender';
 
 const KEEP_SECONDS = 24 * 3600;
-const DEAD_TOKEN_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];
+const DEAD_TOKEN_REASONS = ['Unregistered', 'ExpiredToken'];
+/** The token, or the key, is not for this one of Apple's environments. */
+const ELSEWHERE_REASONS = ['BadDeviceToken', 'BadEnvironmentKeyInToken'];
 
-export function apnsSender(token: apn.ProviderToken, bundleId: string, { hostname, port }: URL): PushSender {
+/** A token does not say whether a store build or a development build made it, so each environment is tried in turn. */
+export function apnsSender(token: apn.ProviderToken, bundleId: string, environments: URL[]): PushSender {
   // The job queue does the retrying.
-  const provider = new apn.Provider({
-    token,
-    address: hostname,
-    port: Number(port || 443),
-    connectionRetryLimit: 1,
-  });
+  const providers = environments.map(
+    ({ hostname, port }) =>
+      new apn.Provider({ token, address: hostname, port: Number(port || 443), connectionRetryLimit: 1 }),
+  );
   return {
     async send(deviceToken, { id, title, body, inspectionId }) {
       // The token becomes part of the request's path.
@@ -26,11 +27,15 @@ export function apnsSender(token: apn.ProviderToken, bundleId: string, { hostnam
         // expo-notifications gives the app what stands under `body`.
         payload: { body: { inspectionId } },
       });
-      const [failure] = (await provider.send(notification, deviceToken)).failed;
-      if (!failure) return 'sent';
-      if (DEAD_TOKEN_REASONS.includes(failure.response?.reason ?? '')) return 'deadToken';
-      throw new Error(`APNs: ${failure.response?.reason ?? failure.error?.message}`);
+      for (const provider of providers) {
+        const [failure] = (await provider.send(notification, deviceToken)).failed;
+        if (!failure) return 'sent';
+        const reason = failure.response?.reason ?? failure.error?.message ?? '';
+        if (DEAD_TOKEN_REASONS.includes(reason)) break;
+        if (!ELSEWHERE_REASONS.includes(reason)) throw new Error(`APNs: ${reason}`);
+      }
+      return 'deadToken';
     },
-    close: () => provider.shutdown(),
+    close: async () => void (await Promise.all(providers.map((provider) => provider.shutdown()))),
   };
 }

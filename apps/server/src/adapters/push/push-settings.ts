@@ -16,6 +16,12 @@ const fileHolding = <Content extends z.ZodType>(
     }
   });
 
+const listOf = (item: z.ZodURL) =>
+  z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(item));
+
 const privateKey = z.string().includes('PRIVATE KEY');
 const serviceAccountSchema = z.object({
   project_id: z.string(),
@@ -32,7 +38,10 @@ export const pushSettingsSchema = z
     APNS_KEY_ID: z.string().default(''),
     APNS_TEAM_ID: z.string().default(''),
     APNS_BUNDLE_ID: z.string().default(''),
-    APNS_URL: z.url({ protocol: /^https$/ }).default('https://api.push.apple.com'),
+    APNS_URL: listOf(z.url({ protocol: /^https$/ })).default([
+      'https://api.push.apple.com',
+      'https://api.sandbox.push.apple.com',
+    ]),
     FCM_SERVICE_ACCOUNT_FILE: fileHolding(
       "a service account's JSON key",
       serviceAccountSchema,
@@ -60,7 +69,7 @@ export async function openPushSenders(settings: z.output<typeof pushSettingsSche
       ios: (await import('./apns')).apnsSender(
         { key, keyId, teamId },
         settings.APNS_BUNDLE_ID,
-        new URL(settings.APNS_URL),
+        settings.APNS_URL.map((address) => new URL(address)),
       ),
     }),
     ...(account && { android: (await import('./fcm')).fcmSender(account, settings.FCM_URL) }),

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import { readerFor } from '@loadgate/shared';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Mailer } from '../../adapters/mailer';
 import type { PushSenders } from '../../adapters/push/push-sender';
 import type { Resources } from '../../context';
@@ -20,6 +22,20 @@ async function readAlert(db: Db, alertId: string) {
   return found(row);
 }
 
+async function readNotice(db: Db, alertId: string) {
+  const { alert, defaultLanguage } = await readAlert(db, alertId);
+  return { alert, defaultLanguage, report: found(await loadReport(db, alert.inspectionId)) };
+}
+
+/** The jobs of one alert's recipients run together, and share one reading of its report. */
+const notices = new LRUCache<string, Awaited<ReturnType<typeof readNotice>>, Db>({
+  max: 100,
+  ttl: 2000,
+  // An evicted reading still has jobs waiting for it.
+  ignoreFetchAbort: true,
+  fetchMethod: (alertId, _stale, { context }) => readNotice(context, alertId),
+});
+
 const devicesHearingOf = (db: Db, alert: Owned, only?: SQL) =>
   db
     .select({ token: devices.token, platform: devices.platform, language: users.language })
@@ -34,33 +50,36 @@ export async function recipientsOf(db: Db, alertId: string) {
 }
 
 export async function mailAlert(
-  resources: Resources,
+  { db, log }: Resources,
   mailer: Mailer,
   alertId: string,
   to: string,
 ): Promise<void> {
-  const { alert, defaultLanguage } = await readAlert(resources.db, alertId);
-  const report = found(await loadReport(resources.db, alert.inspectionId));
-  await mailer.send({ to, ...mailText(alert.kind, report, readerFor(defaultLanguage), mailer.publicUrl) });
+  const { alert, defaultLanguage, report } = await notices.forceFetch(alertId, { context: db });
+  const id = createHash('sha256')
+    .update(alertId + to)
+    .digest('hex')
+    .slice(0, 32);
+  const text = mailText(alert.kind, report, readerFor(defaultLanguage), mailer.publicUrl);
+  if ((await mailer.send({ id, to, ...text })) === 'noSuchAddress')
+    log.warn({ alertId, carrierId: alert.carrierId }, "a carrier's alert address does not exist");
 }
 
 export async function pushAlert(
-  resources: Resources,
+  { db }: Resources,
   senders: PushSenders,
   alertId: string,
   token: string,
 ): Promise<void> {
-  const { db } = resources;
-  const { alert, defaultLanguage } = await readAlert(db, alertId);
+  const { alert, defaultLanguage, report } = await notices.forceFetch(alertId, { context: db });
   // Asked again at each attempt: since the last, its user may have signed out or lost the branch.
   const [device] = await devicesHearingOf(db, alert, eq(devices.token, token));
   if (!device) return;
-  const { inspectionId } = alert;
-  const text = pushText(
-    alert.kind,
-    found(await loadReport(resources.db, inspectionId)),
-    readerFor(device.language, defaultLanguage),
-  );
-  const outcome = await senders[device.platform]?.send(token, { id: alertId, inspectionId, ...text });
+  const text = pushText(alert.kind, report, readerFor(device.language, defaultLanguage));
+  const outcome = await senders[device.platform]?.send(token, {
+    id: alertId,
+    inspectionId: report.id,
+    ...text,
+  });
   if (outcome === 'deadToken') await db.delete(devices).where(eq(devices.token, token));
 }
