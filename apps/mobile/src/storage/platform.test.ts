@@ -122,10 +122,12 @@ test('a photo goes up from disk as multipart, in order, and tokens stay in the k
   // The native layer sets it, with the boundary; Android refuses a form under any other type.
   expect(uploads[0].contentType).toBeUndefined();
   expect(uploads[0].parts).toMatchObject([
-    { fieldName: 'id' },
     { fieldName: 'inspectionId' },
-    { fieldName: 'original', uri: expect.stringContaining(Paths.document.uri), type: 'image/png' },
-    { fieldName: 'annotated' },
+    { fieldName: 'ids' },
+    { fieldName: 'original0', uri: expect.stringContaining(Paths.document.uri), type: 'image/png' },
+    { fieldName: 'annotated0' },
+    { fieldName: 'original1' },
+    { fieldName: 'original2' },
   ]);
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).not.toContain(await device.session.accessToken());

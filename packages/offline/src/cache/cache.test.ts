@@ -211,15 +211,15 @@ test('a draft keeps the sheet revision that it began with, files included', asyn
 
 test('sheet files wait behind uploads', async () => {
   const { tablet, server, fleet, readiness } = await siteWithSheet();
-  const release = server.delay(routes.inspections.uploadPhoto);
+  const release = server.delay(routes.inspections.uploadPhotos);
   await submitInspection(tablet.device, fleet);
   await tablet.device.sync();
-  await vi.waitFor(() => expect(server.callsTo(routes.inspections.uploadPhoto)).toHaveLength(1));
+  await vi.waitFor(() => expect(server.callsTo(routes.inspections.uploadPhotos)).toHaveLength(1));
   release();
   await tablet.settle();
   const order = server.calls
     .map(({ route }) => route.path)
-    .filter((path) => ['/photos', '/media/*'].includes(path));
-  expect(order).toEqual(['/photos', '/photos', '/media/*', '/media/*']);
+    .filter((path) => ['/photos/batch', '/media/*'].includes(path));
+  expect(order).toEqual(['/photos/batch', '/media/*', '/media/*']);
   expect(readiness().ready).toBe(1);
 });

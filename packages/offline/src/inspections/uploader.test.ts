@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { DAY_MS } from '../accounts/clock';
 import { createTestTablet, fillDraft, openTestSite, submitInspection } from '../testing';
 
-const { submit, uploadPhoto } = routes.inspections;
+const { submit, uploadPhoto, uploadPhotos } = routes.inspections;
 const queueOf = (tablet) => tablet.device.queue.store.getState();
 const stateOf = (tablet, id) => queueOf(tablet).mine.find((item) => item.id === id).state;
 
@@ -22,10 +22,10 @@ test('all records go first, oldest first, then their files, even if the clock wa
 
   server.calls.length = 0;
   await tablet.setOnline(true);
-  const sent = server.calls.filter(({ route }) => route === submit || route === uploadPhoto);
-  expect(sent.map(({ request }) => request.body?.id ?? `file of ${request.fields.inspectionId}`)).toEqual([
+  const sent = server.calls.filter(({ route }) => [submit, uploadPhoto, uploadPhotos].includes(route));
+  expect(sent.map(({ request }) => request.body?.id ?? `files of ${request.fields.inspectionId}`)).toEqual([
     ...ids,
-    ...ids.flatMap((id) => Array(3).fill(`file of ${id}`)),
+    ...ids.map((id) => `files of ${id}`),
   ]);
   expect(queueOf(tablet).pending).toBe(0);
 });
@@ -47,9 +47,9 @@ test('Q2: Submit tapped twice and a lost reply give one inspection and one alert
 
 test('Q3: a refusal overtakes a slow photo, and both sync unaided after a restart mid-upload', async () => {
   const { tablet, fleet, server } = await openTestSite();
-  const release = server.delay(uploadPhoto);
+  const release = server.delay(uploadPhotos);
   const first = await submitInspection(tablet.device, fleet);
-  await vi.waitFor(() => expect(server.callsTo(uploadPhoto)).toHaveLength(1));
+  await vi.waitFor(() => expect(server.callsTo(uploadPhotos)).toHaveLength(1));
   const second = await submitInspection(tablet.device, fleet, { nok: 'tyres' });
   await vi.waitFor(() => expect(server.state.alerts.size).toBe(1));
   expect(server.state.files.size).toBe(0);
@@ -95,10 +95,12 @@ test('Q5: when photo 3 of 5 fails the alert is out, and only that file is sent a
   const { tablet, fleet, server, api } = await openTestSite();
   const id = await fillDraft(tablet.device, fleet, { nok: 'tyres', photos: 5 });
   const third = tablet.device.drafts.get(id).media[2].id;
-  server.fail(new NetworkError(), { route: uploadPhoto, when: ({ fields }) => fields.id === third });
+  server.fail(new NetworkError(), { when: ({ fields }) => [fields?.id, fields?.ids].join().includes(third) });
   await tablet.device.outbox.submit(id);
   await tablet.runTimers(60_000);
   expect(server.state.alerts.size).toBe(1);
+  // One batch, then the six others singly, and five attempts for the one at fault.
+  expect([server.callsTo(uploadPhotos).length, server.callsTo(uploadPhoto).length]).toEqual([1, 6 + 5]);
   expect((await api.reports.get({ params: { id } })).missingMedia).toEqual([third]);
   expect(queueOf(tablet)).toMatchObject({
     pending: 1,
@@ -126,11 +128,11 @@ test('Q6: time offline uses no attempt, and sync runs when the API answers, with
   expect(stateOf(tablet, id)).toBe('synced');
 });
 
-test.each([submit, uploadPhoto])('a reply to $path that echoes another id is no receipt', async (route) => {
+test.each(['/inspections', '/photos'])('a reply to %s that echoes another id is no receipt', async (path) => {
   const { server, fleet, user } = await openTestSite();
   const tablet = createTestTablet(async (...call) => {
     const reply = await server.transport(...call);
-    return call[0] === route ? { ...reply, id: user.id } : reply;
+    return call[0].path.startsWith(path) ? { ...reply, id: user.id, ids: [user.id] } : reply;
   });
   await tablet.open();
   await tablet.signIn(user);
@@ -181,7 +183,7 @@ test('a full disk stops no upload, even when the tokens need renewing', async ()
   server.expireAccessTokens();
   await tablet.setOnline(true);
   expect(stateOf(tablet, id)).toBe('synced');
-  expect(server.callsTo(uploadPhoto)).toHaveLength(3);
+  expect([server.callsTo(uploadPhotos).length, server.state.files.size]).toEqual([1, 3]);
 });
 
 test('killed at any write of Submit or of the upload, the inspection arrives exactly once', async () => {

@@ -1,32 +1,26 @@
-import { ApiError, effectiveTime, isWorse, NetworkError } from '@loadgate/shared';
+import { ApiError, effectiveTime, firstPhotoBatch, NetworkError } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Connection } from '../accounts/connection';
 import type { Settings } from '../accounts/settings';
 import { oneAtATime, type Context } from '../tasks';
+import { createDeliveries, type Deliver, type Task } from './deliveries';
 import { runLane, type Lane, type Transfer } from './lane';
-import { isIntact, type Outbox } from './outbox';
+import type { Outbox } from './outbox';
 import { LostFileError, rejectionOf } from './rejection';
-import { isPending, oldestFirst, type OutboxEntry, type StoredInspection } from './stored-inspection';
+import { isPending, oldestFirst, type OutboxEntry } from './stored-inspection';
 
 export const MAX_ATTEMPTS = 5;
 const FIRST_BACKOFF_MS = 2000;
 const RECORDS_AT_ONCE = 6;
 /** A browser opens six connections to a server, and a new refusal must find one free. */
-const FILES_AT_ONCE = 4;
+const UPLOADS_AT_ONCE = 4;
 
 /** How a record or file has fared in this round. A restart begins a new one, so this is never stored. */
 export interface Trial {
   failures: number;
   resting: boolean;
   cause: 'network' | 'server' | 'storage';
-}
-
-/** `id` is the inspection's for its record, and otherwise a file's. */
-interface Task {
-  id: string;
-  entry: OutboxEntry;
-  sender: Account;
 }
 
 interface Parts {
@@ -40,11 +34,12 @@ export type Uploader = ReturnType<typeof createUploader>;
 
 /** Records and files go in separate lanes, so a new refusal never waits behind a slow photo. */
 export function createUploader(context: Context, { settings, accounts, connection, outbox }: Parts) {
-  const { background, files, tabs } = context;
+  const { background, tabs } = context;
   const { entries } = outbox;
   const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
-  /** The fraction sent of each file under way. It changes often, so only its own bar watches it. */
-  const progress = createStore<Record<string, number>>(() => ({}));
+  const { progress, sendRecord, sendFiles } = createDeliveries(context, { settings, accounts, outbox });
+  /** Inspections whose files failed as a batch. That uses no attempt: each file then has its own five. */
+  const sentSingly = new Set<string>();
 
   const trialOf = (id: string) => store.getState().trials.get(id);
   function setTrial(id: string, trial: Trial | undefined) {
@@ -55,12 +50,12 @@ export function createUploader(context: Context, { settings, accounts, connectio
     store.setState({ trials });
   }
 
-  function setSending(id: string, isSending: boolean) {
+  function setSending(ids: string[], isSending: boolean) {
     const sending = new Set(store.getState().sending);
-    if (isSending) sending.add(id);
-    else sending.delete(id);
+    for (const id of ids)
+      if (isSending) sending.add(id);
+      else sending.delete(id);
     store.setState({ sending });
-    progress.setState(({ [id]: _ended, ...others }) => others, true);
   }
 
   function senderOf({ sentBy, authorId }: OutboxEntry): Account | undefined {
@@ -70,57 +65,16 @@ export function createUploader(context: Context, { settings, accounts, connectio
   function nextTask(unsentIds: (entry: OutboxEntry) => string[]): Task | undefined {
     const { sending } = store.getState();
     for (const entry of entries.all().filter(isPending).sort(oldestFirst)) {
-      const id = unsentIds(entry).find(
+      const ids = unsentIds(entry).filter(
         (unsent) => !sending.has(unsent) && !entry.rejections[unsent] && !trialOf(unsent)?.resting,
       );
-      const sender = id && senderOf(entry);
-      if (sender && connection.isReachable(sender.serverAddress)) return { id, entry, sender };
+      const sender = ids.length > 0 && senderOf(entry);
+      if (sender && connection.isReachable(sender.serverAddress)) return { ids, entry, sender };
     }
     return undefined;
   }
 
-  const withMissing = (entry: OutboxEntry, missing: string[]): OutboxEntry => ({
-    ...entry,
-    missing,
-    syncedAt: missing.length === 0 ? settings.now() : null,
-  });
-
-  async function sendRecord({ id, sender }: Task, { submission, authorId, media }: StoredInspection) {
-    const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
-    const receipt = await accounts.apiOf(sender).inspections.submit({ body });
-    if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
-    const missing = media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
-    await entries.change(id, (entry) => ({
-      ...withMissing(entry, missing),
-      receivedAt: entry.receivedAt ?? settings.now(),
-      result: isWorse(receipt.result, entry.result) ? receipt.result : entry.result,
-    }));
-  }
-
-  async function sendFile({ id, entry, sender }: Task, { media }: StoredInspection) {
-    const file = media.find((candidate) => candidate.id === id);
-    if (!file || !(await isIntact(files, file))) throw new LostFileError();
-    const receipt = await accounts.apiOf(sender).inspections.uploadPhoto({
-      fields: { id, inspectionId: entry.id },
-      files: {
-        original: await files.forUpload(file.original.path),
-        annotated: file.annotated ? await files.forUpload(file.annotated.path) : undefined,
-      },
-      onProgress: (fraction) => progress.setState({ [id]: fraction }),
-    });
-    if (receipt.id !== id) throw new NetworkError('The receipt is for another file');
-    await entries.change(entry.id, (now) =>
-      now.missing
-        ? withMissing(
-            now,
-            now.missing.filter((other) => other !== id),
-          )
-        : now,
-    );
-  }
-
-  async function noteFailure({ id, entry, sender }: Task, error: unknown) {
-    background.note(error);
+  async function noteFailure(id: string, { entry, sender }: Task, error: unknown) {
     // The work is not at fault: it waits for its author, or for a manager.
     if (!accounts.stored.get(sender.id)?.signedIn) return;
     const rejection = rejectionOf(error);
@@ -147,27 +101,30 @@ export function createUploader(context: Context, { settings, accounts, connectio
     );
   }
 
-  async function attempt(task: Task, send: typeof sendRecord): Promise<boolean> {
-    setSending(task.id, true);
+  async function attempt(task: Task, deliver: Deliver): Promise<boolean> {
+    const { ids, entry } = task;
+    setSending(ids, true);
     try {
-      const inspection = await outbox.read(task.entry.id);
+      const inspection = await outbox.read(entry.id);
       if (!inspection) throw new LostFileError();
-      await send(task, inspection);
-      setTrial(task.id, undefined);
+      await deliver(task, inspection);
+      for (const id of ids) setTrial(id, undefined);
       return true;
     } catch (error) {
-      await background.attempt(noteFailure(task, error));
+      background.note(error);
+      if (ids.length > 1) sentSingly.add(entry.id);
+      else for (const id of ids) await background.attempt(noteFailure(id, task, error));
       return false;
     } finally {
-      setSending(task.id, false);
+      setSending(ids, false);
     }
   }
 
   /** What has failed goes alone, so that it never loses a second attempt to a crowded link. */
-  const transferOf = (task: Task, send: typeof sendRecord, size: number): Transfer => ({
+  const transferOf = (task: Task, deliver: Deliver, size: number): Transfer => ({
     size,
-    alone: trialOf(task.id) !== undefined,
-    send: () => attempt(task, send),
+    alone: task.ids.some(trialOf),
+    send: () => attempt(task, deliver),
   });
 
   function nextRecord(): Transfer | undefined {
@@ -179,9 +136,14 @@ export function createUploader(context: Context, { settings, accounts, connectio
     return effectiveTime(made, new Date(settings.now())) === made ? transfer : { ...transfer, alone: true };
   }
 
-  function nextFile(): Transfer | undefined {
+  function nextFiles(): Transfer | undefined {
     const task = nextTask(({ missing }) => missing ?? []);
-    return task && transferOf(task, sendFile, task.entry.files.find(({ id }) => id === task.id)?.size ?? 0);
+    if (!task) return undefined;
+    const { ids, entry } = task;
+    const waiting = ids.map((id) => ({ id, size: entry.files.find((file) => file.id === id)?.size ?? 0 }));
+    const batch = sentSingly.has(entry.id) ? waiting.slice(0, 1) : firstPhotoBatch(waiting);
+    const bytes = batch.reduce((sum, { size }) => sum + size, 0);
+    return transferOf({ ...task, ids: batch.map(({ id }) => id) }, sendFiles, bytes);
   }
 
   /** Only one tab at a time works in a lane. */
@@ -195,7 +157,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
   /** Resolves once nothing can be sent for now. */
   const drain = oneAtATime(async () => {
     await sendRecords();
-    if (nextFile()) await run('file', FILES_AT_ONCE, () => sendRecords().then(nextFile));
+    if (nextFiles()) await run('file', UPLOADS_AT_ONCE, () => sendRecords().then(nextFiles));
   });
 
   function wake() {

@@ -20,8 +20,12 @@ export function createMemoryServer() {
   const holds = new Map<object, Promise<void>>();
 
   function strike(route, request, after: boolean) {
+    // What stops one photo stops a batch of them.
+    const struck =
+      route === routes.inspections.uploadPhotos ? [route, routes.inspections.uploadPhoto] : [route];
     const fault = faults.find(
-      (f) => f.times > 0 && f.after === after && (f.route ?? route) === route && (f.when?.(request) ?? true),
+      (f) =>
+        f.times > 0 && f.after === after && struck.includes(f.route ?? route) && (f.when?.(request) ?? true),
     );
     if (!fault) return;
     fault.times--;
