@@ -47,6 +47,20 @@ describe('field cases', () => {
     expect((await api.carriers.get({ params: { id: vehicle.carrierId } })).name).toBe('München');
   });
 
+  it('asks which spelling is right where a code page reads two ways', async () => {
+    const file = iconv.encode('Name\nAcme Two\nDvořák\n', 'windows-1250');
+    const asked = await commit('carriers', file);
+    expect(asked.questions).toMatchObject([{ id: 'encoding', answer: null }]);
+    expect(asked.problems).toMatchObject([{ row: 3, message: expect.stringContaining('letters') }]);
+    const encoding = asked.questions[0].choices.find(({ label }) => label === 'Dvořák').value;
+    expect(tally(await commit('carriers', file, { answers: { encoding } }))).toEqual([1, 0, 1, 0]);
+    expect((await stored('carriers')).map(({ name }) => name)).toContain('Dvořák');
+
+    const french = iconv.encode('Name\nHélène\n', 'windows-1252');
+    expect(tally(await commit('carriers', french, { answers: { encoding: 'skip' } }))).toEqual([0, 0, 0, 1]);
+    expect((await commit('carriers', french)).changes).toMatchObject([{ name: 'Hélène' }]);
+  });
+
   it('M2: an ambiguous date is asked, an impossible one refused, and zeros are kept', async () => {
     const file =
       'Name,Licence no,Licence expiry,Carrier\nAnn Lee,001230,03/04/2027,Acme Haulage\nBo Ray,77,31/02/2027,Acme Haulage\n';

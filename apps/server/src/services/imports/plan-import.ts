@@ -50,6 +50,8 @@ export async function planImport(
 ) {
   const { kind, branches } = directory;
   const interview = new Interview(t, options.answers, options.dateOrder);
+  const { choices: spellings = [], settled = true } = table.spelling ?? {};
+  if (spellings.length > 1) interview.ask('encoding', spellings, () => t('imports.question.encoding'));
   const fields = importFields(directory, interview);
   const mapping = headingMatcher(fields).guess(
     table.columns,
@@ -76,6 +78,8 @@ export async function planImport(
 
   function planRow(row: TableRow): RowFault[] {
     if (!hasKeyColumn) return [{ field: keyField, message: () => t('imports.problem.noKeyColumn') }];
+    if (!settled && /\P{ASCII}/u.test(row.cells.join('')))
+      return [{ field: '', message: () => t('imports.problem.encoding') }];
     const { values: read, faults } = readRow(row);
     const { record: before, fault, warning } = match(read, row.number);
     // A carrier or a depot may really be called Total, so for those only the last row is suspect.

@@ -50,6 +50,7 @@ export async function readAndPlan(db: Db, request: ImportRequest, progress: Impo
   const mapped = new Set(Object.values(options.mapping ?? {}));
   const table = await readTable(bytes, {
     ...options,
+    encoding: options.answers?.encoding,
     isHeading: (text) => mapped.has(text) || isHeading(text),
   });
   return { table, plan: await planWith(directory, table, request, progress) };

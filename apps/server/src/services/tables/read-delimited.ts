@@ -4,14 +4,7 @@ import Papa from 'papaparse';
 import { decodeText } from './decode-text';
 import { findHeader } from './find-header';
 import { unguardFormulas } from './formula-guard';
-import {
-  cleanText,
-  HEADER_SEARCH_ROWS,
-  type IsHeading,
-  MAX_COLUMNS,
-  RowCollector,
-  type TableRow,
-} from './table';
+import { cleanText, HEADER_SEARCH_ROWS, type IsHeading, MAX_COLUMNS, RowCollector } from './table';
 import { TableError } from './table-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -50,11 +43,14 @@ async function* slicesOf(text: string) {
   }
 }
 
-export async function readDelimited(bytes: Buffer, isHeading: IsHeading): Promise<TableRow[]> {
-  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
+export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encoding: string | undefined) {
+  const { text: decoded, spelling } = decodeText(bytes, encoding);
+  const text = decoded.replace(/\r\n?/g, '\n');
   // eslint-disable-next-line no-control-regex -- no table starts with these
   if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
     throw new TableError('tableUnknownFormat');
+  // Two exports pasted together, UTF-8 cut short, or a code page of several bytes a letter.
+  if (spelling?.choices.length === 0) throw new TableError('tableEncoding');
 
   const collector = new RowCollector();
   const slices = Readable.from(slicesOf(text));
@@ -73,5 +69,5 @@ export async function readDelimited(bytes: Buffer, isHeading: IsHeading): Promis
       error,
     });
   }).finally(() => slices.destroy());
-  return collector.rows;
+  return { rows: collector.rows, spelling, sheets: [], sheet: null };
 }

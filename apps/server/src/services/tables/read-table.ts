@@ -14,10 +14,15 @@ export interface ReadOptions {
   isHeading: IsHeading;
   sheet?: string;
   headerRow?: number;
+  /** One of the table's `spelling.choices`. */
+  encoding?: string;
 }
 
 /** Reads CSV, TSV or XLSX, judged by content. Throws a `TableError` that says why a file cannot be read. */
-export async function readTable(bytes: Buffer, { isHeading, sheet, headerRow }: ReadOptions): Promise<Table> {
+export async function readTable(
+  bytes: Buffer,
+  { isHeading, sheet, headerRow, encoding }: ReadOptions,
+): Promise<Table> {
   if (bytes.length > LIMITS.fileBytes)
     throw new TableError('tableTooLarge', { limit: LIMITS.fileBytes / 2 ** 20 });
   const signature = bytes.toString('hex', 0, 4);
@@ -26,7 +31,7 @@ export async function readTable(bytes: Buffer, { isHeading, sheet, headerRow }: 
   const content =
     format === 'xlsx'
       ? await readWorkbook(bytes, isHeading, sheet)
-      : { rows: await readDelimited(bytes, isHeading), sheets: [], sheet: null };
+      : await readDelimited(bytes, isHeading, encoding);
   if (content.rows.length === 0) throw new TableError('tableEmpty');
 
   const headerIndex = headerRow

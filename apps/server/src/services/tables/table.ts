@@ -1,4 +1,5 @@
 import { LIMITS, type TableFormat } from '@loadgate/shared';
+import type { Spelling } from './decode-text';
 import { TableError } from './table-error';
 
 /** Trimmed text, empty when blank. Only a workbook has numbers; its dates arrive as `YYYY-MM-DD`. */
@@ -27,6 +28,7 @@ export interface Table {
   /** The workbook's visible sheets, and the one that was read. */
   sheets: string[];
   sheet: string | null;
+  spelling?: Spelling;
 }
 
 export type IsHeading = (text: string) => boolean;

@@ -37,24 +37,50 @@ describe('delimited text', () => {
     iconv.encode(`Plate;Carrier\n${'AB-123-CD;Acme\n'.repeat(2000)}1;${name}\n`, encoding);
 
   it.each([
-    ...['Hélène', 'Système à côté', 'Niño', 'Dépôt Sète', '£5'].map((name) => [name, 'windows-1252']),
-    ['شركة النقل السريع', 'windows-1256'],
-    ['محمد', 'windows-1256'],
+    ...[
+      'Hélène',
+      'Noël',
+      'Château',
+      'à côté',
+      'É',
+      'Août',
+      'Niño',
+      'L’Œuf',
+      'N° 5',
+      '£5',
+      'm³',
+      '½',
+      '§ 4',
+      '•',
+    ].map((name) => [name, 'windows-1252']),
+    ...['شركة النقل السريع', 'محمد', 'أحمد', 'سعيد'].map((name) => [name, 'windows-1256']),
+    ['Wałęsa', 'windows-1250'],
+    ['Frères Société', 'macintosh'],
     ['Łódź', 'utf16le'],
+    ['محمد', 'utf16be'],
     ['Łódź', 'utf32'],
   ])('reads %s saved as %s, however late it comes', async (name, encoding) => {
-    expect(cellsOf(await read(endingWith(name, encoding))).at(-1)).toEqual(['1', name]);
+    const table = await read(endingWith(name, encoding));
+    expect(cellsOf(table).at(-1)).toEqual(['1', name]);
+    expect(table.spelling?.settled ?? true).toBe(true);
   });
 
   it.each([
-    ['Łukasz Żółć', 'windows-1250'],
-    ['Транспорт Иванов', 'windows-1251'],
-    ['Μεταφορές Αθήνα', 'windows-1253'],
-    ['Şahin Taşımacılık', 'windows-1254'],
-    ['Frères Société', 'macintosh'],
-    ['山田運送株式会社', 'shift_jis'],
-  ])('refuses %s saved as %s rather than change its letters', async (name, encoding) => {
-    expect(await codeOf(endingWith(name, encoding))).toBe('tableEncoding');
+    ['Gdańsk', 'windows-1250'],
+    ['Dvořák', 'windows-1250'],
+    ['Иванов', 'windows-1251'],
+    ['Αθήνα', 'windows-1253'],
+    ['Şahin', 'windows-1254'],
+    ['Château', 'macintosh'],
+  ])('offers %s, saved as %s, among its spellings, and reads the one chosen', async (name, saved) => {
+    const bytes = endingWith(name, saved);
+    const { choices } = (await read(bytes)).spelling;
+    const encoding = choices.find(({ label }) => label === name).value;
+    expect(cellsOf(await read(bytes, { encoding })).at(-1)).toEqual(['1', name]);
+  });
+
+  it('refuses a code page that gives no words', async () => {
+    expect(await codeOf(endingWith('山田運送株式会社', 'shift_jis'))).toBe('tableEncoding');
   });
 
   it('refuses UTF-8 with rows in a code page pasted below', async () => {
