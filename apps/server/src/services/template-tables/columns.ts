@@ -1,13 +1,13 @@
 import { LANGUAGES, type Translate, translatorFor } from '@loadgate/shared';
 import { headingKey } from '../tables/cell-words';
 
-/** In the order written. `shownWhen` is there to be read by people: a table cannot change a condition. */
+/** In the order written. `shownWhen` words for people what `sectionRules` and `rules` say exactly. */
 // prettier-ignore
 export const FIELDS = [
   'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments',
   'unit', 'decimals', 'min', 'max', 'outsideLimits', 'options', 'failingOptions', 'multiple',
   'monthOnly', 'notExpired', 'graceMonths', 'maxAgeMonths', 'multiline', 'signerNameRequired',
-  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id',
+  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules',
 ] as const;
 export type Field = (typeof FIELDS)[number];
 

@@ -12,6 +12,7 @@ import {
 } from '@loadgate/shared';
 import { readTable } from '../tables/read-table';
 import type { TableRow } from '../tables/table';
+import { TableError } from '../tables/table-error';
 import { type Column, columnOf, type Field } from './columns';
 import { CellError } from './row-cells';
 import { type FileCell, RowReader, textsOf } from './row-reader';
@@ -66,6 +67,7 @@ export async function previewTemplateTable(
   const table = await readTable(bytes, {
     isHeading: (text) => columnOf(text, defaultLanguage) !== undefined,
   });
+  if (table.spelling?.settled === false) throw new TableError('tableEncoding');
   const columns = table.columns.flatMap((heading, index): FileColumn | [] => {
     const column = columnOf(heading, defaultLanguage);
     return column ? { ...column, heading, index } : [];

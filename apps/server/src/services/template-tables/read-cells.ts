@@ -69,6 +69,8 @@ function pointPatch(point: Point, cell: RowCell): Partial<Point> {
       return { critical: flagIn(cell) ?? point.critical };
     case 'naAllowed':
       return { naAllowed: flagIn(cell) ?? point.naAllowed };
+    case 'sheetId':
+      return { sheetId: text || point.sheetId };
     case 'outsideLimits':
     case 'multiple':
     case 'monthOnly':

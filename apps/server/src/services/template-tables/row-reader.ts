@@ -2,12 +2,13 @@ import { type Point, pointsById, type Reader, type Section, type TemplatePlace }
 import { readNumber } from '../imports/values/numbers';
 import { type Cell, cleanText } from '../tables/table';
 import type { Field } from './columns';
+import { readCondition } from './condition-cells';
 import { readPoint, readSection } from './read-cells';
 import { CellError, type RowCell } from './row-cells';
 import { TableDraft, wordingKey } from './table-draft';
 import { cellOf } from './write-cells';
 
-const SECTION_FIELDS: readonly Field[] = ['sectionId', 'title', 'repeat', 'itemLabel'];
+const SECTION_FIELDS: readonly Field[] = ['sectionId', 'title', 'repeat', 'itemLabel', 'sectionRules'];
 
 export type FileCell = Omit<RowCell, 'changed'>;
 
@@ -28,6 +29,7 @@ export class RowReader {
   readonly ignored = new Set<string>();
   readonly draft: TableDraft;
   private readonly points: Map<string, Point>;
+  private readonly readPoints = new Map<string, Point>();
   private readonly rowsById = new Map<string, number>();
   private readonly sectionCells = new Map<string, { row: number; text: string }>();
   private previousSectionId: string | undefined;
@@ -59,6 +61,16 @@ export class RowReader {
     }
   }
 
+  /** A blank cell leaves the condition as it is. */
+  private withCondition<Item extends Section | Point>(item: Item, cells: RowCell[], field: Field): Item {
+    const cell = cells.find((other) => other.field === field && other.changed && other.text !== '');
+    if (!cell) return item;
+    return {
+      ...item,
+      condition: readCondition(cell, (id) => [this.readPoints.get(id), this.points.get(id)]),
+    };
+  }
+
   read(cells: FileCell[], row: number): { section: Section; edited?: Point } {
     const { draft } = this;
     const [[id = ''], [sectionId = ''], titles] = [
@@ -87,9 +99,10 @@ export class RowReader {
 
     const compared = this.compare(cells, { section: home, point: old?.point });
     this.requireAgreement(home.id, cells, row);
-    const section = readSection(home, compared);
+    const section = this.withCondition(readSection(home, compared), compared, 'sectionRules');
     draft.put(section, undefined);
-    const point = old && readPoint(old.point, !old.section, compared);
+    const point = old && this.withCondition(readPoint(old.point, !old.section, compared), compared, 'rules');
+    if (point) this.readPoints.set(point.id, point);
     draft.put(section, point);
 
     const condition = compared.find(({ field }) => field === 'shownWhen');

@@ -47,22 +47,49 @@ test.each([
   },
 );
 
-test('into an empty template a table brings everything but conditions, and says so', async () => {
-  const { sections, ignoredColumns } = await lay(await exported(starters, 'xlsx'));
-  const withoutOptionIds = (all: Section[]) =>
-    all.map((section) => ({
-      ...section,
-      points: section.points.map((point) => ({
-        ...point,
-        options: optionsOf(point).map((option) => ({ ...option, id: '' })),
-      })),
-    }));
-  const changes = diffTemplates(
-    contentWith(withoutOptionIds(starters)),
-    contentWith(withoutOptionIds(sections!)),
-  );
-  expect(new Set(changes.flatMap(({ kind, fields }) => [kind, ...fields]))).toEqual(
-    new Set(['changed', 'condition']),
+/** Options get new ids in another template, so both they and the rules that cite them go by position. */
+function withNumberedOptions(sections: Section[]) {
+  const numberOf = (pointId: string, optionId: string) =>
+    String(optionsOf(findPoint(sections, pointId)!).findIndex(({ id }) => id === optionId));
+  const renumbered = (condition) =>
+    condition && {
+      ...condition,
+      rules: condition.rules.map((rule) =>
+        rule.optionIds
+          ? { ...rule, optionIds: rule.optionIds.map((id) => numberOf(rule.pointId, id)) }
+          : rule,
+      ),
+    };
+  return sections.map((section) => ({
+    ...section,
+    condition: renumbered(section.condition),
+    points: section.points.map((point) => ({
+      ...point,
+      condition: renumbered(point.condition),
+      options: optionsOf(point).map((option, index) => ({ ...option, id: String(index) })),
+    })),
+  }));
+}
+
+test.each([
+  ['xlsx', 'en'],
+  ['csv', 'ar'],
+] as const)(
+  'into an empty template, %s in %s brings everything: conditions and sheets too',
+  async (format, language) => {
+    const whole = changePoint(starters, 'reversing', { sheetId: '5b1f0c1e-7a54-4c0e-9a57-0d7c3f6f2a11' });
+    expect(JSON.stringify(whole)).toContain('"kind":"option"');
+    const { sections, problems, ignoredColumns } = await lay(await exported(whole, format, language));
+    expect([problems, ignoredColumns]).toEqual([[], []]);
+    expect(
+      diffTemplates(contentWith(withNumberedOptions(whole)), contentWith(withNumberedOptions(sections!))),
+    ).toEqual([]);
+  },
+);
+
+test('a condition that is only worded is reported as not read', async () => {
+  const { ignoredColumns } = await lay(
+    'Label,Condition (read only)\nCoupling,Shown when there is a trailer.',
   );
   expect(ignoredColumns).toEqual(['Condition (read only)']);
 });
@@ -167,6 +194,13 @@ test.each([
   ['Label,Options\nA,Wet; Dry', 'Options', 'Separate options'],
   ['Label,Options,NOK options\nA,Wet | Dry,Damp', 'NOK options', 'not one of'],
   ['Label,Options (en),Options (fr)\nA,Wet | Dry,Sec', 'Options (fr)', 'different number'],
+  ['Label,Point rules\nA,if trailer', 'Point rules', 'not a condition'],
+  [
+    'Label;Point rules\nA;{"match":"all","rules":[{"kind":"option","pointId":"b","optionIds":["Wet"]}]}',
+    'Point rules',
+    '“Wet”',
+  ],
+  ['Label,Sheet id\nA,Tyres', 'Sheet id', 'Not valid'],
   ['Label,Decimals\nA,9', 'Decimals', 'At most 6'],
   ['Label,Point id\nA,@licence', 'Point id', 'Not valid'],
 ])('refuses %j, naming its row and column', async (file, field, message) => {

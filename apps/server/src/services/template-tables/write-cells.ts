@@ -10,6 +10,7 @@ import {
 import { rounded } from '../imports/values/numbers';
 import type { Cell } from '../tables/table';
 import type { Column } from './columns';
+import { conditionCell } from './condition-cells';
 
 /** Holds the place of a list entry that is not translated yet. */
 export const NO_TRANSLATION = '-';
@@ -56,6 +57,7 @@ function pointCell(point: Point, { field, language }: Column, { t, languages }: 
     case 'maxAgeMonths':
       return dateRule?.kind === 'maxAgeMonths' ? dateRule.months : '';
     case 'id':
+    case 'sheetId':
     case 'legalReference':
     case 'unit':
       return point[field] ?? '';
@@ -85,6 +87,10 @@ export function cellOf(
       return section.repeat ? reader.t(`templates.repeat.${section.repeat.kind}`) : '';
     case 'itemLabel':
       return section.repeat?.itemLabel?.[column.language] ?? '';
+    case 'sectionRules':
+      return conditionCell(section.condition, points, reader);
+    case 'rules':
+      return conditionCell(point?.condition, points, reader);
     case 'shownWhen':
       return [section.condition, point?.condition]
         .flatMap((condition) => (condition ? conditionSentence(condition, points, reader) : []))
