@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { inspectImage, colouredImage, samplePdf } from '../apps/server/src/testing/sample-files';
-import { choose, expect, expectAccessible, shown, signIn, test } from './support';
+import { choose, expect, expectAccessible, shown, signIn, submitInspection, test } from './support';
 import { answer, comment, finishInspection, point, startInspection } from './support/inspection';
 import { expectSaved, publish } from './support/templates';
 
@@ -19,6 +19,12 @@ async function chooseFile(
   await shown(page, button).click();
   await (await chooser).setFiles(file);
 }
+
+/** A page that unloads drops a write still under way, which only a test is quick enough to bring about. */
+const expectKept = (page: Page, text: string) =>
+  expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain(text);
 
 async function expectColour(within: Locator, colour: string) {
   const bytes = await within
@@ -145,5 +151,69 @@ test('T6: a sheet with images and a PDF is read offline in Step 2, and a report 
     await shown(desk, 'open-sheet').click();
     await expect(desk.getByTestId('sheet-as-inspected')).toBeVisible();
     await expectColour(desk.getByTestId('sheet-figure-nok'), 'red');
+  });
+});
+
+test('a sheet is written from a point, survives a reload, takes a report’s photo, and joins a colleague’s save', async ({
+  page,
+  org,
+  fleet,
+}) => {
+  const { api } = org.manager;
+  const stored = async () => (await api.sheets.list()).items[0]!;
+  page.on('dialog', (dialog) => dialog.accept());
+
+  await test.step('created from the picker, across a reload', async () => {
+    await signIn(page, org.manager, `templates/${fleet.template.id}?pointId=tyres`);
+    await shown(page, 'field-sheet').click();
+    await page.getByTestId('option-create').click();
+    await shown(page, 'field-regulation').fill('R54');
+    await chooseFile(page, 'sheet-add-file', await image('green'));
+    await shown(page, 'field-caption-en').fill('Good tread');
+    await expectKept(page, 'Good tread');
+    await page.goto('/app/sheets');
+    await shown(page, 'sheet-resume').click();
+    await expect(shown(page, 'field-title-en')).toHaveValue('Tyres');
+    await expect(shown(page, 'field-caption-en')).toHaveValue('Good tread');
+
+    await page.goto(`/app/templates/${fleet.template.id}?pointId=tyres`);
+    await shown(page, 'field-sheet').click();
+    await page.getByTestId('option-create').click();
+    await expect(shown(page, 'sheet-restored')).toBeVisible();
+    await shown(page, 'sheet-save').click();
+    await expect(shown(page, 'field-sheet')).toContainText('Tyres');
+    await expectSaved(page);
+  });
+
+  await test.step('a report’s photo is copied in, and moved first', async () => {
+    const { id } = await submitInspection(org.inspector, fleet, { nok: ['lights'] });
+    await page.goto(`/app/reports/${id}`);
+    await page.getByTestId('copy-to-sheet').click();
+    await page.getByTestId('option-sheet').getByRole('radio').click();
+    await page.getByTestId('confirm-accept').click();
+    await shown(page, 'sheet-file-up').nth(1).click();
+    await shown(page, 'field-title-en').fill('Tread depth');
+    await expectKept(page, 'Tread depth');
+    await page.reload();
+    await expect(shown(page, 'field-caption-en').nth(1)).toHaveValue('Good tread');
+    await expect(shown(page, 'sheet-upload-error')).toHaveCount(0);
+  });
+
+  await test.step('only what both changed is asked about', async () => {
+    const { id, mediaPaths } = await stored();
+    await api.sheets.update({
+      params: { id },
+      body: { title: { en: 'Wear', fr: 'Usure' }, tags: ['tyres'] },
+    });
+    await shown(page, 'sheet-save').click();
+    await expect(page.getByTestId('confirm-dialog')).toContainText('You both changed: Title.');
+    await page.getByTestId('confirm-accept').click();
+    await expect(shown(page, 'sheet-list-item')).toContainText('Tread depth');
+    expect(await stored()).toMatchObject({
+      title: { en: 'Tread depth', fr: 'Usure' },
+      regulation: 'R54',
+      tags: ['tyres'],
+      mediaPaths: [expect.any(String), ...mediaPaths],
+    });
   });
 });

@@ -3,7 +3,7 @@ import type { HeldDocument } from '../types/master-data.types';
 import type { AnyFields, RecordField, RecordKind } from '../types/record.types';
 import { fieldNamesOf } from './records';
 
-interface Versions<Value> {
+export interface Versions<Value> {
   /** What the form was opened with. */
   base: Value;
   mine: Value;
@@ -11,7 +11,7 @@ interface Versions<Value> {
 }
 
 /** Whichever side changed it; where both did, `winner`. */
-function settle<Value>({ base, mine, theirs }: Versions<Value>, winner: 'mine' | 'theirs'): Value {
+export function settleEdit<Value>({ base, mine, theirs }: Versions<Value>, winner: 'mine' | 'theirs'): Value {
   if (dequal(mine, base)) return theirs;
   return dequal(theirs, base) || winner === 'mine' ? mine : theirs;
 }
@@ -26,7 +26,7 @@ function settleDocuments(
   );
   return [...typeIds].flatMap((id) => {
     const of = ({ documents }: AnyFields) => documents?.find(({ typeId }) => typeId === id);
-    return settle({ base: of(base), mine: of(mine), theirs: of(theirs) }, winner) ?? [];
+    return settleEdit({ base: of(base), mine: of(mine), theirs: of(theirs) }, winner) ?? [];
   });
 }
 
@@ -40,6 +40,6 @@ export function rebaseEdits(
   const settled = (field: RecordField) =>
     field === 'documents'
       ? settleDocuments(versions, winner)
-      : settle({ base: base[field], mine: mine[field], theirs: theirs[field] }, winner);
+      : settleEdit({ base: base[field], mine: mine[field], theirs: theirs[field] }, winner);
   return Object.fromEntries(fieldNamesOf(kind).map((field) => [field, settled(field)]));
 }

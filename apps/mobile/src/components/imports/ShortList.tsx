@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, RowGroup, Stack, Text } from '../common';
 
-const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
 interface ShortListProps<Item> {
   items: readonly Item[];
+  firstRows?: number;
   /** Gives each row its key. */
   render: (item: Item, index: number) => ReactNode;
   /** Shown at the end, when the server sent only some. */
@@ -15,9 +15,9 @@ interface ShortListProps<Item> {
 }
 
 /** The first few rows of a list that may be very long, and more on request. */
-export function ShortList<Item>({ items, render, cutNote, testID }: ShortListProps<Item>) {
+export function ShortList<Item>({ items, firstRows = 5, render, cutNote, testID }: ShortListProps<Item>) {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [shown, setShown] = useState(firstRows);
   return (
     <Stack gap="xs" testID={testID}>
       <RowGroup>{items.slice(0, shown).map(render)}</RowGroup>

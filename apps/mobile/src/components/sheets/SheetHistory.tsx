@@ -17,6 +17,8 @@ import {
   RowGroup,
   Text,
 } from '../common';
+import { MoreButton } from '../master-data/MoreButton';
+import { FOLLOW_CURSOR } from '../master-data/record-queries';
 import { SheetView } from './SheetView';
 
 interface SheetHistoryProps {
@@ -37,13 +39,12 @@ export function SheetHistory({
   const format = useFormat();
   const [viewed, setViewed] = useState<SheetRevisionSummary>();
   const revisions = useInfiniteQuery({
+    ...FOLLOW_CURSOR,
     queryKey: ['sheets', id, 'revisions', current],
     queryFn: ({ pageParam }) =>
       device()
         .api()
-        .library.revisions({ params: { id }, query: { cursor: pageParam || undefined } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+        .library.revisions({ params: { id }, query: { cursor: pageParam } }),
   });
   const restore = useMutation({
     mutationFn: (revision: number) => device().api().library.restore({ params: { id, revision } }),
@@ -107,14 +108,7 @@ export function SheetHistory({
                     />
                   ))}
               </RowGroup>
-              {revisions.hasNextPage && (
-                <Button
-                  variant="text"
-                  label={t('sheets.showMore')}
-                  loading={revisions.isFetchingNextPage}
-                  onPress={() => void revisions.fetchNextPage()}
-                />
-              )}
+              <MoreButton pages={revisions} />
             </>
           )}
         </QueryState>

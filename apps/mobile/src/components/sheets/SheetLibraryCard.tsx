@@ -11,12 +11,14 @@ interface SheetLibraryCardProps {
   /** For managers. */
   missingLanguages?: readonly string[];
   pointCount?: number;
+  unsaved?: boolean;
 }
 
 export const SheetLibraryCard = memo(function SheetLibraryCard({
   sheet,
   missingLanguages = [],
   pointCount,
+  unsaved,
 }: SheetLibraryCardProps) {
   const { t, languages } = useReader();
   const { changed } = useSheetChange(sheet.id, sheet);
@@ -35,8 +37,11 @@ export const SheetLibraryCard = memo(function SheetLibraryCard({
           {details}
         </Text>
       )}
-      {(changed || missingLanguages.length > 0) && (
+      {(changed || unsaved || missingLanguages.length > 0) && (
         <Row wrap gap="xs">
+          {unsaved && (
+            <Badge tone="primary" icon="content-save-edit-outline" label={t('sheets.unsaved.badge')} />
+          )}
           {changed && <Badge tone="warning" icon="update" label={t('sheets.changed')} />}
           {missingLanguages.length > 0 && (
             <Badge

@@ -1,27 +1,29 @@
-import { localize, type Sheet } from '@loadgate/shared';
+import { localize, type LocalizedText, type Sheet } from '@loadgate/shared';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReader } from '../../hooks/useReader';
 import { device, useSheet } from '../../stores';
-import { Button, IconButton, PageSheet, Row, SelectField, Stack } from '../common';
+import { Button, ErrorState, IconButton, PageSheet, Row, SelectField, Stack } from '../common';
 import { SheetEditorBody } from './editor/SheetEditorBody';
 import { useSheetForm } from './editor/useSheetForm';
+import { useSheetStart, type SheetStart } from './editor/useSheetStart';
 import { SheetPanel } from './SheetPanel';
 import { useSheetOptions } from './useSheetsByTitle';
 
 interface SheetPickerProps {
   value: string | null | undefined;
   onChange: (sheetId: string | null) => void;
-  disabled?: boolean;
+  /** The title of a new sheet, unless one was typed in the search. */
+  suggestTitle: () => LocalizedText;
 }
 
 /** Chooses a point's sheet, or writes a new one without leaving the template editor. */
-export function SheetPicker({ value, onChange, disabled }: SheetPickerProps) {
-  const { t, languages } = useReader();
+export function SheetPicker({ value, onChange, suggestTitle }: SheetPickerProps) {
+  const { t, language, languages } = useReader();
   const search = useSheetOptions();
   const chosen = useSheet(value);
-  const [newTitle, setNewTitle] = useState<string>();
+  const [newTitle, setNewTitle] = useState<LocalizedText>();
   const [previewing, setPreviewing] = useState(false);
   const awaited = !!value && !chosen;
 
@@ -40,8 +42,10 @@ export function SheetPicker({ value, onChange, disabled }: SheetPickerProps) {
           value={value}
           valueLabel={awaited ? t('media.notDownloaded.title') : chosen && localize(chosen.title, languages)}
           search={search}
-          create={{ label: t('sheets.create'), onPress: setNewTitle }}
-          disabled={disabled}
+          create={{
+            label: t('sheets.create'),
+            onPress: (typed) => setNewTitle(typed ? { [language]: typed } : suggestTitle()),
+          }}
           onChange={(id) => onChange(id)}
           onClear={() => onChange(null)}
           testID="field-sheet"
@@ -71,17 +75,26 @@ export function SheetPicker({ value, onChange, disabled }: SheetPickerProps) {
   );
 }
 
-function NewSheet({
-  title,
-  onSaved,
-  onClose,
-}: {
-  title: string;
+interface NewSheetProps {
+  title: LocalizedText;
   onSaved: (sheet: Sheet) => void;
   onClose: () => void;
-}) {
+}
+
+function NewSheet(props: NewSheetProps) {
   const { t } = useTranslation();
-  const editing = useSheetForm({ newTitle: title, onSaved });
+  const { data: start, error, refetch } = useSheetStart(undefined);
+  if (start) return <NewSheetEditor {...props} start={start} />;
+  return (
+    <PageSheet visible={!!error} title={t('sheets.create')} onClose={props.onClose}>
+      <ErrorState error={error} onRetry={refetch} />
+    </PageSheet>
+  );
+}
+
+function NewSheetEditor({ start, title, onSaved, onClose }: NewSheetProps & { start: SheetStart }) {
+  const { t } = useTranslation();
+  const editing = useSheetForm({ start, newTitle: title, onSaved });
   return (
     <PageSheet
       visible
@@ -90,7 +103,7 @@ function NewSheet({
       scroll={false}
       title={t('sheets.create')}
       dirty={editing.dirty}
-      onClose={onClose}
+      onClose={() => void editing.forget().then(onClose)}
       footer={
         <Button
           label={t('ui.save')}

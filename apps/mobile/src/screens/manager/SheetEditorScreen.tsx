@@ -1,12 +1,11 @@
 import type { Sheet } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Callout,
   confirm,
   errorMessage,
   QueryState,
@@ -17,6 +16,7 @@ import {
 } from '../../components/common';
 import { SheetEditorBody } from '../../components/sheets/editor/SheetEditorBody';
 import { useSheetForm } from '../../components/sheets/editor/useSheetForm';
+import { useSheetStart, type SheetStart } from '../../components/sheets/editor/useSheetStart';
 import { PointLinks } from '../../components/sheets/PointLinks';
 import { SheetHistory } from '../../components/sheets/SheetHistory';
 import { useSheetUsage } from '../../components/sheets/useSheetUsage';
@@ -25,39 +25,33 @@ import { device } from '../../stores';
 
 export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>) {
   const { id, addFile } = route.params ?? {};
-  return id ? <StoredSheetEditor key={id} id={id} addFile={addFile} /> : <SheetEditor addFile={addFile} />;
-}
-
-function StoredSheetEditor({ id, addFile }: { id: string; addFile?: string }) {
   const { t } = useTranslation();
-  // Never from a cache: the edit must start from the newest revision.
-  const query = useQuery({
-    queryKey: ['sheets', id],
-    queryFn: () => device().api().sheets.get({ params: { id } }),
-    gcTime: 0,
-  });
-  if (query.data) return <SheetEditor opened={query.data} addFile={addFile} />;
+  const query = useSheetStart(id);
+  if (query.data) return <SheetEditor key={query.data.id} start={query.data} addFile={addFile} />;
   return (
-    <Screen title={t('sheets.editor.title')}>
+    <Screen title={t(id ? 'sheets.editor.title' : 'sheets.create')}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
 }
 
-function SheetEditor({ opened, addFile }: { opened?: Sheet; addFile?: string }) {
+function SheetEditor({ start, addFile }: { start: SheetStart; addFile?: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'SheetEditor'>['navigation']>();
   const [viewingHistory, setViewingHistory] = useState(false);
-  const leave = (message: string) => {
+  const leave = () => {
     allowLeave();
-    toast(message);
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.navigate('SheetLibrary');
   };
-  const editing = useSheetForm({ opened, onSaved: () => leave(t('sheets.editor.saved')) });
+  const editing = useSheetForm({ start, onSaved: leave });
   const allowLeave = useUnsavedGuard(editing.dirty);
   const { sheet } = editing;
-  const adopt = useEffectEvent(editing.uploads.adopt);
+  // Taken out of the address, or a reload would add it again.
+  const adopt = useEffectEvent((path: string) => {
+    navigation.setParams({ addFile: undefined });
+    return editing.uploads.adopt(path);
+  });
   useEffect(() => {
     if (addFile) void adopt(addFile);
   }, [addFile]);
@@ -77,7 +71,11 @@ function SheetEditor({ opened, addFile }: { opened?: Sheet; addFile?: string }) 
   });
   const remove = useMutation({
     mutationFn: ({ id }: Sheet) => device().api().sheets.remove({ params: { id } }),
-    onSuccess: () => leave(t('sheets.editor.deleted')),
+    async onSuccess() {
+      await editing.forget();
+      toast(t('sheets.editor.deleted'));
+      leave();
+    },
     onError: (error) => toast(errorMessage(t, error)),
   });
   const askToRemove = async (stored: Sheet) => {
@@ -131,14 +129,7 @@ function SheetEditor({ opened, addFile }: { opened?: Sheet; addFile?: string }) 
         />
       }
     >
-      <SheetEditorBody
-        editing={editing}
-        notice={
-          sheet?.archived && (
-            <Callout tone="neutral" icon="archive-outline" message={t('sheets.editor.archivedNotice')} />
-          )
-        }
-      >
+      <SheetEditorBody editing={editing}>
         {usedBy && (
           <Section title={t('sheets.usedBy')}>
             <PointLinks points={usedBy} />
@@ -151,7 +142,7 @@ function SheetEditor({ opened, addFile }: { opened?: Sheet; addFile?: string }) 
           dirty={editing.dirty}
           onClose={() => setViewingHistory(false)}
           onRestored={(restored) => {
-            editing.startFrom(restored);
+            void editing.startFrom(restored);
             setViewingHistory(false);
             toast(t('sheets.history.restored'));
             void device().master.refresh();

@@ -18,6 +18,11 @@ test('a point becomes a number with a limit, a mistyped limit is not kept, and t
   expect(label).toHaveDisplayValue('Tyres');
   fireEvent.press(screen.getByTestId('redo'));
 
+  fireEvent.press(screen.getByTestId('point-type-choice'));
+  expect(screen.getAllByTestId('option-row')).toHaveLength(2);
+  fireEvent.press(screen.getByTestId('undo'));
+  expect(screen.queryByTestId('option-row')).toBeNull();
+
   fireEvent.press(screen.getByTestId('point-type-number'));
   fireEvent.changeText(screen.getByTestId('point-min-field'), '1,6');
   for (const text of ['1', '1,5', '1,500']) fireEvent.changeText(screen.getByTestId('point-max-field'), text);
@@ -28,5 +33,5 @@ test('a point becomes a number with a limit, a mistyped limit is not kept, and t
   });
   const [tread] = (await api.templates.get({ params })).sections[0].points;
   expect(tread).toMatchObject({ label: { en: 'Tread' }, type: 'number', min: 1.6 });
-  expect(tread.max).toBeUndefined();
+  expect([tread.max, tread.options]).toEqual([undefined, undefined]);
 });

@@ -5,10 +5,10 @@ import { ErrorState, LoadingState, Screen } from '../../components/common';
 import { EditorContext } from '../../components/templates/editor/editor-context';
 import { openEditor } from '../../components/templates/editor/open-editor';
 import { TemplateEditor } from '../../components/templates/editor/TemplateEditor';
-import { unsentShelf } from '../../components/templates/editor/unsent-edits';
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { useApi, useSession, useUser } from '../../stores';
+import { unsentShelf } from '../../stores/unsent-edits';
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { id, pointId } = route.params;
@@ -25,7 +25,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
     refetch,
   } = useQuery({
     queryKey: ['template-editor', id, visit],
-    queryFn: () => openEditor(api, unsentShelf(user.id, id), id, { language, defaultLanguage }),
+    queryFn: () => openEditor(api, unsentShelf('template', user.id, id), id, { language, defaultLanguage }),
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,

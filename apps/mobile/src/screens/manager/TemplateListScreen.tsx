@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, EmptyState, PageSheet, QueryState, Screen, SearchField } from '../../components/common';
-import { unsentTemplateIds } from '../../components/templates/editor/unsent-edits';
 import { NameSheet } from '../../components/templates/library/NameSheet';
 import { StarterCards } from '../../components/templates/library/StarterCards';
 import { TemplateRows } from '../../components/templates/library/TemplateRows';
@@ -12,6 +11,7 @@ import { useTemplateCommands } from '../../components/templates/library/useTempl
 import { TEMPLATES_KEY, useTemplateSummaries } from '../../components/templates/template-queries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useUser } from '../../stores';
+import { unsentIds } from '../../stores/unsent-edits';
 import { space } from '../../theme';
 
 type Dialog = { kind: 'new' | 'blank' } | { kind: 'copy'; of: TemplateSummary };
@@ -24,7 +24,7 @@ export function TemplateListScreen() {
   const summaries = useTemplateSummaries();
   const unsent = useQuery({
     queryKey: [...TEMPLATES_KEY, 'unsent'],
-    queryFn: () => unsentTemplateIds(user.id),
+    queryFn: () => unsentIds('template', user.id),
   });
   useRefetchOnFocus('templates');
   const [dialog, setDialog] = useState<Dialog>();

@@ -1,5 +1,6 @@
 import { MANAGERS, searchableSheetText, searchSheets, untranslatedParts, type Sheet } from '@loadgate/shared';
 import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import {
@@ -13,8 +14,10 @@ import {
   Screen,
   SearchField,
   Section,
+  Stack,
   type Option,
 } from '../../components/common';
+import { NEW_SHEET } from '../../components/sheets/editor/useSheetStart';
 import { PointLinks } from '../../components/sheets/PointLinks';
 import { SheetLibraryCard } from '../../components/sheets/SheetLibraryCard';
 import { SheetPanel } from '../../components/sheets/SheetPanel';
@@ -23,15 +26,21 @@ import { useSheetUsage } from '../../components/sheets/useSheetUsage';
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { device, useUser } from '../../stores';
+import { unsentIds } from '../../stores/unsent-edits';
 
 type Filter = 'all' | 'untranslated' | 'archived' | `tag:${string}`;
 
 export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) {
   const { t, languages } = useReader();
-  const { role } = useUser();
+  const { id: userId, role } = useUser();
   const manages = MANAGERS.includes(role);
   const sheets = useSheetsByTitle();
   const { data: usage, refetch } = useSheetUsage(manages);
+  const { data: unsaved = [], refetch: rereadUnsaved } = useQuery({
+    queryKey: ['sheets', 'unsaved'],
+    queryFn: () => unsentIds('sheet', userId),
+    enabled: manages,
+  });
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string | null>(null);
@@ -40,8 +49,8 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
   useFocusEffect(
     useCallback(() => {
       void device().master.refresh();
-      if (manages) void refetch();
-    }, [manages, refetch]),
+      if (manages) void Promise.all([refetch(), rereadUnsaved()]);
+    }, [manages, refetch, rereadUnsaved]),
   );
 
   // Done once the list is on screen, so that the first letter typed does not pay for it.
@@ -117,6 +126,7 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
         renderCard={(sheet) => (
           <SheetLibraryCard
             sheet={sheet}
+            unsaved={unsaved.includes(sheet.id)}
             missingLanguages={missingLanguages.get(sheet.id)}
             pointCount={usage && (usage.pointsBySheet[sheet.id]?.length ?? 0)}
           />
@@ -134,17 +144,32 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
             : undefined
         }
         header={
-          gaps.length > 0 &&
-          !query && (
-            <Callout
-              tone="warning"
-              title={t('sheets.gaps.count', { count: gaps.length })}
-              action={{
-                label: t('sheets.gaps.show'),
-                onPress: () => setListingGaps(true),
-                testID: 'sheet-gaps',
-              }}
-            />
+          !query &&
+          (gaps.length > 0 || unsaved.includes(NEW_SHEET)) && (
+            <Stack>
+              {unsaved.includes(NEW_SHEET) && (
+                <Callout
+                  icon="content-save-edit-outline"
+                  title={t('sheets.unsaved.newSheet')}
+                  action={{
+                    label: t('sheets.unsaved.resume'),
+                    onPress: () => edit(),
+                    testID: 'sheet-resume',
+                  }}
+                />
+              )}
+              {gaps.length > 0 && (
+                <Callout
+                  tone="warning"
+                  title={t('sheets.gaps.count', { count: gaps.length })}
+                  action={{
+                    label: t('sheets.gaps.show'),
+                    onPress: () => setListingGaps(true),
+                    testID: 'sheet-gaps',
+                  }}
+                />
+              )}
+            </Stack>
           )
         }
         empty={

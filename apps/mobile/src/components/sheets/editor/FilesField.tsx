@@ -1,4 +1,4 @@
-import { isPdfPath, SHEET_LIMITS } from '@loadgate/shared';
+import { isPdfPath, movedItem, SHEET_LIMITS } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +7,10 @@ import { pickDocument, pickImage } from '../../../device/pick-file';
 import { Button, Callout, Card, confirm, ProgressBar, Row, Text, type Action } from '../../common';
 import { AnnotatorModal } from '../../media/AnnotatorModal';
 import { CameraModal } from '../../media/CameraModal';
+import { IMAGE_TYPES, PDF_TYPES } from '../upload-to-library';
 import { FileCard } from './FileCard';
 import { ReportPhotoPicker } from './ReportPhotoPicker';
-import { moved } from './sheet-form';
 import type { SheetUploads } from './useSheetUploads';
-
-const PDF_TYPES = ['application/pdf'];
-const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 export function FilesField({ uploads, languages }: { uploads: SheetUploads; languages: readonly string[] }) {
   const { t } = useTranslation();
@@ -73,8 +70,10 @@ export function FilesField({ uploads, languages }: { uploads: SheetUploads; lang
           languages={languages}
           busy={busy}
           onChange={(changed) => setFiles(files.map((other) => (other === file ? changed : other)))}
-          onMoveUp={index > 0 ? () => setFiles(moved(files, index, index - 1)) : undefined}
-          onMoveDown={index < files.length - 1 ? () => setFiles(moved(files, index, index + 1)) : undefined}
+          onMoveUp={index > 0 ? () => setFiles(movedItem(files, index, index - 1)) : undefined}
+          onMoveDown={
+            index < files.length - 1 ? () => setFiles(movedItem(files, index, index + 1)) : undefined
+          }
           onAnnotate={() => setAnnotated(file.path)}
           onReplace={() =>
             void uploads.pickAndUpload(

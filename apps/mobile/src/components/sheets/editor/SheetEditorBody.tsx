@@ -9,19 +9,19 @@ import { Card, ChipGroup, FormError, Text } from '../../common';
 import { SheetView } from '../SheetView';
 import { contentOf } from './sheet-form';
 import { SheetFields } from './SheetFields';
+import { SheetNotices } from './SheetNotices';
 import type { SheetEditing } from './useSheetForm';
 
 const ROOM_FOR_BOTH = 1000;
 
 interface SheetEditorBodyProps {
   editing: SheetEditing;
-  notice?: ReactNode;
   /** Below the fields. */
   children?: ReactNode;
 }
 
 /** The fields and the inspector's view of them: side by side where there is room, otherwise one at a time. */
-export function SheetEditorBody({ editing, notice, children }: SheetEditorBodyProps) {
+export function SheetEditorBody({ editing, children }: SheetEditorBodyProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width);
@@ -52,7 +52,7 @@ export function SheetEditorBody({ editing, notice, children }: SheetEditorBodyPr
           style={both || pane === 'fields' ? styles.pane : styles.hidden}
           contentContainerStyle={styles.column}
         >
-          {notice}
+          <SheetNotices editing={editing} />
           <SheetFields editing={editing} content={content} />
           {children}
         </ScrollView>

@@ -27,6 +27,15 @@ export const sheetFormSchema = sheetContentSchema.omit({ mediaPaths: true, media
 });
 export type SheetForm = z.infer<typeof sheetFormSchema>;
 
+export const BLANK_SHEET: SheetForm = {
+  title: {},
+  body: {},
+  refuseWhen: [],
+  regulation: '',
+  tags: '',
+  files: [],
+};
+
 export function formOf({
   title,
   body,
@@ -47,10 +56,4 @@ export function contentOf({ files, tags, ...texts }: SheetForm): SheetContent {
     mediaPaths: files.map(({ path }) => path),
     mediaNotes: Object.fromEntries(files.map(({ path, ...note }) => [path, note])),
   };
-}
-
-export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {
-  const reordered = [...items];
-  reordered.splice(to, 0, ...reordered.splice(from, 1));
-  return reordered;
 }

@@ -1,75 +1,75 @@
-import { ApiError, type Sheet, type SheetContent } from '@loadgate/shared';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import type { LocalizedText, Sheet } from '@loadgate/shared';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-
-import { useReader } from '../../../hooks/useReader';
 import { device } from '../../../stores';
-import { confirm, useZodForm } from '../../common';
-import { contentOf, formOf, sheetFormSchema, type SheetForm } from './sheet-form';
+import { toast, useZodForm } from '../../common';
+import { createSheet, reviseSheet } from './save-sheet';
+import { BLANK_SHEET, contentOf, formOf, sheetFormSchema, type SheetForm } from './sheet-form';
+import type { SheetStart } from './useSheetStart';
 import { useSheetUploads } from './useSheetUploads';
 
 // Every field has a value from the start, so the form's input is as complete as its output.
 const schema = sheetFormSchema as z.ZodType<SheetForm, SheetForm>;
 
 interface SheetFormOptions {
-  opened?: Sheet;
-  newTitle?: string;
+  start: SheetStart;
+  newTitle?: LocalizedText;
   onSaved: (sheet: Sheet) => void;
 }
 
 export type SheetEditing = ReturnType<typeof useSheetForm>;
 
-export function useSheetForm({ opened, newTitle, onSaved }: SheetFormOptions) {
-  const { t, language } = useReader();
-  const [sheet, setSheet] = useState(opened);
-  // Saving again after a lost reply must not make a second sheet.
-  const [newId] = useState(randomUUID);
-  const blank: SheetForm = {
-    title: newTitle ? { [language]: newTitle } : {},
-    body: {},
-    refuseWhen: [],
-    regulation: '',
-    tags: '',
-    files: [],
-  };
-  const form = useZodForm(schema, { defaultValues: opened ? formOf(opened) : blank });
-  const uploads = useSheetUploads(form.control, () => form.getValues('files'));
+/** Every change is kept on the device until it is saved or discarded. */
+export function useSheetForm({
+  start: { id, base, values: kept, shelf },
+  newTitle,
+  onSaved,
+}: SheetFormOptions) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState(base);
+  const [restored, setRestored] = useState(kept !== undefined);
+  const [unkept, setUnkept] = useState(false);
+  const unedited = (stored: Sheet | undefined) =>
+    stored ? formOf(stored) : { ...BLANK_SHEET, title: newTitle ?? {} };
+  const form = useZodForm(schema, { defaultValues: kept ?? unedited(base) });
+  const { getValues, subscribe } = form;
+  const uploads = useSheetUploads(form.control, () => getValues('files'));
 
-  const store = async (content: SheetContent): Promise<Sheet | undefined> => {
-    const params = { id: sheet?.id ?? newId };
-    try {
-      if (!sheet)
-        return await device()
-          .api()
-          .sheets.create({ body: { ...content, ...params } });
-      return await device()
-        .api()
-        .sheets.update({ params, body: { ...content, revision: sheet.revision } });
-    } catch (error) {
-      if (!(error instanceof ApiError && error.is(sheet ? 'staleRevision' : 'alreadyExists'))) throw error;
-      const question = {
-        title: t('sheets.editor.conflictTitle'),
-        message: t('sheets.editor.conflictMessage'),
-        confirmLabel: t('sheets.editor.conflictSave'),
-      };
-      return !sheet || (await confirm(question))
-        ? device().api().sheets.update({ params, body: content })
-        : undefined;
-    }
-  };
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values, type }) {
+          if (type !== 'change') return;
+          const unchanged = JSON.stringify(values) === JSON.stringify(sheet ? formOf(sheet) : BLANK_SHEET);
+          (unchanged ? shelf.clear() : shelf.keep({ id, base: sheet, values })).then(
+            () => setUnkept(false),
+            () => setUnkept(true),
+          );
+        },
+      }),
+    [id, sheet, shelf, subscribe],
+  );
 
-  const startFrom = (stored: Sheet) => {
+  /** A copy that stays behind only offers itself again. */
+  const forget = () => shelf.clear().catch(() => undefined);
+
+  function startFrom(stored: Sheet | undefined) {
     setSheet(stored);
-    form.reset(formOf(stored));
-  };
+    setRestored(false);
+    form.reset(unedited(stored));
+    return forget();
+  }
 
   const save = form.submit(async (values) => {
-    const saved = await store(contentOf(values));
+    const content = contentOf(values);
+    const saved = await (sheet ? reviseSheet(sheet, content, t) : createSheet(id, content));
     if (!saved) return;
-    startFrom(saved);
+    await startFrom(saved.sheet);
     await device().master.refresh();
-    onSaved(saved);
+    toast(t(saved.joined ? 'sheets.editor.savedWithTheirs' : 'sheets.editor.saved'));
+    onSaved(saved.sheet);
   });
 
   return {
@@ -78,8 +78,11 @@ export function useSheetForm({ opened, newTitle, onSaved }: SheetFormOptions) {
     uploads,
     save,
     startFrom,
+    forget,
+    restored,
+    unkept,
     setArchived: (archived: boolean) => setSheet((stored) => stored && { ...stored, archived }),
     saving: form.formState.isSubmitting,
-    dirty: form.formState.isDirty || uploads.busy,
+    dirty: restored || form.formState.isDirty || uploads.busy,
   };
 }

@@ -1,13 +1,11 @@
-import { ApiError, isPdfPath, LIMITS, SHEET_LIMITS, type Translate } from '@loadgate/shared';
+import { ApiError, isPdfPath, SHEET_LIMITS, type Translate } from '@loadgate/shared';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { NamedFile } from '../../../device/file-content';
-import { FileTooLargeError } from '../../../device/pick-file';
-import { withUploadFile } from '../../../device/upload-file';
 import { device } from '../../../stores';
-import { errorMessage } from '../../common';
+import { uploadErrorMessage, uploadToLibrary } from '../upload-to-library';
 import type { SheetFile, SheetForm } from './sheet-form';
 
 class RefusedFileError extends Error {}
@@ -26,11 +24,8 @@ interface Failure {
 const isWorthRetrying = (error: unknown) =>
   error instanceof ApiError ? error.status >= 500 : !(error instanceof RefusedFileError);
 
-function describe(t: Translate, error: unknown): string {
-  if (error instanceof FileTooLargeError)
-    return t('errors.fileTooLarge', { megabytes: LIMITS.fileBytes / 2 ** 20 });
-  return error instanceof RefusedFileError ? error.message : errorMessage(t, error);
-}
+const describe = (t: Translate, error: unknown) =>
+  error instanceof RefusedFileError ? error.message : uploadErrorMessage(t, error);
 
 /** Adds files to the sheet being edited, one at a time. A failure leaves the rest of the edit as it was. */
 export function useSheetUploads(
@@ -74,16 +69,7 @@ export function useSheetUploads(
 
   const upload = (file: NamedFile, replaced?: string) => {
     const onProgress = (progress: number) => setTransfer({ name: file.name, progress });
-    return receive(
-      file.name,
-      () =>
-        withUploadFile(file, (part) =>
-          device()
-            .api()
-            .library.upload({ files: { file: part }, onProgress }),
-        ),
-      replaced,
-    );
+    return receive(file.name, () => uploadToLibrary(file, onProgress), replaced);
   };
 
   return {

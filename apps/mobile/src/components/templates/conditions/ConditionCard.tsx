@@ -1,5 +1,4 @@
 import {
-  type Condition,
   type ConditionRule,
   conditionSentence,
   placeName,
@@ -10,30 +9,16 @@ import {
 import { useState } from 'react';
 import { useReader } from '../../../hooks/useReader';
 import { makeStyles, radius, space } from '../../../theme';
-import {
-  Button,
-  Callout,
-  IconButton,
-  type Option,
-  OptionSheet,
-  Row,
-  SelectField,
-  Stack,
-  Text,
-} from '../../common';
+import { Callout, IconButton, type Option, OptionSheet, Row, SelectField, Stack, Text } from '../../common';
 import { useEditor, useEditorState, useProblemText, useSettledPoints } from '../editor/editor-context';
-import type { ItemSelection } from '../editor/useItemActions';
+import type { ItemSelection } from '../editor/editor-store';
+import { AddButton } from '../form/AddButton';
 import { FormCard } from '../form/FormCard';
+import { useItemField } from '../form/ItemForm';
 import { AnswerRuleFields } from './AnswerRuleFields';
 import { FactRuleFields } from './FactRuleFields';
 import { answerRule, FACT_TOPICS, factRule } from './rule-starts';
 import { Either } from './RuleParts';
-
-interface ConditionCardProps {
-  owner: ItemSelection;
-  condition: Condition | undefined;
-  onChange: (condition: Condition | undefined, typed?: string) => void;
-}
 
 const MOST_RULES = 20;
 const FAULTS = [
@@ -47,7 +32,8 @@ const FAULTS = [
 ] as const;
 
 /** When a point or section is shown: built from menus, and read back as a sentence. */
-export function ConditionCard({ owner, condition, onChange }: ConditionCardProps) {
+export function ConditionCard({ owner }: { owner: ItemSelection }) {
+  const [condition, onChange] = useItemField('condition');
   const reader = useReader();
   const { t } = reader;
   const styles = useStyles();
@@ -61,13 +47,9 @@ export function ConditionCard({ owner, condition, onChange }: ConditionCardProps
   const { match = 'all', rules = [] } = condition ?? {};
   const perUnit = section?.repeat !== undefined && section.repeat.kind !== 'manual';
 
-  const setRules = (next: ConditionRule[], typed?: string) =>
-    onChange(next.length > 0 ? { match, rules: next } : undefined, typed);
-  const setRule = (index: number) => (rule: ConditionRule, typed?: string) =>
-    setRules(
-      rules.map((other, at) => (at === index ? rule : other)),
-      typed && `${index}|${typed}`,
-    );
+  const setRules = (next: ConditionRule[]) => onChange(next.length > 0 ? { match, rules: next } : undefined);
+  const setRule = (index: number) => (rule: ConditionRule) =>
+    setRules(rules.map((other, at) => (at === index ? rule : other)));
 
   /** Nearest first, since a condition usually reads the point just above. */
   function earlierPoints(): Option[] {
@@ -167,17 +149,12 @@ export function ConditionCard({ owner, condition, onChange }: ConditionCardProps
         );
       })}
       {!!problem && <Callout tone="warning" message={problem} testID="condition-problem" />}
-      <Row>
-        <Button
-          variant="text"
-          size="min"
-          icon="plus"
-          label={t('templates.addCondition')}
-          disabled={rules.length >= MOST_RULES}
-          onPress={() => setAdding('topic')}
-          testID="add-condition"
-        />
-      </Row>
+      <AddButton
+        label={t('templates.addCondition')}
+        disabled={rules.length >= MOST_RULES}
+        onPress={() => setAdding('topic')}
+        testID="add-condition"
+      />
       {adding && (
         <OptionSheet
           key={adding}

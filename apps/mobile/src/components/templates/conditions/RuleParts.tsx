@@ -6,8 +6,7 @@ import { NumberInput } from '../form/NumberInput';
 
 export interface RuleProps<Rule> {
   rule: Rule;
-  /** `typed` joins a run of keystrokes into one step of undo. */
-  onChange: (rule: Rule, typed?: string) => void;
+  onChange: (rule: Rule) => void;
 }
 
 interface EitherProps {
@@ -71,7 +70,7 @@ export function Amount<Rule extends { comparison: Comparison; value: number }>({
         suffix={unit}
         schema={schema}
         value={rule.value}
-        onChange={(value = rule.value) => onChange({ ...rule, value }, 'value')}
+        onChange={(value = rule.value) => onChange({ ...rule, value })}
         testID="rule-value"
       />
     </Columns>

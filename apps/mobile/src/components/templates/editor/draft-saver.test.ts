@@ -1,7 +1,7 @@
 import { ApiError, changePoint, findPoint, NetworkError } from '@loadgate/shared';
 import { startTestDevice } from '../../../testing/test-device';
 import { openEditor } from './open-editor';
-import { unsentShelf, unsentTemplateIds } from './unsent-edits';
+import { unsentIds, unsentShelf } from '../../../stores/unsent-edits';
 
 async function setUp() {
   const { api, fleet, user, tablet } = await startTestDevice({ role: 'manager' });
@@ -17,7 +17,7 @@ async function setUp() {
   const templates = { ...api.templates, get: over(api.templates.get), update: over(api.templates.update) };
 
   async function open() {
-    const session = await openEditor({ templates }, unsentShelf(user.id, params.id), params.id, {
+    const session = await openEditor({ templates }, unsentShelf('template', user.id, params.id), params.id, {
       language: 'en',
       defaultLanguage: 'en',
     });
@@ -28,7 +28,7 @@ async function setUp() {
     };
   }
   const stored = async (id) => findPoint((await api.templates.get({ params })).sections, id);
-  return { api, params, line, open, stored, tablet, unsent: () => unsentTemplateIds(user.id) };
+  return { api, params, line, open, stored, tablet, unsent: () => unsentIds('template', user.id) };
 }
 
 test('two managers who change different things both keep their work, and undo cannot take back the other’s', async () => {

@@ -10,8 +10,16 @@ import {
   withUniqueIds,
 } from '@loadgate/shared';
 import { createStore } from 'zustand';
+import type { UnsentShelf } from '../../../stores/unsent-edits';
 import type { Editor } from './editor-store';
-import type { UnsentEdits, UnsentShelf } from './unsent-edits';
+
+/** Edits that the server does not have yet, with the copy that they started from. */
+export interface UnsentEdits {
+  base: Template;
+  content: TemplateContent;
+  /** Sent without an answer: the server may or may not hold it. */
+  unanswered: TemplateContent | null;
+}
 
 export interface SaverState {
   /** The server's copy that the edits start from. */
@@ -47,7 +55,7 @@ export type DraftSaver = ReturnType<typeof createDraftSaver>;
 export function createDraftSaver(
   editor: Editor,
   { templates }: Pick<LoadgateApi, 'templates'>,
-  shelf: UnsentShelf,
+  shelf: UnsentShelf<UnsentEdits>,
   start: Template | UnsentEdits,
 ) {
   const resumed = 'base' in start;

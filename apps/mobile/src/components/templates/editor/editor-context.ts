@@ -1,4 +1,4 @@
-import { findPoint, changePoint, type Point, pointsById, type TemplateProblemKind } from '@loadgate/shared';
+import { pointsById, type TemplateProblemKind } from '@loadgate/shared';
 import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -29,18 +29,6 @@ export const useSaverState = <Value>(select: (state: SaverState) => Value) =>
 export function useSettledPoints() {
   const sections = useEditorState(({ settled }) => settled.sections);
   return useMemo(() => pointsById(sections), [sections]);
-}
-
-/** One field of a point, so that only its own input renders. `typed` names the input that a keystroke came from. */
-export function usePointField<Field extends keyof Point>(pointId: string, field: Field) {
-  const editor = useEditor();
-  const value = useEditorState(({ content }) => findPoint(content.sections, pointId)?.[field]);
-  const change = (next: Point[Field] | undefined, typed?: string) =>
-    editor.editSections(
-      (sections) => changePoint(sections, pointId, { [field]: next }),
-      typed === undefined ? undefined : `${pointId}|${field}|${typed}`,
-    );
-  return [value, change] as const;
 }
 
 /** What the publishing checks say of this point or section, among these kinds. */

@@ -1,5 +1,6 @@
 import {
   checkTemplate,
+  findPoint,
   LIMITS,
   SAMPLE_TRUCK,
   type SampleTruck,
@@ -9,7 +10,8 @@ import {
 } from '@loadgate/shared';
 import { createStore } from 'zustand';
 
-export type Selection = { kind: 'settings' } | { kind: 'section' | 'point'; id: string };
+export type ItemSelection = { kind: 'section' | 'point'; id: string };
+export type Selection = { kind: 'settings' } | ItemSelection;
 export type EditorTab = 'points' | 'translations' | 'preview';
 export type EditorDialog = 'publish' | 'versions' | 'paste' | 'import' | 'clashes' | 'move';
 
@@ -36,6 +38,9 @@ export interface EditorState {
 const UNDO_STEPS = 200;
 const TYPING_PAUSE_MS = 450;
 const TYPING_RUN_MS = 2000;
+
+export const findItem = ({ sections }: TemplateContent, { kind, id }: ItemSelection) =>
+  kind === 'point' ? findPoint(sections, id) : sections.find((section) => section.id === id);
 
 export const exceedsPointLimit = (sections: readonly Section[]) =>
   Math.max(

@@ -1,13 +1,13 @@
 import { languagesUsed, type LoadgateApi, templateTexts } from '@loadgate/shared';
-import { createDraftSaver, editableContent } from './draft-saver';
+import type { UnsentShelf } from '../../../stores/unsent-edits';
+import { createDraftSaver, editableContent, type UnsentEdits } from './draft-saver';
 import type { EditorSession } from './editor-context';
 import { createEditor } from './editor-store';
-import type { UnsentShelf } from './unsent-edits';
 
 /** Edits left on this device come first, and need no network. Their first save joins them with the server's copy. */
 export async function openEditor(
   api: Pick<LoadgateApi, 'templates'>,
-  shelf: UnsentShelf,
+  shelf: UnsentShelf<UnsentEdits>,
   id: string,
   { language, defaultLanguage }: { language: string; defaultLanguage: string },
 ): Promise<EditorSession> {

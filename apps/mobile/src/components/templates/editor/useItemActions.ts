@@ -19,9 +19,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type MenuItem, toast } from '../../common';
 import { useEditor } from './editor-context';
-import { exceedsPointLimit, type Selection } from './editor-store';
-
-export type ItemSelection = Extract<Selection, { id: string }>;
+import { exceedsPointLimit, type ItemSelection, type Selection } from './editor-store';
 
 /** What can be done to a section or a point as a whole, from the outline and from its form. */
 export function useItemActions() {

@@ -1,25 +1,23 @@
-import { changePoint, findPoint, hasNoText, type Point, POINT_TYPES, type PointType } from '@loadgate/shared';
+import { hasNoText, POINT_TYPES, type PointType } from '@loadgate/shared';
 import { memo, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup, Field } from '../../common';
 import { SheetPicker } from '../../sheets/SheetPicker';
 import { ConditionCard } from '../conditions/ConditionCard';
-import { useEditor, usePointField, useProblemText } from '../editor/editor-context';
 import { useItemActions } from '../editor/useItemActions';
 import { POINT_ICONS } from '../point-icons';
 import { FormCard } from './FormCard';
+import { ItemForm, useItemField, useItemId, useItemProblem } from './ItemForm';
 import { PointSwitch, PointText } from './PointInputs';
 import { CommentList, newOption } from './PointLists';
 import { TypeSettings } from './TypeSettings';
 import { WordingInput } from './WordingInput';
 
-interface PartProps {
-  pointId: string;
-}
-
-function LabelInput({ pointId }: PartProps) {
+function LabelInput() {
   const { t } = useTranslation();
-  const [label, change] = usePointField(pointId, 'label');
+  const [label, change] = useItemField('label');
+  const pointId = useItemId();
   const { addPointAfter } = useItemActions();
   const [isNew] = useState(() => hasNoText(label));
   return (
@@ -36,9 +34,9 @@ function LabelInput({ pointId }: PartProps) {
   );
 }
 
-function HintInput({ pointId }: PartProps) {
+function HintInput() {
   const { t } = useTranslation();
-  const [hint, change] = usePointField(pointId, 'hint');
+  const [hint, change] = useItemField('hint');
   return (
     <WordingInput
       label={t('templates.field.hint')}
@@ -49,20 +47,22 @@ function HintInput({ pointId }: PartProps) {
   );
 }
 
-/** What a type starts with. The settings of the other types stay, ignored, in case the manager switches back. */
-function startOf(type: PointType, point: Point | undefined): Partial<Point> {
-  if (type === 'choice' && !point?.options?.length) return { options: [newOption(), newOption()] };
-  return type === 'signature' ? { signerNameRequired: point?.signerNameRequired ?? true } : {};
-}
-
-function AnswerCard({ pointId }: PartProps) {
+function AnswerCard() {
   const { t } = useTranslation();
-  const editor = useEditor();
-  const [type = 'okNokNa'] = usePointField(pointId, 'type');
+  const { getValues, setValue } = useFormContext();
+  const [type = 'okNokNa', change] = useItemField('type');
+
+  /** The settings of the other types stay, ignored, in case the manager switches back. */
+  function changeType(next: PointType) {
+    if (next === 'choice' && !getValues('options')?.length) setValue('options', [newOption(), newOption()]);
+    if (next === 'signature') setValue('signerNameRequired', getValues('signerNameRequired') ?? true);
+    change(next);
+  }
+
   const label = t('templates.field.type');
   return (
     <FormCard>
-      <LabelInput pointId={pointId} />
+      <LabelInput />
       <Field label={label}>
         <ChipGroup
           label={label}
@@ -72,51 +72,50 @@ function AnswerCard({ pointId }: PartProps) {
             icon: POINT_ICONS[value],
           }))}
           value={type}
-          onChange={(next) =>
-            editor.editSections((sections) =>
-              changePoint(sections, pointId, { type: next, ...startOf(next, findPoint(sections, pointId)) }),
-            )
-          }
+          onChange={changeType}
           testID="point-type"
         />
       </Field>
-      <TypeSettings pointId={pointId} type={type} />
+      <TypeSettings type={type} />
     </FormCard>
   );
 }
 
-function NeverFails({ pointId }: PartProps) {
-  const warning = useProblemText(pointId, 'criticalNeverFails');
+function NeverFails() {
+  const warning = useItemProblem('criticalNeverFails');
   return warning ? <Callout tone="warning" message={warning} /> : null;
 }
 
-function SheetInput({ pointId }: PartProps) {
-  const [sheetId, change] = usePointField(pointId, 'sheetId');
-  return <SheetPicker value={sheetId ?? null} onChange={(id) => change(id ?? undefined)} />;
-}
-
-function PointCondition({ pointId }: PartProps) {
-  const [condition, change] = usePointField(pointId, 'condition');
-  return <ConditionCard owner={{ kind: 'point', id: pointId }} condition={condition} onChange={change} />;
-}
-
-export const PointForm = memo(function PointForm({ pointId }: PartProps) {
-  const { t } = useTranslation();
+function SheetInput() {
+  const [sheetId, change] = useItemField('sheetId');
+  const { getValues } = useFormContext();
   return (
-    <>
-      <AnswerCard pointId={pointId} />
+    <SheetPicker
+      suggestTitle={() => getValues('label')}
+      value={sheetId ?? null}
+      onChange={(id) => change(id ?? undefined)}
+    />
+  );
+}
+
+export const PointForm = memo(function PointForm({ pointId }: { pointId: string }) {
+  const { t } = useTranslation();
+  const item = { kind: 'point', id: pointId } as const;
+  return (
+    <ItemForm item={item}>
+      <AnswerCard />
       <FormCard>
-        <PointSwitch pointId={pointId} field="critical" hint={t('templates.hint.critical')} />
-        <NeverFails pointId={pointId} />
-        <PointSwitch pointId={pointId} field="naAllowed" hint={t('templates.hint.naAllowed')} />
+        <PointSwitch field="critical" hint={t('templates.hint.critical')} />
+        <NeverFails />
+        <PointSwitch field="naAllowed" hint={t('templates.hint.naAllowed')} />
       </FormCard>
-      <PointCondition pointId={pointId} />
+      <ConditionCard owner={item} />
       <FormCard title={t('templates.guidance')}>
-        <HintInput pointId={pointId} />
-        <PointText pointId={pointId} field="legalReference" />
-        <SheetInput pointId={pointId} />
-        <CommentList pointId={pointId} />
+        <HintInput />
+        <PointText field="legalReference" />
+        <SheetInput />
+        <CommentList />
       </FormCard>
-    </>
+    </ItemForm>
   );
 });

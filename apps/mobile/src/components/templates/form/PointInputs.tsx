@@ -1,11 +1,10 @@
 import { LIMITS, pointSchema } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { SwitchField, TextField } from '../../common';
-import { usePointField } from '../editor/editor-context';
+import { useItemField } from './ItemForm';
 import { NumberInput } from './NumberInput';
 
 interface InputProps<Field> {
-  pointId: string;
   field: Field;
   hint?: string;
   error?: string;
@@ -16,23 +15,23 @@ const testIdOf = (field: string) => `point-${field.replace(/[A-Z]/g, '-$&').toLo
 type Flag =
   'critical' | 'naAllowed' | 'outsideLimits' | 'multiple' | 'monthOnly' | 'multiline' | 'signerNameRequired';
 
-export function PointSwitch({ pointId, field, ...rest }: InputProps<Flag>) {
+export function PointSwitch({ field, ...rest }: InputProps<Flag>) {
   const { t } = useTranslation();
-  const [value = field === 'naAllowed', change] = usePointField(pointId, field);
+  const [value = field === 'naAllowed', change] = useItemField(field);
   return (
     <SwitchField
       {...rest}
       label={t(`templates.field.${field}`)}
       value={value}
-      onChange={(on) => change(on)}
+      onChange={change}
       testID={testIdOf(field)}
     />
   );
 }
 
-export function PointText({ pointId, field, ...rest }: InputProps<'unit' | 'legalReference'>) {
+export function PointText({ field, ...rest }: InputProps<'unit' | 'legalReference'>) {
   const { t } = useTranslation();
-  const [value = '', change] = usePointField(pointId, field);
+  const [value = '', change] = useItemField(field);
   return (
     <TextField
       {...rest}
@@ -40,15 +39,15 @@ export function PointText({ pointId, field, ...rest }: InputProps<'unit' | 'lega
       autoCapitalize="none"
       maxLength={pointSchema.shape[field].unwrap().maxLength ?? LIMITS.shortText}
       value={value}
-      onChangeText={(text) => change(text || undefined, '')}
+      onChangeText={(text) => change(text || undefined)}
       testID={testIdOf(field)}
     />
   );
 }
 
-export function PointNumber({ pointId, field, ...rest }: InputProps<'min' | 'max' | 'decimals'>) {
+export function PointNumber({ field, ...rest }: InputProps<'min' | 'max' | 'decimals'>) {
   const { t } = useTranslation();
-  const [value, change] = usePointField(pointId, field);
+  const [value, change] = useItemField(field);
   return (
     <NumberInput
       {...rest}
@@ -56,7 +55,7 @@ export function PointNumber({ pointId, field, ...rest }: InputProps<'min' | 'max
       placeholder={t(field === 'decimals' ? 'templates.anyDecimals' : 'templates.value.none')}
       schema={pointSchema.shape[field]}
       value={value}
-      onChange={(number) => change(number, '')}
+      onChange={change}
       testID={testIdOf(field)}
     />
   );

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
-import { Button, Chip, Field, IconButton, Menu, Row, Stack } from '../../common';
-import { useEditorState, usePointField, useProblemText } from '../editor/editor-context';
+import { Chip, Field, IconButton, Menu, Row, Stack } from '../../common';
+import { useEditorState } from '../editor/editor-context';
+import { AddButton } from './AddButton';
+import { useItemField, useItemProblem } from './ItemForm';
 import { WordingInput } from './WordingInput';
 
 const MOST_OPTIONS = 200;
@@ -16,11 +18,11 @@ const without = <Item,>(items: readonly Item[], index: number) => items.filter((
 
 export const newOption = (): ChoiceOption => ({ id: newLocalId(), label: {} });
 
-export function OptionList({ pointId }: { pointId: string }) {
+export function OptionList() {
   const { t } = useTranslation();
-  const [stored, change] = usePointField(pointId, 'options');
+  const [stored, change] = useItemField('options');
   const language = useEditorState((state) => state.language);
-  const error = useProblemText(pointId, 'noOptions', 'emptyOption', 'duplicateOption', 'alwaysFails');
+  const error = useItemProblem('noOptions', 'emptyOption', 'duplicateOption', 'alwaysFails');
   const [addedId, setAddedId] = useState<string>();
   // A plain option becomes a text in the language being edited, under the same id.
   const options = optionsOf(newPoint({ options: stored })).map((option, index) =>
@@ -51,9 +53,7 @@ export function OptionList({ pointId }: { pointId: string }) {
                 placeholder={name}
                 autoFocus={option.id === addedId}
                 value={option.label}
-                onChange={(label) =>
-                  change(replaced(options, index, { ...option, label }), `${option.id}|${language}`)
-                }
+                onChange={(label) => change(replaced(options, index, { ...option, label }))}
                 testID="option-label"
               />
             </Stack>
@@ -92,24 +92,19 @@ export function OptionList({ pointId }: { pointId: string }) {
           </Row>
         );
       })}
-      <Row>
-        <Button
-          variant="text"
-          size="min"
-          icon="plus"
-          label={t('templates.addOption')}
-          disabled={options.length >= MOST_OPTIONS}
-          onPress={add}
-          testID="add-option"
-        />
-      </Row>
+      <AddButton
+        label={t('templates.addOption')}
+        disabled={options.length >= MOST_OPTIONS}
+        onPress={add}
+        testID="add-option"
+      />
     </Field>
   );
 }
 
-export function CommentList({ pointId }: { pointId: string }) {
+export function CommentList() {
   const { t } = useTranslation();
-  const [comments = [], change] = usePointField(pointId, 'nokComments');
+  const [comments = [], change] = useItemField('nokComments');
   const [adding, setAdding] = useState(false);
   function add() {
     setAdding(true);
@@ -127,7 +122,7 @@ export function CommentList({ pointId }: { pointId: string }) {
                 label={name}
                 autoFocus={adding}
                 value={comment}
-                onChange={(text, language) => change(replaced(comments, index, text), `${index}|${language}`)}
+                onChange={(text) => change(replaced(comments, index, text))}
                 testID="nok-comment-field"
               />
             </Stack>
@@ -139,17 +134,12 @@ export function CommentList({ pointId }: { pointId: string }) {
           </Row>
         );
       })}
-      <Row>
-        <Button
-          variant="text"
-          size="min"
-          icon="plus"
-          label={t('templates.addComment')}
-          disabled={comments.length >= MOST_COMMENTS}
-          onPress={add}
-          testID="add-comment"
-        />
-      </Row>
+      <AddButton
+        label={t('templates.addComment')}
+        disabled={comments.length >= MOST_COMMENTS}
+        onPress={add}
+        testID="add-comment"
+      />
     </Field>
   );
 }

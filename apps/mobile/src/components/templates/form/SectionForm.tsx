@@ -1,31 +1,17 @@
-import { changeSection, hasNoText, REPEAT_KINDS, type Section } from '@loadgate/shared';
+import { hasNoText, REPEAT_KINDS } from '@loadgate/shared';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, Field } from '../../common';
 import { ConditionCard } from '../conditions/ConditionCard';
-import { useEditor, useEditorState } from '../editor/editor-context';
 import { useItemActions } from '../editor/useItemActions';
 import { FormCard } from './FormCard';
+import { ItemForm, useItemField, useItemId } from './ItemForm';
 import { WordingInput } from './WordingInput';
 
-interface PartProps {
-  sectionId: string;
-}
-
-function useSectionField<Name extends 'title' | 'repeat' | 'condition'>(sectionId: string, name: Name) {
-  const editor = useEditor();
-  const value = useEditorState(({ content }) => content.sections.find(({ id }) => id === sectionId)?.[name]);
-  const change = (next: Section[Name] | undefined, typed?: string) =>
-    editor.editSections(
-      (sections) => changeSection(sections, sectionId, { [name]: next }),
-      typed === undefined ? undefined : `${sectionId}|${name}|${typed}`,
-    );
-  return [value, change] as const;
-}
-
-function TitleInput({ sectionId }: PartProps) {
+function TitleInput() {
   const { t } = useTranslation();
-  const [title, change] = useSectionField(sectionId, 'title');
+  const [title, change] = useItemField('title');
+  const sectionId = useItemId();
   const { addPoint } = useItemActions();
   const [isNew] = useState(() => hasNoText(title));
   return (
@@ -41,9 +27,9 @@ function TitleInput({ sectionId }: PartProps) {
   );
 }
 
-function RepeatInput({ sectionId }: PartProps) {
+function RepeatInput() {
   const { t } = useTranslation();
-  const [repeat, change] = useSectionField(sectionId, 'repeat');
+  const [repeat, change] = useItemField('repeat');
   const label = t('templates.field.repeat');
   return (
     <>
@@ -64,7 +50,7 @@ function RepeatInput({ sectionId }: PartProps) {
           label={t('templates.column.itemLabel')}
           placeholder={t('instance.item')}
           value={repeat.itemLabel}
-          onChange={(itemLabel, language) => change({ ...repeat, itemLabel }, language)}
+          onChange={(itemLabel) => change({ ...repeat, itemLabel })}
           testID="section-item-field"
         />
       )}
@@ -72,21 +58,17 @@ function RepeatInput({ sectionId }: PartProps) {
   );
 }
 
-function SectionCondition({ sectionId }: PartProps) {
-  const [condition, change] = useSectionField(sectionId, 'condition');
-  return <ConditionCard owner={{ kind: 'section', id: sectionId }} condition={condition} onChange={change} />;
-}
-
-export const SectionForm = memo(function SectionForm({ sectionId }: PartProps) {
+export const SectionForm = memo(function SectionForm({ sectionId }: { sectionId: string }) {
   const { t } = useTranslation();
   const { addPoint } = useItemActions();
+  const item = { kind: 'section', id: sectionId } as const;
   return (
-    <>
+    <ItemForm item={item}>
       <FormCard>
-        <TitleInput sectionId={sectionId} />
-        <RepeatInput sectionId={sectionId} />
+        <TitleInput />
+        <RepeatInput />
       </FormCard>
-      <SectionCondition sectionId={sectionId} />
+      <ConditionCard owner={item} />
       <Button
         variant="tint"
         icon="plus"
@@ -94,6 +76,6 @@ export const SectionForm = memo(function SectionForm({ sectionId }: PartProps) {
         onPress={() => addPoint(sectionId)}
         testID="section-add-point"
       />
-    </>
+    </ItemForm>
   );
 });

@@ -8,19 +8,17 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
 import { Callout, ChipGroup, Columns, Field } from '../../common';
-import { useEditorState, usePointField, useProblemText } from '../editor/editor-context';
+import { useEditorState } from '../editor/editor-context';
+import { useItemField, useItemId, useItemProblem } from './ItemForm';
 import { NumberInput } from './NumberInput';
 import { PointNumber, PointSwitch, PointText } from './PointInputs';
 import { OptionList } from './PointLists';
 
-interface SettingsProps {
-  pointId: string;
-}
-
 /** The limits as they were understood, in the words of the inspector's card. */
-function Requirement({ pointId }: SettingsProps) {
+function Requirement() {
   const reader = useReader();
-  const problem = useProblemText(pointId, 'minAboveMax', 'outsideNeedsRange');
+  const pointId = useItemId();
+  const problem = useItemProblem('minAboveMax', 'outsideNeedsRange');
   const requirement = useEditorState(({ settled }) => {
     const point = findPoint(settled.sections, pointId);
     return point && requirementText(point, reader);
@@ -31,20 +29,20 @@ function Requirement({ pointId }: SettingsProps) {
   ) : null;
 }
 
-function NumberSettings({ pointId }: SettingsProps) {
+function NumberSettings() {
   const { t } = useTranslation();
   return (
     <>
       <Columns min={120}>
-        <PointNumber pointId={pointId} field="min" />
-        <PointNumber pointId={pointId} field="max" />
+        <PointNumber field="min" />
+        <PointNumber field="max" />
       </Columns>
       <Columns min={120}>
-        <PointText pointId={pointId} field="unit" />
-        <PointNumber pointId={pointId} field="decimals" />
+        <PointText field="unit" />
+        <PointNumber field="decimals" />
       </Columns>
-      <PointSwitch pointId={pointId} field="outsideLimits" hint={t('templates.hint.outsideLimits')} />
-      <Requirement pointId={pointId} />
+      <PointSwitch field="outsideLimits" hint={t('templates.hint.outsideLimits')} />
+      <Requirement />
     </>
   );
 }
@@ -55,9 +53,9 @@ const DATE_RULES: Record<'none' | DateRule['kind'], DateRule | undefined> = {
   maxAgeMonths: { kind: 'maxAgeMonths', months: 12 },
 };
 
-function DateSettings({ pointId }: SettingsProps) {
+function DateSettings() {
   const { t } = useTranslation();
-  const [rule, change] = usePointField(pointId, 'dateRule');
+  const [rule, change] = useItemField('dateRule');
   const label = t('templates.field.dateRule');
   return (
     <>
@@ -78,7 +76,7 @@ function DateSettings({ pointId }: SettingsProps) {
           label={t('templates.column.maxAgeMonths')}
           schema={monthCountSchema}
           value={rule.months}
-          onChange={(months = rule.months) => change({ ...rule, months }, '')}
+          onChange={(months = rule.months) => change({ ...rule, months })}
           testID="max-age-months"
         />
       )}
@@ -89,33 +87,33 @@ function DateSettings({ pointId }: SettingsProps) {
           schema={monthCountSchema.optional()}
           value={rule.graceMonths}
           onChange={(graceMonths) =>
-            change(graceMonths === undefined ? DATE_RULES.notExpired : { ...rule, graceMonths }, '')
+            change(graceMonths === undefined ? DATE_RULES.notExpired : { ...rule, graceMonths })
           }
           testID="grace-months"
         />
       )}
-      <PointSwitch pointId={pointId} field="monthOnly" hint={t('templates.hint.monthOnly')} />
+      <PointSwitch field="monthOnly" hint={t('templates.hint.monthOnly')} />
     </>
   );
 }
 
-export function TypeSettings({ pointId, type }: SettingsProps & { type: PointType }) {
+export function TypeSettings({ type }: { type: PointType }) {
   switch (type) {
     case 'number':
-      return <NumberSettings pointId={pointId} />;
+      return <NumberSettings />;
     case 'date':
-      return <DateSettings pointId={pointId} />;
+      return <DateSettings />;
     case 'choice':
       return (
         <>
-          <OptionList pointId={pointId} />
-          <PointSwitch pointId={pointId} field="multiple" />
+          <OptionList />
+          <PointSwitch field="multiple" />
         </>
       );
     case 'text':
-      return <PointSwitch pointId={pointId} field="multiline" />;
+      return <PointSwitch field="multiline" />;
     case 'signature':
-      return <PointSwitch pointId={pointId} field="signerNameRequired" />;
+      return <PointSwitch field="signerNameRequired" />;
     case 'okNokNa':
       return null;
   }

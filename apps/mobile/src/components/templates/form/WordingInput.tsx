@@ -12,7 +12,7 @@ import { useEditorState } from '../editor/editor-context';
 
 interface WordingInputProps extends Omit<ComponentProps<typeof TextField>, 'value' | 'onChange'> {
   value: LocalizedText | undefined;
-  onChange: (value: LocalizedText, language: string) => void;
+  onChange: (value: LocalizedText) => void;
   /** The editor's language, unless given. */
   language?: string;
 }
@@ -35,9 +35,7 @@ export function WordingInput({ value, onChange, language: given, placeholder, ..
       direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
       placeholder={localize(value, [...languages.slice(1), ...languages]) || placeholder}
       value={value?.[language] ?? ''}
-      onChangeText={(wording) =>
-        onChange(withTranslation(value, language, wording.replaceAll('\n', ' ')), language)
-      }
+      onChangeText={(wording) => onChange(withTranslation(value, language, wording.replaceAll('\n', ' ')))}
     />
   );
 }

@@ -1,13 +1,14 @@
-import type { StarterTemplate, TemplateSummary } from '@loadgate/shared';
+import { readTemplateFile, type StarterTemplate, type TemplateSummary } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useReader } from '../../../hooks/useReader';
 import { device, useApi, useUser } from '../../../stores';
+import { unsentShelf } from '../../../stores/unsent-edits';
 import { confirm, toast } from '../../common';
 import { pickTable, tableErrorMessage } from '../../imports/pick-table';
-import { unsentShelf } from '../editor/unsent-edits';
 import { TEMPLATES_KEY } from '../template-queries';
-import { readJsonTemplate } from '../transfer/read-json-template';
+import { textOf } from '../transfer/json-file';
+import { withOwnLinks } from '../transfer/own-links';
 
 export type TemplateCommands = ReturnType<typeof useTemplateCommands>;
 
@@ -47,10 +48,11 @@ export function useTemplateCommands(beforeOpening: () => void) {
   async function importFile() {
     const file = await pickTable();
     if (!file) return;
-    const read = await readJsonTemplate(file, reader);
+    const read = readTemplateFile(textOf(file.bytes), reader);
     if (read.errors) return tell(t('templates.import.refused'), read.errors.slice(0, 5).join('\n\n'));
-    open(await api.templates.create({ body: read.content }));
-    if (read.unlinked) toast(t('templates.import.unlinked'));
+    const { content, unlinked } = await withOwnLinks(read.content);
+    open(await api.templates.create({ body: content }));
+    if (unlinked) toast(t('templates.import.unlinked'));
   }
 
   async function toggleRetired({ id, name, archived }: TemplateSummary) {
@@ -72,7 +74,7 @@ export function useTemplateCommands(beforeOpening: () => void) {
     };
     if (!(await confirm(question))) return;
     await api.templates.remove({ params: { id } });
-    await unsentShelf(user.id, id).clear();
+    await unsentShelf('template', user.id, id).clear();
   }
 
   return {

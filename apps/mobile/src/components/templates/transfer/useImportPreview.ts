@@ -1,4 +1,10 @@
-import { diffTemplates, type ImportProblem, type TemplateContent } from '@loadgate/shared';
+import {
+  diffTemplates,
+  type ImportProblem,
+  readTemplateFile,
+  type Section,
+  type TemplateContent,
+} from '@loadgate/shared';
 import { useMutation } from '@tanstack/react-query';
 import type { NamedFile } from '../../../device/file-content';
 import { useReader } from '../../../hooks/useReader';
@@ -7,7 +13,8 @@ import { withUploadFile } from '../../../device/upload-file';
 import { pickTable } from '../../imports/pick-table';
 import { TABLE_TIMEOUT_MS } from '../../imports/useDownload';
 import { useEditorSession } from '../editor/editor-context';
-import { isJsonFile, readJsonTemplate } from './read-json-template';
+import { withOwnSheets } from './own-links';
+import { isJsonFile, textOf } from './json-file';
 
 interface Reading {
   /** Null while there are problems. */
@@ -29,12 +36,16 @@ export function useImportPreview() {
   const { editor, saver } = useEditorSession();
   const current = () => editor.store.getState().content;
 
+  /** Its name, and where it is offered, are this template's own. */
+  async function accepted(read: readonly Section[], notices: string[] = []): Promise<Reading> {
+    const { sections, unlinked } = await withOwnSheets(read);
+    const notice = [...notices, unlinked && t('templates.import.unlinked')].filter(Boolean).join('\n');
+    return { after: { ...current(), sections }, problems: [], notice };
+  }
+
   async function readJson(file: NamedFile): Promise<Reading> {
-    const read = await readJsonTemplate(file, reader);
-    if (read.errors) return refused(read.errors);
-    // Its name, and where it is offered, are this template's own.
-    const after = { ...current(), sections: read.content.sections };
-    return { after, problems: [], notice: read.unlinked ? t('templates.import.unlinked') : undefined };
+    const read = readTemplateFile(textOf(file.bytes), reader);
+    return read.errors ? refused(read.errors) : accepted(read.content.sections);
   }
 
   async function readTable(file: NamedFile, removeUnlisted: boolean): Promise<Reading> {
@@ -50,11 +61,8 @@ export function useImportPreview() {
       }),
     );
     const columns = ignoredColumns.join(t('answer.separator'));
-    return {
-      after: sections && { ...current(), sections },
-      problems,
-      notice: columns && t('templates.import.ignored', { columns }),
-    };
+    const notice = columns && t('templates.import.ignored', { columns });
+    return sections ? accepted(sections, [notice]) : { after: null, problems, notice };
   }
 
   return useMutation({
