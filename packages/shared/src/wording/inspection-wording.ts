@@ -75,7 +75,10 @@ export function answerText(
 export function requirementText(point: Point, { t, language }: Reader): string {
   if (point.type === 'date' && point.dateRule) {
     const rule = point.dateRule;
-    if (rule.kind === 'maxAgeMonths') return t('requirement.maxAge', { count: rule.months });
+    if (rule.kind === 'maxAgeMonths')
+      return rule.months > 12 && rule.months % 12 === 0
+        ? t('requirement.maxAgeYears', { count: rule.months / 12 })
+        : t('requirement.maxAge', { count: rule.months });
     return rule.graceMonths
       ? t('requirement.grace', { count: rule.graceMonths })
       : t('requirement.notExpired');

@@ -1,4 +1,5 @@
 import {
+  hazardClassText,
   inOwnDirection,
   isolateLeftToRight,
   isUnset,
@@ -44,8 +45,7 @@ export function useRecordWording() {
 
   const holder = (role: DocumentType['appliesTo'][number]) =>
     t(role === 'driver' || role === 'carrier' ? `holder.${role}` : `vehicleType.${role}`);
-  const hazard = (number: HazardClass) =>
-    number === 'none' ? t('hazardClass.none') : t('hazardClass.numbered', { number });
+  const hazard = (number: HazardClass) => hazardClassText(number, { t });
   const documentName = (typeId: string) =>
     localize(documentTypes?.find(({ id }) => id === typeId)?.name, languages) || t('records.document.one');
 

@@ -5,8 +5,8 @@ export type MasterDataParams = {
   /** Without a kind, the overview of them all. */
   MasterData: { kind?: RecordKind } | undefined;
   Record: { kind: RecordKind; id: string };
-  /** Without an id, adds a record. */
-  RecordForm: { kind: RecordKind; id?: string };
+  /** Without an id, adds a record. A picker that waits for it gives its `newId`, and the `name` that was searched for. */
+  RecordForm: { kind: RecordKind; id?: string; newId?: string; name?: string };
   RecordMerge: { kind: MasterKind; id: string; intoId?: string };
   DueDocuments: { state?: DueState } | undefined;
   ProvisionalRecords: undefined;

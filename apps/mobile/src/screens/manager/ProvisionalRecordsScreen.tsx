@@ -1,18 +1,10 @@
 import type { Names } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  EmptyState,
-  QueryState,
-  Screen,
-  Section,
-  Stack,
-  Touchable,
-} from '../../components/common';
+import { Card, EmptyState, QueryState, Screen, Section, Stack, Touchable } from '../../components/common';
 import { RecordCard } from '../../components/master-data/list/RecordCard';
 import { STATUS_QUERIES } from '../../components/master-data/list/useListQuery';
+import { MoreButton } from '../../components/master-data/MoreButton';
 import { ApprovalButtons } from '../../components/master-data/page/RecordNotices';
 import { useRecordActions } from '../../components/master-data/page/useRecordActions';
 import { useRecordList, type StoredRecord } from '../../components/master-data/record-queries';
@@ -45,21 +37,14 @@ export function ProvisionalRecordsScreen() {
       >
         {() =>
           (['vehicles', 'drivers'] as const).map((kind) => {
-            const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = lists[kind];
+            const { data } = lists[kind];
             if (!data?.total) return null;
             return (
               <Section key={kind} title={t(`records.kind.${kind}.title`)}>
                 {data.items.map((record) => (
                   <Waiting key={record.id} kind={kind} record={record} names={data.names} />
                 ))}
-                {hasNextPage && (
-                  <Button
-                    variant="text"
-                    label={t('records.action.more')}
-                    loading={isFetchingNextPage}
-                    onPress={() => fetchNextPage()}
-                  />
-                )}
+                <MoreButton pages={lists[kind]} />
               </Section>
             );
           })

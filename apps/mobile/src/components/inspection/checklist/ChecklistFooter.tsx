@@ -21,7 +21,7 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   return (
     <View style={styles.footer}>
       <Stack gap="sm" style={column}>
-        {(refused || showResult) && <RunningResult />}
+        {(refused || (showResult && !incomplete)) && <RunningResult />}
         <Row gap="md">
           {onFinish && (
             <Button

@@ -19,17 +19,17 @@ import {
   useUnsavedGuard,
 } from '../../common';
 import { KINDS } from '../record-kinds';
-import { recordOptions, type StoredRecord } from '../record-queries';
+import { recordOptions } from '../record-queries';
 import { useRecordChanges } from '../useRecordChanges';
 import { useRecordWording } from '../useRecordWording';
 import { ConflictNotice } from './ConflictNotice';
 import { DepotPosition } from './DepotPosition';
 import { DocumentInputs } from './DocumentInputs';
 import { RecordInput } from './RecordInput';
-import { useRecordForm, type PlateHolder } from './useRecordForm';
+import { useRecordForm, type PlateHolder, type RecordFormStart } from './useRecordForm';
 
 /** Adds a record, or changes the one given. */
-export function RecordForm({ kind, record }: { kind: RecordKind; record?: StoredRecord }) {
+export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: RecordKind }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queries = useQueryClient();
@@ -38,7 +38,7 @@ export function RecordForm({ kind, record }: { kind: RecordKind; record?: Stored
   const [uploads, setUploads] = useState(0);
   const scroll = useRef<ScrollView>(null);
 
-  const { form, save, conflict, plateHolder, saved } = useRecordForm(kind, record, (stored) => {
+  const { form, save, conflict, plateHolder, saved } = useRecordForm(kind, { record, awaited }, (stored) => {
     queries.setQueryData(recordOptions(kind, stored.id).queryKey, stored);
     refresh();
     toast(t('records.done.saved', { what: wording.name(stored) }));

@@ -7,11 +7,16 @@ import {
   type RecordField,
   type RecordKind,
 } from '@loadgate/shared';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../stores';
 import { FormChips, FormDate, FormLocalizedText, FormSelect, FormSwitch, FormText } from '../../common';
+import { KINDS } from '../record-kinds';
+import { recordOptions } from '../record-queries';
 import { RecordPicker } from '../RecordPicker';
 import { useRecordWording } from '../useRecordWording';
 import { EmailsInput, NumberInput } from './ParsedInput';
@@ -28,28 +33,33 @@ const testIdOf = (name: string) => `field-${name.replace(/[A-Z]/g, '-$&').toLowe
 
 /** The control for one field, the same in every kind's form. */
 export function RecordInput(props: RecordInputProps) {
-  const { kind, control, name } = props;
+  const { kind, recordId, control, name } = props;
   const { t } = useTranslation();
   const wording = useRecordWording();
   const branches = useSession((session) => session.branches);
   const field = { control, name, label: t(`records.field.${name}`), testID: testIdOf(name) };
+  const typed = { ...field, autoFocus: !recordId && name === KINDS[kind].heading };
   const optionsOf = <Value extends string>(values: readonly Value[], label: (value: Value) => string) =>
     values.map((value) => ({ value, label: label(value) }));
 
   switch (name) {
     case 'name':
-      return kind === 'documentTypes' ? <FormLocalizedText {...field} /> : <FormText {...field} />;
+      return kind === 'documentTypes' ? (
+        <FormLocalizedText {...field} autoFocus={typed.autoFocus} />
+      ) : (
+        <FormText {...typed} />
+      );
     case 'plate':
     case 'licenceNo':
-      return <FormText {...field} {...CODE} />;
+      return <FormText {...typed} {...CODE} />;
     case 'fleetNumber':
-      return <FormText {...field} {...CODE} optional />;
+      return <FormText {...typed} {...CODE} optional />;
     case 'unNumber':
-      return <FormText {...field} optional keyboardType="number-pad" />;
+      return <FormText {...typed} optional keyboardType="number-pad" />;
     case 'phone':
       return (
         <FormText
-          {...field}
+          {...typed}
           optional
           direction="ltr"
           keyboardType="phone-pad"
@@ -89,16 +99,16 @@ export function RecordInput(props: RecordInputProps) {
     case 'usualDriverId':
       return <LinkInput {...props} name={name} />;
     case 'warningDays':
-      return <NumberInput {...field} name={name} hint={t('records.hint.warningDays')} />;
+      return <NumberInput {...typed} name={name} hint={t('records.hint.warningDays')} />;
     case 'capacityLitres':
     case 'permittedMassKg':
     case 'axles':
     case 'compartments':
     case 'lat':
     case 'lng':
-      return <NumberInput {...field} name={name} optional />;
+      return <NumberInput {...typed} name={name} optional />;
     default:
-      return <FormText {...field} autoCapitalize="words" />;
+      return <FormText {...typed} autoCapitalize="words" />;
   }
 }
 
@@ -110,6 +120,26 @@ function LinkInput({ recordId, control, name }: RecordInputProps<keyof typeof LI
   const { field, fieldState } = useController({ control, name });
   const kind = LINKED[name];
   const optional = name !== 'carrierId';
+  const queries = useQueryClient();
+  const awaitedId = useRef<string>(undefined);
+  const { onChange } = field;
+
+  // Back from the other record's form, which leaves what it saved in the cache.
+  useFocusEffect(
+    useCallback(() => {
+      const added = queries.getQueryData(recordOptions(kind, awaitedId.current).queryKey);
+      awaitedId.current = undefined;
+      if (added) onChange(added.id);
+    }, [kind, onChange, queries]),
+  );
+
+  function add(typed: string) {
+    awaitedId.current = randomUUID();
+    navigation.dispatch(
+      StackActions.push('RecordForm', { kind, newId: awaitedId.current, name: typed || undefined }),
+    );
+  }
+
   return (
     <RecordPicker
       kind={kind}
@@ -124,7 +154,7 @@ function LinkInput({ recordId, control, name }: RecordInputProps<keyof typeof LI
       onClear={optional ? () => field.onChange(null) : undefined}
       create={{
         label: t(`records.kind.${kind}.add`),
-        onPress: () => navigation.dispatch(StackActions.push('RecordForm', { kind })),
+        onPress: add,
       }}
     />
   );

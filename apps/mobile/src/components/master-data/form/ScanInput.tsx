@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileContent } from '../../../device/file-content';
-import { FileTooLargeError, pickDocument } from '../../../device/pick-file';
-import { withUploadFile } from '../../../device/upload-file';
-import { device } from '../../../stores';
-import { Button, errorMessage, ProgressBar, Row, Stack, Text } from '../../common';
+import { pickDocument } from '../../../device/pick-file';
+import { Button, ProgressBar, Row, Stack, Text } from '../../common';
 import { CameraModal } from '../../media/CameraModal';
+import { IMAGE_TYPES, PDF_TYPES, uploadErrorMessage, uploadToLibrary } from '../../sheets/upload-to-library';
 import { ScanViewer } from '../ScanViewer';
-
-const SCAN_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
 interface ScanInputProps {
   title: string;
@@ -29,11 +26,7 @@ export function ScanInput({ title, path, error, onChange, onBusy }: ScanInputPro
     setProgress(0);
     onBusy(true);
     try {
-      const stored = await withUploadFile({ name: 'scan', ...file }, (part) =>
-        device()
-          .api()
-          .library.upload({ files: { file: part }, onProgress: setProgress }),
-      );
+      const stored = await uploadToLibrary({ name: 'scan', ...file }, setProgress);
       onChange(stored.path);
     } finally {
       setProgress(undefined);
@@ -44,12 +37,10 @@ export function ScanInput({ title, path, error, onChange, onBusy }: ScanInputPro
   async function pick() {
     setFailure(undefined);
     try {
-      const file = await pickDocument(SCAN_TYPES);
+      const file = await pickDocument([...IMAGE_TYPES, ...PDF_TYPES]);
       if (file) await upload(file);
     } catch (cause) {
-      setFailure(
-        cause instanceof FileTooLargeError ? t('records.document.tooLarge') : errorMessage(t, cause),
-      );
+      setFailure(uploadErrorMessage(t, cause));
     }
   }
 

@@ -15,6 +15,7 @@ import { useMemo, useState } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../../stores';
 import { useZodForm } from '../../common';
+import { KINDS } from '../record-kinds';
 import { recordApi, type StoredRecord } from '../record-queries';
 
 function formSchema(kind: RecordKind) {
@@ -49,15 +50,25 @@ export interface Conflict {
   myWay: AnyFields;
 }
 
+export interface RecordFormStart {
+  record?: StoredRecord;
+  /** A new record that another form's picker waits for. */
+  awaited?: { newId?: string; name?: string };
+}
+
 export function useRecordForm(
   kind: RecordKind,
-  opened: StoredRecord | undefined,
+  { record: opened, awaited }: RecordFormStart,
   onSaved: (record: StoredRecord) => void,
 ) {
   const branchId = useSession((session) => session.activeBranch?.id);
-  const [blank] = useState(() => ({ ...blankFields(kind), ...(kind === 'depots' && { branchId }) }));
+  const [blank] = useState(() => ({
+    ...blankFields(kind),
+    ...(kind === 'depots' && { branchId }),
+    ...(awaited?.name && { [KINDS[kind].heading]: awaited.name }),
+  }));
   // Chosen once, so that saving again after a lost reply cannot add the record twice.
-  const [newId] = useState(randomUUID);
+  const [newId] = useState(() => awaited?.newId ?? randomUUID());
   const [base, setBase] = useState(opened);
   const [conflict, setConflict] = useState<Conflict>();
   const [plateHolder, setPlateHolder] = useState<PlateHolder>();

@@ -3,8 +3,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { device } from '../../../stores';
-import { Button, ListRow, QueryState, RowGroup, Section, type IconName } from '../../common';
+import { ListRow, QueryState, RowGroup, Section, type IconName } from '../../common';
 import { ChangeLines } from '../ChangeLines';
+import { MoreButton } from '../MoreButton';
 import { FOLLOW_CURSOR, RECORDS } from '../record-queries';
 import { useRecordWording } from '../useRecordWording';
 
@@ -52,14 +53,7 @@ export function RecordHistory({ kind, id }: { kind: RecordKind; id: string }) {
           </RowGroup>
         )}
       </QueryState>
-      {history.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('records.action.more')}
-          loading={history.isFetchingNextPage}
-          onPress={() => history.fetchNextPage()}
-        />
-      )}
+      <MoreButton pages={history} />
     </Section>
   );
 }

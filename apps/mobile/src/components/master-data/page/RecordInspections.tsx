@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import { device } from '../../../stores';
+import { device, useSession } from '../../../stores';
 import { Card, ListRow, QueryState, ResultBadge, RowGroup, Section, Text } from '../../common';
 import { RECORDS } from '../record-queries';
 import { useRecordWording } from '../useRecordWording';
@@ -21,6 +21,7 @@ export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }
   const navigation = useNavigation();
   const format = useFormat();
   const wording = useRecordWording();
+  const branches = useSession((session) => session.branches);
   const filter = { [FILTERS[kind]]: id };
   const reports = useQuery({
     queryKey: [RECORDS, kind, 'reports', id],
@@ -53,7 +54,10 @@ export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }
             {items.map((report) => (
               <ListRow
                 key={report.id}
-                title={format.dateTime(report.submittedAt)}
+                title={format.dateTime(
+                  report.submittedAt,
+                  branches.find(({ id }) => id === report.branchId)?.timezone,
+                )}
                 subtitle={wording.line([report.plate, report.driverName, report.depotName])}
                 onPress={() => navigation.navigate('Report', { id: report.id })}
               >

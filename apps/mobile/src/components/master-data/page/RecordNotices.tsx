@@ -18,7 +18,7 @@ export function RecordNotices({ record, actions }: { record: AnyFields; actions:
           action={{ label: t('records.action.unblock'), onPress: actions.unblock, testID: 'unblock' }}
         />
       )}
-      {record.provisional && (
+      {record.provisional && !isArchived(record) && (
         <Callout title={t('records.event.gate')} message={t('records.provisional.message')}>
           <ApprovalButtons actions={actions} />
         </Callout>
@@ -62,6 +62,14 @@ export function ApprovalButtons({ actions }: { actions: RecordActions }) {
           onPress={actions.merge}
         />
       )}
+      <Button
+        size="min"
+        variant="text"
+        icon="archive-outline"
+        testID="turn-down"
+        label={t('records.action.archive')}
+        onPress={() => actions.run('archive')}
+      />
     </Row>
   );
 }
