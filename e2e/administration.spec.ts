@@ -11,6 +11,11 @@ test('an admin is guided through an empty organisation, adds a branch and a user
   await screenshots(page, 'home-empty');
   await expectAccessible(page);
 
+  await shown(page, 'setup-depots').click();
+  await shown(page, 'field-name').fill('North gate');
+  await shown(page, 'save-record').click();
+  await expect(shown(page, 'setup-guide')).toContainText('1 of 5 steps done');
+
   await page.goto('/app/master-data/vehicles');
   await shown(page, 'header-menu').click();
   await expect(page.getByRole('menu')).toBeVisible();
@@ -26,6 +31,13 @@ test('an admin is guided through an empty organisation, adds a branch and a user
   await shown(page, 'save-branch').click();
   await expect(shown(page, 'branches-item').filter({ hasText: 'Africa/Casablanca' })).toBeVisible();
   await screenshots(page, 'branches');
+  await shown(page, 'add-branch').click();
+  await shown(page, 'field-name').fill('Mistake');
+  await shown(page, 'save-branch').click();
+  await shown(page, 'branches-item').filter({ hasText: 'Mistake' }).click();
+  await shown(page, 'delete-branch').click();
+  await shown(page, 'confirm-accept').click();
+  await expect(shown(page, 'branches-item')).toHaveCount(2);
 
   await shown(page, 'nav-users').click();
   await shown(page, 'add-user').click();

@@ -51,6 +51,12 @@ test('acceptance 5: a critical NOK fails, shows "Do not load", and the carrier r
     await expect(shown(manager, 'alerts-item')).toHaveText([/Non-conformity/]);
     await shown(manager, 'alert-filter-all').click();
     await expect(shown(manager, 'alerts-item').last()).toContainText('Acknowledged by Max Nager');
+
+    await shown(manager, 'nav-home').click();
+    await expect(shown(manager, 'attention-alert')).toHaveText([/Non-conformity/]);
+    await shown(manager, 'attention-alert').click();
+    await shown(manager, 'acknowledge').click();
+    await expect(shown(manager, 'report-alert')).toContainText('Acknowledged by Max Nager');
   });
 
   await shown(page, 'alerts-item').last().click();
@@ -163,6 +169,7 @@ test('a manager assigns a corrective action, sees it overdue, closes it, and add
   await shown(page, 'confirm-cancel').click();
   await shown(page, 'save-action').click();
 
+  await expect(shown(page, 'actions-item')).toContainText('In progress');
   await shown(page, 'action-filter-overdue').click();
   await expect(shown(page, 'actions-item')).toContainText(/Ines Spector.*In progress.*Overdue/);
   await screenshots(page, 'actions');

@@ -63,6 +63,10 @@ test('the app opens with no network, changes language and direction, and takes a
   await expectAccessible(page);
   await shown(page, 'language-en').click();
 
+  await shown(page, 'clear-cache').click();
+  await shown(page, 'confirm-accept').click();
+  await expect(page.getByText('Cache cleared')).toBeVisible();
+
   await shown(page, 'change-password').click();
   await shown(page, 'field-current-password').fill(org.inspector.password);
   await shown(page, 'field-new-password').fill('short');

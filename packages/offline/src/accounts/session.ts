@@ -67,13 +67,15 @@ export function createSession(
     await accounts.keepTokens(id, tokens);
     if (earlier) context.background.run(api.auth.logout({ body: { refreshToken: earlier.refreshToken } }));
 
+    const { language, languageForNext } = settings.get();
+    const chosen = languageForNext ? language : null;
     const fresh = {
-      user,
+      user: { ...user, language: chosen ?? user.language },
       organisation,
       branches,
       serverAddress,
       signedIn: true,
-      unsentLanguage: null,
+      unsentLanguage: chosen,
       lastContactAt: Date.parse(serverTime),
     };
     void accounts.stored.add(id, { ...fresh, id, hasPin: false, branchId: null, preferences: {} });
@@ -106,7 +108,7 @@ export function createSession(
           user: { ...account.user, language },
           unsentLanguage: language,
         })),
-        settings.set({ language }),
+        settings.set({ language, languageForNext: !accounts.active() }),
       ]);
       onChange();
     },

@@ -8,6 +8,8 @@ interface DeviceSettings {
   activeUserId: string | null;
   serverAddress: string | null;
   language: Language | null;
+  /** It was chosen on the sign-in screen, so it is meant for whoever signs in next. */
+  languageForNext?: boolean;
   /** Why the last user was signed out, where it was not their own doing. */
   endedBecause: 'disabled' | 'expired' | null;
   contact: Contact | null;
@@ -43,7 +45,12 @@ export function createSettings(context: Context) {
     /** Whoever the screen shows is who a restart shows. */
     handTo(activeUserId: string | null): Promise<void> {
       void stored.add(ID, UNSET);
-      return stored.changeOnceStored(ID, (settings) => ({ ...settings, activeUserId, endedBecause: null }));
+      return stored.changeOnceStored(ID, (settings) => ({
+        ...settings,
+        activeUserId,
+        endedBecause: null,
+        languageForNext: false,
+      }));
     },
     serverAddress: () => get().serverAddress ?? context.defaultServerAddress,
     now: () => trustedTime(context.now(), get().contact),

@@ -22,6 +22,8 @@ const actions = crudRoutes({
   query: pageQuerySchema.extend({
     status: actionStatusSchema.optional(),
     kind: actionKindSchema.optional(),
+    /** Open or in progress. */
+    unfinished: queryFlagSchema.optional(),
     overdue: queryFlagSchema.optional(),
     inspectionId: idSchema.optional(),
     branchId: idSchema.optional(),
@@ -35,7 +37,11 @@ export const followUpRoutes = {
       path: '/alerts',
       summary: 'List alerts, newest first',
       access: ROLES,
-      query: pageQuerySchema.extend({ open: queryFlagSchema.optional(), branchId: idSchema.optional() }),
+      query: pageQuerySchema.extend({
+        open: queryFlagSchema.optional(),
+        inspectionId: idSchema.optional(),
+        branchId: idSchema.optional(),
+      }),
       reply: pageOf(alertSchema).extend({ openCount: z.int() }),
     },
     acknowledge: {

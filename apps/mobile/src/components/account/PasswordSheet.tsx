@@ -1,11 +1,12 @@
 import { routes } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { device } from '../../stores';
-import { Button, FormError, FormText, PageSheet, toast, useZodForm } from '../common';
+import { FormText, toast, useZodForm } from '../common';
+import { FormSheet } from '../common/FormSheet';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, submit, formState } = useZodForm(routes.me.changePassword.body, {
+  const { control, submit } = useZodForm(routes.me.changePassword.body, {
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const save = submit(async (body) => {
@@ -15,23 +16,16 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
   });
   const secret = { control, secureTextEntry: true, autoCapitalize: 'none', direction: 'ltr' } as const;
   return (
-    <PageSheet
-      visible
+    <FormSheet
       title={t('settings.password.change')}
+      control={control}
+      onSave={save}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={
-        <Button
-          grow
-          label={t('ui.save')}
-          onPress={save}
-          loading={formState.isSubmitting}
-          testID="save-password"
-        />
-      }
+      saveTestID="save-password"
     >
       <FormText
         {...secret}
+        autoFocus
         name="currentPassword"
         label={t('settings.password.current')}
         autoComplete="current-password"
@@ -44,7 +38,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         autoComplete="new-password"
         onSubmitEditing={save}
       />
-      <FormError control={control} />
-    </PageSheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { stopPush } from '../../device/push';
-import { device, useOnline, usePendingCount } from '../../stores';
+import { device, useOnline, useQueue } from '../../stores';
 import { confirm, errorMessage, toast } from '../common';
 
 /** Asks first where signing out has a cost: work still waiting, or no network to sign in again with. */
 export function useSignOut() {
   const { t } = useTranslation();
-  const pending = usePendingCount();
+  // Other people's work goes on uploading under their own names.
+  const pending = useQueue(({ mine }) => mine.filter(({ state }) => state !== 'synced').length);
   const online = useOnline();
   return async () => {
     const costs = [

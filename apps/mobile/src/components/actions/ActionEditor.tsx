@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { goToTab } from '../../navigation/navigation-ref';
 import { device } from '../../stores';
 import {
-  Button,
   Card,
   Columns,
   FormChips,
@@ -19,6 +18,7 @@ import {
   useUnsavedGuard,
   useZodForm,
 } from '../common';
+import { SaveButton } from '../common/FormSheet';
 import { ActionSubject } from './ActionSubject';
 
 interface ActionEditorProps {
@@ -72,15 +72,7 @@ export function ActionEditor({ inspectionId, action }: ActionEditorProps) {
     <Screen
       testID="action-screen"
       title={t(action ? 'actions.action' : 'actions.new')}
-      footer={
-        <Button
-          grow
-          label={t('ui.save')}
-          onPress={save}
-          loading={formState.isSubmitting}
-          testID="save-action"
-        />
-      }
+      footer={<SaveButton control={control} onSave={save} saveTestID="save-action" />}
       toolbar={formState.errors.root && <FormError control={control} />}
     >
       {action && <ActionSubject action={action} />}

@@ -1,7 +1,7 @@
 import { findingDetail, findingTitle, type CorrectiveAction } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useBranchTime } from '../../hooks/useBranchTime';
 import { useReader } from '../../hooks/useReader';
 import { Badge, Button, Card, Row, Text } from '../common';
 import { ActionStatusBadge } from './ActionStatusBadge';
@@ -10,7 +10,7 @@ import { ActionStatusBadge } from './ActionStatusBadge';
 export function ActionSubject({ action }: { action: CorrectiveAction }) {
   const { t } = useTranslation();
   const reader = useReader();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const navigation = useNavigation();
   const { finding } = action;
   const detail = finding && findingDetail(finding, reader);
@@ -25,7 +25,7 @@ export function ActionSubject({ action }: { action: CorrectiveAction }) {
       <Text
         variant="meta"
         color="muted"
-      >{`${action.plate} · ${action.carrierName} · ${format.dateTime(action.createdAt)}`}</Text>
+      >{`${action.plate} · ${action.carrierName} · ${branchTime(action.createdAt, action.branchId)}`}</Text>
       <Row>
         <Button
           variant="tint"

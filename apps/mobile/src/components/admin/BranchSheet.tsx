@@ -3,17 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { device } from '../../stores';
-import {
-  Button,
-  confirm,
-  errorMessage,
-  FormError,
-  FormSelect,
-  FormText,
-  PageSheet,
-  toast,
-  useZodForm,
-} from '../common';
+import { Button, confirm, errorMessage, FormSelect, FormText, toast, useZodForm } from '../common';
+import { FormSheet } from '../common/FormSheet';
 
 const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const zoneLabel = (zone: string) => zone.replaceAll('_', ' ');
@@ -33,7 +24,7 @@ function findZones(query: string) {
 export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }) {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const { control, submit, formState, setError } = useZodForm(branchFieldsSchema, {
+  const { control, submit, setError } = useZodForm(branchFieldsSchema, {
     defaultValues: { name: branch?.name ?? '', timezone: branch?.timezone ?? deviceZone() },
   });
   const timezone = useWatch({ control, name: 'timezone' });
@@ -67,23 +58,14 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
   };
 
   return (
-    <PageSheet
-      visible
+    <FormSheet
       title={t(branch ? 'admin.branch.edit' : 'admin.branch.add')}
+      control={control}
+      onSave={save}
       onClose={onClose}
-      dirty={formState.isDirty}
-      notice={formState.errors.root && <FormError control={control} />}
-      footer={
-        <Button
-          grow
-          label={t('ui.save')}
-          onPress={save}
-          loading={formState.isSubmitting}
-          testID="save-branch"
-        />
-      }
+      saveTestID="save-branch"
     >
-      <FormText control={control} name="name" label={t('admin.name')} />
+      <FormText control={control} name="name" autoFocus={!branch} label={t('admin.name')} />
       <FormSelect
         control={control}
         name="timezone"
@@ -103,6 +85,6 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
           testID="delete-branch"
         />
       )}
-    </PageSheet>
+    </FormSheet>
   );
 }

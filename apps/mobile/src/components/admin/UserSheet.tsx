@@ -5,18 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { device, useSession, useUser } from '../../stores';
 import {
-  Button,
   FormChips,
-  FormError,
   FormMultiSelect,
   FormSelect,
   FormSwitch,
   FormText,
   languageOptions,
-  PageSheet,
   toast,
   useZodForm,
 } from '../common';
+import { FormSheet } from '../common/FormSheet';
 
 const userFormSchema = (isNew: boolean) =>
   userFieldsSchema
@@ -55,7 +53,7 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
     active: true,
     language,
   } as const;
-  const { control, submit, formState } = useZodForm(userFormSchema(!user), {
+  const { control, submit } = useZodForm(userFormSchema(!user), {
     defaultValues: {
       ...blank,
       branchIds: branches.length === 1 ? branches.map(({ id }) => id) : [],
@@ -90,25 +88,17 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
   });
 
   return (
-    <PageSheet
-      visible
+    <FormSheet
       title={t(user ? 'admin.user.edit' : 'admin.user.add')}
+      control={control}
+      onSave={save}
       onClose={onClose}
-      dirty={formState.isDirty}
-      notice={formState.errors.root && <FormError control={control} />}
-      footer={
-        <Button
-          grow
-          label={t('ui.save')}
-          onPress={save}
-          loading={formState.isSubmitting}
-          testID="save-user"
-        />
-      }
+      saveTestID="save-user"
     >
       <FormText
         control={control}
         name="displayName"
+        autoFocus={!user}
         label={t('admin.name')}
         autoCapitalize="words"
         autoComplete="off"
@@ -167,6 +157,6 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
           hint={t('admin.user.activeHint')}
         />
       )}
-    </PageSheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,11 @@
 import { MANAGERS, type Alert } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useBranchTime } from '../../hooks/useBranchTime';
 import type { usePagedList } from '../../hooks/usePagedList';
-import { device, useUser } from '../../stores';
-import { Badge, Button, DataList, errorMessage, resultLook, Row, Text, toast, type Column } from '../common';
+import { useUser } from '../../stores';
+import { Badge, Button, DataList, resultLook, Row, Text, type Column } from '../common';
+import { useAcknowledge } from './useAcknowledge';
 
 interface AlertListProps {
   alerts: readonly Alert[];
@@ -14,7 +14,7 @@ interface AlertListProps {
 
 export function AlertList({ alerts, paging }: AlertListProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const navigation = useNavigation();
   const manages = MANAGERS.includes(useUser().role);
   const findings = (alert: Alert) => t('alerts.findings', { count: alert.findingCount });
@@ -42,7 +42,7 @@ export function AlertList({ alerts, paging }: AlertListProps) {
       key: 'time',
       title: t('reportList.date'),
       flex: 1.4,
-      render: (alert) => lines(format.dateTime(alert.createdAt), findings(alert)),
+      render: (alert) => lines(branchTime(alert.createdAt, alert.branchId), findings(alert)),
     },
     {
       key: 'state',
@@ -77,7 +77,7 @@ export function AlertList({ alerts, paging }: AlertListProps) {
           </Row>
           {lines(
             `${alert.carrierName} · ${alert.depotName}`,
-            `${format.dateTime(alert.createdAt)} · ${findings(alert)}`,
+            `${branchTime(alert.createdAt, alert.branchId)} · ${findings(alert)}`,
           )}
           {!!alert.acknowledgedAt && (
             <Text variant="meta" color="ok">
@@ -104,24 +104,13 @@ function KindBadge({ alert: { kind, acknowledgedAt } }: { alert: Alert }) {
 
 function AcknowledgeButton({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const client = useQueryClient();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      device()
-        .api()
-        .alerts.acknowledge({ params: { id: alert.id } }),
-    onSuccess: () => {
-      toast(t('alerts.acknowledged', { plate: alert.plate }));
-      return client.invalidateQueries({ queryKey: ['alerts'] });
-    },
-    onError: (error) => toast(errorMessage(t, error)),
-  });
+  const { mutate, isPending } = useAcknowledge();
   return (
     <Button
       label={t('alerts.acknowledge')}
       variant="tint"
       size="min"
-      onPress={mutate}
+      onPress={() => mutate(alert)}
       loading={isPending}
       testID="acknowledge"
     />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useBranchTime } from '../../hooks/useBranchTime';
 import { device, useDrafts } from '../../stores';
 import { confirm, errorMessage, IconButton, ListRow, RowGroup, Section, toast } from '../common';
 
@@ -22,14 +22,21 @@ export function Drafts() {
 // Home stays mounted under an inspection, whose draft changes with every tap: a row watches only what it shows.
 function DraftRow({ id }: { id: string }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const navigation = useNavigation();
   const summary = useDrafts((drafts) => {
     const draft = drafts.find((other) => other.id === id);
-    return draft && { plate: draft.plate, startedAt: draft.startedAt, answered: draft.answers.length > 0 };
+    return (
+      draft && {
+        plate: draft.plate,
+        startedAt: draft.startedAt,
+        branchId: draft.branchId,
+        answered: draft.answers.length > 0,
+      }
+    );
   });
   if (!summary) return null;
-  const { plate, startedAt, answered } = summary;
+  const { plate, startedAt, branchId, answered } = summary;
 
   const discard = async () => {
     const question = {
@@ -49,7 +56,7 @@ function DraftRow({ id }: { id: string }) {
       icon="file-edit-outline"
       tone="warning"
       title={plate || t('home.noVehicleYet')}
-      subtitle={t('home.startedAt', { time: format.dateTime(startedAt) })}
+      subtitle={t('home.startedAt', { time: branchTime(startedAt, branchId) })}
       onPress={() => navigation.navigate(answered ? 'ControlPoints' : 'InspectionDetails', { draftId: id })}
       action={
         <IconButton

@@ -31,6 +31,13 @@ export const SetupGuide = memo(function SetupGuide() {
       <Callout title={t('home.setup.waitTitle')} message={t('home.setup.waitMessage')} testID="setup-wait" />
     );
   }
+  const open = (kind: (typeof STEPS)[number]['kind']) => {
+    if (kind === 'templates') navigation.navigate('TemplateList');
+    // These are typed in, and saving comes back here. The lists of the others offer an import too.
+    else if ((kind === 'depots' || kind === 'carriers') && !has(kind))
+      navigation.navigate('RecordForm', { kind });
+    else navigation.navigate('MasterData', { kind });
+  };
   const progress = t('home.setup.progress', { done, total: STEPS.length });
   return (
     <Card flush testID="setup-guide">
@@ -49,11 +56,7 @@ export const SetupGuide = memo(function SetupGuide() {
           title={t(`home.setup.${kind}.title`)}
           subtitle={t(has(kind) ? 'ui.done' : `home.setup.${kind}.hint`)}
           trailing={has(kind) ? <Icon name="check-circle" color="ok" /> : undefined}
-          onPress={() =>
-            kind === 'templates'
-              ? navigation.navigate('TemplateList')
-              : navigation.navigate('MasterData', { kind })
-          }
+          onPress={() => open(kind)}
           testID={`setup-${kind}`}
         />
       ))}

@@ -26,7 +26,7 @@ export function TodaysInspections({
   onSeeAll: () => void;
 }) {
   const { t } = useTranslation();
-  const { inspections, loading } = today;
+  const { inspections, known, loading } = today;
   return (
     <Section
       title={t('home.today')}
@@ -35,7 +35,9 @@ export function TodaysInspections({
     >
       {inspections.length === 0 ? (
         <Card>
-          <Text color="muted">{t(loading ? 'ui.loading' : 'home.noneToday')}</Text>
+          <Text color="muted">
+            {t(loading ? 'ui.loading' : known ? 'home.noneToday' : 'home.todayUnknown')}
+          </Text>
         </Card>
       ) : (
         <RowGroup>

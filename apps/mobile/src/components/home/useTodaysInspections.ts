@@ -14,9 +14,10 @@ export interface TodaysInspection {
 }
 
 const MOST_COUNTED = 200;
+const REFRESH_MS = 60_000;
 
 /** The branch's inspections of the day, from the server and this device, and any older one that has yet to be sent. */
-export function useTodaysInspections() {
+export function useTodaysInspections(inView: boolean) {
   const today = useToday();
   const isCarrier = useUser().role === 'carrier';
   const branchId = useSession((session) => (isCarrier ? undefined : session.activeBranch?.id));
@@ -28,6 +29,8 @@ export function useTodaysInspections() {
       device()
         .api()
         .reports.list({ query: { from: today, to: today, branchId, limit: MOST_COUNTED }, signal }),
+    // A truck that passes raises no alert, so nothing announces it.
+    refetchInterval: inView && REFRESH_MS,
   });
 
   return useMemo(() => {
@@ -47,6 +50,8 @@ export function useTodaysInspections() {
       inspections,
       count: madeToday.size,
       hasMore: !!data?.nextCursor,
+      /** Whether the server has answered; until then, only the user's own are known. */
+      known: !!data,
       loading: isPending && online,
       filters: { from: today, to: today, ...(branchId && { branchId }) },
     };

@@ -12,15 +12,18 @@ export function FollowUpButtons({ report, onOpen }: { report: Report; onOpen: (d
     const begun = drafts.find(({ follows }) => follows?.kind === kind);
     onOpen((begun ?? device().drafts.create(followUpFields(report, kind))).id);
   };
+  const replaced = report.followedBy.some(({ kind, result }) => kind === 'replacement' && result !== 'fail');
   return (
     <Columns min={250}>
-      <Button
-        size="glove"
-        icon="swap-horizontal"
-        label={t('inspection.followUp.replacement')}
-        onPress={() => begin('replacement')}
-        testID="inspect-replacement"
-      />
+      {!replaced && (
+        <Button
+          size="glove"
+          icon="swap-horizontal"
+          label={t('inspection.followUp.replacement')}
+          onPress={() => begin('replacement')}
+          testID="inspect-replacement"
+        />
+      )}
       <Button
         size="glove"
         variant="outline"

@@ -32,7 +32,7 @@ export function RateFigures({ kpis }: { kpis: Kpis }) {
       <FigureCard
         label={t('kpis.openActions')}
         value={format.number(kpis.openActions)}
-        onPress={() => goToTab('Actions', { view: 'open' })}
+        onPress={() => goToTab('Actions', { view: 'unfinished' })}
         testID="open-actions"
       />
       <FigureCard

@@ -1,21 +1,19 @@
-import { STAFF, type Check } from '@loadgate/shared';
+import { STAFF } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSession, useUser } from '../../stores';
-import { space } from '../../theme';
 import { Card, Columns, Section, Stack, Text } from '../common';
 import { CarrierPhone } from '../inspection/CarrierPhone';
-import { FindingList } from '../inspection/FindingList';
 import { FollowUpButtons } from '../inspection/FollowUpButtons';
 import { truckName } from '../inspection/truck-name';
 import { VerdictBanner } from '../inspection/VerdictBanner';
 import { ReportActions } from './ReportActions';
+import { ReportAlert } from './ReportAlert';
 import { ReportAnswers } from './ReportAnswers';
 import { ReportFacts } from './ReportFacts';
+import { ReportFindings } from './ReportFindings';
 import { ReportLinks } from './ReportLinks';
 import { ReportNotices } from './ReportNotices';
-import { ReportPhotos } from './ReportPhotos';
 import type { ShownReport } from './useReport';
 
 /** The verdict and what was found come first; the record of every answer last. */
@@ -29,16 +27,9 @@ export function ReportBody({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStaff = STAFF.includes(useUser().role);
-  const { report, checks, received } = shown;
+  const { report, received } = shown;
   const inThisBranch = useSession((session) => session.activeBranch?.id === report.branchId);
   const refused = report.result === 'fail' && isStaff;
-
-  const renderEvidence = (check: Check) =>
-    check.answer.photoIds.length > 0 && (
-      <View style={styles.evidence}>
-        <ReportPhotos check={check} shown={shown} />
-      </View>
-    );
 
   return (
     <Stack gap="lg">
@@ -46,7 +37,8 @@ export function ReportBody({
       <ReportNotices shown={shown} />
       <Columns min={330} gap="lg">
         <Stack gap="lg">
-          <FindingList findings={report.findings} checks={checks} renderEvidence={renderEvidence} />
+          {received && report.result !== 'pass' && <ReportAlert inspectionId={report.id} />}
+          <ReportFindings shown={shown} />
           {report.findings.length === 0 && (
             <Section title={t('reportText.findings')}>
               <Card>
@@ -79,8 +71,3 @@ export function ReportBody({
     </Stack>
   );
 }
-
-// Lines the photos up with the finding's text, past its icon.
-const styles = StyleSheet.create({
-  evidence: { paddingStart: 68, paddingEnd: space.lg, paddingBottom: space.md },
-});

@@ -1,9 +1,8 @@
 import type { ReportSummary } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useBranchTime } from '../../hooks/useBranchTime';
 import type { usePagedList } from '../../hooks/usePagedList';
-import { useSession } from '../../stores';
 import { DataList, ResultBadge, Row, Text, type Column } from '../common';
 
 interface ReportSummaryListProps {
@@ -13,12 +12,9 @@ interface ReportSummaryListProps {
 
 export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const navigation = useNavigation();
-  const branches = useSession((session) => session.branches);
-  // The date filters go by the branch's clock, so the list does too.
-  const when = ({ submittedAt, branchId }: ReportSummary) =>
-    format.dateTime(submittedAt, branches.find(({ id }) => id === branchId)?.timezone);
+  const when = ({ submittedAt, branchId }: ReportSummary) => branchTime(submittedAt, branchId);
 
   const columns: Column<ReportSummary>[] = [
     {

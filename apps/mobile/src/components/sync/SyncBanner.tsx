@@ -16,19 +16,18 @@ function useNotice(): Notice | null {
   const { t } = useTranslation();
   const online = useOnline();
   const pending = usePendingCount();
-  const needsHelp = useQueue(
-    ({ stuck, unreadable, waiting }) =>
-      stuck + unreadable > 0 || waiting.some((item) => item.canSendOnBehalf),
-  );
+  const failed = useQueue(({ stuck, unreadable }) => stuck + unreadable > 0);
+  const stranded = useQueue(({ waiting }) => waiting.some((item) => item.canSendOnBehalf));
   const clockWrong = useClock(device().isClockWrong);
-  if (clockWrong && !needsHelp)
+  if (clockWrong && !failed && !stranded)
     return {
       tone: 'warning',
       icon: 'clock-alert-outline',
       title: [!online && t('sync.offline'), t('sync.clock.title')].filter(Boolean).join(' · '),
     };
   if (!online) return { tone: 'warning', icon: 'cloud-off-outline', title: t('sync.offline') };
-  if (needsHelp) return { tone: 'nok', icon: 'cloud-alert', title: t('sync.state.failed') };
+  if (failed) return { tone: 'nok', icon: 'cloud-alert', title: t('sync.state.failed') };
+  if (stranded) return { tone: 'warning', icon: 'account-off-outline', title: t('sync.state.signedOut') };
   return pending > 0 ? { tone: 'primary', icon: 'cloud-upload-outline', title: '' } : null;
 }
 

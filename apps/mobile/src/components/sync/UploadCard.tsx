@@ -2,7 +2,7 @@ import type { LocalInspection, UploadState } from '@loadgate/offline';
 import type { Translate } from '@loadgate/shared';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useBranchTime } from '../../hooks/useBranchTime';
 import { device, useUser } from '../../stores';
 import type { Tone } from '../../theme';
 import {
@@ -39,7 +39,7 @@ function problemText(t: Translate, { state, rejections, cause, authorName }: Loc
 
 export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspection }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const isMine = useUser().id === item.authorId;
   const [showsFiles, setShowsFiles] = useState(false);
   const { id, state, authorName: name } = item;
@@ -49,13 +49,21 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
   const problem = problemText(t, item);
   const isStuck = state === 'failed' || state === 'rejected';
 
+  /** One answer covers all that this author left, however long the backlog. */
   async function sendOnBehalf() {
+    const { queue } = device();
+    const left = queue.store
+      .getState()
+      .waiting.filter((other) => other.canSendOnBehalf && other.authorId === item.authorId);
+    const several = left.length > 1;
     const agreed = await confirm({
-      title: t('sync.onBehalf.title', { name }),
-      message: t('sync.onBehalf.message', { name }),
+      title: several
+        ? t('sync.onBehalf.allTitle', { name, total: left.length })
+        : t('sync.onBehalf.title', { name }),
+      message: t(several ? 'sync.onBehalf.allMessage' : 'sync.onBehalf.message', { name }),
       confirmLabel: t('sync.onBehalf.confirm'),
     });
-    if (agreed) await device().queue.sendOnBehalf(id);
+    if (agreed) for (const other of left) await queue.sendOnBehalf(other.id);
   }
 
   return (
@@ -69,7 +77,9 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
       </Row>
       <Stack gap="xs">
         <Text variant="meta" color="muted">
-          {[format.dateTime(item.queuedAt), item.carrierName, !isMine && name].filter(Boolean).join(' · ')}
+          {[branchTime(item.queuedAt, item.branchId), item.carrierName, !isMine && name]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         <Text variant="meta">{progress}</Text>
         {item.received && <ProgressBar value={sent / total} label={progress} />}

@@ -19,7 +19,7 @@ import {
   useZodForm,
 } from '../../components/common';
 import type { ScreenProps } from '../../navigation/types';
-import { device, useSession } from '../../stores';
+import { device, usePendingCount, useSession } from '../../stores';
 import { makeStyles, space } from '../../theme';
 
 const signInSchema = credentialsSchema.extend({
@@ -30,7 +30,11 @@ const signInSchema = credentialsSchema.extend({
     .transform((typed) =>
       (typed.includes('://') ? typed : `https://${typed}`).replace(/(\/app(\/.*)?)?\/*$/, ''),
     )
-    .pipe(z.url({ protocol: /^https?$/ })),
+    .pipe(z.url({ protocol: /^https?$/ }))
+    // A release build cannot use plain HTTP, which would otherwise read as having no connection.
+    .refine((address) => Platform.OS === 'web' || __DEV__ || address.startsWith('https:'), {
+      params: { key: 'httpsOnly' },
+    }),
 });
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
@@ -41,6 +45,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const language = useSession((session) => session.language);
   const endedBecause = useSession((session) => session.endedBecause);
   const canSwitch = useSession((session) => session.canSwitch);
+  const pending = usePendingCount();
   const { control, submit, setFocus, formState } = useZodForm(signInSchema, {
     values: { email: route.params?.email ?? '', password: '', serverAddress },
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
@@ -69,6 +74,13 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
         <Card style={styles.card}>
           {endedBecause && !formState.isSubmitted && (
             <Callout tone="warning" message={t(`signIn.ended.${endedBecause}`)} testID="session-ended" />
+          )}
+          {pending > 0 && (
+            <Callout
+              icon="cloud-upload-outline"
+              message={t('sync.count', { count: pending })}
+              testID="waiting-work"
+            />
           )}
           {Platform.OS !== 'web' && (
             <FormText

@@ -2,15 +2,16 @@ import { PIN_DAYS, type Account } from '@loadgate/offline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Callout, EmptyState, ListRow, RowGroup, Screen, Section } from '../../components/common';
+import { Callout, confirm, ListRow, RowGroup, Screen, Section } from '../../components/common';
 import { PinPad } from '../../components/sync/PinPad';
 import type { ScreenProps } from '../../navigation/types';
-import { device, useSession } from '../../stores';
+import { device, useOnline, useSession } from '../../stores';
 
 export function SwitchUserScreen({ navigation }: ScreenProps<'SwitchUser'>) {
   const { t } = useTranslation();
   const current = useSession(({ user }) => user);
   const hasPin = useSession((session) => session.hasPin);
+  const online = useOnline();
   const accounts = useStore(device().accounts, ({ items }) => items);
   const [chosen, setChosen] = useState<Account>();
   const [notice, setNotice] = useState<string>();
@@ -28,9 +29,20 @@ export function SwitchUserScreen({ navigation }: ScreenProps<'SwitchUser'>) {
     return undefined;
   }
 
-  function signInByPassword() {
-    if (current) void device().session.stepAside();
-    else navigation.popTo('SignIn', {});
+  /** With no PIN and no network, whoever leaves cannot come back. */
+  const mayLeave = async () =>
+    !current ||
+    hasPin ||
+    online ||
+    confirm({
+      title: t('switchUser.leave.question'),
+      message: t('switchUser.leave.message'),
+      confirmLabel: t('switchUser.leave.confirm'),
+    });
+
+  async function signInByPassword() {
+    if (!current) navigation.popTo('SignIn', {});
+    else if (await mayLeave()) void device().session.stepAside();
   }
 
   if (chosen) {
@@ -57,7 +69,8 @@ export function SwitchUserScreen({ navigation }: ScreenProps<'SwitchUser'>) {
         />
       )}
       {people.length === 0 ? (
-        <EmptyState
+        <Callout
+          tone="neutral"
           icon="account-switch-outline"
           title={t('switchUser.nobody')}
           message={t('switchUser.nobodyNote')}
@@ -75,7 +88,7 @@ export function SwitchUserScreen({ navigation }: ScreenProps<'SwitchUser'>) {
                   title={account.user.displayName}
                   subtitle={expired ? expiredText : account.user.email}
                   disabled={expired}
-                  onPress={() => setChosen(account)}
+                  onPress={async () => (await mayLeave()) && setChosen(account)}
                 />
               );
             })}

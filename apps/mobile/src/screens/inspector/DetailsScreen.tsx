@@ -43,7 +43,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
       : undefined,
   );
   const today = useToday();
-  const { form, position, incomplete, goOn } = useDetails(draft);
+  const { form, position, unanswered, incomplete, goOn } = useDetails(draft);
   const { fields, details, master } = form;
   const refused = useLocalInspection(fields.follows?.inspectionId);
   const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
@@ -87,7 +87,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   const showEnd = () => scroll.current?.scrollToEnd();
   const next = () => {
     goOn();
-    if (details.vehicle && details.driver && !(details.template && details.depot)) showEnd();
+    if (details.vehicle && details.driver && (unanswered || !details.template || !details.depot)) showEnd();
   };
   const footer = <DetailsFooter {...form} incomplete={incomplete} onShowQuestions={showEnd} onNext={next} />;
   return (

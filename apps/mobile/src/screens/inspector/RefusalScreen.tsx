@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Columns, QueryState, Screen, Stack } from '../../components/common';
 import { CarrierPhone } from '../../components/inspection/CarrierPhone';
-import { FindingList } from '../../components/inspection/FindingList';
 import { FollowUpButtons } from '../../components/inspection/FollowUpButtons';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { RefusalHeader } from '../../components/inspection/RefusalHeader';
+import { ReportFindings } from '../../components/report/ReportFindings';
 import { useReport } from '../../components/report/useReport';
 import { signalRefusal } from '../../device/haptics';
 import { goHome } from '../../navigation/navigation-ref';
@@ -48,10 +48,10 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
       testID="refusal"
     >
       <QueryState query={query}>
-        {({ report, checks, received }) => (
+        {(shown) => (
           <Columns min={340} gap="lg">
             <Stack gap="lg">
-              {received ? (
+              {shown.received ? (
                 <Callout
                   tone="ok"
                   icon="bell-check-outline"
@@ -67,14 +67,13 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
                   testID="not-notified"
                 />
               )}
-              <CarrierPhone carrier={report.facts.carrier} />
-
+              <CarrierPhone carrier={shown.report.facts.carrier} />
               <FollowUpButtons
-                report={report}
+                report={shown.report}
                 onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
               />
             </Stack>
-            <FindingList findings={report.findings} checks={checks} />
+            <ReportFindings shown={shown} />
           </Columns>
         )}
       </QueryState>

@@ -160,6 +160,28 @@ describe('Step 1', () => {
     });
   });
 
+  test('axles that are not on record must be counted, and the last count is offered', async () => {
+    const rule = { kind: 'attribute', subject: 'vehicle', attribute: 'axles', comparison: 'over', value: 2 };
+    const { api, fleet, tablet } = await startTestDevice({
+      points: [samplePoint('lift-axle', { condition: { match: 'all', rules: [rule] } })],
+    });
+    await submitInspection(tablet.device, fleet);
+    await api.vehicles.update({ params: { id: fleet.vehicle.id }, body: { axles: null } });
+    await tablet.device.master.refresh();
+    await tablet.settle();
+
+    await open('InspectionDetails');
+    await pick('driver', fleet.driver);
+    expect(screen.getByTestId('field-carrier')).toHaveTextContent(new RegExp(fleet.carrier.name));
+    await pick('vehicle', fleet.vehicle);
+    await press('to-points');
+    expect(screen.getByText('Enter the number of axles, such as 3')).toBeOnTheScreen();
+    await screen.findByText('As last time for AB-123-CD: Axles 3');
+    await press('as-last-time-vehicle');
+    await press('to-points');
+    expect(draftOf(tablet).facts.vehicle.axles).toBe(3);
+  });
+
   test('a blocked truck stays blocked when it is typed in as unlisted', async () => {
     const { api, fleet, tablet } = await startTestDevice();
     await api.vehicles.update({

@@ -19,7 +19,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabParams } from '../../navigation/types';
 import { device } from '../../stores';
 
-const VIEWS = ['all', 'overdue', ...ACTION_STATUSES] as const;
+const VIEWS = ['unfinished', 'overdue', ...ACTION_STATUSES, 'all'] as const;
 
 export function ActionsScreen() {
   const { t } = useTranslation();
@@ -27,8 +27,9 @@ export function ActionsScreen() {
   const format = useFormat();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Actions'>>();
-  const view = VIEWS.find((name) => name === params?.view) ?? 'open';
-  const filter = view === 'all' ? {} : view === 'overdue' ? { overdue: true } : { status: view };
+  const view = VIEWS.find((name) => name === params?.view) ?? 'unfinished';
+  const filter =
+    view === 'all' ? {} : view === 'overdue' || view === 'unfinished' ? { [view]: true } : { status: view };
   const { query, paging } = usePagedList(['actions', 'list', view], (cursor, signal) =>
     device()
       .api()
@@ -37,8 +38,9 @@ export function ActionsScreen() {
   useRefetchOnFocus('actions');
 
   const views = [
-    ...ACTION_STATUSES.map((value) => ({ value, label: t(`actions.status.${value}`) })),
+    { value: 'unfinished', label: t('actions.unfinished') } as const,
     { value: 'overdue', label: t('actions.overdue') } as const,
+    ...ACTION_STATUSES.map((value) => ({ value, label: t(`actions.status.${value}`) })),
     { value: 'all', label: t('ui.all') } as const,
   ];
   const owner = (action: CorrectiveAction) => action.ownerName ?? t('actions.noOwner');
@@ -80,6 +82,7 @@ export function ActionsScreen() {
       width="list"
       toolbar={
         <ChipGroup
+          scroll
           label={t('actions.status.label')}
           options={views}
           value={view}

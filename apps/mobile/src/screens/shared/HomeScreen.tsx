@@ -1,8 +1,9 @@
-import { STAFF } from '@loadgate/shared';
+import { MANAGERS, STAFF } from '@loadgate/shared';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOpenAlertCount } from '../../components/alerts/useOpenAlertCount';
-import { Callout, Columns, Row, Screen, Stack } from '../../components/common';
+import { Callout, Columns, Screen, Stack } from '../../components/common';
+import { Attention } from '../../components/home/Attention';
 import { Drafts } from '../../components/home/Drafts';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SetupGuide } from '../../components/home/SetupGuide';
@@ -21,14 +22,15 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const inspects = STAFF.includes(useUser().role);
+  const { role } = useUser();
+  const inspects = STAFF.includes(role);
   const branch = useSession((session) => session.activeBranch);
   const phone = useBreakpoint() === 'phone';
   const pending = usePendingCount();
   const openAlerts = useOpenAlertCount();
-  const today = useTodaysInspections();
   // Drafts change with every tap of an inspection, and Home lies hidden under it.
   const focused = useIsFocused();
+  const today = useTodaysInspections(focused);
   useRefetchOnFocus('reports');
   useRefetchOnFocus('alerts');
   const seeToday = () =>
@@ -50,40 +52,38 @@ export function HomeScreen() {
               <StartCard />
             </>
           )}
-          <Row gap="sm" align="stretch">
-            <Stack grow>
-              <FigureCard
-                label={t('home.count.today')}
-                value={format.number(today.count) + (today.hasMore ? '+' : '')}
-                onPress={seeToday}
-                testID="count-today"
-              />
-            </Stack>
+          <Columns min={96} gap="sm">
+            <FigureCard
+              label={t('home.count.today')}
+              value={
+                today.known || today.count > 0 ? format.number(today.count) + (today.hasMore ? '+' : '') : '—'
+              }
+              onPress={seeToday}
+              testID="count-today"
+            />
             {inspects && (
-              <Stack grow>
-                <FigureCard
-                  label={t('home.count.pending')}
-                  value={format.number(pending)}
-                  tone={pending > 0 ? 'warning' : undefined}
-                  onPress={() => navigation.navigate('SyncStatus')}
-                  testID="count-pending"
-                />
-              </Stack>
-            )}
-            <Stack grow>
               <FigureCard
-                label={t('home.count.alerts')}
-                value={openAlerts === undefined ? '—' : format.number(openAlerts)}
-                tone={openAlerts ? 'nok' : undefined}
-                onPress={() => goToTab('Alerts')}
-                testID="count-alerts"
+                label={t('home.count.pending')}
+                value={format.number(pending)}
+                tone={pending > 0 ? 'warning' : undefined}
+                onPress={() => navigation.navigate('SyncStatus')}
+                testID="count-pending"
               />
-            </Stack>
-          </Row>
+            )}
+
+            <FigureCard
+              label={t('home.count.alerts')}
+              value={openAlerts === undefined ? '—' : format.number(openAlerts)}
+              tone={openAlerts ? 'nok' : undefined}
+              onPress={() => goToTab('Alerts')}
+              testID="count-alerts"
+            />
+          </Columns>
           {!phone && <Shortcuts />}
         </Stack>
         <Stack gap="lg">
           {focused && <Drafts />}
+          {MANAGERS.includes(role) && <Attention />}
           <TodaysInspections today={today} most={phone ? 5 : 12} onSeeAll={seeToday} />
           {phone && <Shortcuts />}
         </Stack>

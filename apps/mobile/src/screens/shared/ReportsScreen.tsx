@@ -1,14 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryState, Row, Screen, SearchField, Stack } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  isUnreachable,
+  QueryState,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+} from '../../components/common';
 import { ActiveFilters } from '../../components/reports/ActiveFilters';
+import { DeviceReports } from '../../components/reports/DeviceReports';
 import type { ReportSearch } from '../../components/reports/report-filters';
 import { ReportFilterSheet } from '../../components/reports/ReportFilterSheet';
 import { ReportSummaryList } from '../../components/reports/ReportSummaryList';
 import { useReportSearch } from '../../components/reports/useReportSearch';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { device } from '../../stores';
+import { device, useLocalInspections } from '../../stores';
 
 const NO_SEARCH: ReportSearch = { filters: {}, names: {} };
 
@@ -23,6 +33,13 @@ export function ReportsScreen() {
       .reports.list({ query: { ...filters, cursor }, signal }),
   );
   useRefetchOnFocus('reports');
+  const local = useLocalInspections();
+  const { plate, ...serverFilters } = filters;
+  const deviceAnswers =
+    !query.data &&
+    isUnreachable(query.error) &&
+    local.length > 0 &&
+    !Object.values(serverFilters).some(Boolean);
 
   const toolbar = (
     <>
@@ -32,7 +49,7 @@ export function ReportsScreen() {
             placeholder={t('reportList.searchPlate')}
             maxLength={64}
             value={search.filters.plate ?? ''}
-            onChangeText={(plate) => setSearch({ ...search, filters: { ...search.filters, plate } })}
+            onChangeText={(typed) => setSearch({ ...search, filters: { ...search.filters, plate: typed } })}
             testID="report-search"
           />
         </Stack>
@@ -63,9 +80,13 @@ export function ReportsScreen() {
 
   return (
     <Screen testID="reports-screen" title={t('nav.Reports')} scroll={false} width="list" toolbar={toolbar}>
-      <QueryState query={query} isEmpty={(reports) => reports.length === 0} empty={empty}>
-        {(reports) => <ReportSummaryList reports={reports} paging={paging} />}
-      </QueryState>
+      {deviceAnswers ? (
+        <DeviceReports reports={local} plate={plate} />
+      ) : (
+        <QueryState query={query} isEmpty={(reports) => reports.length === 0} empty={empty}>
+          {(reports) => <ReportSummaryList reports={reports} paging={paging} />}
+        </QueryState>
+      )}
       {choosing && (
         <ReportFilterSheet
           search={search}

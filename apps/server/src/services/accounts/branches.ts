@@ -1,4 +1,4 @@
-import type { Branch, Page, Routes } from '@loadgate/shared';
+import { foldText, type Branch, type Page, type Routes } from '@loadgate/shared';
 import { and, arrayContains, eq, isNull, ne, sql } from 'drizzle-orm';
 import { branches, users } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
@@ -36,16 +36,30 @@ export async function listBranches(
 export const readBranch = async (db: Db, caller: Caller, id: string): Promise<Branch> =>
   asStored(await requireBranch(db, caller, id, 'id'));
 
-export async function createBranch(
+/** Pickers and imports know a branch by its name alone. */
+async function requireFreeName(tx: Db, caller: Caller, name: string, ownId?: string) {
+  const all = await tx
+    .select({ id: branches.id, name: branches.name })
+    .from(branches)
+    .where(branchesOf(caller));
+  if (all.some((other) => other.id !== ownId && foldText(other.name) === foldText(name)))
+    throw new Refusal(409, 'branchNameTaken', { field: 'name' });
+}
+
+export function createBranch(
   db: Db,
-  { orgId }: Caller,
+  caller: Caller,
   fields: BodyOf<BranchRoutes['create']>,
 ): Promise<Branch> {
-  const [branch] = await db
-    .insert(branches)
-    .values({ ...fields, orgId })
-    .returning();
-  return asStored(found(branch));
+  const { orgId } = caller;
+  return changeAccounts(db, orgId, async (tx) => {
+    await requireFreeName(tx, caller, fields.name);
+    const [branch] = await tx
+      .insert(branches)
+      .values({ ...fields, orgId })
+      .returning();
+    return asStored(found(branch));
+  });
 }
 
 export function updateBranch(
@@ -55,7 +69,9 @@ export function updateBranch(
   { revision, ...fields }: BodyOf<BranchRoutes['update']>,
 ): Promise<Branch> {
   return changeAccounts(db, caller.orgId, async (tx) => {
-    requireRevision(await readBranch(tx, caller, id), revision);
+    const stored = await readBranch(tx, caller, id);
+    requireRevision(stored, revision);
+    if (fields.name && fields.name !== stored.name) await requireFreeName(tx, caller, fields.name, id);
     const [branch] = await tx
       .update(branches)
       .set({ ...fields, ...nextRevision(branches) })

@@ -111,6 +111,8 @@ test('a branch can be deleted only when nothing uses it, and one always stays', 
   ).toHaveProperty('timezone');
 
   const south = await admin.api.branches.create({ body: { name: 'South' } });
+  for (const clash of [admin.api.branches.create, admin.api.branches.update])
+    expect((await refusalOf(clash({ params, body: { name: 'south' } }))).code).toBe('branchNameTaken');
   await admin.api.branches.remove({ params });
   expect((await admin.api.branches.list()).items).toEqual([south]);
   expect((await admin.api.users.get({ params: admin })).branchIds).toEqual([]);

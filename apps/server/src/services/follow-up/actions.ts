@@ -11,7 +11,7 @@ import { found, notFound, Refusal, requireRevision, unknownReference } from '../
 import { findInspection, readReport } from '../reports/read-report';
 import type { BodyOf, QueryOf } from '../request-types';
 import { asStored, nextRevision } from '../stored';
-import { overdueIn } from './overdue';
+import { isUnfinished, overdueIn } from './overdue';
 
 type ActionRoutes = Routes['actions'];
 
@@ -54,6 +54,7 @@ export async function listActions(
     ...(['status', 'kind', 'inspectionId', 'branchId'] as const).map((name) =>
       matching(actions[name], query[name]),
     ),
+    query.unfinished === undefined ? undefined : query.unfinished ? isUnfinished : not(isUnfinished),
     query.overdue === undefined ? undefined : query.overdue ? overdue : not(overdue),
     paging.where,
   );

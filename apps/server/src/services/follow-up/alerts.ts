@@ -44,7 +44,11 @@ export async function loadAlerts(db: Db, ids: string[]) {
 }
 
 export async function listAlerts(db: Db, caller: Caller, query: QueryOf<Routes['alerts']['list']>) {
-  const scope = and(visibleTo(caller, alerts), matching(alerts.branchId, query.branchId));
+  const scope = and(
+    visibleTo(caller, alerts),
+    matching(alerts.branchId, query.branchId),
+    matching(alerts.inspectionId, query.inspectionId),
+  );
   const state =
     query.open === undefined ? undefined : (query.open ? isNull : isNotNull)(alerts.acknowledgedAt);
   const paging = keyset(query, {

@@ -17,6 +17,8 @@ test('the first acknowledgement of an alert stands, and lowers the open count', 
     openCount,
   } = await org.inspector.api.alerts.list();
   expect(openCount).toBe(2);
+  const { inspectionId } = earlier;
+  expect((await org.manager.api.alerts.list({ query: { inspectionId } })).items).toEqual([earlier]);
   const acknowledged = await org.manager.api.alerts.acknowledge({ params: latest });
   expect(acknowledged).toMatchObject({ acknowledgedBy: org.manager.id, acknowledgedByName: 'Test manager' });
   expect(await org.admin.api.alerts.acknowledge({ params: latest })).toEqual(acknowledged);
@@ -93,7 +95,10 @@ test('an action is overdue from the day after its due date in its own branch, un
   ).toMatchObject({ overdue: true, ownerName: 'Test inspector' });
   expect((await api.actions.list({ query: { overdue: true } })).items).toMatchObject([{ id: ahead.id }]);
   expect((await api.actions.list({ query: { overdue: false } })).items).toMatchObject([{ id: behind.id }]);
+  const unfinished = async () => (await api.actions.list({ query: { unfinished: true } })).items;
+  expect(await unfinished()).toMatchObject([{ status: 'inProgress' }, { status: 'open' }]);
   expect((await update(ahead, { status: 'done' })).overdue).toBe(false);
+  expect(await unfinished()).toMatchObject([{ id: behind.id }]);
 
   expect((await refusalOf(update(behind, { ownerId: org.inspector.id }))).code).toBe('ownerCannotSee');
   expect((await refusalOf(update(ahead, { note: 'Late edit', revision: ahead.revision }))).code).toBe(

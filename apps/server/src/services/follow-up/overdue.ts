@@ -4,7 +4,7 @@ import { branches } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
 import { actions } from '../../models/follow-up.table';
 
-const isUnfinished = inArray(actions.status, [...UNFINISHED_STATUSES]);
+export const isUnfinished = inArray(actions.status, [...UNFINISHED_STATUSES]);
 
 /** `isOverdue` as a condition on actions, each judged by today's date in its own branch. */
 export async function overdueIn(db: Db, orgId: string): Promise<SQL<boolean>> {

@@ -3,7 +3,7 @@ import { SelectField, Stack } from '../../common';
 import type { DetailsProps } from './resolve-details';
 import { Standing } from './Standing';
 
-export function CarrierField({ details: { carrier }, master, checked, onChange }: DetailsProps) {
+export function CarrierField({ details: { vehicle, carrier }, master, checked, onChange }: DetailsProps) {
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
@@ -18,6 +18,7 @@ export function CarrierField({ details: { carrier }, master, checked, onChange }
             .map(({ id, name }) => ({ value: id, label: name }))
         }
         emptyTitle={t('inspection.details.noCarriers')}
+        hint={vehicle && !carrier ? t('inspection.details.carrierNotListed') : undefined}
         error={checked && !carrier ? t('field.required') : undefined}
         onChange={(carrierId) => onChange({ carrierId })}
         testID="field-carrier"

@@ -39,12 +39,20 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
     return [...own, ...found.filter((other) => !isOwn(other))].slice(0, limit).map(toOption);
   };
 
+  // An unlisted truck brings no carrier, but its driver may.
+  const choose = (id: string) =>
+    onChange({
+      ...withDriver(fields, id),
+      carrierId: fields.carrierId ?? master.drivers.get(id)?.carrierId ?? null,
+    });
+
   // A licence on record is that driver, with their block and documents.
   const addUnlisted = (typed: UnlistedDriver) => {
     const known = master.drivers.all.find(
       ({ licenceNo }) => plateKey(licenceNo) === plateKey(typed.licenceNo),
     );
-    onChange(known ? withDriver(fields, known.id) : withDriver(fields, randomUUID(), typed));
+    if (known) choose(known.id);
+    else onChange(withDriver(fields, randomUUID(), typed));
     setUnlistedName(undefined);
   };
 
@@ -64,7 +72,7 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
         create={{ label: t('inspection.unlisted.driver'), onPress: setUnlistedName }}
         hint={licence && t('inspection.details.licence', { licence })}
         error={checked && !driver ? t('field.required') : undefined}
-        onChange={(id) => onChange(withDriver(fields, id))}
+        onChange={choose}
         testID="field-driver"
       />
       {expired && (

@@ -1,16 +1,18 @@
 import { HAZARD_CLASSES, hazardClassText } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { Card, Columns, SelectField, Stack, Text, TextField } from '../../common';
+import { AsLastTime } from './AsLastTime';
 import type { DetailsProps } from './resolve-details';
-import { attributeQuestions, isUnreadable } from './supplied-facts';
+import { attributeQuestions, needsAnswer } from './supplied-facts';
 
 /** Asks for what the template needs and master data does not say. */
-export function GapFields({
-  fields: { supplied },
-  details: { gaps, trailer },
-  checked,
-  onChange,
-}: DetailsProps) {
+export function GapFields(props: DetailsProps) {
+  const {
+    fields: { supplied },
+    details: { gaps, trailer },
+    checked,
+    onChange,
+  } = props;
   const { t } = useTranslation();
   const questions = attributeQuestions(gaps);
   const asksHazardClass = gaps.includes('hazardClass');
@@ -23,16 +25,19 @@ export function GapFields({
           {t('inspection.gaps.explanation')}
         </Text>
       </Stack>
+      <AsLastTime unit="vehicle" {...props} />
+      <AsLastTime unit="trailer" {...props} />
       <Columns min={200}>
         {questions.map(({ unit, attribute, gap }) => (
           <TextField
             key={gap}
             label={[trailer && t(`holder.${unit}`), t(`attribute.${attribute}`)].filter(Boolean).join(' · ')}
+            optional={!needsAnswer(attribute)}
             keyboardType="number-pad"
             maxLength={9}
             value={supplied[gap] ?? ''}
             error={
-              checked && isUnreadable(attribute, supplied[gap])
+              checked && needsAnswer(attribute, supplied[gap])
                 ? t(`inspection.gaps.invalid.${attribute}`)
                 : undefined
             }

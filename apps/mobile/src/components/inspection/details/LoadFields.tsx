@@ -23,6 +23,7 @@ export function ProductField({ fields, details: { product, gaps }, master, onCha
         .filter(({ archived }) => !archived)
         .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }))}
       hint={product ? describe(product) : needed ? t('inspection.gaps.product') : undefined}
+      emptyTitle={t('inspection.details.noProducts')}
       onChange={choose}
       onClear={() => choose(null)}
       testID="field-product"

@@ -31,8 +31,9 @@ export const attributeQuestions = (gaps: readonly FactGap[]) =>
     )
     .filter(({ gap }) => gaps.includes(gap));
 
-export const isUnreadable = (attribute: VehicleAttribute, typed = '') =>
-  typed.trim() !== '' && readAttribute(attribute, typed) === null;
+/** A count cannot stay blank: its section would show once, and clear the truck on its first axle alone. */
+export const needsAnswer = (attribute: VehicleAttribute, typed = '') =>
+  (typed.trim() !== '' || attribute !== 'permittedMassKg') && readAttribute(attribute, typed) === null;
 
 /** The facts with what the inspector said about their gaps. What master data knows is never replaced. */
 export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: Supplied): Facts {

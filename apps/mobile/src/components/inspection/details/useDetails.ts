@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { device, useMasterData, usePreference, useSession } from '../../../stores';
 import { usePosition } from '../steps/usePosition';
 import { resolveDetails } from './resolve-details';
-import { attributeQuestions, isUnreadable } from './supplied-facts';
+import { attributeQuestions, needsAnswer } from './supplied-facts';
 
 /** Step 1's state. The draft begins with the choice of a truck, so that looking in leaves nothing behind. */
 export function useDetails(draft: Draft | undefined) {
@@ -31,10 +31,10 @@ export function useDetails(draft: Draft | undefined) {
   };
 
   const { facts, template, depot, product, gaps } = details;
-  const misread = attributeQuestions(gaps).some(({ attribute, gap }) =>
-    isUnreadable(attribute, fields.supplied[gap]),
+  const unanswered = attributeQuestions(gaps).some(({ attribute, gap }) =>
+    needsAnswer(attribute, fields.supplied[gap]),
   );
-  const ready = draft && facts && template && depot && !misread;
+  const ready = draft && facts && template && depot && !unanswered;
 
   const goOn = () => {
     setChecked(true);
@@ -54,6 +54,7 @@ export function useDetails(draft: Draft | undefined) {
   return {
     form: { fields, details, master, checked, onChange },
     position,
+    unanswered,
     incomplete: checked && !ready,
     goOn,
   };

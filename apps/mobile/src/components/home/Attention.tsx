@@ -1,0 +1,87 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBranchTime } from '../../hooks/useBranchTime';
+import { device, useUser } from '../../stores';
+import { ListRow, resultLook, RowGroup, Section } from '../common';
+import { useOverview } from '../master-data/record-queries';
+
+const NEWEST_ALERTS = 3;
+
+/** What waits for a manager. Absent when nothing does. */
+export const Attention = memo(function Attention() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const branchTime = useBranchTime();
+  const subscribed = useIsFocused();
+  const isAdmin = useUser().role === 'admin';
+  const overview = useOverview().data;
+  const alerts = useQuery({
+    subscribed,
+    queryKey: ['alerts', 'newest'],
+    queryFn: ({ signal }) =>
+      device()
+        .api()
+        .alerts.list({ query: { open: true, limit: NEWEST_ALERTS }, signal }),
+  }).data?.items;
+  const users = useQuery({
+    subscribed,
+    enabled: isAdmin,
+    queryKey: ['users', 'first-two'],
+    queryFn: ({ signal }) =>
+      device()
+        .api()
+        .users.list({ query: { limit: 2 }, signal }),
+  }).data?.items;
+
+  const addedAtGate = overview ? overview.provisional.vehicles + overview.provisional.drivers : 0;
+  const expired = overview?.documents.expired ?? 0;
+  const alone = users?.length === 1;
+  if (!alerts?.length && addedAtGate + expired === 0 && !alone) return null;
+  return (
+    <Section title={t('home.attention')} testID="attention">
+      <RowGroup>
+        {alerts?.map(({ id, kind, plate, carrierName, createdAt, branchId, inspectionId }) => (
+          <ListRow
+            key={id}
+            {...resultLook[kind === 'refused' ? 'fail' : 'passWithRemarks']}
+            title={t('alerts.arrived', { kind: t(`alertKind.${kind}`), plate })}
+            subtitle={`${branchTime(createdAt, branchId)} · ${carrierName}`}
+            onPress={() => navigation.navigate('Report', { id: inspectionId })}
+            testID="attention-alert"
+          />
+        ))}
+        {addedAtGate > 0 && (
+          <ListRow
+            icon="boom-gate-outline"
+            tone="warning"
+            title={t('records.provisional.title')}
+            subtitle={t('records.provisional.waiting', { number: addedAtGate })}
+            onPress={() => navigation.navigate('ProvisionalRecords')}
+            testID="attention-gate"
+          />
+        )}
+        {overview && expired > 0 && (
+          <ListRow
+            icon="calendar-alert-outline"
+            tone="warning"
+            title={t('records.due.title')}
+            subtitle={t('records.due.summary', overview.documents)}
+            onPress={() => navigation.navigate('DueDocuments', { state: 'expired' })}
+            testID="attention-documents"
+          />
+        )}
+        {alone && (
+          <ListRow
+            icon="account-plus-outline"
+            title={t('home.team.title')}
+            subtitle={t('home.team.hint')}
+            onPress={() => navigation.navigate('Users')}
+            testID="attention-team"
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+});

@@ -1,0 +1,41 @@
+import type { Unit } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
+import { useVehicleHistory } from '../../../stores';
+import { Button } from '../../common';
+import { useReport } from '../../report/useReport';
+import type { DetailsProps } from './resolve-details';
+import { attributeQuestions } from './supplied-facts';
+
+type Props = DetailsProps & { unit: Unit };
+
+/** Offers what the unit's last report says of its gaps, so that they are not typed at every visit. */
+export function AsLastTime(props: Props) {
+  const { unit, fields, details } = props;
+  const history = useVehicleHistory(fields[`${unit}Id`]);
+  const asked = attributeQuestions(details.gaps).some((question) => question.unit === unit);
+  return history && asked ? <Offer {...props} reportId={history.inspectionId} /> : null;
+}
+
+function Offer({ unit, fields, details, onChange, reportId }: Props & { reportId: string }) {
+  const { t } = useTranslation();
+  const report = useReport(reportId).data?.report;
+  const before = report?.facts[report.vehicleId === fields[`${unit}Id`] ? 'vehicle' : 'trailer'];
+  const known = attributeQuestions(details.gaps).flatMap(({ attribute, gap, unit: about }) => {
+    const value = before?.[attribute] ?? null;
+    return about === unit && value !== null && !fields.supplied[gap] ? [{ attribute, gap, value }] : [];
+  });
+  if (!before || known.length === 0) return null;
+
+  const values = known.map(({ attribute, value }) => `${t(`attribute.${attribute}`)} ${value}`).join(' · ');
+  const answers = Object.fromEntries(known.map(({ gap, value }) => [gap, String(value)]));
+  return (
+    <Button
+      variant="tint"
+      size="min"
+      icon="history"
+      label={t('inspection.gaps.asBefore', { plate: before.plate, values })}
+      onPress={() => onChange({ supplied: { ...fields.supplied, ...answers } })}
+      testID={`as-last-time-${unit}`}
+    />
+  );
+}

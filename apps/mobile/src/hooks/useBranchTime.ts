@@ -1,0 +1,10 @@
+import { useSession } from '../stores';
+import { useFormat } from './useFormat';
+
+/** Words an instant by its branch's clock, as reports and date filters do, wherever the reader is. */
+export function useBranchTime() {
+  const format = useFormat();
+  const branches = useSession((session) => session.branches);
+  return (instant: string | number, branchId: string) =>
+    format.dateTime(instant, branches.find(({ id }) => id === branchId)?.timezone);
+}
