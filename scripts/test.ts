@@ -10,7 +10,7 @@ export async function main(): Promise<void> {
   announce('Rules, queue and server');
   run('vitest', ['run']);
   announce('The app under the iOS and Android presets');
-  run('npm', ['run', '-s', 'test'], 'apps/mobile');
+  run('npm', ['run', '-s', 'test', '--', '--maxWorkers=2'], 'apps/mobile');
   announce('The app in Chromium, against the real server');
   run('playwright', ['test']);
 }

@@ -1,12 +1,20 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import { createTestTablet } from '@loadgate/offline/testing';
 import { httpTransport } from '@loadgate/shared';
+import { drizzle } from 'drizzle-orm/pglite';
 import { extract } from 'tar';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../package.json';
-import { startTestServer } from './testing';
+import { openDiskMediaStore } from './adapters/disk-media-store';
+import { DRIZZLE_OPTIONS } from './models/connection';
+import { withResources } from './resources';
+import { verifyBackup } from './services/backup/backup-folder';
+import { restoreBackup } from './services/backup/restore';
+import { writeBackup } from './services/backup/write-backup';
+import { createTestDatabase, startTestServer } from './testing';
 import { contentsOf } from './testing/installation';
 
 const RELEASES = join(import.meta.dirname, '../releases');
@@ -14,13 +22,34 @@ const recorded = await readdir(RELEASES);
 
 test('this release is recorded', () => expect(recorded).toContain(`${version}.tar.br`));
 
-test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open whole", async (name) => {
+async function unpack(name: string) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'loadgate-release-'));
   onTestFinished(() => rm(DATA_DIR, { recursive: true }));
   await extract({ file: join(RELEASES, name), cwd: DATA_DIR, preserveOwner: false });
-  const { admin, inspector, contents, disk, queuedId, draftId } = JSON.parse(
-    await readFile(join(DATA_DIR, 'release.json'), 'utf8'),
+  return { DATA_DIR, ...JSON.parse(await readFile(join(DATA_DIR, 'release.json'), 'utf8')) };
+}
+
+test.each(recorded)('a backup in the layout of %s is restored whole', async (name) => {
+  const { DATA_DIR, admin, contents } = await unpack(name);
+  const folder = join(DATA_DIR, 'backup');
+  // Opened directly, so that no later migration runs.
+  const engine = await PGlite.create(join(DATA_DIR, 'database'));
+  const source = { db: drizzle(engine, DRIZZLE_OPTIONS), media: await openDiskMediaStore(DATA_DIR) };
+  await writeBackup(source, folder, () => undefined).finally(() => engine.close());
+
+  const { env, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  await withResources(
+    env,
+    async (target) => void (await restoreBackup(target, await verifyBackup(folder), false, () => undefined)),
   );
+  const server = await startTestServer(env);
+  onTestFinished(server.close);
+  expect(await contentsOf(server, admin)).toMatchObject(contents);
+});
+
+test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open whole", async (name) => {
+  const { DATA_DIR, admin, inspector, contents, disk, queuedId, draftId } = await unpack(name);
   const server = await startTestServer({ DATA_DIR });
   onTestFinished(server.close);
   expect(await contentsOf(server, admin)).toMatchObject(contents);

@@ -105,6 +105,9 @@ export function blockerText({ reason, check }: Blocker, reader: Reader): string 
     : reader.t(`blocker.${reason}`, { photos: LIMITS.inspectionPhotos });
 }
 
+// With repeats, a short request can lack 100,000 answers, which would take seconds to word.
+const MOST_NAMED = LIMITS.templatePoints;
+
 /** The `fields` of the 422 for an inspection that could not have passed Submit. */
 export function refusalFields(
   { blockers, irregularities }: RefusedInspection,
@@ -113,12 +116,12 @@ export function refusalFields(
   const messages = new Map<string, Set<string>>();
   const add = (key: string, message: string) =>
     messages.set(key, (messages.get(key) ?? new Set<string>()).add(message));
-  for (const blocker of blockers)
+  for (const blocker of blockers.slice(0, MOST_NAMED))
     add(
       blocker.check?.key ?? (blocker.reason === 'tooManyPhotos' ? 'media' : blocker.reason),
       blockerText(blocker, reader),
     );
-  for (const { key, reason } of irregularities) add(key, reader.t(`blocker.${reason}`));
+  for (const { key, reason } of irregularities.slice(0, MOST_NAMED)) add(key, reader.t(`blocker.${reason}`));
   return Object.fromEntries(
     [...messages].map(([key, texts]) => [key, [...texts].join(reader.t('answer.separator'))]),
   );

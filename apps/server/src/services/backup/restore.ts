@@ -2,10 +2,12 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { z } from 'zod';
 import type { Resources } from '../../context';
 import { organisations } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
+import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
 import {
@@ -17,7 +19,7 @@ import {
   type Backup,
   type Progress,
 } from './backup-folder';
-import { migrationCount, storedTables } from './catalogue';
+import { storedTables } from './catalogue';
 
 const STATEMENT_LETTERS = 2_000_000;
 
@@ -46,6 +48,11 @@ async function loadTable(tx: Db, folder: string, name: string, columns: string[]
   await insert();
 }
 
+async function apply(tx: Db, migrations: MigrationMeta[]) {
+  for (const statement of migrations.flatMap((migration) => migration.sql))
+    await tx.execute(sql.raw(statement));
+}
+
 /** Loads a verified backup: the database changes whole or not at all. Returns the jobs that were waiting in it. */
 export async function restoreBackup(
   { db, media }: Resources,
@@ -53,11 +60,9 @@ export async function restoreBackup(
   replace: boolean,
   progress: Progress,
 ): Promise<WaitingJob[]> {
-  if (manifest.migrations !== (await migrationCount(db))) {
-    throw new StartupError(
-      'The backup has another database layout. Restore it with the release that made it, then upgrade.',
-    );
-  }
+  const migrations = readMigrationFiles({ migrationsFolder: paths.migrations });
+  if (manifest.migrations > migrations.length)
+    throw new StartupError('The backup was made by a later release. Upgrade, then restore it.');
   if (!replace && (await hasOrganisation(db)))
     throw new StartupError('The database is not empty. Add --replace to overwrite it.');
 
@@ -68,13 +73,15 @@ export async function restoreBackup(
       await media.put(name.slice(MEDIA_PREFIX.length), await readFile(join(folder, name)));
   }
 
-  const tables = await storedTables(db);
   await db.transaction(async (tx) => {
-    await tx.execute(sql`truncate ${identifiers(tables.map(({ name }) => name))}`);
-    for (const { name, columns } of tables) {
+    // The rows go into the layout that they came from, and are then upgraded as a live database would be.
+    await tx.execute(sql`drop table ${identifiers((await storedTables(tx)).map(({ name }) => name))}`);
+    await apply(tx, migrations.slice(0, manifest.migrations));
+    for (const { name, columns } of await storedTables(tx)) {
       progress(`Restoring ${name}`);
       await loadTable(tx, folder, name, columns);
     }
+    await apply(tx, migrations.slice(manifest.migrations));
     // Tablets may hold changes made after the backup, so their cursors must lapse.
     await tx.update(organisations).set({ syncEpoch: sql`gen_random_uuid()` });
   });

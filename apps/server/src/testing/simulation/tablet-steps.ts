@@ -90,7 +90,8 @@ export const tabletSteps = {
     const entered = world.entered.get(id);
     if (!drafts.get(id)) return;
     entered.submissions.push(expectedOf(world, drafts.get(id)));
-    if (entered.fate === 'draft') entered.fate = 'unsure';
+    // A draft whose discarding was cut short by a kill is still there to submit.
+    if (entered.fate !== 'submitted') entered.fate = 'unsure';
     const taps = world.chance.happens(0.2) ? [1, 2] : [1];
     const [{ blockers }] = await Promise.all(taps.map(() => outbox.submit(id)));
     if (blockers.length > 0) throw new Error(`A complete draft was blocked: ${blockers[0].reason}`);
