@@ -28,6 +28,11 @@ const timeColumns = () => ({
   day: date().notNull(),
 });
 
+/** The values that a filter must match exactly, in one array, so that one index answers any combination of them. */
+export const searchTerms = sql`(nok_point_ids || array_remove(array[
+  branch_id::text, depot_id::text, carrier_id::text, driver_id::text, vehicle_id::text, trailer_id::text,
+  product_id::text, template_id::text, inspector_id::text, result], null))`;
+
 /** What lists and filters need, kept narrow. No row is ever deleted, and its labels and result never change. */
 export const inspections = pgTable(
   'inspections',
@@ -59,15 +64,16 @@ export const inspections = pgTable(
     carrierName: text().notNull(),
     driverName: text().notNull(),
     depotName: text().notNull(),
+    nokPointIds: text().array().notNull(),
   },
   (table) => [
     index('inspections_newest').on(table.orgId, table.effectiveAt, table.id),
     index('inspections_branch').on(table.branchId, table.effectiveAt),
     index('inspections_carrier').on(table.carrierId, table.effectiveAt),
     index('inspections_depot').on(table.depotId, table.effectiveAt),
-    index('inspections_vehicle').on(table.vehicleId, table.effectiveAt),
+    index('inspections_vehicle').on(table.vehicleId, table.effectiveAt, table.branchId, table.orgId),
     index('inspections_trailer')
-      .on(table.trailerId, table.effectiveAt)
+      .on(table.trailerId, table.effectiveAt, table.branchId, table.orgId)
       .where(sql`trailer_id is not null`),
     index('inspections_driver').on(table.driverId, table.effectiveAt),
     index('inspections_product')
@@ -83,6 +89,8 @@ export const inspections = pgTable(
     index('inspections_follows')
       .on(table.followsId)
       .where(sql`follows_id is not null`),
+    // The short list of pending entries keeps brief the one commit that has to file them.
+    index('inspections_terms').using('gin', searchTerms).with({ gin_pending_list_limit: 256 }),
     index('inspections_written').on(table.orgId, table.writtenIn),
     index('inspections_kpis').on(table.orgId, table.day, table.branchId, table.carrierId, table.result),
   ],

@@ -52,9 +52,13 @@ export async function multiplyInspections(databaseUrl: string, days: number) {
           ...indexes.map(({ indexdef }) => indexdef),
         ].join(';'),
       );
-      await client.query(`vacuum analyze ${table}`);
-      await client.query('checkpoint');
       await client.end();
     }),
   );
+  // What autovacuum would have done over the years. While any other table still loads, it could not mark rows visible.
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query('vacuum analyze');
+  await client.query('checkpoint');
+  await client.end();
 }

@@ -57,6 +57,7 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     carrierName: carrier.name,
     driverName: driver.fullName,
     depotName: depot.name,
+    nokPointIds: [...new Set(judgement.findings.map(({ pointId }) => pointId))],
   };
 }
 

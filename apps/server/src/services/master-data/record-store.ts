@@ -20,9 +20,9 @@ export function liveIn(kind: RecordKind, orgId: string): SQL {
   return sql`${table.orgId} = ${orgId} and ${table.deletedAt} is null`;
 }
 
-/** Takes any number of ids as one parameter. */
+/** Takes any number of ids as one parameter. Cast from text, it would be parsed again for every row. */
 export const isOneOf = (column: PgColumn | SQL, ids: readonly string[]) =>
-  sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 export const isoInstant = (column: PgColumn) =>
   sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,7 +1,8 @@
 import { type Page, plateKey, type ReportFilters, type ReportSummary, type Routes } from '@loadgate/shared';
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../models/connection';
-import { inspections, nokPoints, reportValues } from '../../models/inspections.table';
+import { inspections, nokPoints, reportValues, searchTerms } from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { matching, within } from '../filters';
 import { keyset } from '../paging';
@@ -19,11 +20,10 @@ const EXACT_FILTERS = [
   'result',
 ] as const;
 const FEW_PLATES = 100;
+/** Numbers of reports, each of which takes about 10 ms to read. */
+const SEARCH_BOUNDS = { recent: 10_000, rare: 5000 };
 
-/**
- * No index finds part of a plate. If few plates match, their reports are looked up one plate at a time;
- * if many do, reading from the newest report fills a page soon enough.
- */
+/** No index finds part of a plate, so where few plates match, their reports are looked up by the whole plate. */
 async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | undefined> {
   const part = plateKey(typed);
   // Spaces and dashes are ignored, but no plate holds only other signs.
@@ -48,40 +48,41 @@ async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | u
   );
 }
 
-/** Days are the branch's own. The wider bounds on the instant let the index that gives the order skip to the period. */
-function inPeriod({ day, effectiveAt }: typeof inspections | typeof nokPoints, { from, to }: ReportFilters) {
-  return and(
-    within(day, { from, to }),
+/** Days are the branch's own. These wider bounds on the instant let the index that gives the order skip to the period. */
+const nearPeriod = (effectiveAt: PgColumn, { from, to }: ReportFilters) =>
+  and(
     from ? sql`${effectiveAt} >= ${`${from} 00:00+14`}::timestamptz` : undefined,
     to ? sql`${effectiveAt} <= ${`${to} 24:00-12`}::timestamptz` : undefined,
   );
-}
 
-export async function searchReports(
-  db: Db,
-  caller: Caller,
-  query: QueryOf<Routes['reports']['list']>,
-): Promise<Page<ReportSummary>> {
-  const { pointId, vehicleId, plate } = query;
-  // With a point, its own index drives the search.
-  const [ordered, id] = pointId ? [nokPoints, nokPoints.inspectionId] : [inspections, inspections.id];
-  const paging = keyset(query, {
+type Query = QueryOf<Routes['reports']['list']>;
+
+const withValues = (caller: Caller, query: Query) =>
+  and(
+    visibleTo(caller, inspections),
+    ...EXACT_FILTERS.map((name) => matching(inspections[name], query[name])),
+    or(matching(inspections.vehicleId, query.vehicleId), matching(inspections.trailerId, query.vehicleId)),
+  );
+
+const termsOf = (query: Query) =>
+  ([...EXACT_FILTERS, 'vehicleId', 'pointId'] as const).flatMap((name) => query[name] || []);
+
+const newestFirst = (query: Query, effectiveAt: PgColumn, id: PgColumn) =>
+  keyset(query, {
     by: [
-      [ordered.effectiveAt, 'timestamptz'],
+      [effectiveAt, 'timestamptz'],
       [id, 'uuid'],
     ],
     descending: true,
   });
-  const conditions = and(
-    visibleTo(caller, inspections),
-    ...EXACT_FILTERS.map((name) => matching(inspections[name], query[name])),
-    or(matching(inspections.vehicleId, vehicleId), matching(inspections.trailerId, vehicleId)),
-    plate ? await withPlate(db, caller, plate) : undefined,
-    inPeriod(ordered, query),
-    paging.where,
-  );
 
-  const all = db.select({ inspection: inspections }).from(inspections).$dynamic();
+/** Reads from the newest report until the page is full. With a point, its own index drives the search. */
+async function readInOrder(db: Db, caller: Caller, query: Query, onPlate: SQL | undefined) {
+  const { pointId } = query;
+  const [ordered, id] = pointId ? [nokPoints, nokPoints.inspectionId] : [inspections, inspections.id];
+  const paging = newestFirst(query, ordered.effectiveAt, id);
+  const period = and(within(ordered.day, query), nearPeriod(ordered.effectiveAt, query));
+  const all = db.select(getTableColumns(inspections)).from(inspections).$dynamic();
   const source = pointId
     ? all.innerJoin(
         nokPoints,
@@ -93,12 +94,80 @@ export async function searchReports(
         ),
       )
     : all;
-  const rows = await source
-    .where(conditions)
+  return source
+    .where(and(withValues(caller, query), onPlate, period, paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
-  return paging.page(
-    rows.map(({ inspection }) => summaryOf(inspection)),
-    (report) => [report.effectiveAt, report.id],
+}
+
+/** A little more than all that match, said so that the index of terms can answer it. */
+function hasTerms({ role, carrierId, branchIds }: Caller, query: Query) {
+  const terms = termsOf(query);
+  const owners = role === 'carrier' ? [carrierId] : branchIds;
+  return and(
+    terms.length > 0 ? sql`${searchTerms} @> ${sql.param(terms)}::text[]` : undefined,
+    role === 'admin' ? undefined : sql`${searchTerms} && ${sql.param(owners)}::text[]`,
   );
+}
+
+/**
+ * The page, if it lies among the newest reports or few reports match at all. Reading in order would pass over much of
+ * the archive for a rare combination, and the planner cannot tell which combinations are rare.
+ */
+async function readRecentOrRare(
+  db: Db,
+  caller: Caller,
+  query: Query,
+  onPlate: SQL | undefined,
+  { recent, rare }: typeof SEARCH_BOUNDS,
+) {
+  const { effectiveAt, id, orgId, nokPointIds } = inspections;
+  const paging = newestFirst(query, effectiveAt, id);
+  const range = and(eq(orgId, caller.orgId), nearPeriod(effectiveAt, query), paging.where);
+  const exactly = and(
+    withValues(caller, query),
+    query.pointId ? arrayContains(nokPointIds, [query.pointId]) : undefined,
+    within(inspections.day, query),
+  );
+  const read = (where: SQL | undefined) =>
+    db
+      .select()
+      .from(inspections)
+      .where(where)
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+
+  const [edge] = await db
+    .select({ effectiveAt })
+    .from(inspections)
+    .where(range)
+    .orderBy(desc(effectiveAt))
+    .offset(recent)
+    .limit(1);
+  const newest = await read(and(range, exactly, onPlate, edge && gte(effectiveAt, edge.effectiveAt)));
+  if (!edge || newest.length === paging.limit) return newest;
+
+  // `offset 0` hides the limit from the planner, which would otherwise count on reaching it early.
+  const candidates = sql`select * from ${inspections} where ${and(range, hasTerms(caller, query), onPlate)} offset 0`;
+  const { rows } = await db.execute<{ ids: string[] | null }>(sql`
+    select (array_agg(id order by effective_at desc, id desc) filter (where ${exactly}))[1:${paging.limit}] as ids
+    from (select * from (${candidates}) candidates limit ${rare + 1}) ${inspections}
+    having count(*) <= ${rare}`);
+  return rows[0] && read(inArray(id, rows[0].ids ?? []));
+}
+
+export async function searchReports(
+  db: Db,
+  caller: Caller,
+  query: Query,
+  bounds = SEARCH_BOUNDS,
+): Promise<Page<ReportSummary>> {
+  const onPlate = query.plate ? await withPlate(db, caller, query.plate) : undefined;
+  // A lone condition on one column has an index that holds just its reports, in order. Access counts as a condition.
+  const isCombined = onPlate || query.vehicleId || termsOf(query).length > (caller.role === 'admin' ? 1 : 0);
+  const rows =
+    (isCombined && (await readRecentOrRare(db, caller, query, onPlate, bounds))) ||
+    (await readInOrder(db, caller, query, onPlate));
+  const paging = newestFirst(query, inspections.effectiveAt, inspections.id);
+  return paging.page(rows.map(summaryOf), (report) => [report.effectiveAt, report.id]);
 }

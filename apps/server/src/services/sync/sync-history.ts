@@ -49,10 +49,14 @@ function touchedSince(caller: Caller, from: number): SQL {
 }
 
 async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limit: number) {
-  const lastAs = (column: PgColumn) => sql`(
-    select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} from ${inspections}
-    where ${column} = ${vehicles.id} and ${inBranchesOf(caller, inspections)}
-    order by ${inspections.effectiveAt} desc, ${inspections.receivedAt} desc limit 1)`;
+  function lastAs(column: PgColumn) {
+    const visits = sql`from ${inspections} where ${column} = ${vehicles.id} and ${inBranchesOf(caller, inspections)}`;
+    // The time comes from the index alone, so visits to other branches are passed over without reading them.
+    return sql`(
+      select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} ${visits}
+      and ${inspections.effectiveAt} = (select max(${inspections.effectiveAt}) ${visits})
+      order by ${inspections.receivedAt} desc limit 1)`;
+  }
   const { rows } = await db.execute<Omit<VehicleHistory, 'openDefects'>>(sql`
     select ${vehicles.id}, ${inspections.id} as "inspectionId", ${inspections.result},
       ${isoInstant(inspections.effectiveAt)} as "submittedAt"
@@ -73,18 +77,31 @@ async function openDefects(
 ): Promise<Map<string, Map<string, Finding>>> {
   const defects = new Map(vehicleIds.map((id) => [id, new Map<string, Finding>()]));
   if (vehicleIds.length === 0) return defects;
-  const rows = await db
-    .select({ finding: actions.finding, vehicle: inspections.vehicleId, trailer: inspections.trailerId })
+  const { vehicleId, trailerId, effectiveAt } = inspections;
+  // A defect may have been noted at every visit for years, so only its newest mention leaves the database.
+  const defect = [vehicleId, trailerId, actions.pointId, sql`${actions.finding} ->> 'instance'`];
+  const newest = db
+    .selectDistinctOn(defect, { id: actions.id, vehicleId, trailerId, effectiveAt })
     .from(actions)
     .innerJoin(inspections, eq(inspections.id, actions.inspectionId))
     .where(
       and(
         inBranchesOf(caller, actions),
+        inBranchesOf(caller, inspections),
         inArray(actions.status, ['open', 'inProgress']),
-        or(isOneOf(inspections.vehicleId, vehicleIds), isOneOf(inspections.trailerId, vehicleIds)),
+        or(isOneOf(vehicleId, vehicleIds), isOneOf(trailerId, vehicleIds)),
       ),
     )
-    .orderBy(desc(inspections.effectiveAt), actions.id);
+    .orderBy(...defect, desc(effectiveAt), actions.id)
+    .as('newest');
+  const rows = await db
+    .select({
+      finding: sql<Finding | null>`(select finding from actions mention where mention.id = newest.id)`,
+      vehicle: newest.vehicleId,
+      trailer: newest.trailerId,
+    })
+    .from(newest)
+    .orderBy(desc(newest.effectiveAt), newest.id);
   for (const { finding, ...units } of rows) {
     if (finding?.kind !== 'answer') continue;
     // A point that is not about one unit may be about either.
