@@ -26,6 +26,15 @@
       #root {
         display: flex;
       }
+      /* Two tones, to show on any fill, and inside, so that no card clips it. */
+      :focus-visible:not(input, textarea, h1) {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
+      h1:focus-visible {
+        outline: none;
+      }
       #root:empty {
         background: url('/app/icon.png') center / 72px no-repeat;
       }

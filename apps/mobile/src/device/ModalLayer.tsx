@@ -2,6 +2,7 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useBrowserModal } from './keyboard';
 import { whenModalMayOpen, noteModalClosed } from './modal-turns';
 
 interface ModalLayerProps {
@@ -13,6 +14,7 @@ interface ModalLayerProps {
 
 /** A clear layer over the whole screen, open for as long as it is mounted. Gestures need a root of their own in it. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
+  useBrowserModal(onClose);
   const [open, setOpen] = useState(Platform.OS !== 'ios');
   useLayoutEffect(() => {
     if (Platform.OS !== 'ios') return;

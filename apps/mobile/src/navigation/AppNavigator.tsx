@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertListener } from '../components/alerts/AlertListener';
 import { ScreenBanner } from '../components/common';
+import { useKeyboardControls } from '../device/keyboard';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -26,6 +27,7 @@ const banner = <SyncBanner />;
 
 /** Sign-in and the first choice of branch leave the address alone, so that a link still leads to its page after them. */
 export function AppNavigator() {
+  useKeyboardControls();
   const user = useSession((session) => session.user);
   const mustChoose = useSession(({ activeBranch, branches }) => !activeBranch && branches.length > 1);
   const look = useNavigationLook();

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useOpenAlertCount } from '../components/alerts/useOpenAlertCount';
 import { AboveTabBar, CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useUser } from '../stores';
@@ -17,6 +17,8 @@ export function RoleTabs() {
   return (
     <AboveTabBar value={!hasRail}>
       <Tabs.Navigator
+        // A browser's back button retraces every step; Android's returns to Home.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => !hasRail && <TabBar {...props} />}
       >

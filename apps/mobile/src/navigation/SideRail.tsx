@@ -9,6 +9,7 @@ import { useSession, useUser } from '../stores';
 import { makeStyles, radius, space, target } from '../theme';
 import { goToTab, navigationRef } from './navigation-ref';
 import { shortcutsFor, tabsFor, testName } from './screens';
+import type { RootParams, TabName } from './types';
 
 /** Shows a screen straight above the tabs, so that moving along the rail does not pile screens up. */
 function openAboveTabs(name: string) {
@@ -23,12 +24,29 @@ function openAboveTabs(name: string) {
 
 const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
 
+/** The section of a screen that a link or a reload opened with none under it. */
+const parents: Partial<Record<string, keyof RootParams | TabName>> = {
+  Report: 'Reports',
+  ReportSearch: 'Reports',
+  Action: 'Actions',
+  Record: 'MasterData',
+  RecordForm: 'MasterData',
+  RecordMerge: 'MasterData',
+  DueDocuments: 'MasterData',
+  ProvisionalRecords: 'MasterData',
+  Import: 'MasterData',
+  TemplateEditor: 'TemplateList',
+  SheetEditor: 'SheetLibrary',
+};
+
 /** The last of `sections` on the way to the screen in view. */
 function currentSection(sections: string[]) {
   if (!navigationRef.isReady()) return undefined;
   const [tabs, ...stacked] = navigationRef.getRootState()?.routes ?? [];
   const tab = tabs?.state?.routes[tabs.state.index ?? 0];
-  return [tab, ...stacked].findLast((route) => route && sections.includes(route.name))?.name ?? 'Home';
+  const section =
+    [tab, ...stacked].findLast((route) => route && sections.includes(route.name))?.name ?? 'Home';
+  return (section === 'Home' && parents[stacked[0]?.name ?? '']) || section;
 }
 
 export function SideRail() {
@@ -42,6 +60,16 @@ export function SideRail() {
     currentSection([...tabsFor(user.role), ...shortcutsFor(user.role)].map(({ name }) => name)),
   );
   const shortcuts = shortcutsFor(user.role);
+  const tabs = tabsFor(user.role);
+  const tabLink = ({ name, icon }: (typeof tabs)[number]) => (
+    <RailLink
+      key={name}
+      {...{ name, icon, current }}
+      label={t(`nav.${name}`)}
+      count={name === 'Alerts' ? openAlerts : 0}
+      onPress={() => goToTab(name)}
+    />
+  );
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Row gap="md" style={styles.brand}>
@@ -54,15 +82,7 @@ export function SideRail() {
         </Stack>
       </Row>
       <ScrollView contentContainerStyle={styles.links}>
-        {tabsFor(user.role).map(({ name, icon }) => (
-          <RailLink
-            key={name}
-            {...{ name, icon, current }}
-            label={t(`nav.${name}`)}
-            count={name === 'Alerts' ? openAlerts : 0}
-            onPress={() => goToTab(name)}
-          />
-        ))}
+        {tabs.filter(({ name }) => name !== 'Settings').map(tabLink)}
         {shortcuts.length > 0 && (
           <View style={styles.gap}>
             <Divider />
@@ -76,6 +96,8 @@ export function SideRail() {
             onPress={() => openAboveTabs(name)}
           />
         ))}
+        <Stack grow />
+        {tabs.filter(({ name }) => name === 'Settings').map(tabLink)}
       </ScrollView>
       <Divider />
       <View style={styles.user}>
@@ -120,10 +142,15 @@ function RailLink({ name, icon, label, current, count, onPress }: RailLinkProps)
   );
 }
 
-const useStyles = makeStyles(({ colors, tones }) => ({
-  rail: { width: 232, backgroundColor: colors.card, borderEndWidth: 1, borderColor: colors.divider },
+const useStyles = makeStyles(({ colors, tones, textScale }) => ({
+  rail: {
+    width: 232 * textScale,
+    backgroundColor: colors.card,
+    borderEndWidth: 1,
+    borderColor: colors.divider,
+  },
   brand: { minHeight: 60, paddingHorizontal: space.lg },
-  links: { gap: 2, padding: space.sm },
+  links: { flexGrow: 1, gap: 2, padding: space.sm },
   gap: { padding: space.sm },
   link: {
     flexDirection: 'row',

@@ -1,9 +1,10 @@
 import { isRightToLeft } from '@loadgate/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { LayoutDirection } from './LayoutDirection';
+import { maxTextScale } from './metrics';
 import { buildTheme, ThemeContext, type Theme } from './theme';
 
 function toPaperTheme({ dark, colors, tones }: Theme): MD3Theme {
@@ -32,7 +33,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const { i18n } = useTranslation();
   const dark = useColorScheme() === 'dark';
   const rtl = isRightToLeft(i18n.language);
-  const theme = useMemo(() => buildTheme(dark, rtl), [dark, rtl]);
+  const textScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), maxTextScale.page);
+  const theme = useMemo(() => buildTheme(dark, rtl, textScale), [dark, rtl, textScale]);
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

@@ -1,3 +1,4 @@
+export { BarText } from './BarText';
 export * from './metrics';
 export type { Tone } from './palette';
 export { makeStyles, useTheme, type Theme } from './theme';

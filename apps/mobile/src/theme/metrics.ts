@@ -19,6 +19,16 @@ export const typography = {
   meta: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
 } as const;
 
+/** How far the system's text size enlarges text: on a page, and in a bar that never scrolls out of the way. */
+export const maxTextScale = { page: 2, bar: 1.5 } as const;
+
+/** Text that is large already grows less, as the systems' own does. */
+export const maxHeadingScale: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.4,
+  title: 1.6,
+  section: 1.8,
+};
+
 export const shadow = {
   card: '0 1px 3px rgba(0, 0, 0, 0.1)',
   raised: '0 8px 28px rgba(0, 0, 0, 0.28)',

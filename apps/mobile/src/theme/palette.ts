@@ -15,6 +15,8 @@ const light = {
   text: '#212121',
   muted: '#616161',
   divider: '#E0E0E0',
+  /** Around a control that its own label identifies. */
+  edge: '#C7C7C7',
   outline: '#8A8A8A',
   pressed: 'rgba(0, 0, 0, 0.08)',
   hovered: 'rgba(0, 0, 0, 0.04)',
@@ -54,6 +56,7 @@ export const darkPalette: Palette = {
     text: '#F5F5F5',
     muted: '#B3B3B3',
     divider: '#383838',
+    edge: '#575757',
     outline: '#858585',
     pressed: 'rgba(255, 255, 255, 0.12)',
     hovered: 'rgba(255, 255, 255, 0.06)',

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, target, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { submitButton } from '../../device/keyboard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,8 @@ interface ButtonProps extends Action {
   size?: keyof typeof target;
   loading?: boolean;
   grow?: boolean;
+  /** In a browser, Enter in a one-line field of the same screen or sheet presses it. */
+  submits?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,6 +35,7 @@ export function Button(props: ButtonProps) {
   const outline = disabled ? colors.divider : text;
   return (
     <Touchable
+      {...(props.submits && submitButton)}
       testID={props.testID}
       onPress={() => props.onPress()}
       disabled={disabled || loading}

@@ -26,7 +26,7 @@ export function Chip({
   const ink = selected ? 'onSolid' : 'text';
   const look = selected
     ? { backgroundColor: tones[tone].solid, borderColor: tones[tone].solid }
-    : { backgroundColor: colors.card, borderColor: colors.divider };
+    : { backgroundColor: colors.card, borderColor: colors.edge };
   return (
     <Touchable
       {...rest}

@@ -45,10 +45,10 @@ interface DataListProps<Item> {
 export function DataList<Item>(props: DataListProps<Item>) {
   const { items, keyOf, renderCard, onPress, renderAction, selection, testID } = props;
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { tones, textScale } = useTheme();
   const actionWidth = renderAction ? (props.actionWidth ?? target.glove) : 0;
   const tableWidth = Math.min(1000, (props.columns?.length ?? 0) * 150 + actionWidth);
-  const roomy = useWindowDimensions().width >= tableWidth;
+  const roomy = useWindowDimensions().width >= tableWidth * textScale;
   const columns = useBreakpoint() !== 'phone' && roomy ? props.columns : undefined;
   const itemID = testID && `${testID}-item`;
 

@@ -98,7 +98,7 @@ export function DataTableRow<Item>({
         {typeof content === 'object' ? (
           content
         ) : (
-          <Text numberOfLines={2} variant={index === 0 ? 'cardTitle' : 'body'}>
+          <Text numberOfLines={3} variant={index === 0 ? 'cardTitle' : 'body'}>
             {content}
           </Text>
         )}

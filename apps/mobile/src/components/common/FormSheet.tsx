@@ -24,7 +24,9 @@ export function SaveButton<Values extends FieldValues, Output>({
 }: SaveButtonProps<Values, Output>) {
   const { t } = useTranslation();
   const { isSubmitting } = useFormState({ control });
-  return <Button grow label={t('ui.save')} onPress={onSave} loading={isSubmitting} testID={saveTestID} />;
+  return (
+    <Button grow submits label={t('ui.save')} onPress={onSave} loading={isSubmitting} testID={saveTestID} />
+  );
 }
 
 /** A form in a modal page. Save, and why it failed, stay in view; closing asks before dropping what was typed. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, target, type Tone } from '../../theme';
+import { maxTextScale, space, target, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Row, Stack } from './Layout';
@@ -36,9 +36,11 @@ export function ListRow(props: ListRowProps) {
     disabled,
     testID,
   } = props;
+  // Large text needs the width more than the picture does.
+  const pictured = useTheme().textScale <= maxTextScale.bar;
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={disabled ? 'neutral' : tone} />}
+      {icon && pictured && <IconDisc icon={icon} tone={disabled ? 'neutral' : tone} />}
       <Stack grow style={styles.texts}>
         <Text variant="cardTitle" color={disabled ? 'muted' : 'text'}>
           {title}

@@ -6,6 +6,7 @@ import { space, target } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useReturnFocus } from '../../device/keyboard';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,52 +26,63 @@ interface MenuProps {
 export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'menu' }: MenuProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const anchor = (
-    <IconButton
-      icon={icon}
-      color={color}
-      label={label ?? t('ui.more')}
-      onPress={() => setOpen(true)}
-      testID={testID}
-    />
-  );
-  // Paper's menu is heavy, and a list may hold hundreds: it exists only while open.
-  if (!open) return anchor;
   return (
-    <PaperMenu
-      visible
-      anchor={anchor}
-      anchorPosition="bottom"
-      onDismiss={() => setOpen(false)}
-      overlayAccessibilityLabel={t('ui.close')}
-      testID="open-menu"
-    >
-      <View role="menu">
-        {items
-          .filter((item) => !!item)
-          .map(({ label: title, icon: name, destructive, onPress, ...rest }) => (
-            <Touchable
-              key={title}
-              {...rest}
-              role="menuitem"
-              onPress={() => {
-                setOpen(false);
-                onPress();
-              }}
-              style={[styles.item, rest.disabled && styles.disabled]}
-            >
-              {name && <Icon name={name} color={destructive ? 'nok' : 'muted'} />}
-              <Text color={destructive ? 'nok' : 'text'} style={styles.label}>
-                {title}
-              </Text>
-            </Touchable>
-          ))}
-      </View>
-    </PaperMenu>
+    <View>
+      <IconButton
+        icon={icon}
+        color={color}
+        label={label ?? t('ui.more')}
+        onPress={() => setOpen(true)}
+        testID={testID}
+      />
+      {/* Paper's menu is heavy, and a list may hold hundreds: it exists only while open. */}
+      {open && <OpenMenu items={items} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+/** Hangs from a stand-in over the button, so that the button itself stays to get the focus back. */
+function OpenMenu({ items, onClose }: Pick<MenuProps, 'items'> & { onClose: () => void }) {
+  const { t } = useTranslation();
+  useReturnFocus();
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <PaperMenu
+        visible
+        anchor={<View style={styles.anchor} />}
+        anchorPosition="bottom"
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('ui.close')}
+        testID="open-menu"
+      >
+        <View role="menu">
+          {items
+            .filter((item) => !!item)
+            .map(({ label: title, icon: name, destructive, onPress, ...rest }) => (
+              <Touchable
+                key={title}
+                {...rest}
+                role="menuitem"
+                onPress={() => {
+                  onClose();
+                  onPress();
+                }}
+                style={[styles.item, rest.disabled && styles.disabled]}
+              >
+                {name && <Icon name={name} color={destructive ? 'nok' : 'muted'} />}
+                <Text color={destructive ? 'nok' : 'text'} style={styles.label}>
+                  {title}
+                </Text>
+              </Touchable>
+            ))}
+        </View>
+      </PaperMenu>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { width: target.min, height: target.min },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

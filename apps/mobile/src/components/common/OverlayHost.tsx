@@ -4,6 +4,7 @@ import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-n
 import { Snackbar } from 'react-native-paper';
 import { makeStyles, radius, shadow, space } from '../../theme';
 import { Button } from './Button';
+import { useBrowserModal } from '../../device/keyboard';
 import { Row } from './Layout';
 import { useOverlays } from './overlays';
 import { Text } from './Text';
@@ -96,6 +97,7 @@ function DialogLayer({
   onDismiss: () => void;
   children: ReactNode;
 }) {
+  useBrowserModal(onDismiss);
   useEffect(() => Keyboard.dismiss(), []);
   // iOS cannot dismiss a modal and the one under it together, as discarding a sheet would ask of it.
   if (Platform.OS === 'ios') {

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from '../../device/ModalLayer';
-import { makeStyles, radius, shadow, space, useBreakpoint } from '../../theme';
+import { BarText, makeStyles, radius, shadow, space, useBreakpoint } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { OverlayHost } from './OverlayHost';
@@ -65,9 +65,11 @@ function OpenSheet({
             <View style={[phone ? styles.bottom : styles.middle, { marginTop: insets.top }]}>
               <View testID={testID} style={[styles.sheet, shape, tall && styles.fill]}>
                 <Row style={styles.header}>
-                  <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
-                    {title}
-                  </Text>
+                  <BarText>
+                    <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
+                      {title}
+                    </Text>
+                  </BarText>
                   <IconButton icon="close" label={t('ui.close')} onPress={close} testID="sheet-close" />
                 </Row>
                 {scroll ? (
@@ -80,7 +82,7 @@ function OpenSheet({
                 {!!notice && <View style={styles.notice}>{notice}</View>}
                 {!!footer && (
                   <Row justify="flex-end" gap="md" style={styles.footer}>
-                    {footer}
+                    <BarText>{footer}</BarText>
                   </Row>
                 )}
               </View>

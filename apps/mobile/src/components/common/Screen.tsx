@@ -1,7 +1,8 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentWidth, makeStyles, space, type ContentWidth } from '../../theme';
+import { BarText, contentWidth, makeStyles, space, useBreakpoint, type ContentWidth } from '../../theme';
+import { useScreenFocus } from '../../device/keyboard';
 import { Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { usePageTitle } from './usePageTitle';
@@ -46,46 +47,54 @@ export function Screen(props: ScreenProps) {
     ...heading
   } = props;
   usePageTitle(heading.title);
+  const root = useScreenFocus();
   const styles = useStyles();
+  const wide = useBreakpoint() !== 'phone' && width === 'list';
   const insets = useSafeAreaInsets();
   const bannerContent = useContext(ScreenBanner);
   const aboveTabs = useContext(AboveTabBar);
   const bottom = aboveTabs ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
+      ref={root}
       testID={testID}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      {header ?? <ScreenHeader {...heading} />}
-      {banner && bannerContent}
-      {!!toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
-          contentContainerStyle={[
-            column,
-            styles.content,
-            { paddingBottom: space.xl + (footer ? 0 : bottom) },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>{children}</View>
-      )}
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <Row gap="md" justify="flex-end" style={[column, styles.buttons]}>
-            {footer}
-          </Row>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <BarText>
+          {header ?? <ScreenHeader {...heading} />}
+          {banner && bannerContent}
+        </BarText>
+        {!!toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+            contentContainerStyle={[
+              column,
+              styles.content,
+              { paddingBottom: space.xl + (footer ? 0 : bottom) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={[styles.footer, { paddingBottom: bottom }]}>
+            <View style={[column, styles.buttons]}>
+              <Row gap="md" justify="flex-end" style={wide && styles.endHalf}>
+                <BarText>{footer}</BarText>
+              </Row>
+            </View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -97,4 +106,6 @@ const useStyles = makeStyles(({ colors }) => ({
   body: { flex: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.divider },
   buttons: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Under the second of two columns: a button as wide as both no longer looks like one.
+  endHalf: { alignSelf: 'flex-end', width: '50%', minWidth: 480, paddingStart: space.sm },
 }));

@@ -58,7 +58,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions = [], menu }: Sc
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="meta" color="onSolidMuted" numberOfLines={1}>
+          <Text variant="meta" color="onSolidMuted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, typography, type Tone } from '../../theme';
+import { makeStyles, maxHeadingScale, typography, useTheme, type Tone } from '../../theme';
 
 export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onSolidMuted';
 
@@ -11,16 +11,21 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align = 'start', bold, style, ...rest }: TextProps) {
-  const styles = useStyles();
+  const styles = useTextStyles();
+  const { textScale } = useTheme();
+  const lines = rest.numberOfLines;
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(textScale, maxHeadingScale[variant] ?? textScale)}
       {...rest}
+      // The same words need more lines in larger text. One line is meant as one.
+      numberOfLines={lines && lines > 1 ? Math.round(lines * textScale) : lines}
       style={[styles[variant], styles[color], styles[align], bold && styles.bold, style]}
     />
   );
 }
 
-const useStyles = makeStyles(({ colors, tones, rtl }) => {
+export const useTextStyles = makeStyles(({ colors, tones, rtl }) => {
   // A device mirrors left and right itself. A browser aligns by the text's own script, which scatters plates.
   const mirror = rtl && Platform.OS === 'web';
   return {

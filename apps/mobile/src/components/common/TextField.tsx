@@ -5,6 +5,7 @@ import { makeStyles, space, target, useTheme } from '../../theme';
 import { Field, useInputBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { enterSubmits } from '../../device/keyboard';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'editable'> {
@@ -36,7 +37,7 @@ export function TextField(props: TextFieldProps) {
     ...input
   } = props;
   const { t } = useTranslation();
-  const { colors, rtl } = useTheme();
+  const { colors, rtl, textScale } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -49,6 +50,8 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={textScale}
+          {...(!input.multiline && !input.onSubmitEditing && enterSubmits)}
           {...input}
           readOnly={disabled}
           secureTextEntry={input.secureTextEntry && !revealed}
@@ -64,7 +67,7 @@ export function TextField(props: TextFieldProps) {
             styles.input,
             (direction ? direction === 'rtl' : rtl) ? styles.rtl : styles.ltr,
             icon && styles.afterIcon,
-            input.multiline && { minHeight: lines * 22 + 2 * space.md, textAlignVertical: 'top' },
+            input.multiline && { minHeight: lines * 22 * textScale + 2 * space.md, textAlignVertical: 'top' },
           ]}
         />
         {!!suffix && (

@@ -1,4 +1,4 @@
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -7,23 +7,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   feedback?: 'wash' | 'fade';
 }
 
-// In a browser only buttons answer the space bar by themselves; radios, checkboxes, switches and tabs should too.
-const spaceBar = Platform.OS === 'web' && {
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ' || event.target !== event.currentTarget || !(event.target instanceof HTMLElement))
-      return;
-    event.preventDefault();
-    event.target.click();
-  },
-};
-
 /** Anything that can be tapped, showing that it was. */
 export function Touchable({ style, feedback = 'wash', role = 'button', disabled, ...rest }: TouchableProps) {
   const styles = useStyles();
   const wash = feedback === 'wash';
   return (
     <Pressable
-      {...(role !== 'button' && spaceBar)}
       {...rest}
       role={role}
       disabled={disabled}

@@ -15,13 +15,16 @@ export const confirmDiscard = (t: TFunction) =>
   });
 
 /** Asks before a screen with unsaved changes is left. Call what it returns just before leaving after a save. */
-export function useUnsavedGuard(dirty: boolean) {
+export function useUnsavedGuard(dirty: boolean, onDiscard?: () => Promise<unknown>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (released.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+    if (released.current || (await confirmDiscard(t))) {
+      await onDiscard?.();
+      navigation.dispatch(data.action);
+    }
     released.current = false;
   });
 

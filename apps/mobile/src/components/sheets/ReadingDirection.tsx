@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { buildTheme, ThemeContext, useTheme } from '../../theme/theme';
+import { ThemeContext, useTheme } from '../../theme/theme';
 import type { SheetReader } from './useSheetReader';
 
 interface ReadingDirectionProps {
@@ -13,7 +13,7 @@ interface ReadingDirectionProps {
 /** Lays a sheet out in the direction of its own language, which may not be the app's. */
 export function ReadingDirection({ reader: { rtl, language }, style, children }: ReadingDirectionProps) {
   const app = useTheme();
-  const theme = useMemo(() => (app.rtl === rtl ? app : buildTheme(app.dark, rtl)), [app, rtl]);
+  const theme = useMemo(() => (app.rtl === rtl ? app : { ...app, rtl }), [app, rtl]);
   const direction = rtl ? 'rtl' : 'ltr';
   const inBrowser = Platform.OS === 'web';
   return (

@@ -1,7 +1,7 @@
 import { findingTitle } from '@loadgate/shared';
 import { View } from 'react-native';
-import { makeStyles, radius, space, useTheme } from '../../../theme';
-import { Button, Icon, resultLook, Row, Stack, Text } from '../../common';
+import { BarText, makeStyles, radius, space, useTheme } from '../../../theme';
+import { Button, Icon, resultLook, Row, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { isMissing } from './checklist-state';
 import { column } from './column';
@@ -20,32 +20,34 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   const refused = useChecklistState(({ evaluation }) => evaluation.result === 'fail');
   return (
     <View style={styles.footer}>
-      <Stack gap="sm" style={column}>
-        {(refused || (showResult && !incomplete)) && <RunningResult />}
-        <Row gap="md">
-          {onFinish && (
-            <Button
-              grow={!incomplete}
-              size="glove"
-              variant={incomplete ? 'outline' : 'solid'}
-              icon={incomplete ? undefined : 'arrow-right'}
-              label={t('inspection.steps.conclusion')}
-              onPress={onFinish}
-              testID="to-conclusion"
-            />
-          )}
-          {incomplete && (
-            <Button
-              grow
-              size="glove"
-              icon="arrow-down"
-              label={t('checklist.nextMissing')}
-              onPress={onNextMissing}
-              testID="next-missing"
-            />
-          )}
-        </Row>
-      </Stack>
+      <BarText>
+        <View style={[column, styles.halves]}>
+          <View style={styles.half}>{(refused || (showResult && !incomplete)) && <RunningResult />}</View>
+          <Row gap="md" align="stretch" style={[styles.half, styles.buttons]}>
+            {onFinish && (
+              <Button
+                grow={!incomplete}
+                size="glove"
+                variant={incomplete ? 'outline' : 'solid'}
+                icon={incomplete ? undefined : 'arrow-right'}
+                label={t('inspection.steps.conclusion')}
+                onPress={onFinish}
+                testID="to-conclusion"
+              />
+            )}
+            {incomplete && (
+              <Button
+                grow
+                size="glove"
+                icon="arrow-down"
+                label={t('checklist.nextMissing')}
+                onPress={onNextMissing}
+                testID="next-missing"
+              />
+            )}
+          </Row>
+        </View>
+      </BarText>
     </View>
   );
 }
@@ -74,11 +76,21 @@ function RunningResult() {
 
 const useStyles = makeStyles(({ colors }) => ({
   footer: {
-    paddingVertical: space.sm,
+    paddingBottom: space.sm,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  result: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.control },
+  // Side by side where there is room. The verdict keeps its half while empty, so that the buttons never move.
+  halves: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
+  buttons: { marginTop: space.sm },
+  result: {
+    flexGrow: 1,
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
   words: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { makeStyles, space } from '../../../theme';
-import { Chip, ProgressBar, Row, Stack, Text } from '../../common';
+import { useOnline } from '../../../stores';
+import { BarText, makeStyles, space } from '../../../theme';
+import { Chip, Icon, ProgressBar, Row, Stack, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { FILTERS, type PointFilter } from './checklist-state';
 import { column } from './column';
@@ -24,31 +25,49 @@ export function ChecklistToolbar({ filter, onFilter }: ChecklistToolbarProps) {
   });
   return (
     <View style={styles.bar}>
-      <Row style={column}>
-        <Progress />
-        <Chip {...toggle('missing')} label={t('checklist.filter.missing')} />
-        <Chip {...toggle('nok')} tone="nok" label={`${t('verdict.nok')} ${useCount('nok')}`} />
-      </Row>
+      <BarText>
+        <Row style={column}>
+          <Progress />
+          <Chip {...toggle('missing')} label={t('checklist.filter.missing')} />
+          <Chip {...toggle('nok')} tone="nok" label={`${t('verdict.nok')} ${useCount('nok')}`} />
+        </Row>
+      </BarText>
     </View>
   );
 }
 
 function Progress() {
   const { t } = useChecklistTools().reader;
+  const styles = useStyles();
+  const online = useOnline();
   const total = useCount('all');
   const done = total - useCount('missing');
   const label = t('checklist.progress', { done, total });
   return (
     <Stack grow gap="xs">
-      <Text variant="label" numberOfLines={1} testID="progress">
-        {label}
-      </Text>
+      <Row gap="xs">
+        {!online && (
+          <View accessible role="img" aria-label={t('home.offline')} testID="checklist-offline">
+            <Icon name="cloud-off-outline" size={18} color="warning" />
+          </View>
+        )}
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          testID="progress"
+          style={styles.count}
+        >
+          {label}
+        </Text>
+      </Row>
       <ProgressBar value={done / total} label={label} tone={done === total ? 'ok' : 'primary'} />
     </Stack>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  count: { flexShrink: 1 },
   bar: {
     paddingVertical: space.xs,
     backgroundColor: colors.card,

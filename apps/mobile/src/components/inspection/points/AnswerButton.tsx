@@ -1,7 +1,7 @@
 import type { Check, Verdict } from '@loadgate/shared';
 import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { makeStyles, radius, space, target, useTheme, type Tone } from '../../../theme';
+import { makeStyles, maxTextScale, radius, space, target, useTheme, type Tone } from '../../../theme';
 import { Icon, Text, Touchable, type IconName } from '../../common';
 import { useChecklistTools } from '../checklist/checklist-context';
 import { verdictLook } from '../verdict-look';
@@ -40,7 +40,12 @@ export function AnswerButton({
       style={[styles.button, style, chosen && { backgroundColor: solid, borderColor: solid }]}
     >
       {icon && <Icon name={icon} size={20} color={chosen ? 'onSolid' : tone} />}
-      <Text variant="cardTitle" color={chosen ? 'onSolid' : 'text'} style={styles.label}>
+      <Text
+        variant="cardTitle"
+        color={chosen ? 'onSolid' : 'text'}
+        maxFontSizeMultiplier={maxTextScale.bar}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

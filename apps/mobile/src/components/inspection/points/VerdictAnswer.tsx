@@ -14,7 +14,7 @@ export function VerdictAnswer({ check, given, title }: AnswerInputProps) {
       <VerdictButton check={check} verdict="nok" chosen={given.value === 'nok'} />
       {check.point.naAllowed === false ? (
         <View style={styles.place}>
-          <Text variant="meta" color="muted" align="center">
+          <Text variant="meta" color="muted" align="center" maxFontSizeMultiplier={1.2}>
             {t('checklist.alwaysApplies')}
           </Text>
         </View>

@@ -36,7 +36,7 @@ export function AnnotationToolbar({ tool, onTool, onUndo, onRedo }: AnnotationTo
             style={[styles.tool, name === tool && styles.chosen]}
           >
             <Icon name={icon} size={24} color="onSolid" />
-            <Text variant="meta" color="onSolid" align="center" numberOfLines={1}>
+            <Text variant="meta" color="onSolid" align="center" numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {t(`media.annotate.tools.${name}`)}
             </Text>
           </Touchable>
