@@ -11,6 +11,23 @@ const forbidImports = (files, message, regex) => ({
   ignores: TESTS,
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
 });
+// What the ES2023 and DOM types allow, and a device does not have. The type check refuses anything newer.
+const HERMES_LACKS = [
+  ...['toSorted', 'throwIfAborted', 'formatRange', 'formatRangeToParts'],
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'],
+];
+const DEVICES_LACK = [
+  ...[
+    'crypto',
+    'localStorage',
+    'sessionStorage',
+    'indexedDB',
+    'caches',
+    'BroadcastChannel',
+    'MessageChannel',
+  ],
+  ...['Worker', 'Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'],
+];
 const PLATFORM = '^(node:|react|expo|@expo/|@loadgate/(server|mobile))|/apps/';
 const OTHER_SIDE = '^@loadgate/(offline|mobile)';
 
@@ -71,14 +88,15 @@ export default defineConfig(
 
   {
     files: ['apps/mobile/src/**', 'packages/*/src/**'],
-    ignores: TESTS,
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'ListFormat', 'RelativeTimeFormat'].map((property) => ({
-          property,
-          message: 'Hermes lacks it.',
-        })),
+        ...HERMES_LACKS.map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...DEVICES_LACK.map((name) => ({ name, message: 'Only a browser has it.' })),
       ],
     },
   },

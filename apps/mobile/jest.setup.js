@@ -30,7 +30,14 @@ jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.f
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
   require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
-// Hermes lacks it, so code that calls it must fail here too.
+// Hermes lacks these, so code that calls them must fail here too, a library's included.
 delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!['getCanonicalLocales', 'Collator', 'DateTimeFormat', 'NumberFormat'].includes(name))
+    Reflect.deleteProperty(Intl, name);
+}
+require('./src/config/runtime');
 // The default of one second is too short on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
