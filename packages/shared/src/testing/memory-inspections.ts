@@ -174,7 +174,10 @@ export function inspectionHandlers(state: MemoryState) {
   }
 
   function listAlerts({ caller, query }) {
-    const all = visible(caller, alerts).filter(({ branchId }) => branchId === (query.branchId ?? branchId));
+    const all = visible(caller, alerts).filter(
+      ({ branchId, inspectionId }) =>
+        branchId === (query.branchId ?? branchId) && inspectionId === (query.inspectionId ?? inspectionId),
+    );
     const open = all.filter(({ acknowledgedAt }) => !acknowledgedAt);
     return { items: query.open ? open : all, openCount: open.length, nextCursor: null };
   }

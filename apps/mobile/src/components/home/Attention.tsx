@@ -46,7 +46,7 @@ export const Attention = memo(function Attention() {
           <ListRow
             key={id}
             {...resultLook[kind === 'refused' ? 'fail' : 'passWithRemarks']}
-            title={t('alerts.arrived', { kind: t(`alertKind.${kind}`), plate })}
+            title={`${plate} · ${t(`alertKind.${kind}`)}`}
             subtitle={`${branchTime(createdAt, branchId)} · ${carrierName}`}
             onPress={() => navigation.navigate('Report', { id: inspectionId })}
             testID="attention-alert"

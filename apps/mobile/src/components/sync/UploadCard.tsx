@@ -70,7 +70,7 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
     <Card testID="upload-card">
       <Row justify="space-between" wrap>
         <Text variant="cardTitle">{item.plate}</Text>
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={{ flexShrink: 1 }}>
           <ResultBadge result={item.result} />
           <Badge testID="upload-state" {...LOOKS[state]} label={t(`sync.state.${state}`)} />
         </Row>

@@ -1,7 +1,9 @@
 import type { Unit } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
 import { useVehicleHistory } from '../../../stores';
-import { Button } from '../../common';
+import { useTheme } from '../../../theme';
+import { Card, ListRow } from '../../common';
 import { useReport } from '../../report/useReport';
 import type { DetailsProps } from './resolve-details';
 import { attributeQuestions } from './supplied-facts';
@@ -18,6 +20,8 @@ export function AsLastTime(props: Props) {
 
 function Offer({ unit, fields, details, onChange, reportId }: Props & { reportId: string }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
   const report = useReport(reportId).data?.report;
   const before = report?.facts[report.vehicleId === fields[`${unit}Id`] ? 'vehicle' : 'trailer'];
   const known = attributeQuestions(details.gaps).flatMap(({ attribute, gap, unit: about }) => {
@@ -26,16 +30,19 @@ function Offer({ unit, fields, details, onChange, reportId }: Props & { reportId
   });
   if (!before || known.length === 0) return null;
 
-  const values = known.map(({ attribute, value }) => `${t(`attribute.${attribute}`)} ${value}`).join(' · ');
+  const values = known.map(
+    ({ attribute, value }) => `${t(`attribute.${attribute}`)} ${format.number(value)}`,
+  );
   const answers = Object.fromEntries(known.map(({ gap, value }) => [gap, String(value)]));
   return (
-    <Button
-      variant="tint"
-      size="min"
-      icon="history"
-      label={t('inspection.gaps.asBefore', { plate: before.plate, values })}
-      onPress={() => onChange({ supplied: { ...fields.supplied, ...answers } })}
-      testID={`as-last-time-${unit}`}
-    />
+    <Card flush style={{ backgroundColor: colors.page }}>
+      <ListRow
+        icon="history"
+        title={t('inspection.gaps.sameAsLast')}
+        subtitle={[...(details.trailer ? [before.plate] : []), ...values].join(' · ')}
+        onPress={() => onChange({ supplied: { ...fields.supplied, ...answers } })}
+        testID={`as-last-time-${unit}`}
+      />
+    </Card>
   );
 }

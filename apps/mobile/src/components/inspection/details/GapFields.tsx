@@ -48,6 +48,7 @@ export function GapFields(props: DetailsProps) {
         {asksHazardClass && (
           <SelectField
             label={t('inspection.gaps.hazardClass')}
+            optional
             value={supplied.hazardClass}
             options={HAZARD_CLASSES.map((value) => ({ value, label: hazardClassText(value, { t }) }))}
             onChange={(hazardClass) => onChange({ supplied: { ...supplied, hazardClass } })}
