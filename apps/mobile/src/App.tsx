@@ -8,6 +8,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState, LoadingState, OverlayHost } from './components/common';
+import { Rehearsal } from './components/inspection/Rehearsal';
 import { StorageFailure } from './components/sync/StorageFailure';
 import { i18n } from './config/i18n';
 import { queryClient } from './config/query-client';
@@ -59,7 +60,12 @@ function Startup() {
   if (restoring) return startFailed ? <StorageFailure /> : <LoadingState />;
   // A browser repaints icons when their font arrives; a device does not.
   if (Platform.OS !== 'web' && !iconsLoaded && !iconError) return <LoadingState />;
-  return <AppNavigator />;
+  return (
+    <>
+      <AppNavigator />
+      {Platform.OS === 'web' && <Rehearsal />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

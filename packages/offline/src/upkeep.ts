@@ -1,7 +1,7 @@
 import type { Account, Accounts } from './accounts/accounts';
 import { DAY_MS } from './accounts/clock';
 import type { Settings } from './accounts/settings';
-import { CACHE } from './cache/feed';
+import { CACHE, holdsCopy } from './cache/feed';
 import { cacheNamesOf } from './cache/master-data';
 import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
 import { DRAFTS, type Drafts } from './inspections/drafts';
@@ -75,14 +75,15 @@ export function createUpkeep(
       for (const key of new Set([...heads, ...unwanted])) await records.remove(`${CACHE}/${key}`);
     });
 
-  function cachesKeptFor(account: Account): string[] {
+  async function cachesKeptFor(account: Account): Promise<string[]> {
     if (!account.signedIn && settings.now() - account.lastContactAt > KEEP_SYNCED_MS) return [];
     const names = cacheNamesOf(account);
-    return [
-      names.history,
-      `${account.id}/${SHEET_LIST}`,
-      ...account.branches.map(({ id }) => names.master(id)),
-    ];
+    const kept = [names.history, `${account.id}/${SHEET_LIST}`];
+    for (const { id } of account.branches) {
+      kept.push(names.master(id));
+      if (!(await holdsCopy(records, names.master(id)).catch(() => false))) kept.push(names.ownMaster(id));
+    }
+    return kept;
   }
 
   /** Someone who has left the device, has no PIN to come back with and nothing to send, has no use for tokens. */
@@ -107,7 +108,7 @@ export function createUpkeep(
     async tidy() {
       await signOutIdle();
       await removeSynced((syncedAt) => settings.now() - syncedAt > KEEP_SYNCED_MS);
-      await removeCaches(accounts.stored.all().flatMap(cachesKeptFor));
+      await removeCaches((await Promise.all(accounts.stored.all().map(cachesKeptFor))).flat());
       await removeUnusedKits();
       await sheetFiles.prune();
     },

@@ -2,6 +2,7 @@ import type { Draft, LocalInspection, QueueState } from '@loadgate/offline';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { device } from './device';
+import { pacedQueue } from './paced-queue';
 import { useSession } from './session';
 
 const useUserId = () => useSession(({ user }) => user?.id);
@@ -34,7 +35,7 @@ export const useDraftSaveFailed = (id: string) =>
   useStore(device().drafts.stored.store, ({ unsaved }) => unsaved.includes(id));
 
 export function useQueue<T>(select: (queue: QueueState) => T): T {
-  return useStore(device().queue.store, select);
+  return useStore(pacedQueue(device()), select);
 }
 
 /** Everyone's unsent inspections on this device. */

@@ -124,6 +124,40 @@ test('half a sync is never shown, and goes on where it stopped', async () => {
   expect(plates(masterOf(tablet).vehicles.all)).toEqual(['A1', 'A2', 'A3']);
 });
 
+test("a branch's staff share the newest master data, and those of another branch see none of it", async () => {
+  const site = await openTestSite();
+  const { tablet, server, user } = site;
+  await tablet.device.pins.set('4821');
+  await addVehicle(site, 'NEW-1');
+  await tablet.signIn(server.addUser('inspector'));
+  await tablet.setOnline(false);
+  await tablet.device.pins.unlock(user.id, '4821');
+  await tablet.settle();
+  expect(tablet.device.session.store.getState().user.id).toBe(user.id);
+  expect(plates(masterOf(tablet).vehicles.all)).toContain('NEW-1');
+
+  await tablet.setOnline(true);
+  server.fail(new NetworkError(), { route: routes.sync.master });
+  await tablet.signIn(server.addUser('inspector', { branchIds: [server.addBranch().id] }));
+  expect(masterOf(tablet)).toMatchObject({ ready: false, depots: { all: [] } });
+});
+
+test("an earlier release's master data opens with no network, and leaves once the shared copy is in", async () => {
+  const { tablet, user } = await openTestSite();
+  const { records } = tablet.disk;
+  for (const [key, value] of [...records].filter(([key]) => key.includes('/master-'))) {
+    records.delete(key);
+    records.set(key.replace(/^cache\/[^/]+/, `cache/${user.id}`), value);
+  }
+  const holdsOwn = () => [...records.keys()].some((key) => key.startsWith(`cache/${user.id}/master-`));
+  for (const online of [false, false, true]) {
+    tablet.online = online;
+    await tablet.restart();
+    await tablet.runTimers(15_000);
+    expect([plates(masterOf(tablet).vehicles.all), holdsOwn()]).toEqual([['AB-123-CD'], !online]);
+  }
+});
+
 test('many small changes do not pile up, and a damaged cache is fetched again', async () => {
   const site = await openTestSite();
   const { tablet } = site;

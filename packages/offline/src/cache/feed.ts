@@ -39,6 +39,11 @@ export interface FeedOptions {
   now: () => number;
 }
 
+/** Whether a whole copy is stored under that name. */
+export async function holdsCopy(records: Context['records'], name: string): Promise<boolean> {
+  return ((await readJson<Head>(records, `${CACHE}/${name}/head`)) ?? NO_HEAD).syncedAt !== null;
+}
+
 function withRows(tables: Tables, chunks: Row[][]): Tables {
   const changed = new Map<string, Map<string, Indexed<unknown>>>();
   for (const rows of chunks) {

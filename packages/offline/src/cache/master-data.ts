@@ -69,22 +69,28 @@ function masterTables(tables: Tables): MasterTables {
 
 const NOTHING: MasterData = { ...masterTables(new Map()), ready: false, loading: false, syncedAt: null };
 
-/** The caches that a person may hold. History spans their branches, so a change of these starts it afresh. */
-export function cacheNamesOf({ id, branches }: Account) {
+/**
+ * The caches that a person may hold. A branch's staff share its master data, so that whoever comes back with no network
+ * has the newest that the tablet has seen. History spans a person's branches, so a change of these starts it afresh.
+ */
+export function cacheNamesOf({ id, branches, serverAddress }: Account) {
+  const server = serverAddress.replace(/[^a-z0-9]/g, (sign) => `_${sign.charCodeAt(0)}_`);
   const branchIds = branches.map((branch) => branch.id).sort();
   const fingerprint = branchIds.reduce(
     (sum, branchId) => (sum * 31 + parseInt(branchId.slice(-8), 16)) % 2 ** 32,
     0,
   );
   return {
-    master: (branchId: string) => `${id}/master-${branchId}`,
+    master: (branchId: string) => `${server}/master-${branchId}`,
+    /** Where earlier releases kept it. It serves until the shared one has been fetched. */
+    ownMaster: (branchId: string) => `${id}/master-${branchId}`,
     history: `${id}/history-${fingerprint}`,
   };
 }
 
 export type MasterCache = ReturnType<typeof createMasterCache>;
 
-/** The current user's copy of their active branch's master data, and of vehicles' last results. */
+/** The master data of the current user's active branch, and vehicles' last results. */
 export function createMasterCache(
   context: Context,
   settings: Settings,
@@ -101,14 +107,17 @@ export function createMasterCache(
     const api = accounts.apiOf(account);
     const names = cacheNamesOf(account);
     const isCurrent = () => current === opened;
-    const master = createFeed(context, {
-      name: names.master(branchId),
-      now: settings.now,
-      fetchPage: (since) => masterPage(api, branchId, since),
-      show(tables, syncedAt) {
-        if (isCurrent()) store.setState({ ...masterTables(tables), ready: true, loading: false, syncedAt });
-      },
-    });
+    const masterFeed = (name: string, mayShow: () => boolean) =>
+      createFeed(context, {
+        name,
+        now: settings.now,
+        fetchPage: (since) => masterPage(api, branchId, since),
+        show(tables, syncedAt) {
+          if (mayShow()) store.setState({ ...masterTables(tables), ready: true, loading: false, syncedAt });
+        },
+      });
+    const master = masterFeed(names.master(branchId), isCurrent);
+    const ownMaster = masterFeed(names.ownMaster(branchId), () => isCurrent() && !store.getState().ready);
     const results = createFeed(context, {
       name: names.history,
       now: settings.now,
@@ -130,7 +139,7 @@ export function createMasterCache(
       background.run(refreshHistory());
     });
     const refreshHistory = oneAtATime(() => results.refresh());
-    const opened = { scope, feeds: [master, results], refresh };
+    const opened = { scope, feeds: [master, ownMaster, results], refresh };
     return opened;
   }
 

@@ -36,6 +36,19 @@ export function searchText(codes: string[], names: string[] = []): string {
   return `\n${terms.filter(Boolean).join('\n')}\n`;
 }
 
+const FEW = 200;
+
+/** Leaves the rest to be read. */
+function take<T>(items: Iterator<T, void>, count: number): T[] {
+  const taken: T[] = [];
+  while (taken.length < count) {
+    const next = items.next();
+    if (next.done) break;
+    taken.push(next.value);
+  }
+  return taken;
+}
+
 /** With `anyOrder`, "dupont jean" finds Jean Dupont. The parts of a plate keep their order. */
 export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: boolean): Table<T> {
   const sorted = [...rows.values()].sort((a, b) => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0));
@@ -45,7 +58,14 @@ export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: bool
   function* matches(query: string) {
     const rowsWith = (index ??= indexTexts(sorted));
     const key = searchKey(query);
-    for (const part of [`\n${key}\n`, `\n${key}`, key]) yield* rowsWith(part);
+    const whole = `\n${key}\n`;
+    const beginnings = rowsWith(`\n${key}`);
+    const first = take(beginnings, FEW);
+    // Where few rows begin with it, the whole matches are among them, which saves a scan of everything.
+    yield* first.length < FEW ? first.filter(({ text }) => text.includes(whole)) : rowsWith(whole);
+    yield* first;
+    yield* beginnings;
+    yield* rowsWith(key);
     const [longest, ...others] = anyOrder ? wordsOf(query).sort((a, b) => b.length - a.length) : [];
     if (!longest || others.length === 0) return;
     for (const row of rowsWith(longest)) if (others.every((word) => row.text.includes(word))) yield row;

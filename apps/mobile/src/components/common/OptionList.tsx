@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
 import { makeStyles, space, target } from '../../theme';
 import type { Option } from './Chip';
 import { Icon } from './Icon';
-import { Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,72 +21,78 @@ interface OptionListProps<Value extends string> {
   multiple?: boolean;
   onPick: (option: Option<Value>) => void;
   empty: ReactElement;
+  /** It never holds more than a few screens, so a keystroke is spared the cost of a virtualised list. */
+  short: boolean;
 }
 
-// By position, so that a keystroke rewrites the rows' texts rather than building new rows.
+/** More than the tallest sheet shows. */
+const ROWS_BEFORE_SCROLLING = 14;
+const NONE = [] as const;
+
+// Rows go by position and read their words from here, so that a keystroke rewrites texts and nothing else.
+const Listed = createContext<readonly Option[]>(NONE);
 const positionKey = (_: Option, index: number) => String(index);
 
-export function OptionList<Value extends string>({
-  options,
-  selected,
-  multiple,
-  onPick,
-  empty,
-}: OptionListProps<Value>) {
+export function OptionList<Value extends string>(props: OptionListProps<Value>) {
+  const { options = NONE, selected, multiple, empty, short } = props;
+  const [scrolled, setScrolled] = useState(false);
+  const latest = useRef(props);
+  useLayoutEffect(() => void (latest.current = props));
+  const pickAt = useCallback((index: number) => {
+    const option = latest.current.options?.[index];
+    if (option) latest.current.onPick(option);
+  }, []);
+
+  const row = ({ value, icon, tone }: Option<Value>, index: number) => (
+    <OptionRow key={index} {...{ index, icon, tone, multiple, pickAt }} checked={selected.includes(value)} />
+  );
   return (
-    <FlatList
-      data={options}
-      extraData={selected}
-      keyExtractor={positionKey}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
-      windowSize={3}
-      ListEmptyComponent={empty}
-      renderItem={({ item }) => (
-        <OptionRow
-          option={item}
-          multiple={multiple}
-          checked={selected.includes(item.value)}
-          onPress={() => onPick(item)}
+    <Listed value={options}>
+      {short ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={100}
+          onScroll={() => setScrolled(true)}
+        >
+          {options.slice(0, scrolled ? undefined : ROWS_BEFORE_SCROLLING).map(row)}
+          {options.length === 0 && empty}
+        </ScrollView>
+      ) : (
+        <FlatList
+          data={options}
+          extraData={selected}
+          keyExtractor={positionKey}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={12}
+          windowSize={3}
+          ListEmptyComponent={empty}
+          renderItem={({ item, index }) => row(item, index)}
         />
       )}
-    />
+    </Listed>
   );
 }
 
-interface OptionRowProps {
-  option: Option;
+interface OptionRowProps extends Pick<Option, 'icon' | 'tone'> {
+  index: number;
   multiple?: boolean;
   checked: boolean;
-  onPress: () => void;
+  pickAt: (index: number) => void;
 }
 
-function OptionRow({
-  option: { value, label, detail, icon, tone },
-  multiple,
-  checked,
-  onPress,
-}: OptionRowProps) {
+const OptionRow = memo(function OptionRow({ index, icon, tone, multiple, checked, pickAt }: OptionRowProps) {
   const styles = useStyles();
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={checked}
-      onPress={onPress}
-      testID={`option-${value}`}
+      onPress={() => pickAt(index)}
       style={styles.row}
     >
       {icon && <Icon name={icon} color={tone ?? 'muted'} />}
-      <Stack grow gap="none">
-        <Text variant="cardTitle" color={checked ? 'primary' : 'text'}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="meta" color={tone ?? 'muted'}>
-            {detail}
-          </Text>
-        )}
-      </Stack>
+      <View style={styles.words}>
+        <Words index={index} checked={checked} />
+      </View>
       {checked ? (
         <Icon name={multiple ? 'checkbox-marked' : 'check'} color="primary" />
       ) : (
@@ -86,9 +100,27 @@ function OptionRow({
       )}
     </Touchable>
   );
+});
+
+function Words({ index, checked }: Pick<OptionRowProps, 'index' | 'checked'>) {
+  const option = useContext(Listed)[index];
+  if (!option) return null;
+  return (
+    <>
+      <Text variant="cardTitle" color={checked ? 'primary' : 'text'} testID={`option-${option.value}`}>
+        {option.label}
+      </Text>
+      {!!option.detail && (
+        <Text variant="meta" color={option.tone ?? 'muted'}>
+          {option.detail}
+        </Text>
+      )}
+    </>
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  words: { flex: 1, minWidth: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

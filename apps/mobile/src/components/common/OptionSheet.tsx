@@ -78,6 +78,7 @@ function Matches<Value extends string>(
   const [query, setQuery] = useState('');
   const { matches, error } = useOptionSearch(props, query);
   const searching = query !== '';
+  const short = !!props.find;
 
   const list = useMemo(() => {
     const nothing = matches ? (
@@ -94,10 +95,11 @@ function Matches<Value extends string>(
         selected={selected}
         multiple={multiple}
         onPick={onPick}
+        short={short}
         empty={error ? <ErrorState error={error} /> : nothing}
       />
     );
-  }, [matches, error, searching, selected, multiple, emptyTitle, onPick, t]);
+  }, [matches, error, searching, short, selected, multiple, emptyTitle, onPick, t]);
 
   return (
     <>

@@ -4,7 +4,7 @@ import type { Option } from './Chip';
 
 export interface OptionSource<Value extends string> {
   options?: readonly Option<Value>[];
-  /** In place of searching `options`: an index in memory. Its matches paint with the keystroke. */
+  /** In place of searching `options`: an index in memory, which gives a few dozen matches at most. They paint with the keystroke. */
   find?: (query: string) => readonly Option<Value>[];
   /** In place of searching `options`: a search that may take time, such as the server's. */
   search?: (query: string) => readonly Option<Value>[] | Promise<readonly Option<Value>[]>;

@@ -1,6 +1,7 @@
 import type { Sheet } from '@loadgate/shared';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 import { ChecklistContext, MediaContext, type PointTask } from './checklist/checklist-context';
 import { FILTERS, missingAfter, type PointFilter } from './checklist/checklist-state';
 import { ChecklistFooter } from './checklist/ChecklistFooter';
@@ -37,8 +38,10 @@ export function ControlPoints({
   const checklist = useChecklist(input);
   const { store } = checklist;
   const { listRef, guide } = useGuidedScroll();
-  const [task, setTask] = useState<PointTask>();
-  const tools = useLeadingTools(checklist, guide, setTask);
+  // In a store, so that opening a sheet or the camera renders nothing of the list and its bars.
+  const [tasks] = useState(() => createStore<{ task?: PointTask }>(() => ({})));
+  const begin = useCallback((task: PointTask) => tasks.setState({ task }), [tasks]);
+  const tools = useLeadingTools(checklist, guide, begin);
   const [view, setView] = useState(UNFILTERED);
 
   // A filter is applied once. A card that vanished when answered would pull the next one under the thumb.
@@ -75,7 +78,7 @@ export function ControlPoints({
           <ChecklistToolbar filter={view.filter} onFilter={applyFilter} />
           <PointList {...view} guide={guide} listRef={listRef} />
           <ChecklistFooter showResult={showResult} onNextMissing={goToNextMissing} onFinish={onFinish} />
-          <PointTasks task={task} sheets={sheets} onEnd={() => setTask(undefined)} />
+          <PointTasks tasks={tasks} sheets={sheets} />
         </View>
       </MediaContext>
     </ChecklistContext>

@@ -24,55 +24,62 @@ interface SheetDrawerProps {
 }
 
 /** In a modal, so that the screen below keeps its place and its focus, and Back or Escape closes only this. */
-export function SheetDrawer({ onClose, footer, children }: SheetDrawerProps) {
+export function SheetDrawer(props: SheetDrawerProps) {
+  const { t } = useTranslation();
+  return (
+    <ModalLayer label={t('sheets.one')} onClose={props.onClose}>
+      <Drawer {...props} />
+      <OverlayHost />
+    </ModalLayer>
+  );
+}
+
+export function Drawer({ onClose, footer, children }: SheetDrawerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - contentWidth.form) / 2);
   return (
-    <ModalLayer label={t('sheets.one')} onClose={onClose}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={SNAP_POINTS}
-        topInset={insets.top + GAP_ABOVE}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        animationConfigs={RISE}
-        onClose={onClose}
-        backdropComponent={Backdrop}
-        backgroundComponent={null}
-        handleComponent={null}
-        style={{ marginHorizontal: margin }}
-      >
-        <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
-          <View style={styles.grip} />
-          <Row style={styles.bar}>
-            <Icon name="information-outline" size={20} color="primary" />
-            <Text variant="label" color="primary" style={styles.fill}>
-              {t('sheets.one')}
-            </Text>
-            <IconButton
-              icon="close"
-              size="control"
-              label={t('ui.close')}
-              onPress={onClose}
-              testID="sheet-panel-close"
-            />
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={SNAP_POINTS}
+      topInset={insets.top + GAP_ABOVE}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      animationConfigs={RISE}
+      onClose={onClose}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      style={{ marginHorizontal: margin }}
+    >
+      <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
+        <View style={styles.grip} />
+        <Row style={styles.bar}>
+          <Icon name="information-outline" size={20} color="primary" />
+          <Text variant="label" color="primary" style={styles.fill}>
+            {t('sheets.one')}
+          </Text>
+          <IconButton
+            icon="close"
+            size="control"
+            label={t('ui.close')}
+            onPress={onClose}
+            testID="sheet-panel-close"
+          />
+        </Row>
+        <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
+          {children}
+        </BottomSheetScrollView>
+        {!!footer && (
+          <Row gap="md" style={styles.footer}>
+            {footer}
           </Row>
-          <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
-            {children}
-          </BottomSheetScrollView>
-          {!!footer && (
-            <Row gap="md" style={styles.footer}>
-              {footer}
-            </Row>
-          )}
-        </View>
-      </BottomSheet>
-      <OverlayHost />
-    </ModalLayer>
+        )}
+      </View>
+    </BottomSheet>
   );
 }
 

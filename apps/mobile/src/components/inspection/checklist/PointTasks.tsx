@@ -1,4 +1,5 @@
 import { checkTitle, type Sheet } from '@loadgate/shared';
+import { useStore, type StoreApi } from 'zustand';
 import type { FileContent } from '../../../device/file-content';
 import { AnnotatorModal } from '../../media/AnnotatorModal';
 import { CameraModal } from '../../media/CameraModal';
@@ -8,16 +9,17 @@ import { shownSource } from '../inspection-media';
 import { useChecklistTools, useInspectionMedia, type PointTask } from './checklist-context';
 
 interface PointTasksProps {
-  task: PointTask | undefined;
+  tasks: StoreApi<{ task?: PointTask }>;
   sheets: readonly Sheet[];
-  onEnd: () => void;
 }
 
 /** The camera, the annotator, the signature pad or the sheet, for the point that asked. */
-export function PointTasks({ task, sheets, onEnd }: PointTasksProps) {
+export function PointTasks({ tasks, sheets }: PointTasksProps) {
   const { reader, answerTo, change, answer, begin } = useChecklistTools();
   const media = useInspectionMedia();
+  const { task } = useStore(tasks);
   if (!task) return null;
+  const onEnd = () => tasks.setState({ task: undefined });
   const { check } = task;
 
   const keepPhoto = async (photo: FileContent) => {

@@ -1,4 +1,4 @@
-import type { AnswerValue, Check, Reader } from '@loadgate/shared';
+import type { Answer, AnswerValue, Check, Reader } from '@loadgate/shared';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { InspectionMedia } from '../inspection-media';
@@ -31,6 +31,12 @@ function provided<Value>(value: Value | null): Value {
 
 export const useChecklistTools = () => provided(useContext(ChecklistContext));
 export const useInspectionMedia = () => provided(useContext(MediaContext));
+
+/** Picks from what has been typed for a point, which is undefined until something is. */
+export function useTyped<Slice>(key: string, select: (typed: Answer | undefined) => Slice): Slice {
+  const { edits, typedAt } = useChecklistTools();
+  return useStore(edits, () => select(typedAt(key)));
+}
 
 export const useChecklistState = <Slice>(select: (state: ChecklistState) => Slice) =>
   useStore(useChecklistTools().store, select);

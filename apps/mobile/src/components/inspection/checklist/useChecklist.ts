@@ -14,10 +14,13 @@ export interface ChecklistInput extends Pick<InspectionInput, 'template' | 'fact
 /** The form holds what was typed and the store what it amounts to, so that a tap renders only its own card. */
 export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onChange }: ChecklistInput) {
   const [defaultValues] = useState(() => toFields(defaultAnswers));
-  const { control, getValues, setValue, reset } = useForm<AnswerFields>({ defaultValues });
+  const { getValues, setValue, reset } = useForm<AnswerFields>({ defaultValues });
   const [store] = useState(() =>
     createStore(() => judgeChecklist({ template, facts, evaluatedOn, answers: defaultAnswers })),
   );
+
+  // The form's own watchers would have it copy every answer at each tap.
+  const [edits] = useState(() => createStore(() => 0));
 
   const latest = useRef({ template, facts, evaluatedOn, onChange });
   useLayoutEffect(() => {
@@ -38,15 +41,21 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onC
         current,
         spotlit: false,
       }));
+    const typedAt = (key: string) => getValues(fieldName(key));
     const answerTo = ({ key, point, instance }: Check) =>
-      getValues(fieldName(key)) ?? emptyAnswer(point.id, instance?.key);
+      typedAt(key) ?? emptyAnswer(point.id, instance?.key);
+    const publish = (answers: Answer[]) => {
+      edits.setState((count) => count + 1);
+      latest.current.onChange?.(answers);
+    };
     /** Shows and saves an answer. What it amounts to waits for `judge`. */
     const enter = (check: Check, changes: Partial<Answer>) => {
       setValue(fieldName(check.key), { ...answerTo(check), ...changes });
-      latest.current.onChange?.(toAnswers(getValues()));
+      publish(toAnswers(getValues()));
     };
     return {
-      control,
+      edits,
+      typedAt,
       enter,
       judge,
       store,
@@ -59,11 +68,11 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onC
       rearrange(transform: (answers: Answer[]) => Answer[]) {
         const answers = transform(toAnswers(getValues()));
         reset(toFields(answers));
-        latest.current.onChange?.(answers);
+        publish(answers);
         judge();
       },
     };
-  }, [control, store, getValues, setValue, reset]);
+  }, [edits, store, getValues, setValue, reset]);
 }
 
 export type Checklist = ReturnType<typeof useChecklist>;

@@ -1,10 +1,8 @@
-import { checkTitle, instanceText, type PointType } from '@loadgate/shared';
+import { checkTitle, instanceText, type Check, type PointType } from '@loadgate/shared';
 import { memo, useDeferredValue, type ComponentType } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '../../../theme';
-import { fieldName } from '../checklist/answer-fields';
-import { useChecklistState, useChecklistTools } from '../checklist/checklist-context';
+import { useChecklistState, useChecklistTools, useTyped } from '../checklist/checklist-context';
 import type { AnswerInputProps } from './answer-input';
 import { AnswerFeedback } from './AnswerFeedback';
 import { ChoiceAnswer } from './ChoiceAnswer';
@@ -25,19 +23,17 @@ const INPUTS: Record<PointType, ComponentType<AnswerInputProps>> = {
 };
 
 export const PointCard = memo(function PointCard({ answerKey }: { answerKey: string }) {
-  const { reader, control, answerTo } = useChecklistTools();
+  const { reader } = useChecklistTools();
   const styles = useStyles();
   const check = useChecklistState((state) => state.checks.get(answerKey));
   const spotlit = useChecklistState((state) => state.spotlit === true && state.current === answerKey);
-  const typed = useWatch({ control, name: fieldName(answerKey), exact: true });
-  const hasEvidence = check?.verdict === 'nok' || !!typed?.photoIds.length || !!typed?.comment;
+  const annotated = useTyped(answerKey, (typed) => !!typed?.photoIds.length || !!typed?.comment);
+  const hasEvidence = check?.verdict === 'nok' || annotated;
   // The answer paints first, and the camera and comment a frame later.
   const evidenceReady = useDeferredValue(hasEvidence);
   if (!check) return null;
 
   const { point, instance, verdict } = check;
-  const given = typed ?? answerTo(check);
-  const Input = INPUTS[point.type];
   return (
     <View
       testID={`point-${answerKey}`}
@@ -50,14 +46,27 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
           place={instance && instanceText(instance, reader)}
         />
         <View style={styles.answer}>
-          <Input check={check} given={given} title={checkTitle(check, reader)} />
+          <Input check={check} title={checkTitle(check, reader)} />
           {point.type !== 'okNokNa' && <AnswerFeedback check={check} />}
         </View>
       </View>
-      {hasEvidence && evidenceReady && <PointEvidence check={check} given={given} />}
+      {hasEvidence && evidenceReady && <Evidence check={check} />}
     </View>
   );
 });
+
+function useGiven(check: Check) {
+  const { answerTo } = useChecklistTools();
+  return useTyped(check.key, (typed) => typed) ?? answerTo(check);
+}
+
+/** Apart from the card, so that a tap renders the buttons and nothing around them. */
+function Input({ check, title }: Omit<AnswerInputProps, 'given'>) {
+  const OfItsType = INPUTS[check.point.type];
+  return <OfItsType check={check} given={useGiven(check)} title={title} />;
+}
+
+const Evidence = ({ check }: { check: Check }) => <PointEvidence check={check} given={useGiven(check)} />;
 
 const useStyles = makeStyles(({ colors, tones }) => ({
   card: {
