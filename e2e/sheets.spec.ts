@@ -216,4 +216,13 @@ test('a sheet is written from a point, survives a reload, takes a report’s pho
       mediaPaths: [expect.any(String), ...mediaPaths],
     });
   });
+
+  await test.step('discarded changes are gone', async () => {
+    await shown(page, 'sheet-edit').click();
+    await shown(page, 'field-regulation').fill('Wrong');
+    await shown(page, 'header-back').click();
+    await page.getByTestId('confirm-accept').click();
+    await shown(page, 'sheet-edit').click();
+    await expect(shown(page, 'field-regulation')).toHaveValue('R54');
+  });
 });

@@ -97,7 +97,10 @@ export const templateRoutes = {
       summary: 'Lay a spreadsheet over a template. Nothing is written: PATCH the sections of the reply',
       access: MANAGERS,
       params: idParamsSchema,
-      query: z.object({ removeUnlisted: queryFlagSchema.default(false) }),
+      query: z.object({
+        removeUnlisted: queryFlagSchema.default(false),
+        encoding: z.string().max(40).optional(),
+      }),
       form: { fields: z.object({}), files: ['file'] },
       reply: templateTablePreviewSchema,
     },

@@ -30,22 +30,22 @@ export type ImportOptions = z.infer<typeof importOptionsSchema>;
 export const importProblemSchema = z.object({ row: z.int(), field: z.string(), message: z.string() });
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
-const choiceSchema = z.object({ value: z.string(), label: z.string() });
-export type ImportChoice = z.infer<typeof choiceSchema>;
+export const importChoiceSchema = z.object({ value: z.string(), label: z.string() });
+export type ImportChoice = z.infer<typeof importChoiceSchema>;
 
 const importFieldSchema = z.object({
   id: z.string(),
   label: z.string(),
   required: z.boolean(),
   /** Values to offer as its default. */
-  choices: z.array(choiceSchema).optional(),
+  choices: z.array(importChoiceSchema).optional(),
 });
 export type ImportFieldSummary = z.infer<typeof importFieldSchema>;
 
 const importQuestionSchema = z.object({
   id: z.string(),
   text: z.string(),
-  choices: z.array(choiceSchema),
+  choices: z.array(importChoiceSchema),
   /** While it is null, the rows concerned are rejected. */
   answer: z.string().nullable(),
 });

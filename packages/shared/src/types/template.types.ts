@@ -7,7 +7,7 @@ import {
   shortTextSchema,
   storedShape,
 } from './common.types';
-import { importProblemSchema } from './import.types';
+import { importChoiceSchema, importProblemSchema } from './import.types';
 import { LIMITS } from './limits';
 import { hazardClassSchema, vehicleTypeSchema } from './master-data.types';
 
@@ -183,6 +183,8 @@ export const templateTablePreviewSchema = z.object({
   problems: z.array(importProblemSchema),
   /** The headings of filled columns that were not read. */
   ignoredColumns: z.array(z.string()),
+  /** Where the file's letters can be read in several ways: the values that `encoding` can take. */
+  spellings: z.array(importChoiceSchema).optional(),
 });
 export type TemplateTablePreview = z.infer<typeof templateTablePreviewSchema>;
 

@@ -106,7 +106,9 @@ function NewSheetEditor({ start, title, onSaved, onClose }: NewSheetProps & { st
       onClose={() => void editing.forget().then(onClose)}
       footer={
         <Button
-          label={t('ui.save')}
+          grow
+          icon="check"
+          label={t('sheets.editor.save')}
           loading={editing.saving}
           disabled={editing.uploads.busy}
           onPress={editing.save}

@@ -22,6 +22,7 @@ import { SheetHistory } from '../../components/sheets/SheetHistory';
 import { useSheetUsage } from '../../components/sheets/useSheetUsage';
 import type { ScreenProps } from '../../navigation/types';
 import { device } from '../../stores';
+import { useBreakpoint } from '../../theme';
 
 export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>) {
   const { id, addFile } = route.params ?? {};
@@ -38,14 +39,16 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>) {
 function SheetEditor({ start, addFile }: { start: SheetStart; addFile?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'SheetEditor'>['navigation']>();
+  const phone = useBreakpoint() === 'phone';
   const [viewingHistory, setViewingHistory] = useState(false);
   const leave = () => {
     allowLeave();
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.navigate('SheetLibrary');
+    // After a reload, only Home lies beneath.
+    if (navigation.getState().index > 1) navigation.goBack();
+    else navigation.replace('SheetLibrary');
   };
   const editing = useSheetForm({ start, onSaved: leave });
-  const allowLeave = useUnsavedGuard(editing.dirty);
+  const allowLeave = useUnsavedGuard(editing.dirty, editing.forget);
   const { sheet } = editing;
   // Taken out of the address, or a reload would add it again.
   const adopt = useEffectEvent((path: string) => {
@@ -120,6 +123,7 @@ function SheetEditor({ start, addFile }: { start: SheetStart; addFile?: string }
       }
       footer={
         <Button
+          grow={phone}
           icon="check"
           label={t('sheets.editor.save')}
           loading={editing.saving}

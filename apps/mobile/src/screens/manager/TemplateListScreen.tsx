@@ -54,7 +54,7 @@ export function TemplateListScreen() {
       actions={[
         {
           label: t('templates.importJson'),
-          icon: 'tray-arrow-down',
+          icon: 'tray-arrow-up',
           onPress: commands.importFile,
           testID: 'import-json',
         },

@@ -16,6 +16,7 @@ const CODE_PAGES = [
   'windows-1251', 'windows-1253', 'windows-1255', 'macintosh', 'cp850',
 ];
 const MOST_WORDS = 2000;
+const CLOSE_TO_BEST = 0.9;
 const WORD_BEYOND_ASCII = /(?<![a-z\x80-\xff])[a-z]*[\x80-\xff][a-z\x80-\xff]*/gi;
 const BETWEEN_WORDS = /[\s’´–—…«»“”°€،؛؟]|[²³º£®™]$/;
 // One alphabet, and no small letter before a capital. A Latin word is never all accents.
@@ -37,15 +38,17 @@ function unicodeOf(bytes: Buffer): string | undefined {
 function spellingOf(bytes: Buffer): Spelling {
   const words = [...new Set(bytes.toString('latin1').match(WORD_BEYOND_ASCII))].slice(0, MOST_WORDS);
   const sample = Buffer.from(words.map((word) => word.slice(0, 40)).join('\n'), 'latin1');
-  const readings = CODE_PAGES.map((value) => ({ value, text: iconv.decode(sample, value) }))
+  const scored = CODE_PAGES.map((value) => ({ value, text: iconv.decode(sample, value) }))
     .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index)
     .map(({ value, text }) => ({ value, words: text.split('\n') }))
     .map((reading) => ({ ...reading, score: reading.words.filter(isWord).length }))
-    .sort((a, b) => b.score - a.score)
-    // The commonest code page is offered beside any other, so that no other is taken unasked.
-    .filter(({ value, score }) => score > words.length / 2 || value === CODE_PAGES[0]);
-  const [best, next] = readings;
+    .sort((a, b) => b.score - a.score);
+  const [best, next] = scored;
   if (!best || best.score <= words.length / 2) return { choices: [], settled: false };
+  // The commonest code page is offered beside any other, so that no other is taken unasked.
+  const readings = scored.filter(
+    ({ value, score }) => score >= best.score * CLOSE_TO_BEST || value === CODE_PAGES[0],
+  );
 
   // The fewest words that tell the readings apart.
   let labels = readings.map(() => '');

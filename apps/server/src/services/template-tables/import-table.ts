@@ -12,7 +12,6 @@ import {
 } from '@loadgate/shared';
 import { readTable } from '../tables/read-table';
 import type { TableRow } from '../tables/table';
-import { TableError } from '../tables/table-error';
 import { type Column, columnOf, type Field } from './columns';
 import { CellError } from './row-cells';
 import { type FileCell, RowReader, textsOf } from './row-reader';
@@ -56,18 +55,26 @@ function problemsOf(
   ];
 }
 
+interface TableOptions {
+  removeUnlisted: boolean;
+  defaultLanguage: string;
+  encoding?: string;
+}
+
 /** What the sections would be with the table laid over them, or the faults of its rows. It writes nothing. */
 export async function previewTemplateTable(
   sections: readonly Section[],
   bytes: Buffer,
-  { removeUnlisted, defaultLanguage }: { removeUnlisted: boolean; defaultLanguage: string },
+  { removeUnlisted, defaultLanguage, encoding }: TableOptions,
   reader: Reader,
 ): Promise<TemplateTablePreview> {
   const { t } = reader;
   const table = await readTable(bytes, {
+    encoding,
     isHeading: (text) => columnOf(text, defaultLanguage) !== undefined,
   });
-  if (table.spelling?.settled === false) throw new TableError('tableEncoding');
+  const { choices = [], settled = true } = table.spelling ?? {};
+  const spellings = choices.length > 1 ? choices : undefined;
   const columns = table.columns.flatMap((heading, index): FileColumn | [] => {
     const column = columnOf(heading, defaultLanguage);
     return column ? { ...column, heading, index } : [];
@@ -75,12 +82,14 @@ export async function previewTemplateTable(
   const refuse = (message: string, field = '', row = table.headerRow) => ({
     sections: null,
     ignoredColumns: [],
+    spellings,
     problems: [{ row, field, message }],
   });
   const repeated = columns.find(
     ({ field, language }, at) =>
       columns.findIndex((other) => other.field === field && other.language === language) < at,
   );
+  if (!settled) return refuse(t('imports.problem.encoding'));
   if (repeated) return refuse(t('templates.table.repeatedColumn'), repeated.heading);
   if (!columns.some(({ field }) => field === 'label' || field === 'id'))
     return refuse(t('templates.table.noLabelColumn'));
@@ -134,5 +143,6 @@ export async function previewTemplateTable(
     sections: problems.length > 0 ? null : result,
     problems,
     ignoredColumns: [...unknown, ...rowReader.ignored],
+    spellings,
   };
 }

@@ -12,6 +12,7 @@ import {
   templatePoints,
 } from '@loadgate/shared';
 import fc from 'fast-check';
+import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { refusalOf, sharedTestServer } from '../../testing';
 import { siteSections } from '../starter-templates/site';
@@ -236,4 +237,18 @@ test('the routes export and preview for managers, and write nothing', async () =
   expect(findPoint(sections!, 'crew-id')?.label.en).toBe('Passport for each crew member');
   expect(await manager.api.templates.get({ params })).toMatchObject({ revision: 1 });
   expect((await refusalOf(inspector.api.templateLibrary.exportTable({ params }))).status).toBe(403);
+});
+
+test('a code page that reads two ways waits for the right spelling', async () => {
+  const file = iconv.encode('Label\nOvěřit brzdy', 'windows-1250');
+  const { sections, spellings } = await lay(file);
+  expect(sections).toBeNull();
+  const encoding = spellings!.find(({ label }) => label === 'Ověřit')!.value;
+  const read = await previewTemplateTable(
+    [],
+    file,
+    { removeUnlisted: false, defaultLanguage: 'en', encoding },
+    readerFor('en'),
+  );
+  expect(templatePoints(read.sections!)[0]?.label.en).toBe('Ověřit brzdy');
 });

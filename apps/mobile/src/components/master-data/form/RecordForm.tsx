@@ -86,6 +86,7 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
         <Stack grow gap="sm">
           {!plateHolder && <FormError control={form.control} />}
           <Button
+            submits
             testID="save-record"
             label={t('ui.save')}
             disabled={uploads > 0}

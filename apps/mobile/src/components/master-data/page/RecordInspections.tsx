@@ -2,8 +2,8 @@ import type { MasterKind } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
-import { device, useSession } from '../../../stores';
+import { useBranchTime } from '../../../hooks/useBranchTime';
+import { device } from '../../../stores';
 import { Card, ListRow, QueryState, ResultBadge, RowGroup, Section, Text } from '../../common';
 import { RECORDS } from '../record-queries';
 import { useRecordWording } from '../useRecordWording';
@@ -19,9 +19,8 @@ const FILTERS = {
 export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const wording = useRecordWording();
-  const branches = useSession((session) => session.branches);
   const filter = { [FILTERS[kind]]: id };
   const reports = useQuery({
     queryKey: [RECORDS, kind, 'reports', id],
@@ -54,10 +53,7 @@ export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }
             {items.map((report) => (
               <ListRow
                 key={report.id}
-                title={format.dateTime(
-                  report.submittedAt,
-                  branches.find(({ id }) => id === report.branchId)?.timezone,
-                )}
+                title={branchTime(report.submittedAt, report.branchId)}
                 subtitle={wording.line([report.plate, report.driverName, report.depotName])}
                 onPress={() => navigation.navigate('Report', { id: report.id })}
               >

@@ -28,6 +28,8 @@ export function CriteriaField({ value, onChange, current, languages }: CriteriaF
           <Row key={index} align="flex-end" gap="xs">
             <Stack grow>
               <LocalizedTextField
+                multiline
+                lines={2}
                 label={label}
                 languages={languages}
                 maxLength={SHEET_LIMITS.lineLength}

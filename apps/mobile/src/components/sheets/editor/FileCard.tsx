@@ -103,6 +103,8 @@ export function FileCard({
         </Row>
       )}
       <LocalizedTextField
+        multiline={!pdf}
+        lines={2}
         optional
         label={t(pdf ? 'sheets.files.name' : 'sheets.files.caption')}
         languages={languages}

@@ -78,7 +78,7 @@ export function TemplateEditor() {
         },
         {
           label: t('templates.import.title'),
-          icon: 'tray-arrow-down',
+          icon: 'tray-arrow-up',
           onPress: () => editor.open('import'),
           testID: 'import-template',
         },

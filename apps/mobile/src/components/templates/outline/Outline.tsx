@@ -44,7 +44,7 @@ function Footer() {
         testID="outline-paste"
       />
       <AddItem
-        icon="tray-arrow-down"
+        icon="tray-arrow-up"
         label={t('templates.import.title')}
         onPress={() => editor.open('import')}
         testID="outline-import"

@@ -1,7 +1,18 @@
 import { mergeTemplates } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, ListRow, LoadingState, PageSheet, SwitchField, Text, toast } from '../../common';
+import {
+  Button,
+  Callout,
+  ChipGroup,
+  Field,
+  ListRow,
+  LoadingState,
+  PageSheet,
+  SwitchField,
+  Text,
+  toast,
+} from '../../common';
 import { ImportProblems } from '../../imports/ImportProblems';
 import { tableErrorMessage } from '../../imports/pick-table';
 import { useEditor } from '../editor/editor-context';
@@ -15,6 +26,8 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
   const { data: preview, error, isPending, mutate: read } = useImportPreview();
   const [spreadsheetExport] = useTemplateExports();
   const [removeUnlisted, setRemoveUnlisted] = useState(false);
+
+  const unspelled = !!preview?.spellings && !preview.encoding;
 
   function apply() {
     if (!preview?.after) return;
@@ -43,7 +56,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
             <Button
               grow
               label={t('templates.import.apply')}
-              disabled={preview.changes.length === 0}
+              disabled={unspelled || preview.changes.length === 0}
               onPress={apply}
               testID="apply-import"
             />
@@ -78,7 +91,18 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
         </>
       )}
       {preview && <Text variant="cardTitle">{preview.file.name}</Text>}
-      {!!preview?.problems.length && (
+      {preview?.spellings && (
+        <Field label={t('imports.question.encoding')}>
+          <ChipGroup
+            label={t('imports.question.encoding')}
+            options={preview.spellings}
+            value={preview.encoding}
+            onChange={(encoding) => read({ file: preview.file, removeUnlisted, encoding })}
+            testID="import-spelling"
+          />
+        </Field>
+      )}
+      {!unspelled && !!preview?.problems.length && (
         <>
           <Callout tone="nok" title={t('templates.import.refused')} message={t('templates.import.fix')} />
           <ImportProblems problems={preview.problems} />
@@ -91,7 +115,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
           value={removeUnlisted}
           onChange={(remove) => {
             setRemoveUnlisted(remove);
-            read({ file: preview.file, removeUnlisted: remove });
+            read({ file: preview.file, removeUnlisted: remove, encoding: preview.encoding });
           }}
           testID="remove-unlisted"
         />

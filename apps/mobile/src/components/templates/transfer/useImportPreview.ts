@@ -1,5 +1,6 @@
 import {
   diffTemplates,
+  type ImportChoice,
   type ImportProblem,
   readTemplateFile,
   type Section,
@@ -21,6 +22,12 @@ interface Reading {
   after: TemplateContent | null;
   problems: ImportProblem[];
   notice?: string;
+  spellings?: ImportChoice[];
+}
+
+interface TableChoices {
+  removeUnlisted: boolean;
+  encoding?: string;
 }
 
 const refused = (messages: string[]): Reading => ({
@@ -48,34 +55,38 @@ export function useImportPreview() {
     return read.errors ? refused(read.errors) : accepted(read.content.sections);
   }
 
-  async function readTable(file: NamedFile, removeUnlisted: boolean): Promise<Reading> {
+  async function readTable(file: NamedFile, query: TableChoices): Promise<Reading> {
     // The server lays the table over its own copy, which must therefore be ours.
     if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
     const params = { id: saver.store.getState().base.id };
-    const { sections, problems, ignoredColumns } = await withUploadFile(file, (upload) =>
+    const { sections, problems, ignoredColumns, spellings } = await withUploadFile(file, (upload) =>
       api.templateLibrary.previewTable({
         params,
-        query: { removeUnlisted },
+        query,
         files: { file: upload },
         timeoutMs: TABLE_TIMEOUT_MS,
       }),
     );
     const columns = ignoredColumns.join(t('answer.separator'));
     const notice = columns && t('templates.import.ignored', { columns });
-    return sections ? accepted(sections, [notice]) : { after: null, problems, notice };
+    return {
+      ...(sections ? await accepted(sections, [notice]) : { after: null, problems, notice }),
+      spellings,
+    };
   }
 
   return useMutation({
-    async mutationFn({ file: given, removeUnlisted }: { file?: NamedFile; removeUnlisted: boolean }) {
+    async mutationFn({ file: given, ...choices }: TableChoices & { file?: NamedFile }) {
       const file = given ?? (await pickTable());
       if (!file) return null;
       const isTable = !isJsonFile(file);
-      const reading = await (isTable ? readTable(file, removeUnlisted) : readJson(file));
+      const reading = await (isTable ? readTable(file, choices) : readJson(file));
       const before = current();
       return {
         ...reading,
         file,
         isTable,
+        encoding: choices.encoding,
         before,
         changes: reading.after ? diffTemplates(before, reading.after) : [],
       };

@@ -37,7 +37,7 @@ export function useTemplateExports(): MenuItem[] {
 
   return ([...TABLE_FORMATS, 'json'] as const).map((format) => ({
     label: t(`templates.export.${format}`),
-    icon: 'tray-arrow-up',
+    icon: 'tray-arrow-down',
     onPress: () => (format === 'json' ? exportJson() : void exportTable(format)),
     testID: `export-${format}`,
   }));
