@@ -1,8 +1,7 @@
 import { routes } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { device } from '../../stores';
-import { FormText, toast, useZodForm } from '../common';
-import { FormSheet } from '../common/FormSheet';
+import { FormSheet, FormText, toast, useZodForm } from '../common';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -13,12 +13,12 @@ import {
   FormError,
   FormSelect,
   FormText,
+  SaveButton,
   Screen,
   toast,
   useUnsavedGuard,
   useZodForm,
 } from '../common';
-import { SaveButton } from '../common/FormSheet';
 import { ActionSubject } from './ActionSubject';
 
 interface ActionEditorProps {

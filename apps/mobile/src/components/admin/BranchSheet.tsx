@@ -3,8 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { device } from '../../stores';
-import { Button, confirm, errorMessage, FormSelect, FormText, toast, useZodForm } from '../common';
-import { FormSheet } from '../common/FormSheet';
+import { Button, confirm, errorMessage, FormSelect, FormSheet, FormText, toast, useZodForm } from '../common';
 
 const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const zoneLabel = (zone: string) => zone.replaceAll('_', ' ');

@@ -9,12 +9,12 @@ import {
   FormMultiSelect,
   FormSelect,
   FormSwitch,
+  FormSheet,
   FormText,
   languageOptions,
   toast,
   useZodForm,
 } from '../common';
-import { FormSheet } from '../common/FormSheet';
 
 const userFormSchema = (isNew: boolean) =>
   userFieldsSchema

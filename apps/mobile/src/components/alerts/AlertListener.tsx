@@ -17,7 +17,7 @@ async function freshAccessToken() {
   return (await device().session.accessToken()) ?? '';
 }
 
-/** The server pushes only to those with no socket open, so the socket closes when the app is put away. */
+/** In front, the socket tells of an alert and its push shows no banner. Put away, the app has only the push. */
 function useLiveAlerts() {
   const { t } = useTranslation();
   const client = useQueryClient();

@@ -1,8 +1,8 @@
 import { positionOf, reportDetails } from '@loadgate/shared';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PositionMap } from '../../device/map/PositionMap';
 import { useReader } from '../../hooks/useReader';
-import { space } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import { Card, Columns, Fact, Icon, Row, Section, Text } from '../common';
 import { ReportSignature } from './ReportSignature';
 import type { ShownReport } from './useReport';
@@ -11,6 +11,7 @@ import type { ShownReport } from './useReport';
 export function ReportFacts({ shown }: { shown: ShownReport }) {
   const reader = useReader();
   const { t } = reader;
+  const styles = useStyles();
   const { report } = shown;
   const position = positionOf(report);
   const signature = (label: string, id: string | null) => (
@@ -53,7 +54,7 @@ export function ReportFacts({ shown }: { shown: ShownReport }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ textScale }) => ({
   facts: { marginBottom: -space.md },
-  fact: { width: '50%', paddingEnd: space.lg, paddingBottom: space.md },
-});
+  fact: { width: textScale > 1.3 ? '100%' : '50%', paddingEnd: space.lg, paddingBottom: space.md },
+}));

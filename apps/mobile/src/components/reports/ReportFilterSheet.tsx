@@ -46,6 +46,7 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
           />
           <Button
             grow
+            submits
             label={t('reportList.apply')}
             disabled={isBackwards(filters)}
             onPress={() => onApply({ filters, names })}

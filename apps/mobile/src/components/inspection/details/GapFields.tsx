@@ -27,7 +27,7 @@ export function GapFields(props: DetailsProps) {
       </Stack>
       <AsLastTime unit="vehicle" {...props} />
       <AsLastTime unit="trailer" {...props} />
-      <Columns min={200}>
+      <Columns min={trailer ? 280 : 200}>
         {questions.map(({ unit, attribute, gap }) => (
           <TextField
             key={gap}

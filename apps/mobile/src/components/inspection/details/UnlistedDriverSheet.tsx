@@ -27,7 +27,9 @@ export function UnlistedDriverSheet({ fullName, onAdd, onClose }: UnlistedDriver
       title={t('inspection.unlisted.driver')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button grow size="glove" label={t('ui.add')} onPress={submit(onAdd)} testID="add-unlisted" />}
+      footer={
+        <Button grow submits size="glove" label={t('ui.add')} onPress={submit(onAdd)} testID="add-unlisted" />
+      }
     >
       <Text color="muted">{t('inspection.unlisted.explanation')}</Text>
       <FormText

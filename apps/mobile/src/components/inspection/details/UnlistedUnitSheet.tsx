@@ -30,7 +30,7 @@ export function UnlistedUnitSheet({ unit, plate, otherPlate = '', onAdd, onClose
       title={t(`inspection.unlisted.${unit}`)}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button grow size="glove" label={t('ui.add')} onPress={add} testID="add-unlisted" />}
+      footer={<Button grow submits size="glove" label={t('ui.add')} onPress={add} testID="add-unlisted" />}
     >
       <Text color="muted">{t('inspection.unlisted.explanation')}</Text>
       <FormText
