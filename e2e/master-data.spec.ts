@@ -9,6 +9,7 @@ import {
   submitInspection,
   test,
 } from './support';
+import { answer, fillDetails, finishInspection, goToPoints } from './support/inspection';
 
 const SCAN = {
   name: 'scan.png',
@@ -215,4 +216,40 @@ test('a list is searched, sorted and archived in bulk, and a depot takes the pos
   await screenshots(page, 'form-depot');
   await shown(page, 'save-record').click();
   await expect.poll(() => api.depots.get({ params: fleet.depot })).toMatchObject({ lat: -33.9, lng: 18.43 });
+});
+
+test('an archived truck typed in at the gate waits for approval, and takes a carrier added from its form', async ({
+  page,
+  org,
+  fleet,
+}) => {
+  const { api } = org.manager;
+  const params = { id: fleet.vehicle.id };
+  await api.vehicles.update({ params, body: { archived: true } });
+  await signIn(page, org.manager);
+  await shown(page, 'new-inspection').click();
+  await fillDetails(page, { driver: 'Dan Driver' });
+  await shown(page, 'field-vehicle').click();
+  await page.getByTestId('option-search').fill('ab123cd');
+  await page.getByTestId('option-create').click();
+  await shown(page, 'field-type-rigid').click();
+  await shown(page, 'add-unlisted').click();
+  await goToPoints(page);
+  for (const key of ['tyres', 'lights']) await answer(page, key, 'ok');
+  await finishInspection(page);
+  await expect.poll(() => api.vehicles.get({ params })).toMatchObject({ archived: false, provisional: true });
+
+  await page.goto('/app/added-at-the-gate');
+  await shown(page, 'waiting-record').getByText('AB-123-CD').click();
+  await shown(page, 'edit-record').click();
+  await shown(page, 'field-carrier-id').click();
+  await page.getByTestId('option-search').fill('New Owner');
+  await page.getByTestId('option-create').click();
+  await expect(shown(page, 'field-name')).toHaveValue('New Owner');
+  await shown(page, 'field-name').press('Enter');
+  await expect(shown(page, 'field-carrier-id')).toContainText('New Owner');
+  await shown(page, 'save-record').click();
+  await shown(page, 'approve').click();
+  await expect(shown(page, 'approve')).toHaveCount(0);
+  await expect(shown(page, 'record-facts')).toContainText('New Owner');
 });

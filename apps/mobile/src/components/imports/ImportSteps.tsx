@@ -14,7 +14,12 @@ export function ImportSteps({ current }: { current: ImportStep }) {
       {STEPS.map((step, index) => (
         <Stack key={step} gap="xs" grow role="listitem" aria-current={step === current ? 'step' : undefined}>
           <View style={[styles.bar, index <= STEPS.indexOf(current) && styles.reached]} />
-          <Text variant="meta" bold={step === current} color={step === current ? 'primary' : 'muted'}>
+          <Text
+            maxFontSizeMultiplier={1.2}
+            variant="meta"
+            bold={step === current}
+            color={step === current ? 'primary' : 'muted'}
+          >
             {t(`imports.step.${step}`)}
           </Text>
         </Stack>

@@ -1,8 +1,8 @@
 import { isUnset, positionOf, type RecordKind } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PositionMap } from '../../../device/map/PositionMap';
-import { space } from '../../../theme';
+import { makeStyles, space } from '../../../theme';
 import { Card, Fact, Section } from '../../common';
 import { KINDS } from '../record-kinds';
 import { useRecordNames, type StoredRecord } from '../record-queries';
@@ -10,6 +10,7 @@ import { useRecordWording } from '../useRecordWording';
 
 export function RecordFacts({ kind, record }: { kind: RecordKind; record: StoredRecord }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const wording = useRecordWording();
   const names = useRecordNames([record]);
   const { groups, heading } = KINDS[kind];
@@ -36,8 +37,8 @@ export function RecordFacts({ kind, record }: { kind: RecordKind; record: Stored
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ textScale }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  cell: { width: '50%', paddingEnd: space.sm },
+  cell: { width: textScale > 1.3 ? '100%' : '50%', paddingEnd: space.sm },
   wide: { width: '100%' },
-});
+}));

@@ -68,6 +68,6 @@ export function useItemField<Name extends TemplateField>(name: Name) {
   return [value, (next: FieldHolder[Name] | undefined) => field.onChange(next ?? null)] as const;
 }
 
-export const useItemId = (): string => useWatch({ name: 'id' });
+export const useItemId = () => useWatch<{ id: string }, 'id'>({ name: 'id' });
 
 export const useItemProblem = (...kinds: TemplateProblemKind[]) => useProblemText(useItemId(), ...kinds);

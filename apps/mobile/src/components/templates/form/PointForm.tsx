@@ -1,4 +1,4 @@
-import { hasNoText, POINT_TYPES, type PointType } from '@loadgate/shared';
+import { hasNoText, type Point, POINT_TYPES, type PointType } from '@loadgate/shared';
 import { memo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ function HintInput() {
 
 function AnswerCard() {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext<Point>();
   const [type = 'okNokNa', change] = useItemField('type');
 
   /** The settings of the other types stay, ignored, in case the manager switches back. */
@@ -88,7 +88,7 @@ function NeverFails() {
 
 function SheetInput() {
   const [sheetId, change] = useItemField('sheetId');
-  const { getValues } = useFormContext();
+  const { getValues } = useFormContext<Point>();
   return (
     <SheetPicker
       suggestTitle={() => getValues('label')}
