@@ -5,6 +5,7 @@ import { syncFolder, writeNewFile } from './durable-files';
 import { isMediaPath, type MediaStore } from './media-store';
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
+const READ_BYTES = 256 * 1024;
 
 const isAbsent = (error: unknown) =>
   error instanceof Error && 'code' in error && (error.code === 'ENOENT' || error.code === 'ENOTDIR');
@@ -66,7 +67,8 @@ export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
       try {
         const handle = await open(locate(path));
         const file = await handle.stat();
-        if (file.isFile()) return { size: file.size, stream: handle.createReadStream() };
+        if (file.isFile())
+          return { size: file.size, stream: handle.createReadStream({ highWaterMark: READ_BYTES }) };
         await handle.close();
       } catch (error) {
         if (!isAbsent(error)) throw error;

@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 
 export interface StoredFile {
   size: number;
@@ -21,5 +20,5 @@ export const isMediaPath = (path: string) => path.length <= 240 && /^\w[\w.-]*(\
 
 export async function readMedia(store: MediaStore, path: string): Promise<Buffer | undefined> {
   const file = await store.open(path);
-  return file && buffer(file.stream);
+  return file && Buffer.concat(await file.stream.toArray());
 }

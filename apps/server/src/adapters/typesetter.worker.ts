@@ -29,8 +29,8 @@ const shrinkOne = (bytes: Uint8Array, pixels: number): Promise<Uint8Array | null
     .catch(() => null);
 
 const tasks = {
-  shrink: (images: Uint8Array[], pixels: number) =>
-    Promise.all(images.map((bytes) => shrinkOne(bytes, pixels))),
+  shrink: (images: { bytes: Uint8Array; pixels: number }[]) =>
+    Promise.all(images.map(({ bytes, pixels }) => shrinkOne(bytes, pixels))),
 
   typeset(report: string, images: [name: string, bytes: Uint8Array][]): Uint8Array {
     try {
@@ -39,7 +39,8 @@ const tasks = {
     } finally {
       // Typst otherwise keeps every report's images and layout. What this one used mostly serves the next.
       compiler.resetShadow();
-      compiler.evictCache(1);
+      // After the reply, which need not wait for it.
+      setImmediate(() => compiler.evictCache(1));
     }
   },
 };

@@ -23,6 +23,12 @@ export interface InspectionRows {
   values: ReportValue[];
 }
 
+/** A version 7 UUID. Ids that rise with time go at the end of their index, not on a cold page of a large one. */
+function timeOrderedId(at: Date) {
+  const time = at.getTime().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 const ownerOf = ({ sender, submission, records }: Judged) => ({
   orgId: sender.orgId,
   branchId: submission.branchId,
@@ -125,10 +131,17 @@ export function rowsOf(judged: Judged): InspectionRows {
     files: submission.media.map((entry, position) => ({ ...entry, inspectionId, position })),
     nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),
     alert: alertKind
-      ? { ...about, id: randomUUID(), kind: alertKind, createdAt, recipients: records.carrier.alertEmails }
+      ? {
+          ...about,
+          id: timeOrderedId(createdAt),
+          kind: alertKind,
+          createdAt,
+          recipients: records.carrier.alertEmails,
+        }
       : undefined,
     actions: findings.map((finding) => ({
       ...about,
+      id: timeOrderedId(createdAt),
       pointId: finding.pointId,
       finding,
       automatic: true,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Report } from '@loadgate/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { createTypesetter } from '../../adapters/typesetter';
 import { perServer, type Resources } from '../../context';
@@ -16,9 +17,9 @@ const pdfState = perServer(() => ({
 
 export const closePdfs = (resources: Resources) => pdfState(resources).typesetter.close();
 
-async function renderOnce(resources: Resources, inspectionId: string): Promise<string> {
+async function renderOnce(resources: Resources, inspectionId: string, known?: Report): Promise<string> {
   const { db, media } = resources;
-  const report = found(await loadReport(resources.db, inspectionId));
+  const report = known ?? found(await loadReport(db, inspectionId));
   if (report.pdfPath) return report.pdfPath;
 
   // Under a name of its own: another server may be rendering it too, and only the first is ever served.
@@ -35,23 +36,22 @@ async function renderOnce(resources: Resources, inspectionId: string): Promise<s
 }
 
 /** The path of a complete report's PDF, which is rendered once and never changed. */
-export function ensurePdf(resources: Resources, inspectionId: string): Promise<string> {
+export function ensurePdf(resources: Resources, inspectionId: string, known?: Report): Promise<string> {
   const { underWay } = pdfState(resources);
   const rendering =
     underWay.get(inspectionId) ??
-    renderOnce(resources, inspectionId).finally(() => underWay.delete(inspectionId));
+    renderOnce(resources, inspectionId, known).finally(() => underWay.delete(inspectionId));
   underWay.set(inspectionId, rendering);
   return rendering;
 }
 
 /** The PDF, rendered now if its job has not run yet, or the files that it still waits for. */
 export async function openPdf(resources: Resources, caller: Caller, inspectionId: string) {
-  const { pdfPath, missingMedia, closedByName, plate, evaluatedOn } = await readReport(
-    resources.db,
-    caller,
-    inspectionId,
-  );
+  const report = await readReport(resources.db, caller, inspectionId);
+  const { pdfPath, missingMedia, closedByName, plate, evaluatedOn } = report;
   if (missingMedia.length > 0 && closedByName === null) return { missingMedia };
-  const file = found(await resources.media.open(pdfPath ?? (await ensurePdf(resources, inspectionId))));
+  const file = found(
+    await resources.media.open(pdfPath ?? (await ensurePdf(resources, inspectionId, report))),
+  );
   return { ...file, fileName: `${plate} ${evaluatedOn}.pdf` };
 }
