@@ -1,10 +1,12 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { getBOMEncoding, legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
-import { decodeText } from './decode-text';
 import { findHeader } from './find-header';
 import { unguardFormulas } from './formula-guard';
 import { cleanText, HEADER_SEARCH_ROWS, type IsHeading, MAX_COLUMNS, RowCollector } from './table';
+import { spellingOf, WESTERN } from './spellings';
 import { TableError } from './table-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -44,13 +46,15 @@ async function* slicesOf(text: string) {
 }
 
 export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encoding: string | undefined) {
-  const { text: decoded, spelling } = decodeText(bytes, encoding);
-  const text = decoded.replace(/\r\n?/g, '\n');
+  const spelling = isUtf8(bytes) || getBOMEncoding(bytes) ? undefined : spellingOf(bytes, encoding);
+  const codePage = spelling && (spelling.choices.find(({ value }) => value === encoding)?.value ?? WESTERN);
+  const text = decode(bytes, codePage).replace(/\r\n?/g, '\n');
   // eslint-disable-next-line no-control-regex -- no table starts with these
   if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
     throw new TableError('tableUnknownFormat');
-  // Two exports pasted together, UTF-8 cut short, or a code page of several bytes a letter.
-  if (spelling?.choices.length === 0) throw new TableError('tableEncoding');
+  // Two exports pasted together, UTF-8 cut short, or several bytes a letter with no byte order mark.
+  if (spelling?.choices.length === 0 || text.slice(0, 4).includes('\0'))
+    throw new TableError('tableEncoding');
 
   const collector = new RowCollector();
   const slices = Readable.from(slicesOf(text));

@@ -1,5 +1,5 @@
 import { LIMITS, type TableFormat } from '@loadgate/shared';
-import type { Spelling } from './decode-text';
+import type { Spelling } from './spellings';
 import { TableError } from './table-error';
 
 /** Trimmed text, empty when blank. Only a workbook has numbers; its dates arrive as `YYYY-MM-DD`. */
