@@ -33,6 +33,7 @@ async function writeServiceWorker() {
     navigateFallbackAllowlist: [new RegExp(`^${BASE}/`)],
     // The page has just fetched the files whose names hold their hash.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    importScripts: ['bypass-for-api.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -63,7 +63,7 @@ function Startup() {
   return (
     <>
       <AppNavigator />
-      {Platform.OS === 'web' && <Rehearsal />}
+      <Rehearsal />
     </>
   );
 }

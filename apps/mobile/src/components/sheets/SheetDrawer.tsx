@@ -9,7 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '../../device/ModalLayer';
-import { contentWidth, makeStyles, radius, space } from '../../theme';
+import { BarText, contentWidth, makeStyles, radius, space } from '../../theme';
 import { Icon, IconButton, OverlayHost, Row, Text } from '../common';
 
 const SNAP_POINTS = ['100%'];
@@ -57,26 +57,30 @@ export function Drawer({ onClose, footer, children }: SheetDrawerProps) {
     >
       <View style={[styles.drawer, { paddingBottom: insets.bottom }]} testID="sheet-panel">
         <View style={styles.grip} />
-        <Row style={styles.bar}>
-          <Icon name="information-outline" size={20} color="primary" />
-          <Text variant="label" color="primary" style={styles.fill}>
-            {t('sheets.one')}
-          </Text>
-          <IconButton
-            icon="close"
-            size="control"
-            label={t('ui.close')}
-            onPress={onClose}
-            testID="sheet-panel-close"
-          />
-        </Row>
+        <BarText>
+          <Row style={styles.bar}>
+            <Icon name="information-outline" size={20} color="primary" />
+            <Text variant="label" color="primary" style={styles.fill}>
+              {t('sheets.one')}
+            </Text>
+            <IconButton
+              icon="close"
+              size="control"
+              label={t('ui.close')}
+              onPress={onClose}
+              testID="sheet-panel-close"
+            />
+          </Row>
+        </BarText>
         <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
           {children}
         </BottomSheetScrollView>
         {!!footer && (
-          <Row gap="md" style={styles.footer}>
-            {footer}
-          </Row>
+          <BarText>
+            <Row gap="md" style={styles.footer}>
+              {footer}
+            </Row>
+          </BarText>
         )}
       </View>
     </BottomSheet>
