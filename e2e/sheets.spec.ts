@@ -112,6 +112,7 @@ test('T6: a sheet with images and a PDF is read offline in Step 2, and a report 
 
     await panel.getByTestId('sheet-figure-nok').click();
     await expectColour(page.getByTestId('image-viewer'), 'red');
+    await expectAccessible(page);
     await page.getByTestId('image-viewer-close').click();
     await panel.getByRole('button', { name: 'Tyre rules' }).click();
     await expect(page.getByTestId('pdf-page-2')).toHaveText('No cords');

@@ -69,7 +69,9 @@ export function useReturnFocus() {
     openers = [...openers, opener ?? document.body].filter((one) => one.isConnected && one !== document.body);
     return () => {
       const last = openers.findLast((one) => one.isConnected);
-      if (usingKeys && document.activeElement === document.body && last instanceof HTMLElement) last.focus();
+      // A menu leaves the page a moment after it closes.
+      const lost = document.activeElement?.matches('body, [role=menuitem]');
+      if (usingKeys && lost && last instanceof HTMLElement) last.focus();
     };
   }, [opener]);
 }

@@ -27,6 +27,9 @@ test('serve --demo prints a working sign-in for each role, and gives every scree
   expect((await as.manager.alerts.list()).openCount).toBe(4);
   expect((await as.inspector.templates.list()).items).toHaveLength(3);
 
+  const latest = (await as.inspector.reports.list({ query: { limit: 5 } })).items;
+  expect(latest.map(({ result }) => result)).toEqual(['pass', 'pass', 'fail', 'passWithRemarks', 'pass']);
+
   const { items } = await as.carrier.reports.list({ query: { result: 'fail' } });
   const report = await as.carrier.reports.get({ params: items.at(-1) });
   expect(report).toMatchObject({ carrierName: 'Example Haulage', missingMedia: [] });

@@ -2,11 +2,12 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { makeStyles, radius, shadow, space } from '../../theme';
+import { makeStyles, radius, shadow, space, useTheme } from '../../theme';
 import { Button } from './Button';
 import { useBrowserModal } from '../../device/keyboard';
 import { Row } from './Layout';
 import { useOverlays } from './overlays';
+import { inReadingOrder } from './reading-order';
 import { Text } from './Text';
 
 /** Draws `confirm()` and `toast()`. The app has one, and so does each modal. */
@@ -29,6 +30,7 @@ export function OverlayHost() {
 
 function ToastBar() {
   const styles = useStyles();
+  const { rtl } = useTheme();
   const toast = useOverlays((state) => state.toast);
   if (!toast) return null;
   return (
@@ -43,7 +45,7 @@ function ToastBar() {
       wrapperStyle={styles.toastArea}
       style={styles.toast}
     >
-      {toast.message}
+      {rtl ? inReadingOrder(toast.message) : toast.message}
     </Snackbar>
   );
 }

@@ -1,5 +1,6 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles, maxHeadingScale, typography, useTheme, type Tone } from '../../theme';
+import { inReadingOrder } from './reading-order';
 
 export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onSolidMuted';
 
@@ -12,8 +13,8 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align = 'start', bold, style, ...rest }: TextProps) {
   const styles = useTextStyles();
-  const { textScale } = useTheme();
-  const lines = rest.numberOfLines;
+  const { textScale, rtl } = useTheme();
+  const { numberOfLines: lines, children } = rest;
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(textScale, maxHeadingScale[variant] ?? textScale)}
@@ -21,7 +22,9 @@ export function Text({ variant = 'body', color = 'text', align = 'start', bold, 
       // The same words need more lines in larger text. One line is meant as one.
       numberOfLines={lines && lines > 1 ? Math.round(lines * textScale) : lines}
       style={[styles[variant], styles[color], styles[align], bold && styles.bold, style]}
-    />
+    >
+      {rtl && typeof children === 'string' ? inReadingOrder(children) : children}
+    </NativeText>
   );
 }
 

@@ -67,7 +67,7 @@ export function TextField(props: TextFieldProps) {
             styles.input,
             (direction ? direction === 'rtl' : rtl) ? styles.rtl : styles.ltr,
             icon && styles.afterIcon,
-            input.multiline && { minHeight: lines * 22 * textScale + 2 * space.md, textAlignVertical: 'top' },
+            input.multiline && [styles.multiline, { minHeight: lines * 22 * textScale + 2 * space.md }],
           ]}
         />
         {!!suffix && (
@@ -131,6 +131,7 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multiline: { lineHeight: 22, textAlignVertical: 'top' },
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
   afterIcon: { paddingStart: space.sm },

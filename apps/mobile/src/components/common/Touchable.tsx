@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -7,12 +7,16 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   feedback?: 'wash' | 'fade';
 }
 
+// A device shows even the quickest tap as pressed; a browser needs telling.
+const lingeringPress = Platform.OS === 'web' && { delayPressOut: 80 };
+
 /** Anything that can be tapped, showing that it was. */
 export function Touchable({ style, feedback = 'wash', role = 'button', disabled, ...rest }: TouchableProps) {
   const styles = useStyles();
   const wash = feedback === 'wash';
   return (
     <Pressable
+      {...lingeringPress}
       {...rest}
       role={role}
       disabled={disabled}

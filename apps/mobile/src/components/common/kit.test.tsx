@@ -2,11 +2,12 @@ import { ApiError, branchFieldsSchema, NetworkError } from '@loadgate/shared';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { renderInApp, renderScreens } from '../../testing/render-screen';
 import {
   Button,
+  Columns,
   DateField,
   FormError,
   FormText,
@@ -79,6 +80,32 @@ test('a select of 20,000 options draws a screenful, and finds one whatever its c
   await act(async () => fireEvent.changeText(screen.getByTestId('option-search'), 'et 19999'));
   fireEvent.press(screen.getByRole('radio'));
   expect(screen.getByTestId('vehicle')).toHaveTextContent(/ÉT-19999-CD/);
+});
+
+test('at 200%, text doubles and columns widen with it, while the bars grow by half', () => {
+  expect(Dimensions.get('window').fontScale).toBe(2);
+  renderInApp(
+    <Screen title="Title" footer={<Button label="Next" onPress={jest.fn()} />}>
+      <Columns min={150}>
+        <Text numberOfLines={2}>Words</Text>
+      </Columns>
+    </Screen>,
+  );
+  expect(screen.getByText('Words').props).toMatchObject({ maxFontSizeMultiplier: 2, numberOfLines: 4 });
+  expect(JSON.stringify(screen.toJSON())).toContain('"flexBasis":300');
+  for (const text of ['Title', 'Next']) expect(screen.getByText(text).props.maxFontSizeMultiplier).toBe(1.5);
+});
+
+test('in Arabic, a date after a Latin name keeps its day, and a Latin line is left alone', () => {
+  renderInApp(
+    <>
+      <Text testID="mixed">AB-1 · 6 يناير</Text>
+      <Text testID="latin">AB-1 · North</Text>
+    </>,
+    'ar',
+  );
+  expect(screen.getByTestId('mixed').props.children).toBe('\u200fAB-1 ·\u200f 6 يناير');
+  expect(screen.getByTestId('latin').props.children).toBe('AB-1 · North');
 });
 
 test("a date goes through the system's picker as the same calendar day", () => {

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '../../device/ModalLayer';
-import { space } from '../../theme';
+import { BarText, space } from '../../theme';
 import { mediaColors } from '../../theme/media-colors';
 import { IconButton, OverlayHost, Row, Text } from '../common';
 
@@ -34,27 +34,29 @@ export function StageModal({ title, onClose, actions, children, testID }: StageM
               { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
             ]}
           >
-            <Row style={styles.bar}>
-              <IconButton
-                icon="close"
-                size="glove"
-                color="onSolid"
-                label={t('ui.close')}
-                onPress={onClose}
-                testID={`${testID}-close`}
-              />
-              <Text
-                variant="cardTitle"
-                color="onSolid"
-                role="heading"
-                aria-level={2}
-                numberOfLines={2}
-                style={styles.fill}
-              >
-                {title}
-              </Text>
-              {actions}
-            </Row>
+            <BarText>
+              <Row style={styles.bar}>
+                <IconButton
+                  icon="close"
+                  size="glove"
+                  color="onSolid"
+                  label={t('ui.close')}
+                  onPress={onClose}
+                  testID={`${testID}-close`}
+                />
+                <Text
+                  variant="cardTitle"
+                  color="onSolid"
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={2}
+                  style={styles.fill}
+                >
+                  {title}
+                </Text>
+                {actions}
+              </Row>
+            </BarText>
             {children}
           </View>
         </KeyboardAvoidingView>

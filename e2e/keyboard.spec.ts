@@ -1,0 +1,81 @@
+import { expect, expectAccessible, shown, signIn, submitInspection, submitSignIn, test } from './support';
+
+test('a desktop works by keyboard, and the back button closes a sheet before it leaves a screen', async ({
+  page,
+  org,
+}) => {
+  const press = (key: string) => page.keyboard.press(key);
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await signIn(page, org.admin);
+
+  await shown(page, 'nav-reports').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Reports', exact: true })).toBeFocused();
+  await shown(page, 'nav-settings').press('Enter');
+  await shown(page, 'language-en').press('ArrowRight');
+  await expect(shown(page, 'language-fr')).toBeFocused();
+  await expect(shown(page, 'language-fr')).not.toBeChecked();
+  await shown(page, 'open-sync').press('Enter');
+  await shown(page, 'header-back').press('Enter');
+  await expect(shown(page, 'open-sync')).toBeFocused();
+  await page.goBack();
+  await expect(shown(page, 'reports-screen')).toBeVisible();
+
+  await shown(page, 'nav-branches').press('Enter');
+  await shown(page, 'add-branch').press('Enter');
+  await shown(page, 'field-name').fill('North');
+  await shown(page, 'field-timezone').press('Enter');
+  await expect(shown(page, 'option-search')).toBeFocused();
+  await expectAccessible(page);
+  await page.keyboard.type('Paris');
+  const paris = page.getByRole('radio');
+  await expect(paris).toHaveCount(1);
+  await press('ArrowDown');
+  await expect(paris).toBeFocused();
+  await press('Space');
+  await expect(shown(page, 'field-timezone')).toContainText('Paris');
+  await expect(shown(page, 'field-timezone')).toBeFocused();
+
+  await page.evaluate(() => history.back());
+  await shown(page, 'confirm-cancel').press('Enter');
+  await expect(shown(page, 'field-name')).toHaveValue('North');
+  await expect(page).toHaveURL(/branches$/);
+  await press('Escape');
+  await shown(page, 'confirm-accept').press('Enter');
+  await expect(shown(page, 'add-branch')).toBeFocused();
+
+  await press('Enter');
+  await shown(page, 'field-name').fill('South');
+  await press('Enter');
+  await expect(shown(page, 'branches')).toContainText('South');
+  await expect(shown(page, 'add-branch')).toBeFocused();
+
+  await shown(page, 'nav-master-data').press('Enter');
+  await shown(page, 'kind-vehicles').press('Enter');
+  await shown(page, 'header-menu').press('Enter');
+  await expect(page.getByRole('menuitem').first()).toBeFocused();
+  await press('ArrowUp');
+  await expect(page.getByRole('menuitem').last()).toBeFocused();
+  await press('Escape');
+  await expect(shown(page, 'header-menu')).toBeFocused();
+});
+
+test('a link to a report leads there through sign-in and a reload, and tells a stranger nothing', async ({
+  page,
+  org,
+  fleet,
+  openAs,
+}) => {
+  const { id } = await submitInspection(org.inspector, fleet);
+  await page.goto(`/app/reports/${id}`);
+  await submitSignIn(page, org.manager);
+  await expect(shown(page, 'verdict')).toContainText('AB-123-CD');
+  await page.reload();
+  await expect(shown(page, 'verdict')).toContainText('AB-123-CD');
+  await shown(page, 'header-back').click();
+  await expect(shown(page, 'home-screen')).toBeVisible();
+
+  const rival = await org.manager.api.carriers.create({ body: { name: 'South Haulage' } });
+  const stranger = await openAs(await org.addUser('carrier', { carrierId: rival.id }), `reports/${id}`);
+  await expect(shown(stranger, 'error-state')).toBeVisible();
+  await expect(stranger.getByText('AB-123-CD')).toHaveCount(0);
+});
