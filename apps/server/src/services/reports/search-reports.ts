@@ -23,11 +23,19 @@ const FEW_PLATES = 100;
 /** Numbers of reports, each of which takes about 10 ms to read. */
 const SEARCH_BOUNDS = { recent: 10_000, rare: 5000 };
 
-/** No index finds part of a plate, so where few plates match, their reports are looked up by the whole plate. */
-async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | undefined> {
+const PLATE_COLUMNS = [inspections.plateKey, inspections.trailerPlateKey];
+
+function withPlatePart(typed = ''): SQL | undefined {
   const part = plateKey(typed);
   // Spaces and dashes are ignored, but no plate holds only other signs.
   if (part === '') return /^[\s\p{Pd}]*$/u.test(typed) ? undefined : sql`false`;
+  return or(...PLATE_COLUMNS.map((column) => sql`strpos(${column}, ${part}) > 0`));
+}
+
+/** The same condition for the whole archive. No index finds part of a plate, so where few plates match it names them. */
+async function withPlate(db: Db, caller: Caller, typed = ''): Promise<SQL | undefined> {
+  const part = plateKey(typed);
+  if (part === '') return withPlatePart(typed);
   const plates = await db
     .selectDistinct({ key: reportValues.value })
     .from(reportValues)
@@ -40,12 +48,8 @@ async function withPlate(db: Db, caller: Caller, typed: string): Promise<SQL | u
     )
     .limit(FEW_PLATES + 1);
   const keys = plates.map(({ key }) => key);
-  const columns = [inspections.plateKey, inspections.trailerPlateKey];
-  return or(
-    ...columns.map((column) =>
-      keys.length > FEW_PLATES ? sql`strpos(${column}, ${part}) > 0` : inArray(column, keys),
-    ),
-  );
+  if (keys.length > FEW_PLATES) return withPlatePart(typed);
+  return or(...PLATE_COLUMNS.map((column) => inArray(column, keys)));
 }
 
 /** Days are the branch's own. These wider bounds on the instant let the index that gives the order skip to the period. */
@@ -144,7 +148,9 @@ async function readRecentOrRare(
     .orderBy(desc(effectiveAt))
     .offset(recent)
     .limit(1);
-  const newest = await read(and(range, exactly, onPlate, edge && gte(effectiveAt, edge.effectiveAt)));
+  const newest = await read(
+    and(range, exactly, withPlatePart(query.plate), edge && gte(effectiveAt, edge.effectiveAt)),
+  );
   if (!edge || newest.length === paging.limit) return newest;
 
   // `offset 0` hides the limit from the planner, which would otherwise count on reaching it early.
@@ -162,7 +168,7 @@ export async function searchReports(
   query: Query,
   bounds = SEARCH_BOUNDS,
 ): Promise<Page<ReportSummary>> {
-  const onPlate = query.plate ? await withPlate(db, caller, query.plate) : undefined;
+  const onPlate = await withPlate(db, caller, query.plate);
   // A lone condition on one column has an index that holds just its reports, in order. Access counts as a condition.
   const isCombined = onPlate || query.vehicleId || termsOf(query).length > (caller.role === 'admin' ? 1 : 0);
   const rows =
