@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   name: 'Loadgate',
   slug: 'loadgate',
   scheme: 'loadgate',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: promptsIn(en) },
