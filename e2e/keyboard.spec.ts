@@ -50,6 +50,10 @@ test('a desktop works by keyboard, and the back button closes a sheet before it 
   await expect(shown(page, 'add-branch')).toBeFocused();
 
   await shown(page, 'nav-master-data').press('Enter');
+  await expect(shown(page, 'kind-vehicles')).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, 'branches')).toBeVisible();
+  await shown(page, 'nav-master-data').press('Enter');
   await shown(page, 'kind-vehicles').press('Enter');
   await shown(page, 'header-menu').press('Enter');
   await expect(page.getByRole('menuitem').first()).toBeFocused();

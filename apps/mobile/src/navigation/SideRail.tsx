@@ -11,15 +11,20 @@ import { goToTab, navigationRef } from './navigation-ref';
 import { shortcutsFor, tabsFor, testName } from './screens';
 import type { RootParams, TabName } from './types';
 
-/** Shows a screen straight above the tabs, so that moving along the rail does not pile screens up. */
-function openAboveTabs(name: string) {
+/** Earlier sections stay under it for the back button, each at most once, and the screens inside them close. */
+function openSection(name: string, sections: { name: string }[]) {
   const state = navigationRef.getRootState();
-  if (state)
-    navigationRef.resetRoot({
-      ...state,
-      index: 1,
-      routes: [...state.routes.slice(0, 1), { name, key: `${name}-${Date.now()}` }],
-    });
+  if (!state) return;
+  const visited = state.routes.filter(
+    (route, index) => index === 0 || sections.some((section) => section.name === route.name),
+  );
+  const earlier = visited.findIndex((route) => route.name === name);
+  const under = earlier < 0 ? visited : visited.slice(0, earlier);
+  navigationRef.resetRoot({
+    ...state,
+    index: under.length,
+    routes: [...under, { name, key: `${name}-${Date.now()}` }],
+  });
 }
 
 const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
@@ -93,7 +98,7 @@ export function SideRail() {
             key={name}
             {...{ name, icon, current }}
             label={t(`nav.${name}`)}
-            onPress={() => openAboveTabs(name)}
+            onPress={() => openSection(name, shortcuts)}
           />
         ))}
         <Stack grow />
