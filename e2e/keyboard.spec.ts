@@ -1,4 +1,5 @@
 import { expect, expectAccessible, shown, signIn, submitInspection, submitSignIn, test } from './support';
+import { afterNextFrame } from './support/inspection';
 
 test('a desktop works by keyboard, and the back button closes a sheet before it leaves a screen', async ({
   page,
@@ -57,6 +58,7 @@ test('a desktop works by keyboard, and the back button closes a sheet before it 
   await shown(page, 'kind-vehicles').press('Enter');
   await shown(page, 'header-menu').press('Enter');
   await expect(page.getByRole('menuitem').first()).toBeFocused();
+  await afterNextFrame(page);
   await press('ArrowUp');
   await expect(page.getByRole('menuitem').last()).toBeFocused();
   await press('Escape');

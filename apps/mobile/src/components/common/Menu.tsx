@@ -41,6 +41,9 @@ export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'me
   );
 }
 
+// Paper moves the focus to the first item when its animation ends, undoing an arrow key pressed meanwhile.
+const AT_ONCE = { animation: { scale: 0 } };
+
 /** Hangs from a stand-in over the button, so that the button itself stays to get the focus back. */
 function OpenMenu({ items, onClose }: Pick<MenuProps, 'items'> & { onClose: () => void }) {
   const { t } = useTranslation();
@@ -49,6 +52,7 @@ function OpenMenu({ items, onClose }: Pick<MenuProps, 'items'> & { onClose: () =
     <View style={StyleSheet.absoluteFill}>
       <PaperMenu
         visible
+        theme={AT_ONCE}
         anchor={<View style={styles.anchor} />}
         anchorPosition="bottom"
         onDismiss={onClose}
