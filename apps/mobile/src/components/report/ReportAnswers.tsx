@@ -10,7 +10,7 @@ import {
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReader } from '../../hooks/useReader';
-import { space } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import { Badge, Card, Divider, Icon, IconButton, Row, Section, Stack, Text, Touchable } from '../common';
 import { verdictLook } from '../inspection/verdict-look';
 import { ReportPhotos } from './ReportPhotos';
@@ -59,6 +59,7 @@ function GroupCard({ group: { section, instance, checks }, ...props }: AnswersPr
 
 function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check }) {
   const reader = useReader();
+  const themed = useStyles();
   const { point, verdict, answer } = check;
   const { sheetId } = point;
   const label = localize(point.label, reader.languages);
@@ -75,8 +76,8 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
     <>
       <Divider />
       <Stack gap="sm" style={styles.answer} testID={`report-answer-${check.key}`}>
-        <Row>
-          <Stack grow gap="none">
+        <Row wrap justify="flex-end">
+          <Stack gap="none" style={themed.words}>
             <Text>{label}</Text>
             {!!value && (
               <Text variant="cardTitle" selectable>
@@ -123,3 +124,8 @@ const styles = StyleSheet.create({
   answer: { paddingHorizontal: space.lg, paddingVertical: space.md },
   shrink: { flexShrink: 1 },
 });
+
+const useStyles = makeStyles(({ textScale }) => ({
+  // In large text, the verdict goes below rather than break the words.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale },
+}));
