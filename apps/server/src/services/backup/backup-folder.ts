@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { pipeline as joinStreams } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import splitLines from 'split2';
 import { z } from 'zod';
 import { syncFolder, syncTree } from '../../adapters/durable-files';
 import { isMediaPath } from '../../adapters/media-store';
@@ -73,8 +74,9 @@ export async function writeBackupFolder(
   await syncFolder(folder);
 }
 
-export const linesOf = (folder: string, name: string) =>
-  createInterface({ input: createReadStream(join(folder, name)) });
+/** Not with readline, which on Node 24 also splits at U+2028 inside a user's text. A read error reaches the reader. */
+export const linesOf = (folder: string, name: string): AsyncIterable<string> =>
+  joinStreams(createReadStream(join(folder, name)), splitLines(), () => undefined);
 
 export async function* listedFiles(folder: string) {
   for await (const line of linesOf(folder, CHECKSUMS)) {
