@@ -61,6 +61,9 @@ test('a desktop works by keyboard, and the back button closes a sheet before it 
   await afterNextFrame(page);
   await press('ArrowUp');
   await expect(page.getByRole('menuitem').last()).toBeFocused();
+  // Renders the screen again behind the open menu.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await afterNextFrame(page);
   await press('Escape');
   await expect(shown(page, 'header-menu')).toBeFocused();
 });

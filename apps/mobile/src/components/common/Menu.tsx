@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
@@ -26,6 +26,8 @@ interface MenuProps {
 export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'menu' }: MenuProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  // Paper stops listening for Escape and Android's back button when this function changes.
+  const close = useCallback(() => setOpen(false), []);
   return (
     <View>
       <IconButton
@@ -36,7 +38,7 @@ export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'me
         testID={testID}
       />
       {/* Paper's menu is heavy, and a list may hold hundreds: it exists only while open. */}
-      {open && <OpenMenu items={items} onClose={() => setOpen(false)} />}
+      {open && <OpenMenu items={items} onClose={close} />}
     </View>
   );
 }
