@@ -46,15 +46,16 @@ async function* slicesOf(text: string) {
 }
 
 export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encoding: string | undefined) {
-  const spelling = isUtf8(bytes) || getBOMEncoding(bytes) ? undefined : spellingOf(bytes, encoding);
+  const marked = getBOMEncoding(bytes);
+  const spelling = marked || isUtf8(bytes) ? undefined : spellingOf(bytes, encoding);
   const codePage = spelling && (spelling.choices.find(({ value }) => value === encoding)?.value ?? WESTERN);
   const text = decode(bytes, codePage).replace(/\r\n?/g, '\n');
   // eslint-disable-next-line no-control-regex -- no table starts with these
   if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
     throw new TableError('tableUnknownFormat');
   // Two exports pasted together, UTF-8 cut short, or several bytes a letter with no byte order mark.
-  if (spelling?.choices.length === 0 || text.slice(0, 4).includes('\0'))
-    throw new TableError('tableEncoding');
+  const isMixed = marked === 'utf-8' ? !isUtf8(bytes) : spelling?.choices.length === 0;
+  if (isMixed || text.slice(0, 4).includes('\0')) throw new TableError('tableEncoding');
 
   const collector = new RowCollector();
   const slices = Readable.from(slicesOf(text));

@@ -17,6 +17,7 @@ const CODE_PAGES = [
 ];
 const MOST_WORDS = 2000;
 const WORD_BEYOND_ASCII = /(?<![a-z\x80-\xff])[a-z]*[\x80-\xff][a-z\x80-\xff]*/gi;
+const VALID_AS_UTF8 = /^([A-Za-z]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}){1,40}$/;
 const BETWEEN_WORDS = /[\s’´–—…«»“”°€،؛؟]|[²³º£®™]$/;
 // One alphabet, and no small letter before a capital. A Latin word is never all accents.
 const ONE_ALPHABET =
@@ -28,15 +29,24 @@ const isWesternWord = (text: string) =>
 const shareOf = (words: string[], test: (word: string) => boolean) =>
   words.filter(test).length / words.length;
 
+/** Whether some word makes sense only as UTF-8, and so comes from another export. Words are given as their bytes. */
+const holdsUtf8 = (words: string[], codePages: string[]) =>
+  words
+    .filter((word) => VALID_AS_UTF8.test(word))
+    .slice(0, MOST_WORDS)
+    .some((word) => !codePages.some((codePage) => isWord(decode(Buffer.from(word, 'latin1'), codePage))));
+
 /** `chosen` is the user's answer. Without one, only a file whose Western reading is plain Western words goes ahead. */
 export function spellingOf(bytes: Buffer, chosen: string | undefined): Spelling {
-  const found = [...new Set(bytes.toString('latin1').match(WORD_BEYOND_ASCII))].slice(0, MOST_WORDS);
+  const distinct = [...new Set(bytes.toString('latin1').match(WORD_BEYOND_ASCII))];
+  const found = distinct.slice(0, MOST_WORDS);
   const sample = Buffer.from(found.map((word) => word.slice(0, 40)).join('\n'), 'latin1');
   const all = CODE_PAGES.map((value) => ({ value, text: decode(sample, value) }))
     .filter(({ text }, index, others) => others.findIndex((other) => other.text === text) === index)
     .map(({ value, text }) => ({ value, words: text.split('\n') }));
   const legible = all.filter(({ words }) => shareOf(words, isWord) > 0.5);
-  if (legible.length === 0) return { choices: [], settled: false };
+  const codePages = legible.map(({ value }) => value);
+  if (legible.length === 0 || holdsUtf8(distinct, codePages)) return { choices: [], settled: false };
   // The Western reading is always offered, so that no other is taken unasked.
   const readings = all.filter((reading) => reading.value === WESTERN || legible.includes(reading));
 

@@ -90,9 +90,37 @@ describe('delimited text', () => {
     expect(await codeOf(endingWith('山田運送株式会社', 'shift_jis'))).toBe('tableEncoding');
   });
 
-  it('refuses UTF-8 with rows in a code page pasted below', async () => {
-    const mixed = Buffer.concat([endingWith('Hélène', 'utf8'), iconv.encode('2;Noël\n', 'windows-1252')]);
-    expect(await codeOf(mixed)).toBe('tableEncoding');
+  const manyNames = Array.from(
+    { length: 2500 },
+    (_, n) => `Noël${n.toString(2).replace(/\d/g, (d) => 'ab'[d])}`,
+  );
+
+  it.each([
+    ['UTF-8, then a code page', endingWith('Hélène', 'utf8'), iconv.encode('2;Noël\n', 'windows-1252')],
+    [
+      'UTF-8 with its byte order mark, then a code page',
+      Buffer.from('\ufeffPlate;Carrier\n1;Hélène\n'),
+      iconv.encode('2;Noël\n', 'windows-1252'),
+    ],
+    [
+      'a code page, then a little UTF-8',
+      endingWith(manyNames.join('\n1;'), 'windows-1252'),
+      Buffer.from('2;Hélène\n'),
+    ],
+    [
+      'an Arabic code page, then a little UTF-8',
+      endingWith('شركة النقل السريع', 'windows-1256'),
+      Buffer.from('2;محمد\n'),
+    ],
+  ])('refuses two exports pasted together: %s', async (_, first, second) => {
+    expect(await codeOf(Buffer.concat([first, second]))).toBe('tableEncoding');
+  });
+
+  it.each([
+    ['Société CAFÉ®', 'windows-1252'],
+    ['الفئة أ، ب، ج', 'windows-1256'],
+  ])('reads %s, saved as %s, though part of it is also valid UTF-8', async (name, encoding) => {
+    expect(cellsOf(await read(endingWith(name, encoding), { encoding })).at(-1)).toEqual(['1', name]);
   });
 
   it.each([',', ';', '\t', '|'])(
