@@ -1,10 +1,14 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { withResources } from '../../resources';
 import { connect, createTestDatabase, startTestServer } from '../../testing';
 import { contentsOf, fillInstallation } from '../../testing/installation';
 import { startMailMock } from '../../testing/notice-mocks';
 import { buildServer, runProgram } from '../../testing/server-process';
+import { verifyBackup } from './backup-folder';
+import { restoreBackup } from './restore';
 
 let source, mail, folder, org, before, cursor;
 const loadgate = (env, ...args) => runProgram(env, ...args).finished;
@@ -47,6 +51,17 @@ test('a restore gives back every report and file, sends the mail that was waitin
     reset: true,
   });
   await vi.waitFor(() => expect(mail.received).toHaveLength(2), { timeout: 30_000 });
+});
+
+test("a restore leaves alone a table that is not Loadgate's", async () => {
+  const target = await createTestDatabase();
+  onTestFinished(target.drop);
+  await withResources(target.env, async (resources) => {
+    const { db } = resources;
+    await db.execute(sql`create table weighings as select 40 as tonnes`);
+    await restoreBackup(resources, await verifyBackup(folder), false, () => undefined);
+    expect((await db.execute(sql`select * from weighings`)).rows).toEqual([{ tonnes: 40 }]);
+  });
 });
 
 test.each([

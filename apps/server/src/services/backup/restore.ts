@@ -53,6 +53,12 @@ async function apply(tx: Db, migrations: MigrationMeta[]) {
     await tx.execute(sql.raw(statement));
 }
 
+/** The database may also hold tables of the operator's, which no migration would bring back. */
+async function ownTables(tx: Db, migrations: MigrationMeta[]) {
+  const script = migrations.flatMap((migration) => migration.sql).join('');
+  return (await storedTables(tx)).filter(({ name }) => script.includes(`CREATE TABLE "${name}"`));
+}
+
 /** Loads a verified backup: the database changes whole or not at all. Returns the jobs that were waiting in it. */
 export async function restoreBackup(
   { db, media }: Resources,
@@ -75,9 +81,10 @@ export async function restoreBackup(
 
   await db.transaction(async (tx) => {
     // The rows go into the layout that they came from, and are then upgraded as a live database would be.
-    await tx.execute(sql`drop table ${identifiers((await storedTables(tx)).map(({ name }) => name))}`);
+    const replaced = await ownTables(tx, migrations);
+    await tx.execute(sql`drop table ${identifiers(replaced.map(({ name }) => name))}`);
     await apply(tx, migrations.slice(0, manifest.migrations));
-    for (const { name, columns } of await storedTables(tx)) {
+    for (const { name, columns } of await ownTables(tx, migrations)) {
       progress(`Restoring ${name}`);
       await loadTable(tx, folder, name, columns);
     }
