@@ -5,7 +5,5 @@ import { announce } from './support/commands';
 export async function main(args: string[]): Promise<void> {
   await buildWebApp();
   announce('Starting the server');
-  // A line for every request would scroll the address and the sign-ins away.
-  process.env.LOG_LEVEL ||= 'warn';
   await loadgate(args.includes('--no-demo') ? ['serve'] : ['serve', '--demo']);
 }
