@@ -3,17 +3,19 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ReduceMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '../../device/ModalLayer';
+import { afterPaint } from '../../hooks/after-paint';
 import { BarText, contentWidth, makeStyles, radius, space } from '../../theme';
 import { Icon, IconButton, OverlayHost, Row, Text } from '../common';
 
 const SNAP_POINTS = ['100%'];
-const RISE = { duration: 180 };
+const SLIDE = { duration: 180 };
 const GAP_ABOVE = 32;
 
 interface SheetDrawerProps {
@@ -38,17 +40,27 @@ export function Drawer({ onClose, footer, children }: SheetDrawerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const margin = Math.max(0, (useWindowDimensions().width - contentWidth.form) / 2);
+  const { width, height } = useWindowDimensions();
+  const margin = Math.max(0, (width - contentWidth.form) / 2);
+  const top = insets.top + GAP_ABOVE;
+  // Told its room, it opens without waiting a frame to be measured. The measure then corrects it.
+  const room = useSharedValue({ height: height - top, offset: { top, bottom: 0, left: 0, right: 0 } });
+  // It opens with no rise, so that it can be read at once. Only a drag slides it.
+  const [opening, setOpening] = useState(true);
+  useEffect(() => afterPaint(() => setOpening(false)), []);
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
       snapPoints={SNAP_POINTS}
-      topInset={insets.top + GAP_ABOVE}
+      topInset={top}
+      containerLayoutState={room}
+      animateOnMount={false}
+      overrideReduceMotion={opening ? ReduceMotion.Always : ReduceMotion.System}
       enableDynamicSizing={false}
       enablePanDownToClose
-      animationConfigs={RISE}
+      animationConfigs={SLIDE}
       onClose={onClose}
       backdropComponent={Backdrop}
       backgroundComponent={null}
