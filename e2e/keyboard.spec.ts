@@ -88,3 +88,46 @@ test('a link to a report leads there through sign-in and a reload, and tells a s
   await expect(shown(stranger, 'error-state')).toBeVisible();
   await expect(stranger.getByText('AB-123-CD')).toHaveCount(0);
 });
+
+test('after a reload, the address stays with a screen that the back button does not leave', async ({
+  page,
+  org,
+  fleet,
+}) => {
+  const back = () => page.evaluate(() => history.back());
+  async function closeWithBack(opener: string, layer: string) {
+    const address = page.url();
+    await page.reload();
+    await shown(page, opener).click();
+    await expect(shown(page, layer)).toBeVisible();
+    await back();
+    await expect(shown(page, layer)).toHaveCount(0);
+    await expect(page).toHaveURL(address);
+  }
+  await submitInspection(org.inspector, fleet);
+  await signIn(page, org.manager);
+  await shown(page, 'nav-reports').click();
+  await closeWithBack('open-filters', 'report-filters');
+  await shown(page, 'reports-item').click();
+  await expect(page).toHaveURL(/reports\/.+/);
+  await closeWithBack('open-pdf', 'pdf-viewer');
+  await back();
+  await expect(shown(page, 'reports-screen')).toBeVisible();
+  await expect(page).toHaveURL(/reports$/);
+
+  await shown(page, 'nav-home').click();
+  await shown(page, 'link-master-data').click();
+  await shown(page, 'kind-carriers').click();
+  await shown(page, 'add-record').click();
+  await expect(page).toHaveURL(/edit-record/);
+  await page.reload();
+  await shown(page, 'field-name').fill('South Haulage');
+  await back();
+  await shown(page, 'confirm-cancel').click();
+  await expect(page).toHaveURL(/edit-record/);
+  await expect(shown(page, 'field-name')).toHaveValue('South Haulage');
+  await back();
+  await shown(page, 'confirm-accept').click();
+  await expect(shown(page, 'records')).toContainText('North Haulage');
+  await expect(page).toHaveURL(/master-data\/carriers$/);
+});

@@ -12,6 +12,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSession } from '../stores';
 import { useBreakpoint, useTheme } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
+import { keepAddress } from './keep-address';
 import { linkingFor } from './linking';
 import { navigationRef } from './navigation-ref';
 import { RoleTabs } from './RoleTabs';
@@ -78,6 +79,7 @@ function RootStack({ role, children }: { role?: User['role']; children: ReactNod
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
+      screenListeners={keepAddress}
       screenLayout={({ children: screen }) => <CrashBoundary>{screen}</CrashBoundary>}
     >
       {children}

@@ -5,6 +5,7 @@ import { useOpenAlertCount } from '../components/alerts/useOpenAlertCount';
 import { AboveTabBar, CountBadge, Icon, Text, Touchable } from '../components/common';
 import { useUser } from '../stores';
 import { makeStyles, radius, space, useBreakpoint } from '../theme';
+import { keepAddress } from './keep-address';
 import { componentLoader } from './screen-table';
 import { tabsFor, testName } from './screens';
 import type { TabParams } from './types';
@@ -20,6 +21,7 @@ export function RoleTabs() {
         // A browser's back button retraces every step; Android's returns to Home.
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         screenOptions={{ headerShown: false }}
+        screenListeners={keepAddress}
         tabBar={(props) => !hasRail && <TabBar {...props} />}
       >
         {tabsFor(role).map(({ name, load }) => (

@@ -1,0 +1,2 @@
+/** A device has no address bar. See the web twin. */
+export const keepAddress = {};
