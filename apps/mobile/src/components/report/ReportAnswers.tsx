@@ -38,18 +38,21 @@ export const ReportAnswers = memo(function ReportAnswers(props: AnswersProps) {
 
 function GroupCard({ group: { section, instance, checks }, ...props }: AnswersProps & { group: CheckGroup }) {
   const reader = useReader();
+  const themed = useStyles();
   const [open, setOpen] = useState(props.shown.checks.length <= MOST_OPEN_POINTS);
   const failed = checks.filter(({ verdict }) => verdict === 'nok').length;
   return (
     <Card flush>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.heading}>
-        <Row grow wrap>
-          <Text variant="cardTitle" bold style={styles.shrink}>
-            {localize(section.title, reader.languages)}
-          </Text>
-          {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
+        <Row grow wrap justify="flex-end">
+          <Row wrap style={themed.words}>
+            <Text variant="cardTitle" bold style={styles.shrink}>
+              {localize(section.title, reader.languages)}
+            </Text>
+            {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
+          </Row>
+          {failed > 0 && <Badge tone="nok" label={`${reader.t('verdict.nok')} ${failed}`} />}
         </Row>
-        {failed > 0 && <Badge tone="nok" label={`${reader.t('verdict.nok')} ${failed}`} />}
         <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />
       </Touchable>
       {open && checks.map((check) => <AnswerRow key={check.key} check={check} {...props} />)}
