@@ -16,6 +16,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    // Playwright's default, the headless shell, has no camera.
+    channel: 'chromium',
     viewport: { width: 1024, height: 768 },
     locale: 'en-GB',
     timezoneId: 'UTC',

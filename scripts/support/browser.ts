@@ -12,5 +12,5 @@ export function ensureChromium(): void {
     return;
   }
   announce('Installing Chromium');
-  run('playwright', ['install', 'chromium']);
+  run('playwright', ['install', '--no-shell', 'chromium']);
 }
