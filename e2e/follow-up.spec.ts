@@ -1,4 +1,4 @@
-import { addDays } from '@loadgate/shared';
+import { addDays, formatTime } from '@loadgate/shared';
 import {
   addCarrier,
   choose,
@@ -184,4 +184,24 @@ test('a manager assigns a corrective action, sees it overdue, closes it, and add
   await shown(page, 'save-action').click();
   await shown(page, 'nav-actions').click();
   await expect(shown(page, 'actions-item')).toHaveText([/Brief the drivers.*Preventive/]);
+});
+
+test("a carrier's day is their own, and an inspection's time is its branch's", async ({
+  page,
+  org,
+  fleet,
+  openAs,
+}) => {
+  // A zone that is on another date than UTC, and not about to reach midnight.
+  const submittedAt = new Date().toISOString();
+  const timezone = submittedAt.slice(11) < '10:30' ? 'Pacific/Pago_Pago' : 'Pacific/Kiritimati';
+  await org.admin.api.branches.update({ params: { id: org.branchId }, body: { timezone } });
+  await submitInspection(org.inspector, fleet, { submittedAt });
+  const contact = await org.addUser('carrier', { carrierId: fleet.carrier.id });
+  const time = formatTime(submittedAt, 'en', timezone);
+
+  const nearby = await openAs(contact, '', { timezoneId: timezone });
+  await expect(shown(nearby, 'todays-inspection')).toContainText(time);
+  await signIn(page, contact, 'reports');
+  await expect(shown(page, 'reports-item')).toContainText(time);
 });

@@ -183,7 +183,7 @@ export function createDevice(platform: Platform) {
     now: settings.now,
     deviceTime: () => platform.now(),
     isClockWrong: settings.isClockWrong,
-    today: () => dayIn(session.store.getState().activeBranch?.timezone ?? 'UTC', settings.now()),
+    today: () => dayIn(session.store.getState().activeBranch?.timezone, settings.now()),
 
     /** As the current user, or as no one. */
     api() {

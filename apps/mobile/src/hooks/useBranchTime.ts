@@ -4,7 +4,6 @@ import { useFormat } from './useFormat';
 /** Words an instant by its branch's clock, as reports and date filters do, wherever the reader is. */
 export function useBranchTime() {
   const format = useFormat();
-  const branches = useSession((session) => session.branches);
-  return (instant: string | number, branchId: string) =>
-    format.dateTime(instant, branches.find(({ id }) => id === branchId)?.timezone);
+  const timezones = useSession((session) => session.timezones);
+  return (instant: string | number, branchId: string) => format.dateTime(instant, timezones?.[branchId]);
 }

@@ -44,6 +44,7 @@ export function createConnection(
           user: newer(account.user, user),
           organisation: newer(account.organisation, profile.organisation),
           branches: newer(account.branches, profile.branches),
+          timezones: newer(account.timezones, profile.timezones),
           lastContactAt: isActive ? Date.parse(serverTime) : account.lastContactAt,
         };
       }),

@@ -12,6 +12,7 @@ export interface SessionState {
   user: User | null;
   organisation: Organisation | null;
   branches: Branch[];
+  timezones: Account['timezones'];
   activeBranch: Branch | null;
   language: Language;
   serverAddress: string;
@@ -40,6 +41,7 @@ export function createSession(
       user: account?.user ?? null,
       organisation: account?.organisation ?? null,
       branches: account?.branches ?? NO_BRANCHES,
+      timezones: account?.timezones,
       activeBranch: account ? activeBranchOf(account) : null,
       language: account?.user.language ?? settings.get().language ?? context.deviceLanguage,
       serverAddress: account?.serverAddress ?? settings.serverAddress(),
@@ -57,7 +59,7 @@ export function createSession(
   async function signIn(credentials: { email: string; password: string }) {
     const serverAddress = settings.serverAddress();
     const api = accounts.publicApi(serverAddress);
-    const { user, organisation, branches, serverTime, ...tokens } = await api.auth.login({
+    const { user, organisation, branches, timezones, serverTime, ...tokens } = await api.auth.login({
       body: credentials,
     });
     const { id } = user;
@@ -73,6 +75,7 @@ export function createSession(
       user: { ...user, language: chosen ?? user.language },
       organisation,
       branches,
+      timezones,
       serverAddress,
       signedIn: true,
       unsentLanguage: chosen,

@@ -35,8 +35,8 @@ export function dateFormat(locale: string, options: Intl.DateTimeFormatOptions):
   return format;
 }
 
-/** The calendar date of an instant in a time zone. */
-export function dayIn(timeZone: string, instant: Date | string | number): string {
+/** The calendar date of an instant in a time zone or, with none, in the device's. */
+export function dayIn(timeZone: string | undefined, instant: Date | string | number): string {
   const format = dateFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   const [month, day, year = ''] = format.format(new Date(instant)).split('/');
   return `${year.padStart(4, '0')}-${month}-${day}`;

@@ -16,6 +16,11 @@ export function accountHandlers(state: MemoryState) {
     user,
     organisation: state.organisation,
     branches: [...state.branches.values()].filter(({ id }) => worksIn(user, id)),
+    timezones: Object.fromEntries(
+      [...state.branches.values()]
+        .filter(({ id }) => user.role === 'carrier' || worksIn(user, id))
+        .map(({ id, timezone }) => [id, timezone]),
+    ),
     serverTime: state.now().toISOString(),
   });
 

@@ -50,6 +50,8 @@ export const profileSchema = z.object({
   user: userSchema,
   organisation: organisationSchema,
   branches: z.array(branchSchema),
+  /** By branch id, wherever their reports may come from: for a carrier user, any branch. */
+  timezones: z.record(z.string(), z.string()),
   serverTime: instantSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

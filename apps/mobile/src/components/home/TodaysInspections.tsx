@@ -53,6 +53,7 @@ export function TodaysInspections({
 // A backlog changes the list several times for each record sent, but only that record's row.
 const InspectionRow = memo(function InspectionRow({
   id,
+  branchId,
   plate,
   carrierName,
   result,
@@ -63,11 +64,9 @@ const InspectionRow = memo(function InspectionRow({
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const zone = useSession((session) => session.activeBranch?.timezone);
+  const zone = useSession((session) => session.timezones?.[branchId]);
   const when =
-    zone && dayIn(zone, submittedAt) !== today
-      ? format.dateTime(submittedAt, zone)
-      : format.time(submittedAt, zone);
+    dayIn(zone, submittedAt) !== today ? format.dateTime(submittedAt, zone) : format.time(submittedAt, zone);
   const look = state && stateLooks[state];
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { device, useLocalInspections, useOnline, useSession, useToday, useUser }
 
 export interface TodaysInspection {
   id: string;
+  branchId: string;
   plate: string;
   carrierName: string;
   result: InspectionResult;

@@ -7,19 +7,25 @@ import { found } from '../refusal';
 import { asStored, nextRevision } from '../stored';
 
 export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
-  const [[row], ownBranches] = await Promise.all([
+  const [[row], ownBranches, zones] = await Promise.all([
     db
       .select()
       .from(users)
       .innerJoin(organisations, eq(organisations.id, users.orgId))
       .where(eq(users.id, caller.id)),
     db.select().from(branches).where(branchesOf(caller)).orderBy(branches.name, branches.id),
+    db
+      .select({ id: branches.id, timezone: branches.timezone })
+      .from(branches)
+      .where(caller.role === 'carrier' ? eq(branches.orgId, caller.orgId) : branchesOf(caller))
+      .orderBy(branches.id),
   ]);
   const { users: user, organisations: organisation } = found(row);
   return {
     user: { ...asStored(user), branchIds: ownBranches.map(({ id }) => id) },
     organisation,
     branches: ownBranches.map(asStored),
+    timezones: Object.fromEntries(zones.map(({ id, timezone }) => [id, timezone])),
     serverTime: new Date().toISOString(),
   };
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormat } from '../../../hooks/useFormat';
+import { useBranchTime } from '../../../hooks/useBranchTime';
 import { device } from '../../../stores';
 import { radius } from '../../../theme';
 import {
@@ -29,7 +29,7 @@ interface ReportPhotoPickerProps {
 
 export function ReportPhotoPicker({ onPick, onClose }: ReportPhotoPickerProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const branchTime = useBranchTime();
   const [plate, setPlate] = useState('');
   const [report, setReport] = useState<ReportSummary>();
   const reports = useQuery({
@@ -74,7 +74,7 @@ export function ReportPhotoPicker({ onPick, onClose }: ReportPhotoPickerProps) {
                   <ListRow
                     key={item.id}
                     title={item.plate}
-                    subtitle={`${format.dateTime(item.submittedAt)} · ${item.depotName}`}
+                    subtitle={`${branchTime(item.submittedAt, item.branchId)} · ${item.depotName}`}
                     onPress={() => setReport(item)}
                     testID="photo-picker-report"
                   >
