@@ -1,6 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import { inspectImage, colouredImage, samplePdf } from '../apps/server/src/testing/sample-files';
-import { choose, expect, expectAccessible, shown, signIn, submitInspection, test } from './support';
+import {
+  choose,
+  expect,
+  expectAccessible,
+  screenshots,
+  shown,
+  signIn,
+  submitInspection,
+  test,
+} from './support';
 import { answer, comment, finishInspection, point, startInspection } from './support/inspection';
 import { expectSaved, publish } from './support/templates';
 
@@ -104,7 +113,15 @@ test('T6: a sheet with images and a PDF is read offline in Step 2, and a report 
     await comment(page, 'lights', 'Left lamp out');
 
     await point(page, 'tyres').getByTestId('sheet-button').click();
+    await panel.hover({ position: { x: 300, y: 20 } });
+    await page.mouse.down();
+    await page.mouse.move(512, 700, { steps: 10 });
+    await page.mouse.up();
+    await expect(panel, 'a drag closes the sheet').toHaveCount(0);
+
+    await point(page, 'tyres').getByTestId('sheet-button').click();
     await expect(panel.getByRole('heading', { name: 'Look closely' })).toBeVisible();
+    await screenshots(page, 'sheet');
     for (const text of ['<img src="/outside.png"> stays text', 'Cords are showing', 'Worn to the cords'])
       await expect(panel).toContainText(text);
     await expectColour(panel.getByTestId('sheet-figure-ok'), 'green');
