@@ -6,6 +6,9 @@ const GIVE_UP_AFTER_MS = 5 * 60_000;
 /** glibc otherwise keeps, for each thread, the memory of the largest pictures that it has handled. */
 const THRIFTY_ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '262144' };
 
+/** Each is shrunk on a thread of its own. */
+export const PICTURES_AT_ONCE = 8;
+
 export type Typesetter = ReturnType<typeof createTypesetter>;
 
 /** Typst blocks while it works and is native code, so it gets a process of its own, started on first use. */
@@ -16,7 +19,7 @@ export function createTypesetter() {
     maxWorkers: 1,
     forkOpts: {
       serialization: 'advanced',
-      env: { ...process.env, ...THRIFTY_ALLOCATOR },
+      env: { ...process.env, ...THRIFTY_ALLOCATOR, UV_THREADPOOL_SIZE: String(PICTURES_AT_ONCE) },
       execArgv: ['--max-semi-space-size=1', ...(script.endsWith('.ts') ? ['--import', 'tsx'] : [])],
     },
   });

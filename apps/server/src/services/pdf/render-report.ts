@@ -1,13 +1,11 @@
 import type { Report } from '@loadgate/shared';
 import { readMedia, type MediaStore } from '../../adapters/media-store';
-import type { Typesetter } from '../../adapters/typesetter';
+import { PICTURES_AT_ONCE, type Typesetter } from '../../adapters/typesetter';
 import { reportContent, type Picture } from './report-content';
 
 /** 280 dpi on the page. */
 const PHOTO_PIXELS = 960;
 const SIGNATURE_PIXELS = 600;
-/** Originals are read a few at a time, so that 200 large photos never sit in memory together. */
-const BATCH_SIZE = 8;
 
 export async function renderReport(
   report: Report,
@@ -29,8 +27,9 @@ export async function renderReport(
   const wanted = [
     ...new Map([...sized(content.photos, PHOTO_PIXELS), ...sized(content.signatures, SIGNATURE_PIXELS)]),
   ];
-  for (let start = 0; start < wanted.length; start += BATCH_SIZE) {
-    const batch = wanted.slice(start, start + BATCH_SIZE);
+  // A few at a time, so that 200 large photos never sit in memory together.
+  for (let start = 0; start < wanted.length; start += PICTURES_AT_ONCE) {
+    const batch = wanted.slice(start, start + PICTURES_AT_ONCE);
     const shrunk = await typesetter.shrink(await Promise.all(batch.map(original)));
     batch.forEach(([path], index) => {
       const bytes = shrunk[index];
