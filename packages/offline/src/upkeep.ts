@@ -33,7 +33,7 @@ export function createUpkeep(
   context: Context,
   { settings, accounts, drafts, kits, outbox, sheetFiles }: Parts,
 ) {
-  const { records, files, tabs } = context;
+  const { records, files, tabs, background } = context;
   const { entries } = outbox;
 
   /** The entry goes last: without it, what is left would pass for unsent. */
@@ -41,6 +41,9 @@ export function createUpkeep(
     const due = (entry: OutboxEntry | undefined) =>
       entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt);
     for (const { id } of entries.all().filter(due)) {
+      // Sent on a full disk, it is still stored as unsent, and a restart would report its files as lost.
+      await background.attempt(entries.save(id));
+      if (entries.store.getState().unsaved.includes(id)) continue;
       await entries.exclusively(async () => {
         await entries.catchUp(id);
         if (!due(entries.get(id))) return;
@@ -115,8 +118,8 @@ export function createUpkeep(
 
     /** Removes all that the server can give back. Drafts stay, with their photos and sheets. */
     async clear() {
-      await removeSynced(() => true);
       await removeCaches([]);
+      await removeSynced(() => true);
       await removeUnusedKits();
       await sheetFiles.prune();
     },

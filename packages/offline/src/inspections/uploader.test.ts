@@ -231,3 +231,28 @@ test('synced photos leave after 30 days; unsent ones and drafts never do', async
   expect(await outbox.report(unsent)).not.toBeNull();
   expect(drafts.get(draft).template).not.toBeNull();
 });
+
+test.each([true, false])(
+  'work sent on a full disk never passes for lost after Clear cache is killed, still full: %s',
+  async (staysFull) => {
+    let kills = 0;
+    for (let cleared = false; !cleared; kills++) {
+      const { tablet, fleet, server } = await openTestSite();
+      await tablet.setOnline(false);
+      await submitInspection(tablet.device, fleet, { nok: 'tyres' });
+      tablet.disk.full = true;
+      await tablet.setOnline(true);
+      expect(queueOf(tablet).pending).toBe(0);
+
+      let writesLeft = kills;
+      tablet.disk.full = staysFull;
+      tablet.disk.onAccess = ({ kind }) => kind !== 'read' && writesLeft-- === 0 && tablet.kill();
+      await tablet.device.clearCache().catch(() => undefined);
+      cleared = tablet.isRunning;
+      Object.assign(tablet.disk, { full: false, onAccess: undefined });
+      await tablet.restart();
+      expect([queueOf(tablet).waiting, server.state.inspections.size]).toEqual([[], 1]);
+    }
+    expect(kills).toBeGreaterThan(3);
+  },
+);
