@@ -4,6 +4,27 @@ import { defineConfig } from '@playwright/test';
 
 register('./e2e/support/json-imports.js', import.meta.url);
 
+// Chromium would load its address bar's pop-ups for each test, which takes a quarter of the run.
+const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+// Only the last --disable-features counts, so ours repeats Playwright's.
+const PLAYWRIGHT_DISABLES = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'TcpPortRandomizationWin',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: `${import.meta.dirname}/e2e/support/global-setup.ts`,
@@ -27,7 +48,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH || undefined,
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--disable-features=${[...PLAYWRIGHT_DISABLES, ...UNUSED_FEATURES].join()}`,
+      ],
     },
   },
 });
