@@ -151,3 +151,31 @@ test('a second tab can neither submit a draft again nor take its files by discar
   for (const { queue } of [tablet.device, other])
     expect(queue.store.getState().mine).toMatchObject([{ id, state: 'synced' }]);
 });
+
+test('edits that failed to save never undo what another tab has saved since, and are kept elsewhere', async () => {
+  const { tablet, fleet } = await openTestSite();
+  const first = tablet.device.drafts;
+  const { id } = first.create(detailsOf(fleet));
+  await tablet.settle();
+  const second = (await tablet.open()).drafts;
+
+  tablet.disk.full = true;
+  first.update(id, {
+    comment: 'Older',
+    answers: [sampleAnswer('tyres', 'ok'), sampleAnswer('lights', 'na')],
+  });
+  first.update(id, { lat: 49 });
+  await tablet.settle();
+  tablet.disk.full = false;
+  second.update(id, { comment: 'Newer', answers: [sampleAnswer('tyres', 'nok')] });
+  await tablet.runTimers(60_000);
+
+  expect((await tablet.restart()).drafts.get(id)).toMatchObject({
+    comment: 'Newer',
+    lat: 49,
+    answers: [
+      { pointId: 'tyres', value: 'nok' },
+      { pointId: 'lights', value: 'na' },
+    ],
+  });
+});

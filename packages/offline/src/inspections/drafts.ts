@@ -7,6 +7,7 @@ import { writeWholeFile } from '../storage/whole-file';
 import type { Context } from '../tasks';
 import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
 import { sheetIdsOf, type Kits } from './kits';
+import { rebaseDraft } from './rebase-draft';
 import { inspectionKey, mediaFolder } from './stored-inspection';
 
 type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null };
@@ -59,6 +60,7 @@ export function createDrafts(
         ...(kitId ? await kits.open(kitId) : { template: null, sheets: [] }),
       };
     },
+    rebase: rebaseDraft,
   });
 
   const stamp = () => new Date(context.now()).toISOString();

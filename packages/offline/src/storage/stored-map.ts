@@ -1,3 +1,4 @@
+import type { Versions } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Context } from '../tasks';
 import { idsIn, parseStored } from './json';
@@ -6,6 +7,8 @@ import { SaveError } from './save-error';
 export interface Codec<T> {
   encode(value: T): Promise<string> | string;
   decode(text: string): Promise<T> | T;
+  /** Stands in for the replay of changes that failed to save, which are older than what another tab has stored since. */
+  rebase?: (versions: Versions<T>) => T;
 }
 
 interface State<T> {
@@ -27,7 +30,7 @@ export function createStoredMap<T>(
 ) {
   const store = createStore<State<T>>(() => ({ items: {}, unsaved: [], unreadable: [] }));
   const unwritten = new Map<string, ((value: T) => T)[]>();
-  const lastStored = new Map<string, string>();
+  const lastStored = new Map<string, { text: string; value: T }>();
   // A write that throws may have landed all the same.
   const lastTried = new Map<string, string>();
 
@@ -54,7 +57,7 @@ export function createStoredMap<T>(
   /** Takes in what another tab has stored. The caller holds the lock. */
   async function catchUp(id: string) {
     const text = await records.get(keyOf(id));
-    if (text === (lastStored.get(id) ?? null) || text === lastTried.get(id)) return;
+    if (text === (lastStored.get(id)?.text ?? null) || text === lastTried.get(id)) return;
     if (text === null) return forget(id);
     try {
       const stored: T = await codec.decode(text);
@@ -62,7 +65,7 @@ export function createStoredMap<T>(
         id,
         (unwritten.get(id) ?? []).reduce((value, change) => change(value), stored),
       );
-      lastStored.set(id, text);
+      lastStored.set(id, { text, value: stored });
       mark('unreadable', id, false);
     } catch (error) {
       // A good copy in memory replaces a damaged one.
@@ -77,11 +80,18 @@ export function createStoredMap<T>(
     const changes = unwritten.get(id);
     if (value === undefined || !changes) return;
     const included = changes.length;
-    const text = await codec.encode(value);
-    lastTried.set(id, text);
-    await records.set(keyOf(id), text);
+    try {
+      const text = await codec.encode(value);
+      lastTried.set(id, text);
+      await records.set(keyOf(id), text);
+      lastStored.set(id, { text, value });
+    } catch (error) {
+      const { rebase } = codec;
+      const base = lastStored.get(id)?.value;
+      if (rebase && base) changes.splice(0, included, (theirs) => rebase({ base, mine: value, theirs }));
+      throw error;
+    }
     lastTried.delete(id);
-    lastStored.set(id, text);
     changes.splice(0, included);
     if (changes.length === 0) unwritten.delete(id);
     mark('unsaved', id, false);
@@ -128,8 +138,9 @@ export function createStoredMap<T>(
           try {
             const text = await records.get(keyOf(id));
             if (text === null || get(id) !== undefined) return;
-            read[id] = await codec.decode(text);
-            lastStored.set(id, text);
+            const value: T = await codec.decode(text);
+            read[id] = value;
+            lastStored.set(id, { text, value });
           } catch (error) {
             background.note(error);
             unreadable.push(id);

@@ -1,0 +1,50 @@
+import { answerKey, settleEdit, type Versions } from '@loadgate/shared';
+import type { Draft } from './draft';
+
+function settleItems<Item>(lists: Versions<readonly Item[]>, keyOf: (item: Item) => string): Item[] {
+  const byKey = (items: readonly Item[]) => new Map(items.map((item) => [keyOf(item), item]));
+  const [base, mine, theirs] = [byKey(lists.base), byKey(lists.mine), byKey(lists.theirs)];
+  return [...new Set([...theirs.keys(), ...mine.keys()])].flatMap(
+    (key) =>
+      settleEdit({ base: base.get(key), mine: mine.get(key), theirs: theirs.get(key) }, 'theirs') ?? [],
+  );
+}
+
+/** Step 1 is settled whole, so that the facts always describe the truck that is chosen. */
+const detailsIn = ({
+  answers,
+  media,
+  comment,
+  lat,
+  lng,
+  inspectorSig,
+  driverSig,
+  updatedAt,
+  ...details
+}: Draft) => details;
+
+/** Carries edits that failed to save over to what another tab has saved since. Where both changed a part, theirs is the newer. */
+export function rebaseDraft({ base, mine, theirs }: Versions<Draft>): Draft {
+  const versionsOf = <Part>(read: (draft: Draft) => Part) => ({
+    base: read(base),
+    mine: read(mine),
+    theirs: read(theirs),
+  });
+  const settle = <Part>(read: (draft: Draft) => Part) => settleEdit(versionsOf(read), 'theirs');
+  return {
+    ...settle(detailsIn),
+    ...settle(({ lat, lng }) => ({ lat, lng })),
+    comment: settle(({ comment }) => comment),
+    inspectorSig: settle(({ inspectorSig }) => inspectorSig),
+    driverSig: settle(({ driverSig }) => driverSig),
+    updatedAt: settle(({ updatedAt }) => updatedAt),
+    answers: settleItems(
+      versionsOf(({ answers }) => answers),
+      ({ pointId, instance }) => answerKey(pointId, instance),
+    ),
+    media: settleItems(
+      versionsOf(({ media }) => media),
+      ({ id }) => id,
+    ),
+  };
+}
