@@ -1,14 +1,5 @@
-import { answerKey, settleEdit, type Versions } from '@loadgate/shared';
+import { answerKey, settleEdit, settleItems, type Versions } from '@loadgate/shared';
 import type { Draft } from './draft';
-
-function settleItems<Item>(lists: Versions<readonly Item[]>, keyOf: (item: Item) => string): Item[] {
-  const byKey = (items: readonly Item[]) => new Map(items.map((item) => [keyOf(item), item]));
-  const [base, mine, theirs] = [byKey(lists.base), byKey(lists.mine), byKey(lists.theirs)];
-  return [...new Set([...theirs.keys(), ...mine.keys()])].flatMap(
-    (key) =>
-      settleEdit({ base: base.get(key), mine: mine.get(key), theirs: theirs.get(key) }, 'theirs') ?? [],
-  );
-}
 
 /** Step 1 is settled whole, so that the facts always describe the truck that is chosen. */
 const detailsIn = ({
@@ -41,10 +32,12 @@ export function rebaseDraft({ base, mine, theirs }: Versions<Draft>): Draft {
     answers: settleItems(
       versionsOf(({ answers }) => answers),
       ({ pointId, instance }) => answerKey(pointId, instance),
+      'theirs',
     ),
     media: settleItems(
       versionsOf(({ media }) => media),
       ({ id }) => id,
+      'theirs',
     ),
   };
 }

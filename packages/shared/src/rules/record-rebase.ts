@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import type { HeldDocument } from '../types/master-data.types';
 import type { AnyFields, RecordField, RecordKind } from '../types/record.types';
 import { fieldNamesOf } from './records';
 
@@ -16,30 +15,32 @@ export function settleEdit<Value>({ base, mine, theirs }: Versions<Value>, winne
   return dequal(theirs, base) || winner === 'mine' ? mine : theirs;
 }
 
-/** Each document is settled alone, so that two people can renew different ones. */
-function settleDocuments(
-  { base, mine, theirs }: Versions<AnyFields>,
+/** Each item is settled alone, so that two people can change different ones. */
+export function settleItems<Item>(
+  lists: Versions<readonly Item[] | undefined>,
+  keyOf: (item: Item) => string,
   winner: 'mine' | 'theirs',
-): HeldDocument[] {
-  const typeIds = new Set(
-    [...(theirs.documents ?? []), ...(mine.documents ?? [])].map(({ typeId }) => typeId),
+): Item[] {
+  const byKey = (items: readonly Item[] = []) => new Map(items.map((item) => [keyOf(item), item]));
+  const [base, mine, theirs] = [byKey(lists.base), byKey(lists.mine), byKey(lists.theirs)];
+  return [...new Set([...theirs.keys(), ...mine.keys()])].flatMap(
+    (key) => settleEdit({ base: base.get(key), mine: mine.get(key), theirs: theirs.get(key) }, winner) ?? [],
   );
-  return [...typeIds].flatMap((id) => {
-    const of = ({ documents }: AnyFields) => documents?.find(({ typeId }) => typeId === id);
-    return settleEdit({ base: of(base), mine: of(mine), theirs: of(theirs) }, winner) ?? [];
-  });
 }
 
 /** Carries unsaved edits over to a record that someone else has saved meanwhile. */
 export function rebaseEdits(
   kind: RecordKind,
-  versions: Versions<AnyFields>,
+  { base, mine, theirs }: Versions<AnyFields>,
   winner: 'mine' | 'theirs',
 ): AnyFields {
-  const { base, mine, theirs } = versions;
   const settled = (field: RecordField) =>
     field === 'documents'
-      ? settleDocuments(versions, winner)
+      ? settleItems(
+          { base: base.documents, mine: mine.documents, theirs: theirs.documents },
+          ({ typeId }) => typeId,
+          winner,
+        )
       : settleEdit({ base: base[field], mine: mine[field], theirs: theirs[field] }, winner);
   return Object.fromEntries(fieldNamesOf(kind).map((field) => [field, settled(field)]));
 }

@@ -7,25 +7,24 @@ import { found } from '../refusal';
 import { asStored, nextRevision } from '../stored';
 
 export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
-  const [[row], ownBranches, zones] = await Promise.all([
+  const [[row], ownBranches, everyBranch] = await Promise.all([
     db
       .select()
       .from(users)
       .innerJoin(organisations, eq(organisations.id, users.orgId))
       .where(eq(users.id, caller.id)),
     db.select().from(branches).where(branchesOf(caller)).orderBy(branches.name, branches.id),
-    db
-      .select({ id: branches.id, timezone: branches.timezone })
-      .from(branches)
-      .where(caller.role === 'carrier' ? eq(branches.orgId, caller.orgId) : branchesOf(caller))
-      .orderBy(branches.id),
+    // A carrier has no branch, yet reads reports from all of them.
+    caller.role === 'carrier'
+      ? db.select().from(branches).where(eq(branches.orgId, caller.orgId)).orderBy(branches.id)
+      : undefined,
   ]);
   const { users: user, organisations: organisation } = found(row);
   return {
     user: { ...asStored(user), branchIds: ownBranches.map(({ id }) => id) },
     organisation,
     branches: ownBranches.map(asStored),
-    timezones: Object.fromEntries(zones.map(({ id, timezone }) => [id, timezone])),
+    timezones: Object.fromEntries((everyBranch ?? ownBranches).map(({ id, timezone }) => [id, timezone])),
     serverTime: new Date().toISOString(),
   };
 }
