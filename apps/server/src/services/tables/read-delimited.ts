@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { findHeader } from './find-header';
 import { unguardFormulas } from './formula-guard';
 import { cleanText, HEADER_SEARCH_ROWS, type IsHeading, MAX_COLUMNS, RowCollector } from './table';
-import { spellingOf, WESTERN } from './spellings';
+import { spellingOf } from './spellings';
 import { TableError } from './table-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -45,16 +45,21 @@ async function* slicesOf(text: string) {
   }
 }
 
+const holdsUtf8Row = (bytes: Buffer) =>
+  bytes
+    .toString('latin1')
+    .match(/[\x80-\xff].*/g)
+    ?.some((row) => isUtf8(Buffer.from(row, 'latin1')));
+
 export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encoding: string | undefined) {
   const marked = getBOMEncoding(bytes);
   const spelling = marked || isUtf8(bytes) ? undefined : spellingOf(bytes, encoding);
-  const codePage = spelling && (spelling.choices.find(({ value }) => value === encoding)?.value ?? WESTERN);
-  const text = decode(bytes, codePage).replace(/\r\n?/g, '\n');
+  const text = decode(bytes, spelling?.codePage).replace(/\r\n?/g, '\n');
   // eslint-disable-next-line no-control-regex -- no table starts with these
   if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
     throw new TableError('tableUnknownFormat');
   // Two exports pasted together, UTF-8 cut short, or several bytes a letter with no byte order mark.
-  const isMixed = marked === 'utf-8' ? !isUtf8(bytes) : spelling?.choices.length === 0;
+  const isMixed = marked === 'utf-8' ? !isUtf8(bytes) : spelling && holdsUtf8Row(bytes);
   if (isMixed || text.slice(0, 4).includes('\0')) throw new TableError('tableEncoding');
 
   const collector = new RowCollector();

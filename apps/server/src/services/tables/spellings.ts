@@ -3,65 +3,55 @@ import type { ImportChoice } from '@loadgate/shared';
 
 /** A file that is not Unicode does not say which letters it holds, so the user is asked. */
 export interface Spelling {
-  /** The code pages in which it reads as words, each labelled with a few of those words. */
+  /** The code pages that read it differently, each labelled with a few of its words. */
   choices: ImportChoice[];
+  codePage: string;
   /** False while rows with such letters must wait for the answer. */
   settled: boolean;
 }
 
-export const WESTERN = 'windows-1252';
+const WESTERN = 'windows-1252';
 // prettier-ignore
 const CODE_PAGES = [
   WESTERN, 'windows-1256', 'windows-1250', 'windows-1254', 'windows-1257',
   'windows-1251', 'windows-1253', 'windows-1255', 'macintosh',
 ];
-const MOST_WORDS = 2000;
-const WORD_BEYOND_ASCII = /(?<![a-z\x80-\xff])[a-z]*[\x80-\xff][a-z\x80-\xff]*/gi;
-const VALID_AS_UTF8 = /^([A-Za-z]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}){1,40}$/;
-const BETWEEN_WORDS = /[\s’´–—…«»“”°€،؛؟]|[²³º£®™]$/;
-// One alphabet, and no small letter before a capital. A Latin word is never all accents.
-const ONE_ALPHABET =
-  /^([àÀéÉ¡-¿×÷•]?|(?=.*[A-Za-z])\p{sc=Latin}+|[\p{sc=Arabic}\p{M}ـ]+|\p{sc=Cyrillic}+|\p{sc=Greek}+|\p{sc=Hebrew}+)$/u;
-const isWord = (text: string) =>
-  text.split(BETWEEN_WORDS).every((part) => ONE_ALPHABET.test(part) && !/\p{Ll}\p{Lu}/u.test(part));
-const isWesternWord = (text: string) =>
-  isWord(text) && /^[a-zàâäáãåçéèêëíîïñóòôöùúûüÿœßºª\P{L}]*$/iu.test(text);
-const shareOf = (words: string[], test: (word: string) => boolean) =>
-  words.filter(test).length / words.length;
+const BETWEEN_WORDS = /[^\w\x80-\xff]/;
+// Another alphabet, read as Western, gives rare signs, a sign inside a word, or a run of accents.
+const NOT_WESTERN = /[^\p{ASCII}àâäáãåçéèêëíîïñóòôöùúûüœßºª\s’–—…«»“”°€£²³®™½§•]|[²³º£®][a-zà-ü]|[à-ü]{3}/iu;
 
-/** Whether some word makes sense only as UTF-8, and so comes from another export. Words are given as their bytes. */
-const holdsUtf8 = (words: string[], codePages: string[]) =>
-  words
-    .filter((word) => VALID_AS_UTF8.test(word))
-    .slice(0, MOST_WORDS)
-    .some((word) => !codePages.some((codePage) => isWord(decode(Buffer.from(word, 'latin1'), codePage))));
+/** For each byte beyond ASCII, the first word that holds it, in the file's order. */
+function sampleOf(bytes: Buffer): Buffer {
+  const words = Array.from({ length: 128 }, (_, low) => bytes.indexOf(128 + low))
+    .filter((at) => at >= 0)
+    .sort((a, b) => a - b)
+    .map((at) => {
+      const before = bytes.toString('latin1', Math.max(0, at - 20), at).split(BETWEEN_WORDS);
+      const after = bytes.toString('latin1', at, at + 20).split(BETWEEN_WORDS);
+      return `${before.at(-1)}${after[0]}`;
+    });
+  return Buffer.from(words.join('\n'), 'latin1');
+}
 
-/** `chosen` is the user's answer. Without one, only a file whose Western reading is plain Western words goes ahead. */
+/** `chosen` is the user's answer. Without one, only Western text goes ahead. */
 export function spellingOf(bytes: Buffer, chosen: string | undefined): Spelling {
-  const distinct = [...new Set(bytes.toString('latin1').match(WORD_BEYOND_ASCII))];
-  const found = distinct.slice(0, MOST_WORDS);
-  const sample = Buffer.from(found.map((word) => word.slice(0, 40)).join('\n'), 'latin1');
-  const all = CODE_PAGES.map((value) => ({ value, text: decode(sample, value) }))
+  const sample = sampleOf(bytes);
+  const readings = CODE_PAGES.map((value) => ({ value, text: decode(sample, value) }))
     .filter(({ text }, index, others) => others.findIndex((other) => other.text === text) === index)
     .map(({ value, text }) => ({ value, words: text.split('\n') }));
-  const legible = all.filter(({ words }) => shareOf(words, isWord) > 0.5);
-  const codePages = legible.map(({ value }) => value);
-  if (legible.length === 0 || holdsUtf8(distinct, codePages)) return { choices: [], settled: false };
-  // The Western reading is always offered, so that no other is taken unasked.
-  const readings = all.filter((reading) => reading.value === WESTERN || legible.includes(reading));
 
   // The fewest words that tell the readings apart.
   let labels = readings.map(() => '');
-  for (const index of found.keys()) {
+  for (const index of readings[0]?.words.keys() ?? []) {
     const longer = readings.map((reading, at) => `${labels[at]} ${reading.words[index]}`);
     if (new Set(longer).size > new Set(labels).size) labels = longer;
   }
+  const codePage = CODE_PAGES.find((value) => value === chosen);
   return {
-    choices: readings.map(({ value }, at) => ({ value, label: labels[at]?.trim() ?? '' })),
+    choices: readings.map(({ value }, at) => ({ value, label: labels[at]?.trim() || value })),
+    codePage: codePage ?? WESTERN,
     settled:
       readings.length === 1 ||
-      (chosen === undefined
-        ? shareOf(readings[0]?.words ?? [], isWesternWord) >= 0.9
-        : readings.some(({ value }) => value === chosen)),
+      (chosen === undefined ? !NOT_WESTERN.test(decode(bytes, WESTERN)) : codePage !== undefined),
   };
 }
