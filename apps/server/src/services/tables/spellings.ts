@@ -11,11 +11,9 @@ export interface Spelling {
 }
 
 const WESTERN = 'windows-1252';
-// prettier-ignore
-const CODE_PAGES = [
-  WESTERN, 'windows-1256', 'windows-1250', 'windows-1254', 'windows-1257',
-  'windows-1251', 'windows-1253', 'windows-1255', 'macintosh',
-];
+const LATIN = [WESTERN, 'windows-1250', 'windows-1254', 'windows-1257'];
+const CODE_PAGES = [...LATIN, 'windows-1256', 'windows-1251', 'windows-1253', 'windows-1255', 'macintosh'];
+const isMacLetter = (byte: number) => byte >= 0x80 && byte < 0xa0;
 const BETWEEN_WORDS = /[^\w\x80-\xff]/;
 // Another alphabet, read as Western, gives rare signs, a sign inside a word, or a run of accents.
 const NOT_WESTERN = /[^\p{ASCII}àâäáãåçéèêëíîïñóòôöùúûüœßºª\s’–—…«»“”°€£²³®™½§•]|[²³º£®][a-zà-ü]|[à-ü]{3}/iu;
@@ -36,7 +34,9 @@ function sampleOf(bytes: Buffer): Buffer {
 /** `chosen` is the user's answer. Without one, only Western text goes ahead. */
 export function spellingOf(bytes: Buffer, chosen: string | undefined): Spelling {
   const sample = sampleOf(bytes);
-  const readings = CODE_PAGES.map((value) => ({ value, text: decode(sample, value) }))
+  const isWestern = !NOT_WESTERN.test(decode(bytes, WESTERN));
+  const readings = (isWestern && !sample.some(isMacLetter) ? LATIN : CODE_PAGES)
+    .map((value) => ({ value, text: decode(sample, value) }))
     .filter(({ text }, index, others) => others.findIndex((other) => other.text === text) === index)
     .map(({ value, text }) => ({ value, words: text.split('\n') }));
 
@@ -50,8 +50,6 @@ export function spellingOf(bytes: Buffer, chosen: string | undefined): Spelling 
   return {
     choices: readings.map(({ value }, at) => ({ value, label: labels[at]?.trim() || value })),
     codePage: codePage ?? WESTERN,
-    settled:
-      readings.length === 1 ||
-      (chosen === undefined ? !NOT_WESTERN.test(decode(bytes, WESTERN)) : codePage !== undefined),
+    settled: readings.length === 1 || (chosen === undefined ? isWestern : codePage !== undefined),
   };
 }

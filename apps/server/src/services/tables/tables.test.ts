@@ -71,6 +71,7 @@ describe('delimited text', () => {
     ['Αθήνα', 'windows-1253'],
     ['Şahin', 'windows-1254'],
     ['Château', 'macintosh'],
+    ['Martín', 'macintosh'],
     ['40€', 'windows-1252'],
   ])('offers %s, saved as %s, among its spellings, and reads the one chosen', async (name, saved) => {
     const bytes = endingWith(name, saved);
@@ -98,6 +99,10 @@ describe('delimited text', () => {
     { length: 2500 },
     (_, n) => `Noël${n.toString(2).replace(/\d/g, (d) => 'ab'[d])}`,
   );
+
+  it.each(['Société', 'München', '32\u00a0000'])('has no question about %s', async (name) => {
+    expect((await read(endingWith(name, 'windows-1252'))).spelling.choices).toHaveLength(1);
+  });
 
   it('asks about a letter that first comes after thousands of other accented words', async () => {
     const { spelling } = await read(endingWith([...manyNames, 'Wałęsa'].join('\n1;'), 'windows-1250'));
