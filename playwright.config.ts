@@ -4,8 +4,8 @@ import { defineConfig } from '@playwright/test';
 
 register('./e2e/support/json-imports.js', import.meta.url);
 
-// Chromium would load its address bar's pop-ups for each test, which takes a quarter of the run.
-const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+// Chromium would load its address bar's pop-ups and a spare process for each test, a quarter of the run.
+const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
 // Only the last --disable-features counts, so ours repeats Playwright's.
 const PLAYWRIGHT_DISABLES = [
   'AvoidUnnecessaryBeforeUnloadCheckSync',

@@ -10,6 +10,7 @@ onlyBuiltDependencies:
 # These scripts download binaries or only check ones that ship in the package.
 ignoredBuiltDependencies:
   - '@bugsnag/cli'
+  - '@swc/core'
   - esbuild
   - sharp
   - unrs-resolver

@@ -1,6 +1,16 @@
-import { choose, expect, expectAccessible, screenshots, shown, signIn, submitSignIn, test } from './support';
+import {
+  choose,
+  expect,
+  expectAccessible,
+  ONLINE_ONLY,
+  screenshots,
+  shown,
+  signIn,
+  submitSignIn,
+  test,
+} from './support';
 
-test.use({ viewport: { width: 1440, height: 900 } });
+test.use({ ...ONLINE_ONLY, viewport: { width: 1440, height: 900 } });
 
 test('an admin is guided through an empty organisation, adds a branch and a user, and cannot remove the last admin', async ({
   page,

@@ -4,12 +4,15 @@ import {
   choose,
   expect,
   expectAccessible,
+  ONLINE_ONLY,
   screenshots,
   shown,
   signIn,
   submitInspection,
   test,
 } from './support';
+
+test.use(ONLINE_ONLY);
 
 const today = () => new Date().toISOString().slice(0, 10);
 const daysAgo = (days: number) => ({ submittedAt: `${addDays(today(), -days)}T10:00:00Z` });

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { choose, expect, expectAccessible, screenshots, shown, signIn, test } from './support';
+import { choose, expect, expectAccessible, ONLINE_ONLY, screenshots, shown, signIn, test } from './support';
+
+test.use(ONLINE_ONLY);
 
 const FLEET = `Parc au 6 janvier;;;;;
 

@@ -1,4 +1,4 @@
-import { expect, seedFleet, shown, signIn, test } from './support';
+import { expect, seedFleet, ONLINE_ONLY, shown, signIn, test } from './support';
 import {
   addPhoto,
   answer,
@@ -9,6 +9,8 @@ import {
   point,
   startInspection,
 } from './support/inspection';
+
+test.use(ONLINE_ONLY);
 
 test('Q1, T1: a draft killed while a comment is typed reopens whole, on the version that it began with', async ({
   page,

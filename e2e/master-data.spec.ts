@@ -3,6 +3,7 @@ import {
   choose,
   expect,
   expectAccessible,
+  ONLINE_ONLY,
   screenshots,
   shown,
   signIn,
@@ -10,6 +11,8 @@ import {
   test,
 } from './support';
 import { answer, fillDetails, finishInspection, goToPoints } from './support/inspection';
+
+test.use(ONLINE_ONLY);
 
 const SCAN = {
   name: 'scan.png',

@@ -25,6 +25,9 @@ interface Fixtures {
   watch: (context: BrowserContext) => void;
 }
 
+/** For browsers that never go offline, and so need not spend seconds storing the app. */
+export const ONLINE_ONLY = { serviceWorkers: 'block' } as const;
+
 export const test = base.extend<Fixtures, { server: Server }>({
   server: [
     async ({}, use) => {
@@ -76,7 +79,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
   openAs: async ({ browser, server, watch }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (account, path, options) => {
-      const context = await browser.newContext({ baseURL: server.url, ...options });
+      const context = await browser.newContext({ baseURL: server.url, ...ONLINE_ONLY, ...options });
       contexts.push(context);
       watch(context);
       const page = await context.newPage();

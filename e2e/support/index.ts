@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { test } from './fixtures';
+export { ONLINE_ONLY, test } from './fixtures';
 export * from './organisation';
 export * from './pages';
 export * from './seed';
