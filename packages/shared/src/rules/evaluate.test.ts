@@ -164,6 +164,22 @@ describe('repeats', () => {
     expect(factGaps(repeated('compartment'), facts)).toEqual(['vehicle.compartments']);
   });
 
+  test('with an unknown count, every axle up to the highest one answered counts', () => {
+    const facts = sampleFacts({ vehicle: { axles: null }, trailer: { ...trailer, axles: null } });
+    const sections = repeated('axle', [point('p', { critical: true })]);
+    const answers = [
+      answer('p', 'ok', { instance: 'vehicle.1' }),
+      answer('p', 'nok', { instance: 'vehicle.3' }),
+    ];
+    expect(shown(sections, answers, facts)).toEqual([
+      'p|vehicle.1',
+      'p|vehicle.2',
+      'p|vehicle.3',
+      'p|trailer.1',
+    ]);
+    expect(evaluate(sections, answers, facts).result).toBe('fail');
+  });
+
   test("a condition reads its own compartment's answer", () => {
     const sections = repeated('compartment', [
       point('empty'),

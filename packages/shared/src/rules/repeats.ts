@@ -13,14 +13,14 @@ export const REPEAT_ATTRIBUTES = { axle: 'axles', compartment: 'compartments' } 
 const countUpTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 const pointIdsOf = (section: Section) => new Set(section.points.map(({ id }) => id));
 
-/** The answers say how many items the inspector added, so none of them can be left out by a wrong count. */
-function manualCount(section: Section, answers: readonly Answer[]): number {
+/** Where no record gives the count, the answers do, so that none of them is left out. At least one. */
+function answeredCount(section: Section, answers: readonly Answer[], keyPrefix = ''): number {
   const pointIds = pointIdsOf(section);
-  const highest = answers.reduce(
-    (most, { pointId, instance }) =>
-      pointIds.has(pointId) && /^\d+$/.test(instance) ? Math.max(most, Number(instance)) : most,
-    1,
-  );
+  const highest = answers.reduce((most, { pointId, instance }) => {
+    if (!pointIds.has(pointId) || !instance.startsWith(keyPrefix)) return most;
+    const number = instance.slice(keyPrefix.length);
+    return /^\d+$/.test(number) ? Math.max(most, Number(number)) : most;
+  }, 1);
   return Math.min(highest, LIMITS.sectionRepeats);
 }
 
@@ -33,7 +33,7 @@ export function instancesOf(
   if (!section.repeat) return [undefined];
   const { kind, itemLabel } = section.repeat;
   if (kind === 'manual')
-    return countUpTo(manualCount(section, answers)).map((number) => ({
+    return countUpTo(answeredCount(section, answers)).map((number) => ({
       key: String(number),
       kind,
       number,
@@ -42,10 +42,9 @@ export function instancesOf(
   if (kind === 'unit') return unitsOf(facts).map(({ unit }) => ({ key: unit, kind, unit }));
 
   const counted = unitsOf(facts)
-    // An unknown count still shows the section once.
     .map(({ unit, facts: unitFacts }) => ({
       unit,
-      count: attributeOf(unitFacts, REPEAT_ATTRIBUTES[kind]) ?? 1,
+      count: attributeOf(unitFacts, REPEAT_ATTRIBUTES[kind]) ?? answeredCount(section, answers, `${unit}.`),
     }))
     .filter(({ count }) => count > 0);
   return counted.flatMap(({ unit, count }) =>
@@ -61,7 +60,7 @@ export function instancesOf(
 
 /** Adds one item to a section that the inspector repeats by hand. */
 export function addRepeat(section: Section, answers: readonly Answer[]): Answer[] {
-  const next = manualCount(section, answers) + 1;
+  const next = answeredCount(section, answers) + 1;
   const added =
     next > LIMITS.sectionRepeats ? [] : section.points.map(({ id }) => emptyAnswer(id, String(next)));
   return [...answers, ...added];
