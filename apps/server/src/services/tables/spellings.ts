@@ -15,8 +15,9 @@ const LATIN = [WESTERN, 'windows-1250', 'windows-1254', 'windows-1257'];
 const CODE_PAGES = [...LATIN, 'windows-1256', 'windows-1251', 'windows-1253', 'windows-1255', 'macintosh'];
 const isMacLetter = (byte: number) => byte >= 0x80 && byte < 0xa0;
 const BETWEEN_WORDS = /[^\w\x80-\xff]/;
-// Another alphabet, read as Western, gives rare signs, a sign inside a word, or a run of accents.
-const NOT_WESTERN = /[^\p{ASCII}àâäáãåçéèêëíîïñóòôöùúûüœßºª\s’–—…«»“”°€£²³®™½§•]|[²³º£®][a-zà-ü]|[à-ü]{3}/iu;
+// Another alphabet, read as Western, gives rare signs, a sign inside a word, a run of accents, or ñ before no vowel.
+const NOT_WESTERN =
+  /[^\p{ASCII}àâäáãåçéèêëíîïñóòôöùúûüœßºª\s’–—…«»“”°€£²³®™½§•]|[²³º£®][a-zà-ü]|[à-ü]{3}|ñ(?![aeiouyà-ü])/iu;
 
 /** For each byte beyond ASCII, the first word that holds it, in the file's order. */
 function sampleOf(bytes: Buffer): Buffer {

@@ -83,12 +83,18 @@ describe('delimited text', () => {
   it.each([
     ['محمد', 'windows-1256'],
     ['Wałęsa', 'windows-1250'],
+    ['Gdańsk', 'windows-1250'],
+    ['Poznań', 'windows-1250'],
     ['Иванов', 'windows-1251'],
     ['Société', 'macintosh'],
     ['Müller', 'macintosh'],
     ['山田運送株式会社', 'shift_jis'],
   ])('does not take %s, saved as %s, for Western letters', async (name, saved) => {
     expect((await read(endingWith(name, saved))).spelling.settled).toBe(false);
+  });
+
+  it.each(['Muñoz', 'COMPAÑÍA', 'Genève'])('takes %s for Western letters', async (name) => {
+    expect((await read(endingWith(name, 'windows-1252'))).spelling.settled).toBe(true);
   });
 
   it('refuses wide letters with no byte order mark', async () => {
