@@ -70,8 +70,9 @@ test(
       async () => {
         const contents = await contentsOf(survivor, org.admin);
         expect(contents.reports.filter(({ pdfPath }) => !pdfPath)).toEqual([]);
-        // A server that dies between sending a mail and noting it sends that one twice.
-        expect(mail.received.length).toBeGreaterThanOrEqual(ids.length);
+        // A server that dies between sending a mail and noting it sends that one twice, under one id.
+        const mailIds = mail.received.map(({ source }) => source.match(/^Message-ID:\s+(\S+)/m)[1]);
+        expect(new Set(mailIds).size).toBe(ids.length);
         return contents;
       },
       { timeout: 120_000, interval: 1000 },

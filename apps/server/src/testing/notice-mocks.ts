@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { join } from 'node:path';
-import { json, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { generate } from 'selfsigned';
 import { SMTPServer } from 'smtp-server';
 
@@ -16,6 +16,9 @@ async function listening(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return `127.0.0.1:${server.address().port}`;
 }
+
+/** Undefined where the sender died before the end of its message, which a real service drops too. */
+const wholeText = (stream) => text(stream).catch(() => undefined);
 
 /** It has no mailbox for `nobody@`, and does not relay to `relayed@`. */
 export async function startMailMock() {
@@ -35,7 +38,9 @@ export async function startMailMock() {
       done(refusal && Object.assign(new Error(refusal), { responseCode: 550 }));
     },
     async onData(stream, { envelope }, done) {
-      mock.received.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+      const source = await wholeText(stream);
+      if (source === undefined) return;
+      mock.received.push({ to: envelope.rcptTo.map(({ address }) => address), source });
       done();
     },
   }).on('error', () => undefined);
@@ -54,18 +59,20 @@ export async function startPushMocks(folder: string) {
   const [apns, sandbox] = [false, true].map((isSandbox) =>
     createSecureServer({ key: tls.private, cert: tls.cert }, async (request, reply) => {
       const token = request.url.replace('/3/device/', '');
-      const body = await json(request);
+      const body = await wholeText(request);
+      if (body === undefined) return;
       if (token.startsWith('dead'))
         return reply.writeHead(410).end('{"reason":"Unregistered","timestamp":1}');
       if (token.startsWith('bad') || token.startsWith('5a') !== isSandbox)
         return reply.writeHead(400).end('{"reason":"BadDeviceToken"}');
-      mock.apple.push({ token, headers: request.headers, body });
+      mock.apple.push({ token, headers: request.headers, body: JSON.parse(body) });
       reply.end();
     }),
   );
 
   const fcm = createServer(async (request, reply) => {
-    const body = await text(request);
+    const body = await wholeText(request);
+    if (body === undefined) return;
     const answer = (status, content) =>
       reply.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(content));
     const refuse = (code, errorCode) =>
