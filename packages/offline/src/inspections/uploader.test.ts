@@ -128,6 +128,29 @@ test('Q6: time offline uses no attempt, and sync runs when the API answers, with
   expect(stateOf(tablet, id)).toBe('synced');
 });
 
+test('Q6: a send that the lost link fails only once it is back uses no attempt, and goes again at once', async () => {
+  const { server, fleet, user } = await openTestSite();
+  let failHungSend;
+  const tablet = createTestTablet((...call) =>
+    call[0] === submit && !failHungSend
+      ? new Promise((_, reject) => (failHungSend = () => reject(new NetworkError())))
+      : server.transport(...call),
+  );
+  await tablet.open();
+  await tablet.signIn(user);
+  const id = await submitInspection(tablet.device, fleet);
+  await vi.waitFor(() => expect(failHungSend).toBeDefined());
+  for (const online of [false, true]) {
+    tablet.online = online;
+    tablet.device.resume();
+    await vi.waitFor(() => expect(tablet.device.network.getState().online).toBe(online));
+  }
+
+  failHungSend();
+  await tablet.settle();
+  expect(stateOf(tablet, id)).toBe('synced');
+});
+
 test.each(['/inspections', '/photos'])('a reply to %s that echoes another id is no receipt', async (path) => {
   const { server, fleet, user } = await openTestSite();
   const tablet = createTestTablet(async (...call) => {

@@ -40,6 +40,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
   const { progress, sendRecord, sendFiles } = createDeliveries(context, { settings, accounts, outbox });
   /** Inspections whose files failed as a batch. That uses no attempt: each file then has its own five. */
   const sentSingly = new Set<string>();
+  let round = 0;
 
   const trialOf = (id: string) => store.getState().trials.get(id);
   function setTrial(id: string, trial: Trial | undefined) {
@@ -74,7 +75,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
     return undefined;
   }
 
-  async function noteFailure(id: string, { entry, sender }: Task, error: unknown) {
+  async function noteFailure(id: string, { entry, sender }: Task, error: unknown, sentInRound: number) {
     // The work is not at fault: it waits for its author, or for a manager.
     if (!accounts.stored.get(sender.id)?.signedIn) return;
     const rejection = rejectionOf(error);
@@ -88,6 +89,8 @@ export function createUploader(context: Context, { settings, accounts, connectio
       error instanceof NetworkError ? 'network' : error instanceof ApiError ? 'server' : 'storage';
     // Time offline uses no attempt.
     if (cause !== 'storage' && !(await connection.checkIn(sender))) return;
+    // Nor does a send that the link lost before it came back.
+    if (cause === 'network' && sentInRound !== round) return;
     const trial: Trial = { failures: (trialOf(id)?.failures ?? 0) + 1, resting: true, cause };
     setTrial(id, trial);
     if (trial.failures >= MAX_ATTEMPTS) return;
@@ -103,6 +106,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
 
   async function attempt(task: Task, deliver: Deliver): Promise<boolean> {
     const { ids, entry } = task;
+    const sentInRound = round;
     setSending(ids, true);
     try {
       const inspection = await outbox.read(entry.id);
@@ -113,7 +117,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
     } catch (error) {
       background.note(error);
       if (ids.length > 1) sentSingly.add(entry.id);
-      else for (const id of ids) await background.attempt(noteFailure(id, task, error));
+      else for (const id of ids) await background.attempt(noteFailure(id, task, error, sentInRound));
       return false;
     } finally {
       setSending(ids, false);
@@ -185,6 +189,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
 
     /** Gives five new attempts to all that has failed. Refusals stay until someone retries them. */
     newRound() {
+      round++;
       if (store.getState().trials.size > 0) store.setState({ trials: new Map() });
       wake();
     },
