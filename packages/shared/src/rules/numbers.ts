@@ -1,12 +1,16 @@
-const ARABIC_ZERO = 0x0660;
-const PERSIAN_ZERO = 0x06f0;
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
 
-export function latinDigits(text: string): string {
-  return text.replace(/[٠-٩۰-۹]/g, (digit) => {
-    const code = digit.charCodeAt(0);
-    return String(code - (code >= PERSIAN_ZERO ? PERSIAN_ZERO : ARABIC_ZERO));
-  });
+/** Unicode lists each script's digits in one run from zero to nine, and some runs follow each other. */
+function digitValue(digit: string): number {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let first = codePoint;
+  while (isDigit(first - 1)) first--;
+  return (codePoint - first) % 10;
 }
+
+/** Writes the digits of any script as 0 to 9, and leaves the rest of the text alone. */
+export const latinDigits = (text: string) =>
+  text.replace(/(?![0-9])\p{Nd}/gu, (digit) => String(digitValue(digit)));
 
 /**
  * Reads a number as typed on any keypad: one comma or point is the decimal mark, and spaces may group thousands.
