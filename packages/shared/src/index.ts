@@ -21,6 +21,7 @@ export * from './rules/fact-gaps';
 export * from './rules/facts';
 export * from './rules/geography';
 export * from './rules/numbers';
+export * from './rules/placeholders';
 export * from './rules/plates';
 export * from './rules/record-findings';
 export * from './rules/record-merge';

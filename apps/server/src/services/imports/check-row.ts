@@ -3,16 +3,22 @@ import {
   fieldErrorMap,
   fieldMessages,
   type FieldsOf,
+  isPlaceholder,
   type MasterKind,
   RECORD_FIELDS,
   recordProblems,
+  saysNothing,
   type Translate,
 } from '@loadgate/shared';
 import { quoted } from './import-field';
 import type { RowFault } from './read-rows';
-import { isPlaceholder } from './values/words';
 
-const IDENTIFYING = ['plate', 'name', 'fullName', 'licenceNo'] as const;
+const IDENTIFYING = [
+  ['plate', isPlaceholder],
+  ['name', saysNothing],
+  ['fullName', saysNothing],
+  ['licenceNo', isPlaceholder],
+] as const;
 
 /** Holds a row to the rules of the form, and fills in what a new record leaves out. */
 export function checkRow(
@@ -22,9 +28,9 @@ export function checkRow(
   t: Translate,
 ): FieldsOf<MasterKind> | RowFault[] {
   const faults: RowFault[] = [];
-  for (const field of IDENTIFYING) {
+  for (const [field, meansNone] of IDENTIFYING) {
     const value = changed[field];
-    if (typeof value === 'string' && isPlaceholder(value))
+    if (typeof value === 'string' && meansNone(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
   }
   for (const { path, key } of recordProblems({ lat: record.lat ?? null, lng: record.lng ?? null })) {

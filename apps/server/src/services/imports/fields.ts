@@ -18,7 +18,7 @@ import { createReaders, type ValueReader } from './readers';
 import { splitPosition } from './values/numbers';
 import { MASS, VOLUME } from './values/units';
 import {
-  isPlaceholder,
+  cellSaysNothing,
   readEmails,
   readHazardClass,
   readOwnFleet,
@@ -180,7 +180,7 @@ function fieldRules(directory: Directory, interview: Interview): Record<FieldId,
         const readClass = reading(read.word('hazardClass', classes, readHazardClass), (hazardClass) => ({
           hazardClass,
         }))(column);
-        return (cell) => (isPlaceholder(cell) && !readHazardClass(cell) ? {} : readClass(cell));
+        return (cell) => (cellSaysNothing(cell) && !readHazardClass(cell) ? {} : readClass(cell));
       },
       write: ({ hazardClass }) => (hazardClass === 'none' ? t('hazardClass.none') : hazardClass),
     },

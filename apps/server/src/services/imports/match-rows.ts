@@ -1,6 +1,7 @@
 import {
   type AnyFields,
   type Depot,
+  isPlaceholder,
   type MasterKind,
   metresBetween,
   positionOf,
@@ -12,7 +13,6 @@ import { type Fault, type Interview, quoted, type RowValues } from './import-fie
 import { differences, isEmpty, keyOfPerson, wordsOfName } from './merge-values';
 import type { RowFault } from './read-rows';
 import { rounded } from './values/numbers';
-import { isPlaceholder } from './values/words';
 
 export type StoredRecord = RecordOf[MasterKind];
 
@@ -80,7 +80,7 @@ async function driverMatcher(directory: Directory, interview: Interview): Promis
   return (values, row) => {
     const { licenceNo = '', fullName } = values;
     const namesakes = byName.get(keyOfPerson(fullName ?? '')) ?? [];
-    if (!licenceNo || isPlaceholder(licenceNo)) {
+    if (isPlaceholder(licenceNo)) {
       if (namesakes.length > 0) delete values.licenceNo;
       return namesakes.length > 0 ? match('', namesakes, values, row) : {};
     }

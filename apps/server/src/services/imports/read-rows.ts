@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import { headingKey } from '../tables/cell-words';
 import { type Cell, cleanText, type Table, type TableRow } from '../tables/table';
 import { type Fault, type ImportField, quoted, type RowValues } from './import-field';
-import { isPlaceholder, isSpreadsheetError } from './values/words';
+import { cellSaysNothing, isSpreadsheetError } from './values/words';
 
 /** `field` is empty for a fault of the whole row. */
 export interface RowFault {
@@ -76,7 +76,7 @@ export function rowReader(
     const faults: RowFault[] = [];
     for (const { field, index, read } of columns) {
       const cell = cells[index] ?? '';
-      if (cell === '' || (!field.readsPlaceholders && isPlaceholder(cell))) continue;
+      if (cell === '' || (!field.readsPlaceholders && cellSaysNothing(cell))) continue;
       const value = isSpreadsheetError(cell)
         ? () => t('imports.problem.spreadsheetError', { value: quoted(cell) })
         : read(cell);

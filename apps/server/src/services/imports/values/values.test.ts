@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readDate } from './dates';
 import { readDegrees, readNumber, splitPosition, splitUnit } from './numbers';
-import { isPlaceholder, readEmails, readHazardClass, readUnNumber, readVehicleType } from './words';
+import { cellSaysNothing, readEmails, readHazardClass, readUnNumber, readVehicleType } from './words';
 
 const seeded = { seed: 5, numRuns: 300 };
 const days = fc.date({ min: new Date('2001-01-01'), max: new Date('2068-12-31'), noInvalidDate: true });
@@ -146,7 +146,7 @@ it('reads words as people write them, and leaves the doubtful ones unread', () =
     'ann@a.example',
     'b@a.example',
   ]);
-  expect(['N/A', '—', 'NONE', '```', 'N-1'].map(isPlaceholder)).toEqual([true, true, true, true, false]);
+  expect(['N/A', '—', 'NONE', '```', 'N-1'].map(cellSaysNothing)).toEqual([true, true, true, true, false]);
 });
 
 it('gives only real days and finite numbers, whatever the cell', () => {

@@ -3,6 +3,7 @@ import {
   type HazardClass,
   LANGUAGES,
   latinDigits,
+  saysNothing,
   type Translate,
   translatorFor,
   type VehicleType,
@@ -68,15 +69,7 @@ export function readEmails(text: string): string[] {
 
 const keysOf = (words: string) => new Set(words.split(',').map(headingKey));
 
-const PLACEHOLDERS = keysOf(
-  'n/a, n/c, n/d, none, null, nil, unknown, tbc, tbd, no plate, néant, aucun, aucune, inconnu, sans, sans objet, s/o, لا يوجد',
-);
-/** What people type where there is nothing to say. */
-export const isPlaceholder = (cell: Cell) =>
-  typeof cell === 'string' &&
-  cell.length <= 12 &&
-  !/\d/.test(cell) &&
-  (/^[-–—_.?/*`~ ]+$/.test(cell) || PLACEHOLDERS.has(headingKey(cell)));
+export const cellSaysNothing = (cell: Cell) => typeof cell === 'string' && saysNothing(cell);
 
 const TOTALS = keysOf(
   'total, totals, grand total, subtotal, sum, totaux, total général, sous-total, somme, المجموع',
