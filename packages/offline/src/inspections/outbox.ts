@@ -18,6 +18,7 @@ import type { Draft, LocalMedia } from './draft';
 import type { Drafts } from './drafts';
 import { sheetRevisionsOf, type Kits } from './kits';
 import { localReport } from './local-report';
+import { addMissingSubjects } from './missing-subjects';
 import {
   entryFor,
   inspectionKey,
@@ -152,6 +153,7 @@ export function createOutbox(context: Context, { settings, accounts, drafts, kit
         }
       }
       unreadable.setState({ count });
+      background.run(addMissingSubjects(context, entries));
     },
 
     /** One of the current user's own inspections, with no network. */

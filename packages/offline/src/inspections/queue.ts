@@ -1,4 +1,4 @@
-import { MANAGERS } from '@loadgate/shared';
+import { MANAGERS, STAFF, type Role } from '@loadgate/shared';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import { derive } from '../derive';
@@ -22,6 +22,8 @@ export interface LocalInspection extends OutboxEntry {
 export interface QueueState {
   /** The current user's, newest first, sent or not. */
   mine: LocalInspection[];
+  /** Those and the ones that colleagues made here in the user's branches, whose results the server would show too. */
+  inBranches: LocalInspection[];
   /** Unsent and oldest first: the user's own and, for a manager, those of their branches. */
   waiting: LocalInspection[];
   /** Unsent work that the current user may not see, counted by author. */
@@ -43,18 +45,15 @@ interface Parts {
 
 const STATUS = ['state', 'authorName', 'cause', 'canSendOnBehalf'] as const;
 
-function manages(
-  viewer: Account | undefined,
-  author: Account | undefined,
-  { branchId }: OutboxEntry,
-): boolean {
-  return (
+const inBranchAs =
+  (roles: readonly Role[]) =>
+  (viewer: Account | undefined, author: Account | undefined, { branchId }: OutboxEntry): boolean =>
     viewer !== undefined &&
     viewer.serverAddress === author?.serverAddress &&
-    MANAGERS.includes(viewer.user.role) &&
-    viewer.branches.some(({ id }) => id === branchId)
-  );
-}
+    roles.includes(viewer.user.role) &&
+    viewer.branches.some(({ id }) => id === branchId);
+const manages = inBranchAs(MANAGERS);
+const worksWith = inBranchAs(STAFF);
 
 const same = <T>(next: T[], before: T[] | undefined) =>
   before?.length === next.length && next.every((item, index) => item === before[index]) ? before : next;
@@ -114,9 +113,15 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
         });
     }
     const mine = all.filter(({ authorId }) => authorId === viewer?.id).reverse();
+    const inBranches = all
+      .filter(
+        (item) => item.authorId === viewer?.id || worksWith(viewer, accounts.stored.get(item.authorId), item),
+      )
+      .reverse();
     const unreadable = outbox.unreadable.getState().count;
     return (last = {
       mine: same(mine, last?.mine),
+      inBranches: same(inBranches, last?.inBranches),
       waiting: same(waiting, last?.waiting),
       others: same([...others.values()], last?.others),
       unreadable,

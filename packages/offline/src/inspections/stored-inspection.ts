@@ -1,5 +1,6 @@
 import type { FilledInspection, Finding, InspectionResult, Report } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
+import { subjectOf, type Subject } from './subject';
 
 export const INSPECTIONS = 'inspection';
 export const inspectionKey = (id: string) => `${INSPECTIONS}/${id}`;
@@ -34,6 +35,8 @@ export interface OutboxEntry extends Pick<
   vehicleId: string;
   trailerId: string | null;
   plate: string;
+  /** Absent from an entry that an earlier release stored, until `addMissingSubjects` has run. */
+  subject?: Subject;
   carrierName: string;
   depotName: string;
   /** In the branch's time zone. */
@@ -73,6 +76,7 @@ export function entryFor({
     submittedAt,
     day: evaluatedOn,
     plate: facts.vehicle.plate,
+    subject: subjectOf(submission),
     carrierName: facts.carrier.name,
     depotName: facts.depot.name,
     files: media.map((file) => ({
