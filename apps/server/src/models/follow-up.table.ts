@@ -1,6 +1,6 @@
 import type { ActionStatus, AlertKind, CorrectiveAction, Finding } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { ownerColumns } from './inspections.table';
 
@@ -13,6 +13,8 @@ export const alerts = pgTable(
     kind: text().$type<AlertKind>().notNull(),
     createdAt: instant().notNull(),
     recipients: text().array().notNull(),
+    /** What the mail server answered, by address. One that is absent has had no answer. */
+    mailOutcomes: jsonb().$type<Record<string, 'sent' | 'noSuchAddress'>>().notNull().default({}),
     acknowledgedBy: uuid(),
     acknowledgedAt: instant(),
   },

@@ -27,7 +27,7 @@ const selectAlerts = (db: Db) =>
     .leftJoin(users, eq(users.id, alerts.acknowledgedBy));
 
 function asAlert({
-  alert,
+  alert: { mailOutcomes, ...alert },
   ...labels
 }: Awaited<ReturnType<typeof selectAlerts>>[number]): Alert & { orgId: string } {
   return {

@@ -1,0 +1,1 @@
+ALTER TABLE "alerts" ADD COLUMN "mail_outcomes" jsonb DEFAULT '{}'::jsonb NOT NULL;
