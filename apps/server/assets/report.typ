@@ -1,13 +1,14 @@
 // Every text arrives as a JSON string, which Typst sets as it is and never reads as markup.
 #let report = json(bytes(sys.inputs.report))
 
+#let ink = rgb("#212121")
 #let muted = rgb("#616161")
 #let rule = 0.5pt + rgb("#E0E0E0")
-#let solid = (ok: rgb("#2E7D32"), nok: rgb("#C62828"), remark: rgb("#BF360C"), na: muted)
+#let solid = (ok: rgb("#2E7D32"), nok: rgb("#C62828"), remark: rgb("#FFB300"), na: muted)
 #let tint = (ok: rgb("#E8F5E9"), nok: rgb("#FFEBEE"), remark: rgb("#FFF3E0"), na: rgb("#F5F5F5"))
 
 #set document(title: report.documentTitle)
-#set text(font: ("Noto Sans", "Noto Sans Arabic"), size: 9.5pt, fill: rgb("#212121"), lang: report.language)
+#set text(font: ("Noto Sans", "Noto Sans Arabic"), size: 9.5pt, fill: ink, lang: report.language)
 #set par(leading: if report.language == "ar" { 0.95em } else { 0.65em })
 #set page(
   paper: "a4",
@@ -24,7 +25,12 @@
 #show heading.where(level: 2): set text(size: 10.5pt)
 #show heading.where(level: 2): set block(above: 13pt, below: 7pt)
 
-#let toned(tone, word) = text(weight: "bold", fill: solid.at(tone), word)
+// Amber is too light to be read as text, or under white text, so it always lies under dark text.
+#let toned(tone, word) = if tone == "remark" {
+  box(fill: solid.remark, radius: 2pt, inset: (x: 3pt), outset: (y: 3pt), strong(word))
+} else {
+  text(weight: "bold", fill: solid.at(tone), word)
+}
 #let over(first, ..rest) = (first, ..rest.pos().filter(line => line != "").map(line => text(fill: muted, line))).join(linebreak())
 
 #let picture(entry, height) = block(breakable: false, {
@@ -37,7 +43,7 @@
 })
 
 #text(fill: muted, report.title)
-#block(width: 100%, inset: 14pt, radius: 6pt, above: 9pt, fill: solid.at(report.tone), text(fill: white, {
+#block(width: 100%, inset: 14pt, radius: 6pt, above: 9pt, fill: solid.at(report.tone), text(fill: if report.tone == "remark" { ink } else { white }, {
   block(below: 12pt, text(size: 24pt, weight: "bold", report.result))
   text(size: 12pt, report.subject)
 }))

@@ -1,5 +1,5 @@
 export { BarText } from './BarText';
 export * from './metrics';
-export type { Tone } from './palette';
+export { inkOn, type Tone } from './palette';
 export { makeStyles, useTheme, type Theme } from './theme';
 export { useBreakpoint } from './useBreakpoint';

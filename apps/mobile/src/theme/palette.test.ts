@@ -1,4 +1,4 @@
-import { darkPalette, lightPalette } from './palette';
+import { darkPalette, inkOn, lightPalette } from './palette';
 
 function luminance(hex: string) {
   const [red, green, blue] = [1, 3, 5]
@@ -21,8 +21,8 @@ test.each([
     [colors.onSolid, colors.header],
     [colors.onSolidMuted, colors.header],
     [colors.muted, colors.divider],
-    ...Object.values(tones).flatMap(({ solid, tint, text }) => [
-      [colors.onSolid, solid],
+    ...Object.entries(tones).flatMap(([tone, { solid, tint, text }]) => [
+      [colors[inkOn(tone)], solid],
       ...[...surfaces, tint].flatMap((surface) =>
         [text, colors.text, colors.muted].map((ink) => [ink, surface]),
       ),
@@ -30,4 +30,11 @@ test.each([
   ];
   expect(texts.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
   expect(surfaces.filter((surface) => contrast([colors.outline, surface]) < 3)).toEqual([]);
+});
+
+test.each([
+  ['light', lightPalette],
+  ['dark', darkPalette],
+])('a %s remark differs from a refusal in lightness too, for eyes that confuse the hues', (_, { tones }) => {
+  expect(contrast([tones.warning.solid, tones.nok.solid])).toBeGreaterThan(3);
 });

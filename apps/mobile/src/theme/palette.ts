@@ -1,13 +1,18 @@
 export type Tone = 'primary' | 'ok' | 'nok' | 'warning' | 'neutral';
 
 export interface ToneColors {
-  /** A fill that carries `colors.onSolid` text. */
+  /** A fill that carries text of the colour that `inkOn` names. */
   solid: string;
   /** A quiet background for this tone's `text`. */
   tint: string;
   /** Text, icons and outlines, on the page, a card or the tint. */
   text: string;
+  /** The bar on the leading edge of a callout or card. */
+  bar: string;
 }
+
+/** Warnings are amber under dark text, so that they are never taken for the red of a refusal. */
+export const inkOn = (tone: Tone) => (tone === 'warning' ? 'onAmber' : 'onSolid');
 
 const light = {
   page: '#F5F5F5',
@@ -22,6 +27,7 @@ const light = {
   hovered: 'rgba(0, 0, 0, 0.04)',
   header: '#1565C0',
   onSolid: '#FFFFFF',
+  onAmber: '#212121',
   onSolidMuted: '#E3F2FD',
   onSolidWash: 'rgba(0, 0, 0, 0.18)',
   scrim: 'rgba(0, 0, 0, 0.55)',
@@ -40,11 +46,11 @@ export interface Palette {
 export const lightPalette: Palette = {
   colors: light,
   tones: {
-    primary: { solid: '#1565C0', tint: '#E3F2FD', text: '#1565C0' },
-    ok: { solid: '#2E7D32', tint: '#E8F5E9', text: '#256B29' },
-    nok: { solid: '#C62828', tint: '#FFEBEE', text: '#C62828' },
-    warning: { solid: '#BF360C', tint: '#FFF3E0', text: '#BF360C' },
-    neutral: { solid: '#616161', tint: '#EEEEEE', text: '#545454' },
+    primary: { solid: '#1565C0', tint: '#E3F2FD', text: '#1565C0', bar: '#1565C0' },
+    ok: { solid: '#2E7D32', tint: '#E8F5E9', text: '#256B29', bar: '#256B29' },
+    nok: { solid: '#C62828', tint: '#FFEBEE', text: '#C62828', bar: '#C62828' },
+    warning: { solid: '#FFB300', tint: '#FFF3E0', text: '#7F5F00', bar: '#FFB300' },
+    neutral: { solid: '#616161', tint: '#EEEEEE', text: '#545454', bar: '#545454' },
   },
 };
 
@@ -64,10 +70,10 @@ export const darkPalette: Palette = {
     scrim: 'rgba(0, 0, 0, 0.7)',
   },
   tones: {
-    primary: { solid: '#1565C0', tint: '#112A45', text: '#90CAF9' },
-    ok: { solid: '#2E7D32', tint: '#16301A', text: '#A5D6A7' },
-    nok: { solid: '#C62828', tint: '#3D1618', text: '#FFA4A2' },
-    warning: { solid: '#BF360C', tint: '#3A2210', text: '#FFCC80' },
-    neutral: { solid: '#616161', tint: '#303030', text: '#D0D0D0' },
+    primary: { solid: '#1565C0', tint: '#112A45', text: '#90CAF9', bar: '#90CAF9' },
+    ok: { solid: '#2E7D32', tint: '#16301A', text: '#A5D6A7', bar: '#A5D6A7' },
+    nok: { solid: '#C62828', tint: '#3D1618', text: '#FFA4A2', bar: '#FFA4A2' },
+    warning: { solid: '#FFB300', tint: '#362A00', text: '#FFCA28', bar: '#FFB300' },
+    neutral: { solid: '#616161', tint: '#303030', text: '#D0D0D0', bar: '#D0D0D0' },
   },
 };

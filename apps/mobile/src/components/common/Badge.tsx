@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../../theme';
+import { inkOn, radius, space, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon, solid, testID }: BadgeProps) {
   const colors = useTheme().tones[tone];
-  const ink = solid ? 'onSolid' : tone;
+  const ink = solid ? inkOn(tone) : tone;
   // The outer row keeps the badge at its own width in a column, and centred in a row.
   return (
     <View style={styles.holder}>

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, target, useTheme, type Tone } from '../../theme';
+import { inkOn, radius, space, target, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { submitButton } from '../../device/keyboard';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Button(props: ButtonProps) {
   const { solid, tint, text } = tones[disabled ? 'neutral' : tone];
   const filled = variant === 'solid' && !disabled;
   const fill = { solid: filled ? solid : colors.divider, tint, outline: undefined, text: undefined }[variant];
-  const ink = filled ? 'onSolid' : disabled ? 'muted' : tone;
+  const ink = filled ? inkOn(tone) : disabled ? 'muted' : tone;
   const outline = disabled ? colors.divider : text;
   return (
     <Touchable
@@ -55,7 +55,7 @@ export function Button(props: ButtonProps) {
       ]}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden color={filled ? colors.onSolid : text} />
+        <ActivityIndicator aria-hidden color={filled ? colors[inkOn(tone)] : text} />
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}

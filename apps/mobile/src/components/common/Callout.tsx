@@ -25,14 +25,14 @@ const toneIcons: Record<Tone, IconName> = {
 };
 
 export function Callout({ tone = 'primary', icon, title, message, action, children, testID }: CalloutProps) {
-  const { tint, text } = useTheme().tones[tone];
+  const { tint, bar } = useTheme().tones[tone];
   return (
     <Row
       testID={testID}
       role={tone === 'nok' ? 'alert' : undefined}
       align="flex-start"
       gap="md"
-      style={[styles.callout, { backgroundColor: tint, borderStartColor: text }]}
+      style={[styles.callout, { backgroundColor: tint, borderStartColor: bar }]}
     >
       <Icon name={icon ?? toneIcons[tone]} color={tone} />
       <Stack grow gap="xs">

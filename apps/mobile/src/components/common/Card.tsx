@@ -16,7 +16,7 @@ export function Card({ onPress, flush, tone, style, ...rest }: CardProps) {
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    tone && { borderStartWidth: 4, borderStartColor: tones[tone].text },
+    tone && { borderStartWidth: 4, borderStartColor: tones[tone].bar },
     style,
   ];
   if (!onPress) return <View {...rest} style={look} />;

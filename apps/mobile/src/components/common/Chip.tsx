@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { radius, space, target, useTheme, type Tone } from '../../theme';
+import { inkOn, radius, space, target, useTheme, type Tone } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -23,7 +23,7 @@ export function Chip({
   ...rest
 }: ChipProps) {
   const { colors, tones } = useTheme();
-  const ink = selected ? 'onSolid' : 'text';
+  const ink = selected ? inkOn(tone) : 'text';
   const look = selected
     ? { backgroundColor: tones[tone].solid, borderColor: tones[tone].solid }
     : { backgroundColor: colors.card, borderColor: colors.edge };

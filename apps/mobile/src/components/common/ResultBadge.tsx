@@ -16,6 +16,6 @@ export function ResultBadge({
 }) {
   const { t } = useTranslation();
   return (
-    <Badge {...resultLook[result]} solid={result === 'fail'} label={t(`result.${result}`)} testID={testID} />
+    <Badge {...resultLook[result]} solid={result !== 'pass'} label={t(`result.${result}`)} testID={testID} />
   );
 }

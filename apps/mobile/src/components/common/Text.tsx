@@ -2,7 +2,7 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 import { makeStyles, maxHeadingScale, typography, useTheme, type Tone } from '../../theme';
 import { inReadingOrder } from './reading-order';
 
-export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onSolidMuted';
+export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onSolidMuted' | 'onAmber';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -37,6 +37,7 @@ export const useTextStyles = makeStyles(({ colors, tones, rtl }) => {
     muted: { color: colors.muted },
     onSolid: { color: colors.onSolid },
     onSolidMuted: { color: colors.onSolidMuted },
+    onAmber: { color: colors.onAmber },
     primary: { color: tones.primary.text },
     ok: { color: tones.ok.text },
     nok: { color: tones.nok.text },

@@ -1,7 +1,7 @@
 import type { InspectionResult } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radius, space, useTheme } from '../../theme';
+import { inkOn, radius, space, useTheme } from '../../theme';
 import { Icon, resultLook, Row, Stack, Text } from '../common';
 
 interface VerdictBannerProps {
@@ -17,6 +17,7 @@ export function VerdictBanner({ result, detail }: VerdictBannerProps) {
   const { t } = useTranslation();
   const { tone, icon } = result ? resultLook[result] : UNDECIDED;
   const backgroundColor = useTheme().tones[tone].solid;
+  const ink = inkOn(tone);
   return (
     <Row
       gap="lg"
@@ -24,12 +25,12 @@ export function VerdictBanner({ result, detail }: VerdictBannerProps) {
       testID="verdict"
       style={[styles.banner, { backgroundColor }]}
     >
-      <Icon name={icon} size={48} color="onSolid" />
+      <Icon name={icon} size={48} color={ink} />
       <Stack grow gap="none">
-        <Text variant={result === 'fail' ? 'display' : 'title'} color="onSolid" role="heading" aria-level={2}>
+        <Text variant={result === 'fail' ? 'display' : 'title'} color={ink} role="heading" aria-level={2}>
           {result ? t(`result.${result}`) : t('inspection.conclusion.unfinished')}
         </Text>
-        <Text color="onSolid">{detail}</Text>
+        <Text color={ink}>{detail}</Text>
       </Stack>
     </Row>
   );

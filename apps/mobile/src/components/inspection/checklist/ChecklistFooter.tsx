@@ -1,6 +1,6 @@
 import { findingTitle } from '@loadgate/shared';
 import { View } from 'react-native';
-import { BarText, makeStyles, radius, space, useTheme } from '../../../theme';
+import { BarText, inkOn, makeStyles, radius, space, useTheme } from '../../../theme';
 import { Button, Icon, resultLook, Row, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { isMissing } from './checklist-state';
@@ -61,11 +61,12 @@ function RunningResult() {
   );
   const { tone, icon } = resultLook[result];
   const backgroundColor = useTheme().tones[tone].solid;
+  const ink = inkOn(tone);
   return (
     <Row role="alert" testID="running-result" style={[styles.result, { backgroundColor }]}>
-      <Icon name={icon} color="onSolid" />
-      <Text color="onSolid" numberOfLines={1} style={styles.words}>
-        <Text variant="cardTitle" color="onSolid" bold>
+      <Icon name={icon} color={ink} />
+      <Text color={ink} numberOfLines={1} style={styles.words}>
+        <Text variant="cardTitle" color={ink} bold>
           {reader.t(`result.${result}`)}
         </Text>
         {!!cause && ` · ${cause}`}
