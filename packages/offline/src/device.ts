@@ -1,4 +1,4 @@
-import { dayIn, NetworkError, type Transport } from '@loadgate/shared';
+import { dayIn, NetworkError, type LiveChange, type Transport } from '@loadgate/shared';
 import { createAccounts } from './accounts/accounts';
 import { createConnection } from './accounts/connection';
 import { createPins } from './accounts/pins';
@@ -178,6 +178,9 @@ export function createDevice(platform: Platform) {
     start: () => background.attempt(start()),
     sync,
     resume,
+    /** The server has said that something changed. */
+    noteChange: (what: LiveChange) =>
+      background.run(what === 'profile' ? connection.probe() : master.refreshRecords()),
     checkIn: () => background.attempt(connection.probe()),
     settled: background.settled,
     now: settings.now,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AlertListener } from '../components/alerts/AlertListener';
 import { ScreenBanner } from '../components/common';
 import { useKeyboardControls } from '../device/keyboard';
+import { ChangeListener } from '../components/sync/ChangeListener';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { BranchPickerScreen } from '../screens/auth/BranchPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -43,6 +44,7 @@ export function AppNavigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         )}
       </RootStack>
+      {user && <ChangeListener />}
     </NavigationContainer>
   );
 }
@@ -70,7 +72,7 @@ function SignedIn({ role }: Pick<User, 'role'>) {
           </ScreenBanner>
         </View>
       </View>
-      {ready && role !== 'inspector' && <AlertListener />}
+      {ready && (role === 'inspector' ? <ChangeListener /> : <AlertListener />)}
     </NavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import { stackScreensFor, tabsFor } from './screens';
 
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true] }));
 jest.mock('../components/alerts/AlertListener', () => ({ AlertListener: () => null }));
+jest.mock('../components/sync/ChangeListener', () => ({ ChangeListener: () => null }));
 jest.mock('../components/media/annotation/load-editor', () => ({}));
 jest.mock('../device/push', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');

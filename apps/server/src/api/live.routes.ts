@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
-import { liveHelloSchema } from '@loadgate/shared';
+import { LIVE_CLOSE_CODES, liveHelloSchema, liveQuerySchema } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { CLOSE_CODES, startLiveHub } from '../services/follow-up/live-hub';
+import { startLiveHub } from '../services/follow-up/live-hub';
 import { Refusal } from '../services/refusal';
 import { bearerTokenOf } from './support/input';
 
@@ -32,17 +32,20 @@ export async function addLiveRoute(app: FastifyInstance) {
   app.addHook('onClose', () => hub.stop());
 
   app.get('/live', { websocket: true }, (socket, request) => {
+    const query = liveQuerySchema.safeParse(request.query).data;
+    if (!query) return socket.close(LIVE_CLOSE_CODES.malformed);
+    const { changes } = query;
     const closed = new Promise((resolve) => socket.once('close', resolve));
-    const silence = setTimeout(() => socket.close(CLOSE_CODES.notSignedIn), HELLO_TIMEOUT_MS);
+    const silence = setTimeout(() => socket.close(LIVE_CLOSE_CODES.notSignedIn), HELLO_TIMEOUT_MS);
     void closed.then(() => clearTimeout(silence));
     keepAlive(socket);
 
     async function greet(readToken: () => string) {
       clearTimeout(silence);
       try {
-        void closed.then(await hub.join(socket, readToken()));
+        void closed.then(await hub.join(socket, readToken(), changes));
       } catch (error) {
-        socket.close(error instanceof Refusal ? 4000 + error.status : CLOSE_CODES.reconnect);
+        socket.close(error instanceof Refusal ? 4000 + error.status : LIVE_CLOSE_CODES.reconnect);
       }
     }
     // A browser cannot set the header, so the app sends its token as the first message.

@@ -3,9 +3,11 @@ import type { LiveEvent } from '@loadgate/shared';
 import { WebSocket } from 'ws';
 
 /** Opens /live and says hello. `next` gives each message in turn, and the close code once there are no more. */
-export async function openLive(url: string, accessToken: string, { inHeader = false } = {}) {
+export async function openLive(url: string, accessToken: string, { inHeader = false, changes = false } = {}) {
   const headers = inHeader ? { authorization: `Bearer ${accessToken}` } : undefined;
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`, { headers });
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/live${changes ? '?changes=true' : ''}`, {
+    headers,
+  });
   const closed = once(socket, 'close').then(([code]) => code as number);
   const messages = on(socket, 'message', { close: ['close'] });
   await once(socket, 'open');

@@ -88,6 +88,13 @@ export function cacheNamesOf({ id, branches, serverAddress }: Account) {
   };
 }
 
+interface OpenCache {
+  scope: string;
+  feeds: ReturnType<typeof createFeed>[];
+  refreshRecords: () => Promise<void>;
+  refreshHistory: () => Promise<void>;
+}
+
 export type MasterCache = ReturnType<typeof createMasterCache>;
 
 /** The master data of the current user's active branch, and vehicles' last results. */
@@ -100,10 +107,9 @@ export function createMasterCache(
   const { background } = context;
   const store = createStore<MasterData>(() => NOTHING);
   const history = createStore(() => ({ get: (_vehicleId: string): VehicleHistory | undefined => undefined }));
-  let current:
-    { scope: string; feeds: ReturnType<typeof createFeed>[]; refresh: () => Promise<void> } | undefined;
+  let current: OpenCache | undefined;
 
-  function open(account: Account, branchId: string, scope: string) {
+  function open(account: Account, branchId: string, scope: string): OpenCache {
     const api = accounts.apiOf(account);
     const names = cacheNamesOf(account);
     const isCurrent = () => current === opened;
@@ -129,22 +135,27 @@ export function createMasterCache(
         if (isCurrent()) history.setState({ get });
       },
     });
-    const refresh = oneAtATime(async () => {
+    const refreshRecords = oneAtATime(async () => {
       if (!isCurrent()) return;
       if (!store.getState().ready) store.setState({ loading: true });
       await background.attempt(master.refresh());
       if (!isCurrent()) return;
       if (store.getState().loading) store.setState({ loading: false });
       onRefreshed();
-      background.run(refreshHistory());
     });
     const refreshHistory = oneAtATime(() => results.refresh());
-    const opened = { scope, feeds: [master, ownMaster, results], refresh };
+    const opened = { scope, feeds: [master, ownMaster, results], refreshRecords, refreshHistory };
     return opened;
   }
 
   /** Never throws: without a network the copy stays as it was. */
-  const refresh = () => background.attempt(current?.refresh() ?? Promise.resolve());
+  const refreshRecords = () => background.attempt(current?.refreshRecords() ?? Promise.resolve());
+
+  async function refresh() {
+    const opened = current;
+    await refreshRecords();
+    if (opened && opened === current) background.run(opened.refreshHistory());
+  }
 
   /** Empties the tables in the same step as the user or branch changes, so no one sees another's. */
   function follow(afresh = false) {
@@ -159,14 +170,15 @@ export function createMasterCache(
     store.setState({ ...NOTHING, loading: current !== undefined });
     history.setState(history.getInitialState());
     for (const feed of current?.feeds ?? []) background.run(feed.load());
-    void refresh();
+    background.run(refresh());
   }
 
   return {
     store,
     history,
     follow,
-    refresh,
+    refresh: () => background.attempt(refresh()),
+    refreshRecords,
     onAnnounced: async (key: string) =>
       void (await current?.feeds.find(({ headKey }) => headKey === key)?.load()),
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './common.types';
+import { idSchema, instantSchema, queryFlagSchema } from './common.types';
 
 export const alertKindSchema = z.enum(['nonConformity', 'refused']);
 export type AlertKind = z.infer<typeof alertKindSchema>;
@@ -26,8 +26,19 @@ export type Alert = z.infer<typeof alertSchema>;
 /** The first message on `/live`. A token in the address would end up in proxies' logs. */
 export const liveHelloSchema = z.object({ accessToken: z.string() });
 
+/** `changed` events go only to those who ask, so a program that expects only alerts gets only those. */
+export const liveQuerySchema = z.object({ changes: queryFlagSchema.default(false) });
+
+/** What to fetch again: `/sync/master` or `/me`. */
+const liveChangeSchema = z.enum(['masterData', 'profile']);
+export type LiveChange = z.infer<typeof liveChangeSchema>;
+
+/** 4000 plus the HTTP status that a request would get; 1012 asks the app to reconnect and refetch. */
+export const LIVE_CLOSE_CODES = { malformed: 4400, notSignedIn: 4401, disabled: 4403, reconnect: 1012 };
+
 export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('alert'), alert: alertSchema }),
+  z.object({ type: z.literal('changed'), what: liveChangeSchema }),
 ]);
 export type LiveEvent = z.infer<typeof liveEventSchema>;

@@ -5,6 +5,7 @@ import type { Db } from '../../models/connection';
 import { inspections } from '../../models/inspections.table';
 import { depots } from '../../models/master-data.table';
 import { branchesOf, type Caller, requireBranch } from '../access/policy';
+import { announceBranchChange } from '../live-events';
 import { keyset } from '../paging';
 import { found, Refusal, requireRevision } from '../refusal';
 import type { BodyOf, QueryOf } from '../request-types';
@@ -46,13 +47,20 @@ async function requireFreeName(tx: Db, caller: Caller, name: string, ownId?: str
     throw new Refusal(409, 'branchNameTaken', { field: 'name' });
 }
 
+function changeBranches(db: Db, orgId: string, change: (tx: Db) => Promise<Branch>) {
+  return changeAccounts(db, orgId, async (tx) => {
+    await announceBranchChange(tx, orgId);
+    return change(tx);
+  });
+}
+
 export function createBranch(
   db: Db,
   caller: Caller,
   fields: BodyOf<BranchRoutes['create']>,
 ): Promise<Branch> {
   const { orgId } = caller;
-  return changeAccounts(db, orgId, async (tx) => {
+  return changeBranches(db, orgId, async (tx) => {
     await requireFreeName(tx, caller, fields.name);
     const [branch] = await tx
       .insert(branches)
@@ -68,7 +76,7 @@ export function updateBranch(
   id: string,
   { revision, ...fields }: BodyOf<BranchRoutes['update']>,
 ): Promise<Branch> {
-  return changeAccounts(db, caller.orgId, async (tx) => {
+  return changeBranches(db, caller.orgId, async (tx) => {
     const stored = await readBranch(tx, caller, id);
     requireRevision(stored, revision);
     if (fields.name && fields.name !== stored.name) await requireFreeName(tx, caller, fields.name, id);
@@ -82,7 +90,7 @@ export function updateBranch(
 }
 
 export function removeBranch(db: Db, caller: Caller, id: string): Promise<Branch> {
-  return changeAccounts(db, caller.orgId, async (tx) => {
+  return changeBranches(db, caller.orgId, async (tx) => {
     const branch = await readBranch(tx, caller, id);
     const members = and(eq(users.orgId, caller.orgId), arrayContains(users.branchIds, [id]));
     const uses = {

@@ -1,12 +1,13 @@
-import { alertSchema, type LiveEvent } from '@loadgate/shared';
+import { alertSchema, LIVE_CLOSE_CODES, STAFF, type LiveChange, type LiveEvent } from '@loadgate/shared';
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
 import { type Caller, hearsOf } from '../access/policy';
 import { LIVE_CHANNEL, type LiveNotice } from '../live-events';
 import { loadAlerts } from './alerts';
+import { throttleByKey } from './throttle';
 
-/** 4000 plus the HTTP status that a request would get; 1012 asks the app to reconnect and refetch. */
-export const CLOSE_CODES = { notSignedIn: 4401, disabled: 4403, reconnect: 1012 };
+/** Every tablet fetches when it hears of a change, so a burst of them is told once a second. */
+const CHANGE_INTERVAL_MS = 1000;
 
 export interface LiveSocket {
   send(message: string): void;
@@ -16,11 +17,17 @@ export interface LiveSocket {
 interface Listener {
   socket: LiveSocket;
   caller: Caller;
+  wantsChanges: boolean;
 }
 
-/** Tells this process's open sockets of the alerts that any process raises. */
+function tellOfChange({ socket, wantsChanges }: Listener, what: LiveChange) {
+  if (wantsChanges) socket.send(JSON.stringify({ type: 'changed', what } satisfies LiveEvent));
+}
+
+/** Tells this process's open sockets of the alerts and changes that any process commits. */
 export async function startLiveHub(ctx: Resources) {
   const byOrganisation = new Map<string, Set<Listener>>();
+  const throttle = throttleByKey(CHANGE_INTERVAL_MS);
   const everyone = () => [...byOrganisation.values()].flatMap((listeners) => [...listeners]);
 
   function remove(listener: Listener) {
@@ -35,7 +42,7 @@ export async function startLiveHub(ctx: Resources) {
   }
 
   // Whatever may have been missed, the app gets by refetching when it reconnects.
-  const dismissAll = () => everyone().forEach((listener) => dismiss(listener, CLOSE_CODES.reconnect));
+  const dismissAll = () => everyone().forEach((listener) => dismiss(listener, LIVE_CLOSE_CODES.reconnect));
 
   async function recheck(listeners: Listener[]) {
     if (listeners.length === 0) return;
@@ -45,8 +52,10 @@ export async function startLiveHub(ctx: Resources) {
     );
     listeners.forEach((listener, index) => {
       const account = accounts[index];
-      if (account?.active) listener.caller = account;
-      else dismiss(listener, account ? CLOSE_CODES.disabled : CLOSE_CODES.notSignedIn);
+      if (!account?.active)
+        return dismiss(listener, account ? LIVE_CLOSE_CODES.disabled : LIVE_CLOSE_CODES.notSignedIn);
+      listener.caller = account;
+      tellOfChange(listener, 'profile');
     });
   }
 
@@ -59,6 +68,13 @@ export async function startLiveHub(ctx: Resources) {
     }
   }
 
+  function tellStaff(orgId: string, what: LiveChange) {
+    throttle.run(`${orgId} ${what}`, () => {
+      for (const listener of byOrganisation.get(orgId) ?? [])
+        if (STAFF.includes(listener.caller.role)) tellOfChange(listener, what);
+    });
+  }
+
   // Notices come in commit order and are handled in turn, changes of access first. So no alert raised
   // after someone has lost access can reach them.
   const notices: LiveNotice[] = [];
@@ -68,6 +84,8 @@ export async function startLiveHub(ctx: Resources) {
     const waiting = notices.splice(0, 1000);
     const changed = new Set(waiting.flatMap((notice) => ('accessOf' in notice ? notice.accessOf : [])));
     if (changed.size > 0) await recheck(everyone().filter(({ caller }) => changed.has(caller.id)));
+    for (const notice of waiting)
+      if ('changed' in notice && byOrganisation.has(notice.orgId)) tellStaff(notice.orgId, notice.changed);
     await deliver(
       waiting.flatMap((notice) =>
         'alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [],
@@ -88,8 +106,8 @@ export async function startLiveHub(ctx: Resources) {
 
   return {
     /** Throws as a request with this token would. Returns how to leave. */
-    async join(socket: LiveSocket, accessToken: string): Promise<() => void> {
-      const listener = { socket, caller: await authenticate(ctx, accessToken) };
+    async join(socket: LiveSocket, accessToken: string, wantsChanges: boolean): Promise<() => void> {
+      const listener = { socket, wantsChanges, caller: await authenticate(ctx, accessToken) };
       const { orgId } = listener.caller;
       byOrganisation.set(orgId, (byOrganisation.get(orgId) ?? new Set<Listener>()).add(listener));
       try {
@@ -105,6 +123,7 @@ export async function startLiveHub(ctx: Resources) {
     async stop() {
       dismissAll();
       await handled;
+      throttle.stop();
     },
   };
 }

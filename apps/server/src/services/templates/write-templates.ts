@@ -13,7 +13,7 @@ import type { Db } from '../../models/connection';
 import { inspections } from '../../models/inspections.table';
 import { templates, templateVersions } from '../../models/templates.table';
 import type { Caller } from '../access/policy';
-import { withChange } from '../change-number';
+import { holdChanges, takeChangeNumber, withChange } from '../change-number';
 import { found, Refusal, requireRevision } from '../refusal';
 import type { BodyOf } from '../request-types';
 import { nextRevision } from '../stored';
@@ -54,7 +54,7 @@ async function writeDraft(
 
 /**
  * Runs one change at a time, and stores the columns that it returns. Only a change that tablets must hear of
- * returns `changeNumber`, so that they download nothing while a draft is being typed.
+ * takes a change number, so that they download nothing while a draft is being typed.
  */
 function changeTemplate(
   db: Db,
@@ -63,13 +63,14 @@ function changeTemplate(
   change: (
     tx: Db,
     stored: Stored,
-    changeNumber: number,
+    nextNumber: () => Promise<number>,
   ) => Promise<Partial<typeof templates.$inferInsert> | null>,
 ): Promise<Template> {
-  return withChange(db, caller.orgId, async (tx, changeNumber) => {
+  return db.transaction(async (tx) => {
+    await holdChanges(tx, caller.orgId);
     const stored = await readTemplate(tx, caller, id);
     requireRevision(stored, revision);
-    const columns = await change(tx, stored, changeNumber);
+    const columns = await change(tx, stored, () => takeChangeNumber(tx, caller.orgId));
     if (!columns) return stored;
     await tx
       .update(templates)
@@ -108,9 +109,11 @@ export function updateTemplate(
   id: string,
   { revision, archived, ...edits }: BodyOf<TemplateRoutes['update']>,
 ) {
-  return changeTemplate(db, caller, { id, revision }, async (tx, stored, changeNumber) => {
+  return changeTemplate(db, caller, { id, revision }, async (tx, stored, nextNumber) => {
     const retirement =
-      archived !== undefined && archived !== stored.archived ? { archived, changeNumber } : null;
+      archived !== undefined && archived !== stored.archived
+        ? { archived, changeNumber: await nextNumber() }
+        : null;
     if (Object.keys(edits).length === 0) return retirement;
     const latestVersion = stored.published ? stored.version + 1 : stored.version;
     await writeDraft(tx, caller, id, latestVersion, { ...stored, ...edits });
@@ -120,7 +123,7 @@ export function updateTemplate(
 
 /** With no draft it answers with the published version, so a lost reply can be asked for again. */
 export function publishTemplate(db: Db, caller: Caller, target: Target) {
-  return changeTemplate(db, caller, target, async (tx, stored, changeNumber) => {
+  return changeTemplate(db, caller, target, async (tx, stored, nextNumber) => {
     if (stored.published) return null;
     const faults = checkTemplate(stored.sections).filter(({ blocking }) => blocking);
     if (faults.length > 0) {
@@ -132,7 +135,7 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
       .update(templateVersions)
       .set({ publishedAt: new Date(), publishedBy: caller.id })
       .where(versionRow(stored));
-    return { publishedVersion: stored.version, changeNumber };
+    return { publishedVersion: stored.version, changeNumber: await nextNumber() };
   });
 }
 
@@ -147,14 +150,14 @@ export function discardTemplateDraft(db: Db, caller: Caller, target: Target) {
 
 /** Its versions stay behind the tombstone: a tablet that is offline may be using one now. */
 export function removeTemplate(db: Db, caller: Caller, id: string) {
-  return changeTemplate(db, caller, { id }, async (tx, _stored, changeNumber) => {
+  return changeTemplate(db, caller, { id }, async (tx, _stored, nextNumber) => {
     const [used] = await tx
       .select({ id: inspections.id })
       .from(inspections)
       .where(eq(inspections.templateId, id))
       .limit(1);
     if (used) throw new Refusal(409, 'templateInUse');
-    return { deletedAt: new Date(), changeNumber };
+    return { deletedAt: new Date(), changeNumber: await nextNumber() };
   });
 }
 

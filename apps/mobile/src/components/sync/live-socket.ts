@@ -1,17 +1,20 @@
-import { liveEventSchema, type LiveEvent } from '@loadgate/shared';
+import { LIVE_CLOSE_CODES, liveEventSchema, type LiveEvent } from '@loadgate/shared';
 
-interface AlertSocketOptions {
+interface LiveSocketOptions {
   serverAddress: string;
   /** Asked before each attempt, since the last token may have expired. */
   accessToken: () => Promise<string>;
   onEvent: (event: LiveEvent) => void;
+  /** The server has closed the socket on this user, who may have been disabled or signed out. */
+  onRefused: () => void;
 }
 
+const REFUSALS = [LIVE_CLOSE_CODES.notSignedIn, LIVE_CLOSE_CODES.disabled];
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 30_000;
 
 /** Listens to `/live`, reconnecting with backoff, until the returned function is called. */
-export function openAlertSocket({ serverAddress, accessToken, onEvent }: AlertSocketOptions) {
+export function openLiveSocket({ serverAddress, accessToken, onEvent, onRefused }: LiveSocketOptions) {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -26,9 +29,12 @@ export function openAlertSocket({ serverAddress, accessToken, onEvent }: AlertSo
 
   function listen(token: string) {
     if (stopped) return;
-    const opened = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/live`);
+    const opened = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/live?changes=true`);
     opened.onopen = () => opened.send(JSON.stringify({ accessToken: token }));
-    opened.onclose = reconnectLater;
+    opened.onclose = ({ code }) => {
+      if (!stopped && REFUSALS.includes(code)) onRefused();
+      reconnectLater();
+    };
     opened.onmessage = ({ data }) => {
       // A newer server may send events that this version does not know.
       const event = liveEventSchema.safeParse(JSON.parse(String(data))).data;

@@ -1,4 +1,4 @@
-import { openAlertSocket } from './alert-socket';
+import { openLiveSocket } from './live-socket';
 
 test('the socket backs off to 30 s, starts again once served, sends a fresh token in a message, and stops for good', async () => {
   jest.useFakeTimers({ now: 0 });
@@ -6,20 +6,26 @@ test('the socket backs off to 30 s, starts again once served, sends a fresh toke
   const sockets = [];
   globalThis.WebSocket = jest.fn(function (url) {
     sockets.push(
-      Object.assign(this, { url, openedAt: Date.now(), send: jest.fn(), close: () => this.onclose() }),
+      Object.assign(this, {
+        url,
+        openedAt: Date.now(),
+        send: jest.fn(),
+        close: () => this.onclose({ code: 1005 }),
+      }),
     );
   });
-  const drop = async () => {
+  const drop = async (code = 1006) => {
     const droppedAt = Date.now();
-    sockets.at(-1).onclose();
+    sockets.at(-1).onclose({ code });
     await jest.runOnlyPendingTimersAsync();
     return sockets.at(-1).openedAt - droppedAt;
   };
-  const onEvent = jest.fn();
-  const stop = openAlertSocket({
+  const [onEvent, onRefused] = [jest.fn(), jest.fn()];
+  const stop = openLiveSocket({
     serverAddress: 'https://gate.test',
     accessToken: async () => `token ${sockets.length}`,
     onEvent,
+    onRefused,
   });
   await jest.advanceTimersByTimeAsync(0);
 
@@ -30,13 +36,16 @@ test('the socket backs off to 30 s, starts again once served, sends a fresh toke
   const socket = sockets.at(-1);
   socket.onopen();
   expect([socket.url, socket.send.mock.calls]).toEqual([
-    'wss://gate.test/live',
+    'wss://gate.test/live?changes=true',
     [['{"accessToken":"token 7"}']],
   ]);
   socket.onmessage({ data: '{"type":"something new"}' });
   socket.onmessage({ data: '{"type":"ready"}' });
   expect(onEvent.mock.calls).toEqual([[{ type: 'ready' }]]);
   expect(await drop()).toBe(1000);
+  expect(onRefused).not.toHaveBeenCalled();
+  await drop(4403);
+  expect(onRefused).toHaveBeenCalledTimes(1);
 
   stop();
   expect(jest.getTimerCount()).toBe(0);
