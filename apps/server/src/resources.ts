@@ -6,6 +6,7 @@ import type { Resources } from './context';
 import { createLogger } from './logging';
 import { openDatabase } from './models/database';
 import { loadSigningSecret } from './services/accounts/tokens';
+import { updateStoredKeys } from './services/master-data/stored-keys';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
 async function openMediaStore({ DATA_DIR }: Config, env: Environment) {
@@ -26,15 +27,10 @@ export async function openResources(
   const database = await openDatabase(config, (err) => log.warn({ err }, 'database fault'));
   try {
     const media = await openMediaStore(config, env);
-    return {
-      config,
-      env,
-      log,
-      database,
-      db: database.db,
-      media,
-      signingSecret: await loadSigningSecret(database.db),
-    };
+    const { db } = database;
+    const signingSecret = await loadSigningSecret(db);
+    await db.transaction((tx) => updateStoredKeys(tx, (step) => log.info(step)));
+    return { config, env, log, database, db, media, signingSecret };
   } catch (error) {
     await database.close();
     throw error;

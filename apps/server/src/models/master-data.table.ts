@@ -18,7 +18,6 @@ import {
   pgTable,
   primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, syncedColumns } from './columns';
@@ -29,7 +28,7 @@ const masterColumns = () => ({
   mergedIntoId: uuid(),
   /** The plate or name without case, accents or punctuation. */
   sortKey: text().notNull(),
-  /** All that a search looks through, in the same form. */
+  /** All that a search looks through, as search keys. */
   searchText: text().notNull(),
 });
 const archived = () => boolean().notNull();
@@ -70,7 +69,8 @@ export const vehicles = pgTable(
     archived: archived(),
   },
   (table) => [
-    uniqueIndex('vehicles_plate')
+    // Not unique: vehicles saved before their spellings counted as one plate stay until a manager merges them.
+    index('vehicles_plate')
       .on(table.orgId, table.plateKey)
       .where(sql`deleted_at is null`),
     index('vehicles_order').on(table.orgId, table.sortKey, table.id),

@@ -5,6 +5,8 @@ import { instant } from './columns';
 export const installation = pgTable('installation', {
   singleton: boolean().primaryKey().default(true),
   signingSecret: text().notNull(),
+  /** Which rules made the stored plate, search and sort keys. See `updateStoredKeys`. */
+  keyFormat: integer().notNull().default(0),
 });
 
 /** Wrong passwords in the current window, by a hash of the account, the address, or both. */

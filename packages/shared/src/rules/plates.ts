@@ -1,15 +1,25 @@
+import { unifyLookAlikes } from './look-alikes';
 import { latinDigits } from './numbers';
-import { foldText } from './text';
+import { capitals, foldText, withoutAccents } from './text';
 
-/** What makes two plates the same: their letters and digits, whatever the case, spaces or dashes. */
-export function plateKey(plate: string): string {
-  // Accents stay: Ö and O begin different German plates.
-  return latinDigits(plate.normalize('NFKC'))
-    .toUpperCase()
-    .replace(/[^\p{L}\p{N}]|ـ/gu, '');
+/** In capitals and the digits 0 to 9. Accented letters stay, since Ö and O begin different German plates. */
+export function lettersAndDigits(text: string): string {
+  // Most plates are plain ASCII, which needs none of the slower steps.
+  if (/^[ -~]*$/.test(text)) return text.toUpperCase().replace(/[^A-Z\d]/g, '');
+  // A Turkish keyboard gives İ as the capital of i.
+  const letters = capitals(text.normalize('NFKD')).replaceAll('I\u0307', 'I').normalize('NFC');
+  // U+0640 only stretches an Arabic word.
+  return latinDigits(withoutAccents(letters)).replace(/[^\p{L}\p{M}\p{N}]|\u0640/gu, '');
 }
+
+/**
+ * What makes two plates the same: their letters and digits, whatever the case, spaces, dashes or keyboard.
+ * Part of a plate gives part of its key. A key is for comparing, and is never shown.
+ */
+export const plateKey = (plate: string) => unifyLookAlikes(lettersAndDigits(plate));
 
 /** What makes two names the same, for carriers, depots and products. */
 export function nameKey(name: string): string {
-  return foldText(name).replace(/\s+/g, ' ').trim();
+  const letters = unifyLookAlikes(foldText(name).toUpperCase()).toLowerCase();
+  return latinDigits(letters).replace(/\s+/g, ' ').trim();
 }

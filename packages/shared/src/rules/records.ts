@@ -7,7 +7,7 @@ import {
   type RecordField,
   type RecordKind,
 } from '../types/record.types';
-import { plateKey } from './plates';
+import { lettersAndDigits, plateKey } from './plates';
 import { foldText, localize } from './text';
 
 export const TOWED_TYPES: readonly VehicleType[] = ['trailer', 'tanker'];
@@ -38,6 +38,9 @@ export const archivedPatch = (kind: RecordKind, archived: boolean): AnyFields =>
 
 /** Letters and digits alone, so that `ab123` finds `AB-123-CD` and `muller` finds `Müller`. */
 export const searchKey = (text: string) => plateKey(foldText(text));
+
+/** Orders a list. Unlike a search key, it keeps each letter in its own alphabet. */
+export const sortKey = (text: string) => lettersAndDigits(foldText(text));
 
 /** A field that `after` leaves out counts as unchanged. */
 export function changedFields(kind: RecordKind, before: AnyFields, after: AnyFields): FieldChanges {

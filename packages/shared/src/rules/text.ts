@@ -11,7 +11,25 @@ export function localize(text: LocalizedText | undefined, languages: readonly st
   return candidates.find((candidate) => !isBlank(candidate))?.trim() ?? '';
 }
 
+/**
+ * The blocks whose marks people often leave out: accents, Hebrew and Arabic vowel points, and variation selectors.
+ * Other marks, such as the vowel signs of Hindi and Thai, spell the word as letters do.
+ */
+const OPTIONAL_MARKS =
+  // eslint-disable-next-line no-misleading-character-class -- It is given one mark at a time.
+  /[\u0300-\u074f\u0870-\u08ff\u1800-\u180f\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufb1d-\ufe2f]/;
+
+/** Drops the accents that are characters of their own, as all are after `normalize('NFKD')`. */
+export const withoutAccents = (text: string) =>
+  text.replace(/\p{M}/gu, (mark) => (OPTIONAL_MARKS.test(mark) ? '' : mark));
+
+/** By way of lower case, so that ß and ẞ both give SS. */
+export const capitals = (text: string) => text.toLowerCase().toUpperCase();
+
 /** For searching: lower case, without accents or Arabic vowel marks. */
 export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  // Greek has another sigma for the end of a word, and a search may stop in the middle of one.
+  return withoutAccents(capitals(text.normalize('NFKD')))
+    .toLowerCase()
+    .replaceAll('ς', 'σ');
 }

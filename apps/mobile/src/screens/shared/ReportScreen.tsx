@@ -1,4 +1,4 @@
-import { plateKey } from '@loadgate/shared';
+import { lettersAndDigits } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen, toast } from '../../components/common';
@@ -38,7 +38,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       {report && pdfOpen && (
         <PdfViewerModal
           title={title}
-          fileName={`${plateKey(report.plate)}-${report.evaluatedOn}.pdf`}
+          fileName={`${lettersAndDigits(report.plate)}-${report.evaluatedOn}.pdf`}
           source={{ key: `report-${id}`, load: () => api.reports.pdf({ params: { id } }) }}
           onClose={() => setPdfOpen(false)}
         />

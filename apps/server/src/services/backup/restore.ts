@@ -10,6 +10,7 @@ import type { Db } from '../../models/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
+import { updateStoredKeys } from '../master-data/stored-keys';
 import {
   JOBS_FILE,
   linesOf,
@@ -89,6 +90,7 @@ export async function restoreBackup(
       await loadTable(tx, folder, name, columns);
     }
     await apply(tx, migrations.slice(manifest.migrations));
+    await updateStoredKeys(tx, progress);
     // Tablets may hold changes made after the backup, so their cursors must lapse.
     await tx.update(organisations).set({ syncEpoch: sql`gen_random_uuid()` });
   });

@@ -1,4 +1,4 @@
-import { type MasterKind, recordName, searchKey, type TableFormat, type Translate } from '@loadgate/shared';
+import { type MasterKind, recordName, sortKey, type TableFormat, type Translate } from '@loadgate/shared';
 import type { Resources } from '../../context';
 import type { Caller } from '../access/policy';
 import { forEachPaced } from '../pacing';
@@ -27,7 +27,7 @@ async function writeDirectory(directory: Directory, { kind, format, t }: ExportR
   const rows: { sortKey: string; cells: OutputRow }[] = [];
   await forEachPaced<StoredRecord>(directory[kind].values(), (record) =>
     rows.push({
-      sortKey: searchKey(recordName(record)),
+      sortKey: sortKey(recordName(record)),
       cells: fields.map((field) => field.write?.(record) ?? null),
     }),
   );

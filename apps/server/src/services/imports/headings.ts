@@ -17,7 +17,7 @@ function wordsOf(heading: string): string[] {
     .replace(/,[CNDL],\d+(,\d+)?$/, '') // A dBase export appends each column's type.
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .replace(/#|\bn[°º]/gi, ' no ');
-  return foldText(spaced).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return foldText(spaced).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 const isUnit = (word: string) => (VOLUME.unitNamed(word) ?? MASS.unitNamed(word)) !== undefined;

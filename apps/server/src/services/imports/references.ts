@@ -59,6 +59,10 @@ export interface Pairing {
   driverName?: string;
 }
 
+/** Of several records that fit, a row can only mean the one that it cites already. */
+const onlyOrPresent = (fitting: { id: string }[] = [], presentId: string | null | undefined) =>
+  (fitting.length === 1 ? fitting[0] : fitting.find(({ id }) => id === presentId))?.id;
+
 /**
  * Sets usual trailers and drivers once every row is read, since a trailer may come later in the file. They only
  * prefill a form, so one that is not found is a warning, and costs no row.
@@ -70,22 +74,21 @@ export async function pairVehicles(
   warn: (row: number, field: 'usualTrailerId' | 'usualDriverId', value: string) => void,
 ) {
   if (pairings.length === 0) return;
-  const idsByPlate = new Map<string, string>();
-  await forEachPaced(vehicles.values(), ({ id, plate }) => idsByPlate.set(keyOfCode(plate), id));
-  await forEachPaced(created, ({ id, fields }) => idsByPlate.set(keyOfCode(fields.plate ?? ''), id));
+  const added = Array.from(created, ({ id, fields }) => ({ id, plate: fields.plate ?? '' }));
+  const byPlate = await groupBy([...vehicles.values(), ...added], ({ plate }) => keyOfCode(plate));
   const byLicence = await groupBy(drivers.values(), ({ licenceNo }) => keyOfCode(licenceNo));
   const byName = await groupBy(drivers.values(), ({ fullName }) => keyOfPerson(fullName));
 
   await forEachPaced(pairings, ({ row, id, fields, trailerPlate, driverName }) => {
     if (trailerPlate) {
-      const trailerId = idsByPlate.get(keyOfCode(trailerPlate));
+      const trailerId = onlyOrPresent(byPlate.get(keyOfCode(trailerPlate)), fields.usualTrailerId);
       if (trailerId && trailerId !== id) fields.usualTrailerId = trailerId;
       else warn(row, 'usualTrailerId', trailerPlate);
     }
     if (driverName) {
-      const named = byName.get(keyOfPerson(driverName)) ?? byLicence.get(keyOfCode(driverName)) ?? [];
-      const driver = named.length === 1 ? named[0] : named.find((each) => each.id === fields.usualDriverId);
-      if (driver) fields.usualDriverId = driver.id;
+      const named = byName.get(keyOfPerson(driverName)) ?? byLicence.get(keyOfCode(driverName));
+      const driverId = onlyOrPresent(named, fields.usualDriverId);
+      if (driverId) fields.usualDriverId = driverId;
       else warn(row, 'usualDriverId', driverName);
     }
   });

@@ -1,4 +1,11 @@
-import { plateKey, searchKey, type FieldsOf, type Submission, type VehicleFacts } from '@loadgate/shared';
+import {
+  plateKey,
+  searchKey,
+  sortKey,
+  type FieldsOf,
+  type Submission,
+  type VehicleFacts,
+} from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
@@ -51,7 +58,7 @@ async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers
   const namesakes = await selectRecords(
     change.tx,
     'drivers',
-    and(liveIn('drivers', change.orgId), eq(drivers.sortKey, searchKey(fields.fullName))),
+    and(liveIn('drivers', change.orgId), eq(drivers.sortKey, sortKey(fields.fullName))),
   );
   const twin = namesakes.find(({ licenceNo }) => searchKey(licenceNo) === searchKey(fields.licenceNo));
   await adopt(change, 'drivers', id, fields, twin?.id);

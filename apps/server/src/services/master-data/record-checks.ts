@@ -73,5 +73,7 @@ export async function checkRecord(
   if (fields.plate && fields.usualTrailerId === id) throw breaks('usualTrailerId', 'ownTrailer');
   if (fields.branchId) await requireBranch(tx, caller, fields.branchId);
   await requireCited(tx, caller.orgId, fields, before);
-  if (fields.plate) await requireFreePlate(tx, caller.orgId, id, fields.plate);
+  // A vehicle keeps its own plate even where a duplicate shares it, so that both can still be edited and blocked.
+  if (fields.plate && plateKey(fields.plate) !== plateKey(before.plate ?? ''))
+    await requireFreePlate(tx, caller.orgId, id, fields.plate);
 }

@@ -4,6 +4,7 @@ import {
   plateKey,
   recordName,
   searchKey,
+  sortKey,
   type AnyFields,
   type FieldsOf,
   type RecordChange,
@@ -47,14 +48,20 @@ export function rewrite<Kind extends RecordKind>(
 
 const ROWS_PER_STATEMENT = 2000;
 
-function searchColumns(fields: AnyFields) {
+export function searchColumns(fields: AnyFields) {
   const { plate, name, fleetNumber, licenceNo, unNumber } = fields;
-  const sortKey = searchKey(recordName(fields));
-  const others = [fleetNumber, licenceNo, unNumber, ...(typeof name === 'object' ? Object.values(name) : [])];
+  const ownName = recordName(fields);
+  const texts = [
+    ownName,
+    fleetNumber,
+    licenceNo,
+    unNumber,
+    ...(typeof name === 'object' ? Object.values(name) : []),
+  ];
   return {
     plateKey: plate && plateKey(plate),
-    sortKey,
-    searchText: [sortKey, ...others.flatMap((text) => (text ? searchKey(text) : []))].join(' '),
+    sortKey: sortKey(ownName),
+    searchText: texts.flatMap((text) => (text ? searchKey(text) : [])).join(' '),
   };
 }
 

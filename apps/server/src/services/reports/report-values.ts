@@ -42,11 +42,19 @@ const upsert = prepared<never, { values: string }>(
       where report_values.label <> excluded.label`,
 );
 
-export async function saveReportValues(ctx: Resources, tx: Db, values: ReportValue[]) {
-  const unsaved = [...new Map(values.map((value) => [keyOf(value), value]))]
-    .filter(([key, { label }]) => savedLabels(ctx).get(key) !== JSON.stringify(label))
-    .map(([, value]) => value);
-  if (unsaved.length > 0) await upsert(tx, { values: JSON.stringify(unsaved) });
+/** Of a value that is given twice, the last label counts. */
+const distinct = (values: ReportValue[]) => [
+  ...new Map(values.map((value) => [keyOf(value), value])).values(),
+];
+
+export async function writeReportValues(tx: Db, values: ReportValue[]) {
+  if (values.length > 0) await upsert(tx, { values: JSON.stringify(distinct(values)) });
+}
+
+export function saveReportValues(ctx: Resources, tx: Db, values: ReportValue[]) {
+  const isUnsaved = (value: ReportValue) =>
+    savedLabels(ctx).get(keyOf(value)) !== JSON.stringify(value.label);
+  return writeReportValues(tx, distinct(values).filter(isUnsaved));
 }
 
 /** Call only once the transaction that saved them has committed. */
