@@ -7,6 +7,7 @@ import { createSettings } from './accounts/settings';
 import { createMasterCache } from './cache/master-data';
 import { createSheetFiles } from './cache/sheet-files';
 import { derive } from './derive';
+import { followRecords } from './inspections/current-records';
 import { createDrafts } from './inspections/drafts';
 import { createKits } from './inspections/kits';
 import { createOutbox } from './inspections/outbox';
@@ -72,8 +73,16 @@ export function createDevice(platform: Platform) {
   const pins = createPins(context, settings, accounts);
   const master = createMasterCache(context, settings, accounts, () => background.run(sheetFiles.update()));
   const kits = createKits(context);
-  const drafts = createDrafts(context, accounts, kits, (id) => master.store.getState().sheets.get(id));
-  const outbox = createOutbox(context, { settings, accounts, drafts, kits, onQueued: () => uploader.wake() });
+  const drafts = createDrafts(context, { settings, accounts, kits, master });
+  const currentRecords = followRecords({ settings, accounts, master, drafts });
+  const outbox = createOutbox(context, {
+    settings,
+    accounts,
+    drafts,
+    kits,
+    currentRecords,
+    onQueued: () => uploader.wake(),
+  });
   const uploader = createUploader(context, { settings, accounts, connection, outbox });
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });

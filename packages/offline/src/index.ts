@@ -8,9 +8,25 @@ export type { Table } from './cache/table';
 export { latestHistory } from './cache/vehicle-history';
 export { createDevice, type Device } from './device';
 export { EMPTY_FIELDS } from './inspections/draft';
-export type { Draft, DraftFields, LocalMedia, UnlistedDriver, UnlistedUnit } from './inspections/draft';
+export type {
+  Draft,
+  DraftFields,
+  LocalMedia,
+  UnlistedDriver,
+  UnlistedUnit,
+  WrongEntry,
+} from './inspections/draft';
+export { chosenAtGate } from './inspections/draft-facts';
 export { revisionKey } from './inspections/kits';
 export type { LocalInspection, QueueState, UploadState } from './inspections/queue';
+export { SIGNERS, statementOf, validSignatures, type Signer } from './inspections/signatures';
+export {
+  attributeQuestions,
+  hasUnansweredGap,
+  needsAnswer,
+  withoutSupplied,
+  withSupplied,
+} from './inspections/supplied-facts';
 export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
 export { SaveError } from './storage/save-error';
 export { singleTab } from './tasks';

@@ -111,6 +111,8 @@ export type InspectionContent = Pick<
   | 'deviceResult'
   | 'follows'
   | 'sheetRevisions'
+  | 'corrections'
+  | 'wrongDeviceTime'
   | 'branchName'
   | 'timezone'
   | 'inspectorName'

@@ -7,26 +7,32 @@ import { DAY_MS, isClockWrong, trustedTime } from './clock';
 const NOON = Date.parse('2027-03-10T12:00:00Z');
 const YEAR_MS = 365 * DAY_MS;
 
-test('Q8: with the clock in 1980, a licence that expired last week counts as expired, and both times are kept', async () => {
-  const { tablet, fleet, server } = await openTestSite();
+test('with the clock in 1980, a licence that expired last week counts as expired, and both times are kept', async () => {
+  const { tablet, fleet, server, api } = await openTestSite();
+  const driver = await api.drivers.update({
+    params: { id: fleet.driver.id },
+    body: { licenceExpiry: addDays(dayIn('UTC', Date.now()), -7) },
+  });
+  await tablet.device.master.refresh();
   await tablet.setOnline(false);
   tablet.clockOffset = Date.parse('1980-01-06') - Date.now();
   const device = await tablet.restart();
   expect(device.isClockWrong()).toBe(true);
 
-  const driver = { ...fleet.driver, licenceExpiry: addDays(dayIn('UTC', Date.now()), -7) };
   const id = await submitInspection(device, { ...fleet, driver });
   expect((await device.outbox.report(id)).findings).toMatchObject([{ kind: 'licence' }]);
   await tablet.setOnline(true);
-  const { submittedAt, receivedAt, result } = server.state.inspections.get(id);
-  expect([result, submittedAt.slice(0, 4)]).toEqual(['passWithRemarks', '1980']);
-  expect(Date.parse(receivedAt)).toBeGreaterThan(Date.now() - DAY_MS);
+  const { submittedAt, wrongDeviceTime, result } = server.state.inspections.get(id);
+  expect([result, wrongDeviceTime.slice(0, 4)]).toEqual(['passWithRemarks', '1980']);
+  expect(Date.parse(submittedAt)).toBeGreaterThan(Date.now() - DAY_MS);
   expect(device.isClockWrong()).toBe(true);
 });
 
 test.each([
   ['right', 0, 0, false],
   ['47 years slow', -47 * YEAR_MS, -47 * YEAR_MS, true],
+  ['three days slow', -3 * DAY_MS, -3 * DAY_MS, true],
+  ['an hour slow', -DAY_MS / 24, -DAY_MS / 24, true],
   ['three years fast', 3 * YEAR_MS, 3 * YEAR_MS, true],
   ['slow, then put right', -47 * YEAR_MS, 0, false],
   ['fast, then put right', 3 * YEAR_MS, 0, false],

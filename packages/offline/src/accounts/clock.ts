@@ -1,6 +1,7 @@
 import { CLOCK_TOLERANCE_MS } from '@loadgate/shared';
 
 export const DAY_MS = 86_400_000;
+const LONGEST_PAUSE_MS = 30 * DAY_MS;
 const LONGEST_SILENCE_MS = 365 * DAY_MS;
 
 /** What both clocks said when the server last answered. */
@@ -14,6 +15,9 @@ export function trustedTime(deviceNow: number, contact: Contact | null): number 
   if (!contact) return deviceNow;
   // The device's clock may be as wrong as it was then, or may have been put right since.
   const corrected = contact.serverTime + (deviceNow - contact.deviceTime);
+  // A tablet often lies offline for longer than a small error, which is then no sign that it was put right.
+  const slowBy = contact.serverTime - contact.deviceTime;
+  if (slowBy > 0 && slowBy < LONGEST_PAUSE_MS) return Math.max(corrected, contact.serverTime);
   const possible = [deviceNow, corrected].filter((time) => time >= contact.serverTime);
   return possible.length > 0 ? Math.min(...possible) : contact.serverTime;
 }

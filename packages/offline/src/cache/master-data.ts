@@ -179,6 +179,8 @@ export function createMasterCache(
     follow,
     refresh: () => background.attempt(refresh()),
     refreshRecords,
+    /** Reads what is stored and not yet shown: at start-up, or when another tab has just fetched it. */
+    catchUp: () => background.attempt(current?.feeds[0]?.load() ?? Promise.resolve()),
     onAnnounced: async (key: string) =>
       void (await current?.feeds.find(({ headKey }) => headKey === key)?.load()),
   };

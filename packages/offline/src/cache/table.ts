@@ -12,6 +12,8 @@ export interface Table<T> {
   get: (id: string | null | undefined) => T | undefined;
   /** By any part, whatever the case, accents, spaces or dashes. Whole matches come first, then beginnings. */
   search: (query: string, options?: SearchOptions<T>) => T[];
+  /** Every record with this whole plate, name or number. */
+  withTerm: (term: string) => T[];
 }
 
 /** A record with its search text, which is made once, when the record arrives, and stored beside it. */
@@ -80,5 +82,8 @@ export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: bool
     return [...found].slice(0, limit).map(({ value }) => value);
   }
 
-  return { all: sorted.map(({ value }) => value), get: (id) => rows.get(id ?? '')?.value, search };
+  const withTerm = (term: string) =>
+    [...(index ??= indexTexts(sorted))(`\n${searchKey(term)}\n`)].map(({ value }) => value);
+
+  return { all: sorted.map(({ value }) => value), get: (id) => rows.get(id ?? '')?.value, search, withTerm };
 }

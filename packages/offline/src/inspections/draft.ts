@@ -6,12 +6,23 @@ import type {
   FollowUp,
   MediaEntry,
   Sheet,
+  Subject,
   TemplateSnapshot,
   Vehicle,
+  VehicleType,
 } from '@loadgate/shared';
 
 export type UnlistedUnit = Pick<Vehicle, 'plate' | 'type'>;
 export type UnlistedDriver = Pick<Driver, 'fullName' | 'licenceNo' | 'licenceExpiry'>;
+
+/** An entry that was wrong while points were answered. */
+export interface WrongEntry {
+  subject: Subject;
+  id: string | null;
+  name: string;
+  /** Whose truck, trailer or driver it named. */
+  carrierId: string | null;
+}
 
 /** What the inspection's screens may change. */
 export interface DraftFields {
@@ -25,18 +36,27 @@ export interface DraftFields {
   productId: string | null;
   /** What was typed in at the gate, for an id that master data does not have. */
   unlisted: { vehicle?: UnlistedUnit; trailer?: UnlistedUnit; driver?: UnlistedDriver };
+  /** What the inspector chose, as against what came with the truck. Another truck leaves these as they are. */
+  byHand: ('trailer' | 'driver' | 'carrier')[];
+  wrongEntries: WrongEntry[];
   /** The inspector's answers to gaps in master data, as typed. */
   supplied: Partial<Record<FactGap, string>>;
-  /** Null until Step 1 is confirmed, and again after any change to it. */
+  /** Null until Step 1 is confirmed, and again after any change to it. In between, it follows the records. */
   facts: Facts | null;
   template: TemplateSnapshot | null;
+  /** The types that this version of the template is limited to. */
+  templateVehicleTypes: VehicleType[];
   answers: Answer[];
   comment: string;
   lat: number | null;
   lng: number | null;
   inspectorSig: string | null;
   driverSig: string | null;
+  /** The statement that each signature was given under: see `statementOf`. */
+  signedFor: { inspectorSig?: string; driverSig?: string };
   follows: FollowUp | null;
+  /** The plates of the refusal that it follows, which tell a replacement from a repeat. */
+  refusedPlates: string[];
 }
 
 export const EMPTY_FIELDS: DraftFields = {
@@ -48,16 +68,21 @@ export const EMPTY_FIELDS: DraftFields = {
   driverId: null,
   productId: null,
   unlisted: {},
+  byHand: [],
+  wrongEntries: [],
   supplied: {},
   facts: null,
   template: null,
+  templateVehicleTypes: [],
   answers: [],
   comment: '',
   lat: null,
   lng: null,
   inspectorSig: null,
   driverSig: null,
+  signedFor: {},
   follows: null,
+  refusedPlates: [],
 };
 
 export interface LocalFile {

@@ -1,5 +1,7 @@
-import { LIMITS, type FileReply, type Sheet } from '@loadgate/shared';
+import { dayIn, LIMITS, type FileReply } from '@loadgate/shared';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
+import type { Settings } from '../accounts/settings';
+import type { MasterCache } from '../cache/master-data';
 import { parseStored } from '../storage/json';
 import { SaveError } from '../storage/save-error';
 import { createStoredMap } from '../storage/stored-map';
@@ -8,6 +10,7 @@ import type { Context } from '../tasks';
 import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
 import { sheetIdsOf, type Kits } from './kits';
 import { rebaseDraft } from './rebase-draft';
+import { SIGNERS, withSignaturesTied } from './signatures';
 import { inspectionKey, mediaFolder } from './stored-inspection';
 
 type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null };
@@ -33,12 +36,14 @@ function withoutMedia(draft: Draft, mediaId: string): Draft {
 
 export type Drafts = ReturnType<typeof createDrafts>;
 
-export function createDrafts(
-  context: Context,
-  accounts: Accounts,
-  kits: Kits,
-  cachedSheet: (id: string) => Sheet | undefined,
-) {
+interface Parts {
+  settings: Settings;
+  accounts: Accounts;
+  kits: Kits;
+  master: MasterCache;
+}
+
+export function createDrafts(context: Context, { settings, accounts, kits, master }: Parts) {
   const { records, files, background } = context;
   /** The kit last stored for each draft. Upkeep spares a kit while a stored draft cites it. */
   const kept = new Map<string, string>();
@@ -54,18 +59,22 @@ export function createDrafts(
     async decode(text) {
       const { kitId, ...draft } = parseStored<StoredDraft>(text);
       kept.delete(draft.id);
-      return {
-        ...EMPTY_FIELDS,
-        ...draft,
-        ...(kitId ? await kits.open(kitId) : { template: null, sheets: [] }),
-      };
+      const kit = kitId ? await kits.open(kitId) : { template: null, sheets: [] };
+      return withSignaturesTied({ ...EMPTY_FIELDS, ...draft, ...kit }, draft.updatedAt.slice(0, 10));
     },
     rebase: rebaseDraft,
   });
 
-  const stamp = () => new Date(context.now()).toISOString();
+  const stamp = () => new Date(settings.now()).toISOString();
 
-  function withFields(draft: Draft, fields: Partial<DraftFields>): Draft {
+  // A branch taken away since must not strand the work: a manager can still send it.
+  const branchOf = ({ authorId, branchId }: Draft) =>
+    accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? {
+      name: '',
+      timezone: 'UTC',
+    };
+
+  function withTemplate(draft: Draft, fields: Partial<DraftFields>): Draft {
     const { template = draft.template } = fields;
     if (!template) return { ...draft, ...fields, sheets: [] };
     if (template.id === draft.template?.id && template.version === draft.template.version) {
@@ -74,10 +83,20 @@ export function createDrafts(
     const { id, version, name, sections } = template;
     const kit = {
       template: { id, version, name, sections },
-      sheets: sheetIdsOf(template).flatMap((sheetId) => cachedSheet(sheetId) ?? []),
+      sheets: sheetIdsOf(template).flatMap((sheetId) => master.store.getState().sheets.get(sheetId) ?? []),
     };
     kits.show(kit);
     return { ...draft, ...fields, ...kit };
+  }
+
+  /** A new signature is for the draft as it stands, unless `fields` say what was signed. */
+  function withFields(draft: Draft, { signedFor: signed, ...fields }: Partial<DraftFields>): Draft {
+    const renewed = SIGNERS.filter((signer) => signer in fields && fields[signer] !== draft[signer]);
+    if (renewed.length === 0) return withTemplate(draft, fields);
+    const signedFor = { ...draft.signedFor };
+    for (const signer of renewed) signedFor[signer] = signed?.[signer];
+    const today = dayIn(branchOf(draft).timezone, settings.now());
+    return withSignaturesTied({ ...withTemplate(draft, fields), signedFor }, today);
   }
 
   const change = (id: string, next: (draft: Draft) => Draft) =>
@@ -112,6 +131,7 @@ export function createDrafts(
   return {
     stored,
     get: stored.get,
+    branchOf,
     /** Writes what a failed save left unwritten, or throws `SaveError`. */
     save: stored.save,
 

@@ -72,9 +72,9 @@ async function mostRecordsAtOnce({ clockOffset = 0, firstTriesFail = false }) {
     return server.transport(route, request, token).finally(() => underWay--);
   });
   await tablet.open();
-  tablet.clockOffset = clockOffset;
   await tablet.signIn(user);
   await tablet.setOnline(false);
+  tablet.clockOffset = clockOffset;
   for (let count = 0; count < 5; count++) await submitInspection(tablet.device, fleet);
   await tablet.setOnline(true);
   await tablet.runTimers(2000);

@@ -1,4 +1,5 @@
 import {
+  CLOCK_TOLERANCE_MS,
   dayIn,
   prepareSubmission,
   submissionSchema,
@@ -15,10 +16,12 @@ import { SaveError } from '../storage/save-error';
 import { createStoredMap } from '../storage/stored-map';
 import type { Context } from '../tasks';
 import type { Draft, LocalMedia } from './draft';
+import type { CurrentRecords } from './current-records';
 import type { Drafts } from './drafts';
 import { sheetRevisionsOf, type Kits } from './kits';
 import { localReport } from './local-report';
 import { addMissingSubjects } from './missing-subjects';
+import { statementOf, validSignatures } from './signatures';
 import {
   entryFor,
   inspectionKey,
@@ -33,18 +36,29 @@ export async function isIntact(files: FileStore, { original, annotated }: LocalM
   return true;
 }
 
+/** The carrier reads the report, so it names no other carrier's truck or driver. */
+const correctionsOf = ({ wrongEntries, carrierId }: Draft) =>
+  wrongEntries.length > 0
+    ? wrongEntries.map(({ subject, name, carrierId: owner }) => ({
+        subject,
+        was: owner === null || owner === carrierId ? name : '',
+      }))
+    : undefined;
+
 interface Parts {
   settings: Settings;
   accounts: Accounts;
   drafts: Drafts;
   kits: Kits;
+  currentRecords: CurrentRecords;
   onQueued: () => void;
 }
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** The inspections submitted on this device, sent or not. */
-export function createOutbox(context: Context, { settings, accounts, drafts, kits, onQueued }: Parts) {
+export function createOutbox(context: Context, parts: Parts) {
+  const { settings, accounts, drafts, kits, currentRecords, onQueued } = parts;
   const { records, files, background } = context;
   const entries = createStoredMap<OutboxEntry>(context, 'outbox');
   /** Inspections that are stored but could not be read. They count as pending. */
@@ -64,17 +78,22 @@ export function createOutbox(context: Context, { settings, accounts, drafts, kit
     const { template, facts, sheets } = draft;
     const author = accounts.stored.get(draft.authorId);
     if (!template || !facts || !author) throw new Error('The details of the inspection are incomplete');
-    // A branch taken away since must not strand the work: a manager can still send it.
-    const { name = '', timezone = 'UTC' } = author.branches.find(({ id }) => id === draft.branchId) ?? {};
+    const { name, timezone } = drafts.branchOf(draft);
     const intact = await Promise.all(draft.media.map((media) => isIntact(files, media)));
     const media = draft.media.filter((_, index) => intact[index]);
-    const evaluatedOn = dayIn(timezone, settings.now());
+    const now = settings.now();
+    const queuedAt = entries.all().reduce((time, earlier) => Math.max(time, earlier.queuedAt + 1), now);
+    const evaluatedOn = dayIn(timezone, now);
     // The server's own schema, so that whatever is queued is also accepted.
     const parsed = submissionSchema.parse({
       ...draft,
+      ...validSignatures(draft, statementOf(draft, evaluatedOn)),
+      corrections: correctionsOf(draft),
       templateId: template.id,
       templateVersion: template.version,
-      submittedAt: new Date(context.now()).toISOString(),
+      // A clock that was turned back stands still at the last contact, and `queuedAt` then keeps the order.
+      submittedAt: new Date(queuedAt - now < CLOCK_TOLERANCE_MS ? queuedAt : now).toISOString(),
+      wrongDeviceTime: settings.isClockWrong() ? new Date(context.now()).toISOString() : undefined,
       sheetRevisions: sheetRevisionsOf(sheets),
       media: media.map(({ id, kind, original, annotated }) => ({
         id,
@@ -94,7 +113,7 @@ export function createOutbox(context: Context, { settings, accounts, drafts, kit
       media: media.filter(({ id }) => used.has(id)),
       result: evaluation.result,
       findings: evaluation.findings,
-      queuedAt: entries.all().reduce((time, { queuedAt }) => Math.max(time, queuedAt + 1), settings.now()),
+      queuedAt,
       heading: {
         orgId: author.organisation.id,
         branchName: name,
@@ -120,6 +139,7 @@ export function createOutbox(context: Context, { settings, accounts, drafts, kit
     let inspection = await read(id);
     if (!inspection) {
       await drafts.stored.catchUp(id);
+      await currentRecords.applyStored(id);
       const draft = drafts.get(id);
       if (!draft) throw new Error('There is no such draft');
       const built = await build(draft);

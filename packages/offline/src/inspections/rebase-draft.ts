@@ -1,5 +1,6 @@
 import { answerKey, settleEdit, settleItems, type Versions } from '@loadgate/shared';
 import type { Draft } from './draft';
+import type { Signer } from './signatures';
 
 /** Step 1 is settled whole, so that the facts always describe the truck that is chosen. */
 const detailsIn = ({
@@ -10,6 +11,7 @@ const detailsIn = ({
   lng,
   inspectorSig,
   driverSig,
+  signedFor,
   updatedAt,
   ...details
 }: Draft) => details;
@@ -22,12 +24,16 @@ export function rebaseDraft({ base, mine, theirs }: Versions<Draft>): Draft {
     theirs: read(theirs),
   });
   const settle = <Part>(read: (draft: Draft) => Part) => settleEdit(versionsOf(read), 'theirs');
+  const signature = (signer: Signer) =>
+    settle((draft) => ({ id: draft[signer], statement: draft.signedFor[signer] }));
+  const [inspector, driver] = [signature('inspectorSig'), signature('driverSig')];
   return {
     ...settle(detailsIn),
     ...settle(({ lat, lng }) => ({ lat, lng })),
     comment: settle(({ comment }) => comment),
-    inspectorSig: settle(({ inspectorSig }) => inspectorSig),
-    driverSig: settle(({ driverSig }) => driverSig),
+    inspectorSig: inspector.id,
+    driverSig: driver.id,
+    signedFor: { inspectorSig: inspector.statement, driverSig: driver.statement },
     updatedAt: settle(({ updatedAt }) => updatedAt),
     answers: settleItems(
       versionsOf(({ answers }) => answers),

@@ -89,6 +89,12 @@ export function factsFrom({
   };
 }
 
+/** Whether a template that is limited to `vehicleTypes` is meant for a vehicle and trailer of `unitTypes`. */
+export const fitsUnits = (vehicleTypes: readonly Vehicle['type'][], unitTypes: readonly Vehicle['type'][]) =>
+  vehicleTypes.length === 0 ||
+  unitTypes.length === 0 ||
+  unitTypes.some((type) => vehicleTypes.includes(type));
+
 /** Whether Step 1 offers a template. `unitTypes` are those of the vehicle and trailer chosen so far. */
 export function templateFits(
   template: Template,
@@ -97,9 +103,5 @@ export function templateFits(
 ): boolean {
   const { published, archived, branchIds, vehicleTypes } = template;
   const fitsBranch = branchIds.length === 0 || branchIds.includes(branchId);
-  const fitsUnits =
-    vehicleTypes.length === 0 ||
-    unitTypes.length === 0 ||
-    unitTypes.some((type) => vehicleTypes.includes(type));
-  return published && !archived && fitsBranch && fitsUnits;
+  return published && !archived && fitsBranch && fitsUnits(vehicleTypes, unitTypes);
 }

@@ -81,6 +81,13 @@ export type Finding = z.infer<typeof findingSchema>;
 export const followUpSchema = z.object({ kind: z.enum(['replacement', 'repeat']), inspectionId: idSchema });
 export type FollowUp = z.infer<typeof followUpSchema>;
 
+/** What the answers are about. */
+export const SUBJECTS = ['vehicle', 'trailer', 'driver', 'product'] as const;
+export type Subject = (typeof SUBJECTS)[number];
+
+/** An entry that was wrong while points were answered. `was` is empty where it named nothing, or another carrier's. */
+export const correctionSchema = z.object({ subject: z.enum(SUBJECTS), was: shortTextSchema });
+
 export const submissionSchema = z.object({
   id: idSchema,
   branchId: idSchema,
@@ -109,6 +116,9 @@ export const submissionSchema = z.object({
   facts: factsSchema.optional(),
   /** The refusal that this inspection answers. */
   follows: followUpSchema.nullable().default(null),
+  corrections: z.array(correctionSchema).max(SUBJECTS.length).optional(),
+  /** What the device's clock said at Submit, where it was wrong and the times above are corrected. */
+  wrongDeviceTime: instantSchema.optional(),
   /** The revision of each sheet that the device held, by sheet id. */
   sheetRevisions: z.record(idSchema, z.int().min(1).max(1_000_000)).default({}),
   /** Only for a manager who sends another person's work. Otherwise the inspector is the signed-in user. */

@@ -1,6 +1,7 @@
 import { effectiveTime } from '../rules/calendar';
 import { positionOf } from '../rules/geography';
 import type { VehicleFacts } from '../types/facts.types';
+import type { Subject } from '../types/inspection.types';
 import type { Report } from '../types/report.types';
 import { formatDay, formatInstant } from './formats';
 import { hazardClassText, type Reader } from './inspection-wording';
@@ -14,6 +15,9 @@ export function positionText(report: Pick<Report, 'lat' | 'lng'>, { t }: Reader)
   const position = positionOf(report);
   return position ? `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}` : t('reportText.noPosition');
 }
+
+export const subjectName = (subject: Subject, { t }: Pick<Reader, 't'>) =>
+  t(subject === 'product' ? 'reportText.product' : `holder.${subject}`);
 
 /** Who, what, where and when, as the screen, the PDF and the mail list them. Times are the branch's. */
 export function reportDetails(report: Report, reader: Reader): DetailRow[] {
@@ -63,6 +67,7 @@ export function reportDetails(report: Report, reader: Reader): DetailRow[] {
 /** What a reader must know about how the report came to be. Usually nothing. */
 export function reportNotes(report: Report, { t, language }: Reader): string[] {
   const { result, deviceResult, submittedAt, receivedAt, sentByName, closedByName } = report;
+  const { corrections = [], wrongDeviceTime } = report;
   const deviceTime = new Date(submittedAt);
   const time = (instant: string) => formatInstant(instant, language, report.timezone);
   return [
@@ -73,6 +78,13 @@ export function reportNotes(report: Report, { t, language }: Reader): string[] {
       }),
     effectiveTime(deviceTime, new Date(receivedAt)) !== deviceTime &&
       t('reportText.note.wrongClock', { device: time(submittedAt), server: time(receivedAt) }),
+    wrongDeviceTime && t('reportText.note.clockCorrected', { device: time(wrongDeviceTime) }),
+    ...corrections.map(({ subject, was }) =>
+      t(was ? 'reportText.note.correctedFrom' : 'reportText.note.corrected', {
+        entry: subjectName(subject, { t }),
+        was,
+      }),
+    ),
     sentByName && t('reportText.note.sentBy', { manager: sentByName, inspector: report.inspectorName }),
     closedByName && t('reportText.note.closedBy', { manager: closedByName }),
   ].filter((note) => typeof note === 'string');

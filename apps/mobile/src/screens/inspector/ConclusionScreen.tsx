@@ -1,9 +1,10 @@
+import { SIGNERS, statementOf, validSignatures, type Signer } from '@loadgate/offline';
 import { evaluateInspection, LIMITS, type Blocker, type Check } from '@loadgate/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, Columns, Section, Stack, Text, TextField } from '../../components/common';
 import { BlockerList } from '../../components/inspection/conclusion/BlockerList';
-import { Signatures, type Signer } from '../../components/inspection/conclusion/Signatures';
+import { Signatures } from '../../components/inspection/conclusion/Signatures';
 import { SkippedCriticalPoints } from '../../components/inspection/conclusion/SkippedCriticalPoints';
 import { FindingList } from '../../components/inspection/FindingList';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
@@ -32,14 +33,21 @@ export function ConclusionScreen({ route, navigation }: Props) {
 
 function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { draft: DetailedDraft }) {
   const { t } = useTranslation();
-  const { id, template, facts, answers, inspectorSig, driverSig } = draft;
+  const { id, template, facts, answers } = draft;
   const evaluatedOn = useToday();
+  const statement = statementOf(draft, evaluatedOn);
+  const signatures = validSignatures(draft, statement);
+  const { inspectorSig, driverSig } = signatures;
   const evaluation = useMemo(
     () => evaluateInspection({ template, facts, answers, inspectorSig, driverSig, evaluatedOn }),
     [template, facts, answers, inspectorSig, driverSig, evaluatedOn],
   );
   const { result, findings, checks } = evaluation;
-  const [signing, setSigning] = useState<Signer>();
+  // A pad closes if the verdict changes behind it: nobody signs for what they have not seen.
+  const [pad, setPad] = useState<{ signer: Signer; statement: string }>();
+  const signing = pad?.statement === statement ? pad.signer : undefined;
+  const setSigning = (signer: Signer | undefined) => setPad(signer && { signer, statement });
+  if (pad && !signing) setPad(undefined);
   const { busy, error, run } = useAttempt();
   // Submit checks the files and the size too. What it finds holds until the draft changes.
   const [refused, setRefused] = useState<{ draft: DetailedDraft; blockers: Blocker[] }>();
@@ -104,6 +112,14 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
       <Columns min={340} gap="lg">
         <Stack gap="lg">
           <VerdictBanner result={decided ? result : null} detail={truckName(facts)} />
+          {SIGNERS.some((signer) => draft[signer] && !signatures[signer]) && (
+            <Callout
+              tone="warning"
+              title={t('inspection.conclusion.signAgain')}
+              message={t('inspection.conclusion.signAgainWhy')}
+              testID="sign-again"
+            />
+          )}
           <BlockerList blockers={blockers} onOpen={openBlocker} />
           <FindingList findings={findings} checks={checks} onOpen={showPoints} />
           <SkippedCriticalPoints checks={checks} onOpen={showPoints} />
@@ -122,7 +138,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
           </Card>
           <Section title={t('reportText.signatures')}>
             <Card>
-              <Signatures draft={draft} signing={signing} onSigning={setSigning} />
+              <Signatures draft={draft} statement={statement} signing={signing} onSigning={setSigning} />
             </Card>
           </Section>
         </Stack>

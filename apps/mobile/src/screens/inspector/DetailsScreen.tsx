@@ -8,6 +8,7 @@ import { DetailsFooter } from '../../components/inspection/details/DetailsFooter
 import { DriverField } from '../../components/inspection/details/DriverField';
 import { GapFields } from '../../components/inspection/details/GapFields';
 import { DepotField, ProductField, TemplateField } from '../../components/inspection/details/LoadFields';
+import { SubjectChangeSheet } from '../../components/inspection/details/SubjectChangeSheet';
 import { TimeAndPlace } from '../../components/inspection/details/TimeAndPlace';
 import { UnitField } from '../../components/inspection/details/UnitField';
 import { useDetails } from '../../components/inspection/details/useDetails';
@@ -43,7 +44,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
       : undefined,
   );
   const today = useToday();
-  const { form, position, unanswered, incomplete, goOn } = useDetails(draft);
+  const { form, question, position, unanswered, incomplete, goOn } = useDetails(draft);
   const { fields, details, master } = form;
   const refused = useLocalInspection(fields.follows?.inspectionId);
   const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
@@ -87,15 +88,21 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   const showEnd = () => scroll.current?.scrollToEnd();
   const next = () => {
     goOn();
-    if (details.vehicle && details.driver && (unanswered || !details.template || !details.depot)) showEnd();
+    if (
+      details.vehicle &&
+      details.driver &&
+      (unanswered || !details.template || !details.suited || !details.depot)
+    )
+      showEnd();
   };
   const footer = <DetailsFooter {...form} incomplete={incomplete} onShowQuestions={showEnd} onNext={next} />;
   return (
     <StepScreen {...frame} footer={footer} scrollRef={scroll}>
-      {fields.follows && (
+      {question && <SubjectChangeSheet {...question} />}
+      {details.follows && (
         <Callout
           icon="link-variant"
-          message={[t(`inspection.followUp.linked.${fields.follows.kind}`), refused?.plate]
+          message={[t(`inspection.followUp.linked.${details.follows.kind}`), refused?.plate]
             .filter(Boolean)
             .join(' · ')}
           testID="follows"

@@ -91,6 +91,7 @@ describe('Step 1', () => {
 
     await press('header-back');
     await pick('vehicle', other);
+    await press('keep-answers');
     expect(draftOf(tablet)).toMatchObject({
       trailerId: null,
       driverId: null,

@@ -85,6 +85,8 @@ function contentOf({
     driverSig,
     follows,
     sheetRevisions,
+    corrections: submission.corrections,
+    wrongDeviceTime: submission.wrongDeviceTime,
     answers,
     findings,
     facts,

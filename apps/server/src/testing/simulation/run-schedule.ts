@@ -7,8 +7,11 @@ import { createWorld, type World } from './world';
 
 const STEPS = 45;
 const WEIGHTS = {
-  submit: 14,
+  submit: 18,
   answer: 8,
+  sign: 5,
+  'change the truck': 4,
+  'block during a draft': 5,
   network: 10,
   'time passes': 8,
   'kill soon': 9,

@@ -1,3 +1,4 @@
+import { SIGNERS, statementOf } from '@loadgate/offline';
 import { detailsOf } from '@loadgate/offline/testing';
 import { sampleAnswer, sampleImage, sha256Of } from '@loadgate/shared/testing';
 import type { World } from './world';
@@ -50,17 +51,44 @@ async function answerPoint(world: World, { drafts }, id: string, pointId: string
 
 const pointsOf = (draft) => draft?.template.sections.flatMap(({ points }) => points) ?? [];
 
+const noksOf = (draft) => draft.answers.filter(({ value }) => value === 'nok');
+
 /** Worked out here, not by the shared rules. */
-function expectedOf(world: World, draft) {
-  const noks = draft.answers.filter(({ value }) => value === 'nok');
-  const fails = draft.facts.vehicle.blockedReason !== null || noks.some(({ pointId }) => pointId === 'tyres');
+function resultOf(draft, vehicle = draft.facts.vehicle) {
+  if (vehicle.blockedReason !== null || noksOf(draft).some(({ pointId }) => pointId === 'tyres'))
+    return 'fail';
+  return noksOf(draft).length > 0 ? 'passWithRemarks' : 'pass';
+}
+
+const resultByCache = (device, draft) =>
+  resultOf(draft, device.master.store.getState().vehicles.get(draft.vehicleId));
+
+async function sign(world: World, device, id: string, signer: string) {
+  const shown = device.drafts.get(id);
+  if (!shown) return;
+  const signedFor = { [signer]: statementOf(shown, device.today()) };
+  const signature = await device.drafts.addMedia(id, 'signature', await newImage(world));
+  world.signed.set(signature, { vehicleId: shown.vehicleId, result: resultOf(shown) });
+  device.drafts.update(id, { [signer]: signature, signedFor });
+}
+
+async function answerTheRest(world: World, device, id: string) {
+  for (const point of pointsOf(device.drafts.get(id))) {
+    if (!device.drafts.get(id)?.answers.some(({ pointId }) => pointId === point.id))
+      await answerPoint(world, device, id, point.id);
+  }
+}
+
+function expectedOf(world: World, device, draft) {
+  const noks = noksOf(draft);
   const used = [draft.inspectorSig, draft.driverSig, ...noks.flatMap(({ photoIds }) => photoIds)];
   const bytesOf = (file) => (file ? world.images.get(file.sha256) : undefined);
   const files = draft.media
     .filter(({ id }) => used.includes(id))
     .map(({ id, original, annotated }) => [id, [bytesOf(original), bytesOf(annotated)]]);
   return {
-    result: fails ? 'fail' : noks.length > 0 ? 'passWithRemarks' : 'pass',
+    results: [resultByCache(device, draft)],
+    vehicleId: draft.vehicleId,
     comment: draft.comment,
     files: Object.fromEntries(files),
   };
@@ -81,22 +109,54 @@ export const tabletSteps = {
     const id = someDraft(world, site, device);
     if (!id) return;
     const { drafts, outbox } = device;
-    for (const point of pointsOf(drafts.get(id))) {
-      if (!drafts.get(id)?.answers.some(({ pointId }) => pointId === point.id))
-        await answerPoint(world, device, id, point.id);
-    }
-    for (const field of ['inspectorSig', 'driverSig'])
-      drafts.update(id, { [field]: await drafts.addMedia(id, 'signature', await newImage(world)) });
-    const entered = world.entered.get(id);
-    if (!drafts.get(id)) return;
-    entered.submissions.push(expectedOf(world, drafts.get(id)));
+    await answerTheRest(world, device, id);
+    // Old signatures are left in place, whether or not they still hold.
+    for (const signer of SIGNERS) if (!drafts.get(id)?.[signer]) await sign(world, device, id, signer);
+    await device.master.catchUp();
+    const [entered, draft] = [world.entered.get(id), drafts.get(id)];
+    if (!draft) return;
+    const expected = expectedOf(world, device, draft);
+    entered.submissions.push(expected);
     // A draft whose discarding was cut short by a kill is still there to submit.
     if (entered.fate !== 'submitted') entered.fate = 'unsure';
     const taps = world.chance.happens(0.2) ? [1, 2] : [1];
-    const [{ blockers }] = await Promise.all(taps.map(() => outbox.submit(id)));
-    if (blockers.length > 0) throw new Error(`A complete draft was blocked: ${blockers[0].reason}`);
+    const [{ blockers }] = await Promise.all(taps.map(() => outbox.submit(id))).finally(() =>
+      // A sync may land between the tap and the write.
+      expected.results.push(resultByCache(device, draft)),
+    );
+    for (const { reason } of blockers) {
+      if (!SIGNERS.includes(reason)) throw new Error(`A complete draft was blocked: ${reason}`);
+      world.count('signed again');
+      await sign(world, device, id, reason);
+    }
+    if (blockers.length > 0) return;
     entered.fate = 'submitted';
     world.count('submitted');
+  },
+
+  async sign(world: World, site, device) {
+    const id = someDraft(world, site, device);
+    if (!id) return;
+    await answerTheRest(world, device, id);
+    for (const signer of SIGNERS) await sign(world, device, id, signer);
+  },
+
+  /** As when only the entry was wrong: the answers stay. */
+  'change the truck'(world: World, site, device) {
+    const id = someDraft(world, site, device);
+    const vehicle = world.chance.pick(device.master.store.getState().vehicles.all);
+    if (!id || !vehicle) return;
+    const { plate, vehicleId, facts } = detailsOf({ ...world.fleet, vehicle });
+    device.drafts.update(id, { plate, vehicleId, facts });
+  },
+
+  async 'block during a draft'(world: World, site, device) {
+    const id = device.drafts.get(someDraft(world, site, device))?.vehicleId;
+    const { vehicles } = world.records;
+    if (!vehicles.has(id)) return;
+    const body = { blockedReason: vehicles.get(id).blockedReason ? null : 'Unsafe' };
+    vehicles.set(id, await world.org.manager.api.vehicles.update({ params: { id }, body }));
+    if (world.chance.happens(0.7)) await device.sync();
   },
 
   async discard(world: World, site, device) {
@@ -122,7 +182,7 @@ export const tabletSteps = {
   'late copies arrive': (_, { link }) => link.deliverLateCopies(),
   'full disk': (_, { tablet }) => void (tablet.disk.full = true),
   'clock jump': ({ chance }: World, { tablet }) =>
-    void (tablet.clockOffset = chance.pick([-47 * 365, -2, 0, 1, 40, 900]) * 86_400_000),
+    void (tablet.clockOffset = chance.pick([-47 * 365, -3, -3, 0, 1, 40, 900]) * 86_400_000),
 
   network({ chance }: World, { tablet, link }, device) {
     tablet.online = chance.happens(0.6);

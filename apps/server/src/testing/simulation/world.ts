@@ -13,12 +13,19 @@ export interface Entered {
   /** `unsure`: the app died, or said that it had failed, before it answered. */
   fate: 'draft' | 'unsure' | 'submitted' | 'discarded';
   /** One for each time that Submit was pressed. */
-  submissions: { result: string; comment: string; files: Record<string, (Uint8Array | undefined)[]> }[];
+  submissions: {
+    /** What the answers and the tablet's own master data gave, just before and just after. */
+    results: string[];
+    vehicleId: string;
+    comment: string;
+    files: Record<string, (Uint8Array | undefined)[]>;
+  }[];
 }
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 export async function createWorld(server: TestServer, seed: number, count: (event: string) => void) {
+  const began = Date.now();
   const chance = chanceFrom(seed);
   const org = await server.createOrg();
   const fleet = await addSampleFleet(org.manager.api, org.branchId);
@@ -33,6 +40,7 @@ export async function createWorld(server: TestServer, seed: number, count: (even
     await tablet.device.pins.set('1234');
   }
   return {
+    began,
     chance,
     count,
     org,
@@ -41,6 +49,8 @@ export async function createWorld(server: TestServer, seed: number, count: (even
     sites,
     disabled: new Set<string>(),
     entered: new Map<string, Entered>(),
+    /** What the screen showed when each signature was given. */
+    signed: new Map<string, { vehicleId: string; result: string }>(),
     /** The bytes behind each stored file's hash. */
     images: new Map<string, Uint8Array>(),
     /** Master data as the manager's saves returned it. */

@@ -1,3 +1,4 @@
+import { validSignatures, type Signer } from '@loadgate/offline';
 import { useTranslation } from 'react-i18next';
 import type { FileContent } from '../../../device/file-content';
 import { device, useUser } from '../../../stores';
@@ -7,16 +8,16 @@ import { SignatureBox } from '../SignatureBox';
 import { useDraftMedia } from '../steps/useDraftMedia';
 import type { DetailedDraft } from '../steps/useStepDraft';
 
-export type Signer = 'inspectorSig' | 'driverSig';
-
 interface SignaturesProps {
   draft: DetailedDraft;
+  /** What the screen shows, and so what is signed. */
+  statement: string;
   /** Whose pad is open. */
   signing: Signer | undefined;
   onSigning: (signer: Signer | undefined) => void;
 }
 
-export function Signatures({ draft, signing, onSigning }: SignaturesProps) {
+export function Signatures({ draft, statement, signing, onSigning }: SignaturesProps) {
   const { t } = useTranslation();
   const media = useDraftMedia(draft);
   const names = {
@@ -26,7 +27,10 @@ export function Signatures({ draft, signing, onSigning }: SignaturesProps) {
 
   const keep = async (signer: Signer, png: FileContent) => {
     const replaced = draft[signer];
-    device().drafts.update(draft.id, { [signer]: await media.add('signature', png) });
+    device().drafts.update(draft.id, {
+      [signer]: await media.add('signature', png),
+      signedFor: { [signer]: statement },
+    });
     if (replaced) media.discard(replaced);
     onSigning(undefined);
   };
@@ -36,7 +40,7 @@ export function Signatures({ draft, signing, onSigning }: SignaturesProps) {
       <SignatureBox
         tall
         label={names[signer]}
-        source={media.files[draft[signer] ?? '']?.original}
+        source={media.files[validSignatures(draft, statement)[signer] ?? '']?.original}
         onPress={() => onSigning(signer)}
         testID={testID}
       />

@@ -1,3 +1,4 @@
+import { attributeQuestions } from '@loadgate/offline';
 import type { Unit } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -6,7 +7,6 @@ import { useTheme } from '../../../theme';
 import { Card, ListRow } from '../../common';
 import { useReport } from '../../report/useReport';
 import type { DetailsProps } from './resolve-details';
-import { attributeQuestions } from './supplied-facts';
 
 type Props = DetailsProps & { unit: Unit };
 

@@ -1,9 +1,9 @@
+import { attributeQuestions, needsAnswer } from '@loadgate/offline';
 import { HAZARD_CLASSES, hazardClassText } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { Card, Columns, SelectField, Stack, Text, TextField } from '../../common';
 import { AsLastTime } from './AsLastTime';
 import type { DetailsProps } from './resolve-details';
-import { attributeQuestions, needsAnswer } from './supplied-facts';
 
 /** Asks for what the template needs and master data does not say. */
 export function GapFields(props: DetailsProps) {

@@ -1,9 +1,10 @@
+import { withoutSupplied } from '@loadgate/offline';
 import { hazardClassText, type Product } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button, confirm, SelectField, Stack } from '../../common';
 import { snapshotOf, type DetailsProps } from './resolve-details';
-import { withoutSupplied } from './supplied-facts';
+import { hasAnswers } from './subject-changes';
 
 export function ProductField({ fields, details: { product, gaps }, master, onChange }: DetailsProps) {
   const { t } = useTranslation();
@@ -73,7 +74,12 @@ export function DepotField({ details: { depot, depots, nearest }, checked, onCha
   );
 }
 
-export function TemplateField({ fields, details: { template, templates }, checked, onChange }: DetailsProps) {
+export function TemplateField({
+  fields,
+  details: { template, templates, suited },
+  checked,
+  onChange,
+}: DetailsProps) {
   const { t } = useTranslation();
   const describe = (version: number) => t('inspection.details.version', { version });
 
@@ -85,11 +91,11 @@ export function TemplateField({ fields, details: { template, templates }, checke
       message: t('inspection.details.answersLost'),
     };
     if (
-      fields.answers.length > 0 &&
+      hasAnswers(fields) &&
       !(await confirm({ ...question, confirmLabel: t('inspection.details.change'), destructive: true }))
     )
       return;
-    onChange({ template: snapshotOf(chosen), answers: [] });
+    onChange({ template: snapshotOf(chosen), answers: [], wrongEntries: [] });
   };
 
   const newest = templates.find(({ id }) => id === template?.id);
@@ -115,7 +121,9 @@ export function TemplateField({ fields, details: { template, templates }, checke
       hint={hint}
       error={
         template
-          ? undefined
+          ? suited
+            ? undefined
+            : t('inspection.details.templateUnfit')
           : templates.length === 0
             ? t('inspection.details.noTemplates')
             : checked

@@ -1,5 +1,5 @@
 import type { DraftFields } from '@loadgate/offline';
-import type { FollowUp, Report, VehicleFacts } from '@loadgate/shared';
+import { plateKey, unitsOf, type FollowUp, type Report, type VehicleFacts } from '@loadgate/shared';
 
 const typedUnit = (unit: VehicleFacts | null) =>
   unit?.provisional ? { plate: unit.plate, type: unit.type } : undefined;
@@ -11,6 +11,7 @@ export function followUpFields(report: Report, kind: FollowUp['kind']): Partial<
   const driver = provisional ? { fullName, licenceNo, licenceExpiry } : undefined;
   const sameLoad = {
     follows: { kind, inspectionId: id },
+    refusedPlates: unitsOf(facts).map((unit) => unit.facts.plate),
     depotId,
     productId,
     carrierId,
@@ -26,4 +27,13 @@ export function followUpFields(report: Report, kind: FollowUp['kind']): Partial<
     plate: facts.vehicle.plate,
     unlisted: { driver, vehicle: typedUnit(facts.vehicle), trailer: typedUnit(facts.trailer) },
   };
+}
+
+/** Whichever button began it, it is a repeat while no unit has been swapped for another, and a replacement otherwise. */
+export function followUpOf({ follows, refusedPlates }: DraftFields, plates: (string | undefined)[]) {
+  const chosen = plates.filter((plate) => plate !== undefined).map(plateKey);
+  if (!follows || chosen.length === 0 || refusedPlates.length === 0) return follows;
+  const refused = refusedPlates.map(plateKey);
+  const kind: FollowUp['kind'] = chosen.every((plate) => refused.includes(plate)) ? 'repeat' : 'replacement';
+  return { ...follows, kind };
 }

@@ -1,18 +1,18 @@
-import type { DraftFields, MasterData } from '@loadgate/offline';
+import { chosenAtGate, withSupplied, type DraftFields, type MasterData } from '@loadgate/offline';
 import {
   factGaps,
   factsFrom,
+  fitsUnits,
   metresBetween,
   positionOf,
   templateFits,
   type Depot,
-  type FactSources,
   type Position,
   type Template,
   type TemplateSnapshot,
-  type Unit,
 } from '@loadgate/shared';
-import { withSupplied } from './supplied-facts';
+import { followUpOf } from './follow-up';
+import { hasAnswers } from './subject-changes';
 
 export interface GateContext {
   master: MasterData;
@@ -21,44 +21,12 @@ export interface GateContext {
   remembered: { depotId: string | undefined; templateId: string | undefined };
 }
 
-const ADDED_AT_GATE = { blockedReason: null, provisional: true, documents: [] };
-const UNKNOWN_ATTRIBUTES = {
-  fleetNumber: '',
-  capacityLitres: null,
-  permittedMassKg: null,
-  axles: null,
-  compartments: null,
-};
-
 export const snapshotOf = ({ id, version, name, sections }: Template): TemplateSnapshot => ({
   id,
   version,
   name,
   sections,
 });
-
-/** An archived record can only be chosen by typing it in, so it goes to a manager for approval like any other. */
-const atGate = <Stored extends { archived: boolean }>(record: Stored | undefined) =>
-  record?.archived ? { ...record, provisional: true } : record;
-
-function unitOf(
-  unit: Unit,
-  fields: DraftFields,
-  { vehicles }: MasterData,
-): FactSources['vehicle'] | undefined {
-  const typed = fields.unlisted[unit];
-  return (
-    atGate(vehicles.get(fields[`${unit}Id`])) ??
-    (typed && { ...typed, ...UNKNOWN_ATTRIBUTES, ...ADDED_AT_GATE })
-  );
-}
-
-function driverOf(
-  { driverId, unlisted }: DraftFields,
-  { drivers }: MasterData,
-): FactSources['driver'] | undefined {
-  return atGate(drivers.get(driverId)) ?? (unlisted.driver && { ...unlisted.driver, ...ADDED_AT_GATE });
-}
 
 function nearestOf(depots: Depot[], here: GateContext['position']) {
   const placed = depots.flatMap((depot) => {
@@ -72,9 +40,7 @@ const onlyOne = <Item>(items: Item[]) => (items.length === 1 ? items[0] : undefi
 
 /** What Step 1 shows: the inspector's choices, with defaults wherever they made none. */
 export function resolveDetails(fields: DraftFields, { master, branchId, position, remembered }: GateContext) {
-  const vehicle = unitOf('vehicle', fields, master);
-  const trailer = unitOf('trailer', fields, master);
-  const driver = driverOf(fields, master);
+  const { vehicle, trailer, driver } = chosenAtGate(fields, master);
   const carrier = master.carriers.get(fields.carrierId);
   const product = master.products.get(fields.productId);
 
@@ -92,8 +58,13 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
   const offered =
     templateWith(fields.template?.id) ?? templateWith(remembered.templateId) ?? onlyOne(templates);
   // Answers belong to the version that they were given on.
-  const template =
-    fields.answers.length > 0 && fields.template ? fields.template : offered && snapshotOf(offered);
+  const answered = hasAnswers(fields) ? fields.template : null;
+  const template = answered ?? (offered && snapshotOf(offered));
+  const onRecordAs = master.templates.get(template?.id);
+  const templateVehicleTypes =
+    onRecordAs && onRecordAs.version === template?.version
+      ? onRecordAs.vehicleTypes
+      : fields.templateVehicleTypes;
 
   const documentTypes = master.documentTypes.all;
   const onRecord =
@@ -123,6 +94,9 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     nearest,
     templates,
     template,
+    templateVehicleTypes,
+    suited: fitsUnits(templateVehicleTypes, unitTypes),
+    follows: followUpOf(fields, [vehicle?.plate, trailer?.plate]),
     gaps,
     facts,
   };

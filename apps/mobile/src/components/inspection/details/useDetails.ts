@@ -1,13 +1,13 @@
-import { EMPTY_FIELDS, type Draft, type DraftFields } from '@loadgate/offline';
+import { hasUnansweredGap, type Draft } from '@loadgate/offline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ScreenProps } from '../../../navigation/types';
 import { device, useMasterData, usePreference, useSession } from '../../../stores';
 import { usePosition } from '../steps/usePosition';
 import { resolveDetails } from './resolve-details';
-import { attributeQuestions, needsAnswer } from './supplied-facts';
+import { useDetailChanges } from './useDetailChanges';
 
-/** Step 1's state. The draft begins with the choice of a truck, so that looking in leaves nothing behind. */
+/** Step 1's state. */
 export function useDetails(draft: Draft | undefined) {
   const navigation = useNavigation<ScreenProps<'InspectionDetails'>['navigation']>();
   const master = useMasterData();
@@ -16,25 +16,13 @@ export function useDetails(draft: Draft | undefined) {
   const [depotId, rememberDepot] = usePreference(`depot.${branchId}`);
   const [templateId, rememberTemplate] = usePreference(`template.${branchId}`);
   const position = usePosition(draft, { ask: true });
-  const [unsaved, setUnsaved] = useState<DraftFields>(EMPTY_FIELDS);
+  const { fields, onChange, question } = useDetailChanges(draft, master);
   const [checked, setChecked] = useState(false);
 
-  const fields = draft ?? unsaved;
   const details = resolveDetails(fields, { master, branchId, position, remembered: { depotId, templateId } });
-
-  const onChange = (changes: Partial<DraftFields>) => {
-    // The later steps open only on facts that Next has confirmed.
-    if (draft) return device().drafts.update(draft.id, { ...changes, facts: null });
-    const changed = { ...unsaved, ...changes };
-    setUnsaved(changed);
-    if (changed.vehicleId) navigation.setParams({ draftId: device().drafts.create(changed).id });
-  };
-
-  const { facts, template, depot, product, gaps } = details;
-  const unanswered = attributeQuestions(gaps).some(({ attribute, gap }) =>
-    needsAnswer(attribute, fields.supplied[gap]),
-  );
-  const ready = draft && facts && template && depot && !unanswered;
+  const { facts, template, templateVehicleTypes, suited, depot, product, gaps, follows } = details;
+  const unanswered = hasUnansweredGap(gaps, fields.supplied);
+  const ready = draft && facts && template && suited && depot && !unanswered;
 
   const goOn = () => {
     setChecked(true);
@@ -42,6 +30,8 @@ export function useDetails(draft: Draft | undefined) {
     device().drafts.update(draft.id, {
       facts,
       template,
+      templateVehicleTypes,
+      follows,
       depotId: depot.id,
       productId: product?.id ?? null,
       plate: facts.vehicle.plate,
@@ -53,6 +43,7 @@ export function useDetails(draft: Draft | undefined) {
 
   return {
     form: { fields, details, master, checked, onChange },
+    question,
     position,
     unanswered,
     incomplete: checked && !ready,

@@ -1,4 +1,3 @@
-import type { DraftFields } from '@loadgate/offline';
 import {
   hazardClassSchema,
   latinDigits,
@@ -11,6 +10,7 @@ import {
   type VehicleAttribute,
   type VehicleFacts,
 } from '@loadgate/shared';
+import type { DraftFields } from './draft';
 
 type Supplied = DraftFields['supplied'];
 
@@ -34,6 +34,9 @@ export const attributeQuestions = (gaps: readonly FactGap[]) =>
 /** A count cannot stay blank: its section would show once, and clear the truck on its first axle alone. */
 export const needsAnswer = (attribute: VehicleAttribute, typed = '') =>
   (typed.trim() !== '' || attribute !== 'permittedMassKg') && readAttribute(attribute, typed) === null;
+
+export const hasUnansweredGap = (gaps: readonly FactGap[], supplied: Supplied) =>
+  attributeQuestions(gaps).some(({ attribute, gap }) => needsAnswer(attribute, supplied[gap]));
 
 /** The facts with what the inspector said about their gaps. What master data knows is never replaced. */
 export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: Supplied): Facts {

@@ -1,0 +1,74 @@
+import { chosenAtGate, type DraftFields, type MasterData, type WrongEntry } from '@loadgate/offline';
+import { evaluateInspection, isBlank, SUBJECTS, type Answer, type Subject } from '@loadgate/shared';
+
+export interface SubjectChange {
+  subject: Subject;
+  before: WrongEntry;
+  after: WrongEntry;
+}
+
+const isGiven = ({ value, comment, photoIds }: Answer) =>
+  (value !== null && value !== '') || !isBlank(comment) || photoIds.length > 0;
+
+export const hasAnswers = ({ answers }: DraftFields) => answers.some(isGiven);
+
+function entryOf(subject: Subject, fields: DraftFields, master: MasterData): WrongEntry {
+  const id = fields[`${subject}Id`];
+  if (subject === 'product')
+    return { subject, id, name: master.products.get(id)?.name ?? '', carrierId: null };
+  const chosen = chosenAtGate(fields, master);
+  const name = subject === 'driver' ? chosen.driver?.fullName : chosen[subject]?.plate;
+  const record = subject === 'driver' ? master.drivers.get(id) : master.vehicles.get(id);
+  return { subject, id, name: name ?? '', carrierId: record?.carrierId ?? fields.carrierId };
+}
+
+/** What a change on Step 1 would replace under the answers. Naming a driver or product where none is replaces nothing. */
+export function subjectChanges(before: DraftFields, after: DraftFields, master: MasterData): SubjectChange[] {
+  if (!hasAnswers(before)) return [];
+  return SUBJECTS.filter((subject) => {
+    const [was, now] = [before[`${subject}Id`], after[`${subject}Id`]];
+    return was !== now && (was !== null || subject === 'trailer');
+  }).map((subject) => ({
+    subject,
+    before: entryOf(subject, before, master),
+    after: entryOf(subject, after, master),
+  }));
+}
+
+/** Only the entry was wrong: the answers stay, and the report names the entry that they were first given for. */
+export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Partial<DraftFields> {
+  const wrongEntries = SUBJECTS.flatMap((subject) => {
+    const change = changes.find((other) => other.subject === subject);
+    const first = fields.wrongEntries.find((entry) => entry.subject === subject) ?? change?.before;
+    return first && first.id !== change?.after.id ? [first] : [];
+  });
+  if (!changes.some(({ subject }) => subject === 'driver')) return { wrongEntries };
+
+  // A point does not say who signs it, so any of them may be the driver's.
+  const signed = new Set(
+    fields.template?.sections.flatMap(({ points }) =>
+      points.filter(({ type }) => type === 'signature').map(({ id }) => id),
+    ),
+  );
+  return { wrongEntries, answers: fields.answers.filter(({ pointId }) => !signed.has(pointId)) };
+}
+
+/** It is another one: Step 1 as it now stands, and nothing that was entered after it. */
+export function asNewInspection(fields: DraftFields): Partial<DraftFields> {
+  const { plate, depotId, vehicleId, trailerId, carrierId, driverId, productId } = fields;
+  const { unlisted, byHand, supplied, template, follows, refusedPlates } = fields;
+  return {
+    ...{ plate, depotId, vehicleId, trailerId, carrierId, driverId, productId },
+    ...{ unlisted, byHand, supplied, template, follows, refusedPlates },
+  };
+}
+
+/** Whether starting afresh would throw away a defect, or the evidence of one. */
+export function holdsDefects({ template, facts, answers }: DraftFields, evaluatedOn: string): boolean {
+  if (answers.some(({ value, photoIds }) => value === 'nok' || photoIds.length > 0)) return true;
+  // Without confirmed facts a number or date cannot be judged, but a NOK has asked for a comment.
+  if (!template || !facts) return answers.some(({ comment }) => !isBlank(comment));
+  return evaluateInspection({ template, facts, answers, evaluatedOn }).checks.some(
+    ({ verdict }) => verdict === 'nok',
+  );
+}

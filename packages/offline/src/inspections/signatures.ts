@@ -1,0 +1,32 @@
+import { answerKey, evaluateInspection } from '@loadgate/shared';
+import type { DraftFields } from './draft';
+
+export const SIGNERS = ['inspectorSig', 'driverSig'] as const;
+export type Signer = (typeof SIGNERS)[number];
+
+/** What a signature agrees to: who and what was inspected, on which checklist, with which findings and verdict. */
+export function statementOf(draft: DraftFields, evaluatedOn: string): string {
+  const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template, facts, answers } = draft;
+  const evaluation = template && facts && evaluateInspection({ template, facts, answers, evaluatedOn });
+  return JSON.stringify([
+    [vehicleId, trailerId, carrierId, driverId, productId, depotId],
+    [template?.id, template?.version],
+    evaluation?.result,
+    evaluation?.findings.map(({ pointId, instance }) => answerKey(pointId, instance)).sort(),
+  ]);
+}
+
+/** A signature counts only for the statement that it was given under. It counts again if a slip is undone. */
+export function validSignatures(draft: DraftFields, statement: string): Record<Signer, string | null> {
+  const valid = (signer: Signer) => (draft.signedFor[signer] === statement ? draft[signer] : null);
+  return { inspectorSig: valid('inspectorSig'), driverSig: valid('driverSig') };
+}
+
+/** Ties each signature that has no statement yet to the draft as it stands. */
+export function withSignaturesTied<Draft extends DraftFields>(draft: Draft, evaluatedOn: string): Draft {
+  const loose = SIGNERS.filter((signer) => draft[signer] && !draft.signedFor[signer]);
+  if (loose.length === 0) return draft;
+  const statement = statementOf(draft, evaluatedOn);
+  const tied = Object.fromEntries(loose.map((signer) => [signer, statement]));
+  return { ...draft, signedFor: { ...draft.signedFor, ...tied } };
+}
