@@ -70,6 +70,21 @@ test('a tap is shown and saved at once, and counted in the next frame', () => {
   expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
 });
 
+test('a number back in range sets its defect comment aside, which retyping or "Keep them" brings back', () => {
+  const changes = show([samplePoint('tread', { type: 'number', min: 1.6 })]);
+  type('tread', '1');
+  type('tread', 'Worn', 'nok-comment');
+  for (const typed of ['', '12', '1.2']) type('tread', typed);
+  expect(card('tread').getByTestId('nok-comment')).toHaveDisplayValue('Worn');
+
+  type('tread', '8');
+  expect(changes.answers).toMatchObject([{ comment: '' }]);
+  press('tread', 'keep-set-aside');
+  type('tread', 'Tyre changed', 'nok-comment');
+  for (const typed of ['', '1', '12']) type('tread', typed);
+  expect(changes.answers).toMatchObject([{ comment: 'Tyre changed' }]);
+});
+
 test('a blocked truck is refused before any answer', () => {
   show([samplePoint('lights')], { facts: sampleFacts({ vehicle: { blockedReason: 'Recall' } }) });
   expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load · Blocked by a manager/);

@@ -1,7 +1,8 @@
 import { answerKey, type Answer } from '@loadgate/shared';
+import type { DraftAnswer } from './nok-evidence';
 
 /** The form's values: one field an answer, as typed. */
-export type AnswerFields = Record<string, Answer | undefined>;
+export type AnswerFields = Record<string, DraftAnswer | undefined>;
 
 /** react-hook-form reads dots and brackets as a path, and a point's id may hold any character. */
 export const fieldName = (key: string) =>

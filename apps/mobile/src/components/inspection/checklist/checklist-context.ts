@@ -1,8 +1,9 @@
-import type { Answer, AnswerValue, Check, Reader } from '@loadgate/shared';
+import type { AnswerValue, Check, Reader } from '@loadgate/shared';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { InspectionMedia } from '../inspection-media';
 import type { ChecklistState } from './checklist-state';
+import type { DraftAnswer } from './nok-evidence';
 import type { Checklist } from './useChecklist';
 
 /** Work that covers the list. It lives above the cards, which come and go as the list scrolls. */
@@ -33,7 +34,7 @@ export const useChecklistTools = () => provided(useContext(ChecklistContext));
 export const useInspectionMedia = () => provided(useContext(MediaContext));
 
 /** Picks from what has been typed for a point, which is undefined until something is. */
-export function useTyped<Slice>(key: string, select: (typed: Answer | undefined) => Slice): Slice {
+export function useTyped<Slice>(key: string, select: (typed: DraftAnswer | undefined) => Slice): Slice {
   const { edits, typedAt } = useChecklistTools();
   return useStore(edits, () => select(typedAt(key)));
 }

@@ -1,9 +1,10 @@
-import { emptyAnswer, type Answer, type Check, type InspectionInput } from '@loadgate/shared';
+import { emptyAnswer, judgeValue, type Answer, type Check, type InspectionInput } from '@loadgate/shared';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createStore } from 'zustand';
 import { fieldName, toAnswers, toFields, type AnswerFields } from './answer-fields';
 import { judgeChecklist } from './checklist-state';
+import { withEvidenceFor, type DraftAnswer } from './nok-evidence';
 
 export interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'evaluatedOn'> {
   defaultAnswers: readonly Answer[];
@@ -49,8 +50,12 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onC
       latest.current.onChange?.(answers);
     };
     /** Shows and saves an answer. What it amounts to waits for `judge`. */
-    const enter = (check: Check, changes: Partial<Answer>) => {
-      setValue(fieldName(check.key), { ...answerTo(check), ...changes });
+    const enter = (check: Check, changes: Partial<DraftAnswer>) => {
+      const verdictOf = ({ value }: Answer) =>
+        judgeValue(check.point, value, latest.current.evaluatedOn).verdict;
+      const before = answerTo(check);
+      const now = { ...before, ...changes };
+      setValue(fieldName(check.key), withEvidenceFor(now, verdictOf(before), verdictOf(now)));
       publish(toAnswers(getValues()));
     };
     return {
@@ -60,7 +65,7 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onC
       judge,
       store,
       answerTo,
-      change(check: Check, changes: Partial<Answer>) {
+      change(check: Check, changes: Partial<DraftAnswer>) {
         enter(check, changes);
         judge(check.key);
       },

@@ -9,6 +9,7 @@ import { ChoiceAnswer } from './ChoiceAnswer';
 import { DateAnswer } from './DateAnswer';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
+import { SetAsideNote } from './SetAsideNote';
 import { SignatureAnswer } from './SignatureAnswer';
 import { TypedAnswer } from './TypedAnswer';
 import { VerdictAnswer } from './VerdictAnswer';
@@ -28,6 +29,7 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   const check = useChecklistState((state) => state.checks.get(answerKey));
   const spotlit = useChecklistState((state) => state.spotlit === true && state.current === answerKey);
   const annotated = useTyped(answerKey, (typed) => !!typed?.photoIds.length || !!typed?.comment);
+  const hasSetAside = useTyped(answerKey, (typed) => !!typed?.setAside);
   const hasEvidence = check?.verdict === 'nok' || annotated;
   // The answer paints first, and the camera and comment a frame later.
   const evidenceReady = useDeferredValue(hasEvidence);
@@ -51,6 +53,7 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
         </View>
       </View>
       {hasEvidence && evidenceReady && <Evidence check={check} />}
+      {hasSetAside && verdict !== 'nok' && <SetAsideNote check={check} />}
     </View>
   );
 });

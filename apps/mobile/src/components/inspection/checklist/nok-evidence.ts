@@ -1,0 +1,55 @@
+import { isBlank, LIMITS, type Answer, type Verdict } from '@loadgate/shared';
+
+type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
+
+/** An answer as a draft keeps it. Submit drops the two extra fields, and any photo that only they cite. */
+export interface DraftAnswer extends Answer {
+  /** While it is NOK: what it held before, and so goes back to afterwards. */
+  beforeNok?: Evidence & { answered: boolean };
+  /** While it is not NOK: what was added while it was, which comes back if it is NOK again. */
+  setAside?: Evidence;
+}
+
+const isEmpty = ({ comment, photoIds }: Evidence) => isBlank(comment) && photoIds.length === 0;
+
+function becomeNok({ setAside, ...answer }: DraftAnswer, answered: boolean): DraftAnswer {
+  const { comment, photoIds } = answer;
+  return {
+    ...answer,
+    comment: setAside?.comment || comment,
+    photoIds: [...photoIds, ...(setAside?.photoIds ?? [])],
+    ...(!isEmpty(answer) && { beforeNok: { comment, photoIds, answered } }),
+  };
+}
+
+function leaveNok({ beforeNok, ...answer }: DraftAnswer): DraftAnswer {
+  const comment = beforeNok?.comment ?? '';
+  const defectComment = answer.comment === comment ? '' : answer.comment;
+  // People often photograph a defect before they answer. A NOK with no comment was only a slip, or half a number.
+  const photosCameFirst = !beforeNok?.answered && !isBlank(defectComment);
+  const stays = (id: string) => !photosCameFirst && !!beforeNok?.photoIds.includes(id);
+  const setAside = { comment: defectComment, photoIds: answer.photoIds.filter((id) => !stays(id)) };
+  return {
+    ...answer,
+    comment,
+    photoIds: answer.photoIds.filter(stays),
+    ...(!isEmpty(setAside) && { setAside }),
+  };
+}
+
+/** A defect's comment and photos are on the report only while its point is NOK, and are never lost. */
+export function withEvidenceFor(
+  answer: DraftAnswer,
+  before: Verdict | null,
+  now: Verdict | null,
+): DraftAnswer {
+  if ((before === 'nok') === (now === 'nok')) return answer;
+  return now === 'nok' ? becomeNok(answer, before !== null) : leaveNok(answer);
+}
+
+/** The changes that put what was set aside on the report after all, as for a repair on the spot. */
+export const keepingSetAside = ({ comment, photoIds, setAside }: DraftAnswer): Partial<DraftAnswer> => ({
+  comment: [comment, setAside?.comment].filter(Boolean).join('\n').slice(0, LIMITS.longText),
+  photoIds: [...photoIds, ...(setAside?.photoIds ?? [])],
+  setAside: undefined,
+});
