@@ -12,6 +12,7 @@ export interface AcceptedForJobs {
 
 /** Background work. What takes a transaction is queued in it, so that it exists exactly if the data does. */
 export interface JobQueue {
+  sendsMail: boolean;
   inspectionsAccepted(tx: Db, accepted: AcceptedForJobs[]): Promise<void>;
   /** The last file of each has arrived, or a manager has closed it. */
   reportsCompleted(tx: Db, inspectionIds: string[]): Promise<void>;

@@ -9,6 +9,7 @@ import {
 } from '../services/follow-up/actions';
 import { acknowledgeAlert, listAlerts } from '../services/follow-up/alerts';
 import { computeKpis } from '../services/follow-up/kpis';
+import { readAlertReach } from '../services/notices/alert-reach';
 import { implement } from './support/implement';
 
 export function addFollowUpRoutes(app: FastifyInstance) {
@@ -17,6 +18,7 @@ export function addFollowUpRoutes(app: FastifyInstance) {
 
   implement(app, alerts.list, ({ caller, query }) => listAlerts(db, caller, query));
   implement(app, alerts.acknowledge, ({ caller, params }) => acknowledgeAlert(db, caller, params.id));
+  implement(app, alerts.reach, ({ caller, params }) => readAlertReach(app.ctx, caller, params.id));
 
   implement(app, actions.list, ({ caller, query }) => listActions(db, caller, query));
   implement(app, actions.create, ({ caller, body }) => createAction(db, caller, body));

@@ -112,6 +112,7 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
     );
 
   return {
+    sendsMail: mailer !== undefined,
     reportsCompleted,
     recordsMerged: async (tx) =>
       void (await boss.send('refile', {}, { startAfter: REFILE_AFTER_SECONDS, db: fromDrizzle(tx, sql) })),

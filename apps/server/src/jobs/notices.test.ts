@@ -113,6 +113,21 @@ test('mail outlasts a mail server that is down and a restart, and comments stay 
   );
 });
 
+test('a mail counts as sent only once the mail server has taken it', async () => {
+  const org = await server.createOrg();
+  const gate = await setUpGate(org);
+  const alertEmails = ['known', 'nobody', 'relayed'].map((name) => `${name}@reach.example`);
+  await org.manager.api.carriers.update({ params: gate.carrier, body: { ...gate.carrier, alertEmails } });
+  const { id } = await gate.submit({ nok: ['tyres'] });
+  await eventually(async () =>
+    expect((await org.inspector.api.alerts.reach({ params: { id } })).mails).toEqual([
+      { address: 'known@reach.example', state: 'sent' },
+      { address: 'nobody@reach.example', state: 'noSuchAddress' },
+      { address: 'relayed@reach.example', state: 'unconfirmed' },
+    ]),
+  );
+});
+
 test('a mailbox that does not exist ends the retries, a refusal to relay does not, and a resent mail keeps its id', async () => {
   const mailer = await openMailer({ ...mail.settings, MAIL_FROM: 'The gate <gate@test.example>' });
   const sendTo = (name) => mailer.send({ id: 'one', to: `${name}@carrier.example`, subject: 'A', text: 'B' });

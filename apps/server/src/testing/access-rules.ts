@@ -278,6 +278,7 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
 
   'alerts.list': [own('imca'), own('imca', ({ ids }) => ({ query: { branchId: ids.branch } }))],
   'alerts.acknowledge': ofBranch('ma', byId('alert')),
+  'alerts.reach': ofBranch('ima', byId('report')),
   'actions.list': [own('imca'), own('imca', ({ ids }) => ({ query: { inspectionId: ids.report } }))],
   'actions.create': ofBranch('ma', ({ ids }) => ({ body: newAction(ids) })),
   'actions.get': ofBranch('imca', byId('action')),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MANAGERS, ROLES } from '../types/account.types';
+import { MANAGERS, ROLES, STAFF } from '../types/account.types';
 import {
   actionFieldsSchema,
   actionKindSchema,
@@ -10,6 +10,7 @@ import {
 import { alertSchema } from '../types/alert.types';
 import { idParamsSchema, idSchema, pageOf, pageQuerySchema, queryFlagSchema } from '../types/common.types';
 import { kpiQuerySchema, kpisSchema } from '../types/kpi.types';
+import { alertReachSchema } from '../types/report.types';
 import { crudRoutes, type RouteGroups } from './route';
 
 const actions = crudRoutes({
@@ -51,6 +52,14 @@ export const followUpRoutes = {
       access: MANAGERS,
       params: idParamsSchema,
       reply: alertSchema,
+    },
+    reach: {
+      method: 'GET',
+      path: '/reports/:id/alerted',
+      summary: 'Say who has the alert of a report',
+      access: STAFF,
+      params: idParamsSchema,
+      reply: alertReachSchema,
     },
   },
   actions: {

@@ -191,6 +191,16 @@ export function inspectionHandlers(state: MemoryState) {
     });
   }
 
+  function reach({ caller, params }) {
+    const alert = found(visible(caller, alerts).find(({ inspectionId }) => inspectionId === params.id));
+    const audience = [...state.users.values()].filter((user) => user.active && canSee(user, alert));
+    return {
+      managerNames: audience.filter(({ role }) => MANAGERS.includes(role)).map((user) => user.displayName),
+      carrierUsers: audience.filter(({ role }) => role === 'carrier').length,
+      mails: alert.recipients.map((address) => ({ address, state: 'notSetUp' })),
+    };
+  }
+
   function history({ caller, query }) {
     const seen = visible(caller, inspections);
     const unitsOf = (item) => [item.vehicleId, item.trailerId].filter(Boolean);
@@ -223,6 +233,7 @@ export function inspectionHandlers(state: MemoryState) {
     [routes.reports.list, reports],
     [routes.alerts.list, listAlerts],
     [routes.alerts.acknowledge, acknowledge],
+    [routes.alerts.reach, reach],
     [routes.actions.list, () => ({ items: [], nextCursor: null })],
     [routes.sync.history, history],
     [routes.media.get, media],

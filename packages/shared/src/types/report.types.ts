@@ -90,6 +90,19 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** `unconfirmed`: the mail server has not taken it so far. `notSetUp`: this server sends no mail. */
+export const MAIL_STATES = ['sent', 'unconfirmed', 'noSuchAddress', 'notSetUp'] as const;
+
+/** Who has an alert. Having it in the app does not mean having read it. */
+export const alertReachSchema = z.object({
+  /** The active managers of the branch, and the admins. */
+  managerNames: z.array(z.string()),
+  /** How many active users the carrier has. */
+  carrierUsers: z.int(),
+  mails: z.array(z.object({ address: z.string(), state: z.enum(MAIL_STATES) })),
+});
+export type AlertReach = z.infer<typeof alertReachSchema>;
+
 const choices = z.array(z.object({ id: z.string(), name: z.string() }));
 /** What a filter can be set to. Carrier users have no master data to pick from. */
 export const reportChoicesQuerySchema = z.object({

@@ -1,14 +1,13 @@
-import type { Facts } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../theme';
 import { Icon, Stack, Text } from '../common';
-import { truckName } from './truck-name';
 
 const ROOM_FOR_ICON = 600;
 
-export function RefusalHeader({ facts }: { facts: Facts | undefined }) {
+/** Keeps room for the two lines of `truck` while they load. */
+export function RefusalHeader({ truck = '\n' }: { truck: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + space.lg;
@@ -28,7 +27,7 @@ export function RefusalHeader({ facts }: { facts: Facts | undefined }) {
         {t('result.fail')}
       </Text>
       <Text variant="cardTitle" color="onSolid" align="center" numberOfLines={2}>
-        {facts ? truckName(facts) : '\n'}
+        {truck}
       </Text>
     </Stack>
   );

@@ -15,6 +15,7 @@ import { ReportFindings } from './ReportFindings';
 import { ReportLinks } from './ReportLinks';
 import { ReportNotices } from './ReportNotices';
 import type { ShownReport } from './useReport';
+import { WhoWasAlerted } from './WhoWasAlerted';
 
 /** The verdict and what was found come first; the record of every answer last. */
 export function ReportBody({
@@ -29,6 +30,7 @@ export function ReportBody({
   const isStaff = STAFF.includes(useUser().role);
   const { report, received } = shown;
   const inThisBranch = useSession((session) => session.activeBranch?.id === report.branchId);
+  const alerted = received && report.result !== 'pass';
   const refused = report.result === 'fail' && isStaff;
 
   return (
@@ -37,7 +39,7 @@ export function ReportBody({
       <ReportNotices shown={shown} />
       <Columns min={330} gap="lg">
         <Stack gap="lg">
-          {received && report.result !== 'pass' && <ReportAlert inspectionId={report.id} />}
+          {alerted && <ReportAlert inspectionId={report.id} />}
           <ReportFindings shown={shown} />
           {report.findings.length === 0 && (
             <Section title={t('reportText.findings')}>
@@ -53,6 +55,7 @@ export function ReportBody({
               </Card>
             </Section>
           )}
+          {alerted && isStaff && <WhoWasAlerted inspectionId={report.id} carrier={report.facts.carrier} />}
           {refused && <CarrierPhone carrier={report.facts.carrier} />}
           {refused && inThisBranch && (
             <FollowUpButtons

@@ -5,8 +5,10 @@ import { CarrierPhone } from '../../components/inspection/CarrierPhone';
 import { FollowUpButtons } from '../../components/inspection/FollowUpButtons';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { RefusalHeader } from '../../components/inspection/RefusalHeader';
+import { truckName } from '../../components/inspection/truck-name';
 import { ReportFindings } from '../../components/report/ReportFindings';
 import { useReport } from '../../components/report/useReport';
+import { WhoWasAlerted } from '../../components/report/WhoWasAlerted';
 import { signalRefusal } from '../../device/haptics';
 import { goHome } from '../../navigation/navigation-ref';
 import type { ScreenProps } from '../../navigation/types';
@@ -41,7 +43,7 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
   return (
     <Screen
       title={t('result.fail')}
-      header={<RefusalHeader facts={query.data?.report.facts} />}
+      header={<RefusalHeader truck={query.data && truckName(query.data.report.facts)} />}
       banner={false}
       width="list"
       footer={footer}
@@ -52,12 +54,7 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
           <Columns min={340} gap="lg">
             <Stack gap="lg">
               {shown.received ? (
-                <Callout
-                  tone="ok"
-                  icon="bell-check-outline"
-                  title={t('inspection.refusal.notified')}
-                  testID="notified"
-                />
+                <WhoWasAlerted inspectionId={id} carrier={shown.report.facts.carrier} />
               ) : (
                 <Callout
                   tone="warning"

@@ -61,7 +61,12 @@ export async function mailAlert(
     .digest('hex')
     .slice(0, 32);
   const text = mailText(alert.kind, report, readerFor(defaultLanguage), mailer.publicUrl);
-  if ((await mailer.send({ id, to, ...text })) === 'noSuchAddress')
+  const outcome = await mailer.send({ id, to, ...text });
+  await db
+    .update(alerts)
+    .set({ mailOutcomes: sql`${alerts.mailOutcomes} || jsonb_build_object(${to}::text, ${outcome}::text)` })
+    .where(eq(alerts.id, alertId));
+  if (outcome === 'noSuchAddress')
     log.warn({ alertId, carrierId: alert.carrierId }, "a carrier's alert address does not exist");
 }
 
