@@ -8,6 +8,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState, LoadingState, OverlayHost } from './components/common';
+import { LateRefusalWatcher } from './components/inspection/late/LateRefusalWatcher';
 import { Rehearsal } from './components/inspection/Rehearsal';
 import { StorageFailure } from './components/sync/StorageFailure';
 import { i18n } from './config/i18n';
@@ -63,6 +64,7 @@ function Startup() {
   return (
     <>
       <AppNavigator />
+      <LateRefusalWatcher />
       <Rehearsal />
     </>
   );

@@ -11,6 +11,7 @@ import {
   inspectionKey,
   INSPECTIONS,
   isPending,
+  isUnreadRefusal,
   mediaFolder,
   type OutboxEntry,
 } from './inspections/stored-inspection';
@@ -39,7 +40,7 @@ export function createUpkeep(
   /** The entry goes last: without it, what is left would pass for unsent. */
   async function removeSynced(isDue: (syncedAt: number) => boolean) {
     const due = (entry: OutboxEntry | undefined) =>
-      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt);
+      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt) && !isUnreadRefusal(entry);
     for (const { id } of entries.all().filter(due)) {
       // Sent on a full disk, it is still stored as unsent, and a restart would report its files as lost.
       await background.attempt(entries.save(id));

@@ -1,4 +1,4 @@
-import { isWorse, NetworkError, packPhotos } from '@loadgate/shared';
+import { ApiError, isWorse, NetworkError, packPhotos, type InspectionResult } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
@@ -33,15 +33,38 @@ export function createDeliveries({ files }: Context, { settings, accounts, outbo
     syncedAt: missing.length === 0 ? settings.now() : null,
   });
 
-  const sendRecord: Deliver = async ({ entry: { id }, sender }, { submission, authorId, media }) => {
+  /** The result is stored before its reasons are fetched, so that a link that drops now hides no refusal. */
+  async function takeWorseResult({ entry: { id }, sender }: Task, result: InspectionResult) {
+    await entries.change(id, (entry) =>
+      isWorse(result, entry.result)
+        ? {
+            ...entry,
+            result,
+            receivedAt: entry.receivedAt ?? settings.now(),
+            lateVerdict: { shown: entry.result, dismissedBy: [] },
+          }
+        : entry,
+    );
+    try {
+      const { findings } = await accounts.apiOf(sender).reports.get({ params: { id } });
+      await entries.change(id, (entry) => ({ ...entry, findings }));
+    } catch (error) {
+      // The sender has just lost the branch. After any other failure the record goes again, and this with it.
+      if (!(error instanceof ApiError && error.status === 404)) throw error;
+    }
+  }
+
+  const sendRecord: Deliver = async (task, { submission, authorId, media, result }) => {
+    const { sender } = task;
+    const { id } = task.entry;
     const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
     const receipt = await accounts.apiOf(sender).inspections.submit({ body });
     if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
+    if (isWorse(receipt.result, result)) await takeWorseResult(task, receipt.result);
     const missing = media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
     await entries.change(id, (entry) => ({
       ...withMissing(entry, missing),
       receivedAt: entry.receivedAt ?? settings.now(),
-      result: isWorse(receipt.result, entry.result) ? receipt.result : entry.result,
     }));
   };
 

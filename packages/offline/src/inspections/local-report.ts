@@ -8,7 +8,8 @@ export function localReport(
   entry: OutboxEntry,
   template: TemplateSnapshot,
 ): Report {
-  const { submission, heading, media, findings } = stored;
+  const { submission, heading, media } = stored;
+  const { findings } = entry;
   const { facts } = submission;
   const filesOf = (kind: LocalMedia['kind']) =>
     media

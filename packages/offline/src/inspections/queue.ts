@@ -3,7 +3,7 @@ import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import { derive } from '../derive';
 import type { Outbox } from './outbox';
-import { isPending, oldestFirst, type OutboxEntry } from './stored-inspection';
+import { isPending, isUnreadRefusal, oldestFirst, type OutboxEntry } from './stored-inspection';
 import { MAX_ATTEMPTS, type Trial, type Uploader } from './uploader';
 
 /** `failed`: five attempts are used up. `rejected`: retrying unchanged would not help. */
@@ -28,6 +28,8 @@ export interface QueueState {
   waiting: LocalInspection[];
   /** Unsent work that the current user may not see, counted by author. */
   others: { authorId: string; authorName: string; signedOut: boolean; count: number }[];
+  /** Those whose result the server made worse, where the current user has yet to read that. Oldest first. */
+  lateVerdicts: LocalInspection[];
   unreadable: number;
   /** Everyone's. */
   pending: number;
@@ -54,6 +56,14 @@ const inBranchAs =
     viewer.branches.some(({ id }) => id === branchId);
 const manages = inBranchAs(MANAGERS);
 const worksWith = inBranchAs(STAFF);
+
+/** Its author always hears of it. So do the branch's staff of a refusal, until someone has read it. */
+function mustHear(viewer: Account | undefined, author: Account | undefined, entry: OutboxEntry): boolean {
+  if (!viewer || !entry.lateVerdict) return false;
+  const { dismissedBy } = entry.lateVerdict;
+  if (viewer.id === entry.authorId) return !dismissedBy.includes(viewer.id);
+  return isUnreadRefusal(entry) && worksWith(viewer, author, entry);
+}
 
 const same = <T>(next: T[], before: T[] | undefined) =>
   before?.length === next.length && next.every((item, index) => item === before[index]) ? before : next;
@@ -118,12 +128,14 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
         (item) => item.authorId === viewer?.id || worksWith(viewer, accounts.stored.get(item.authorId), item),
       )
       .reverse();
+    const lateVerdicts = all.filter((item) => mustHear(viewer, accounts.stored.get(item.authorId), item));
     const unreadable = outbox.unreadable.getState().count;
     return (last = {
       mine: same(mine, last?.mine),
       inBranches: same(inBranches, last?.inBranches),
       waiting: same(waiting, last?.waiting),
       others: same([...others.values()], last?.others),
+      lateVerdicts: same(lateVerdicts, last?.lateVerdicts),
       unreadable,
       pending: pending.length + unreadable,
       stuck: waiting.filter(({ state }) => state === 'failed' || state === 'rejected').length,
@@ -139,6 +151,15 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
   return {
     store,
     retry: (id: string) => uploader.retry(id),
+
+    async dismissLateVerdict(id: string) {
+      const reader = accounts.active();
+      if (!reader) return;
+      await outbox.entries.change(id, ({ lateVerdict, ...entry }) => ({
+        ...entry,
+        lateVerdict: lateVerdict && { ...lateVerdict, dismissedBy: [...lateVerdict.dismissedBy, reader.id] },
+      }));
+    },
 
     async retryAll() {
       const stuck = store.getState().waiting.filter(({ state }) => state === 'rejected');

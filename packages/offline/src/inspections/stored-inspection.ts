@@ -25,6 +25,13 @@ export interface Rejection {
   message: string;
 }
 
+/** The server's result is worse than the one that was shown at Submit. */
+interface LateVerdict {
+  shown: InspectionResult;
+  /** The users who have read it. */
+  dismissedBy: string[];
+}
+
 /** An inspection's place in the queue. It can always be rebuilt, at the cost of sending the record again. */
 export interface OutboxEntry extends Pick<
   StoredInspection,
@@ -51,6 +58,8 @@ export interface OutboxEntry extends Pick<
   rejections: Record<string, Rejection>;
   /** The manager who sends it on its author's behalf. */
   sentBy: string | null;
+  /** Set by the receipt, which also makes `result` and `findings` the server's. */
+  lateVerdict?: LateVerdict;
 }
 
 export function entryFor({
@@ -93,4 +102,6 @@ export function entryFor({
 }
 
 export const isPending = (entry: OutboxEntry) => entry.syncedAt === null;
+export const isUnreadRefusal = ({ result, lateVerdict }: OutboxEntry) =>
+  result === 'fail' && lateVerdict?.dismissedBy.length === 0;
 export const oldestFirst = (a: OutboxEntry, b: OutboxEntry) => a.queuedAt - b.queuedAt;

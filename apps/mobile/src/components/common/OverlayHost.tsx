@@ -10,16 +10,26 @@ import { useOverlays } from './overlays';
 import { inReadingOrder } from './reading-order';
 import { Text } from './Text';
 
-/** Draws `confirm()` and `toast()`. The app has one, and so does each modal. */
+/** Draws `confirm()`, `interrupt()` and `toast()`. The app has one, and so does each modal. */
 export function OverlayHost() {
   const id = useId();
   const onTop = useOverlays((state) => state.hosts.at(-1) === id);
+  const interruption = useOverlays((state) => state.interruption);
   useEffect(() => {
     // An earlier "Saved" must not follow the user into the next form.
     useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id], toast: undefined }));
     return () => useOverlays.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
   if (!onTop) return null;
+  // An open question waits, and comes back afterwards.
+  if (interruption) {
+    return (
+      <DialogLayer label={interruption.label} onDismiss={() => undefined}>
+        {interruption.content}
+        <ToastBar />
+      </DialogLayer>
+    );
+  }
   return (
     <>
       <ToastBar />

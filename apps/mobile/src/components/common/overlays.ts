@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 interface Question {
@@ -14,10 +15,16 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
+interface Interruption {
+  label: string;
+  content: ReactNode;
+}
+
 interface Overlays {
   /** Mounted hosts, oldest first. The last one draws, since a native modal hides all that lies under it. */
   hosts: string[];
   question?: Question & { answer: (confirmed: boolean) => void };
+  interruption?: Interruption;
   toast?: Toast & { id: number };
 }
 
@@ -33,6 +40,12 @@ export function confirm(question: Question): Promise<boolean> {
     };
     useOverlays.setState({ question: { ...question, answer } });
   });
+}
+
+/** Covers the app and any open modal, which stay as they are under it. Only the returned function ends it. */
+export function interrupt(interruption: Interruption): () => void {
+  useOverlays.setState({ interruption, toast: undefined });
+  return () => useOverlays.setState({ interruption: undefined });
 }
 
 export function toast(message: string, action?: Toast['action']) {

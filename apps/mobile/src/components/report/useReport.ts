@@ -50,7 +50,9 @@ export function useReport(id: string) {
   const onServer = !local || local.received;
 
   const kept = useQuery({
-    queryKey: ['local-report', id],
+    // A receipt can bring a worse result, and then its findings.
+    queryKey: ['local-report', id, local?.result, local?.findings],
+    placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
     queryFn: () => device().outbox.report(id),
     enabled: !!local,
     gcTime: 0,

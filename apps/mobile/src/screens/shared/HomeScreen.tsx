@@ -11,6 +11,7 @@ import { Shortcuts } from '../../components/home/Shortcuts';
 import { StartCard } from '../../components/home/StartCard';
 import { TodaysInspections } from '../../components/home/TodaysInspections';
 import { useTodaysInspections } from '../../components/home/useTodaysInspections';
+import { LateRemarks } from '../../components/inspection/late/LateRemarks';
 import { FigureCard } from '../../components/kpis/FigureCard';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -52,6 +53,7 @@ export function HomeScreen() {
               <StartCard />
             </>
           )}
+          <LateRemarks />
           <Columns min={96} gap="sm">
             <FigureCard
               label={t('home.count.today')}
