@@ -95,6 +95,8 @@ export interface LocalFile {
 export interface LocalMedia extends Pick<MediaEntry, 'id' | 'kind'> {
   original: LocalFile;
   annotated: LocalFile | null;
+  /** What `annotated` was drawn from, so that it can be corrected. It is never sent. */
+  marks?: LocalFile;
 }
 
 export interface Draft extends DraftFields {

@@ -17,7 +17,11 @@ type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null }
 type Changes = Partial<DraftFields> | ((draft: Draft) => Partial<DraftFields>);
 
 export const DRAFTS = 'draft';
-const EXTENSIONS: Record<string, string> = { 'image/png': 'png', 'image/webp': 'webp' };
+const EXTENSIONS: Record<string, string> = {
+  'image/png': 'png',
+  'image/webp': 'webp',
+  'application/json': 'json',
+};
 
 function withoutMedia(draft: Draft, mediaId: string): Draft {
   const unless = <T>(value: T) => (value === mediaId ? null : value);
@@ -173,22 +177,27 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
       return added.id;
     },
 
-    /** Keeps the original, and replaces any earlier drawing. */
-    async annotate(id: string, mediaId: string, content: FileReply): Promise<void> {
-      const annotated = await keepFile(id, content);
-      const earlier = mediaOf(id, mediaId)?.annotated;
+    /** Keeps the original, and replaces any earlier drawing. Null removes the drawing. */
+    async annotate(id: string, mediaId: string, image: FileReply | null, marks?: FileReply): Promise<void> {
+      const drawing = {
+        annotated: image && (await keepFile(id, image)),
+        marks: marks && (await keepFile(id, marks)),
+      };
+      const earlier = mediaOf(id, mediaId);
       await saveChange(id, (draft) => ({
         ...draft,
-        media: draft.media.map((media) => (media.id === mediaId ? { ...media, annotated } : media)),
+        media: draft.media.map((media) => (media.id === mediaId ? { ...media, ...drawing } : media)),
       }));
-      await background.attempt(removeFiles(id, [earlier]));
+      await background.attempt(removeFiles(id, [earlier?.annotated, earlier?.marks]));
     },
 
     /** Never throws: if the draft cannot be saved, it shows as unsaved and the files stay. */
     removeMedia(id: string, mediaId: string): Promise<void> {
       const media = mediaOf(id, mediaId);
       const saved = saveChange(id, (draft) => withoutMedia(draft, mediaId));
-      return background.attempt(saved.then(() => removeFiles(id, [media?.original, media?.annotated])));
+      return background.attempt(
+        saved.then(() => removeFiles(id, [media?.original, media?.annotated, media?.marks])),
+      );
     },
   };
 }

@@ -5,6 +5,8 @@ import type { MediaSource } from '../media/media-source';
 export interface ShownFile {
   original: MediaSource;
   annotated?: MediaSource;
+  /** What `annotated` was drawn from, so that it can be corrected. */
+  marks?: MediaSource;
 }
 
 /** By media id. */
@@ -15,7 +17,8 @@ export interface InspectionMedia {
   files: ShownFiles;
   /** Resolves to the new id once the file is stored. */
   add: (kind: MediaEntry['kind'], content: FileContent) => Promise<string>;
-  annotate: (id: string, annotated: FileContent) => Promise<void>;
+  /** Replaces the drawing. Null removes it. */
+  annotate: (id: string, annotated: FileContent | null, marks?: FileContent) => Promise<void>;
   /** For a file that nothing cites any more. */
   discard: (id: string) => void;
 }

@@ -16,9 +16,12 @@ export function useScratchMedia(): InspectionMedia {
         setFiles((held) => ({ ...held, [original.key]: { original } }));
         return original.key;
       },
-      annotate: async (id, content) => {
-        const annotated = inMemory(content);
-        setFiles((held) => (held[id] ? { ...held, [id]: { ...held[id], annotated } } : held));
+      annotate: async (id, annotated, marks) => {
+        const drawing = {
+          annotated: annotated ? inMemory(annotated) : undefined,
+          marks: marks && inMemory(marks),
+        };
+        setFiles((held) => (held[id] ? { ...held, [id]: { ...held[id], ...drawing } } : held));
       },
       discard: (id) =>
         setFiles((held) => Object.fromEntries(Object.entries(held).filter(([key]) => key !== id))),

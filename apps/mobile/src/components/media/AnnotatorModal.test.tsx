@@ -30,11 +30,12 @@ const draw = (...points: [number, number][]) =>
 const press = (name: string) =>
   act(async () => void fireEvent.press(screen.getByTestId(`annotator-${name}`)));
 
-function open(bytes = photo, onSave = jest.fn()) {
+function open(bytes = photo, onSave = jest.fn(), saved = undefined) {
   const onClose = jest.fn();
   renderInApp(
     <AnnotatorModal
       source={{ key: 'photo', load: async () => ({ bytes, mimeType: 'image/jpeg' }) }}
+      saved={saved}
       onSave={onSave}
       onClose={onClose}
     />,
@@ -87,6 +88,67 @@ test('a label still being typed is saved, in red, and kept inside the photo', as
   const acrossLabel = Array.from({ length: 100 }, (_, step) => colourAt(0.7 + step * 0.003, 0.05));
   expect(acrossLabel).toEqual(expect.arrayContaining(['red', 'white']));
   expect(colourAt(0.3, 0.05)).toBe('grey');
+});
+
+const inMemory = (content) => ({ key: 'saved', load: async () => content });
+
+/** Saves an arrow and a circle, and opens the photo again. */
+async function reopen({ withMarks }) {
+  const first = open(samplePhoto(300, 400));
+  await draw([120, 160], [30, 40]);
+  await press('tool-circle');
+  await draw([150, 200], [270, 200]);
+  await first.save();
+  screen.unmount();
+  const [annotated, marks] = first.onSave.mock.lastCall.map(inMemory);
+  const onRemove = jest.fn();
+  const again = open(samplePhoto(300, 400), jest.fn(), {
+    annotated,
+    marks: withMarks ? marks : undefined,
+    onRemove,
+  });
+  await screen.findByTestId('annotator-tool-eraser');
+  return { ...again, onRemove };
+}
+
+test('a saved mark can be erased, and with the last one goes the drawing', async () => {
+  const { save, onRemove } = await reopen({ withMarks: true });
+  await press('tool-eraser');
+  await draw([80, 100]);
+  const { colourAt } = await save();
+  expect({ shaft: colourAt(0.25, 0.25), rim: colourAt(0.7, 0.35) }).toEqual({ shaft: 'grey', rim: 'red' });
+
+  await draw([210, 140]);
+  await press('save');
+  expect(onRemove).toHaveBeenCalledTimes(1);
+});
+
+test('a drawing saved without its marks is kept under new ones, or removed whole', async () => {
+  const { save, onSave } = await reopen({ withMarks: false });
+  await draw([150, 360], [270, 360]);
+  expect((await save()).colourAt(0.25, 0.25)).toBe('red');
+  expect(onSave.mock.lastCall[1]).toBeUndefined();
+
+  await press('start-again');
+  await screen.findByTestId('annotator-tool-eraser');
+  const { colourAt } = await save();
+  expect([colourAt(0.25, 0.25), colourAt(0.6, 0.9)]).toEqual(['grey', 'red']);
+});
+
+test('a tap on a finished label opens its text again', async () => {
+  const { save, onSave } = open(samplePhoto(300, 400));
+  await screen.findByTestId('annotator-tool-label');
+  await press('tool-label');
+  await draw([150, 200]);
+  fireEvent.changeText(screen.getByTestId('annotator-label-text'), 'Cut');
+  await press('label-done');
+  await draw([152, 202]);
+  expect(screen.getByTestId('annotator-label-text')).toHaveDisplayValue('Cut');
+  fireEvent.changeText(screen.getByTestId('annotator-label-text'), 'Bulge');
+  await save();
+  expect(JSON.parse(new TextDecoder().decode(onSave.mock.lastCall[1].bytes))).toMatchObject([
+    { text: 'Bulge' },
+  ]);
 });
 
 test('a mere touch draws nothing, so Save keeps the photo as it is', async () => {

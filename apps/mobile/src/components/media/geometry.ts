@@ -16,6 +16,13 @@ export function midpoint(from: Position, to: Position): Position {
   return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
+export function distanceToSegment(point: Position, from: Position, to: Position): number {
+  const [across, down] = [to.x - from.x, to.y - from.y];
+  const along = ((point.x - from.x) * across + (point.y - from.y) * down) / (across ** 2 + down ** 2 || 1);
+  const share = Math.min(Math.max(along, 0), 1);
+  return distance(point, { x: from.x + share * across, y: from.y + share * down });
+}
+
 /** The factor by which `content` just fits inside `frame`. */
 export function fitScale(content: Size, frame: Size): number {
   return Math.min(frame.width / content.width, frame.height / content.height);

@@ -5,7 +5,6 @@ import { AnnotatorModal } from '../../media/AnnotatorModal';
 import { CameraModal } from '../../media/CameraModal';
 import { SignatureModal } from '../../media/SignatureModal';
 import { SheetPanel } from '../../sheets/SheetPanel';
-import { shownSource } from '../inspection-media';
 import { useChecklistTools, useInspectionMedia, type PointTask } from './checklist-context';
 
 interface PointTasksProps {
@@ -55,9 +54,12 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
   }
 
   const file = media.files[task.photoId];
-  const keepDrawing = async (annotated: FileContent) => {
-    await media.annotate(task.photoId, annotated);
+  const keepDrawing = async (annotated: FileContent | null, marks?: FileContent) => {
+    await media.annotate(task.photoId, annotated, marks);
     onEnd();
   };
-  return file && <AnnotatorModal source={shownSource(file)} onSave={keepDrawing} onClose={onEnd} />;
+  if (!file) return null;
+  const { original, annotated, marks } = file;
+  const saved = annotated && { annotated, marks, onRemove: () => keepDrawing(null) };
+  return <AnnotatorModal source={original} saved={saved} onSave={keepDrawing} onClose={onEnd} />;
 }

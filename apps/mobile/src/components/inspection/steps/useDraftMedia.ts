@@ -12,11 +12,12 @@ export function useDraftMedia({ id, media }: Draft): InspectionMedia {
           {
             original: { file: file.original.path },
             annotated: file.annotated ? { file: file.annotated.path } : undefined,
+            marks: file.marks && { file: file.marks.path },
           },
         ]),
       ),
       add: (kind, content) => device().drafts.addMedia(id, kind, content),
-      annotate: (mediaId, content) => device().drafts.annotate(id, mediaId, content),
+      annotate: (mediaId, annotated, marks) => device().drafts.annotate(id, mediaId, annotated, marks),
       discard: (mediaId) => void device().drafts.removeMedia(id, mediaId),
     }),
     [id, media],

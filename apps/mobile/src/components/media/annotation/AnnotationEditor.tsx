@@ -8,10 +8,13 @@ import { Button, Card, Row, Stack, Text, TextField } from '../../common';
 import { DrawingSurface } from '../DrawingSurface';
 import type { Position } from '../geometry';
 import { AnnotationToolbar } from './AnnotationToolbar';
+import { labelUnder, markNear } from './find-mark';
 import {
   addMark,
   isDeliberate,
+  NO_MARKS,
   redoMark,
+  removeMark,
   undoMark,
   withLabel,
   type LabelMark,
@@ -42,17 +45,22 @@ export function AnnotationEditor({ drawable, history, onHistory, label, onLabel 
   // Gesture events can outrun rendering, so the trail is not read back from state.
   const trail = useRef<Position[]>([]);
 
-  const unfinished = useMemo(
-    () => (line ? [line] : withLabel({ marks: [], undone: [] }, label).marks),
-    [line, label],
-  );
+  const unfinished = useMemo(() => (line ? [line] : withLabel(NO_MARKS, label).marks), [line, label]);
   const finishedPicture = useMarksPicture(history.marks, drawable);
   const unfinishedPicture = useMarksPicture(unfinished, drawable);
 
   const follow = (position: Position) => {
     trail.current = [...trail.current, position];
+    if (tool === 'eraser') return;
     if (tool !== 'label') setLine({ tool, trail: trail.current });
     else if (label) onLabel({ ...label, at: position });
+  };
+  const remove = (mark: Mark | undefined) => mark && onHistory((before) => removeMark(before, mark));
+  /** A tap on a finished label opens it again, to be reworded or moved. */
+  const placeLabel = (at: Position) => {
+    const reopened = label ? undefined : labelUnder(history.marks, at, size);
+    remove(reopened);
+    onLabel(reopened ?? { tool: 'label', at, text: label?.text ?? '' });
   };
   const lift = () => {
     const drawn = trail.current;
@@ -60,7 +68,8 @@ export function AnnotationEditor({ drawable, history, onHistory, label, onLabel 
     trail.current = [];
     setLine(undefined);
     if (!at) return;
-    if (tool === 'label') onLabel({ tool, at, text: label?.text ?? '' });
+    if (tool === 'eraser') remove(markNear(history.marks, at, size));
+    else if (tool === 'label') placeLabel(at);
     else if (isDeliberate({ tool, trail: drawn }, size))
       onHistory((before) => addMark(before, { tool, trail: drawn }));
   };
@@ -116,8 +125,8 @@ export function AnnotationEditor({ drawable, history, onHistory, label, onLabel 
             <AnnotationToolbar
               tool={tool}
               onTool={setTool}
-              onUndo={history.marks.length > 0 ? () => onHistory(undoMark) : undefined}
-              onRedo={history.undone.length > 0 ? () => onHistory(redoMark) : undefined}
+              onUndo={history.earlier.length > 0 ? () => onHistory(undoMark) : undefined}
+              onRedo={history.later.length > 0 ? () => onHistory(redoMark) : undefined}
             />
           </>
         )}

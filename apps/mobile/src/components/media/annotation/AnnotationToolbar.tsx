@@ -11,6 +11,7 @@ const TOOLS: { name: Tool; icon: IconName }[] = [
   { name: 'circle', icon: 'circle-outline' },
   { name: 'freehand', icon: 'gesture' },
   { name: 'label', icon: 'format-text' },
+  { name: 'eraser', icon: 'eraser' },
 ];
 
 interface AnnotationToolbarProps {

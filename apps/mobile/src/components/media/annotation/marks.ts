@@ -1,7 +1,7 @@
 import { distance, midpoint, pathPoint, smoothPath, type Position, type Size } from '../geometry';
 
 export type LineTool = 'arrow' | 'circle' | 'freehand';
-export type Tool = LineTool | 'label';
+export type Tool = LineTool | 'label' | 'eraser';
 
 export interface LineMark {
   tool: LineTool;
@@ -19,13 +19,31 @@ export type Mark = LineMark | LabelMark;
 
 export interface MarkHistory {
   marks: readonly Mark[];
-  undone: readonly Mark[];
+  /** The drawings that undo and redo lead to, the nearest last. */
+  earlier: readonly (readonly Mark[])[];
+  later: readonly (readonly Mark[])[];
 }
 
-export const NO_MARKS: MarkHistory = { marks: [], undone: [] };
+/** Undo takes saved marks off one by one, as if they had just been drawn. */
+export function historyOf(marks: readonly Mark[]): MarkHistory {
+  return { marks, earlier: marks.map((_, count) => marks.slice(0, count)), later: [] };
+}
 
-export function addMark({ marks }: MarkHistory, mark: Mark): MarkHistory {
-  return { marks: [...marks, mark], undone: [] };
+export const NO_MARKS = historyOf([]);
+
+function changeMarks(history: MarkHistory, marks: readonly Mark[]): MarkHistory {
+  return { marks, earlier: [...history.earlier, history.marks], later: [] };
+}
+
+export function addMark(history: MarkHistory, mark: Mark): MarkHistory {
+  return changeMarks(history, [...history.marks, mark]);
+}
+
+export function removeMark(history: MarkHistory, mark: Mark): MarkHistory {
+  return changeMarks(
+    history,
+    history.marks.filter((other) => other !== mark),
+  );
 }
 
 /** A blank label is no mark. */
@@ -33,12 +51,12 @@ export function withLabel(history: MarkHistory, label: LabelMark | undefined): M
   return label?.text.trim() ? addMark(history, { ...label, text: label.text.trim() }) : history;
 }
 
-export function undoMark({ marks, undone }: MarkHistory): MarkHistory {
-  return { marks: marks.slice(0, -1), undone: [...undone, ...marks.slice(-1)] };
+export function undoMark({ marks, earlier, later }: MarkHistory): MarkHistory {
+  return { marks: earlier.at(-1) ?? marks, earlier: earlier.slice(0, -1), later: [...later, marks] };
 }
 
-export function redoMark({ marks, undone }: MarkHistory): MarkHistory {
-  return { marks: [...marks, ...undone.slice(-1)], undone: undone.slice(0, -1) };
+export function redoMark({ marks, earlier, later }: MarkHistory): MarkHistory {
+  return { marks: later.at(-1) ?? marks, earlier: [...earlier, marks], later: later.slice(0, -1) };
 }
 
 /** Lines scale with the photo, so that they look the same on the tablet and in the PDF. */
