@@ -14,8 +14,9 @@ import { withResources } from './resources';
 import { verifyBackup } from './services/backup/backup-folder';
 import { restoreBackup } from './services/backup/restore';
 import { writeBackup } from './services/backup/write-backup';
-import { createTestDatabase, startTestServer } from './testing';
+import { createTestDatabase, refusalOf, startTestServer } from './testing';
 import { contentsOf } from './testing/installation';
+import { connect } from './testing/test-client';
 
 const RELEASES = join(import.meta.dirname, '../releases');
 const recorded = await readdir(RELEASES);
@@ -46,6 +47,35 @@ test.each(recorded)('a backup in the layout of %s is restored whole', async (nam
   const server = await startTestServer(env);
   onTestFinished(server.close);
   expect(await contentsOf(server, admin)).toMatchObject(contents);
+});
+
+/** The request that `fillInstallation` sent for a recorded report. */
+function requestOf({ facts, evaluatedOn, result, answers, photos, signatures, ...report }, hashes) {
+  const entry = (kind) => (file) => ({
+    id: file.id,
+    kind,
+    sha256: hashes[file.originalPath],
+    annotatedSha256: hashes[file.annotatedPath],
+  });
+  return {
+    ...report,
+    answers,
+    media: [...signatures.map(entry('signature')), ...photos.map(entry('photo'))],
+  };
+}
+
+test.each(recorded)('an inspection stored by %s gets its receipt when it is sent again', async (name) => {
+  const { DATA_DIR, inspector, contents } = await unpack(name);
+  const server = await startTestServer({ DATA_DIR });
+  onTestFinished(server.close);
+  const { accessToken } = await connect(server.url).auth.login({ body: inspector });
+  const { submit } = connect(server.url, accessToken).inspections;
+  expect(contents.reports).toHaveLength(3);
+  for (const report of contents.reports) {
+    const body = requestOf(report, contents.files);
+    expect(await submit({ body })).toEqual({ id: report.id, result: report.result, missingMedia: [] });
+    expect((await refusalOf(submit({ body: { ...body, comment: 'Other' } }))).status).toBe(409);
+  }
 });
 
 test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open whole", async (name) => {

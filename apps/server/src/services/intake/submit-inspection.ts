@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Receipt, Submission } from '@loadgate/shared';
 import { perServer, type ServerContext } from '../../context';
 import { type Caller, isManager, worksIn } from '../access/policy';
@@ -9,6 +8,7 @@ import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
 import { publishedTemplate } from './published-templates';
+import { isSameRequest, requestHashOf } from './request-hash';
 import { storeInspections } from './store-inspections';
 
 // Inspections that arrive together share one read and one commit.
@@ -25,23 +25,10 @@ const batchers = perServer((ctx: ServerContext) => ({
   }),
 }));
 
-const withSortedKeys = (_key: string, value: unknown) =>
-  value instanceof Object && !Array.isArray(value)
-    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
-    : value;
-
-/** The same for the same content by the same author, whoever sends it and in whatever order its keys come. */
-function hashOf({ facts, sheetRevisions, ...rest }: Submission, authorId: string): string {
-  // Parsing has already put every key in the schema's order, except those of maps.
-  return createHash('sha256')
-    .update(JSON.stringify({ ...rest, onBehalfOf: undefined }))
-    .update(JSON.stringify([authorId, facts, sheetRevisions], withSortedKeys))
-    .digest('hex');
-}
-
-function repeatReceipt({ submission, requestHash }: Arrival, stored: NonNullable<Cited['stored']>): Receipt {
-  if (stored.requestHash !== requestHash) throw new Refusal(409, 'inspectionConflict', { field: 'id' });
-  return { id: submission.id, result: stored.result, missingMedia: stored.missingMedia };
+function repeatReceipt(arrival: Arrival, stored: NonNullable<Cited['stored']>): Receipt {
+  if (!isSameRequest(stored.requestHash, arrival))
+    throw new Refusal(409, 'inspectionConflict', { field: 'id' });
+  return { id: arrival.submission.id, result: stored.result, missingMedia: stored.missingMedia };
 }
 
 const citesUnlisted = ({ facts }: Submission) =>
@@ -63,7 +50,7 @@ export async function submitInspection(
     submission,
     sender,
     authorId,
-    requestHash: hashOf(submission, authorId),
+    requestHash: requestHashOf(submission, authorId),
     receivedAt: new Date(),
   };
   const citation = citationOf(submission, orgId, authorId);
