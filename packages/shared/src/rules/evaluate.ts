@@ -6,7 +6,7 @@ import { answerKey, emptyAnswer, judgeValue, type Judgement, type ValueProblem }
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
 import { recordFindings } from './record-findings';
 import { instancesOf } from './repeats';
-import { resultOf } from './results';
+import { criticalFirst, resultOf } from './results';
 import { isBlank } from './text';
 
 export interface InspectionInput {
@@ -17,6 +17,8 @@ export interface InspectionInput {
   evaluatedOn: string;
   inspectorSig?: string | null;
   driverSig?: string | null;
+  /** For an inspection that is over: a point that nobody asked then hides no other. */
+  unansweredMayMeetRules?: boolean;
 }
 
 export type PointProblem =
@@ -45,7 +47,10 @@ export interface CheckGroup {
 
 export type Blocker =
   | { reason: PointProblem; check: Check }
-  | { reason: 'inspectorSig' | 'driverSig' | 'tooManyPhotos' | 'tooLarge'; check?: undefined };
+  | {
+      reason: 'inspectorSig' | 'driverSig' | 'tooManyPhotos' | 'tooLarge' | 'countMissing';
+      check?: undefined;
+    };
 
 export interface Evaluation {
   groups: CheckGroup[];
@@ -92,7 +97,8 @@ function concerns(
   return !earlier.unit || !current.unit || earlier.unit === current.unit;
 }
 
-function applicableGroups({ template, facts, answers, evaluatedOn }: InspectionInput): CheckGroup[] {
+function applicableGroups(input: InspectionInput): CheckGroup[] {
+  const { template, facts, answers, evaluatedOn, unansweredMayMeetRules = false } = input;
   const given = new Map(answers.map((answer) => [answerKey(answer.pointId, answer.instance), answer]));
   // Only points that apply are entered here, which is why a hidden answer can never show or hide another.
   const earlier = new Map<string, { section: Section; judged: Judged[] }>();
@@ -105,7 +111,8 @@ function applicableGroups({ template, facts, answers, evaluatedOn }: InspectionI
         return (source?.judged ?? []).some(
           (judged) =>
             concerns(judged.instance, instance, source?.section === section) &&
-            meetsAnswerRule(rule, judged.judgement),
+            (meetsAnswerRule(rule, judged.judgement) ||
+              (unansweredMayMeetRules && judged.judgement.problem === 'unanswered')),
         );
       };
       const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule };
@@ -138,7 +145,7 @@ function applicableGroups({ template, facts, answers, evaluatedOn }: InspectionI
   return groups;
 }
 
-function findingOf({ point, instance, answer }: Check): Finding {
+export function findingOf({ point, instance, answer }: Check): Finding {
   return {
     kind: 'answer',
     pointId: point.id,
@@ -172,10 +179,7 @@ export function evaluateInspection(input: InspectionInput): Evaluation {
   return {
     groups,
     checks,
-    findings: [
-      ...findings.filter(({ critical }) => critical),
-      ...findings.filter(({ critical }) => !critical),
-    ],
+    findings: criticalFirst(findings),
     result: resultOf(findings),
     blockers,
   };

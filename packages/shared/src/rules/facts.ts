@@ -9,6 +9,7 @@ import type {
   Vehicle,
 } from '../types/master-data.types';
 import type { Template } from '../types/template.types';
+import { compartmentsOf } from './counts';
 
 type WithDocuments<Fact> = Omit<Fact, 'documents'> & { documents: HeldDocument[] };
 
@@ -62,7 +63,7 @@ export function factsFrom({
     capacityLitres: unit.capacityLitres,
     permittedMassKg: unit.permittedMassKg,
     axles: unit.axles,
-    compartments: unit.compartments,
+    compartments: compartmentsOf(unit),
     blockedReason: unit.blockedReason,
     provisional: unit.provisional,
     documents: requiredDocuments(unit.type, unit.documents, documentTypes),
@@ -95,6 +96,9 @@ export const fitsUnits = (vehicleTypes: readonly Vehicle['type'][], unitTypes: r
   unitTypes.length === 0 ||
   unitTypes.some((type) => vehicleTypes.includes(type));
 
+export const fitsBranch = (branchIds: readonly string[], branchId: string) =>
+  branchIds.length === 0 || branchIds.includes(branchId);
+
 /** Whether Step 1 offers a template. `unitTypes` are those of the vehicle and trailer chosen so far. */
 export function templateFits(
   template: Template,
@@ -102,6 +106,5 @@ export function templateFits(
   unitTypes: readonly Vehicle['type'][],
 ): boolean {
   const { published, archived, branchIds, vehicleTypes } = template;
-  const fitsBranch = branchIds.length === 0 || branchIds.includes(branchId);
-  return published && !archived && fitsBranch && fitsUnits(vehicleTypes, unitTypes);
+  return published && !archived && fitsBranch(branchIds, branchId) && fitsUnits(vehicleTypes, unitTypes);
 }

@@ -1,7 +1,7 @@
 import { inEveryLanguage } from '../i18n/translator';
 import type { LocalizedText } from '../types/common.types';
 import { HOLDERS, type DocumentFact, type Facts, type Holder } from '../types/facts.types';
-import type { Finding } from '../types/inspection.types';
+import type { Finding, Unit } from '../types/inspection.types';
 import { daysBetween, isPast } from './calendar';
 
 export const LICENCE_POINT_ID = '@licence';
@@ -23,22 +23,39 @@ const labels: Partial<Record<'licence' | 'block', LocalizedText>> = {};
 const labelOf = (kind: 'licence' | 'block') =>
   (labels[kind] ??= inEveryLanguage((t) => t(`finding.${kind}`)));
 
+export const blockFinding = (holder: Holder, reason: string): Finding => ({
+  kind: 'block',
+  pointId: BLOCK_POINT_ID,
+  holder,
+  instance: holder,
+  critical: true,
+  label: labelOf('block'),
+  comment: reason,
+});
+
+/** A doubt about the inspection itself. Its kind is `answer`, since released apps can read no new kind. */
+export const reservedFinding = (
+  pointId: `@${string}`,
+  wording: Required<Pick<Finding, 'label' | 'explanation'>>,
+  unit?: Unit,
+): Finding => ({
+  kind: 'answer',
+  pointId,
+  instance: unit ?? '',
+  critical: true,
+  comment: '',
+  ...wording,
+  ...(unit && { repeat: { key: unit, kind: 'unit', unit } }),
+});
+
 function holderFindings(facts: Facts, holder: Holder, today: string): Finding[] {
   const record = facts[holder];
   if (!record) return [];
   const about = { holder, instance: holder, comment: '' };
   const findings: Finding[] = [];
 
-  if ('blockedReason' in record && record.blockedReason !== null) {
-    findings.push({
-      ...about,
-      kind: 'block',
-      pointId: BLOCK_POINT_ID,
-      critical: true,
-      label: labelOf('block'),
-      comment: record.blockedReason,
-    });
-  }
+  if ('blockedReason' in record && record.blockedReason !== null)
+    findings.push(blockFinding(holder, record.blockedReason));
   if ('licenceExpiry' in record && isPast(record.licenceExpiry, today)) {
     findings.push({
       ...about,

@@ -10,10 +10,14 @@ export function resultOf(findings: readonly Finding[]): InspectionResult {
 export const isWorse = (result: InspectionResult, than: InspectionResult) =>
   RESULTS.indexOf(result) > RESULTS.indexOf(than);
 
-/** An inspection has at most one alert, for the worst of the results that it was given. */
-export function alertKindFor(...results: InspectionResult[]): AlertKind | null {
-  if (results.includes('fail')) return 'refused';
-  return results.includes('passWithRemarks') ? 'nonConformity' : null;
+export const criticalFirst = (findings: readonly Finding[]): Finding[] => [
+  ...findings.filter(({ critical }) => critical),
+  ...findings.filter(({ critical }) => !critical),
+];
+
+export function alertKindFor(result: InspectionResult): AlertKind | null {
+  if (result === 'fail') return 'refused';
+  return result === 'passWithRemarks' ? 'nonConformity' : null;
 }
 
 export const UNFINISHED_STATUSES = ['open', 'inProgress'] as const satisfies ActionStatus[];

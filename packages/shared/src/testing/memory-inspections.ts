@@ -1,14 +1,19 @@
 import { unpackPhotos } from '../api/photo-batch';
 import { routes } from '../api/routes';
 import { factsFrom } from '../rules/facts';
+import { settledFollowUp } from '../rules/follow-ups';
 import { plateKey } from '../rules/plates';
-import { judgeSubmission } from '../rules/submission';
+import { judgeSubmission } from '../rules/receipt/judge-submission';
 import { MANAGERS } from '../types/account.types';
 import { canSee, found, refusal, sha256Of, worksIn, type MemoryState } from './memory-state';
 
 export function inspectionHandlers(state: MemoryState) {
   const { inspections, alerts, files } = state;
   const recordOf = (id) => state.records.get(id)?.record;
+  const live = (entity) =>
+    [...state.records.values()]
+      .filter((row) => row.entity === entity && !row.removed)
+      .map((row) => row.record);
   const pathOf = (inspectionId, mediaId, part) => `inspections/${inspectionId}/${mediaId}-${part}.jpg`;
   const storedPath = (...name: [string, string, string]) =>
     files.has(pathOf(...name)) ? pathOf(...name) : null;
@@ -29,12 +34,9 @@ export function inspectionHandlers(state: MemoryState) {
       if (ids[`${name}Id`] && !record) throw refusal(422, 'unknownReference');
       return [name, record || null];
     };
-    const documentTypes = [...state.records.values()]
-      .filter((row) => row.entity === 'documentTypes' && !row.removed)
-      .map((row) => row.record);
     return factsFrom({
       ...Object.fromEntries(['vehicle', 'trailer', 'carrier', 'driver', 'depot', 'product'].map(cited)),
-      documentTypes,
+      documentTypes: live('documentTypes'),
     });
   }
 
@@ -53,7 +55,9 @@ export function inspectionHandlers(state: MemoryState) {
     const judged = judgeSubmission(submission, {
       template,
       currentFacts: currentFacts(submission),
+      lookalikes: { vehicles: live('vehicles'), drivers: live('drivers') },
       timezone: branch.timezone,
+      language: author.language,
       receivedAt,
     });
     if (!judged.accepted) throw refusal(422, 'inspectionIncomplete');
@@ -146,6 +150,11 @@ export function inspectionHandlers(state: MemoryState) {
         }));
     return {
       ...inspection,
+      follows: settledFollowUp(
+        inspection.follows,
+        inspection,
+        inspections.get(inspection.follows?.inspectionId),
+      ),
       photos: filesOf('photo'),
       signatures: filesOf('signature'),
       missingMedia: missingOf(inspection),
@@ -164,7 +173,7 @@ export function inspectionHandlers(state: MemoryState) {
         [item.plate, item.trailerPlate ?? ''].some((held) =>
           plateKey(held).includes(plateKey(plate ?? '')),
         ) &&
-        (!pointId || item.findings.some((finding) => finding.pointId === pointId)),
+        (!pointId || item.findings.some((finding) => finding.pointId === pointId && !finding.notAsked)),
     );
     const end = Number(cursor) + limit;
     return {

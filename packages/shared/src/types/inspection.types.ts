@@ -75,6 +75,10 @@ export const findingSchema = z.object({
   expiresOn: calendarDateSchema.nullish(),
   /** Found by the server, from its own date and records; the inspector did not see it. */
   foundOnReceipt: z.boolean().optional(),
+  /** A critical point that applies by the server's records, and has no answer. */
+  notAsked: z.boolean().optional(),
+  /** Why the server found it. `comment` repeats it in the inspector's language. */
+  explanation: localizedTextSchema.optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 

@@ -1,7 +1,7 @@
 import { translatorFor, type Translate } from '../i18n/translator';
 import { optionsOf } from '../rules/answers';
 import type { Blocker, Check, PointProblem } from '../rules/evaluate';
-import type { RefusedInspection } from '../rules/submission';
+import type { RefusedInspection } from '../rules/receipt/judge-submission';
 import { localize } from '../rules/text';
 import type { Language } from '../types/common.types';
 import type { Finding, Instance } from '../types/inspection.types';
@@ -43,8 +43,9 @@ export function findingTitle({ kind, label, repeat, holder }: Finding, reader: R
   return withPlace(localize(label, reader.languages), repeat ? instanceText(repeat, reader) : owner);
 }
 
-/** The inspector's comment, a block's reason, or what is wrong with a document. */
-export function findingDetail({ comment, expiresOn }: Finding, { t, language }: Reader): string {
+/** The inspector's comment, a block's reason, what is wrong with a document, or why the server found it. */
+export function findingDetail({ comment, expiresOn, explanation }: Finding, { t, language }: Reader): string {
+  if (explanation) return localize(explanation, [language]);
   if (expiresOn === undefined) return comment;
   return expiresOn === null
     ? t('finding.missing')

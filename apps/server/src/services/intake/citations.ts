@@ -1,4 +1,13 @@
-import type { InspectionResult, Language, RecordKind, RecordOf, Submission } from '@loadgate/shared';
+import {
+  plateKey,
+  type InspectionResult,
+  type Language,
+  type Lookalikes,
+  type RecordKind,
+  type RecordOf,
+  type Submission,
+  type Visit,
+} from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
 import { documentTypes } from '../../models/master-data.table';
@@ -20,6 +29,8 @@ export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & {
   orgId: string;
   authorId: string;
   followsId: string | null;
+  /** Of the plates that the tablet showed. */
+  plateKeys: string[];
 };
 
 /** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
@@ -37,11 +48,14 @@ export interface Cited {
   documentTypes: RecordOf['documentTypes'][];
   /** Now or formerly: a tablet that was offline cannot know that a depot has moved. */
   depotIsInBranch: boolean;
-  followsForeign: boolean;
+  lookalikes: Lookalikes;
+  /** The inspection that `follows` names, whoever it belongs to. */
+  followed: (Visit & { orgId: string }) | null;
 }
 
 export function citationOf(submission: Submission, orgId: string, authorId: string): Citation {
-  const { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, follows } = submission;
+  const { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, follows, facts } =
+    submission;
   return {
     id,
     branchId,
@@ -54,17 +68,35 @@ export function citationOf(submission: Submission, orgId: string, authorId: stri
     orgId,
     authorId,
     followsId: follows?.inspectionId ?? null,
+    plateKeys: [facts?.vehicle, facts?.trailer].flatMap((unit) => (unit ? plateKey(unit.plate) : [])),
   };
 }
 
 // Archived and deleted records count, and a merged one stands for the record that replaced it. Each row is found by
 // its id alone: given the organisation as well, a plan made while the table was small may scan all of its rows.
+const idOf = (kind: RecordKind, field: keyof Citation) => sql`(
+  select case when named.org_id = c."orgId" then coalesce(named.merged_into_id, named.id) end
+  from ${tableOf(kind)} named where named.id = c.${sql.identifier(field)})`;
+
 function record(kind: RecordKind, field: keyof Citation) {
   const table = tableOf(kind);
-  return sql`(select ${recordJson(kind)} from ${table} where ${table.id} = (
-    select case when named.org_id = c."orgId" then coalesce(named.merged_into_id, named.id) end
-    from ${table} named where named.id = c.${sql.identifier(field)}))`;
+  return sql`(select ${recordJson(kind)} from ${table} where ${table.id} = ${idOf(kind, field)})`;
 }
+
+const plateKeyOf = (field: keyof Citation) =>
+  sql`(select plate_key from vehicles where id = ${idOf('vehicles', field)})`;
+
+// The live vehicles that bear a plate that was shown, or that of a cited record.
+const samePlates = sql`array(
+  select json_build_object('plate', plate, 'blockedReason', blocked_reason) from vehicles
+  where org_id = c."orgId" and deleted_at is null
+    and plate_key = any(c."plateKeys" || array[${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}]))`;
+
+// Read only for a driver whom no manager has approved yet.
+const blockedDrivers = sql`array(
+  select json_build_object('fullName', full_name, 'licenceNo', licence_no, 'blockedReason', blocked_reason) from drivers
+  where org_id = c."orgId" and deleted_at is null and blocked_reason is not null
+    and (select provisional from drivers where id = ${idOf('drivers', 'driverId')}))`;
 
 const columns = sql.raw(
   [...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '),
@@ -89,8 +121,10 @@ const selectCited = prepared<Cited, { citations: string }>(
     (select coalesce(json_agg(${recordJson('documentTypes')} order by ${documentTypes.id}), '[]') from ${documentTypes}
      where org_id = c."orgId" and deleted_at is null) as "documentTypes",
     coalesce((select c."branchId" = any(former_branch_ids || branch_id) from depots where id = c."depotId"), false) as "depotIsInBranch",
-    coalesce((select org_id <> c."orgId" from inspections where id = c."followsId"), false) as "followsForeign"
-  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns})) with ordinality as c
+    json_build_object('vehicles', ${samePlates}, 'drivers', ${blockedDrivers}) as lookalikes,
+    (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id)
+     from inspections where id = c."followsId") as followed
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "plateKeys" text[])) with ordinality as c
   order by c.ordinality`,
 );
 

@@ -35,6 +35,9 @@ const ownerOf = ({ sender, submission, records }: Judged) => ({
   carrierId: records.carrier.id,
 });
 
+/** A point that nobody asked has not failed, so filters and the top 10 leave it out. */
+const noksOf = ({ judgement }: Judged) => judgement.findings.filter(({ notAsked }) => !notAsked);
+
 function summaryOf(judged: Judged): InspectionRows['inspection'] {
   const { submission, records, template, judgement, authorId, receivedAt } = judged;
   const { vehicle, trailer, carrier, driver, depot } = judgement.facts;
@@ -63,7 +66,7 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     carrierName: carrier.name,
     driverName: driver.fullName,
     depotName: depot.name,
-    nokPointIds: [...new Set(judgement.findings.map(({ pointId }) => pointId))],
+    nokPointIds: [...new Set(noksOf(judged).map(({ pointId }) => pointId))],
   };
 }
 
@@ -104,7 +107,7 @@ function valuesOf(
   judged: Judged,
   { plateKey, trailerPlateKey }: InspectionRows['inspection'],
 ): ReportValue[] {
-  const { records, template, judgement } = judged;
+  const { records, template } = judged;
   const owner = ownerOf(judged);
   return [
     reportValue(owner, 'branchId', owner.branchId, records.branch.name),
@@ -113,7 +116,7 @@ function valuesOf(
     reportValue(owner, 'driverId', records.driver.id, records.driver.fullName),
     reportValue(owner, 'templateId', template.id, template.name),
     ...[plateKey, trailerPlateKey].flatMap((key) => (key ? plateValue(owner.orgId, key) : [])),
-    ...judgement.findings.map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
+    ...noksOf(judged).map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
   ];
 }
 
@@ -124,7 +127,7 @@ export function rowsOf(judged: Judged): InspectionRows {
   const about = { ...ownerOf(judged), inspectionId };
   const inspection = summaryOf(judged);
   const counts = new Map<string, number>();
-  for (const { pointId } of findings) counts.set(pointId, (counts.get(pointId) ?? 0) + 1);
+  for (const { pointId } of noksOf(judged)) counts.set(pointId, (counts.get(pointId) ?? 0) + 1);
 
   return {
     inspection,

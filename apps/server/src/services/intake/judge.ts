@@ -4,6 +4,7 @@ import {
   judgeSubmission,
   readerFor,
   refusalFields,
+  settledFollowUp,
   type Submission,
 } from '@loadgate/shared';
 import type { Caller } from '../access/policy';
@@ -29,7 +30,7 @@ export interface Judged extends Arrival {
   judgement: AcceptedInspection;
 }
 
-function requireRecords(submission: Submission, cited: Cited): Records {
+function requireRecords({ submission, sender }: Arrival, cited: Cited): Records {
   const { branch, author, vehicle, carrier, driver, depot } = cited;
   const known = {
     onBehalfOf: author,
@@ -39,7 +40,7 @@ function requireRecords(submission: Submission, cited: Cited): Records {
     driverId: driver,
     depotId: depot,
     productId: cited.product ?? submission.productId === null,
-    'follows.inspectionId': !cited.followsForeign,
+    'follows.inspectionId': !cited.followed || cited.followed.orgId === sender.orgId,
   };
   const unknown = Object.entries(known).filter(([, record]) => !record);
   if (unknown.length > 0 || !(branch && author && vehicle && carrier && driver && depot)) {
@@ -54,7 +55,7 @@ function requireRecords(submission: Submission, cited: Cited): Records {
 /** Refuses what cites another organisation's records, or could not have passed Submit. */
 export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplate | undefined): Judged {
   const { submission, sender, receivedAt } = arrival;
-  const records = requireRecords(submission, cited);
+  const records = requireRecords(arrival, cited);
   if (template?.orgId !== sender.orgId) {
     const message = 'errors.unpublishedTemplate';
     throw new Refusal(422, 'unpublishedTemplate', {
@@ -71,7 +72,9 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
   const judgement = judgeSubmission(submission, {
     template,
     currentFacts: factsFrom(records),
+    lookalikes: records.lookalikes,
     timezone: records.branch.timezone,
+    language: records.author.language,
     receivedAt,
   });
   if (!judgement.accepted) {
@@ -79,5 +82,7 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
       fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
     });
   }
-  return { ...arrival, records, template, judgement };
+  const visit = { branchId: submission.branchId, vehicleId: records.vehicle.id };
+  const follows = settledFollowUp(submission.follows, visit, records.followed);
+  return { ...arrival, submission: { ...submission, follows }, records, template, judgement };
 }

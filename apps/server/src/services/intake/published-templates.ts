@@ -1,11 +1,11 @@
-import type { TemplateSnapshot } from '@loadgate/shared';
+import type { Template, TemplateSnapshot } from '@loadgate/shared';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Resources } from '../../context';
 import type { Db } from '../../models/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 
-export type PublishedTemplate = TemplateSnapshot & { orgId: string };
+export type PublishedTemplate = TemplateSnapshot & Pick<Template, 'orgId' | 'branchIds' | 'vehicleTypes'>;
 
 /** Also of a template that has since been retired or deleted. */
 export async function loadPublishedTemplate(
@@ -14,7 +14,13 @@ export async function loadPublishedTemplate(
   version: number,
 ): Promise<PublishedTemplate | undefined> {
   const [row] = await db
-    .select({ orgId: templates.orgId, name: templateVersions.name, sections: templateVersions.sections })
+    .select({
+      orgId: templates.orgId,
+      name: templateVersions.name,
+      sections: templateVersions.sections,
+      branchIds: templateVersions.branchIds,
+      vehicleTypes: templateVersions.vehicleTypes,
+    })
     .from(templateVersions)
     .innerJoin(templates, eq(templates.id, templateVersions.templateId))
     .where(

@@ -1,4 +1,6 @@
 import {
+  compartmentsOf,
+  isPlaceholder,
   plateKey,
   searchKey,
   sortKey,
@@ -44,23 +46,33 @@ async function adopt<Kind extends 'vehicles' | 'drivers'>(
 }
 
 async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrierId: string) {
-  const [twin] = await selectRecords(
+  const twins = await selectRecords(
     change.tx,
     'vehicles',
     and(liveIn('vehicles', change.orgId), eq(vehicles.plateKey, plateKey(facts.plate))),
   );
-  const fields = { ...facts, ...UNVERIFIED, carrierId, usualTrailerId: null, usualDriverId: null };
+  const twin = twins.find(({ plate }) => plate === facts.plate) ?? twins[0];
+  const fields = {
+    ...facts,
+    ...UNVERIFIED,
+    compartments: compartmentsOf(facts),
+    carrierId,
+    usualTrailerId: null,
+    usualDriverId: null,
+  };
   await adopt(change, 'vehicles', id, fields, twin?.id);
 }
 
-/** Namesakes exist, and so do licence numbers such as "none": only both together make the same driver. */
+/** Only name and licence number together make the same driver, and a number such as "none" matches nobody. */
 async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers'>) {
+  if (isPlaceholder(fields.licenceNo)) return adopt(change, 'drivers', id, fields, undefined);
   const namesakes = await selectRecords(
     change.tx,
     'drivers',
     and(liveIn('drivers', change.orgId), eq(drivers.sortKey, sortKey(fields.fullName))),
   );
-  const twin = namesakes.find(({ licenceNo }) => searchKey(licenceNo) === searchKey(fields.licenceNo));
+  const twins = namesakes.filter(({ licenceNo }) => searchKey(licenceNo) === searchKey(fields.licenceNo));
+  const twin = twins.find(({ blockedReason }) => blockedReason !== null) ?? twins[0];
   await adopt(change, 'drivers', id, fields, twin?.id);
 }
 

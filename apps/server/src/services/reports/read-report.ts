@@ -1,4 +1,10 @@
-import type { MediaEntry, Report, ReportSummary } from '@loadgate/shared';
+import {
+  followUpKind,
+  settledFollowUp,
+  type MediaEntry,
+  type Report,
+  type ReportSummary,
+} from '@loadgate/shared';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../models/connection';
@@ -27,7 +33,8 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
   if (!row) return undefined;
 
   const { inspection, content, state } = row;
-  const [template, files, followers] = await Promise.all([
+  const visit = { branchId: inspections.branchId, vehicleId: inspections.vehicleId };
+  const [template, files, followers, followed] = await Promise.all([
     loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
     db
       .select()
@@ -39,12 +46,14 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
         id: inspections.id,
         plate: inspections.plate,
         result: inspections.result,
-        kind: sql<'replacement' | 'repeat'>`${inspectionContents.content} -> 'follows' ->> 'kind'`,
+        ...visit,
       })
       .from(inspections)
-      .innerJoin(inspectionContents, eq(inspectionContents.inspectionId, inspections.id))
-      .where(and(eq(inspections.followsId, id), visible ?? eq(inspections.orgId, inspection.orgId)))
+      .where(and(eq(inspections.followsId, id), eq(inspections.branchId, inspection.branchId), visible))
       .orderBy(inspections.effectiveAt),
+    inspection.followsId
+      ? db.select(visit).from(inspections).where(eq(inspections.id, inspection.followsId))
+      : [],
   ]);
   const filesOf = (kind: MediaEntry['kind']) =>
     files
@@ -60,7 +69,9 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     missingMedia: files.filter(({ originalPath }) => originalPath === null).map((file) => file.id),
     closedByName: state.closedByName,
     pdfPath: state.pdfPath,
-    followedBy: followers,
+    // Settled again here, since a follow-up can arrive before its refusal, and vehicles can be merged.
+    follows: settledFollowUp(content.follows, inspection, followed[0]),
+    followedBy: followers.map((follower) => ({ ...follower, kind: followUpKind(follower, inspection) })),
   };
 }
 

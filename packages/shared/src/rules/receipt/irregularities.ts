@@ -1,0 +1,55 @@
+import type { Facts } from '../../types/facts.types';
+import type { Submission } from '../../types/inspection.types';
+import { LIMITS } from '../../types/limits';
+import type { Section } from '../../types/template.types';
+import { answerKey, judgeValue } from '../answers';
+import { instancesOf } from '../repeats';
+
+/** Something that no release of the app sends. `key` is an answer key, a media id or the path of a fact. */
+export interface Irregularity {
+  reason:
+    'unknownPoint' | 'unknownInstance' | 'noSuchPart' | 'answeredTwice' | 'listedTwice' | 'countUnknown';
+  key: string;
+}
+
+function isInstanceKey({ repeat }: Section, key: string): boolean {
+  if (!repeat) return key === '';
+  if (repeat.kind === 'manual') return /^[1-9]\d*$/.test(key) && Number(key) <= LIMITS.sectionRepeats;
+  return (repeat.kind === 'unit' ? /^(vehicle|trailer)$/ : /^(vehicle|trailer)\.[1-9]\d*$/).test(key);
+}
+
+/** A misspelt point, or compartment 7 of 6, must not pass for a hidden one: it may hold a NOK. */
+export function irregularities(
+  { answers, media }: Submission,
+  sections: readonly Section[],
+  facts: Facts,
+  evaluatedOn: string,
+): Irregularity[] {
+  const places = new Map(
+    sections.flatMap((section) => {
+      const passes = new Set(instancesOf(section, facts, answers).map((instance) => instance?.key ?? ''));
+      return section.points.map((point) => [point.id, { point, section, passes }] as const);
+    }),
+  );
+  const found: Irregularity[] = [];
+  const answered = new Set<string>();
+  for (const { pointId, instance, value } of answers) {
+    const key = answerKey(pointId, instance);
+    const place = places.get(pointId);
+    if (!place) found.push({ reason: 'unknownPoint', key });
+    else if (!isInstanceKey(place.section, instance)) found.push({ reason: 'unknownInstance', key });
+    else if (answered.has(key)) found.push({ reason: 'answeredTwice', key });
+    else if (!place.passes.has(instance)) {
+      const { verdict, problem } = judgeValue(place.point, value, evaluatedOn);
+      const harmless = verdict === 'ok' || verdict === 'na' || problem === 'unanswered';
+      if (!harmless) found.push({ reason: 'noSuchPart', key });
+    }
+    answered.add(key);
+  }
+  const listed = new Set<string>();
+  for (const { id } of media) {
+    if (listed.has(id)) found.push({ reason: 'listedTwice', key: id });
+    listed.add(id);
+  }
+  return found;
+}

@@ -1,0 +1,116 @@
+import type { AlertKind } from '../../types/alert.types';
+import type { Language } from '../../types/common.types';
+import type { Facts } from '../../types/facts.types';
+import type { Answer, Finding, InspectionResult, Submission } from '../../types/inspection.types';
+import { gateResultWording } from '../../wording/receipt-wording';
+import { answerKey } from '../answers';
+import { dayIn, effectiveTime } from '../calendar';
+import { evaluateInspection, type Blocker } from '../evaluate';
+import { reservedFinding } from '../record-findings';
+import { alertKindFor, criticalFirst, isWorse, resultOf } from '../results';
+import { mediaBlockers } from '../submission';
+import { irregularities, type Irregularity } from './irregularities';
+import { secondLook, type ServerRecords } from './second-look';
+
+export interface Receiver extends ServerRecords {
+  timezone: string;
+  /** The inspector's. */
+  language: Language;
+  receivedAt: Date;
+}
+
+export interface AcceptedInspection {
+  accepted: true;
+  facts: Facts;
+  evaluatedOn: string;
+  /** Those that apply, in their stored form. */
+  answers: Answer[];
+  findings: Finding[];
+  result: InspectionResult;
+  deviceResult: InspectionResult;
+  alertKind: AlertKind | null;
+  /** When it counts as made, and that day in the branch's time zone. */
+  effectiveAt: Date;
+  day: string;
+}
+
+export interface RefusedInspection {
+  accepted: false;
+  blockers: Blocker[];
+  irregularities: Irregularity[];
+}
+
+/** Keeps all that the inspector saw, and adds each of the server's findings that is new or graver. */
+function withLateFindings(seen: Finding[], rechecked: Finding[], language: Language): Finding[] {
+  const keyOf = ({ pointId, instance }: Finding) => answerKey(pointId, instance);
+  const known = new Set(seen.map(keyOf));
+  const knownAsCritical = new Set(seen.filter(({ critical }) => critical).map(keyOf));
+  const late = new Map<string, Finding>();
+  for (const finding of criticalFirst(rechecked)) {
+    const key = keyOf(finding);
+    if (late.has(key) || (finding.critical ? knownAsCritical : known).has(key)) continue;
+    // An app that knows no `explanation` shows the comment.
+    const comment = finding.explanation?.[language] ?? finding.comment;
+    late.set(key, { ...finding, comment, foundOnReceipt: true });
+  }
+  return criticalFirst([...late.values(), ...seen.filter((finding) => !late.has(keyOf(finding)))]);
+}
+
+/** Nobody overrules "Do not load", so a result that was shown stands even where nothing else bears it out. */
+function shownResultFindings(shown: InspectionResult, findings: Finding[]): Finding[] {
+  if (!isWorse(shown, resultOf(findings))) return [];
+  return [{ ...reservedFinding('@result', gateResultWording(shown)), critical: shown === 'fail' }];
+}
+
+/** Every release of the app sends all three. A refusal would leave its record on the tablet for good. */
+const mayComeFromApp = ({ facts, evaluatedOn, result }: Submission) =>
+  Boolean(facts && evaluatedOn && result);
+
+/**
+ * The server's side of Submit. Completeness is judged by the device's day and facts alone, so whatever
+ * `prepareSubmission` allowed is accepted. The server's own records can then only make the result worse.
+ */
+export function judgeSubmission(
+  submission: Submission,
+  receiver: Receiver,
+): AcceptedInspection | RefusedInspection {
+  const { template, currentFacts, timezone, language, receivedAt } = receiver;
+  const facts = submission.facts ?? currentFacts;
+  const evaluatedOn = submission.evaluatedOn ?? dayIn(timezone, submission.submittedAt);
+  const atGate = evaluateInspection({ ...submission, template, facts, evaluatedOn });
+
+  const blockers = [...atGate.blockers, ...mediaBlockers(submission, atGate.checks)];
+  const irregular = irregularities(submission, template.sections, facts, evaluatedOn);
+  if (blockers.length > 0 || irregular.length > 0)
+    return { accepted: false, blockers, irregularities: irregular };
+
+  const answers = atGate.checks.map(({ answer }) => answer);
+  const effectiveAt = effectiveTime(new Date(submission.submittedAt), receivedAt);
+  const day = dayIn(timezone, effectiveAt);
+  const recheck = secondLook({ branchId: submission.branchId, facts, answers, day }, receiver);
+  if (recheck.uncounted.length > 0 && !mayComeFromApp(submission)) {
+    const keys = recheck.uncounted.map(({ unit, attribute }) => `facts.${unit}.${attribute}`);
+    return {
+      accepted: false,
+      blockers,
+      irregularities: keys.map((key) => ({ reason: 'countUnknown', key })),
+    };
+  }
+
+  const deviceResult = submission.result ?? atGate.result;
+  const unexplained = shownResultFindings(deviceResult, [...atGate.findings, ...recheck.findings]);
+  const findings = withLateFindings(atGate.findings, [...recheck.findings, ...unexplained], language);
+  const result = resultOf(findings);
+  return {
+    accepted: true,
+    facts,
+    evaluatedOn,
+    answers,
+    findings,
+    result,
+    deviceResult,
+    alertKind: alertKindFor(result),
+    effectiveAt,
+    day,
+  };
+}

@@ -1,0 +1,53 @@
+import type { Facts, VehicleFacts } from '../../types/facts.types';
+import type { Unit } from '../../types/inspection.types';
+import { VEHICLE_ATTRIBUTES, type VehicleAttribute } from '../../types/template.types';
+import { unitsOf } from '../conditions';
+import { compartmentsOf, withZeroAsUnknown } from '../counts';
+
+function recordedUnit(shown: VehicleFacts, record: VehicleFacts | null): VehicleFacts {
+  if (!record) return shown;
+  return {
+    ...record,
+    permittedMassKg: record.permittedMassKg ?? shown.permittedMassKg,
+    axles: record.axles ?? shown.axles,
+    compartments: compartmentsOf(record) ?? shown.compartments,
+  };
+}
+
+function recordedProduct(shown: Facts['product'], record: Facts['product']): Facts['product'] {
+  if (!record?.hazardClass) return shown ?? record;
+  // The inspector may have said which division of the class it is.
+  return shown?.hazardClass?.startsWith(`${record.hazardClass}.`) ? shown : record;
+}
+
+/** The facts by the server's records. What the inspector supplied stands wherever the records say nothing. */
+export const recordedFacts = (shown: Facts, current: Facts): Facts =>
+  withZeroAsUnknown({
+    ...current,
+    vehicle: recordedUnit(shown.vehicle, current.vehicle),
+    trailer: shown.trailer && recordedUnit(shown.trailer, current.trailer),
+    product: recordedProduct(shown.product, current.product),
+  });
+
+/** One of the facts that decide which points apply. */
+export type DecidingFact =
+  { name: 'type' | VehicleAttribute; unit: Unit } | { name: 'ownFleet' | 'hazardClass'; unit?: undefined };
+
+export function differingFacts(shown: Facts, recorded: Facts): DecidingFact[] {
+  const differing: DecidingFact[] = unitsOf(shown).flatMap(({ unit, facts }) =>
+    (['type', ...VEHICLE_ATTRIBUTES] as const)
+      .filter((name) => facts[name] !== recorded[unit]?.[name])
+      .map((name) => ({ name, unit })),
+  );
+  if (shown.carrier.ownFleet !== recorded.carrier.ownFleet) differing.push({ name: 'ownFleet' });
+  if (shown.product?.hazardClass !== recorded.product?.hazardClass) differing.push({ name: 'hazardClass' });
+  return differing;
+}
+
+/** The recorded facts, with this one as the tablet showed it. */
+export function withShownFact(recorded: Facts, shown: Facts, { name, unit }: DecidingFact): Facts {
+  if (unit) return { ...recorded, [unit]: { ...recorded[unit], [name]: shown[unit]?.[name] } };
+  return name === 'ownFleet'
+    ? { ...recorded, carrier: shown.carrier }
+    : { ...recorded, product: shown.product };
+}

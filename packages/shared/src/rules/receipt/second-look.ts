@@ -1,0 +1,57 @@
+import type { Facts } from '../../types/facts.types';
+import type { Answer, Finding } from '../../types/inspection.types';
+import type { Template } from '../../types/template.types';
+import { unknownCountWording, wrongTemplateWording } from '../../wording/receipt-wording';
+import { unitsOf } from '../conditions';
+import { unknownCounts, type Count } from '../counts';
+import { evaluateInspection } from '../evaluate';
+import { fitsBranch, fitsUnits } from '../facts';
+import { reservedFinding } from '../record-findings';
+import { identityFindings, type Lookalikes } from './identity-findings';
+import { recordedFacts } from './recorded-facts';
+import { unaskedFindings } from './unasked-points';
+
+export interface ServerRecords {
+  /** The version that was used, with the branches and types that it was published for. */
+  template: Pick<Template, 'sections' | 'branchIds' | 'vehicleTypes'>;
+  /** The facts as the server's records give them now. */
+  currentFacts: Facts;
+  lookalikes: Lookalikes;
+}
+
+interface Seen {
+  branchId: string;
+  facts: Facts;
+  answers: Answer[];
+  day: string;
+}
+
+function templateFindings(template: ServerRecords['template'], branchId: string, recorded: Facts): Finding[] {
+  const types = unitsOf(recorded).map(({ facts }) => facts.type);
+  const atBranch = fitsBranch(template.branchIds, branchId);
+  if (atBranch && fitsUnits(template.vehicleTypes, types)) return [];
+  return [reservedFinding('@template', wrongTemplateWording(atBranch ? types : 'branch'))];
+}
+
+/** Judges the answers again, by the server's own records and date. */
+export function secondLook(
+  { branchId, facts: shown, answers, day }: Seen,
+  { template, currentFacts, lookalikes }: ServerRecords,
+): { findings: Finding[]; uncounted: Count[] } {
+  const recorded = recordedFacts(shown, currentFacts);
+  const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
+  const { groups, checks, findings } = evaluateInspection(byRecords);
+  const uncounted = unknownCounts(groups, recorded);
+  return {
+    uncounted,
+    findings: [
+      ...findings,
+      ...identityFindings(shown, recorded, lookalikes),
+      ...templateFindings(template, branchId, recorded),
+      ...uncounted.map(({ unit, attribute }) =>
+        reservedFinding(`@count:${attribute}`, unknownCountWording(attribute), unit),
+      ),
+      ...unaskedFindings(checks, byRecords, shown),
+    ],
+  };
+}
