@@ -92,6 +92,9 @@ export const drivers = pgTable(
   },
   (table) => [
     index('drivers_order').on(table.orgId, table.sortKey, table.id),
+    index('drivers_blocked')
+      .on(table.orgId)
+      .where(sql`blocked_reason is not null and deleted_at is null`),
     index('drivers_changes').on(table.orgId, table.changeNumber, table.id),
   ],
 );

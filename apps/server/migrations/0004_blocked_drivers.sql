@@ -1,0 +1,1 @@
+CREATE INDEX "drivers_blocked" ON "drivers" USING btree ("org_id") WHERE blocked_reason is not null and deleted_at is null;
