@@ -37,6 +37,7 @@ const parents: Partial<Record<string, keyof RootParams | TabName>> = {
   Record: 'MasterData',
   RecordForm: 'MasterData',
   RecordMerge: 'MasterData',
+  RecordDuplicates: 'MasterData',
   DueDocuments: 'MasterData',
   ProvisionalRecords: 'MasterData',
   Import: 'MasterData',

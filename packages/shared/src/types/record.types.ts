@@ -71,6 +71,8 @@ export const recordQuerySchema = pageQuerySchema.extend({
   type: vehicleTypeSchema.optional(),
   /** Only what can be drawn behind a vehicle. */
   towed: queryFlagSchema.optional(),
+  /** Only vehicles whose plate another vehicle has too. */
+  duplicated: queryFlagSchema.optional(),
   sort: z.enum(RECORD_SORTS).default('name'),
   descending: queryFlagSchema.default(false),
 });
@@ -155,6 +157,8 @@ export const recordOverviewSchema = z.object({
   /** Records in use, archived ones aside. */
   counts: z.record(recordKindSchema, z.int()),
   provisional: z.object({ vehicles: z.int(), drivers: z.int() }),
+  /** Plates that more than one vehicle has. */
+  duplicatePlates: z.int(),
   documents: z.record(dueStateSchema, z.int()),
 });
 export type RecordOverview = z.infer<typeof recordOverviewSchema>;

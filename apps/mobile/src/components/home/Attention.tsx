@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import { device, useUser } from '../../stores';
 import { ListRow, resultLook, RowGroup, Section } from '../common';
+import { DuplicatesRow } from '../master-data/duplicates/DuplicatesRow';
 import { useOverview } from '../master-data/record-queries';
 
 const NEWEST_ALERTS = 3;
@@ -37,8 +38,9 @@ export const Attention = memo(function Attention() {
 
   const addedAtGate = overview ? overview.provisional.vehicles + overview.provisional.drivers : 0;
   const expired = overview?.documents.expired ?? 0;
+  const duplicatePlates = overview?.duplicatePlates ?? 0;
   const alone = users?.length === 1;
-  if (!alerts?.length && addedAtGate + expired === 0 && !alone) return null;
+  if (!alerts?.length && addedAtGate + expired + duplicatePlates === 0 && !alone) return null;
   return (
     <Section title={t('home.attention')} testID="attention">
       <RowGroup>
@@ -52,6 +54,7 @@ export const Attention = memo(function Attention() {
             testID="attention-alert"
           />
         ))}
+        {duplicatePlates > 0 && <DuplicatesRow plates={duplicatePlates} />}
         {addedAtGate > 0 && (
           <ListRow
             icon="boom-gate-outline"

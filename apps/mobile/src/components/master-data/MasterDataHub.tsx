@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { Icon, ListRow, QueryState, Row, RowGroup, Screen, Section, Text } from '../common';
+import { DuplicatesRow } from './duplicates/DuplicatesRow';
 import { KINDS } from './record-kinds';
 import { useOverview } from './record-queries';
 
@@ -40,7 +41,7 @@ export function MasterDataHub() {
   );
 }
 
-function Attention({ overview: { documents, provisional } }: { overview: RecordOverview }) {
+function Attention({ overview: { documents, provisional, duplicatePlates } }: { overview: RecordOverview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const worst = DUE_STATES.find((state) => documents[state] > 0);
@@ -48,6 +49,7 @@ function Attention({ overview: { documents, provisional } }: { overview: RecordO
   return (
     <Section title={t('records.hub.attention')}>
       <RowGroup>
+        {duplicatePlates > 0 && <DuplicatesRow plates={duplicatePlates} />}
         <ListRow
           testID="due-documents"
           icon="calendar-alert-outline"

@@ -8,6 +8,7 @@ export type MasterDataParams = {
   /** Without an id, adds a record. A picker that waits for it gives its `newId`, and the `name` that was searched for. */
   RecordForm: { kind: RecordKind; id?: string; newId?: string; name?: string };
   RecordMerge: { kind: MasterKind; id: string; intoId?: string };
+  RecordDuplicates: undefined;
   DueDocuments: { state?: DueState } | undefined;
   ProvisionalRecords: undefined;
 };
@@ -43,6 +44,14 @@ export const masterDataRoutes: ScreenTable<MasterDataParams> = {
       (
         require('../../screens/manager/RecordMergeScreen') as typeof import('../../screens/manager/RecordMergeScreen')
       ).RecordMergeScreen,
+  },
+  RecordDuplicates: {
+    path: 'duplicate-vehicles',
+    roles: MANAGERS,
+    load: () =>
+      (
+        require('../../screens/manager/RecordDuplicatesScreen') as typeof import('../../screens/manager/RecordDuplicatesScreen')
+      ).RecordDuplicatesScreen,
   },
   DueDocuments: {
     path: 'due-documents',

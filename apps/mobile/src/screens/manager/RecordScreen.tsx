@@ -2,6 +2,7 @@ import { hasField, isArchived, type RecordKind } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns, Screen, Stack } from '../../components/common';
+import { DuplicateNotice } from '../../components/master-data/duplicates/DuplicateNotice';
 import { BlockSheet } from '../../components/master-data/page/BlockSheet';
 import { RecordDocuments } from '../../components/master-data/page/RecordDocuments';
 import { RecordFacts } from '../../components/master-data/page/RecordFacts';
@@ -69,6 +70,7 @@ function RecordPage({ kind, record }: { kind: RecordKind; record: StoredRecord }
       ]}
     >
       <RecordNotices record={record} actions={actions} />
+      {!!record.plate && <DuplicateNotice id={record.id} plate={record.plate} />}
       <Columns min={400} gap="lg">
         <Stack gap="lg">
           <RecordFacts kind={kind} record={record} />

@@ -19,6 +19,8 @@ export type StoredRecord = RecordOf[MasterKind];
 /** With neither a record nor a fault, the row is a new record. */
 interface Match {
   record?: StoredRecord;
+  /** The row fits other records too, so it must not change this one. */
+  isOneOfSeveral?: boolean;
   fault?: RowFault;
   warning?: RowFault;
 }
@@ -47,7 +49,7 @@ function keyedMatcher(directory: Directory, { t }: Interview, field: string) {
     const claimed = claims.get(record?.id ?? key);
     if (claimed) return repeated(claimed);
     claims.set(record?.id ?? key, row);
-    return { record };
+    return { record, isOneOfSeveral: candidates.length > 1 };
   };
 }
 
@@ -63,7 +65,10 @@ async function byField(
   const match = keyedMatcher(directory, interview, field);
   return (values, row) => {
     const key = keyOf(values[field] ?? '');
-    const candidates = stored.get(key) ?? [];
+    const alike = stored.get(key) ?? [];
+    // An export lists each duplicate under its own spelling, so that one is compared first.
+    const isSpeltAlike = (record: StoredRecord) => Number(recordName(record) === values[field]);
+    const candidates = alike.slice(0, MOST_COMPARED).sort((a, b) => isSpeltAlike(b) - isSpeltAlike(a));
     return !key || (candidates.length === 0 && isPlaceholder(values[field] ?? ''))
       ? {}
       : match(key, candidates, values, row);

@@ -75,13 +75,15 @@ export async function planImport(
   const rejections: Rejection[] = [];
   const warnings: (RowFault & { row: number })[] = [];
   const pairings: Pairing[] = [];
+  const rowsOfDuplicates = new Map<number, TableRow>();
 
   function planRow(row: TableRow): RowFault[] {
     if (!hasKeyColumn) return [{ field: keyField, message: () => t('imports.problem.noKeyColumn') }];
     if (!settled && /\P{ASCII}/u.test(row.cells.join('')))
       return [{ field: '', message: () => t('imports.problem.encoding') }];
     const { values: read, faults } = readRow(row);
-    const { record: before, fault, warning } = match(read, row.number);
+    const { record: before, fault, warning, isOneOfSeveral } = match(read, row.number);
+    if (isOneOfSeveral) rowsOfDuplicates.set(row.number, row);
     // A carrier or a depot may really be called Total, so for those only the last row is suspect.
     if (
       !before &&
@@ -137,9 +139,19 @@ export async function planImport(
   await forEachPaced(accepted, (write) => {
     const written: AnyFields = write.fields;
     if (write.before && Object.keys(changedFields(kind, write.before, written)).length === 0) return;
+    // Only now is it known whether the row's carrier, trailer and driver are the stored ones.
+    const row = rowsOfDuplicates.get(write.row);
+    if (row) {
+      rejections.push({
+        row,
+        faults: [{ field: keyField, message: () => t('imports.problem.severalRecords') }],
+      });
+      return;
+    }
     writes.push(write);
     citedCarriers.add(written.carrierId);
   });
+  rejections.sort((a, b) => a.row.number - b.row.number);
   const created = writes.filter(({ before }) => !before).length;
   const rejected = rejections.length;
 

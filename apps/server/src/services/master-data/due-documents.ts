@@ -16,6 +16,7 @@ import type { Db } from '../../models/connection';
 import { carriers, documentTypes, drivers, vehicles } from '../../models/master-data.table';
 import { branchesOf, requireBranch, type Caller } from '../access/policy';
 import { keyset } from '../paging';
+import { countSharedPlates } from './duplicate-vehicles';
 import { archivedIn, matchesSearch } from './list-records';
 import { visibleRecords } from './record-access';
 import { liveIn, tableOf } from './record-store';
@@ -133,6 +134,7 @@ export async function readOverview(
       vehicles: await count('vehicles', eq(vehicles.provisional, true)),
       drivers: await count('drivers', eq(drivers.provisional, true)),
     },
+    duplicatePlates: await countSharedPlates(db, caller.orgId),
     documents: { expired: 0, expiring: 0, missing: 0 },
   };
   for (const kind of RECORD_KINDS) overview.counts[kind] = await count(kind);

@@ -5,6 +5,7 @@ import type { Db } from '../../models/connection';
 import { carriers, vehicles } from '../../models/master-data.table';
 import type { Caller } from '../access/policy';
 import { keyset } from '../paging';
+import { sharesPlate } from './duplicate-vehicles';
 import { visibleRecords } from './record-access';
 import { namesCitedBy } from './record-links';
 import { columnOf, isoInstant, recordJson, tableOf } from './record-store';
@@ -22,7 +23,7 @@ export const matchesSearch = (searchText: PgColumn | SQL, search = '') =>
 export const archivedIn = (kind: RecordKind): SQL =>
   kind === 'carriers' ? not(carriers.active) : sql`${columnOf(kind, 'archived')}`;
 
-function filtersOf(kind: RecordKind, query: RecordQuery) {
+function filtersOf(orgId: string, kind: RecordKind, query: RecordQuery) {
   const is = (condition: SQL | undefined, wanted: boolean | undefined) =>
     condition && wanted !== undefined ? sql`(${condition}) = ${wanted}` : undefined;
   const reason = columnOf(kind, 'blockedReason');
@@ -31,6 +32,7 @@ function filtersOf(kind: RecordKind, query: RecordQuery) {
     is(archivedIn(kind), query.archived),
     is(reason && sql`${reason} is not null`, query.blocked),
     is(kind === 'vehicles' ? inArray(vehicles.type, TOWED_TYPES) : undefined, query.towed),
+    is(kind === 'vehicles' ? sharesPlate(orgId) : undefined, query.duplicated),
     ...(['provisional', 'ownFleet', 'carrierId', 'branchId', 'type'] as const).map((field) => {
       const column = columnOf(kind, field);
       return column && query[field] !== undefined ? eq(column, query[field]) : undefined;
@@ -60,7 +62,7 @@ export async function listRecords<Kind extends RecordKind>(
     by: [...keys.map((key): [typeof key, 'text'] => [key, 'text']), [table.id, 'uuid']],
     descending: query.descending,
   });
-  const matches = and(visibleRecords(caller, kind), filtersOf(kind, query));
+  const matches = and(visibleRecords(caller, kind), filtersOf(caller.orgId, kind, query));
   const withCarrier = sql`join ${carriers} on ${carriers.id} = ${columnOf(kind, 'carrierId')}`;
 
   // The page is chosen first, so that only its rows are turned into JSON.
