@@ -1,7 +1,7 @@
 import type { Answer, AnswerValue } from '../types/inspection.types';
 import type { ChoiceOption, DateRule, Point, Verdict } from '../types/template.types';
 import { addMonths, endOfMonth, isCalendarDate, isPast } from './calendar';
-import { fitsDecimals, parseDecimal } from './numbers';
+import { fitsDecimals, numberReadings } from './numbers';
 import { isBlank } from './text';
 
 /** Names one answer of an inspection. Point ids cannot hold the bar. */
@@ -20,6 +20,7 @@ export type ValueProblem =
   | 'naNotAllowed'
   | 'invalidValue'
   | 'invalidNumber'
+  | 'ambiguousNumber'
   | 'tooManyDecimals'
   | 'invalidDate'
   | 'futureDate';
@@ -45,8 +46,9 @@ function withinLimits({ min, max, outsideLimits }: Point, value: number): boolea
 }
 
 function judgeNumber(point: Point, given: string | number): Judgement {
-  const value = typeof given === 'number' ? given : parseDecimal(given);
-  if (value === null) return refuse('invalidNumber');
+  const [value, other] = typeof given === 'number' ? [given] : numberReadings(given);
+  if (value === undefined) return refuse('invalidNumber');
+  if (other !== undefined) return refuse('ambiguousNumber');
   if (point.decimals != null && !fitsDecimals(value, point.decimals)) return refuse('tooManyDecimals');
   return accept(value, withinLimits(point, value));
 }

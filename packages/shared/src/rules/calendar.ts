@@ -9,6 +9,9 @@ const LAST_DAY = '9999-12-31';
 // Calendar dates sort as text only while the year has four digits.
 const asDay = (date: dayjs.Dayjs) => (date.year() > 9999 ? LAST_DAY : date.format(DAY));
 
+/** What a date field gives its form while its date is half typed or does not exist. No date schema accepts it. */
+export const UNREADABLE_DATE = '?';
+
 export function isCalendarDate(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && dayjs.utc(text).format(DAY) === text;
 }

@@ -54,12 +54,20 @@ export function changedFields(kind: RecordKind, before: AnyFields, after: AnyFie
 /** `key` names a text under `field.custom`. */
 export interface RecordProblem {
   path: (string | number)[];
-  key: 'halfPosition' | 'documentTwice' | 'nameInOneLanguage';
+  key: 'halfPosition' | 'documentTwice' | 'nameInOneLanguage' | 'tankerCompartments';
 }
 
+/** With no compartment, none of a tank's checks would be asked. */
+export const isTankerWithoutCompartments = ({ type, compartments }: AnyFields) =>
+  type === 'tanker' && compartments === 0;
+
 /** What a record's schema cannot say field by field. Forms, the server and imports all ask. */
-export function recordProblems({ lat, lng, name, documents = [] }: AnyFields): RecordProblem[] {
+export function recordProblems(fields: AnyFields, before: AnyFields = {}): RecordProblem[] {
+  const { lat, lng, name, documents = [] } = fields;
   const problems: RecordProblem[] = [];
+  // A tanker that is already stored so can still be blocked or archived.
+  if (isTankerWithoutCompartments(fields) && !isTankerWithoutCompartments(before))
+    problems.push({ path: ['compartments'], key: 'tankerCompartments' });
   if ((lat === null) !== (lng === null))
     problems.push({ path: [lat === null ? 'lat' : 'lng'], key: 'halfPosition' });
   if (typeof name === 'object' && !localize(name, []))

@@ -30,9 +30,12 @@ export type Comparison = (typeof COMPARISONS)[number];
 export const RULE_SUBJECTS = ['vehicle', 'trailer', 'combination', 'unit'] as const;
 export type RuleSubject = (typeof RULE_SUBJECTS)[number];
 
+/** Text that was typed in place of a number. A draft keeps it, and cannot be published until it is corrected. */
+const unreadable = shortTextSchema.optional();
+
 const subject = z.enum(RULE_SUBJECTS);
 const not = z.boolean().optional();
-const compared = { comparison: z.enum(COMPARISONS), value: z.number() };
+const compared = { comparison: z.enum(COMPARISONS), value: z.number(), unreadable };
 const optionIdSchema = z.string().min(1).max(LIMITS.shortText);
 
 export const conditionRuleSchema = z.discriminatedUnion('kind', [
@@ -62,8 +65,8 @@ export type ChoiceOption = z.infer<typeof choiceOptionSchema>;
 
 export const monthCountSchema = z.int().min(0).max(1200);
 export const dateRuleSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('notExpired'), graceMonths: monthCountSchema.optional() }),
-  z.object({ kind: z.literal('maxAgeMonths'), months: monthCountSchema }),
+  z.object({ kind: z.literal('notExpired'), graceMonths: monthCountSchema.optional(), unreadable }),
+  z.object({ kind: z.literal('maxAgeMonths'), months: monthCountSchema, unreadable }),
 ]);
 export type DateRule = z.infer<typeof dateRuleSchema>;
 
@@ -88,6 +91,7 @@ export const pointSchema = z.object({
   decimals: z.int().min(0).max(6).nullish(),
   min: z.number().nullish(),
   max: z.number().nullish(),
+  unreadable: z.object({ decimals: unreadable, min: unreadable, max: unreadable }).optional(),
   /** Turns the limits round: at most `min` or at least `max` passes, as for the fill level against surge. */
   outsideLimits: z.boolean().optional(),
 

@@ -17,7 +17,7 @@ function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
     : t('templates.sentence.deletedPoint');
   const amount =
     'comparison' in rule
-      ? `${t(`templates.comparison.${rule.comparison}`)} ${formatNumber(rule.value, language)}`
+      ? `${t(`templates.comparison.${rule.comparison}`)} ${rule.unreadable === undefined ? formatNumber(rule.value, language) : '…'}`
       : '';
 
   switch (rule.kind) {

@@ -1,4 +1,4 @@
-import { dateFormat } from '../rules/calendar';
+import { dateFormat, UNREADABLE_DATE } from '../rules/calendar';
 import { latinDigits } from '../rules/numbers';
 
 /** Latin digits in every language, as plates and gauges have them. */
@@ -18,6 +18,7 @@ const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
 /** A calendar date or a month (`YYYY-MM`), the same in every time zone. */
 export function formatDay(day: string, language: string): string {
+  if (day === UNREADABLE_DATE) return day;
   const isMonth = day.length === 7;
   const options = isMonth ? ({ month: 'long', year: 'numeric' } as const) : DAY;
   return formatDate(new Date(`${day}${isMonth ? '-01' : ''}T00:00:00Z`), language, {

@@ -52,7 +52,7 @@ export function findingDetail({ comment, expiresOn, explanation }: Finding, { t,
     : t('finding.expiredOn', { date: formatDay(expiresOn, language) });
 }
 
-const quantity = (value: number, { unit }: Point, language: string) =>
+export const quantityText = (value: number, { unit }: Point, language: string) =>
   [formatNumber(value, language), unit].filter(Boolean).join(' ');
 
 /** An answer as a report shows it. For a signature, the signer's name. */
@@ -62,7 +62,7 @@ export function answerText(
 ): string {
   if (verdict === null) return '';
   if (verdict === 'na' || point.type === 'okNokNa') return t(`verdict.${verdict}`);
-  if (typeof value === 'number') return quantity(value, point, language);
+  if (typeof value === 'number') return quantityText(value, point, language);
   if (point.type === 'signature') return signerName ?? '';
   if (point.type === 'date') return formatDay(String(value), language);
   if (point.type === 'text') return String(value);
@@ -86,7 +86,7 @@ export function requirementText(point: Point, { t, language }: Reader): string {
   }
   if (point.type !== 'number') return '';
   const [min, max] = [point.min, point.max].map((limit) =>
-    limit == null ? '' : quantity(limit, point, language),
+    limit == null ? '' : quantityText(limit, point, language),
   );
   if (min && max) return t(point.outsideLimits ? 'requirement.outside' : 'requirement.between', { min, max });
   if (min) return t('requirement.atLeast', { min });

@@ -65,6 +65,8 @@ export function templateFieldText(
     case 'max':
     case 'decimals':
       return holder[field] == null ? '' : formatNumber(holder[field], language);
+    case 'unreadable':
+      return Object.values(holder.unreadable ?? {}).join(' · ');
     default:
       return t((holder[field] ?? field === 'naAllowed') ? 'templates.value.yes' : 'templates.value.no');
   }

@@ -1,3 +1,5 @@
+import { isCalendarDate, UNREADABLE_DATE } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
 import type { CalendarFieldProps } from './calendar-field';
 import { DayField } from './DayField';
 import { MonthField } from './MonthField';
@@ -6,6 +8,11 @@ export interface DateFieldProps extends CalendarFieldProps {
   precision?: 'day' | 'month';
 }
 
+/** The one field for dates. A date that is half typed or does not exist is `UNREADABLE_DATE`, never a blank. */
 export function DateField({ precision = 'day', ...field }: DateFieldProps) {
-  return precision === 'month' ? <MonthField {...field} /> : <DayField {...field} />;
+  const { t } = useTranslation();
+  const { value } = field;
+  const Input = precision === 'month' ? MonthField : DayField;
+  const readable = !value || isCalendarDate(value) || (precision === 'month' && isCalendarDate(`${value}-01`));
+  return <Input {...field} {...(!readable && { value: UNREADABLE_DATE, error: t('ui.unreadableDate') })} />;
 }

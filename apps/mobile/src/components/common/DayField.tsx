@@ -1,3 +1,4 @@
+import { isCalendarDate } from '@loadgate/shared';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import { PageSheet } from './PageSheet';
 import { PickerBox } from './PickerBox';
 
 // The picker thinks in local instants. Noon exists on every day, whatever daylight saving does.
-const toInstant = (day: string | null | undefined) => (day ? dayjs(`${day}T12:00`).toDate() : new Date());
+const toInstant = (day: string | null | undefined) => (day && isCalendarDate(day) ? dayjs(`${day}T12:00`).toDate() : new Date());
 const toDay = (instant: Date) => dayjs(instant).format('YYYY-MM-DD');
 
 export function DayField({ value, onChange, ...field }: CalendarFieldProps) {

@@ -4,6 +4,7 @@ import { ChipGroup, type Option } from './Chip';
 import { DateField, type DateFieldProps } from './DateField';
 import { Field, type FieldProps } from './Field';
 import { LocalizedTextField, type LocalizedTextFieldProps } from './LocalizedTextField';
+import { NumberField, type NumberFieldProps } from './NumberField';
 import {
   MultiSelectField,
   SelectField,
@@ -44,6 +45,16 @@ export function FormText<Values extends FieldValues, Output>({
   return (
     <TextField {...shared} ref={ref} {...props} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} />
   );
+}
+
+export function FormNumber<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<NumberFieldProps, Values, Output>) {
+  const { field, shared } = useBinding({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return <NumberField {...shared} ref={ref} {...props} value={value} onChange={onChange} onBlur={onBlur} />;
 }
 
 /** An `optional` select can be emptied, to null. */

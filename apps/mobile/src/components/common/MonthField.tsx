@@ -18,7 +18,7 @@ export function MonthField({ value, onChange, ...field }: CalendarFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [year, setYear] = useState<number>();
-  const open = () => setYear(value ? Number(value.slice(0, 4)) : new Date().getFullYear());
+  const open = () => setYear(Number(value?.slice(0, 4)) || new Date().getFullYear());
   const pick = (month: string) => {
     setYear(undefined);
     onChange(month);

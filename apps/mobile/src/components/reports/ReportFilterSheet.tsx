@@ -1,8 +1,10 @@
-import { RESULTS, type ReportFilters } from '@loadgate/shared';
+import { calendarDateSchema, RESULTS, type ReportFilters } from '@loadgate/shared';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { device, useUser } from '../../stores';
-import { Button, ChipGroup, Columns, DateField, Field, PageSheet, SelectField } from '../common';
+import { Button, ChipGroup, Columns, Field, FormDate, PageSheet, SelectField, useZodForm } from '../common';
 import { CHOICE_FILTERS, isBackwards, type ChoiceFilter, type ReportSearch } from './report-filters';
 
 interface ReportFilterSheetProps {
@@ -10,6 +12,8 @@ interface ReportFilterSheetProps {
   onApply: (search: ReportSearch) => void;
   onClose: () => void;
 }
+
+const periodSchema = z.object({ from: calendarDateSchema.nullable(), to: calendarDateSchema.nullable() });
 
 async function findChoices(filter: ChoiceFilter, search: string) {
   const { items } = await device().api().reports.choices({ query: { filter, search } });
@@ -25,6 +29,13 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
       filters: { ...draft.filters, [key]: value ?? undefined },
       names: { ...draft.names, [key]: name },
     }));
+  const { control, submit } = useZodForm(periodSchema, {
+    defaultValues: { from: search.filters.from ?? null, to: search.filters.to ?? null },
+  });
+  const backwards = isBackwards(useWatch({ control }));
+  const apply = submit(({ from, to }) =>
+    onApply({ filters: { ...filters, from: from ?? undefined, to: to ?? undefined }, names }),
+  );
   const results = [
     { value: 'all', label: t('ui.all') } as const,
     ...RESULTS.map((value) => ({ value, label: t(`result.${value}`) })),
@@ -48,25 +59,20 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
             grow
             submits
             label={t('reportList.apply')}
-            disabled={isBackwards(filters)}
-            onPress={() => onApply({ filters, names })}
+            disabled={backwards}
+            onPress={apply}
             testID="filters-apply"
           />
         </>
       }
     >
       <Columns min={150}>
-        <DateField
-          label={t('reportList.filter.from')}
-          value={filters.from}
-          onChange={(day) => set('from', day)}
-          testID="filter-from"
-        />
-        <DateField
+        <FormDate control={control} name="from" label={t('reportList.filter.from')} testID="filter-from" />
+        <FormDate
+          control={control}
+          name="to"
           label={t('reportList.filter.to')}
-          value={filters.to}
-          onChange={(day) => set('to', day)}
-          error={isBackwards(filters) ? t('reportList.backwards') : undefined}
+          {...(backwards && { error: t('reportList.backwards') })}
           testID="filter-to"
         />
       </Columns>

@@ -1,4 +1,4 @@
-import { reportChoicesQuerySchema, type ReportFilters } from '@loadgate/shared';
+import { isCalendarDate, reportChoicesQuerySchema, type ReportFilters } from '@loadgate/shared';
 
 /** The filters whose values the server offers. */
 export const CHOICE_FILTERS = reportChoicesQuerySchema.shape.filter.options;
@@ -10,4 +10,5 @@ export interface ReportSearch {
   names: Partial<Record<keyof ReportFilters, string>>;
 }
 
-export const isBackwards = ({ from, to }: Pick<ReportFilters, 'from' | 'to'>) => !!from && !!to && from > to;
+export const isBackwards = ({ from, to }: { from?: string | null; to?: string | null }) =>
+  !!from && !!to && isCalendarDate(from) && isCalendarDate(to) && from > to;

@@ -1,3 +1,4 @@
+import { kpiQuerySchema } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,7 @@ export function KpisScreen() {
   const [custom, setCustom] = useState(() => periodEnding(today, 'month'));
   const [branchId, setBranchId] = useState<string>();
   const range = period === 'custom' ? custom : periodEnding(today, period);
-  const complete = !!range.from && !!range.to && !isBackwards(range);
+  const complete = kpiQuerySchema.safeParse(range).success && !isBackwards(range);
   const query = useQuery({
     queryKey: ['kpis', range, branchId],
     queryFn: ({ signal }) =>

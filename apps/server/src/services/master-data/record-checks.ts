@@ -68,7 +68,7 @@ export async function checkRecord(
   fields: AnyFields,
   before: AnyFields = {},
 ) {
-  const [problem] = recordProblems(fields);
+  const [problem] = recordProblems(fields, before);
   if (problem) throw breaks(problem.path.join('.'), problem.key);
   if (fields.plate && fields.usualTrailerId === id) throw breaks('usualTrailerId', 'ownTrailer');
   if (fields.branchId) await requireBranch(tx, caller, fields.branchId);

@@ -10,6 +10,8 @@ type Fault =
   | 'noPoints'
   | 'emptyLabel'
   | 'duplicateId'
+  | 'unreadableNumber'
+  | 'unreadableRule'
   | 'minAboveMax'
   | 'outsideNeedsRange'
   | 'noOptions'
@@ -50,8 +52,9 @@ export function possibleVerdicts(point: Point): Verdict[] {
   ];
 }
 
-function* numberProblems({ min, max, outsideLimits }: Point): Generator<TemplateProblemKind> {
-  if (min != null && max != null && min > max) yield 'minAboveMax';
+function* numberProblems({ min, max, outsideLimits, unreadable }: Point): Generator<TemplateProblemKind> {
+  if (Object.keys(unreadable ?? {}).length > 0) yield 'unreadableNumber';
+  else if (min != null && max != null && min > max) yield 'minAboveMax';
   else if (outsideLimits && (min == null || max == null || min === max)) yield 'outsideNeedsRange';
 }
 
@@ -66,6 +69,7 @@ function* choiceProblems(point: Point): Generator<TemplateProblemKind> {
 function* pointProblems(point: Point): Generator<TemplateProblemKind> {
   if (hasNoText(point.label)) yield 'emptyLabel';
   if (point.type === 'number') yield* numberProblems(point);
+  if (point.type === 'date' && point.dateRule?.unreadable !== undefined) yield 'unreadableNumber';
   if (point.type === 'choice') yield* choiceProblems(point);
   if (point.critical && !canFail(point)) yield 'criticalNeverFails';
 }
@@ -81,6 +85,7 @@ function ruleProblem(
   earlier: ReadonlySet<string>,
 ): Fault | false {
   if (Object.values(rule).some((value) => Array.isArray(value) && value.length === 0)) return 'emptyRule';
+  if ('comparison' in rule && rule.unreadable !== undefined) return 'unreadableRule';
   if (!('pointId' in rule)) return false;
   const source = points.get(rule.pointId);
   if (!source) return 'deletedPoint';

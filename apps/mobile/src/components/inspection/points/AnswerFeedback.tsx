@@ -1,18 +1,23 @@
-import { problemText, requirementText, type Check, type PointProblem } from '@loadgate/shared';
+import { parseDecimal, problemText, quantityText, requirementText, type AnswerValue, type Check, type PointProblem } from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../common';
-import { useChecklistTools } from '../checklist/checklist-context';
+import { useChecklistTools, useTyped } from '../checklist/checklist-context';
 import { verdictLook } from '../verdict-look';
 
-/** A gap is no mistake, and the evidence of a NOK asks for itself. */
-const SHOWN_ELSEWHERE: PointProblem[] = ['unanswered', 'commentRequired', 'photoRequired'];
+/** A gap is no mistake, the evidence of a NOK asks for itself, and a field says what it cannot read. */
+const SHOWN_ELSEWHERE: PointProblem[] = ['unanswered', 'commentRequired', 'photoRequired', 'invalidNumber', 'ambiguousNumber', 'invalidDate'];
 
-/** Under an input: the limits, what the value amounts to, or why it cannot be read. */
-export function AnswerFeedback({ check: { point, verdict, problems } }: { check: Check }) {
+const numberIn = (value: AnswerValue | undefined) =>
+  typeof value === 'number' ? value : parseDecimal(String(value ?? ''));
+
+/** Under an input: the limits, a number as it was read, and what the value amounts to. */
+export function AnswerFeedback({ check: { key, point, verdict, problems } }: { check: Check }) {
   const { reader } = useChecklistTools();
+  const number = useTyped(key, (typed) => (point.type === 'number' ? numberIn(typed?.value) : null));
+  const asRead = number !== null && quantityText(number, point, reader.language);
   const requirement = requirementText(point, reader);
   const mistake = problems.find((problem) => !SHOWN_ELSEWHERE.includes(problem));
-  const judged = verdict === 'nok' || (verdict === 'ok' && requirement) ? verdict : undefined;
+  const judged = verdict === 'nok' || (verdict === 'ok' && (requirement || asRead)) ? verdict : undefined;
   if (!mistake && !requirement && !judged) return null;
 
   const { tone, icon } = mistake
@@ -25,7 +30,7 @@ export function AnswerFeedback({ check: { point, verdict, problems } }: { check:
     <Row gap="xs" aria-live="polite">
       <Icon name={icon} size={18} color={tone} />
       <Text variant="label" color={tone} style={styles.words} testID="answer-feedback">
-        {[outcome, requirement].filter(Boolean).join(' · ')}
+        {[outcome, asRead, requirement].filter(Boolean).join(' · ')}
       </Text>
     </Row>
   );

@@ -12,7 +12,7 @@ export function DateAnswer({ check, given, title }: AnswerInputProps) {
         size="glove"
         label={title}
         precision={check.point.monthOnly ? 'month' : 'day'}
-        value={typeof given.value === 'string' && check.verdict !== 'na' ? given.value : null}
+        value={typeof given.value === 'string' && given.value !== 'na' ? given.value : null}
         onChange={(value) => change(check, { value })}
         testID="answer-input"
       />

@@ -7,17 +7,18 @@ import type { AnswerInputProps } from './answer-input';
 import { AnswerFeedback } from './AnswerFeedback';
 import { ChoiceAnswer } from './ChoiceAnswer';
 import { DateAnswer } from './DateAnswer';
+import { NumberAnswer } from './NumberAnswer';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
 import { SetAsideNote } from './SetAsideNote';
 import { SignatureAnswer } from './SignatureAnswer';
-import { TypedAnswer } from './TypedAnswer';
+import { TextAnswer } from './TextAnswer';
 import { VerdictAnswer } from './VerdictAnswer';
 
 const INPUTS: Record<PointType, ComponentType<AnswerInputProps>> = {
   okNokNa: VerdictAnswer,
-  number: TypedAnswer,
-  text: TypedAnswer,
+  number: NumberAnswer,
+  text: TextAnswer,
   choice: ChoiceAnswer,
   date: DateAnswer,
   signature: SignatureAnswer,

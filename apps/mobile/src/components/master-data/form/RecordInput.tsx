@@ -14,12 +14,12 @@ import { useCallback, useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../stores';
-import { FormChips, FormDate, FormLocalizedText, FormSelect, FormSwitch, FormText } from '../../common';
+import { FormChips, FormDate, FormLocalizedText, FormNumber, FormSelect, FormSwitch, FormText } from '../../common';
 import { KINDS } from '../record-kinds';
 import { recordOptions } from '../record-queries';
 import { RecordPicker } from '../RecordPicker';
 import { useRecordWording } from '../useRecordWording';
-import { EmailsInput, NumberInput } from './ParsedInput';
+import { EmailsInput } from './EmailsInput';
 
 interface RecordInputProps<Name = RecordField> {
   kind: RecordKind;
@@ -99,14 +99,16 @@ export function RecordInput(props: RecordInputProps) {
     case 'usualDriverId':
       return <LinkInput {...props} name={name} />;
     case 'warningDays':
-      return <NumberInput {...typed} name={name} hint={t('records.hint.warningDays')} />;
+      return <FormNumber {...typed} keypad="whole" hint={t('records.hint.warningDays')} />;
     case 'capacityLitres':
     case 'permittedMassKg':
+      return <FormNumber {...typed} optional />;
     case 'axles':
     case 'compartments':
+      return <FormNumber {...typed} optional keypad="whole" />;
     case 'lat':
     case 'lng':
-      return <NumberInput {...typed} name={name} optional />;
+      return <FormNumber {...typed} optional keypad="signed" noThousands />;
     default:
       return <FormText {...typed} autoCapitalize="words" />;
   }

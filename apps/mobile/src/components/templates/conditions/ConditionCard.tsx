@@ -28,6 +28,7 @@ const FAULTS = [
   'deletedOption',
   'impossibleVerdict',
   'emptyRule',
+  'unreadableRule',
   'neverApplies',
 ] as const;
 

@@ -1,8 +1,8 @@
-import { type Comparison, COMPARISONS } from '@loadgate/shared';
+import { type Comparison, COMPARISONS, patched } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ChipGroup, Columns, SelectField } from '../../common';
-import { NumberInput } from '../form/NumberInput';
+import { DraftNumber } from '../form/DraftNumber';
 
 export interface RuleProps<Rule> {
   rule: Rule;
@@ -47,12 +47,12 @@ export function Sense<Rule extends { not?: boolean }>({ rule, onChange }: RulePr
   );
 }
 
-export function Amount<Rule extends { comparison: Comparison; value: number }>({
+export function Amount<Rule extends { comparison: Comparison; value: number; unreadable?: string }>({
   rule,
   onChange,
   schema,
   unit,
-}: RuleProps<Rule> & { schema: z.ZodType; unit?: string }) {
+}: RuleProps<Rule> & { schema: z.ZodType<number>; unit?: string }) {
   const { t } = useTranslation();
   return (
     <Columns min={120} gap="sm">
@@ -64,13 +64,14 @@ export function Amount<Rule extends { comparison: Comparison; value: number }>({
         onChange={(comparison) => onChange({ ...rule, comparison })}
         testID="rule-comparison"
       />
-      <NumberInput
+      <DraftNumber keypad="signed"
         hideLabel
         label={t('templates.rule.number')}
         suffix={unit}
         schema={schema}
         value={rule.value}
-        onChange={(value = rule.value) => onChange({ ...rule, value })}
+        unreadable={rule.unreadable}
+ onChange={({ value = rule.value, unreadable }) => onChange(patched<Rule>(rule, { ...rule, value, unreadable }))}
         testID="rule-value"
       />
     </Columns>

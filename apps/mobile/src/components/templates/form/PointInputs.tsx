@@ -1,8 +1,9 @@
-import { LIMITS, pointSchema } from '@loadgate/shared';
+import { LIMITS, patched, pointSchema } from '@loadgate/shared';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField, TextField } from '../../common';
+import { DraftNumber } from './DraftNumber';
 import { useItemField } from './ItemForm';
-import { NumberInput } from './NumberInput';
 
 interface InputProps<Field> {
   field: Field;
@@ -47,15 +48,25 @@ export function PointText({ field, ...rest }: InputProps<'unit' | 'legalReferenc
 
 export function PointNumber({ field, ...rest }: InputProps<'min' | 'max' | 'decimals'>) {
   const { t } = useTranslation();
+  const { setValue } = useFormContext();
   const [value, change] = useItemField(field);
+  const [texts = {}, changeTexts] = useItemField('unreadable');
   return (
-    <NumberInput
+    <DraftNumber
       {...rest}
       label={t(`templates.field.${field}`)}
       placeholder={t(field === 'decimals' ? 'templates.anyDecimals' : 'templates.value.none')}
+      keypad={field === 'decimals' ? 'whole' : 'signed'}
       schema={pointSchema.shape[field]}
       value={value}
-      onChange={change}
+      unreadable={texts[field]}
+      onChange={(entry) => {
+        if (entry.unreadable === texts[field]) return change(entry.value);
+        // `setValue` reaches the draft with the change after it, so that both are one step of undo.
+        setValue(field, entry.value ?? null);
+        const next = patched(texts, { [field]: entry.unreadable });
+        changeTexts(Object.keys(next).length > 0 ? next : undefined);
+      }}
       testID={testIdOf(field)}
     />
   );

@@ -2,6 +2,7 @@ import {
   type DateRule,
   findPoint,
   monthCountSchema,
+  patched,
   type PointType,
   requirementText,
 } from '@loadgate/shared';
@@ -9,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
 import { Callout, ChipGroup, Columns, Field } from '../../common';
 import { useEditorState } from '../editor/editor-context';
+import { DraftNumber } from './DraftNumber';
 import { useItemField, useItemId, useItemProblem } from './ItemForm';
-import { NumberInput } from './NumberInput';
 import { PointNumber, PointSwitch, PointText } from './PointInputs';
 import { OptionList } from './PointLists';
 
@@ -18,7 +19,7 @@ import { OptionList } from './PointLists';
 function Requirement() {
   const reader = useReader();
   const pointId = useItemId();
-  const problem = useItemProblem('minAboveMax', 'outsideNeedsRange');
+  const problem = useItemProblem('unreadableNumber', 'minAboveMax', 'outsideNeedsRange');
   const requirement = useEditorState(({ settled }) => {
     const point = findPoint(settled.sections, pointId);
     return point && requirementText(point, reader);
@@ -72,23 +73,23 @@ function DateSettings() {
         />
       </Field>
       {rule?.kind === 'maxAgeMonths' && (
-        <NumberInput
+        <DraftNumber keypad="whole"
           label={t('templates.column.maxAgeMonths')}
           schema={monthCountSchema}
           value={rule.months}
-          onChange={(months = rule.months) => change({ ...rule, months })}
+          unreadable={rule.unreadable}
+ onChange={({ value = rule.months, unreadable }) => change(patched(rule, { months: value, unreadable }))}
           testID="max-age-months"
         />
       )}
       {rule?.kind === 'notExpired' && (
-        <NumberInput
+        <DraftNumber keypad="whole"
           optional
           label={t('templates.graceMonths')}
           schema={monthCountSchema.optional()}
           value={rule.graceMonths}
-          onChange={(graceMonths) =>
-            change(graceMonths === undefined ? DATE_RULES.notExpired : { ...rule, graceMonths })
-          }
+          unreadable={rule.unreadable}
+ onChange={({ value, unreadable }) => change(patched(rule, { graceMonths: value, unreadable }))}
           testID="grace-months"
         />
       )}

@@ -1,44 +1,28 @@
 import {
   HAZARD_CLASSES,
+  hazardClassSchema,
   hazardClassText,
   SAMPLE_UNITS,
   type SampleTruck,
-  type SampleUnit,
   TOWED_TYPES,
   VEHICLE_ATTRIBUTES,
   VEHICLE_TYPES,
-  vehicleAttributesShape,
+  vehicleFieldsSchema,
+  type Unit,
+  type VehicleType,
 } from '@loadgate/shared';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Columns, Field, PageSheet, SelectField, SwitchField } from '../../common';
-import { NumberInput } from '../form/NumberInput';
+import { z } from 'zod';
+import { Button, ChipGroup, Columns, Field, FormNumber, FormSelect, FormSwitch, PageSheet, useZodForm } from '../../common';
 
-function Attributes({
-  unit,
-  onChange,
-  testID,
-}: {
-  unit: SampleUnit;
-  onChange: (unit: SampleUnit) => void;
-  testID: string;
-}) {
-  const { t } = useTranslation();
-  return (
-    <Columns min={150}>
-      {VEHICLE_ATTRIBUTES.map((attribute) => (
-        <NumberInput
-          key={attribute}
-          label={t(`attribute.${attribute}`)}
-          placeholder={t('templates.preview.unknown')}
-          schema={vehicleAttributesShape[attribute]}
-          value={unit[attribute]}
-          onChange={(value) => onChange({ ...unit, [attribute]: value ?? null })}
-          testID={`${testID}-${attribute.toLowerCase()}`}
-        />
-      ))}
-    </Columns>
-  );
-}
+const unitSchema = vehicleFieldsSchema.pick({ type: true, permittedMassKg: true, axles: true, compartments: true });
+const truckSchema = z.object({
+  vehicle: unitSchema,
+  trailer: unitSchema.nullable(),
+  hazardClass: hazardClassSchema,
+  ownFleet: z.boolean(),
+});
 
 interface SampleTruckSheetProps {
   truck: SampleTruck;
@@ -48,25 +32,48 @@ interface SampleTruckSheetProps {
 
 export function SampleTruckSheet({ truck, onChange, onClose }: SampleTruckSheetProps) {
   const { t } = useTranslation();
-  const change = (patch: Partial<SampleTruck>) => onChange({ ...truck, ...patch });
-  const typeOption = (value: SampleUnit['type']) => ({ value, label: t(`vehicleType.${value}`) });
+  const { control, formState, getValues, reset, submit } = useZodForm(truckSchema, { defaultValues: truck });
+  const [vehicle, trailer] = useWatch({ control, name: ['vehicle', 'trailer'] });
+  const done = submit((changed) => {
+    onChange(changed);
+    onClose();
+  });
+  const choose = (unit: Unit, type: VehicleType | 'none') =>
+    reset({ ...getValues(), [unit]: type === 'none' ? null : SAMPLE_UNITS[type] }, { keepDefaultValues: true });
+  const typeOption = (value: VehicleType) => ({ value, label: t(`vehicleType.${value}`) });
+  const attributesOf = (unit: Unit) => (
+    <Columns min={150}>
+      {VEHICLE_ATTRIBUTES.map((attribute) => (
+        <FormNumber
+          key={attribute}
+          control={control}
+          name={`${unit}.${attribute}`}
+          label={t(`attribute.${attribute}`)}
+          placeholder={t('templates.preview.unknown')}
+          keypad="whole"
+          testID={`sample-${unit}-${attribute.toLowerCase()}`}
+        />
+      ))}
+    </Columns>
+  );
   return (
     <PageSheet
       visible
       title={t('templates.preview.title')}
+      dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button grow label={t('ui.done')} onPress={onClose} testID="sample-done" />}
+      footer={<Button grow submits label={t('ui.done')} onPress={done} testID="sample-done" />}
     >
       <Field label={t('holder.vehicle')}>
         <ChipGroup
           label={t('holder.vehicle')}
           options={VEHICLE_TYPES.map(typeOption)}
-          value={truck.vehicle.type}
-          onChange={(type) => change({ vehicle: SAMPLE_UNITS[type] })}
+          value={vehicle.type}
+          onChange={(type) => choose('vehicle', type)}
           testID="sample-vehicle"
         />
       </Field>
-      <Attributes unit={truck.vehicle} onChange={(vehicle) => change({ vehicle })} testID="sample-vehicle" />
+      {attributesOf('vehicle')}
       <Field label={t('holder.trailer')}>
         <ChipGroup
           label={t('holder.trailer')}
@@ -74,30 +81,20 @@ export function SampleTruckSheet({ truck, onChange, onClose }: SampleTruckSheetP
             { value: 'none' as const, label: t('templates.rule.noTrailer') },
             ...TOWED_TYPES.map(typeOption),
           ]}
-          value={truck.trailer?.type ?? 'none'}
-          onChange={(type) => change({ trailer: type === 'none' ? null : SAMPLE_UNITS[type] })}
+          value={trailer?.type ?? 'none'}
+          onChange={(type) => choose('trailer', type)}
           testID="sample-trailer"
         />
       </Field>
-      {truck.trailer && (
-        <Attributes
-          unit={truck.trailer}
-          onChange={(trailer) => change({ trailer })}
-          testID="sample-trailer"
-        />
-      )}
-      <SelectField
+      {trailer && attributesOf('trailer')}
+      <FormSelect
+        control={control}
+        name="hazardClass"
         label={t('templates.rule.hazardClass')}
         options={HAZARD_CLASSES.map((value) => ({ value, label: hazardClassText(value, { t }) }))}
-        value={truck.hazardClass}
-        onChange={(hazardClass) => change({ hazardClass })}
         testID="sample-class"
       />
-      <SwitchField
-        label={t('templates.rule.ownFleet')}
-        value={truck.ownFleet}
-        onChange={(ownFleet) => change({ ownFleet })}
-      />
+      <FormSwitch control={control} name="ownFleet" label={t('templates.rule.ownFleet')} />
     </PageSheet>
   );
 }
