@@ -51,7 +51,7 @@ test('acceptance 1: a carrier, a vehicle and a driver added to an empty organisa
     await choose(page, 'field-carrier-id', 'Northway');
     await shown(page, 'field-permitted-mass-kg').fill('32,000');
     await shown(page, 'save-record').click();
-    await expect(page.getByText('Leave out the thousands separator')).toBeVisible();
+    await expect(shown(page, 'field-permitted-mass-kg-error')).toContainText('reads two ways');
     await shown(page, 'field-permitted-mass-kg').fill('32 000');
     await shown(page, 'field-capacity-litres').fill('1200,5');
     await expectAccessible(page);

@@ -42,8 +42,9 @@ describe('numbers', () => {
     expect(judge({ type: 'number', decimals: 1 }, '1.60')).toBe('ok');
   });
 
-  test.each(['44,500', '44.500', '٤٤٫٥٠٠'])('%s is no answer, since it passes as a decimal and fails as thousands', (typed) =>
-    expect(judge({ type: 'number', max: 44_000 }, typed)).toBe('ambiguousNumber'),
+  test.each(['44,500', '44.500', '٤٤٫٥٠٠'])(
+    '%s is no answer, since it passes as a decimal and fails as thousands',
+    (typed) => expect(judge({ type: 'number', max: 44_000 }, typed)).toBe('ambiguousNumber'),
   );
 
   test('a stored number with three decimals is judged as it is', () => {

@@ -45,7 +45,8 @@ test('a stored number, shown again, reads as itself on any keypad', () => {
   fc.assert(
     fc.property(fc.oneof(thousandths, fc.constantFrom(1.234, 44.5, 1e-7, 1e21)), (value) => {
       const text = unambiguousText(value);
-      for (const typed of [text, text.replace('.', ','), arabic(text)]) expect(parseDecimal(typed)).toBe(value);
+      for (const typed of [text, text.replace('.', ','), arabic(text)])
+        expect(parseDecimal(typed)).toBe(value);
     }),
     { seed: 1, numRuns: 500 },
   );
@@ -54,7 +55,9 @@ test('a stored number, shown again, reads as itself on any keypad', () => {
 test('no text makes the reader throw or give a number that JSON cannot hold', () => {
   const keys = fc.string({ unit: fc.constantFrom(...'0123456789.,-+ e٫٣x'), maxLength: 400 });
   fc.assert(
-    fc.property(fc.oneof(keys, fc.string({ unit: 'binary' })), (typed) => numberReadings(typed).every(Number.isFinite)),
+    fc.property(fc.oneof(keys, fc.string({ unit: 'binary' })), (typed) =>
+      numberReadings(typed).every(Number.isFinite),
+    ),
     { seed: 2, numRuns: 2000 },
   );
   expect(parseDecimal('9'.repeat(400))).toBeNull();

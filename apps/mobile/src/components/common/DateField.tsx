@@ -13,6 +13,7 @@ export function DateField({ precision = 'day', ...field }: DateFieldProps) {
   const { t } = useTranslation();
   const { value } = field;
   const Input = precision === 'month' ? MonthField : DayField;
-  const readable = !value || isCalendarDate(value) || (precision === 'month' && isCalendarDate(`${value}-01`));
+  const readable =
+    !value || isCalendarDate(value) || (precision === 'month' && isCalendarDate(`${value}-01`));
   return <Input {...field} {...(!readable && { value: UNREADABLE_DATE, error: t('ui.unreadableDate') })} />;
 }

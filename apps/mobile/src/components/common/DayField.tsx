@@ -11,7 +11,8 @@ import { PageSheet } from './PageSheet';
 import { PickerBox } from './PickerBox';
 
 // The picker thinks in local instants. Noon exists on every day, whatever daylight saving does.
-const toInstant = (day: string | null | undefined) => (day && isCalendarDate(day) ? dayjs(`${day}T12:00`).toDate() : new Date());
+const toInstant = (day: string | null | undefined) =>
+  day && isCalendarDate(day) ? dayjs(`${day}T12:00`).toDate() : new Date();
 const toDay = (instant: Date) => dayjs(instant).format('YYYY-MM-DD');
 
 export function DayField({ value, onChange, ...field }: CalendarFieldProps) {

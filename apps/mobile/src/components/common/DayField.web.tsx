@@ -28,7 +28,7 @@ export function DayField({ value, onChange, ...field }: CalendarFieldProps) {
   // The input keeps its own text, since no `value` can stand for a half-typed date.
   useLayoutEffect(() => {
     if (input.current && !unreadable && dayIn(input.current) !== day) input.current.value = day ?? '';
-  });
+  }, [day, unreadable]);
 
   function report({ currentTarget }: SyntheticEvent<HTMLInputElement>) {
     if (dayIn(currentTarget) !== day) onChange(dayIn(currentTarget));

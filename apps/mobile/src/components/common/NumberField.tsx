@@ -21,13 +21,23 @@ const KEYPADS = {
   whole: 'number-pad',
   decimal: 'decimal-pad',
   // The decimal pad has no minus sign. In a browser, `numeric` has no decimal mark.
-  signed: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric', default: 'default' } as const),
+  signed: Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'numeric',
+    default: 'default',
+  } as const),
 } as const;
 
 const LONGEST_TEXT = 40;
 
 /** The one field for numbers. Where a text reads two ways, it offers both and takes neither until one is tapped. */
-export function NumberField({ value, onChange, keypad = 'decimal', noThousands, ...field }: NumberFieldProps) {
+export function NumberField({
+  value,
+  onChange,
+  keypad = 'decimal',
+  noThousands,
+  ...field
+}: NumberFieldProps) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string>();
 

@@ -93,15 +93,49 @@ test('a blocked truck is refused before any answer', () => {
 test('T3: a number is judged as it is typed, and stays as typed', () => {
   show([samplePoint('tread', { type: 'number', min: 1.6, unit: 'mm' })]);
   for (const [typed, feedback] of [
-    ['1,6', 'OK · At least 1.6 mm'],
-    ['0', 'NOK · At least 1.6 mm'],
-    ['1,2,3', 'Enter a number, such as 1.6 · At least 1.6 mm'],
+    ['1,6', 'OK · 1.6 mm · At least 1.6 mm'],
+    ['0', 'NOK · 0 mm · At least 1.6 mm'],
+    ['1,2,3', 'At least 1.6 mm'],
     ['', 'At least 1.6 mm'],
   ]) {
     type('tread', typed);
     expect(card('tread').getByTestId('answer-feedback')).toHaveTextContent(feedback);
     expect(card('tread').getByTestId('answer-input')).toHaveDisplayValue(typed);
   }
+});
+
+test('a number that reads two ways is no answer until the one that is meant is tapped', () => {
+  const changes = show([samplePoint('mass', { type: 'number', max: 44_000, unit: 'kg', critical: true })]);
+  type('mass', '44,500');
+  expect(progress()).toHaveTextContent('0 of 1');
+  expect(card('mass').getByTestId('answer-input-error')).toHaveTextContent(/reads two ways/);
+  expect(card('mass').getByTestId('answer-feedback')).toHaveTextContent('At most 44,000 kg');
+
+  press('mass', 'reading-44500');
+  expect(card('mass').getByTestId('answer-feedback')).toHaveTextContent(
+    'NOK · 44,500 kg · At most 44,000 kg',
+  );
+  expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
+  expect(changes.answers).toMatchObject([{ value: 44_500 }]);
+
+  type('mass', '١٫٢٣٤');
+  press('mass', 'reading-1.2340');
+  expect(card('mass').getByTestId('answer-feedback')).toHaveTextContent(/^OK · 1.234 kg/);
+  expect(changes.answers).toMatchObject([{ value: 1.234 }]);
+});
+
+test('a reopened draft keeps its numbers, and asks about a text that reads two ways', () => {
+  show(
+    ['density', 'tread', 'mass'].map((id) => samplePoint(id, { type: 'number' })),
+    {
+      answers: [sampleAnswer('density', 1.234), sampleAnswer('tread', '1,6'), sampleAnswer('mass', '44,500')],
+    },
+  );
+  expect(card('density').getByTestId('answer-feedback')).toHaveTextContent('OK · 1.234');
+  expect(card('density').queryByTestId('answer-input-error')).toBeNull();
+  expect(card('tread').getByTestId('answer-feedback')).toHaveTextContent('OK · 1.6');
+  expect(card('mass').getByTestId('reading-44.5')).toBeOnTheScreen();
+  expect(progress()).toHaveTextContent('2 of 3');
 });
 
 test('a text that begins with "na" can be typed, and NA asks before replacing it', async () => {

@@ -26,12 +26,22 @@ test('a point becomes a number with a limit, a mistyped limit is not kept, and t
   fireEvent.press(screen.getByTestId('point-type-number'));
   fireEvent.changeText(screen.getByTestId('point-min-field'), '1,6');
   for (const text of ['1', '1,5', '1,500']) fireEvent.changeText(screen.getByTestId('point-max-field'), text);
-  expect(screen.getByTestId('point-max-field-error')).toHaveTextContent(/thousands/);
+  expect(screen.getByTestId('point-max-field-error')).toHaveTextContent(/reads two ways/);
 
   await waitFor(() => expect(screen.getByText('Draft of version 2 · Saved')).toBeTruthy(), {
     timeout: 10_000,
   });
   const [tread] = (await api.templates.get({ params })).sections[0].points;
-  expect(tread).toMatchObject({ label: { en: 'Tread' }, type: 'number', min: 1.6 });
+  expect(tread).toMatchObject({
+    label: { en: 'Tread' },
+    type: 'number',
+    min: 1.6,
+    unreadable: { max: '1,500' },
+  });
   expect([tread.max, tread.options]).toEqual([undefined, undefined]);
+
+  fireEvent.press(screen.getByTestId('reading-1500'));
+  expect(screen.getByTestId('point-max-field')).toHaveDisplayValue('1500');
+  fireEvent.press(screen.getByTestId('undo'));
+  expect(screen.getByTestId('point-max-field')).toHaveDisplayValue('1,500');
 });

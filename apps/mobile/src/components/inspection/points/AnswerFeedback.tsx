@@ -1,11 +1,26 @@
-import { parseDecimal, problemText, quantityText, requirementText, type AnswerValue, type Check, type PointProblem } from '@loadgate/shared';
+import {
+  parseDecimal,
+  problemText,
+  quantityText,
+  requirementText,
+  type AnswerValue,
+  type Check,
+  type PointProblem,
+} from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../common';
 import { useChecklistTools, useTyped } from '../checklist/checklist-context';
 import { verdictLook } from '../verdict-look';
 
 /** A gap is no mistake, the evidence of a NOK asks for itself, and a field says what it cannot read. */
-const SHOWN_ELSEWHERE: PointProblem[] = ['unanswered', 'commentRequired', 'photoRequired', 'invalidNumber', 'ambiguousNumber', 'invalidDate'];
+const SHOWN_ELSEWHERE: PointProblem[] = [
+  'unanswered',
+  'commentRequired',
+  'photoRequired',
+  'invalidNumber',
+  'ambiguousNumber',
+  'invalidDate',
+];
 
 const numberIn = (value: AnswerValue | undefined) =>
   typeof value === 'number' ? value : parseDecimal(String(value ?? ''));

@@ -14,7 +14,15 @@ import { useCallback, useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../stores';
-import { FormChips, FormDate, FormLocalizedText, FormNumber, FormSelect, FormSwitch, FormText } from '../../common';
+import {
+  FormChips,
+  FormDate,
+  FormLocalizedText,
+  FormNumber,
+  FormSelect,
+  FormSwitch,
+  FormText,
+} from '../../common';
 import { KINDS } from '../record-kinds';
 import { recordOptions } from '../record-queries';
 import { RecordPicker } from '../RecordPicker';

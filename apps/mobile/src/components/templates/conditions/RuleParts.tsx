@@ -64,14 +64,17 @@ export function Amount<Rule extends { comparison: Comparison; value: number; unr
         onChange={(comparison) => onChange({ ...rule, comparison })}
         testID="rule-comparison"
       />
-      <DraftNumber keypad="signed"
+      <DraftNumber
+        keypad="signed"
         hideLabel
         label={t('templates.rule.number')}
         suffix={unit}
         schema={schema}
         value={rule.value}
         unreadable={rule.unreadable}
- onChange={({ value = rule.value, unreadable }) => onChange(patched<Rule>(rule, { ...rule, value, unreadable }))}
+        onChange={({ value = rule.value, unreadable }) =>
+          onChange(patched<Rule>(rule, { ...rule, value, unreadable }))
+        }
         testID="rule-value"
       />
     </Columns>

@@ -27,6 +27,15 @@ export function DraftNumber({ value, unreadable, schema, onChange, ...field }: D
   }
 
   const refusal =
-    unreadable === undefined ? undefined : schema.safeParse(parseDecimal(unreadable), { error: fieldErrorMap(t) }).error;
-  return <NumberField {...field} value={unreadable ?? value} error={refusal?.issues[0]?.message} onChange={change} />;
+    unreadable === undefined
+      ? undefined
+      : schema.safeParse(parseDecimal(unreadable), { error: fieldErrorMap(t) }).error;
+  return (
+    <NumberField
+      {...field}
+      value={unreadable ?? value}
+      error={refusal?.issues[0]?.message}
+      onChange={change}
+    />
+  );
 }

@@ -73,23 +73,27 @@ function DateSettings() {
         />
       </Field>
       {rule?.kind === 'maxAgeMonths' && (
-        <DraftNumber keypad="whole"
+        <DraftNumber
+          keypad="whole"
           label={t('templates.column.maxAgeMonths')}
           schema={monthCountSchema}
           value={rule.months}
           unreadable={rule.unreadable}
- onChange={({ value = rule.months, unreadable }) => change(patched(rule, { months: value, unreadable }))}
+          onChange={({ value = rule.months, unreadable }) =>
+            change(patched(rule, { months: value, unreadable }))
+          }
           testID="max-age-months"
         />
       )}
       {rule?.kind === 'notExpired' && (
-        <DraftNumber keypad="whole"
+        <DraftNumber
+          keypad="whole"
           optional
           label={t('templates.graceMonths')}
           schema={monthCountSchema.optional()}
           value={rule.graceMonths}
           unreadable={rule.unreadable}
- onChange={({ value, unreadable }) => change(patched(rule, { graceMonths: value, unreadable }))}
+          onChange={({ value, unreadable }) => change(patched(rule, { graceMonths: value, unreadable }))}
           testID="grace-months"
         />
       )}

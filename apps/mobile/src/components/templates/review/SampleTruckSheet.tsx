@@ -14,9 +14,24 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, ChipGroup, Columns, Field, FormNumber, FormSelect, FormSwitch, PageSheet, useZodForm } from '../../common';
+import {
+  Button,
+  ChipGroup,
+  Columns,
+  Field,
+  FormNumber,
+  FormSelect,
+  FormSwitch,
+  PageSheet,
+  useZodForm,
+} from '../../common';
 
-const unitSchema = vehicleFieldsSchema.pick({ type: true, permittedMassKg: true, axles: true, compartments: true });
+const unitSchema = vehicleFieldsSchema.pick({
+  type: true,
+  permittedMassKg: true,
+  axles: true,
+  compartments: true,
+});
 const truckSchema = z.object({
   vehicle: unitSchema,
   trailer: unitSchema.nullable(),
@@ -39,7 +54,10 @@ export function SampleTruckSheet({ truck, onChange, onClose }: SampleTruckSheetP
     onClose();
   });
   const choose = (unit: Unit, type: VehicleType | 'none') =>
-    reset({ ...getValues(), [unit]: type === 'none' ? null : SAMPLE_UNITS[type] }, { keepDefaultValues: true });
+    reset(
+      { ...getValues(), [unit]: type === 'none' ? null : SAMPLE_UNITS[type] },
+      { keepDefaultValues: true },
+    );
   const typeOption = (value: VehicleType) => ({ value, label: t(`vehicleType.${value}`) });
   const attributesOf = (unit: Unit) => (
     <Columns min={150}>
