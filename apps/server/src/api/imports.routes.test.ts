@@ -47,6 +47,15 @@ describe('field cases', () => {
     expect((await api.carriers.get({ params: { id: vehicle.carrierId } })).name).toBe('München');
   });
 
+  it('refuses a tanker with no compartment, and reads the digits of any script', async () => {
+    await addVehicle('T-1', { compartments: 4 });
+    const file = 'Plate,Type,Compartments\nT-1,,0\nT-2,tanker,0\nT-3,tanker,५\nT-4,tractor,0\n';
+    const outcome = await commit('vehicles', file, tankers());
+    expect(faults(outcome)).toEqual(['2 compartments', '3 compartments']);
+    expect(outcome.problems[0].message).toBe('A tanker has at least 1 compartment');
+    expect((await stored('vehicles')).map(({ compartments }) => compartments)).toEqual([4, 5, 0]);
+  });
+
   it('asks which spelling is right where a code page reads two ways', async () => {
     const file = iconv.encode('Name\nAcme Two\nDvořák\n', 'windows-1250');
     const asked = await commit('carriers', file);

@@ -58,6 +58,7 @@ describe('dates', () => {
 
   test.each([
     [notExpired, '2027-01-06', '2027-01-06', 'ok'],
+    [notExpired, '२०२७-०१-०५', '2027-01-06', 'nok'],
     [notExpired, '2027-01-05', '2027-01-06', 'nok'],
     [notExpired, '9999-12-31', '2027-01-06', 'ok'],
     [notExpired, '2027-02-31', '2027-01-06', 'invalidDate'],

@@ -1,7 +1,7 @@
 import type { Answer, AnswerValue } from '../types/inspection.types';
 import type { ChoiceOption, DateRule, Point, Verdict } from '../types/template.types';
 import { addMonths, endOfMonth, isCalendarDate, isPast } from './calendar';
-import { fitsDecimals, numberReadings } from './numbers';
+import { fitsDecimals, latinDigits, numberReadings } from './numbers';
 import { isBlank } from './text';
 
 /** Names one answer of an inspection. Point ids cannot hold the bar. */
@@ -101,7 +101,7 @@ export function judgeValue(point: Point, value: AnswerValue, today: string): Jud
     case 'okNokNa':
       return value === 'ok' || value === 'nok' ? accept(value, value === 'ok') : refuse('invalidValue');
     case 'date':
-      return judgeDate(point, value, today);
+      return judgeDate(point, latinDigits(value), today);
     case 'signature':
       return accept(value.toLowerCase());
     case 'text':

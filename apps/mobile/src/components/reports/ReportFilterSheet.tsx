@@ -66,7 +66,7 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
         </>
       }
     >
-      <Columns min={150}>
+      <Columns min={200}>
         <FormDate control={control} name="from" label={t('reportList.filter.from')} testID="filter-from" />
         <FormDate
           control={control}

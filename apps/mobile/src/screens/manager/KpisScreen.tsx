@@ -67,7 +67,7 @@ export function KpisScreen() {
         )}
       </Columns>
       {period === 'custom' && (
-        <Columns min={150}>
+        <Columns min={200}>
           <DateField
             label={t('reportList.filter.from')}
             value={custom.from}

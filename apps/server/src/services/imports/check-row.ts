@@ -33,7 +33,9 @@ export function checkRow(
     if (typeof value === 'string' && meansNone(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
   }
-  for (const { path, key } of recordProblems({ lat: record.lat ?? null, lng: record.lng ?? null })) {
+  const { lat = null, lng = null, type, compartments } = record;
+  const setsTank = 'type' in changed || 'compartments' in changed;
+  for (const { path, key } of recordProblems({ lat, lng, ...(setsTank && { type, compartments }) })) {
     faults.push({ field: String(path[0]), message: () => t(`field.custom.${key}`) });
   }
 

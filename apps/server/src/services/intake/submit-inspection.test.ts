@@ -32,6 +32,22 @@ async function counts({ admin: { api } }: TestOrganisation) {
   return lists.map(({ items }) => items.length);
 }
 
+test('a number sent as text that reads two ways is refused by its point', async () => {
+  const { org, gate } = await setUp();
+  const { templates } = org.manager.api;
+  const points = [{ id: 'mass', label: { en: 'Mass' }, type: 'number', max: 44_000, critical: true }];
+  const params = await templates.create({ body: { name: 'Weighing', sections: [{ id: 'all', points }] } });
+  const { id: templateId } = await templates.publish({ params });
+  const weigh = (value) => gate.submit({ templateId, answers: [{ pointId: 'mass', value }] });
+
+  for (const value of ['44,500', '44.500'])
+    expect(await refusalOf(weigh(value))).toMatchObject({
+      status: 422,
+      fields: { mass: 'This number could be a decimal or thousands' },
+    });
+  for (const value of ['1,6', '0,500', 1.234]) expect((await weigh(value)).result).toBe('pass');
+});
+
 test('the result decides the alert, and each NOK opens an action', async () => {
   const { org, gate } = await setUp();
   expect((await gate.submit()).result).toBe('pass');

@@ -22,6 +22,17 @@ const addType = (name, more = {}) =>
   api.documentTypes.create({ body: { name: { en: name }, appliesTo: ['tractor'], ...more } });
 const plates = async (query) => (await api.vehicles.list({ query })).items.map(({ plate }) => plate);
 
+it('refuses a tanker with no compartment, new or retyped', async () => {
+  const tractor = await addVehicle('T-1', { compartments: 0 });
+  for (const attempt of [
+    () => addVehicle('T-2', { type: 'tanker', compartments: 0 }),
+    () => api.vehicles.update({ params: tractor, body: { type: 'tanker' } }),
+  ])
+    expect((await refusalOf(attempt())).fields).toEqual({
+      compartments: 'A tanker has at least 1 compartment',
+    });
+});
+
 describe('plates', () => {
   it('M4: refuses the same plate however it is typed, names its holder, and finds it by any part', async () => {
     const { id } = await addVehicle('AB-123-CD', { archived: true });
