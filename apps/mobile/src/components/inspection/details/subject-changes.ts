@@ -1,5 +1,6 @@
 import { chosenAtGate, type DraftFields, type MasterData, type WrongEntry } from '@loadgate/offline';
-import { evaluateInspection, isBlank, SUBJECTS, type Answer, type Subject } from '@loadgate/shared';
+import { evaluateInspection, isBlank, SUBJECTS, type Subject } from '@loadgate/shared';
+import type { DraftAnswer } from '../checklist/nok-evidence';
 
 export interface SubjectChange {
   subject: Subject;
@@ -7,8 +8,8 @@ export interface SubjectChange {
   after: WrongEntry;
 }
 
-const isGiven = ({ value, comment, photoIds }: Answer) =>
-  (value !== null && value !== '') || !isBlank(comment) || photoIds.length > 0;
+const isGiven = ({ value, comment, photoIds, setAside }: DraftAnswer) =>
+  (value !== null && value !== '') || !isBlank(comment) || photoIds.length > 0 || !!setAside;
 
 export const hasAnswers = ({ answers }: DraftFields) => answers.some(isGiven);
 
