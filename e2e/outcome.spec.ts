@@ -95,7 +95,7 @@ test.describe('online', () => {
     const { id } = await submitInspection(org.inspector, fleet, { nok: ['lights'] });
     await signIn(page, org.inspector, `reports/${id}`);
     await expect(shown(page, 'notified')).toContainText(
-      /not reached the carrier.*app: Administrator, Max NagerThe carrier has no active user.*not set up to send mail to dispatch@north.example.*Phone North Haulage on .\+33 1 23/s,
+      /not reached the carrier.*app: Administrator, Max NagerThe carrier has no active user.*not set up to send mail to dispatch@north.example.*Phone North Haulage on .\+33\s1\s23/s,
     );
     await screenshots(page, 'remarks');
     await expectAccessible(page);

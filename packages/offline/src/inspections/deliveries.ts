@@ -1,11 +1,11 @@
-import { ApiError, isWorse, NetworkError, packPhotos, type InspectionResult } from '@loadgate/shared';
+import { isWorse, NetworkError, packPhotos } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { Context } from '../tasks';
 import { isIntact, type Outbox } from './outbox';
 import { LostFileError } from './rejection';
-import type { OutboxEntry, StoredInspection } from './stored-inspection';
+import { lacksReasons, type OutboxEntry, type StoredInspection } from './stored-inspection';
 
 /** What one request carries: `ids` holds the inspection's id for its record, and otherwise those of files. */
 export interface Task {
@@ -23,7 +23,10 @@ interface Parts {
 }
 
 /** Each makes one request and stores its receipt, or throws. */
-export function createDeliveries({ files }: Context, { settings, accounts, outbox: { entries } }: Parts) {
+export function createDeliveries(
+  { files, background }: Context,
+  { settings, accounts, outbox: { entries } }: Parts,
+) {
   /** The fraction sent of each file under way. It changes often, so only its own bar watches it. */
   const progress = createStore<Record<string, number>>(() => ({}));
 
@@ -33,39 +36,28 @@ export function createDeliveries({ files }: Context, { settings, accounts, outbo
     syncedAt: missing.length === 0 ? settings.now() : null,
   });
 
-  /** The result is stored before its reasons are fetched, so that a link that drops now hides no refusal. */
-  async function takeWorseResult({ entry: { id }, sender }: Task, result: InspectionResult) {
-    await entries.change(id, (entry) =>
-      isWorse(result, entry.result)
-        ? {
-            ...entry,
-            result,
-            receivedAt: entry.receivedAt ?? settings.now(),
-            lateVerdict: { shown: entry.result, dismissedBy: [] },
-          }
-        : entry,
-    );
-    try {
-      const { findings } = await accounts.apiOf(sender).reports.get({ params: { id } });
-      await entries.change(id, (entry) => ({ ...entry, findings }));
-    } catch (error) {
-      // The sender has just lost the branch. After any other failure the record goes again, and this with it.
-      if (!(error instanceof ApiError && error.status === 404)) throw error;
-    }
+  /** A receipt gives only the result. Whatever goes wrong here holds up neither that nor the files. */
+  async function fetchReasons(id: string, reader: Account) {
+    const entry = entries.get(id);
+    if (!entry || !lacksReasons(entry)) return;
+    const { findings } = await accounts.apiOf(reader).reports.get({ params: { id } });
+    await entries.change(id, (now) => ({ ...now, findings }));
   }
 
-  const sendRecord: Deliver = async (task, { submission, authorId, media, result }) => {
-    const { sender } = task;
-    const { id } = task.entry;
+  const sendRecord: Deliver = async ({ entry: { id }, sender }, { submission, authorId, media }) => {
     const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
     const receipt = await accounts.apiOf(sender).inspections.submit({ body });
     if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
-    if (isWorse(receipt.result, result)) await takeWorseResult(task, receipt.result);
     const missing = media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
     await entries.change(id, (entry) => ({
       ...withMissing(entry, missing),
       receivedAt: entry.receivedAt ?? settings.now(),
+      ...(isWorse(receipt.result, entry.result) && {
+        result: receipt.result,
+        lateVerdict: { shown: entry.result, dismissedBy: [] },
+      }),
     }));
+    background.run(fetchReasons(id, sender));
   };
 
   async function openFile(id: string, { media }: StoredInspection) {
@@ -106,5 +98,5 @@ export function createDeliveries({ files }: Context, { settings, accounts, outbo
     );
   };
 
-  return { progress, sendRecord, sendFiles };
+  return { progress, sendRecord, sendFiles, fetchReasons };
 }

@@ -49,7 +49,7 @@ test("the branch's staff hear of a refusal until one has read it, its author in 
   expect(await heardBy(user)).toEqual([id]);
 });
 
-test('a link that drops after the receipt hides no refusal, and the reasons follow', async () => {
+test('a report that cannot be fetched holds up neither the refusal nor the files, and the reasons follow', async () => {
   let dropsReports = true;
   const { tablet } = await clearBlockedTruck((platform) =>
     createDevice({
@@ -63,11 +63,11 @@ test('a link that drops after the receipt hides no refusal, and the reasons foll
     }),
   );
   await tablet.setOnline(true);
-  expect(heard(tablet.device)).toMatchObject([{ result: 'fail', findings: [] }]);
+  expect(heard(tablet.device)).toMatchObject([{ result: 'fail', state: 'synced', findings: [] }]);
 
   dropsReports = false;
-  await tablet.runTimers(10_000);
-  expect(heard(tablet.device)).toMatchObject([{ state: 'synced', findings: [{ kind: 'block' }] }]);
+  await tablet.runTimers(60_000);
+  expect(heard(tablet.device)).toMatchObject([{ findings: [{ kind: 'block' }] }]);
 });
 
 test('a refusal made at the gate is no news, nor is a worse result that an older release received', async () => {
@@ -76,4 +76,5 @@ test('a refusal made at the gate is no news, nor is a worse result that an older
   await tablet.setOnline(true);
   await tablet.device.outbox.entries.change(id, ({ lateVerdict, ...older }) => ({ ...older, findings: [] }));
   expect(heard(await tablet.restart())).toEqual([]);
+  expect((await tablet.device.outbox.report(id)).findings).toMatchObject([{ kind: 'block' }]);
 });

@@ -1,4 +1,11 @@
-import type { FilledInspection, Finding, InspectionResult, Report } from '@loadgate/shared';
+import {
+  isWorse,
+  resultOf,
+  type FilledInspection,
+  type Finding,
+  type InspectionResult,
+  type Report,
+} from '@loadgate/shared';
 import type { LocalMedia } from './draft';
 import { subjectOf, type Subject } from './subject';
 
@@ -58,7 +65,7 @@ export interface OutboxEntry extends Pick<
   rejections: Record<string, Rejection>;
   /** The manager who sends it on its author's behalf. */
   sentBy: string | null;
-  /** Set by the receipt, which also makes `result` and `findings` the server's. */
+  /** Set by the receipt. `result` is then the server's, and so are `findings` once they are fetched. */
   lateVerdict?: LateVerdict;
 }
 
@@ -102,6 +109,8 @@ export function entryFor({
 }
 
 export const isPending = (entry: OutboxEntry) => entry.syncedAt === null;
+/** The server made the result worse, and its findings have yet to be fetched. */
+export const lacksReasons = ({ result, findings }: OutboxEntry) => isWorse(result, resultOf(findings));
 export const isUnreadRefusal = ({ result, lateVerdict }: OutboxEntry) =>
   result === 'fail' && lateVerdict?.dismissedBy.length === 0;
 export const oldestFirst = (a: OutboxEntry, b: OutboxEntry) => a.queuedAt - b.queuedAt;

@@ -8,7 +8,7 @@ import { createDeliveries, type Deliver, type Task } from './deliveries';
 import { runLane, type Lane, type Transfer } from './lane';
 import type { Outbox } from './outbox';
 import { LostFileError, rejectionOf } from './rejection';
-import { isPending, oldestFirst, type OutboxEntry } from './stored-inspection';
+import { isPending, lacksReasons, oldestFirst, type OutboxEntry } from './stored-inspection';
 
 export const MAX_ATTEMPTS = 5;
 const FIRST_BACKOFF_MS = 2000;
@@ -37,7 +37,11 @@ export function createUploader(context: Context, { settings, accounts, connectio
   const { background, tabs } = context;
   const { entries } = outbox;
   const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
-  const { progress, sendRecord, sendFiles } = createDeliveries(context, { settings, accounts, outbox });
+  const { progress, sendRecord, sendFiles, fetchReasons } = createDeliveries(context, {
+    settings,
+    accounts,
+    outbox,
+  });
   /** Inspections whose files failed as a batch. That uses no attempt: each file then has its own five. */
   const sentSingly = new Set<string>();
   let round = 0;
@@ -164,9 +168,18 @@ export function createUploader(context: Context, { settings, accounts, connectio
     if (nextFiles()) await run('file', UPLOADS_AT_ONCE, () => sendRecords().then(nextFiles));
   });
 
+  const fetchMissingReasons = oneAtATime(async () => {
+    for (const entry of entries.all().filter(lacksReasons)) {
+      const sender = senderOf(entry);
+      if (sender && connection.isReachable(sender.serverAddress))
+        await background.attempt(fetchReasons(entry.id, sender));
+    }
+  });
+
   function wake() {
     background.run(sendRecords());
     background.run(drain());
+    background.run(fetchMissingReasons());
   }
 
   /** The record goes again after a refusal, since its receipt says afresh which files are still wanted. */

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../stores';
 import { Callout, Text } from '../common';
 
+const NO_BREAK_SPACE = '\u00a0';
 const WHILE_MAIL_WAITS_MS = 3000;
 /** A mail that takes longer than this many looks may take days. */
 const MOST_LOOKS = 40;
@@ -52,7 +53,10 @@ export function WhoWasAlerted({ inspectionId, carrier: { name, phone } }: WhoWas
   const whomToPhone = (
     <Text bold>
       {phone
-        ? t('alerts.reach.phone', { carrier: name, phone: isolateLeftToRight(phone) })
+        ? t('alerts.reach.phone', {
+            carrier: name,
+            phone: isolateLeftToRight(phone.replaceAll(' ', NO_BREAK_SPACE)),
+          })
         : t('alerts.reach.noPhone', { carrier: name })}
     </Text>
   );
