@@ -1,13 +1,16 @@
 import type { FollowUp, Submission } from '../types/inspection.types';
 
-export type Visit = Pick<Submission, 'branchId' | 'vehicleId'>;
+export type Visit = Pick<Submission, 'branchId' | 'vehicleId' | 'trailerId'>;
 
-export const followUpKind = (own: Visit, refused: Visit): FollowUp['kind'] =>
-  own.vehicleId === refused.vehicleId ? 'repeat' : 'replacement';
+/** A repeat while neither vehicle nor trailer has been swapped for another. */
+export function followUpKind(own: Visit, refused: Visit): FollowUp['kind'] {
+  const wasRefused = (id: string | null) => [null, refused.vehicleId, refused.trailerId].includes(id);
+  return wasRefused(own.vehicleId) && wasRefused(own.trailerId) ? 'repeat' : 'replacement';
+}
 
 /**
- * The link as the two inspections bear it out: the same truck is a repeat, another a replacement, and a refusal at
- * another branch is not answered here. `refused` is missing while that inspection has not arrived.
+ * The link as the two inspections bear it out. A refusal at another branch is not answered here.
+ * `refused` is missing while that inspection has not arrived.
  */
 export function settledFollowUp(
   follows: FollowUp | null,

@@ -30,7 +30,8 @@ export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & {
   authorId: string;
   followsId: string | null;
   /** Of the plates that the tablet showed. */
-  plateKeys: string[];
+  vehicleKey: string | undefined;
+  trailerKey: string | undefined;
 };
 
 /** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
@@ -68,7 +69,8 @@ export function citationOf(submission: Submission, orgId: string, authorId: stri
     orgId,
     authorId,
     followsId: follows?.inspectionId ?? null,
-    plateKeys: [facts?.vehicle, facts?.trailer].flatMap((unit) => (unit ? plateKey(unit.plate) : [])),
+    vehicleKey: facts && plateKey(facts.vehicle.plate),
+    trailerKey: facts?.trailer ? plateKey(facts.trailer.plate) : undefined,
   };
 }
 
@@ -90,7 +92,7 @@ const plateKeyOf = (field: keyof Citation) =>
 const samePlates = sql`array(
   select json_build_object('plate', plate, 'blockedReason', blocked_reason) from vehicles
   where org_id = c."orgId" and deleted_at is null
-    and plate_key = any(c."plateKeys" || array[${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}]))`;
+    and plate_key in (c."vehicleKey", c."trailerKey", ${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}))`;
 
 // Read only for a driver whom no manager has approved yet.
 const blockedDrivers = sql`array(
@@ -122,9 +124,9 @@ const selectCited = prepared<Cited, { citations: string }>(
      where org_id = c."orgId" and deleted_at is null) as "documentTypes",
     coalesce((select c."branchId" = any(former_branch_ids || branch_id) from depots where id = c."depotId"), false) as "depotIsInBranch",
     json_build_object('vehicles', ${samePlates}, 'drivers', ${blockedDrivers}) as lookalikes,
-    (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id)
+    (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id, 'trailerId', trailer_id)
      from inspections where id = c."followsId") as followed
-  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "plateKeys" text[])) with ordinality as c
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text)) with ordinality as c
   order by c.ordinality`,
 );
 

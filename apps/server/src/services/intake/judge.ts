@@ -82,7 +82,11 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
       fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
     });
   }
-  const visit = { branchId: submission.branchId, vehicleId: records.vehicle.id };
+  const visit = {
+    branchId: submission.branchId,
+    vehicleId: records.vehicle.id,
+    trailerId: records.trailer?.id ?? null,
+  };
   const follows = settledFollowUp(submission.follows, visit, records.followed);
   return { ...arrival, submission: { ...submission, follows }, records, template, judgement };
 }

@@ -177,3 +177,16 @@ test.each(['in order', 'before the refusal'])(
     ]);
   },
 );
+
+test('the refused tractor with another trailer is a replacement', async () => {
+  const { gate, api, addVehicle } = await setUp();
+  const [first, second] = await Promise.all(
+    ['TR-1', 'TR-2'].map((plate) => addVehicle({ plate, type: 'trailer' })),
+  );
+  const refused = await gate.submit({ trailerId: first.id, nok: ['tyres'] });
+  const params = await gate.submit({
+    trailerId: second.id,
+    follows: { kind: 'repeat', inspectionId: refused.id },
+  });
+  expect((await api.reports.get({ params })).follows.kind).toBe('replacement');
+});

@@ -33,7 +33,11 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
   if (!row) return undefined;
 
   const { inspection, content, state } = row;
-  const visit = { branchId: inspections.branchId, vehicleId: inspections.vehicleId };
+  const visit = {
+    branchId: inspections.branchId,
+    vehicleId: inspections.vehicleId,
+    trailerId: inspections.trailerId,
+  };
   const [template, files, followers, followed] = await Promise.all([
     loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
     db
