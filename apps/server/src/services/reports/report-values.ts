@@ -1,4 +1,4 @@
-import { foldText, localize, type LocalizedText, type Routes } from '@loadgate/shared';
+import { localize, nameKey, type LocalizedText, type Routes } from '@loadgate/shared';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Resources } from '../../context';
@@ -85,11 +85,11 @@ export async function listChoices(
   caller: Caller,
   { filter, search }: QueryOf<Routes['reports']['choices']>,
 ) {
-  const wanted = foldText(search.trim());
+  const wanted = nameKey(search);
   const { compare } = new Intl.Collator(caller.language);
   const items = [...(await labelsOf(db, caller, filter))]
     .map(([id, label]) => ({ id, name: localize(label, [caller.language, caller.defaultLanguage]) }))
-    .filter(({ name }) => foldText(name).includes(wanted))
+    .filter(({ name }) => nameKey(name).includes(wanted))
     .sort((a, b) => compare(a.name, b.name));
   return { items: items.slice(0, MOST_CHOICES) };
 }
