@@ -109,6 +109,7 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
   });
   const gaps = factGaps(template.sections, onRecord);
   const unitTypes = unitsOf(onRecord).map(({ facts }) => facts.type);
-  const holds = fitsUnits(fields.templateVehicleTypes, unitTypes) && !hasUnansweredGap(gaps, supplied);
+  const holds =
+    fitsUnits(fields.templateVehicleTypes, unitTypes) && !hasUnansweredGap(gaps, supplied, onRecord);
   return holds ? withSupplied(onRecord, gaps, supplied) : null;
 }

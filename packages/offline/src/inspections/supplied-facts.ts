@@ -1,6 +1,6 @@
 import {
   hazardClassSchema,
-  latinDigits,
+  isTankerWithoutCompartments,
   parseDecimal,
   VEHICLE_ATTRIBUTES,
   vehicleAttributesShape,
@@ -9,6 +9,7 @@ import {
   type Unit,
   type VehicleAttribute,
   type VehicleFacts,
+  type VehicleType,
 } from '@loadgate/shared';
 import type { DraftFields } from './draft';
 
@@ -17,10 +18,12 @@ type Supplied = DraftFields['supplied'];
 /** Anything less is a mass in tonnes, and would hide the checks for heavy vehicles. */
 const LEAST_MASS_KG = 100;
 
-/** Null unless it is a whole number in range. "26,000" is refused rather than read as 26. */
-export function readAttribute(attribute: VehicleAttribute, typed = ''): number | null {
-  const value = /^[\d\s]+$/.test(latinDigits(typed)) ? parseDecimal(typed) : null;
-  if (value === null || (attribute === 'permittedMassKg' && value < LEAST_MASS_KG)) return null;
+/** Null unless it is a whole number that a unit of this type can have. */
+function readAttribute(attribute: VehicleAttribute, typed = '', type?: VehicleType): number | null {
+  const value = parseDecimal(typed);
+  if (value === null || !Number.isInteger(value)) return null;
+  if (attribute === 'permittedMassKg' && value < LEAST_MASS_KG) return null;
+  if (isTankerWithoutCompartments({ type, [attribute]: value })) return null;
   return vehicleAttributesShape[attribute].safeParse(value).data ?? null;
 }
 
@@ -32,11 +35,15 @@ export const attributeQuestions = (gaps: readonly FactGap[]) =>
     .filter(({ gap }) => gaps.includes(gap));
 
 /** A count cannot stay blank: its section would show once, and clear the truck on its first axle alone. */
-export const needsAnswer = (attribute: VehicleAttribute, typed = '') =>
-  (typed.trim() !== '' || attribute !== 'permittedMassKg') && readAttribute(attribute, typed) === null;
+export const needsAnswer = (attribute: VehicleAttribute, typed = '', type?: VehicleType) =>
+  (typed.trim() !== '' || attribute !== 'permittedMassKg') && readAttribute(attribute, typed, type) === null;
 
-export const hasUnansweredGap = (gaps: readonly FactGap[], supplied: Supplied) =>
-  attributeQuestions(gaps).some(({ attribute, gap }) => needsAnswer(attribute, supplied[gap]));
+type UnitTypes = Record<Unit, { type: VehicleType } | null | undefined>;
+
+export const hasUnansweredGap = (gaps: readonly FactGap[], supplied: Supplied, units: UnitTypes) =>
+  attributeQuestions(gaps).some(({ unit, attribute, gap }) =>
+    needsAnswer(attribute, supplied[gap], units[unit]?.type),
+  );
 
 /** The facts with what the inspector said about their gaps. What master data knows is never replaced. */
 export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: Supplied): Facts {
@@ -44,7 +51,10 @@ export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: S
     attributeQuestions(gaps)
       .filter((question) => question.unit === unit)
       .reduce(
-        (sum, { attribute, gap }) => ({ ...sum, [attribute]: readAttribute(attribute, supplied[gap]) }),
+        (sum, { attribute, gap }) => ({
+          ...sum,
+          [attribute]: readAttribute(attribute, supplied[gap], known.type),
+        }),
         known,
       );
   const hazardClass = gaps.includes('hazardClass')

@@ -2,6 +2,7 @@ import type { Facts, VehicleFacts } from '../types/facts.types';
 import type { Instance, Unit } from '../types/inspection.types';
 import { attributeOf } from './conditions';
 import type { CheckGroup } from './evaluate';
+import { isTankerWithoutCompartments } from './records';
 import { REPEAT_ATTRIBUTES } from './repeats';
 
 /**
@@ -9,7 +10,7 @@ import { REPEAT_ATTRIBUTES } from './repeats';
  * made, not as they are evaluated, so that a stored report keeps showing the points that were asked.
  */
 export const compartmentsOf = ({ type, compartments }: Pick<VehicleFacts, 'type' | 'compartments'>) =>
-  type === 'tanker' && compartments === 0 ? null : compartments;
+  isTankerWithoutCompartments({ type, compartments }) ? null : compartments;
 
 export function withZeroAsUnknown(facts: Facts): Facts {
   const read = (unit: VehicleFacts) => ({ ...unit, compartments: compartmentsOf(unit) });

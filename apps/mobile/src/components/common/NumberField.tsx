@@ -9,6 +9,10 @@ import { TextField, type TextFieldProps } from './TextField';
 /** A number, null for a blank, or the text itself where it is unreadable. No number schema accepts that text. */
 export type TypedNumber = number | string | null;
 
+/** For a form that stores text. The field reads it back as the same value. */
+export const typedNumberText = (value: TypedNumber | undefined) =>
+  typeof value === 'number' ? unambiguousText(value) : (value ?? '');
+
 export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
   value: TypedNumber | undefined;
   onChange: (value: TypedNumber) => void;
@@ -52,7 +56,7 @@ export function NumberField({
     onChange(read(text));
   }
 
-  const stored = typeof value === 'number' && !noThousands ? unambiguousText(value) : String(value ?? '');
+  const stored = noThousands ? String(value ?? '') : typedNumberText(value);
   // What was typed stays as it was typed until the value is changed from elsewhere.
   const text = typed !== undefined && read(typed) === read(stored) ? typed : stored;
   const readings = readingsOf(text);

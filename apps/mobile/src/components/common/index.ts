@@ -20,7 +20,7 @@ export { Divider, Row, Stack } from './Layout';
 export { Fact, ListRow } from './ListRow';
 export { LocalizedTextField } from './LocalizedTextField';
 export { Menu, type MenuItem } from './Menu';
-export { NumberField, type NumberFieldProps, type TypedNumber } from './NumberField';
+export { NumberField, typedNumberText, type NumberFieldProps, type TypedNumber } from './NumberField';
 export { OptionSheet } from './OptionSheet';
 export { OverlayHost } from './OverlayHost';
 export { confirm, toast } from './overlays';

@@ -146,12 +146,15 @@ describe('Step 1', () => {
     await pick('carrier', fleet.carrier);
     await pick('driver', fleet.driver);
 
-    for (const typed of ['26,000', '26']) {
+    for (const [typed, error] of [
+      ['26', 'Enter kilograms, such as 26000'],
+      ['26,000', 'This reads two ways. Which do you mean?'],
+    ]) {
       await type('gap-vehicle.permittedMassKg', typed);
       await press('to-points');
-      expect(screen.getByText('Enter kilograms, such as 26000')).toBeOnTheScreen();
+      expect(screen.getByText(error)).toBeOnTheScreen();
     }
-    await type('gap-vehicle.permittedMassKg', '26 000');
+    await press('reading-26000');
     await press('to-points');
     expect(screen.getByTestId('point-chocks')).toBeOnTheScreen();
     expect(draftOf(tablet).facts.vehicle).toMatchObject({
@@ -159,6 +162,32 @@ describe('Step 1', () => {
       provisional: true,
       permittedMassKg: 26_000,
     });
+  });
+
+  test('an unlisted tanker has at least one compartment', async () => {
+    const rule = {
+      kind: 'attribute',
+      subject: 'vehicle',
+      attribute: 'compartments',
+      comparison: 'over',
+      value: 0,
+    };
+    const { fleet, tablet } = await startTestDevice({
+      points: [samplePoint('valves', { condition: { match: 'all', rules: [rule] } })],
+    });
+    await open('InspectionDetails');
+    await addUnlisted('vehicle', 'new-1');
+    await pick('carrier', fleet.carrier);
+    await pick('driver', fleet.driver);
+
+    await type('gap-vehicle.compartments', '0');
+    await press('to-points');
+    expect(screen.getByText('A tanker has at least 1 compartment')).toBeOnTheScreen();
+    expect(draftOf(tablet).facts).toBeNull();
+    await type('gap-vehicle.compartments', '৪');
+    await press('to-points');
+    expect(screen.getByTestId('point-valves')).toBeOnTheScreen();
+    expect(draftOf(tablet).facts.vehicle.compartments).toBe(4);
   });
 
   test('axles that are not on record must be counted, and the last count is offered', async () => {

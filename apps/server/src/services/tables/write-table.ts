@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { isCalendarDate, type TableFormat } from '@loadgate/shared';
+import { isCalendarDate, type TableFormat, unambiguousText } from '@loadgate/shared';
 import { writeXlsxStream } from 'hucre/xlsx';
 import Papa from 'papaparse';
 import { forEachPaced } from '../pacing';
@@ -33,8 +33,7 @@ const FIRST_WORKBOOK_DAY = '1900-03-01';
 
 function csvCell(cell: Cell | null) {
   if (typeof cell === 'string') return guardFormulas(cell);
-  // 1.234 would read back as either one or a thousand.
-  return cell !== null && /^-?[1-9]\d{0,2}\.\d{3}$/.test(String(cell)) ? `${cell}0` : cell;
+  return cell === null ? null : unambiguousText(cell);
 }
 
 async function writeCsv({ columns, rows }: OutputTable): Promise<TableFile> {

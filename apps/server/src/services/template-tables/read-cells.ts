@@ -5,6 +5,7 @@ import {
   type PointType,
   REPEAT_KINDS,
   type Section,
+  unreadableWith,
   withTranslation,
 } from '@loadgate/shared';
 import { readNumber, rounded } from '../imports/values/numbers';
@@ -83,7 +84,7 @@ function pointPatch(point: Point, cell: RowCell): Partial<Point> {
     case 'decimals':
     case 'min':
     case 'max':
-      return { [field]: numberIn(cell) };
+      return { [field]: numberIn(cell), unreadable: unreadableWith(point, field, undefined) };
     case 'notExpired':
       return {
         dateRule: flagIn(cell) ? (without('maxAgeMonths') ?? { kind: 'notExpired' }) : without('notExpired'),

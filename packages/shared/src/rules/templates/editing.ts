@@ -28,6 +28,16 @@ export function patched<Item extends object>(item: Item, patch: Partial<Item>): 
   return result;
 }
 
+/** A point's unreadable numbers, with this one set or, for undefined, corrected. */
+export function unreadableWith(
+  { unreadable = {} }: Pick<Point, 'unreadable'>,
+  field: 'min' | 'max' | 'decimals',
+  text: string | undefined,
+): Point['unreadable'] {
+  const texts = patched(unreadable, { [field]: text });
+  return Object.keys(texts).length > 0 ? texts : undefined;
+}
+
 export const sectionOfPoint = (sections: readonly Section[], pointId: string) =>
   sections.find(({ points }) => points.some(({ id }) => id === pointId));
 

@@ -1,7 +1,7 @@
 import { attributeQuestions, needsAnswer } from '@loadgate/offline';
-import { HAZARD_CLASSES, hazardClassText } from '@loadgate/shared';
+import { HAZARD_CLASSES, hazardClassText, type VehicleAttribute, type VehicleType } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { Card, Columns, SelectField, Stack, Text, TextField } from '../../common';
+import { Card, Columns, NumberField, SelectField, Stack, Text, typedNumberText } from '../../common';
 import { AsLastTime } from './AsLastTime';
 import type { DetailsProps } from './resolve-details';
 
@@ -9,14 +9,22 @@ import type { DetailsProps } from './resolve-details';
 export function GapFields(props: DetailsProps) {
   const {
     fields: { supplied },
-    details: { gaps, trailer },
+    details,
     checked,
     onChange,
   } = props;
   const { t } = useTranslation();
+  const { gaps, trailer } = details;
   const questions = attributeQuestions(gaps);
   const asksHazardClass = gaps.includes('hazardClass');
   if (questions.length === 0 && !asksHazardClass) return null;
+
+  function errorOf(attribute: VehicleAttribute, typed?: string, type?: VehicleType) {
+    if (!needsAnswer(attribute, typed, type)) return undefined;
+    const onlyForItsType = !needsAnswer(attribute, typed);
+    return t(onlyForItsType ? 'field.custom.tankerCompartments' : `inspection.gaps.invalid.${attribute}`);
+  }
+
   return (
     <Card tone="primary" testID="fact-gaps">
       <Stack gap="xs">
@@ -29,19 +37,14 @@ export function GapFields(props: DetailsProps) {
       <AsLastTime unit="trailer" {...props} />
       <Columns min={trailer ? 280 : 200}>
         {questions.map(({ unit, attribute, gap }) => (
-          <TextField
+          <NumberField
             key={gap}
             label={[trailer && t(`holder.${unit}`), t(`attribute.${attribute}`)].filter(Boolean).join(' · ')}
             optional={!needsAnswer(attribute)}
-            keyboardType="number-pad"
-            maxLength={9}
-            value={supplied[gap] ?? ''}
-            error={
-              checked && needsAnswer(attribute, supplied[gap])
-                ? t(`inspection.gaps.invalid.${attribute}`)
-                : undefined
-            }
-            onChangeText={(typed) => onChange({ supplied: { ...supplied, [gap]: typed } })}
+            keypad="whole"
+            value={supplied[gap]}
+            error={checked ? errorOf(attribute, supplied[gap], details[unit]?.type) : undefined}
+            onChange={(typed) => onChange({ supplied: { ...supplied, [gap]: typedNumberText(typed) } })}
             testID={`gap-${gap}`}
           />
         ))}

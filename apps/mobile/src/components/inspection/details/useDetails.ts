@@ -21,7 +21,7 @@ export function useDetails(draft: Draft | undefined) {
 
   const details = resolveDetails(fields, { master, branchId, position, remembered: { depotId, templateId } });
   const { facts, template, templateVehicleTypes, suited, depot, product, gaps, follows } = details;
-  const unanswered = hasUnansweredGap(gaps, fields.supplied);
+  const unanswered = hasUnansweredGap(gaps, fields.supplied, details);
   const ready = draft && facts && template && suited && depot && !unanswered;
 
   const goOn = () => {

@@ -1,7 +1,7 @@
-import { fieldErrorMap, parseDecimal, unambiguousText } from '@loadgate/shared';
+import { fieldErrorMap, parseDecimal } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { NumberField, type NumberFieldProps, type TypedNumber } from '../../common';
+import { NumberField, typedNumberText, type NumberFieldProps, type TypedNumber } from '../../common';
 
 interface DraftEntry {
   value?: number;
@@ -23,7 +23,7 @@ export function DraftNumber({ value, unreadable, schema, onChange, ...field }: D
   function change(typed: TypedNumber) {
     const { success, data } = schema.safeParse(typed ?? undefined);
     if (success) return onChange({ value: data ?? undefined });
-    onChange({ unreadable: typeof typed === 'number' ? unambiguousText(typed) : (typed ?? '') });
+    onChange({ unreadable: typedNumberText(typed) });
   }
 
   const refusal =

@@ -1,4 +1,4 @@
-import { LIMITS, patched, pointSchema } from '@loadgate/shared';
+import { LIMITS, pointSchema, unreadableWith } from '@loadgate/shared';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField, TextField } from '../../common';
@@ -50,7 +50,7 @@ export function PointNumber({ field, ...rest }: InputProps<'min' | 'max' | 'deci
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [value, change] = useItemField(field);
-  const [texts = {}, changeTexts] = useItemField('unreadable');
+  const [unreadable, changeUnreadable] = useItemField('unreadable');
   return (
     <DraftNumber
       {...rest}
@@ -59,13 +59,12 @@ export function PointNumber({ field, ...rest }: InputProps<'min' | 'max' | 'deci
       keypad={field === 'decimals' ? 'whole' : 'signed'}
       schema={pointSchema.shape[field]}
       value={value}
-      unreadable={texts[field]}
+      unreadable={unreadable?.[field]}
       onChange={(entry) => {
-        if (entry.unreadable === texts[field]) return change(entry.value);
+        if (entry.unreadable === unreadable?.[field]) return change(entry.value);
         // `setValue` reaches the draft with the change after it, so that both are one step of undo.
         setValue(field, entry.value ?? null);
-        const next = patched(texts, { [field]: entry.unreadable });
-        changeTexts(Object.keys(next).length > 0 ? next : undefined);
+        changeUnreadable(unreadableWith({ unreadable }, field, entry.unreadable));
       }}
       testID={testIdOf(field)}
     />
