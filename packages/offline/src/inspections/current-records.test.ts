@@ -1,7 +1,9 @@
-import { samplePoint } from '@loadgate/shared/testing';
+import { sampleId, samplePoint } from '@loadgate/shared/testing';
 import { expect, test } from 'vitest';
 import { fillDraft, openTestSite, submitInspection } from '../testing';
 import { DAY_MS } from '../accounts/clock';
+import { EMPTY_FIELDS } from './draft';
+import { chosenAtGate } from './draft-facts';
 
 const SIGN_AGAIN = { blockers: [{ reason: 'inspectorSig' }, { reason: 'driverSig' }] };
 
@@ -37,6 +39,25 @@ test.each(['vehicle', 'driver'])(
       deviceResult: 'fail',
       findings: [{ kind: 'block', holder, comment: 'Recalled' }],
     });
+  },
+);
+
+test.each([
+  ['S. Driver', '001230', 'Banned'],
+  ['Sample Driver', 'N/A', 'Banned'],
+  ['Sample Driver', '999', null],
+  ['Alex Other', 'N/A', null],
+])(
+  'a driver typed in as %s (%s) has the block that the server would find: %s',
+  async (fullName, licenceNo, block) => {
+    const { fleet, tablet, change } = await openSignedDraft();
+    await change('drivers', fleet.driver, { blockedReason: 'Banned' });
+    const unlisted = { driver: { fullName, licenceNo, licenceExpiry: '2099-12-31' } };
+    const { driver } = chosenAtGate(
+      { ...EMPTY_FIELDS, driverId: sampleId(1), unlisted },
+      tablet.device.master.store.getState(),
+    );
+    expect(driver).toMatchObject({ fullName, blockedReason: block });
   },
 );
 

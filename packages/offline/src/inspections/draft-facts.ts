@@ -1,7 +1,9 @@
 import {
+  blockOnSamePerson,
   factGaps,
   factsFrom,
   fitsUnits,
+  isPlaceholder,
   nameKey,
   plateKey,
   unitsOf,
@@ -73,13 +75,15 @@ function driverOf(fields: DraftFields, { drivers }: Records): FactSources['drive
   const typed = fields.unlisted.driver;
   const entry = listed ?? asSource(fields.facts?.driver) ?? (typed && { ...typed, ...ADDED_AT_GATE });
   if (!entry) return undefined;
-  const twins = drivers
-    .withTerm(entry.fullName)
-    .filter(
-      ({ fullName, licenceNo }) =>
-        nameKey(fullName) === nameKey(entry.fullName) && plateKey(licenceNo) === plateKey(entry.licenceNo),
-    );
-  return withTwins<FactSources['driver']>(listed, entry, twins);
+  const alike = [...drivers.withTerm(entry.fullName), ...drivers.withTerm(entry.licenceNo)];
+  const twins = alike.filter(
+    ({ fullName, licenceNo }) =>
+      !isPlaceholder(licenceNo) &&
+      nameKey(fullName) === nameKey(entry.fullName) &&
+      plateKey(licenceNo) === plateKey(entry.licenceNo),
+  );
+  const driver = withTwins<FactSources['driver']>(listed, entry, twins);
+  return { ...driver, blockedReason: driver.blockedReason ?? blockOnSamePerson(driver, alike) };
 }
 
 /** What the tablet knows now of the truck, trailer and driver that a draft names. */

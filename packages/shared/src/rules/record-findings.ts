@@ -2,7 +2,10 @@ import { inEveryLanguage } from '../i18n/translator';
 import type { LocalizedText } from '../types/common.types';
 import { HOLDERS, type DocumentFact, type Facts, type Holder } from '../types/facts.types';
 import type { Finding, Unit } from '../types/inspection.types';
+import type { Driver } from '../types/master-data.types';
 import { daysBetween, isPast } from './calendar';
+import { isPlaceholder } from './placeholders';
+import { searchKey } from './records';
 
 export const LICENCE_POINT_ID = '@licence';
 export const BLOCK_POINT_ID = '@block';
@@ -32,6 +35,24 @@ export const blockFinding = (holder: Holder, reason: string): Finding => ({
   label: labelOf('block'),
   comment: reason,
 });
+
+type Person = Pick<Driver, 'fullName' | 'licenceNo'>;
+
+/** The licence number decides. Where either number is a placeholder, only the names are left to go by. */
+function mayBeSamePerson(one: Person, other: Person): boolean {
+  const field = isPlaceholder(one.licenceNo) || isPlaceholder(other.licenceNo) ? 'fullName' : 'licenceNo';
+  return searchKey(one[field]) === searchKey(other[field]);
+}
+
+/** The reason for a block on someone who may be this driver. It holds until a manager approves the driver's record. */
+export function blockOnSamePerson(
+  driver: Person & Pick<Driver, 'provisional'>,
+  others: readonly (Person & Pick<Driver, 'blockedReason'>)[],
+): string | null {
+  if (!driver.provisional) return null;
+  const blocked = others.find((other) => other.blockedReason !== null && mayBeSamePerson(driver, other));
+  return blocked?.blockedReason ?? null;
+}
 
 /** A doubt about the inspection itself. Its kind is `answer`, since released apps can read no new kind. */
 export const reservedFinding = (

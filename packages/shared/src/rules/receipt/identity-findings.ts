@@ -3,23 +3,13 @@ import type { Finding } from '../../types/inspection.types';
 import type { Driver, Vehicle } from '../../types/master-data.types';
 import { driverBlockText, otherPlateWording, plateBlockText } from '../../wording/receipt-wording';
 import { unitsOf } from '../conditions';
-import { isPlaceholder } from '../placeholders';
 import { plateKey } from '../plates';
-import { blockFinding, reservedFinding } from '../record-findings';
-import { searchKey } from '../records';
-
-type Person = Pick<Driver, 'fullName' | 'licenceNo'>;
+import { blockFinding, blockOnSamePerson, reservedFinding } from '../record-findings';
 
 /** Live records that may be the truck or driver at the gate. Any that do not match are passed over. */
 export interface Lookalikes {
   vehicles: Pick<Vehicle, 'plate' | 'blockedReason'>[];
-  drivers: (Person & Pick<Driver, 'blockedReason'>)[];
-}
-
-/** The licence number decides. Where either has none worth the name, only their names are left to go by. */
-function mayBeSamePerson(one: Person, other: Person): boolean {
-  const field = isPlaceholder(one.licenceNo) || isPlaceholder(other.licenceNo) ? 'fullName' : 'licenceNo';
-  return searchKey(one[field]) === searchKey(other[field]);
+  drivers: Pick<Driver, 'fullName' | 'licenceNo' | 'blockedReason'>[];
 }
 
 function plateFindings(shown: Facts, recorded: Facts, vehicles: Lookalikes['vehicles']): Finding[] {
@@ -40,13 +30,8 @@ function plateFindings(shown: Facts, recorded: Facts, vehicles: Lookalikes['vehi
 }
 
 function driverFindings({ driver }: Facts, drivers: Lookalikes['drivers']): Finding[] {
-  // A manager has vouched for who a listed driver is.
-  if (!driver.provisional) return [];
-  return drivers.flatMap(({ blockedReason, ...person }) =>
-    blockedReason !== null && mayBeSamePerson(driver, person)
-      ? [{ ...blockFinding('driver', blockedReason), explanation: driverBlockText(blockedReason) }]
-      : [],
-  );
+  const reason = blockOnSamePerson(driver, drivers);
+  return reason === null ? [] : [{ ...blockFinding('driver', reason), explanation: driverBlockText(reason) }];
 }
 
 /** What other records say against the truck and driver: a block on the same plate or person, or a plate that is another's. */
