@@ -1,7 +1,7 @@
 import type { Names } from '@loadgate/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Stack, Touchable } from '../../common';
+import { Button, Icon, Row, Stack, Touchable } from '../../common';
 import { RecordCard } from '../list/RecordCard';
 import type { StoredRecord } from '../record-queries';
 
@@ -33,9 +33,12 @@ export function DuplicateVehicles({ vehicles, names, shownId }: DuplicateVehicle
               navigation.dispatch(StackActions.push('Record', { kind: 'vehicles', id: record.id }))
             }
           >
-            <Stack gap="xs">
-              <RecordCard kind="vehicles" record={record} names={names} />
-            </Stack>
+            <Row>
+              <Stack grow gap="xs">
+                <RecordCard kind="vehicles" record={record} names={names} />
+              </Stack>
+              <Icon name="chevron-right" color="muted" />
+            </Row>
           </Touchable>
         ))}
       {survivor && duplicate && (
