@@ -5,7 +5,6 @@ import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { z } from 'zod';
 import type { Resources } from '../../context';
-import { organisations } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
@@ -21,6 +20,7 @@ import {
   type Progress,
 } from './backup-folder';
 import { storedTables } from './catalogue';
+import { recordRestore } from './record-restore';
 
 const STATEMENT_LETTERS = 2_000_000;
 
@@ -91,8 +91,7 @@ export async function restoreBackup(
     }
     await apply(tx, migrations.slice(manifest.migrations));
     await updateStoredKeys(tx, progress);
-    // Tablets may hold changes made after the backup, so their cursors must lapse.
-    await tx.update(organisations).set({ syncEpoch: sql`gen_random_uuid()` });
+    await recordRestore(tx);
   });
   await db.execute(sql`analyze`);
 
