@@ -2,6 +2,7 @@ import type { InspectionResult, LocalizedText, MediaEntry, Report } from '@loadg
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -130,9 +131,17 @@ export const inspectionContents = pgTable('inspection_contents', {
 /** The little that changes after receipt, kept apart so that no write touches the many indexes above. */
 export const reportStates = pgTable('report_states', {
   inspectionId: uuid().primaryKey(),
+  /** How many have never arrived. */
   missingFiles: integer().notNull(),
   closedByName: text(),
+  /** The first PDF. It stays here when its file is lost, since the file may come back. */
   pdfPath: text(),
+  /** Null for a PDF stored by release 0.2.0 or earlier. */
+  pdfSha256: text(),
+  /** These three are set only while the first PDF is lost. */
+  pdfRemadeAt: instant(),
+  remadePdfPath: text(),
+  remadePdfSha256: text(),
 });
 
 /** The photos and signatures that an inspection lists. Paths are set once the bytes are stored. */
@@ -147,9 +156,15 @@ export const inspectionFiles = pgTable(
     annotatedSha256: text(),
     originalPath: text(),
     annotatedPath: text(),
+    /** Whether the stored file was absent or damaged when last read. Its path stays, since it may come back. */
+    originalLost: boolean().notNull().default(false),
+    annotatedLost: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.inspectionId, table.id] })],
 );
+
+/** A condition on `inspection_files`: the server wants this file sent, since it never arrived or has been lost. */
+export const isWantedFile = sql`(original_path is null or original_lost or annotated_lost)`;
 
 /** A point with at least one NOK in an inspection, for the filter and the top 10. */
 export const nokPoints = pgTable(

@@ -48,7 +48,7 @@ export const reportSummarySchema = z.object({
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
-/** Paths are null until the file arrives. */
+/** Paths are null until the file arrives, and while it is lost. */
 export const reportFileSchema = z.object({
   id: idSchema,
   originalPath: z.string().nullable(),
@@ -75,7 +75,10 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
   findings: z.array(findingSchema),
   photos: z.array(reportFileSchema),
   signatures: z.array(reportFileSchema),
+  /** The files that the server wants sent: those that never arrived, and those in `lostMedia`. */
   missingMedia: z.array(idSchema),
+  /** Files that arrived, and were since found absent or damaged. The PDF does not wait for them. */
+  lostMedia: z.array(idSchema).optional(),
   /** The manager who closed it with files marked as never received. */
   closedByName: z.string().nullable(),
   followedBy: z.array(
@@ -87,6 +90,8 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
     }),
   ),
   pdfPath: z.string().nullable(),
+  /** When the PDF was made again, because the first was lost. */
+  pdfRemadeAt: instantSchema.optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 

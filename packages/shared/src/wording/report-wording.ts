@@ -67,7 +67,7 @@ export function reportDetails(report: Report, reader: Reader): DetailRow[] {
 /** What a reader must know about how the report came to be. Usually nothing. */
 export function reportNotes(report: Report, { t, language }: Reader): string[] {
   const { result, deviceResult, submittedAt, receivedAt, sentByName, closedByName } = report;
-  const { corrections = [], wrongDeviceTime } = report;
+  const { corrections = [], wrongDeviceTime, lostMedia = [], pdfRemadeAt } = report;
   const deviceTime = new Date(submittedAt);
   const time = (instant: string) => formatInstant(instant, language, report.timezone);
   return [
@@ -87,5 +87,7 @@ export function reportNotes(report: Report, { t, language }: Reader): string[] {
     ),
     sentByName && t('reportText.note.sentBy', { manager: sentByName, inspector: report.inspectorName }),
     closedByName && t('reportText.note.closedBy', { manager: closedByName }),
+    lostMedia.length > 0 && t('reportText.note.filesLost', { total: lostMedia.length }),
+    pdfRemadeAt && t('reportText.note.pdfRemade', { time: time(pdfRemadeAt) }),
   ].filter((note) => typeof note === 'string');
 }

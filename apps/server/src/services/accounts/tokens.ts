@@ -10,7 +10,10 @@ export const randomToken = () => randomBytes(32).toString('base64url');
 
 /** Made on first start and kept in the database, so that every server on it accepts the others' tokens. */
 export async function loadSigningSecret(db: Db): Promise<string> {
-  await db.insert(installation).values({ signingSecret: randomToken() }).onConflictDoNothing();
+  await db
+    .insert(installation)
+    .values({ signingSecret: randomToken(), checksRelease: true })
+    .onConflictDoNothing();
   const [row] = await db.select().from(installation);
   return found(row).signingSecret;
 }

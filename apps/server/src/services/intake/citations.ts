@@ -10,6 +10,7 @@ import {
 } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
+import { isWantedFile } from '../../models/inspections.table';
 import { documentTypes } from '../../models/master-data.table';
 import { prepared } from '../../models/prepared';
 import { recordJson, tableOf } from '../master-data/record-store';
@@ -108,7 +109,7 @@ const selectCited = prepared<Cited, { citations: string }>(
   'cited_records',
   sql`select
     (select json_build_object('requestHash', request_hash, 'result', (select result from inspections where id = c.id),
-       'missingMedia', array(select id from inspection_files where inspection_id = c.id and original_path is null order by position))
+       'missingMedia', array(select id from inspection_files where inspection_id = c.id and ${isWantedFile} order by position))
      from inspection_contents where inspection_id = c.id) as stored,
     (select case when org_id = c."orgId" then json_build_object('name', name, 'timezone', timezone) end
      from branches where id = c."branchId") as branch,

@@ -14,15 +14,12 @@ export interface ReceivedPaths extends FileKey {
 }
 
 /** Null where there is no such inspection, or it does not list the file. */
-type Listing = Record<'orgId' | 'branchId' | 'sha256' | 'annotatedSha256', string | null> & {
-  received: boolean;
-};
+type Listing = Record<'orgId' | 'branchId' | 'sha256' | 'annotatedSha256', string | null>;
 
 // `limit 1` keeps each join a look-up by key, whatever the tables held when the plan was made.
 const selectListings = prepared<Listing, { inspectionIds: string[]; ids: string[] }>(
   'file_listings',
-  sql`select i.org_id as "orgId", i.branch_id as "branchId", f.sha256, f.annotated_sha256 as "annotatedSha256",
-             f.original_path is not null as received
+  sql`select i.org_id as "orgId", i.branch_id as "branchId", f.sha256, f.annotated_sha256 as "annotatedSha256"
       from unnest(${sql.placeholder('inspectionIds')}::uuid[], ${sql.placeholder('ids')}::uuid[]) with ordinality as sent(inspection_id, id)
       left join lateral (select * from inspections where id = sent.inspection_id limit 1) i on true
       left join lateral (select * from inspection_files where inspection_id = sent.inspection_id and id = sent.id limit 1) f on true
@@ -45,13 +42,22 @@ const updateFiles = prepared<{ inspectionId: string }, { files: string; inspecti
         where f.inspection_id = any(${sql.placeholder('inspectionIds')}::uuid[])
           and f.inspection_id = sent."inspectionId" and f.id = sent.id and f.original_path is null
         returning f.inspection_id
+      ), repaired as (
+        update inspection_files f set original_lost = false, annotated_lost = false
+        from json_to_recordset(${sql.placeholder('files')}::text::json) as sent("inspectionId" uuid, id uuid)
+        where f.inspection_id = any(${sql.placeholder('inspectionIds')}::uuid[])
+          and f.inspection_id = sent."inspectionId" and f.id = sent.id and (f.original_lost or f.annotated_lost)
+        returning f.inspection_id
       ), counted as (
         update report_states s
         set missing_files = missing_files - (select count(*) from arrived where inspection_id = s.inspection_id)
         where s.inspection_id = any(array(select inspection_id from arrived))
         returning s.*
       )
-      select inspection_id as "inspectionId" from counted where missing_files = 0 and closed_by_name is null`,
+      select inspection_id as "inspectionId" from counted where missing_files = 0 and closed_by_name is null
+      union
+      select inspection_id from report_states
+      where inspection_id = any(array(select inspection_id from repaired)) and (missing_files = 0 or closed_by_name is not null)`,
 );
 
 export async function markReceived({ db, jobs }: ServerContext, files: ReceivedPaths[]) {

@@ -51,7 +51,7 @@ function extensionOf(field: string, bytes: Buffer): string {
 
 type Upload = PhotoUpload<{ bytes: Buffer } | undefined>;
 
-/** Refuses a file unless the caller may send it and it is the one listed. Nothing is left to do for one already here. */
+/** Refuses a file unless the caller may send it and it is the one listed. */
 async function check(
   ctx: ServerContext,
   caller: Caller,
@@ -64,7 +64,7 @@ async function check(
   if (!listed.sha256) throw new Refusal(422, 'photoNotListed', { field: 'id' });
   requireHash('original', original?.bytes, listed.sha256);
   requireHash('annotated', annotated?.bytes, listed.annotatedSha256);
-  if (listed.received || !original) return [];
+  if (!original) return [];
 
   const placed = (field: string, name: string, bytes: Buffer) => ({
     path: inspectionFilePath(inspectionId, `${name}.${extensionOf(field, bytes)}`),
@@ -84,12 +84,15 @@ export async function receivePhotos(
   inspectionId: string,
   uploads: Upload[],
 ) {
-  const fresh = (await Promise.all(uploads.map((upload) => check(ctx, caller, inspectionId, upload)))).flat();
-  if (fresh.length === 0) return;
-  const files = fresh.flatMap(({ original, annotated }) => (annotated ? [original, annotated] : original));
+  const checked = (
+    await Promise.all(uploads.map((upload) => check(ctx, caller, inspectionId, upload)))
+  ).flat();
+  if (checked.length === 0) return;
+  const files = checked.flatMap(({ original, annotated }) => (annotated ? [original, annotated] : original));
+  // Also those that arrived before: the stored copy may have been lost or damaged unnoticed.
   await Promise.all(files.map(({ path, bytes }) => ctx.media.put(path, bytes)));
   await batchers(ctx).mark(
-    fresh.map(({ id, original, annotated }) => ({
+    checked.map(({ id, original, annotated }) => ({
       inspectionId,
       id,
       originalPath: original.path,

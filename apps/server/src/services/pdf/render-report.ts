@@ -12,7 +12,7 @@ export async function renderReport(
   media: MediaStore,
   typesetter: Typesetter,
 ): Promise<Uint8Array> {
-  const { absences, ...content } = reportContent(report);
+  const content = reportContent(report);
   const images = new Map<string, [name: string, bytes: Uint8Array]>();
 
   async function original([path, pixels]: [string, number]) {
@@ -37,10 +37,10 @@ export async function renderReport(
     });
   }
 
-  const placed = ({ path, caption }: Picture) => ({
+  const placed = ({ path, caption, absence }: Picture) => ({
     caption,
     file: (path && images.get(path)?.[0]) ?? null,
-    absence: path ? absences.unreadable : absences.neverReceived,
+    absence,
   });
   const [photos, signatures] = [content.photos.map(placed), content.signatures.map(placed)];
   return typesetter.typeset(JSON.stringify({ ...content, photos, signatures }), [...images.values()]);

@@ -21,9 +21,11 @@ import {
 } from '@loadgate/shared';
 
 export interface Picture {
-  /** In the media store; null for a file that never arrived. */
+  /** In the media store; null for a file that never arrived or is lost. */
   path: string | null;
   caption: string;
+  /** What stands in its place if it cannot be shown. */
+  absence: string;
 }
 
 const RESULT_TONES = { pass: 'ok', passWithRemarks: 'remark', fail: 'nok' } as const;
@@ -44,7 +46,9 @@ export function reportContent(report: Report) {
 
   const picture = (files: ReportFile[], id: string | null, caption: string): Picture => {
     const file = files.find((candidate) => candidate.id === id);
-    return { path: file?.annotatedPath ?? file?.originalPath ?? null, caption };
+    const path = file?.annotatedPath ?? file?.originalPath ?? null;
+    const reason = file && report.lostMedia?.includes(file.id) ? 'lost' : 'neverReceived';
+    return { path, caption, absence: t(`reportText.${path ? 'unreadable' : reason}`) };
   };
   const answerRow = (check: Check) => ({
     label: set(localize(check.point.label, languages)),
@@ -116,6 +120,5 @@ export function reportContent(report: Report) {
           ),
         ),
     ],
-    absences: { neverReceived: t('reportText.neverReceived'), unreadable: t('reportText.unreadable') },
   };
 }

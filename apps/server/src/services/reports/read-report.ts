@@ -62,7 +62,12 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
   const filesOf = (kind: MediaEntry['kind']) =>
     files
       .filter((file) => file.kind === kind)
-      .map(({ id, originalPath, annotatedPath }) => ({ id, originalPath, annotatedPath }));
+      .map((file) => ({
+        id: file.id,
+        originalPath: file.originalLost ? null : file.originalPath,
+        annotatedPath: file.annotatedLost ? null : file.annotatedPath,
+      }));
+  const lost = files.filter((file) => file.originalLost || file.annotatedLost).map((file) => file.id);
 
   return {
     ...summaryOf(inspection),
@@ -70,9 +75,11 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     template: found(template),
     photos: filesOf('photo'),
     signatures: filesOf('signature'),
-    missingMedia: files.filter(({ originalPath }) => originalPath === null).map((file) => file.id),
+    missingMedia: files.filter((file) => !file.originalPath || lost.includes(file.id)).map((file) => file.id),
+    lostMedia: lost,
     closedByName: state.closedByName,
-    pdfPath: state.pdfPath,
+    pdfPath: state.remadePdfPath ?? state.pdfPath,
+    pdfRemadeAt: state.pdfRemadeAt?.toISOString(),
     // Settled again here, since a follow-up can arrive before its refusal, and vehicles can be merged.
     follows: settledFollowUp(content.follows, inspection, followed[0]),
     followedBy: followers.map((follower) => ({ ...follower, kind: followUpKind(follower, inspection) })),
