@@ -61,6 +61,7 @@ export * from './types/master-data.types';
 export * from './types/record.types';
 export * from './types/report.types';
 export * from './types/sheet.types';
+export * from './types/stuck-inspection.types';
 export * from './types/sync.types';
 export * from './types/template.types';
 export * from './wording/bidi';

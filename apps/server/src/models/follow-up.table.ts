@@ -1,6 +1,6 @@
-import type { ActionStatus, AlertKind, CorrectiveAction, Finding } from '@loadgate/shared';
+import type { ActionStatus, AlertKind, CorrectiveAction, Finding, InspectionResult } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { ownerColumns } from './inspections.table';
 
@@ -51,4 +51,20 @@ export const actions = pgTable(
     index('actions_inspection').on(table.inspectionId),
     index('actions_counts').on(table.orgId, table.status, table.kind, table.branchId, table.dueDate),
   ],
+);
+
+/** What tablets have said that they hold and cannot send. */
+export const stuckInspections = pgTable(
+  'stuck_inspections',
+  {
+    orgId: uuid().notNull(),
+    id: uuid().notNull(),
+    branchId: uuid().notNull(),
+    inspectorId: uuid().notNull(),
+    plate: text().notNull(),
+    result: text().$type<InspectionResult>().notNull(),
+    submittedAt: instant().notNull(),
+    notedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );

@@ -279,6 +279,17 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'alerts.list': [own('imca'), own('imca', ({ ids }) => ({ query: { branchId: ids.branch } }))],
   'alerts.acknowledge': ofBranch('ma', byId('alert')),
   'alerts.reach': ofBranch('ima', byId('report')),
+  'stuckInspections.note': ofOrg('ima', ({ ids, gate }) => ({
+    body: {
+      id: randomUUID(),
+      branchId: ids.branch,
+      inspectorId: ids.user,
+      plate: gate.depot.name.slice(0, 32),
+      result: 'fail',
+      submittedAt: new Date().toISOString(),
+    },
+  })),
+  'stuckInspections.list': own('ma'),
   'actions.list': [own('imca'), own('imca', ({ ids }) => ({ query: { inspectionId: ids.report } }))],
   'actions.create': ofBranch('ma', ({ ids }) => ({ body: newAction(ids) })),
   'actions.get': ofBranch('imca', byId('action')),

@@ -8,9 +8,17 @@ import {
   newActionSchema,
 } from '../types/action.types';
 import { alertSchema } from '../types/alert.types';
-import { idParamsSchema, idSchema, pageOf, pageQuerySchema, queryFlagSchema } from '../types/common.types';
+import {
+  doneSchema,
+  idParamsSchema,
+  idSchema,
+  pageOf,
+  pageQuerySchema,
+  queryFlagSchema,
+} from '../types/common.types';
 import { kpiQuerySchema, kpisSchema } from '../types/kpi.types';
 import { alertReachSchema } from '../types/report.types';
+import { stuckInspectionFieldsSchema, stuckInspectionSchema } from '../types/stuck-inspection.types';
 import { crudRoutes, type RouteGroups } from './route';
 
 const actions = crudRoutes({
@@ -60,6 +68,23 @@ export const followUpRoutes = {
       access: STAFF,
       params: idParamsSchema,
       reply: alertReachSchema,
+    },
+  },
+  stuckInspections: {
+    note: {
+      method: 'POST',
+      path: '/stuck-inspections',
+      summary: "Tell a branch's managers of an inspection that its author can no longer send",
+      access: STAFF,
+      body: stuckInspectionFieldsSchema,
+      reply: doneSchema,
+    },
+    list: {
+      method: 'GET',
+      path: '/stuck-inspections',
+      summary: 'List the inspections that wait on a tablet for a manager to send them',
+      access: MANAGERS,
+      reply: z.object({ items: z.array(stuckInspectionSchema) }),
     },
   },
   actions: {
