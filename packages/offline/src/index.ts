@@ -2,6 +2,9 @@ export type { Account } from './accounts/accounts';
 export { DAY_MS } from './accounts/clock';
 export { PIN_DAYS, PIN_LENGTH, type PinOutcome } from './accounts/pins';
 export type { SessionState } from './accounts/session';
+export { driverMatches, plateMatches } from './cache/gate-matches';
+export { gateDrivers, gateVehicles, type GateDriver, type GateVehicle } from './cache/gate-records';
+export { localVisits } from './cache/local-visits';
 export type { MasterData } from './cache/master-data';
 export { countReadySheets, sheetFilePath } from './cache/sheet-files';
 export type { Table } from './cache/table';
@@ -17,6 +20,7 @@ export type {
   WrongEntry,
 } from './inspections/draft';
 export { chosenAtGate } from './inspections/draft-facts';
+export { followUpsOf } from './inspections/follow-ups';
 export { revisionKey } from './inspections/kits';
 export type { LocalInspection, QueueState, UploadState } from './inspections/queue';
 export { SIGNERS, statementOf, validSignatures, type Signer } from './inspections/signatures';

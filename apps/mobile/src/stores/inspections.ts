@@ -44,5 +44,8 @@ export const usePendingCount = () => useQueue(({ pending }) => pending);
 /** Those that the current user submitted here, newest first, sent or not. */
 export const useLocalInspections = (): LocalInspection[] => useQueue(({ mine }) => mine);
 
+/** Those and the ones that colleagues made here in the user's branches. */
+export const useBranchInspections = (): LocalInspection[] => useQueue(({ inBranches }) => inBranches);
+
 export const useLocalInspection = (id: string | undefined) =>
   useQueue(({ mine }) => mine.find((item) => item.id === id));

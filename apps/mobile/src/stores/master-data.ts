@@ -1,19 +1,40 @@
-import { latestHistory, revisionKey, type MasterData } from '@loadgate/offline';
-import type { Sheet, VehicleHistory } from '@loadgate/shared';
+import {
+  gateDrivers,
+  gateVehicles,
+  latestHistory,
+  localVisits,
+  revisionKey,
+  type MasterData,
+} from '@loadgate/offline';
+import type { Sheet } from '@loadgate/shared';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { device } from './device';
-import { useLocalInspections } from './inspections';
+import { useBranchInspections } from './inspections';
 
 export const useMasterData = (): MasterData => useStore(device().master.store);
 
-export function useVehicleHistory(vehicleId: string | null | undefined): VehicleHistory | undefined {
-  const known = useStore(device().master.history, ({ get }) => get(vehicleId ?? ''));
-  const mine = useLocalInspections();
-  return useMemo(
-    () => (vehicleId ? latestHistory(vehicleId, known, mine) : undefined),
-    [vehicleId, known, mine],
-  );
+/** Those of master data, and those added at the gate on this device. */
+export function useGateVehicles() {
+  const [master, inspections] = [useMasterData(), useBranchInspections()];
+  return useMemo(() => gateVehicles(master, inspections), [master, inspections]);
+}
+
+export function useGateDrivers() {
+  const [master, inspections] = [useMasterData(), useBranchInspections()];
+  return useMemo(() => gateDrivers(master, inspections), [master, inspections]);
+}
+
+/** `inspectedHere` is what the last inspection said of the vehicle, if that one was made on this device. */
+export function useVehicleHistory(id: string, plate: string) {
+  const known = useStore(device().master.history, ({ get }) => get(id));
+  const inspections = useBranchInspections();
+  return useMemo(() => {
+    const visits = localVisits({ id, plate }, inspections);
+    const history = latestHistory(id, known, visits);
+    const last = visits.find(({ inspection }) => inspection.id === history?.inspectionId);
+    return { history, inspectedHere: last?.inspected };
+  }, [id, plate, known, inspections]);
 }
 
 /** The newest cached sheet or, given a revision, that one if the device has it. */

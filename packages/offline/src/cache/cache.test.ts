@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { revisionKey } from '../inspections/kits';
 import { detailsOf, openTestSite, submitInspection } from '../testing';
 import { countReadySheets, sheetFilePath } from './sheet-files';
+import { localVisits } from './local-visits';
 import { latestHistory } from './vehicle-history';
 
 const masterOf = (tablet) => tablet.device.master.store.getState();
@@ -187,7 +188,8 @@ test("a vehicle's history includes the user's own unsent refusal", async () => {
   const inspectionId = await submitInspection(tablet.device, fleet, { nok: 'tyres' });
   const { master, queue } = await tablet.restart();
   const { id } = fleet.vehicle;
-  expect(latestHistory(id, master.history.getState().get(id), queue.store.getState().mine)).toMatchObject({
+  const visits = localVisits(fleet.vehicle, queue.store.getState().inBranches);
+  expect(latestHistory(id, master.history.getState().get(id), visits)).toMatchObject({
     inspectionId,
     result: 'fail',
     openDefects: [{ pointId: 'tyres' }, { pointId: 'lights' }],

@@ -10,6 +10,8 @@ export interface Table<T> {
   /** By plate or name, archived ones included. */
   all: readonly T[];
   get: (id: string | null | undefined) => T | undefined;
+  /** Tries every record by the `searchKey` of its plate or name, which is stored and so costs nothing to make. */
+  withKey: (test: (key: string) => boolean) => T[];
   /** By any part, whatever the case, accents, spaces or dashes. Whole matches come first, then beginnings. */
   search: (query: string, options?: SearchOptions<T>) => T[];
   /** Every record with this whole plate, name or number. */
@@ -85,5 +87,17 @@ export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: bool
   const withTerm = (term: string) =>
     [...(index ??= indexTexts(sorted))(`\n${searchKey(term)}\n`)].map(({ value }) => value);
 
-  return { all: sorted.map(({ value }) => value), get: (id) => rows.get(id ?? '')?.value, search, withTerm };
+  let keys: string[] | undefined;
+  function withKey(test: (key: string) => boolean): T[] {
+    const known = (keys ??= sorted.map(({ text }) => text.slice(1, text.indexOf('\n', 1))));
+    return sorted.filter((_, position) => test(known[position] ?? '')).map(({ value }) => value);
+  }
+
+  return {
+    all: sorted.map(({ value }) => value),
+    get: (id) => rows.get(id ?? '')?.value,
+    search,
+    withTerm,
+    withKey,
+  };
 }

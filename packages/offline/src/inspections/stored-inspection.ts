@@ -7,7 +7,7 @@ import {
   type Report,
 } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
-import { subjectOf, type Subject } from './subject';
+import { subjectOf, type InspectionSubject } from './subject';
 
 export const INSPECTIONS = 'inspection';
 export const inspectionKey = (id: string) => `${INSPECTIONS}/${id}`;
@@ -50,7 +50,7 @@ export interface OutboxEntry extends Pick<
   trailerId: string | null;
   plate: string;
   /** Absent from an entry that an earlier release stored, until `addMissingSubjects` has run. */
-  subject?: Subject;
+  subject?: InspectionSubject;
   carrierName: string;
   depotName: string;
   /** In the branch's time zone. */

@@ -7,7 +7,7 @@ export type InspectedUnit = { id: string } & Pick<
 >;
 
 /** Who and what was inspected, as far as the next inspection needs it before the server can tell. */
-export interface Subject {
+export interface InspectionSubject {
   carrierId: string;
   /** The truck, then any trailer. */
   units: InspectedUnit[];
@@ -21,7 +21,7 @@ function unitOf(id: string, facts: VehicleFacts): InspectedUnit {
   return { id, plate, type, provisional, permittedMassKg, axles, compartments };
 }
 
-export function subjectOf(submission: FilledInspection): Subject {
+export function subjectOf(submission: FilledInspection): InspectionSubject {
   const { vehicleId, trailerId, driverId, carrierId, follows, facts } = submission;
   const { fullName, licenceNo, licenceExpiry, provisional } = facts.driver;
   const trailer = trailerId && facts.trailer ? [unitOf(trailerId, facts.trailer)] : [];

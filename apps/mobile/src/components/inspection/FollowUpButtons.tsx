@@ -1,6 +1,7 @@
+import { followUpsOf } from '@loadgate/offline';
 import type { FollowUp, Report } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { device, useDrafts } from '../../stores';
+import { device, useBranchInspections, useDrafts } from '../../stores';
 import { Button, Columns } from '../common';
 import { followUpFields } from './details/follow-up';
 
@@ -12,7 +13,8 @@ export function FollowUpButtons({ report, onOpen }: { report: Report; onOpen: (d
     const begun = drafts.find(({ follows }) => follows?.kind === kind);
     onOpen((begun ?? device().drafts.create(followUpFields(report, kind))).id);
   };
-  const replaced = report.followedBy.some(({ kind, result }) => kind === 'replacement' && result !== 'fail');
+  const followUps = followUpsOf(report, useBranchInspections());
+  const replaced = followUps.some(({ kind, result }) => kind === 'replacement' && result !== 'fail');
   return (
     <Columns min={250}>
       {!replaced && (

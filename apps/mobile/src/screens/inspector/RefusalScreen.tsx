@@ -7,6 +7,7 @@ import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { RefusalHeader } from '../../components/inspection/RefusalHeader';
 import { truckName } from '../../components/inspection/truck-name';
 import { ReportFindings } from '../../components/report/ReportFindings';
+import { ReportLinks } from '../../components/report/ReportLinks';
 import { useReport } from '../../components/report/useReport';
 import { WhoWasAlerted } from '../../components/report/WhoWasAlerted';
 import { signalRefusal } from '../../device/haptics';
@@ -69,6 +70,7 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
                 report={shown.report}
                 onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
               />
+              <ReportLinks report={shown.report} />
             </Stack>
             <ReportFindings shown={shown} />
           </Columns>

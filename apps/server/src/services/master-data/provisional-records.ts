@@ -1,8 +1,7 @@
 import {
   compartmentsOf,
-  isPlaceholder,
+  isSameDriver,
   plateKey,
-  searchKey,
   sortKey,
   type FieldsOf,
   type Submission,
@@ -63,15 +62,13 @@ async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrie
   await adopt(change, 'vehicles', id, fields, twin?.id);
 }
 
-/** Only name and licence number together make the same driver, and a number such as "none" matches nobody. */
 async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers'>) {
-  if (isPlaceholder(fields.licenceNo)) return adopt(change, 'drivers', id, fields, undefined);
   const namesakes = await selectRecords(
     change.tx,
     'drivers',
     and(liveIn('drivers', change.orgId), eq(drivers.sortKey, sortKey(fields.fullName))),
   );
-  const twins = namesakes.filter(({ licenceNo }) => searchKey(licenceNo) === searchKey(fields.licenceNo));
+  const twins = namesakes.filter((namesake) => isSameDriver(namesake, fields));
   const twin = twins.find(({ blockedReason }) => blockedReason !== null) ?? twins[0];
   await adopt(change, 'drivers', id, fields, twin?.id);
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   answerKey,
   idSchema,
+  isDefectOf,
   type Finding,
   type HistoryPage,
   type Routes,
@@ -69,7 +70,6 @@ async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limi
   return rows;
 }
 
-/** What master data says is left out, since Step 1 shows it as it stands today. */
 async function openDefects(
   db: Db,
   caller: Caller,
@@ -103,11 +103,10 @@ async function openDefects(
     .from(newest)
     .orderBy(desc(newest.effectiveAt), newest.id);
   for (const { finding, ...units } of rows) {
-    if (finding?.kind !== 'answer') continue;
-    // A point that is not about one unit may be about either.
-    const about = finding.repeat?.unit ? [units[finding.repeat.unit]] : Object.values(units);
+    if (!finding) continue;
+    const about = (['vehicle', 'trailer'] as const).filter((unit) => isDefectOf(unit, finding));
     const key = answerKey(finding.pointId, finding.instance);
-    for (const known of about.map((id) => defects.get(id ?? '')))
+    for (const known of about.map((unit) => defects.get(units[unit] ?? '')))
       if (known && !known.has(key)) known.set(key, finding);
   }
   return defects;

@@ -1,5 +1,5 @@
 import { attributeQuestions } from '@loadgate/offline';
-import type { Unit } from '@loadgate/shared';
+import type { Unit, VehicleAttribute, VehicleFacts } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVehicleHistory } from '../../../stores';
@@ -13,22 +13,37 @@ type Props = DetailsProps & { unit: Unit };
 /** Offers what the unit's last report says of its gaps, so that they are not typed at every visit. */
 export function AsLastTime(props: Props) {
   const { unit, fields, details } = props;
-  const history = useVehicleHistory(fields[`${unit}Id`]);
+  const { history, inspectedHere } = useVehicleHistory(fields[`${unit}Id`] ?? '', details[unit]?.plate ?? '');
   const asked = attributeQuestions(details.gaps).some((question) => question.unit === unit);
-  return history && asked ? <Offer {...props} reportId={history.inspectionId} /> : null;
+  if (!history || !asked) return null;
+  return inspectedHere ? (
+    <Offer {...props} before={inspectedHere} />
+  ) : (
+    <OfferFromReport {...props} reportId={history.inspectionId} />
+  );
 }
 
-function Offer({ unit, fields, details, onChange, reportId }: Props & { reportId: string }) {
+function OfferFromReport({ reportId, ...props }: Props & { reportId: string }) {
+  const report = useReport(reportId).data?.report;
+  const before = report?.facts[report.vehicleId === props.fields[`${props.unit}Id`] ? 'vehicle' : 'trailer'];
+  return before ? <Offer {...props} before={before} /> : null;
+}
+
+function Offer({
+  unit,
+  fields,
+  details,
+  onChange,
+  before,
+}: Props & { before: Pick<VehicleFacts, 'plate' | VehicleAttribute> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const report = useReport(reportId).data?.report;
-  const before = report?.facts[report.vehicleId === fields[`${unit}Id`] ? 'vehicle' : 'trailer'];
   const known = attributeQuestions(details.gaps).flatMap(({ attribute, gap, unit: about }) => {
-    const value = before?.[attribute] ?? null;
+    const value = before[attribute];
     return about === unit && value !== null && !fields.supplied[gap] ? [{ attribute, gap, value }] : [];
   });
-  if (!before || known.length === 0) return null;
+  if (known.length === 0) return null;
 
   const values = known.map(
     ({ attribute, value }) => `${t(`attribute.${attribute}`)} ${format.number(value)}`,

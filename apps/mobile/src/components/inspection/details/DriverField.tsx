@@ -1,60 +1,47 @@
-import type { UnlistedDriver } from '@loadgate/offline';
-import { isPast, plateKey, type Driver } from '@loadgate/shared';
+import type { GateDriver, UnlistedDriver } from '@loadgate/offline';
+import { isPast } from '@loadgate/shared';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import { useToday } from '../../../stores';
-import { Callout, SelectField, Stack, type Option } from '../../common';
+import { useGateDrivers, useToday } from '../../../stores';
+import { Callout, SelectField, Stack } from '../../common';
 import { withDriver } from './detail-changes';
 import { matchLimit } from './match-limit';
+import { RecordNotes } from './RecordNotes';
 import type { DetailsProps } from './resolve-details';
 import { Standing } from './Standing';
 import { UnlistedDriverSheet } from './UnlistedDriverSheet';
+import { useRecordOptions } from './useRecordOptions';
 
-export function DriverField({ fields, details: { driver }, master, checked, onChange }: DetailsProps) {
+export function DriverField({ fields, details, master, checked, onChange }: DetailsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const drivers = useGateDrivers();
+  const { driverOption } = useRecordOptions(master);
+  const { driver } = details;
   const [unlistedName, setUnlistedName] = useState<string>();
-
-  const toOption = ({ id, fullName, licenceNo, carrierId, blockedReason }: Driver): Option => ({
-    value: id,
-    label: fullName,
-    tone: blockedReason ? 'nok' : undefined,
-    detail: [blockedReason && t('finding.block'), master.carriers.get(carrierId)?.name, licenceNo]
-      .filter(Boolean)
-      .join(' · '),
-  });
 
   // The carrier's own drivers come first; a subcontractor's can still be found.
   const find = (query: string) => {
     const limit = matchLimit(query);
-    const isOwn = ({ carrierId }: Driver) => carrierId === fields.carrierId;
-    const found = master.drivers.search(query, { limit, where: ({ archived }) => !archived });
+    const isOwn = ({ carrierId }: GateDriver) => carrierId === fields.carrierId;
+    const found = drivers.search(query, { limit, where: ({ archived }) => !archived });
     const mayHideOwn = found.length === limit && !found.every(isOwn);
     const own = mayHideOwn
-      ? master.drivers.search(query, { limit, where: (other) => !other.archived && isOwn(other) })
+      ? drivers.search(query, { limit, where: (other) => !other.archived && isOwn(other) })
       : found.filter(isOwn);
-    return [...own, ...found.filter((other) => !isOwn(other))].slice(0, limit).map(toOption);
+    return [...own, ...found.filter((other) => !isOwn(other))]
+      .slice(0, limit)
+      .map((each) => driverOption(each));
   };
 
-  // An unlisted truck brings no carrier, but its driver may.
-  const choose = (id: string) =>
-    onChange({
-      ...withDriver(fields, id),
-      carrierId: fields.carrierId ?? master.drivers.get(id)?.carrierId ?? null,
-    });
-
-  // A licence on record is that driver, with their block and documents.
-  const addUnlisted = (typed: UnlistedDriver) => {
-    const known = master.drivers.all.find(
-      ({ licenceNo }) => plateKey(licenceNo) === plateKey(typed.licenceNo),
-    );
-    if (known) choose(known.id);
-    else onChange(withDriver(fields, randomUUID(), typed));
+  function choose({ id, typed, carrierId }: { id: string; typed?: UnlistedDriver; carrierId?: string }) {
     setUnlistedName(undefined);
-  };
+    // An unlisted truck brings no carrier, but its driver may.
+    onChange({ ...withDriver(fields, id, typed), carrierId: fields.carrierId ?? carrierId ?? null });
+  }
 
   const licence =
     driver &&
@@ -66,15 +53,19 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
         size="glove"
         label={t('holder.driver')}
         value={fields.driverId}
-        valueLabel={driver?.fullName ?? ''}
+        valueLabel={driver?.fullName ?? (fields.driverId ? t('inspection.details.removed') : '')}
         searchPlaceholder={t('inspection.details.nameOrLicence')}
         find={find}
         create={{ label: t('inspection.unlisted.driver'), onPress: setUnlistedName }}
         hint={licence && t('inspection.details.licence', { licence })}
         error={checked && !driver ? t('field.required') : undefined}
-        onChange={choose}
+        onChange={(id) => {
+          const chosen = drivers.get(id);
+          if (chosen) choose(chosen);
+        }}
         testID="field-driver"
       />
+      <RecordNotes about="driver" fields={fields} details={details} master={master} />
       {expired && (
         <Callout
           tone="warning"
@@ -87,7 +78,9 @@ export function DriverField({ fields, details: { driver }, master, checked, onCh
       {unlistedName !== undefined && (
         <UnlistedDriverSheet
           fullName={unlistedName}
-          onAdd={addUnlisted}
+          master={master}
+          onChoose={choose}
+          onAdd={(typed) => choose({ id: randomUUID(), typed })}
           onClose={() => setUnlistedName(undefined)}
         />
       )}

@@ -8,13 +8,13 @@ import { Icon, ResultBadge, Row, Stack, Text } from '../../common';
 const MOST_DEFECTS = 10;
 
 /** The last result and the defects still open. They inform the inspector, and change no verdict. */
-export function LastInspection({ unit, vehicleId }: { unit: Unit; vehicleId: string }) {
+export function LastInspection({ unit, vehicleId, plate }: { unit: Unit; vehicleId: string; plate: string }) {
   const reader = useReader();
   const { t } = reader;
   const styles = useStyles();
   const format = useFormat();
   const timezone = useSession((session) => session.activeBranch?.timezone);
-  const history = useVehicleHistory(vehicleId);
+  const { history } = useVehicleHistory(vehicleId, plate);
   if (!history) return null;
   const { result, submittedAt, openDefects } = history;
   return (

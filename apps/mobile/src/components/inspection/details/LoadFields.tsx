@@ -3,32 +3,37 @@ import { hazardClassText, type Product } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button, confirm, SelectField, Stack } from '../../common';
+import { RecordNotes } from './RecordNotes';
 import { snapshotOf, type DetailsProps } from './resolve-details';
 import { hasAnswers } from './subject-changes';
 
-export function ProductField({ fields, details: { product, gaps }, master, onChange }: DetailsProps) {
+export function ProductField({ fields, details, master, onChange }: DetailsProps) {
   const { t } = useTranslation();
+  const { product, gaps } = details;
   const describe = ({ unNumber, hazardClass }: Product) =>
     [unNumber, hazardClass && hazardClassText(hazardClass, { t })].filter(Boolean).join(' · ');
   const choose = (productId: string | null) =>
     onChange({ productId, supplied: withoutSupplied(fields.supplied, 'hazardClass') });
   const needed = gaps.includes('product');
   return (
-    <SelectField
-      size="glove"
-      label={t('reportText.product')}
-      optional={!needed}
-      value={product?.id}
-      valueLabel={product?.name ?? ''}
-      options={master.products.all
-        .filter(({ archived }) => !archived)
-        .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }))}
-      hint={product ? describe(product) : needed ? t('inspection.gaps.product') : undefined}
-      emptyTitle={t('inspection.details.noProducts')}
-      onChange={choose}
-      onClear={() => choose(null)}
-      testID="field-product"
-    />
+    <Stack gap="sm">
+      <SelectField
+        size="glove"
+        label={t('reportText.product')}
+        optional={!needed}
+        value={product?.id}
+        valueLabel={product?.name ?? ''}
+        options={master.products.all
+          .filter(({ archived }) => !archived)
+          .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }))}
+        hint={product ? describe(product) : needed ? t('inspection.gaps.product') : undefined}
+        emptyTitle={t('inspection.details.noProducts')}
+        onChange={choose}
+        onClear={() => choose(null)}
+        testID="field-product"
+      />
+      <RecordNotes about="product" fields={fields} details={details} master={master} />
+    </Stack>
   );
 }
 

@@ -1,15 +1,18 @@
-import type { UnlistedUnit } from '@loadgate/offline';
-import { plateKey, TOWED_TYPES, type Unit, type Vehicle } from '@loadgate/shared';
+import type { GateVehicle, UnlistedUnit } from '@loadgate/offline';
+import { plateKey, TOWED_TYPES, type Unit } from '@loadgate/shared';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField, Stack, type Option } from '../../common';
+import { useGateVehicles } from '../../../stores';
+import { SelectField, Stack } from '../../common';
 import { withTrailer, withVehicle } from './detail-changes';
 import { LastInspection } from './LastInspection';
 import { matchLimit } from './match-limit';
+import { RecordNotes } from './RecordNotes';
 import type { DetailsProps } from './resolve-details';
 import { Standing } from './Standing';
 import { UnlistedUnitSheet } from './UnlistedUnitSheet';
+import { useRecordOptions } from './useRecordOptions';
 
 /** The truck or its trailer: found by plate or added at the gate, with all that is on record about it. */
 export function UnitField({
@@ -21,40 +24,41 @@ export function UnitField({
   onChange,
 }: DetailsProps & { unit: Unit }) {
   const { t } = useTranslation();
+  const vehicles = useGateVehicles();
+  const { vehicleOption } = useRecordOptions(master);
   const [unlistedPlate, setUnlistedPlate] = useState<string>();
   const isTrailer = unit === 'trailer';
   const id = fields[`${unit}Id`];
   const chosen = details[unit];
+  const otherPlate = details[isTrailer ? 'vehicle' : 'trailer']?.plate;
+  const isOtherUnit = ({ plate }: UnlistedUnit) => plateKey(plate) === plateKey(otherPlate ?? '');
 
-  const choose = (chosenId: string, typed?: UnlistedUnit) =>
-    onChange(isTrailer ? withTrailer(fields, chosenId, typed) : withVehicle(fields, master, chosenId, typed));
-
-  const suits = ({ id: other, type, archived }: Vehicle) =>
-    !archived && (!isTrailer || (other !== fields.vehicleId && TOWED_TYPES.includes(type)));
-
-  const toOption = ({ id: value, plate, type, carrierId, fleetNumber, blockedReason }: Vehicle): Option => ({
-    value,
-    label: plate,
-    tone: blockedReason ? 'nok' : undefined,
-    detail: [
-      blockedReason && t('finding.block'),
-      t(`vehicleType.${type}`),
-      master.carriers.get(carrierId)?.name,
-      fleetNumber,
-    ]
-      .filter(Boolean)
-      .join(' · '),
-  });
-
-  // A plate on record is that record, with its block and documents, however it was typed.
-  const addUnlisted = (typed: UnlistedUnit) => {
-    const [closest] = master.vehicles.search(typed.plate, {
-      where: ({ plate }) => plateKey(plate) === plateKey(typed.plate),
-    });
-    if (closest) choose(closest.id);
-    else choose(randomUUID(), typed);
+  function choose(vehicle: GateVehicle) {
     setUnlistedPlate(undefined);
-  };
+    const { typed, carrierId } = vehicle;
+    if (isTrailer) return onChange(withTrailer(fields, vehicle.id, typed));
+    const changed = withVehicle(
+      isOtherUnit(vehicle) ? withTrailer(fields, null) : fields,
+      master,
+      vehicle.id,
+      typed,
+    );
+    // Master data cannot tell the carrier of a truck that only this device knows.
+    onChange(typed && !changed.byHand.includes('carrier') ? { ...changed, carrierId } : changed);
+  }
+
+  function add(typed: UnlistedUnit) {
+    setUnlistedPlate(undefined);
+    onChange(
+      isTrailer ? withTrailer(fields, randomUUID(), typed) : withVehicle(fields, master, randomUUID(), typed),
+    );
+  }
+
+  const suits = (vehicle: GateVehicle) =>
+    !vehicle.archived && (!isTrailer || (TOWED_TYPES.includes(vehicle.type) && !isOtherUnit(vehicle)));
+
+  const toOption = (vehicle: GateVehicle) =>
+    vehicleOption(vehicle, isOtherUnit(vehicle) ? t('inspection.matches.chosenAsTrailer') : undefined);
 
   const missing = checked && !chosen && (!isTrailer || id !== null);
   return (
@@ -73,23 +77,27 @@ export function UnitField({
         }
         placeholder={t(isTrailer ? 'inspection.details.noTrailer' : 'inspection.details.searchPlate')}
         searchPlaceholder={t('inspection.details.plateOrFleetNumber')}
-        find={(query) =>
-          master.vehicles.search(query, { where: suits, limit: matchLimit(query) }).map(toOption)
-        }
+        find={(query) => vehicles.search(query, { where: suits, limit: matchLimit(query) }).map(toOption)}
         create={{ label: t(`inspection.unlisted.${unit}`), onPress: setUnlistedPlate }}
         error={missing ? t('field.required') : undefined}
-        onChange={(value) => choose(value)}
+        onChange={(value) => {
+          const vehicle = vehicles.get(value);
+          if (vehicle) choose(vehicle);
+        }}
         onClear={isTrailer ? () => onChange(withTrailer(fields, null)) : undefined}
         testID={`field-${unit}`}
       />
+      <RecordNotes about={unit} fields={fields} details={details} master={master} />
       {chosen && <Standing holder={unit} kind={chosen.type} record={chosen} master={master} />}
-      {chosen && id && <LastInspection unit={unit} vehicleId={id} />}
+      {chosen && id && <LastInspection unit={unit} vehicleId={id} plate={chosen.plate} />}
       {unlistedPlate !== undefined && (
         <UnlistedUnitSheet
           unit={unit}
+          master={master}
           plate={unlistedPlate}
-          otherPlate={details[isTrailer ? 'vehicle' : 'trailer']?.plate}
-          onAdd={addUnlisted}
+          otherPlate={otherPlate}
+          onChoose={choose}
+          onAdd={add}
           onClose={() => setUnlistedPlate(undefined)}
         />
       )}
