@@ -20,3 +20,12 @@ test('whole matches come first, then beginnings, then the rest, however many beg
     { seed: 1, numRuns: 50 },
   );
 });
+
+test('Cyrillic names are listed by their own alphabet, and found by any part', () => {
+  const names = ['Анна', 'Борис', 'Вера', 'Глеб', 'Нина', 'Сергей'];
+  const rows = names.toReversed().map((value) => [value, { value, text: searchText([], [value]) }]);
+  const { all, search, withTerm } = tableOf(new Map(rows), true);
+  expect(all).toEqual(names);
+  expect(search('ер')).toEqual(['Вера', 'Сергей']);
+  expect(withTerm('вера')).toEqual(['Вера']);
+});

@@ -1,4 +1,4 @@
-import { searchKey } from '@loadgate/shared';
+import { searchKey, sortKey } from '@loadgate/shared';
 import { indexTexts } from './text-index';
 
 export interface SearchOptions<T> {
@@ -37,7 +37,9 @@ export function searchText(codes: string[], names: string[] = []): string {
     ...codes.map(searchKey),
     ...names.flatMap((name) => wordsOf(name).slice(1)),
   ];
-  return `\n${terms.filter(Boolean).join('\n')}\n`;
+  // Rows are sorted by this text, and search keys mix alphabets, so a name beyond ASCII starts with its sort key.
+  const order = sortKey(names[0] ?? '');
+  return `${/[^ -~]/.test(order) ? order : ''}\n${terms.filter(Boolean).join('\n')}\n`;
 }
 
 const FEW = 200;
@@ -89,7 +91,7 @@ export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: bool
 
   let keys: string[] | undefined;
   function withKey(test: (key: string) => boolean): T[] {
-    const known = (keys ??= sorted.map(({ text }) => text.slice(1, text.indexOf('\n', 1))));
+    const known = (keys ??= sorted.map(({ text }) => text.split('\n', 2)[1] ?? ''));
     return sorted.filter((_, position) => test(known[position] ?? '')).map(({ value }) => value);
   }
 
