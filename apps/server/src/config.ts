@@ -23,8 +23,11 @@ const settingsSchema = z.object({
   /** Addresses or ranges of the reverse proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: list.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))).optional(),
   ACCESS_TOKEN_SECONDS: wholeNumber(1, 86_400).default(900),
-  /** Requests in progress beyond which the server answers 503. */
+  /** Requests in progress beyond which the server answers 503. One user gets at most half. */
   MAX_CONCURRENT_REQUESTS: wholeNumber(1, 100_000).default(1000),
+  MAX_SOCKETS_PER_USER: wholeNumber(1, 100_000).default(200),
+  /** To send one request. The largest, a 25 MB photo and its annotated copy, takes 1,049 s at 400 kbit/s. */
+  UPLOAD_DEADLINE_SECONDS: wholeNumber(1, 86_400).default(1200),
   /** Writes get 503 below this much free space under DATA_DIR, before the disk is really full. */
   MIN_FREE_DISK_MB: wholeNumber(0, 1_000_000_000).default(200),
 });

@@ -14,6 +14,7 @@ import { addLiveRoute } from './live.routes';
 import { addMasterDataRoutes } from './master-data.routes';
 import { addPdfRoutes } from './pdf.routes';
 import { addSheetRoutes } from './sheets.routes';
+import { limitBodyMemory } from './support/body-memory';
 import { sendError } from './support/errors';
 import { acceptJsonBodies } from './support/input';
 import { shedLoad } from './support/load-shedding';
@@ -24,6 +25,8 @@ import { addSyncRoutes } from './sync.routes';
 import { addTemplateRoutes } from './templates.routes';
 
 const SILENT_CONNECTION_MS = 180_000;
+const HEADERS_MS = 30_000;
+const DEADLINE_CHECK_MS = 1000;
 const SOCKET_MESSAGE_BYTES = 4096;
 
 function logRequests(app: FastifyInstance) {
@@ -48,6 +51,7 @@ function logRequests(app: FastifyInstance) {
 }
 
 export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
+  const requestTimeout = ctx.config.UPLOAD_DEADLINE_SECONDS * 1000;
   const app = fastify({
     loggerInstance: ctx.log,
     logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: 'requestId' }),
@@ -55,6 +59,12 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
     trustProxy: ctx.config.TRUST_PROXY ?? false,
     bodyLimit: LIMITS.jsonBytes,
     connectionTimeout: SILENT_CONNECTION_MS,
+    // These limit the time to send a request, not the time to answer it.
+    requestTimeout,
+    http: {
+      headersTimeout: Math.min(HEADERS_MS, requestTimeout),
+      connectionsCheckingInterval: DEADLINE_CHECK_MS,
+    },
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
@@ -68,6 +78,7 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
   addSecurityHeaders(app);
   logRequests(app);
   shedLoad(app);
+  limitBodyMemory(app);
 
   await serveOpenApi(app);
   await serveWebApp(app, ctx.config.WEB_APP_DIR);

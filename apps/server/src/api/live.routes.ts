@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { startLiveHub } from '../services/follow-up/live-hub';
 import { Refusal } from '../services/refusal';
 import { bearerTokenOf } from './support/input';
+import { createWaitingRoom } from './support/waiting-room';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
@@ -30,20 +31,28 @@ function keepAlive(socket: WebSocket) {
 export async function addLiveRoute(app: FastifyInstance) {
   const hub = await startLiveHub(app.ctx);
   app.addHook('onClose', () => hub.stop());
+  const enterWaitingRoom = createWaitingRoom(HELLO_TIMEOUT_MS);
 
   app.get('/live', { websocket: true }, (socket, request) => {
+    let saidHello = false;
+    // A socket waits until it has joined or is gone, so one that ignores its refusal is ended too.
+    const leaveWaitingRoom = enterWaitingRoom(request.ip, (why) => {
+      const isSilent = why === 'late' && !saidHello;
+      socket.close(isSilent ? LIVE_CLOSE_CODES.notSignedIn : LIVE_CLOSE_CODES.overloaded);
+      socket.terminate();
+    });
+    const closed = new Promise((resolve) => socket.once('close', resolve));
+    void closed.then(leaveWaitingRoom);
     const query = liveQuerySchema.safeParse(request.query).data;
     if (!query) return socket.close(LIVE_CLOSE_CODES.malformed);
     const { changes } = query;
-    const closed = new Promise((resolve) => socket.once('close', resolve));
-    const silence = setTimeout(() => socket.close(LIVE_CLOSE_CODES.notSignedIn), HELLO_TIMEOUT_MS);
-    void closed.then(() => clearTimeout(silence));
     keepAlive(socket);
 
     async function greet(readToken: () => string) {
-      clearTimeout(silence);
+      saidHello = true;
       try {
         void closed.then(await hub.join(socket, readToken(), changes));
+        leaveWaitingRoom();
       } catch (error) {
         socket.close(error instanceof Refusal ? 4000 + error.status : LIVE_CLOSE_CODES.reconnect);
       }

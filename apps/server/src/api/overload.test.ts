@@ -21,7 +21,8 @@ test('in a rush on a stalled disk, each upload is either stored or told when to 
   const recovered = new Promise((resolve) => (recover = resolve));
   const { put } = server.ctx.media;
   vi.spyOn(server.ctx.media, 'put').mockImplementation((...file) => recovered.then(() => put(...file)));
-  const limit = vi.spyOn(server.ctx.config, 'MAX_CONCURRENT_REQUESTS', 'get').mockReturnValue(ADMITTED);
+  // One user gets half.
+  const limit = vi.spyOn(server.ctx.config, 'MAX_CONCURRENT_REQUESTS', 'get').mockReturnValue(2 * ADMITTED);
   onTestFinished(() => {
     recover();
     vi.restoreAllMocks();

@@ -34,7 +34,13 @@ const liveChangeSchema = z.enum(['masterData', 'profile']);
 export type LiveChange = z.infer<typeof liveChangeSchema>;
 
 /** 4000 plus the HTTP status that a request would get; 1012 asks the app to reconnect and refetch. */
-export const LIVE_CLOSE_CODES = { malformed: 4400, notSignedIn: 4401, disabled: 4403, reconnect: 1012 };
+export const LIVE_CLOSE_CODES = {
+  malformed: 4400,
+  notSignedIn: 4401,
+  disabled: 4403,
+  overloaded: 4503,
+  reconnect: 1012,
+};
 
 export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),

@@ -7,6 +7,9 @@ const RETRY_AFTER_SECONDS = 5;
 
 export const inMegabytes = (bytes: number) => bytes / 1024 / 1024;
 
+export const bodyTooLarge = (limitBytes: number) =>
+  new Refusal(413, 'bodyTooLarge', { values: { megabytes: Number(inMegabytes(limitBytes).toFixed(2)) } });
+
 /** The user's own language; before sign-in, the first in Accept-Language that the server speaks. */
 export function translatorOf({ caller, headers }: FastifyRequest): Translate {
   const accepted = (headers['accept-language'] ?? '')
@@ -25,8 +28,7 @@ function asRefusal(error: unknown): Refusal {
 
   // Fastify and its plugins refuse some requests before any of our code runs.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
-  if (status === 413)
-    return new Refusal(413, 'bodyTooLarge', { values: { megabytes: inMegabytes(LIMITS.jsonBytes) } });
+  if (status === 413) return bodyTooLarge(LIMITS.jsonBytes);
   if (status === 415) return new Refusal(415, 'wrongContentType');
   if ([403, 404, 414].includes(status)) return new Refusal(404, 'notFound');
   return status < 500 ? new Refusal(400, 'malformedRequest') : new Refusal(500, 'internal');

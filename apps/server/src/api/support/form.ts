@@ -2,7 +2,8 @@ import type { MultipartFile } from '@fastify/multipart';
 import { LIMITS } from '@loadgate/shared';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../services/refusal';
-import { inMegabytes } from './errors';
+import { bodyMemoryOf } from './body-memory';
+import { bodyTooLarge, inMegabytes } from './errors';
 import { storableText } from './input';
 
 export interface ReceivedFile {
@@ -13,9 +14,6 @@ export interface ReceivedFile {
 
 const FIELD_BYTES = 1024 * 1024;
 
-/** Uploads are held in memory until they are stored. Past this much in all, new bytes are answered with 503. */
-const MEMORY_BUDGET_BYTES = 200 * 1024 * 1024;
-let bytesHeld = 0;
 /** A photo and its annotated copy. */
 const REQUEST_BYTES = 2 * LIMITS.fileBytes;
 
@@ -42,16 +40,24 @@ async function readParts(
   const fields: Record<string, string> = {};
   const files: Record<string, ReceivedFile> = {};
   const limits = { fileSize: LIMITS.fileBytes + 1, fieldSize: FIELD_BYTES, parts: 8 + fileNames.length };
+  let fileBytes = 0;
+  function holdFileBytes(bytes: number) {
+    fileBytes += bytes;
+    if (fileBytes > REQUEST_BYTES) throw bodyTooLarge(REQUEST_BYTES);
+    hold(bytes);
+  }
   try {
     for await (const part of request.parts({
       limits,
       isPartAFile: (name = '') => fileNames.includes(name),
     })) {
-      if (part.type === 'file') files[part.fieldname] = await readFile(part, hold);
+      if (part.type === 'file') files[part.fieldname] = await readFile(part, holdFileBytes);
       else if (part.valueTruncated) throw tooLarge(part.fieldname, FIELD_BYTES);
-      else
-        fields[part.fieldname] =
-          typeof part.value === 'string' ? storableText(part.value) : JSON.stringify(part.value);
+      else {
+        const text = typeof part.value === 'string' ? storableText(part.value) : JSON.stringify(part.value);
+        hold(text.length);
+        fields[part.fieldname] = text;
+      }
     }
   } catch (error) {
     // Reads and drops the rest, or a sender that is still writing would never see the reply.
@@ -68,21 +74,14 @@ export async function withForm<Result>(
   use: (form: Awaited<ReturnType<typeof readParts>>) => Promise<Result>,
 ): Promise<Result> {
   if (!request.isMultipart()) throw new Refusal(415, 'wrongContentType');
-  let held = 0;
-  function hold(bytes: number) {
-    if (held + bytes > REQUEST_BYTES)
-      throw new Refusal(413, 'bodyTooLarge', { values: { megabytes: inMegabytes(REQUEST_BYTES) } });
-    if (bytesHeld + bytes > MEMORY_BUDGET_BYTES) throw new Refusal(503, 'overloaded');
-    held += bytes;
-    bytesHeld += bytes;
-  }
+  const memory = bodyMemoryOf(request);
   try {
-    const form = await readParts(request, fileNames, hold);
+    const form = await readParts(request, fileNames, memory.hold);
     const [required = ''] = fileNames;
     if (!form.files[required])
       throw new Refusal(400, 'invalidRequest', { fields: { [required]: (t) => t('field.required') } });
     return await use(form);
   } finally {
-    bytesHeld -= held;
+    memory.release();
   }
 }

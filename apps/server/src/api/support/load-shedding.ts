@@ -1,13 +1,58 @@
 import { statfsSync } from 'node:fs';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { userIdOf } from '../../services/accounts/tokens';
 import { Refusal } from '../../services/refusal';
+import { createBudget } from './budget';
+import { sendError } from './errors';
+import { bearerTokenOf } from './input';
+import { whenRequestEnds } from './request-end';
+import { createWaitingRoom } from './waiting-room';
 
 const DISK_CHECK_INTERVAL_MS = 500;
+/** For the small body of a request that has no valid token. */
+const STRANGER_BODY_MS = 30_000;
+
+/** Gives each user a share of the requests in progress. All strangers have one together, split by their address. */
+function shareRequests(app: FastifyInstance) {
+  const { ctx } = app;
+  const everyone = createBudget(() => ctx.config.MAX_CONCURRENT_REQUESTS);
+  const strangers = createBudget(() => Math.ceil(ctx.config.MAX_CONCURRENT_REQUESTS / 2));
+  const enterWaitingRoom = createWaitingRoom(STRANGER_BODY_MS);
+  const leaveWaitingRoom = new WeakMap<FastifyRequest, () => void>();
+
+  function count(reply: FastifyReply, budget: typeof everyone, holder: string) {
+    budget.take(holder, 1);
+    whenRequestEnds(reply, () => budget.giveBack(holder, 1));
+  }
+
+  app.addHook('onRequest', async (request, reply) => {
+    // An open socket is not work in progress, and has limits of its own.
+    if (request.ws && request.routeOptions.url === '/live') return;
+    const token = bearerTokenOf(request);
+    const userId = token && userIdOf(ctx, token);
+    if (userId) return count(reply, everyone, userId);
+
+    const leave = enterWaitingRoom(request.ip, () => {
+      if (!reply.sent)
+        sendError(new Refusal(503, 'overloaded'), request, reply.header('connection', 'close'));
+    });
+    leaveWaitingRoom.set(request, leave);
+    whenRequestEnds(reply, leave);
+  });
+
+  // A stranger's request counts only once its body is in, so that half-sent ones shut nobody out.
+  app.addHook('preValidation', async (request, reply) => {
+    const leave = leaveWaitingRoom.get(request);
+    if (!leave) return;
+    leave();
+    count(reply, strangers, request.ip);
+    count(reply, everyone, 'strangers');
+  });
+}
 
 /** Answers 503 before taking on work that could not be finished: too many requests, a nearly full disk, a shutdown. */
 export function shedLoad(app: FastifyInstance) {
   const { config } = app.ctx;
-  let inProgress = 0;
   let closing = false;
   let disk = { freeBytes: 0, checkedAt: -Infinity };
 
@@ -25,16 +70,12 @@ export function shedLoad(app: FastifyInstance) {
     done();
   });
 
-  app.addHook('onRequest', (request, reply, done) => {
+  app.addHook('onRequest', (request, _reply, done) => {
     if (closing) return done(new Refusal(503, 'unavailable'));
-    if (inProgress >= config.MAX_CONCURRENT_REQUESTS) return done(new Refusal(503, 'overloaded'));
     const reads = request.method === 'GET' || request.method === 'HEAD';
     if (!reads && !request.url.startsWith('/auth/') && isDiskLow()) return done(new Refusal(503, 'diskFull'));
-    // An open socket is not work in progress.
-    if (!request.ws) {
-      inProgress += 1;
-      reply.raw.once('close', () => (inProgress -= 1));
-    }
     done();
   });
+
+  shareRequests(app);
 }

@@ -27,15 +27,20 @@ const jwt = perServer(({ signingSecret: key, config }: Resources) => ({
 export const signAccessToken = (ctx: Resources, session: { id: string; userId: string }) =>
   jwt(ctx).sign({ sub: session.userId, sid: session.id });
 
-const claimsSchema = z.object({ sid: z.guid() });
+const claimsSchema = z.object({ sub: z.guid(), sid: z.guid() });
 
-export function sessionIdOf(ctx: Resources, accessToken: string): string | undefined {
+function claimsOf(ctx: Resources, accessToken: string) {
   try {
-    return claimsSchema.parse(jwt(ctx).verify(accessToken)).sid;
+    return claimsSchema.parse(jwt(ctx).verify(accessToken));
   } catch {
     return undefined;
   }
 }
+
+export const sessionIdOf = (ctx: Resources, accessToken: string) => claimsOf(ctx, accessToken)?.sid;
+
+/** Whose token this is, without asking the database. It does not say that they are still signed in. */
+export const userIdOf = (ctx: Resources, accessToken: string) => claimsOf(ctx, accessToken)?.sub;
 
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
 

@@ -3,6 +3,7 @@ import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
 import { type Caller, hearsOf } from '../access/policy';
 import { LIVE_CHANNEL, type LiveNotice } from '../live-events';
+import { Refusal } from '../refusal';
 import { loadAlerts } from './alerts';
 import { throttleByKey } from './throttle';
 
@@ -27,13 +28,26 @@ function tellOfChange({ socket, wantsChanges }: Listener, what: LiveChange) {
 /** Tells this process's open sockets of the alerts and changes that any process commits. */
 export async function startLiveHub(ctx: Resources) {
   const byOrganisation = new Map<string, Set<Listener>>();
+  const socketsOfUser = new Map<string, number>();
   const throttle = throttleByKey(CHANGE_INTERVAL_MS);
   const everyone = () => [...byOrganisation.values()].flatMap((listeners) => [...listeners]);
 
+  function add(listener: Listener) {
+    const { id, orgId } = listener.caller;
+    const open = socketsOfUser.get(id) ?? 0;
+    if (open >= ctx.config.MAX_SOCKETS_PER_USER) throw new Refusal(503, 'overloaded');
+    socketsOfUser.set(id, open + 1);
+    byOrganisation.set(orgId, (byOrganisation.get(orgId) ?? new Set<Listener>()).add(listener));
+  }
+
   function remove(listener: Listener) {
-    const listeners = byOrganisation.get(listener.caller.orgId);
-    listeners?.delete(listener);
-    if (listeners?.size === 0) byOrganisation.delete(listener.caller.orgId);
+    const { id, orgId } = listener.caller;
+    const listeners = byOrganisation.get(orgId);
+    if (!listeners?.delete(listener)) return;
+    if (listeners.size === 0) byOrganisation.delete(orgId);
+    const open = socketsOfUser.get(id) ?? 0;
+    if (open > 1) socketsOfUser.set(id, open - 1);
+    else socketsOfUser.delete(id);
   }
 
   function dismiss(listener: Listener, code: number) {
@@ -108,8 +122,7 @@ export async function startLiveHub(ctx: Resources) {
     /** Throws as a request with this token would. Returns how to leave. */
     async join(socket: LiveSocket, accessToken: string, wantsChanges: boolean): Promise<() => void> {
       const listener = { socket, wantsChanges, caller: await authenticate(ctx, accessToken) };
-      const { orgId } = listener.caller;
-      byOrganisation.set(orgId, (byOrganisation.get(orgId) ?? new Set<Listener>()).add(listener));
+      add(listener);
       try {
         // A change of access announced before the listener was added has passed it by.
         listener.caller = await authenticate(ctx, accessToken);
