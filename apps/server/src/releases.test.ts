@@ -90,7 +90,15 @@ test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open
     for (const [key, value] of disk[store]) tablet.disk[store].set(key, value);
   for (const [path, { mimeType, bytes }] of disk.files)
     tablet.disk.files.set(path, { mimeType, bytes: new Uint8Array(bytes) });
-  await tablet.open();
+  tablet.online = false;
+  const { master, session, queue } = await tablet.restart();
+  const { vehicles, templates } = master.store.getState();
+  expect(vehicles.search(vehicles.all[0].plate)).toContain(vehicles.all[0]);
+  expect(templates.all).not.toEqual([]);
+  expect(Object.keys(session.store.getState().timezones)).not.toEqual([]);
+  expect(queue.store.getState()).toMatchObject({ pending: 1, unreadable: 0 });
+
+  tablet.online = true;
   // The recorded session expires one day.
   await tablet.signIn(inspector);
   expect(await tablet.device.outbox.submit(draftId)).toEqual({ blockers: [] });

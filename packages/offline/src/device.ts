@@ -1,4 +1,4 @@
-import { dayIn, NetworkError, type LiveChange, type Transport } from '@loadgate/shared';
+import { dayIn, wentUnanswered, type LiveChange, type Transport } from '@loadgate/shared';
 import { createAccounts } from './accounts/accounts';
 import { createConnection } from './accounts/connection';
 import { createPins } from './accounts/pins';
@@ -16,10 +16,13 @@ import { createUploader } from './inspections/uploader';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
 import { createBackground, oneAtATime, type Context } from './tasks';
+import { createVersionedStore, NewerStoreError, VERSION_KEY } from './upgrades/versioned-store';
 import { createUpkeep } from './upkeep';
 
 const SYNC_EVERY_MS = 60_000;
 const PROBE_EVERY_MS = 5000;
+/** One failure may be the network going, which the next question to the server shows. */
+const FAILURES_TO_SHOW = 2;
 const TIDY_EVERY_MS = 3_600_000;
 /** Late enough not to compete with the first screen. */
 const FIRST_TIDY_MS = 15_000;
@@ -46,7 +49,8 @@ export function createDevice(platform: Platform) {
     return cancel;
   }
 
-  const context: Context = { ...platform, records: withLargeRecords(platform), background, schedule };
+  const versioned = createVersionedStore(withLargeRecords(platform), platform.tabs);
+  const context: Context = { ...platform, records: versioned.records, background, schedule };
 
   function transportTo(address: string): Transport {
     const transport = platform.connect(address, () => session.store.getState().language);
@@ -56,7 +60,7 @@ export function createDevice(platform: Platform) {
         connection.noteCall(address, true);
         return reply;
       } catch (error) {
-        if (!request.signal?.aborted) connection.noteCall(address, !(error instanceof NetworkError));
+        if (!request.signal?.aborted) connection.noteCall(address, !wentUnanswered(error));
         throw error;
       }
     };
@@ -66,6 +70,7 @@ export function createDevice(platform: Platform) {
   const accounts = createAccounts(context, settings, transportTo);
   const connection = createConnection(context, settings, accounts, () => {
     uploader.newRound();
+    master.failures.setState({ count: 0 });
     void master.refresh();
     background.run(checkEveryone());
   });
@@ -86,12 +91,21 @@ export function createDevice(platform: Platform) {
   const uploader = createUploader(context, { settings, accounts, connection, outbox });
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });
-  const upkeep = createUpkeep(context, { settings, accounts, drafts, kits, outbox, sheetFiles });
+  const upkeep = createUpkeep(context, {
+    settings,
+    accounts,
+    drafts,
+    kits,
+    outbox,
+    sheetFiles,
+    isUpgraded: versioned.isUpgraded,
+  });
   const storedMaps = [settings.stored, accounts.stored, drafts.stored, outbox.entries];
 
-  const network = derive([connection.store, session.store], () => ({
-    online: connection.isReachable(session.store.getState().serverAddress),
-  }));
+  const network = derive([connection.store, session.store, master.failures], () => {
+    const online = connection.isReachable(session.store.getState().serverAddress);
+    return { online, syncFailing: online && master.failures.getState().count >= FAILURES_TO_SHOW };
+  });
 
   async function restore() {
     const keys = await context.records.keys();
@@ -111,7 +125,10 @@ export function createDevice(platform: Platform) {
   let cancelSync: (() => void) | undefined;
   function planSync() {
     cancelSync?.();
-    cancelSync = schedule(() => void sync(), connection.allReachable() ? SYNC_EVERY_MS : PROBE_EVERY_MS);
+    // After a failure the next try comes soon, and each further one waits longer.
+    const { count } = master.failures.getState();
+    const whenReachable = count > 0 ? Math.min(count * PROBE_EVERY_MS, SYNC_EVERY_MS) : SYNC_EVERY_MS;
+    cancelSync = schedule(() => void sync(), connection.allReachable() ? whenReachable : PROBE_EVERY_MS);
   }
 
   async function syncOnce() {
@@ -131,22 +148,46 @@ export function createDevice(platform: Platform) {
   /** Asks the server now, and sends and fetches what there is. Never throws. */
   const sync = () => background.attempt(syncOnce());
 
+  /** For an upgrade that a full disk cut short. */
+  async function finishUpgrade() {
+    if (versioned.isUpgraded()) return;
+    await background.attempt(versioned.upgrade());
+    if (versioned.isUpgraded() && !master.store.getState().ready) master.follow(true);
+  }
+
   function tidyIn(delayMs: number) {
     schedule(() => {
-      background.run(pins.noteTime().then(restore).then(upkeep.tidy));
+      background.run(pins.noteTime().then(restore).then(finishUpgrade).then(upkeep.tidy));
       tidyIn(TIDY_EVERY_MS);
     }, delayMs);
   }
 
   const stopListening = platform.tabs.listen((key) => {
+    if (key === VERSION_KEY) background.run(versioned.check().catch(giveWayIfNewer));
     for (const part of [...storedMaps, master, sheetFiles]) background.run(part.onAnnounced(key));
   });
 
+  function stop() {
+    stopped = true;
+    stopListening();
+    for (const cancel of timers) cancel();
+  }
+
+  /** Stops for good once a newer version of the app has written to the store, as it may in another tab. */
+  function giveWayIfNewer(error: unknown) {
+    background.note(error);
+    if (!(error instanceof NewerStoreError)) return;
+    stop();
+    session.startUp.setState({ restored: false, failed: true, storeIsNewer: true });
+  }
+
   async function start() {
     try {
+      await background.attempt(versioned.upgrade());
+      await versioned.check();
       await restore();
     } catch (error) {
-      background.note(error);
+      giveWayIfNewer(error);
       session.startUp.setState({ failed: true });
       schedule(() => background.run(start()), PROBE_EVERY_MS);
       return;
@@ -157,6 +198,7 @@ export function createDevice(platform: Platform) {
       if (now.user && now.user.id !== before.user?.id) resume();
     });
     connection.store.subscribe(planSync);
+    master.failures.subscribe(planSync);
     background.run(sheetFiles.load());
     tidyIn(FIRST_TIDY_MS);
     session.startUp.setState({ restored: true, failed: false });
@@ -210,10 +252,6 @@ export function createDevice(platform: Platform) {
       master.follow(true);
     },
 
-    stop() {
-      stopped = true;
-      stopListening();
-      for (const cancel of timers) cancel();
-    },
+    stop,
   };
 }

@@ -8,6 +8,7 @@ export { localVisits } from './cache/local-visits';
 export type { MasterData } from './cache/master-data';
 export { countReadySheets, sheetFilePath } from './cache/sheet-files';
 export type { Table } from './cache/table';
+export { withheldTemplates } from './cache/unreadable';
 export { latestHistory } from './cache/vehicle-history';
 export { createDevice, type Device } from './device';
 export { EMPTY_FIELDS } from './inspections/draft';

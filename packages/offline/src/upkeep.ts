@@ -1,7 +1,7 @@
 import type { Account, Accounts } from './accounts/accounts';
 import { DAY_MS } from './accounts/clock';
 import type { Settings } from './accounts/settings';
-import { CACHE, holdsCopy } from './cache/feed';
+import { CACHE } from './cache/feed';
 import { cacheNamesOf } from './cache/master-data';
 import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
 import { DRAFTS, type Drafts } from './inspections/drafts';
@@ -27,12 +27,13 @@ interface Parts {
   kits: Kits;
   outbox: Outbox;
   sheetFiles: SheetFiles;
+  isUpgraded: () => boolean;
 }
 
 /** All that the app deletes unasked. None of it is unsent. */
 export function createUpkeep(
   context: Context,
-  { settings, accounts, drafts, kits, outbox, sheetFiles }: Parts,
+  { settings, accounts, drafts, kits, outbox, sheetFiles, isUpgraded }: Parts,
 ) {
   const { records, files, tabs, background } = context;
   const { entries } = outbox;
@@ -79,15 +80,14 @@ export function createUpkeep(
       for (const key of new Set([...heads, ...unwanted])) await records.remove(`${CACHE}/${key}`);
     });
 
-  async function cachesKeptFor(account: Account): Promise<string[]> {
+  function cachesKeptFor(account: Account): string[] {
     if (!account.signedIn && settings.now() - account.lastContactAt > KEEP_SYNCED_MS) return [];
     const names = cacheNamesOf(account);
-    const kept = [names.history, `${account.id}/${SHEET_LIST}`];
-    for (const { id } of account.branches) {
-      kept.push(names.master(id));
-      if (!(await holdsCopy(records, names.master(id)).catch(() => false))) kept.push(names.ownMaster(id));
-    }
-    return kept;
+    return [
+      names.history,
+      `${account.id}/${SHEET_LIST}`,
+      ...account.branches.map(({ id }) => names.master(id)),
+    ];
   }
 
   /** Someone who has left the device, has no PIN to come back with and nothing to send, has no use for tokens. */
@@ -112,7 +112,8 @@ export function createUpkeep(
     async tidy() {
       await signOutIdle();
       await removeSynced((syncedAt) => settings.now() - syncedAt > KEEP_SYNCED_MS);
-      await removeCaches((await Promise.all(accounts.stored.all().map(cachesKeptFor))).flat());
+      // An upgrade that has yet to end may need a cache that lies under an old name.
+      if (isUpgraded()) await removeCaches(accounts.stored.all().flatMap(cachesKeptFor));
       await removeUnusedKits();
       await sheetFiles.prune();
     },

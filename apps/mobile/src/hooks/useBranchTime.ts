@@ -5,5 +5,5 @@ import { useFormat } from './useFormat';
 export function useBranchTime() {
   const format = useFormat();
   const timezones = useSession((session) => session.timezones);
-  return (instant: string | number, branchId: string) => format.dateTime(instant, timezones?.[branchId]);
+  return (instant: string | number, branchId: string) => format.dateTime(instant, timezones[branchId]);
 }

@@ -33,6 +33,9 @@ export function usePreference(key: string): [string | undefined, (value: string)
 
 export const useOnline = () => useStore(device().network, ({ online }) => online);
 
+/** Online, and yet the master data is not arriving. */
+export const useSyncFailing = () => useStore(device().network, ({ syncFailing }) => syncFailing);
+
 const TICK_MS = 30_000;
 
 /** Reads something that depends on the time, again as time passes and after each contact with the server. */

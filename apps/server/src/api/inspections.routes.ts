@@ -6,6 +6,7 @@ import { openMedia } from '../services/reports/open-media';
 import { closeReport, readReport } from '../services/reports/read-report';
 import { listChoices } from '../services/reports/report-values';
 import { searchReports } from '../services/reports/search-reports';
+import { requireFormat } from '../services/templates/require-format';
 import { implement } from './support/implement';
 
 export function addInspectionRoutes(app: FastifyInstance) {
@@ -25,6 +26,11 @@ export function addInspectionRoutes(app: FastifyInstance) {
 
   implement(app, reports.list, ({ caller, query }) => searchReports(ctx.db, caller, query));
   implement(app, reports.choices, ({ caller, query }) => listChoices(ctx.db, caller, query));
-  implement(app, reports.get, ({ caller, params }) => readReport(ctx.db, caller, params.id));
+  implement(app, reports.get, async ({ caller, params, templateFormat }) => {
+    const report = await readReport(ctx.db, caller, params.id);
+    // An app judges a report again to lay it out. A program that names no format only reads it.
+    if (templateFormat !== undefined) requireFormat(report.template, templateFormat);
+    return report;
+  });
   implement(app, reports.close, ({ caller, params }) => closeReport(ctx, caller, params.id));
 }

@@ -10,7 +10,9 @@ export function addSyncRoutes(app: FastifyInstance) {
   // Uncompressed, one page of a fleet would take most of a request's 20 s on a depot's weak link.
   void app.register(async (scope) => {
     await scope.register(compress, { encodings: ['gzip'], globalDecompression: false });
-    implement(scope, routes.sync.master, ({ caller, query }) => syncMaster(db, caller, query));
+    implement(scope, routes.sync.master, ({ caller, query, templateFormat }) =>
+      syncMaster(db, caller, query, templateFormat),
+    );
     implement(scope, routes.sync.history, ({ caller, query }) => syncHistory(db, caller, query));
   });
 }

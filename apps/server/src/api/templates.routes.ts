@@ -1,4 +1,4 @@
-import { readerFor, routes } from '@loadgate/shared';
+import { fitsFormat, readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { installStarterTemplate } from '../services/starter-templates/install-starter-template';
 import { exportTemplateTable } from '../services/template-tables/export-table';
@@ -10,6 +10,7 @@ import {
   readTemplate,
   readTemplateVersion,
 } from '../services/templates/read-templates';
+import { requireFormat } from '../services/templates/require-format';
 import {
   createTemplate,
   discardTemplateDraft,
@@ -24,25 +25,34 @@ export function addTemplateRoutes(app: FastifyInstance) {
   const { templates, templateLibrary: library } = routes;
   const { db } = app.ctx;
 
-  implement(app, templates.list, ({ caller, query }) => listTemplates(db, caller, query));
+  implement(app, templates.list, async ({ caller, query, templateFormat }) => {
+    const page = await listTemplates(db, caller, query);
+    return { ...page, items: page.items.filter((template) => fitsFormat(template, templateFormat)) };
+  });
   implement(app, templates.create, ({ caller, body }) => createTemplate(db, caller, body));
-  implement(app, templates.get, ({ caller, params }) => readTemplate(db, caller, params.id));
-  implement(app, templates.update, ({ caller, params, body }) => updateTemplate(db, caller, params.id, body));
-  implement(app, templates.remove, ({ caller, params }) => removeTemplate(db, caller, params.id));
-  implement(app, templates.publish, ({ caller, params, query }) =>
-    publishTemplate(db, caller, { ...params, ...query }),
+  implement(app, templates.get, async ({ caller, params, templateFormat }) =>
+    requireFormat(await readTemplate(db, caller, params.id), templateFormat),
+  );
+  implement(app, templates.update, ({ caller, params, body, templateFormat }) =>
+    updateTemplate(db, caller, { ...params, templateFormat }, body),
+  );
+  implement(app, templates.remove, ({ caller, params, templateFormat }) =>
+    removeTemplate(db, caller, { ...params, templateFormat }),
+  );
+  implement(app, templates.publish, ({ caller, params, query, templateFormat }) =>
+    publishTemplate(db, caller, { ...params, ...query, templateFormat }),
   );
 
   implement(app, library.summaries, ({ caller, query }) => listTemplateSummaries(db, caller, query));
   implement(app, library.versions, ({ caller, params }) => listTemplateVersions(db, caller, params.id));
-  implement(app, library.version, ({ caller, params }) =>
-    readTemplateVersion(db, caller, params.id, params.version),
+  implement(app, library.version, async ({ caller, params, templateFormat }) =>
+    requireFormat(await readTemplateVersion(db, caller, params.id, params.version), templateFormat),
   );
-  implement(app, library.discardDraft, ({ caller, params, query }) =>
-    discardTemplateDraft(db, caller, { ...params, ...query }),
+  implement(app, library.discardDraft, ({ caller, params, query, templateFormat }) =>
+    discardTemplateDraft(db, caller, { ...params, ...query, templateFormat }),
   );
-  implement(app, library.duplicate, ({ caller, params, body }) =>
-    duplicateTemplate(db, caller, params.id, body.name),
+  implement(app, library.duplicate, ({ caller, params, body, templateFormat }) =>
+    duplicateTemplate(db, caller, { ...params, templateFormat }, body.name),
   );
   implement(app, library.installStarter, ({ ctx, caller, params }) =>
     installStarterTemplate(ctx, caller, params.starter),
@@ -57,9 +67,9 @@ export function addTemplateRoutes(app: FastifyInstance) {
     );
     return { content: bytes, mimeType, fileName: `${template.name}.${format}` };
   });
-  implement(app, library.previewTable, async ({ caller, params, query, files }) => {
+  implement(app, library.previewTable, async ({ caller, params, query, files, templateFormat }) => {
     const { language, defaultLanguage } = caller;
-    const { sections } = await readTemplate(db, caller, params.id);
+    const { sections } = requireFormat(await readTemplate(db, caller, params.id), templateFormat);
     return previewTemplateTable(
       sections,
       files.file.bytes,

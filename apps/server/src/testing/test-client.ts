@@ -1,4 +1,11 @@
-import { ApiError, type LoadgateApi, type Route, routes } from '@loadgate/shared';
+import {
+  ApiError,
+  type LoadgateApi,
+  type Route,
+  routes,
+  TEMPLATE_FORMAT,
+  TEMPLATE_FORMAT_HEADER,
+} from '@loadgate/shared';
 
 export interface RawRequest {
   params?: Record<string, unknown>;
@@ -43,7 +50,8 @@ export function send(
 /** The typed API over plain `fetch`: no retries and no refresh, so that tests see just what the server said. */
 export function connect(url: string, accessToken?: string): LoadgateApi {
   const endpoint = (route: Route) => async (request: RawRequest) => {
-    const response = await send(url, accessToken, route, request);
+    const headers = { [TEMPLATE_FORMAT_HEADER]: String(TEMPLATE_FORMAT), ...request?.headers };
+    const response = await send(url, accessToken, route, { ...request, headers });
     if (!response.ok) throw new ApiError(response.status, (await response.json()) as never);
     if (route.reply !== 'file') return response.json();
     return {

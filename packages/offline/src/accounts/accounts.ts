@@ -13,10 +13,8 @@ import type { Context } from '../tasks';
 import type { Settings } from './settings';
 
 /** Someone who has signed in on this device. It outlives their sign-out, as their unsent work does. */
-export interface Account extends Omit<Profile, 'serverTime' | 'timezones'> {
+export interface Account extends Omit<Profile, 'serverTime'> {
   id: string;
-  /** An account stored by 0.1.0 lacks them until its next contact. */
-  timezones?: Profile['timezones'];
   /** Their tokens and their work go to this server only. */
   serverAddress: string;
   signedIn: boolean;

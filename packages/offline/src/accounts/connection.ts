@@ -1,4 +1,4 @@
-import { ApiError, NetworkError, type Profile } from '@loadgate/shared';
+import { ApiError, wentUnanswered, type Profile } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Context } from '../tasks';
 import { activeBranchOf, type Account, type Accounts } from './accounts';
@@ -58,7 +58,7 @@ export function createConnection(
       await takeProfile(account, await (language ? me.update({ body: { language } }) : me.get()), language);
       return 'up';
     } catch (error) {
-      if (error instanceof NetworkError) return 'unreachable';
+      if (wentUnanswered(error)) return 'unreachable';
       context.background.note(error);
       return error instanceof ApiError && error.status >= 500 ? 'ailing' : 'up';
     }

@@ -9,6 +9,8 @@ export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Storage could not be read, so the app cannot start. It keeps trying. */
   startFailed: boolean;
+  /** A newer version of the app has stored its work here, so this one must not start. */
+  storeIsNewer: boolean;
   user: User | null;
   organisation: Organisation | null;
   branches: Branch[];
@@ -23,6 +25,7 @@ export interface SessionState {
 }
 
 const NO_BRANCHES: Branch[] = [];
+const NO_TIMEZONES = {};
 
 export function createSession(
   context: Context,
@@ -30,18 +33,19 @@ export function createSession(
   accounts: Accounts,
   onChange: () => void,
 ) {
-  const startUp = createStore(() => ({ restored: false, failed: false }));
+  const startUp = createStore(() => ({ restored: false, failed: false, storeIsNewer: false }));
 
   const store = derive([startUp, settings.stored.store, accounts.stored.store], (): SessionState => {
-    const { restored, failed } = startUp.getState();
+    const { restored, failed, storeIsNewer } = startUp.getState();
     const account = restored ? accounts.active() : undefined;
     return {
       status: account ? 'signedIn' : restored ? 'signedOut' : 'restoring',
       startFailed: failed,
+      storeIsNewer,
       user: account?.user ?? null,
       organisation: account?.organisation ?? null,
       branches: account?.branches ?? NO_BRANCHES,
-      timezones: account?.timezones,
+      timezones: account?.timezones ?? NO_TIMEZONES,
       activeBranch: account ? activeBranchOf(account) : null,
       language: account?.user.language ?? settings.get().language ?? context.deviceLanguage,
       serverAddress: account?.serverAddress ?? settings.serverAddress(),

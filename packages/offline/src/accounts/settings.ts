@@ -9,7 +9,7 @@ interface DeviceSettings {
   serverAddress: string | null;
   language: Language | null;
   /** It was chosen on the sign-in screen, so it is meant for whoever signs in next. */
-  languageForNext?: boolean;
+  languageForNext: boolean;
   /** Why the last user was signed out, where it was not their own doing. */
   endedBecause: 'disabled' | 'expired' | null;
   contact: Contact | null;
@@ -22,6 +22,7 @@ const UNSET: DeviceSettings = {
   activeUserId: null,
   serverAddress: null,
   language: null,
+  languageForNext: false,
   endedBecause: null,
   contact: null,
   latestSeen: 0,

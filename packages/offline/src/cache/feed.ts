@@ -19,7 +19,7 @@ export interface FeedPage {
 }
 
 /** Chunks never change, so writing the head is the one step that moves the cache on. */
-interface Head {
+export interface Head {
   /** Applied in order, they give the copy of `syncedAt`. */
   chunks: string[];
   syncedAt: number | null;
@@ -37,11 +37,6 @@ export interface FeedOptions {
   /** Gets only whole copies. A table keeps its identity until something in it changes. */
   show: (tables: Tables, syncedAt: number) => void;
   now: () => number;
-}
-
-/** Whether a whole copy is stored under that name. */
-export async function holdsCopy(records: Context['records'], name: string): Promise<boolean> {
-  return ((await readJson<Head>(records, `${CACHE}/${name}/head`)) ?? NO_HEAD).syncedAt !== null;
 }
 
 function withRows(tables: Tables, chunks: Row[][]): Tables {

@@ -1,9 +1,11 @@
 import {
+  canReadRecord,
   STAFF,
   syncEntitySchema,
   type LoadgateApi,
   type MasterRecords,
   type SyncEntity,
+  type UnreadableRecord,
   type VehicleHistory,
 } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
@@ -22,7 +24,11 @@ export interface MasterData extends MasterTables {
   /** It is being read from storage or fetched for the first time. */
   loading: boolean;
   syncedAt: number | null;
+  /** What needs a newer app. Each is missing from its table, or there as a stand-in that clears no truck. */
+  unreadable: readonly UnreadableRecord[];
 }
+
+const UNREADABLE = 'unreadable';
 
 const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => string } = {
   vehicles: ({ plate, fleetNumber }) => searchText([plate, fleetNumber]),
@@ -35,17 +41,25 @@ const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => stri
   sheets: ({ title, tags }) => searchText([], [...Object.values(title), ...tags]),
 };
 
-function rowsOf<Entity extends SyncEntity>(entity: Entity, records: RecordOf<Entity>[]): Row[] {
+export function rowsOf<Entity extends SyncEntity>(entity: Entity, records: RecordOf<Entity>[]): Row[] {
   return records.map((record) => [entity, record.id, record, SEARCH_TEXTS[entity](record)]);
 }
 
-async function masterPage(api: LoadgateApi, branchId: string, since: string | undefined): Promise<FeedPage> {
-  const page = await api.sync.master({ query: { branchId, since } });
-  const removed = page.removed.map(({ entity, id }): Row => [entity, id, null, '']);
-  return {
-    ...page,
-    rows: [...syncEntitySchema.options.flatMap((entity) => rowsOf(entity, page[entity])), ...removed],
-  };
+/** `marked` holds the ids noted as unreadable so far. Any later word on such a record ends its note. */
+async function masterPage(
+  api: LoadgateApi,
+  query: { branchId: string; since: string | undefined },
+  marked: Set<string>,
+): Promise<FeedPage> {
+  const page = await api.sync.master({ query });
+  const rows = [
+    ...syncEntitySchema.options.flatMap((entity) => rowsOf(entity, page[entity])),
+    ...page.removed.map(({ entity, id }): Row => [entity, id, null, '']),
+  ];
+  const ended = rows.filter(([, id]) => marked.has(id)).map(([, id]): Row => [UNREADABLE, id, null, '']);
+  const notes = page.unreadable.map((record): Row => [UNREADABLE, record.id, record, '']);
+  for (const { id } of page.unreadable) marked.add(id);
+  return { ...page, rows: [...rows, ...ended, ...notes] };
 }
 
 async function historyPage(api: LoadgateApi, since: string | undefined): Promise<FeedPage> {
@@ -56,15 +70,19 @@ async function historyPage(api: LoadgateApi, since: string | undefined): Promise
 const NO_ROWS = new Map<string, Indexed<never>>();
 const built = new WeakMap<object, Table<unknown>>();
 
-function masterTables(tables: Tables): MasterTables {
-  const entries = syncEntitySchema.options.map((entity) => {
-    const rows = tables.get(entity) ?? NO_ROWS;
-    const table = built.get(rows) ?? tableOf<unknown>(rows, entity !== 'vehicles');
+function masterTables(tables: Tables): MasterTables & Pick<MasterData, 'unreadable'> {
+  function tableNamed(name: string) {
+    const rows = tables.get(name) ?? NO_ROWS;
+    const table = built.get(rows) ?? tableOf<unknown>(rows, name !== 'vehicles');
     built.set(rows, table);
-    return [entity, table];
-  });
+    return table;
+  }
+  const entries = syncEntitySchema.options.map((entity) => [entity, tableNamed(entity)]);
   // Each row was stored under the name of the list that it arrived in.
-  return Object.fromEntries(entries) as MasterTables;
+  return {
+    ...(Object.fromEntries(entries) as MasterTables),
+    unreadable: tableNamed(UNREADABLE).all as UnreadableRecord[],
+  };
 }
 
 const NOTHING: MasterData = { ...masterTables(new Map()), ready: false, loading: false, syncedAt: null };
@@ -73,7 +91,11 @@ const NOTHING: MasterData = { ...masterTables(new Map()), ready: false, loading:
  * The caches that a person may hold. A branch's staff share its master data, so that whoever comes back with no network
  * has the newest that the tablet has seen. History spans a person's branches, so a change of these starts it afresh.
  */
-export function cacheNamesOf({ id, branches, serverAddress }: Account) {
+export function cacheNamesOf({
+  id,
+  branches,
+  serverAddress,
+}: Pick<Account, 'id' | 'branches' | 'serverAddress'>) {
   const server = serverAddress.replace(/[^a-z0-9]/g, (sign) => `_${sign.charCodeAt(0)}_`);
   const branchIds = branches.map((branch) => branch.id).sort();
   const fingerprint = branchIds.reduce(
@@ -82,8 +104,6 @@ export function cacheNamesOf({ id, branches, serverAddress }: Account) {
   );
   return {
     master: (branchId: string) => `${server}/master-${branchId}`,
-    /** Where earlier releases kept it. It serves until the shared one has been fetched. */
-    ownMaster: (branchId: string) => `${id}/master-${branchId}`,
     history: `${id}/history-${fingerprint}`,
   };
 }
@@ -107,23 +127,33 @@ export function createMasterCache(
   const { background } = context;
   const store = createStore<MasterData>(() => NOTHING);
   const history = createStore(() => ({ get: (_vehicleId: string): VehicleHistory | undefined => undefined }));
+  /** How many fetches in a row have failed. */
+  const failures = createStore(() => ({ count: 0 }));
   let current: OpenCache | undefined;
 
   function open(account: Account, branchId: string, scope: string): OpenCache {
     const api = accounts.apiOf(account);
     const names = cacheNamesOf(account);
     const isCurrent = () => current === opened;
-    const masterFeed = (name: string, mayShow: () => boolean) =>
-      createFeed(context, {
-        name,
-        now: settings.now,
-        fetchPage: (since) => masterPage(api, branchId, since),
-        show(tables, syncedAt) {
-          if (mayShow()) store.setState({ ...masterTables(tables), ready: true, loading: false, syncedAt });
-        },
-      });
-    const master = masterFeed(names.master(branchId), isCurrent);
-    const ownMaster = masterFeed(names.ownMaster(branchId), () => isCurrent() && !store.getState().ready);
+    const marked = new Set<string>();
+    let startedOver = false;
+    const master = createFeed(context, {
+      name: names.master(branchId),
+      now: settings.now,
+      async fetchPage(since) {
+        const { unreadable } = store.getState();
+        for (const { id } of unreadable) marked.add(id);
+        // The cursor has moved past what an earlier version of the app could not read.
+        const startOver =
+          !startedOver && unreadable.some(({ entity, record }) => canReadRecord(entity, record));
+        const page = await masterPage(api, { branchId, since: startOver ? undefined : since }, marked);
+        startedOver ||= startOver;
+        return { ...page, reset: page.reset || startOver };
+      },
+      show(tables, syncedAt) {
+        if (isCurrent()) store.setState({ ...masterTables(tables), ready: true, loading: false, syncedAt });
+      },
+    });
     const results = createFeed(context, {
       name: names.history,
       now: settings.now,
@@ -138,13 +168,19 @@ export function createMasterCache(
     const refreshRecords = oneAtATime(async () => {
       if (!isCurrent()) return;
       if (!store.getState().ready) store.setState({ loading: true });
-      await background.attempt(master.refresh());
+      const refreshed = master.refresh();
+      await background.attempt(refreshed);
+      const count = await refreshed.then(
+        () => 0,
+        () => failures.getState().count + 1,
+      );
       if (!isCurrent()) return;
+      if (count !== failures.getState().count) failures.setState({ count });
       if (store.getState().loading) store.setState({ loading: false });
       onRefreshed();
     });
     const refreshHistory = oneAtATime(() => results.refresh());
-    const opened = { scope, feeds: [master, ownMaster, results], refreshRecords, refreshHistory };
+    const opened = { scope, feeds: [master, results], refreshRecords, refreshHistory };
     return opened;
   }
 
@@ -168,6 +204,7 @@ export function createMasterCache(
     if (scope === current?.scope && !afresh) return;
     current = account && branch && scope ? open(account, branch.id, scope) : undefined;
     store.setState({ ...NOTHING, loading: current !== undefined });
+    if (failures.getState().count > 0) failures.setState({ count: 0 });
     history.setState(history.getInitialState());
     for (const feed of current?.feeds ?? []) background.run(feed.load());
     background.run(refresh());
@@ -176,6 +213,7 @@ export function createMasterCache(
   return {
     store,
     history,
+    failures,
     follow,
     refresh: () => background.attempt(refresh()),
     refreshRecords,

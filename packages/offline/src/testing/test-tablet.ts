@@ -56,6 +56,9 @@ export function createTestTablet(transport: Transport, build: (platform: Platfor
     failures: [] as string[],
     newId: (): string => crypto.randomUUID(),
 
+    /** As a tab that the test runs itself would. */
+    announce: (key: string) => listeners.forEach((listener) => listener(key)),
+
     get device(): Device {
       return open[0];
     },

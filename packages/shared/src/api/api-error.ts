@@ -28,5 +28,14 @@ export class ApiError extends Error {
 
 /** No answer from our server: no network, a timeout, or someone else's page such as a Wi-Fi portal. */
 export class NetworkError extends Error {
-  override readonly name = 'NetworkError';
+  override readonly name: string = 'NetworkError';
 }
+
+/** Our server answered, in a shape that this version of the app does not know. What it did is as unknown as with no answer. */
+export class UnreadableReply extends NetworkError {
+  override readonly name = 'UnreadableReply';
+}
+
+/** Whether a call failed without our server being heard from. */
+export const wentUnanswered = (error: unknown) =>
+  error instanceof NetworkError && !(error instanceof UnreadableReply);

@@ -1,6 +1,8 @@
 import axios, { type AxiosAdapter, type AxiosProgressEvent, type AxiosResponse } from 'axios';
-import { errorBodySchema } from '../types/common.types';
-import { ApiError, NetworkError } from './api-error';
+import { translatorFor } from '../i18n/translator';
+import { errorBodySchema, languageSchema } from '../types/common.types';
+import { TEMPLATE_FORMAT, TEMPLATE_FORMAT_HEADER } from '../types/template-format';
+import { ApiError, NetworkError, UnreadableReply } from './api-error';
 import { createApi, type AnyRequest, type TokenStore, type Transport } from './client';
 import type { Route } from './route';
 import type { FileReply, LoadgateApi } from './routes';
@@ -60,7 +62,7 @@ function fileOf(response: AxiosResponse<string | ArrayBuffer>): FileReply {
 }
 
 /** A portal or proxy can answer with any status, so only a body in our own shape counts as an answer. */
-function replyOf(route: Route, response: AxiosResponse<string | ArrayBuffer>): unknown {
+function replyOf(route: Route, response: AxiosResponse<string | ArrayBuffer>, language?: string): unknown {
   if (response.status >= 300) {
     const body = errorBodySchema.safeParse(jsonOf(response));
     throw body.success
@@ -68,9 +70,15 @@ function replyOf(route: Route, response: AxiosResponse<string | ArrayBuffer>): u
       : new NetworkError(`Status ${response.status} from another server`);
   }
   if (route.reply === 'file') return fileOf(response);
-  const reply = route.reply.safeParse(jsonOf(response));
-  if (!reply.success) throw new NetworkError('The reply has the wrong shape', { cause: reply.error });
-  return reply.data;
+  const json = jsonOf(response);
+  let reply = route.reply.safeParse(json);
+  if (!reply.success && route.salvage)
+    reply = route.reply.safeParse(
+      route.salvage(json, translatorFor(languageSchema.catch('en').parse(language))),
+    );
+  if (reply.success) return reply.data;
+  const Failure = TEMPLATE_FORMAT_HEADER in response.headers ? UnreadableReply : NetworkError;
+  throw new Failure('The reply has the wrong shape', { cause: reply.error });
 }
 
 export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Transport {
@@ -114,6 +122,7 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
           // Left unsaid, axios labels an empty POST as a form.
           'Content-Type': data ? undefined : false,
           'Accept-Language': language?.(),
+          [TEMPLATE_FORMAT_HEADER]: TEMPLATE_FORMAT,
           Authorization: accessToken && `Bearer ${accessToken}`,
         },
         responseType: route.reply === 'file' ? 'arraybuffer' : 'text',
@@ -130,7 +139,7 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
         signal?.removeEventListener('abort', abort);
         abort();
       });
-    return replyOf(route, response);
+    return replyOf(route, response, language?.());
   };
 }
 

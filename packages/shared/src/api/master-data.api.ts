@@ -32,6 +32,7 @@ import {
 } from '../types/record.types';
 import { historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
 import { crudRoutes, type RouteGroups } from './route';
+import { salvageHistoryPage, salvageMasterPage } from './salvage-sync';
 
 function recordRoutes<Fields extends z.ZodRawShape, Stored extends z.ZodType>(
   path: string,
@@ -126,6 +127,7 @@ export const masterDataRoutes = {
       access: STAFF,
       query: syncQuerySchema,
       reply: masterPageSchema,
+      salvage: salvageMasterPage,
     },
     history: {
       method: 'GET',
@@ -134,6 +136,7 @@ export const masterDataRoutes = {
       access: STAFF,
       query: syncQuerySchema.omit({ branchId: true }),
       reply: historyPageSchema,
+      salvage: salvageHistoryPage,
     },
   },
 } as const satisfies RouteGroups;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Translate } from '../i18n/translator';
 import type { Role } from '../types/account.types';
 import { idParamsSchema, idSchema, pageOf, patchOf } from '../types/common.types';
 
@@ -16,6 +17,8 @@ export interface Route {
   /** Multipart: the text fields, then the named files, of which the first is required. */
   form?: { fields: z.ZodType; files: readonly string[] };
   reply: z.ZodType | 'file';
+  /** Mends a reply that does not fit `reply`, where the rest of it must get through all the same. */
+  salvage?: (reply: unknown, t: Translate) => unknown;
   /** 200 unless given. */
   status?: number;
 }

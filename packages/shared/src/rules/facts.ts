@@ -91,7 +91,7 @@ export function factsFrom({
 }
 
 /** Whether a template that is limited to `vehicleTypes` is meant for a vehicle and trailer of `unitTypes`. */
-export const fitsUnits = (vehicleTypes: readonly Vehicle['type'][], unitTypes: readonly Vehicle['type'][]) =>
+export const fitsUnits = (vehicleTypes: readonly string[], unitTypes: readonly Vehicle['type'][]) =>
   vehicleTypes.length === 0 ||
   unitTypes.length === 0 ||
   unitTypes.some((type) => vehicleTypes.includes(type));
@@ -101,7 +101,7 @@ export const fitsBranch = (branchIds: readonly string[], branchId: string) =>
 
 /** Whether Step 1 offers a template. `unitTypes` are those of the vehicle and trailer chosen so far. */
 export function templateFits(
-  template: Template,
+  template: Pick<Template, 'published' | 'archived' | 'branchIds'> & { vehicleTypes: readonly string[] },
   branchId: string,
   unitTypes: readonly Vehicle['type'][],
 ): boolean {

@@ -42,8 +42,23 @@ export type MasterRecords = z.infer<typeof masterRecordsSchema>;
 export const syncEntitySchema = masterRecordsSchema.keyof();
 export type SyncEntity = z.infer<typeof syncEntitySchema>;
 
+/** A record that the caller cannot read in full. The last three fields say where a template would be offered. */
+const unreadableRecordSchema = z.object({
+  entity: syncEntitySchema,
+  id: idSchema,
+  name: z.record(z.string(), z.string()),
+  /** As it came, so that a later version of the app can tell that it would now read it. */
+  record: z.unknown().optional(),
+  archived: z.boolean(),
+  branchIds: z.array(z.string()),
+  vehicleTypes: z.array(z.string()),
+});
+export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
+
 export const masterPageSchema = masterRecordsSchema.extend({
   removed: z.array(z.object({ entity: syncEntitySchema, id: idSchema })),
+  /** Each is also in `removed`, or in its own list as a stand-in that clears no truck. */
+  unreadable: z.array(unreadableRecordSchema).default([]),
   serverTime: instantSchema,
   ...progressShape,
 });

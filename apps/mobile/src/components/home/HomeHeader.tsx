@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goToTab } from '../../navigation/navigation-ref';
-import { useOnline, usePendingCount, useSession, useUser } from '../../stores';
+import { useOnline, usePendingCount, useSession, useSyncFailing, useUser } from '../../stores';
 import { contentWidth, makeStyles, radius, space, target } from '../../theme';
 import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { Icon, IconButton, Row, Text, Touchable, type IconName } from '../common';
 import { SyncBanner } from '../sync/SyncBanner';
+import { UpdateNotice } from '../sync/UpdateNotice';
 
 export const HomeHeader = memo(function HomeHeader() {
   const { t } = useTranslation();
@@ -20,11 +21,13 @@ export const HomeHeader = memo(function HomeHeader() {
   const branch = useSession((session) => session.activeBranch);
   const hasChoice = useSession((session) => session.branches.length > 1);
   const online = useOnline();
+  const failing = useSyncFailing();
   const pending = usePendingCount();
   const openAlerts = useOpenAlertCount();
   const inspects = STAFF.includes(user.role);
+  const onlineIcon = pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline';
   const connection = [
-    t(online ? 'home.online' : 'home.offline'),
+    t(failing ? 'sync.failing.title' : online ? 'home.online' : 'home.offline'),
     pending > 0 && t('home.pending', { count: pending }),
   ];
 
@@ -72,9 +75,7 @@ export const HomeHeader = memo(function HomeHeader() {
               />
             )}
             <Pill
-              icon={
-                online ? (pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline') : 'cloud-off-outline'
-              }
+              icon={failing ? 'cloud-alert' : online ? onlineIcon : 'cloud-off-outline'}
               label={connection.filter(Boolean).join(' · ')}
               onPress={inspects ? () => navigation.navigate('SyncStatus') : undefined}
               testID="home-sync-status"
@@ -86,6 +87,7 @@ export const HomeHeader = memo(function HomeHeader() {
         <View style={styles.banner}>
           <SyncBanner />
         </View>
+        <UpdateNotice />
       </View>
     </>
   );

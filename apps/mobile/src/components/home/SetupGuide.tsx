@@ -20,7 +20,8 @@ export const SetupGuide = memo(function SetupGuide() {
   const navigation = useNavigation();
   const manages = MANAGERS.includes(useUser().role);
   const master = useMasterData();
-  const has = (kind: (typeof STEPS)[number]['kind']) => master[kind].all.length > 0;
+  const has = (kind: (typeof STEPS)[number]['kind']) =>
+    master[kind].all.length > 0 || master.unreadable.some(({ entity }) => entity === kind);
   const done = STEPS.filter(({ kind }) => has(kind)).length;
 
   if (!master.ready || done === STEPS.length) return null;

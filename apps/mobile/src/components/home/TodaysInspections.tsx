@@ -64,7 +64,7 @@ const InspectionRow = memo(function InspectionRow({
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const zone = useSession((session) => session.timezones?.[branchId]);
+  const zone = useSession((session) => session.timezones[branchId]);
   const when =
     dayIn(zone, submittedAt) !== today ? format.dateTime(submittedAt, zone) : format.time(submittedAt, zone);
   const look = state && stateLooks[state];

@@ -2,7 +2,15 @@ import { NavigationRouteContext, useNavigation } from '@react-navigation/native'
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { device, useClock, useOnline, usePendingCount, useQueue, useSession } from '../../stores';
+import {
+  device,
+  useClock,
+  useOnline,
+  usePendingCount,
+  useQueue,
+  useSession,
+  useSyncFailing,
+} from '../../stores';
 import { space, target, useTheme, type Tone } from '../../theme';
 import { Button, Icon, Row, Text, Touchable, type IconName } from '../common';
 
@@ -18,7 +26,9 @@ function useNotice(): Notice | null {
   const pending = usePendingCount();
   const failed = useQueue(({ stuck, unreadable }) => stuck + unreadable > 0);
   const stranded = useQueue(({ waiting }) => waiting.some((item) => item.canSendOnBehalf));
+  const notSyncing = useSyncFailing();
   const clockWrong = useClock(device().isClockWrong);
+  if (notSyncing && !failed) return { tone: 'nok', icon: 'cloud-alert', title: t('sync.failing.title') };
   if (clockWrong && !failed && !stranded)
     return {
       tone: 'warning',

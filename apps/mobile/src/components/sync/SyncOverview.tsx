@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat } from '../../hooks/useFormat';
 import { freeBytes } from '../../storage/files';
-import { device, useClock, useMasterData, useOnline, useQueue, useToday } from '../../stores';
+import { device, useClock, useMasterData, useOnline, useQueue, useSyncFailing, useToday } from '../../stores';
 import { Callout, ListRow, RowGroup, Stack } from '../common';
 import { agoText, sizeText } from './sync-wording';
+import { UpdateNotice } from './UpdateNotice';
 
 const LOW_STORAGE_BYTES = 300e6;
 const MINUTE_MS = 60_000;
@@ -32,6 +33,7 @@ function ClockWarning() {
 export function SyncOverview() {
   const { t, i18n } = useTranslation();
   const online = useOnline();
+  const failing = useSyncFailing();
   const now = useClock(thisMinute);
   const clockWrong = useClock(device().isClockWrong);
   const { syncedAt, sheets } = useMasterData();
@@ -54,6 +56,15 @@ export function SyncOverview() {
       {(unreadable || draftsUnreadable) && (
         <Callout tone="nok" title={t('sync.unreadable.title')} message={t('sync.unreadable.message')} />
       )}
+      {failing && (
+        <Callout
+          testID="sync-failing"
+          tone="nok"
+          title={t('sync.failing.title')}
+          message={t('sync.failing.message')}
+        />
+      )}
+      <UpdateNotice />
       {clockWrong && <ClockWarning />}
       {isLow && (
         <Callout
@@ -82,7 +93,7 @@ export function SyncOverview() {
         <ListRow
           testID="master-age"
           icon="database-outline"
-          tone={isOld ? 'warning' : 'primary'}
+          tone={isOld || failing ? 'warning' : 'primary'}
           title={t('sync.master.label')}
           subtitle={
             syncedAt === null

@@ -16,6 +16,7 @@ import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
 import { useStepDraft } from '../../components/inspection/steps/useStepDraft';
 import { VerdictBanner } from '../../components/inspection/VerdictBanner';
+import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { device, useLocalInspection, useSession, useToday } from '../../stores';
@@ -125,6 +126,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           <Card>
             <ProductField {...form} />
             <TemplateField {...form} />
+            <UpdateNotice unitTypes={form.details.unitTypes} />
             <DepotField {...form} />
           </Card>
           <GapFields {...form} />

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Route, Translate } from '@loadgate/shared';
+import { TEMPLATE_FORMAT, TEMPLATE_FORMAT_HEADER, type Route, type Translate } from '@loadgate/shared';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -8,7 +8,7 @@ import type { Caller } from '../../services/access/policy';
 import { notFound, Refusal } from '../../services/refusal';
 import { translatorOf } from './errors';
 import { type ReceivedFile, withForm } from './form';
-import { bearerTokenOf, givenParameters, parseInput } from './input';
+import { bearerTokenOf, givenParameters, parseInput, templateFormatOf } from './input';
 import { describeRoute } from './openapi';
 
 declare module 'fastify' {
@@ -47,7 +47,9 @@ type ParsedForm<R> = R extends {
     }
   : unknown;
 
-type Call<R> = { ctx: ServerContext; t: Translate; address: string } & (R extends { access: 'public' }
+type Call<R> = { ctx: ServerContext; t: Translate; address: string; templateFormat?: number } & (R extends {
+  access: 'public';
+}
   ? unknown
   : { caller: Caller }) &
   Parsed<R, 'params'> &
@@ -73,6 +75,7 @@ function readCall(route: Route, request: FastifyRequest) {
     caller: request.caller,
     t,
     address: request.ip,
+    templateFormat: templateFormatOf(request),
     params: params?.data,
     query: route.query && parseInput(route.query, givenParameters(request.query), t),
     body: route.body && parseInput(route.body, request.body ?? {}, t, { isPatch: route.method === 'PATCH' }),
@@ -116,9 +119,15 @@ export function implement<R extends Route>(
           )
         : handle(call));
       // Tablets are shared, and access can end at any time.
-      reply.header('cache-control', 'no-store');
+      reply.header('cache-control', 'no-store').header(TEMPLATE_FORMAT_HEADER, TEMPLATE_FORMAT);
       if (route.reply === 'file') return sendFile(reply, answer as FileAnswer);
-      return reply.code(route.status ?? 200).send(route.reply.parse(answer));
+      let checked = route.reply.safeParse(answer);
+      if (!checked.success && route.salvage) {
+        request.log.warn({ route: route.path }, 'a stored record could not be read');
+        checked = route.reply.safeParse(route.salvage(answer, call.t));
+      }
+      if (!checked.success) throw checked.error;
+      return reply.code(route.status ?? 200).send(checked.data);
     },
   });
 }

@@ -1,4 +1,10 @@
-import { fieldErrorMap, fieldMessages, type Translate } from '@loadgate/shared';
+import {
+  fieldErrorMap,
+  fieldMessages,
+  TEMPLATE_FORMAT,
+  TEMPLATE_FORMAT_HEADER,
+  type Translate,
+} from '@loadgate/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { Refusal } from '../../services/refusal';
@@ -27,6 +33,14 @@ export function acceptJsonBodies(app: FastifyInstance) {
 
 export const bearerTokenOf = ({ headers }: FastifyRequest) =>
   /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
+
+/** The newest template format that both the caller and this server know, if the caller names one. */
+export function templateFormatOf({ headers }: FastifyRequest): number | undefined {
+  const named = headers[TEMPLATE_FORMAT_HEADER];
+  if (named === undefined) return undefined;
+  if (!/^\d+$/.test(String(named))) throw new Refusal(400, 'malformedRequest');
+  return Math.min(Number(named), TEMPLATE_FORMAT);
+}
 
 /** A parameter left empty, as in `?from=&to=`, is one not given. */
 export function givenParameters(parameters: unknown): Record<string, unknown> {

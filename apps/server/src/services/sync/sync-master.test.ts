@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, routes, syncEntitySchema } from '@loadgate/shared';
+import {
+  ApiError,
+  routes,
+  syncEntitySchema,
+  TEMPLATE_FORMAT,
+  TEMPLATE_FORMAT_HEADER,
+} from '@loadgate/shared';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -103,6 +109,7 @@ it('answers in under 1 KB when nothing has changed', async () => {
   await device.pullAll();
   const reply = await org.inspector.send(routes.sync.master, {
     query: { branchId: org.branchId, since: device.cursor() },
+    headers: { [TEMPLATE_FORMAT_HEADER]: String(TEMPLATE_FORMAT) },
   });
   const text = await reply.text();
   expect(JSON.parse(text)).toMatchObject({ carriers: [], hasMore: false, reset: false });

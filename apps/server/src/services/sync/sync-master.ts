@@ -1,4 +1,6 @@
 import {
+  describeUnreadable,
+  fitsFormat,
   idSchema,
   type MasterPage,
   type MasterRecords,
@@ -31,6 +33,8 @@ type Round = z.infer<typeof roundSchema>;
 const positionSchema = z.object({
   epoch: z.string(),
   branchId: z.string(),
+  /** The caller's template format. With another it starts over, and so gets what was withheld. */
+  format: z.int().optional(),
   from: changeNumberSchema,
   round: roundSchema.optional(),
 });
@@ -99,17 +103,32 @@ async function fillPage(
   return undefined;
 }
 
+/** A template that the caller cannot judge is removed, so that an older version does not serve in its place. */
+function withholdTemplates(content: Content, format: number | undefined) {
+  const withheld = content.templates.filter((template) => !fitsFormat(template, format));
+  return {
+    ...content,
+    templates: content.templates.filter((template) => !withheld.includes(template)),
+    removed: [...content.removed, ...withheld.map(({ id }) => ({ entity: 'templates' as const, id }))],
+    unreadable: withheld.map((template) => describeUnreadable('templates', template)),
+  };
+}
+
 export async function syncMaster(
   db: Db,
   caller: Caller,
   { branchId, since, limit = PAGE_SIZE }: QueryOf<Routes['sync']['master']>,
+  format: number | undefined,
 ): Promise<MasterPage> {
   await requireBranch(db, caller, branchId);
   const { epoch, changeNumber } = await readSyncState(db, caller.orgId);
   const sent = readCursor(positionSchema, since);
   // A number from the future means that the database was put back to an earlier copy.
   const resumes =
-    sent?.epoch === epoch && sent.branchId === branchId && (sent.round?.to ?? sent.from) <= changeNumber;
+    sent?.epoch === epoch &&
+    sent.branchId === branchId &&
+    sent.format === format &&
+    (sent.round?.to ?? sent.from) <= changeNumber;
   const position: Position = resumes ? sent : { epoch, branchId, from: 0 };
   const start = position.round ?? { to: changeNumber, source: 0 };
 
@@ -127,8 +146,8 @@ export async function syncMaster(
   const idle = !position.round && position.from === changeNumber;
   const round = idle ? undefined : await fillPage(db, caller.orgId, content, position, start, limit);
   return {
-    ...content,
-    cursor: writeCursor({ epoch, branchId, from: round ? position.from : start.to, round }),
+    ...withholdTemplates(content, format),
+    cursor: writeCursor({ epoch, branchId, format, from: round ? position.from : start.to, round }),
     hasMore: round !== undefined || start.to < changeNumber,
     reset: !!since && !resumes,
     serverTime: new Date().toISOString(),

@@ -18,6 +18,7 @@ import { found, Refusal, requireRevision } from '../refusal';
 import type { BodyOf } from '../request-types';
 import { nextRevision } from '../stored';
 import { readTemplate } from './read-templates';
+import { requireFormat } from './require-format';
 import { requireLinks } from './template-links';
 
 type TemplateRoutes = Routes['templates'];
@@ -27,6 +28,8 @@ type Stored = Awaited<ReturnType<typeof readTemplate>>;
 interface Target {
   id: string;
   revision?: number;
+  /** The newest template format that the caller knows. */
+  templateFormat?: number;
 }
 
 const versionRow = ({ id, version }: Stored) =>
@@ -59,7 +62,7 @@ async function writeDraft(
 function changeTemplate(
   db: Db,
   caller: Caller,
-  { id, revision }: Target,
+  { id, revision, templateFormat }: Target,
   change: (
     tx: Db,
     stored: Stored,
@@ -68,7 +71,7 @@ function changeTemplate(
 ): Promise<Template> {
   return db.transaction(async (tx) => {
     await holdChanges(tx, caller.orgId);
-    const stored = await readTemplate(tx, caller, id);
+    const stored = requireFormat(await readTemplate(tx, caller, id), templateFormat);
     requireRevision(stored, revision);
     const columns = await change(tx, stored, () => takeChangeNumber(tx, caller.orgId));
     if (!columns) return stored;
@@ -106,17 +109,17 @@ export function createTemplate(
 export function updateTemplate(
   db: Db,
   caller: Caller,
-  id: string,
+  target: Omit<Target, 'revision'>,
   { revision, archived, ...edits }: BodyOf<TemplateRoutes['update']>,
 ) {
-  return changeTemplate(db, caller, { id, revision }, async (tx, stored, nextNumber) => {
+  return changeTemplate(db, caller, { ...target, revision }, async (tx, stored, nextNumber) => {
     const retirement =
       archived !== undefined && archived !== stored.archived
         ? { archived, changeNumber: await nextNumber() }
         : null;
     if (Object.keys(edits).length === 0) return retirement;
     const latestVersion = stored.published ? stored.version + 1 : stored.version;
-    await writeDraft(tx, caller, id, latestVersion, { ...stored, ...edits });
+    await writeDraft(tx, caller, stored.id, latestVersion, { ...stored, ...edits });
     return { ...retirement, latestVersion };
   });
 }
@@ -149,12 +152,12 @@ export function discardTemplateDraft(db: Db, caller: Caller, target: Target) {
 }
 
 /** Its versions stay behind the tombstone: a tablet that is offline may be using one now. */
-export function removeTemplate(db: Db, caller: Caller, id: string) {
-  return changeTemplate(db, caller, { id }, async (tx, _stored, nextNumber) => {
+export function removeTemplate(db: Db, caller: Caller, target: Target) {
+  return changeTemplate(db, caller, target, async (tx, _stored, nextNumber) => {
     const [used] = await tx
       .select({ id: inspections.id })
       .from(inspections)
-      .where(eq(inspections.templateId, id))
+      .where(eq(inspections.templateId, target.id))
       .limit(1);
     if (used) throw new Refusal(409, 'templateInUse');
     return { deletedAt: new Date(), changeNumber: await nextNumber() };
@@ -162,7 +165,12 @@ export function removeTemplate(db: Db, caller: Caller, id: string) {
 }
 
 /** The copy keeps its point ids, so the top 10 counts the same check as one across both templates. */
-export async function duplicateTemplate(db: Db, caller: Caller, id: string, name: string) {
-  const original = await readTemplate(db, caller, id);
+export async function duplicateTemplate(
+  db: Db,
+  caller: Caller,
+  { id, templateFormat }: Target,
+  name: string,
+) {
+  const original = requireFormat(await readTemplate(db, caller, id), templateFormat);
   return createTemplate(db, caller, { ...contentOf(original), name, archived: false });
 }

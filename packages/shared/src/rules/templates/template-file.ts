@@ -4,12 +4,22 @@ import { placePath, templateProblemFields } from '../../wording/template-wording
 import { z } from 'zod';
 import { localizedTextSchema } from '../../types/common.types';
 import { LIMITS } from '../../types/limits';
+import { TEMPLATE_FORMAT } from '../../types/template-format';
 import { templateContentSchema, type TemplateContent } from '../../types/template.types';
 import { contentOf } from './differences';
 import { newPoint, newSection } from './editing';
+import { formatNeededBy } from './format';
 import { checkTemplate } from './publishing-checks';
 
-export const writeTemplateFile = (template: TemplateContent) => JSON.stringify(contentOf(template), null, 2);
+export const writeTemplateFile = (template: TemplateContent) =>
+  JSON.stringify(
+    { format: Math.min(formatNeededBy(template), TEMPLATE_FORMAT), ...contentOf(template) },
+    null,
+    2,
+  );
+
+// Read here, such a file would lose the settings that this build does not know.
+const newerFileSchema = z.object({ format: z.number().gt(TEMPLATE_FORMAT) });
 
 // Just enough of a faulty file to say where each fault is.
 const nameSchema = localizedTextSchema.catch({});
@@ -37,6 +47,7 @@ export function readTemplateFile(
   } catch {
     return { errors: [t('templates.file.notJson')] };
   }
+  if (newerFileSchema.safeParse(json).success) return { errors: [t('errors.appOutdated')] };
   const names = namesSchema.safeParse(json).data;
   if (!names) return { errors: [t('templates.file.notTemplate')] };
 

@@ -81,7 +81,7 @@ export function DepotField({ details: { depot, depots, nearest }, checked, onCha
 
 export function TemplateField({
   fields,
-  details: { template, templates, suited },
+  details: { template, templates, suited, needsNewerApp },
   checked,
   onChange,
 }: DetailsProps) {
@@ -103,6 +103,7 @@ export function TemplateField({
     onChange({ template: snapshotOf(chosen), answers: [], wrongEntries: [] });
   };
 
+  const noneOffered = t(needsNewerApp ? 'errors.appOutdated' : 'inspection.details.noTemplates');
   const newest = templates.find(({ id }) => id === template?.id);
   const hint = !template
     ? undefined
@@ -122,7 +123,7 @@ export function TemplateField({
         label: name,
         detail: describe(version),
       }))}
-      emptyTitle={t('inspection.details.noTemplates')}
+      emptyTitle={noneOffered}
       hint={hint}
       error={
         template
@@ -130,7 +131,7 @@ export function TemplateField({
             ? undefined
             : t('inspection.details.templateUnfit')
           : templates.length === 0
-            ? t('inspection.details.noTemplates')
+            ? noneOffered
             : checked
               ? t('field.required')
               : undefined

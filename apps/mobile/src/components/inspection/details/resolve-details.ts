@@ -1,4 +1,10 @@
-import { chosenAtGate, withSupplied, type DraftFields, type MasterData } from '@loadgate/offline';
+import {
+  chosenAtGate,
+  withheldTemplates,
+  withSupplied,
+  type DraftFields,
+  type MasterData,
+} from '@loadgate/offline';
 import {
   factGaps,
   factsFrom,
@@ -55,8 +61,11 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
   const unitTypes = [vehicle?.type, trailer?.type].filter((type) => type !== undefined);
   const templates = master.templates.all.filter((template) => templateFits(template, branchId, unitTypes));
   const templateWith = (id: string | undefined) => templates.find((template) => template.id === id);
+  // Where the right template may be one that needs a newer app, no other is chosen unasked.
+  const needsNewerApp = withheldTemplates(master.unreadable, branchId, unitTypes).length > 0;
   const offered =
-    templateWith(fields.template?.id) ?? templateWith(remembered.templateId) ?? onlyOne(templates);
+    templateWith(fields.template?.id) ??
+    (needsNewerApp ? undefined : (templateWith(remembered.templateId) ?? onlyOne(templates)));
   // Answers belong to the version that they were given on.
   const answered = hasAnswers(fields) ? fields.template : null;
   const template = answered ?? (offered && snapshotOf(offered));
@@ -92,6 +101,8 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     depots,
     depot,
     nearest,
+    unitTypes,
+    needsNewerApp,
     templates,
     template,
     templateVehicleTypes,

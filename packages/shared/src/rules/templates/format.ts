@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { contentOf } from './differences';
+import format1 from './formats/1.json';
+
+/**
+ * All that a template of each format may hold, oldest first, as JSON Schema. A released file never changes, so a
+ * new type of point, setting, value or limit needs a new one. `format.test.ts` fails until it is here.
+ */
+export const FORMAT_SCHEMAS: readonly object[] = [format1];
+
+/** What a caller that names no format is taken to know. */
+const FIRST_FORMAT = 1;
+
+type Content = Parameters<typeof contentOf>[0];
+
+let checks: z.ZodType[] | undefined;
+
+/** The oldest format that holds all of this template. Infinity if it comes from a newer build than this one. */
+export function formatNeededBy(template: Partial<Content> & Pick<Content, 'name' | 'sections'>): number {
+  checks ??= FORMAT_SCHEMAS.map((schema) => z.fromJSONSchema(schema as z.core.JSONSchema.JSONSchema));
+  const content = contentOf({ vehicleTypes: [], branchIds: [], ...template });
+  const index = checks.findIndex((check) => check.safeParse(content).success);
+  return index < 0 ? Infinity : index + FIRST_FORMAT;
+}
+
+export function fitsFormat(template: Parameters<typeof formatNeededBy>[0], format = FIRST_FORMAT): boolean {
+  const needed = formatNeededBy(template);
+  return Number.isFinite(needed) && needed <= format;
+}
