@@ -10,6 +10,7 @@ import {
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../models/connection';
+import { prepared } from '../../models/prepared';
 import { requireBranch, type Caller } from '../access/policy';
 import type { QueryOf } from '../request-types';
 import { readCursor, readSyncState, writeCursor } from './cursor';
@@ -73,6 +74,19 @@ async function readRows(
   return rows;
 }
 
+/** Every tablet fetches at each change, which mostly touches one kind of record. One query saves asking for the rest. */
+const changedSources = prepared<{ changed: boolean[] }, { orgId: string; from: number }>(
+  'changed_sources',
+  sql`select array[${sql.join(
+    MASTER_SOURCES.map(
+      ({ table }) => sql`(
+        select max(${table.changeNumber}) from ${table} where ${table.orgId} = ${sql.placeholder('orgId')}
+      ) > ${sql.placeholder('from')}`,
+    ),
+    sql`, `,
+  )}] as changed`,
+);
+
 type Content = MasterRecords & Pick<MasterPage, 'removed'>;
 
 /** Adds rows to `content` until it is full. Returns where the round has got to, or nothing once it is over. */
@@ -84,9 +98,10 @@ async function fillPage(
   start: Round,
   size: number,
 ) {
+  const [sources] = await changedSources(db, { orgId, from: position.from });
   let room = size;
   for (const [index, source] of MASTER_SOURCES.entries()) {
-    if (index < start.source) continue;
+    if (index < start.source || !sources?.changed[index]) continue;
     const round = index === start.source ? start : { to: start.to, source: index };
     if (room <= 0) return round;
     const limit = Math.ceil(room / source.weight);
