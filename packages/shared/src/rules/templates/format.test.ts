@@ -32,7 +32,7 @@ test('the newest format describes exactly what a template may hold', async () =>
 test('a format that apps already know never changes', () => {
   const fingerprint = (schema) =>
     createHash('sha256').update(JSON.stringify(schema)).digest('hex').slice(0, 12);
-  expect(FORMAT_SCHEMAS.map(fingerprint)).toEqual(['f52109bc6762']);
+  expect(FORMAT_SCHEMAS.map(fingerprint)).toEqual(['f52109bc6762', '9e4ba4db94bb']);
 });
 
 test('a template that uses nothing new stays in the first format when it is saved again', () => {
@@ -57,4 +57,8 @@ test.each([
   ['a type of vehicle', { ...withPoint({}), vehicleTypes: ['airship'] }],
 ])('%s that no format lists is beyond every app', (_what, template) => {
   expect(formatNeededBy(template)).toBe(Infinity);
+});
+
+test('a draft that keeps an unreadable limit needs the second format', () => {
+  expect(formatNeededBy(withPoint({ type: 'number', unreadable: { max: '7,500' } }))).toBe(2);
 });

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { contentOf } from './differences';
 import format1 from './formats/1.json';
+import format2 from './formats/2.json';
 
 /**
  * All that a template of each format may hold, oldest first, as JSON Schema. A released file never changes, so a
  * new type of point, setting, value or limit needs a new one. `format.test.ts` fails until it is here.
  */
-export const FORMAT_SCHEMAS: readonly object[] = [format1];
+export const FORMAT_SCHEMAS: readonly object[] = [format1, format2];
 
 /** What a caller that names no format is taken to know. */
 const FIRST_FORMAT = 1;
