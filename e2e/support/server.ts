@@ -40,6 +40,7 @@ export async function startServerProcess(settings = {}) {
   return {
     url: await nextMessage(),
     pid: child.pid!,
+    dataDir: DATA_DIR,
     /** Returns the admin's e-mail address. */
     createOrganisation(request: OrganisationRequest) {
       child.send(request);

@@ -3,6 +3,8 @@ import { program } from 'commander';
 import { version } from '../package.json';
 import { createOrgCommand, resetPasswordCommand } from './commands/accounts';
 import { backupCommand, restoreCommand } from './commands/backup';
+import { checkCommand } from './commands/check';
+import { allowMissingOption } from './commands/missing-files';
 import { serveCommand } from './commands/serve';
 import { Refusal } from './services/refusal';
 import { StartupError } from './startup-error';
@@ -34,8 +36,9 @@ program
 
 program
   .command('backup')
-  .description('copy the database and the media into a new folder')
+  .description('copy the database and the media into a new folder; the server may keep running')
   .argument('<folder>')
+  .addOption(allowMissingOption())
   .action(backupCommand);
 
 program
@@ -43,7 +46,15 @@ program
   .description('check a backup, then load it into the configured database and media store')
   .argument('<folder>')
   .option('--replace', 'overwrite a database that is not empty')
+  .addOption(allowMissingOption())
   .action(restoreCommand);
+
+program
+  .command('check')
+  .description(
+    'read every stored file, and list those that are missing or damaged; the server may keep running',
+  )
+  .action(checkCommand);
 
 try {
   await program.parseAsync();

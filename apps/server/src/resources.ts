@@ -1,10 +1,13 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { DestinationStream } from 'pino';
 import { openDiskMediaStore } from './adapters/disk-media-store';
 import { type Config, type Environment, readConfig } from './config';
 import type { Resources } from './context';
 import { createLogger } from './logging';
 import { openDatabase } from './models/database';
+import { copyEmbedded } from './models/embedded-copy';
+import { FolderInUse } from './models/folder-lock';
 import { loadSigningSecret } from './services/accounts/tokens';
 import { updateStoredKeys } from './services/master-data/stored-keys';
 
@@ -21,10 +24,13 @@ async function openMediaStore({ DATA_DIR }: Config, env: Environment) {
 export async function openResources(
   env: Environment,
   logDestination?: DestinationStream,
+  databaseDir?: string,
 ): Promise<Resources> {
   const config = readConfig(env);
   const log = createLogger(config.LOG_LEVEL, logDestination);
-  const database = await openDatabase(config, (err) => log.warn({ err }, 'database fault'));
+  const database = await openDatabase({ ...config, DATA_DIR: databaseDir ?? config.DATA_DIR }, (err) =>
+    log.warn({ err }, 'database fault'),
+  );
   try {
     const media = await openMediaStore(config, env);
     const { db } = database;
@@ -41,4 +47,32 @@ export async function openResources(
 export async function withResources(env: Environment, use: (resources: Resources) => Promise<void>) {
   const resources = await openResources(env);
   await use(resources).finally(() => resources.database.close());
+}
+
+/**
+ * For a command that reads. If a server holds the embedded database, it gets a copy, kept meanwhile under `copyParent`.
+ * The media store is always the real one.
+ */
+export async function withResourcesOrCopy(
+  env: Environment,
+  copyParent: string,
+  progress: (step: string) => void,
+  use: (resources: Resources, isCopy: boolean) => Promise<void>,
+) {
+  try {
+    return await withResources(env, (resources) => use(resources, false));
+  } catch (error) {
+    if (!(error instanceof FolderInUse)) throw error;
+  }
+  progress("Copying the running server's database");
+  await mkdir(copyParent, { recursive: true, mode: 0o700 });
+  // Readable by this user alone.
+  const copyDir = await mkdtemp(join(copyParent, '.loadgate-copy-'));
+  try {
+    await copyEmbedded(readConfig(env).DATA_DIR, copyDir);
+    const resources = await openResources(env, undefined, copyDir);
+    await use(resources, true).finally(() => resources.database.close());
+  } finally {
+    await rm(copyDir, { recursive: true, force: true });
+  }
 }

@@ -1,27 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import { ApiError } from '@loadgate/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { connect, createTestDatabase, openLive, setUpGate, startTestServer, uploadFiles } from './testing';
 import { contentsOf, fillInstallation } from './testing/installation';
 import { startMailMock } from './testing/notice-mocks';
 import { buildServer, runProgram, serveProgram } from './testing/server-process';
+import { createTestBucket } from './testing/test-stores';
 
 async function sharedServices() {
   await buildServer();
-  const { TEST_S3_URL: S3_URL, TEST_S3_KEY: key } = process.env;
-  const S3_BUCKET = randomUUID();
-  const client = new S3Client({
-    endpoint: S3_URL!.toString(),
-    region: 'us-east-1',
-    forcePathStyle: true,
-    credentials: { accessKeyId: key, secretAccessKey: key },
-  });
-  await client.send(new CreateBucketCommand({ Bucket: S3_BUCKET }));
   const database = await createTestDatabase();
   onTestFinished(database.drop);
-  return { ...database.env, S3_URL, S3_BUCKET, S3_ACCESS_KEY_ID: key, S3_SECRET_ACCESS_KEY: key };
+  return { ...database.env, ...(await createTestBucket()) };
 }
 
 test(

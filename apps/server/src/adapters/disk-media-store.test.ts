@@ -34,9 +34,9 @@ test('no path leaves the store, and a failed write or a crash leaves nothing beh
   await store.put('taken/file.jpg', Buffer.from('x'));
   await expect(store.put('taken', Buffer.from('x'))).rejects.toThrow();
 
-  const abandoned = join(folder, 'incoming/abandoned');
+  const abandoned = join(folder, 'media/.incoming/abandoned');
   await writeFile(abandoned, 'half');
   await utimes(abandoned, 0, 0);
   await openDiskMediaStore(folder);
-  expect(await readdir(join(folder, 'incoming'))).toEqual([]);
+  expect(await readdir(join(folder, 'media/.incoming'))).toEqual([]);
 });

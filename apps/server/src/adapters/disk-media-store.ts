@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, relative, sep } from 'node:path';
 import { syncFolder, writeNewFile } from './durable-files';
@@ -19,18 +20,58 @@ async function sweep(folder: string) {
   }
 }
 
+function locate(root: string, path: string) {
+  if (!isMediaPath(path)) throw new Error('Not a media path');
+  return join(root, path);
+}
+
+/** Reads the media under a folder, and passes over what cannot be ours, such as a disk's `lost+found`. */
+export function readFolder(root: string): Pick<MediaStore, 'open' | 'list'> {
+  async function* filesUnder(folder: string): AsyncGenerator<string> {
+    for await (const entry of await opendir(folder)) {
+      if (!isMediaPath(entry.name)) continue;
+      const path = join(folder, entry.name);
+      if (entry.isDirectory()) yield* filesUnder(path);
+      else yield relative(root, path).replaceAll(sep, '/');
+    }
+  }
+
+  return {
+    async open(path) {
+      try {
+        const handle = await open(locate(root, path));
+        const file = await handle.stat();
+        if (file.isFile())
+          return { size: file.size, stream: handle.createReadStream({ highWaterMark: READ_BYTES }) };
+        await handle.close();
+      } catch (error) {
+        if (!isAbsent(error)) throw error;
+      }
+      return undefined;
+    },
+
+    list: () => filesUnder(root),
+  };
+}
+
+/** Answered like a failing disk: 503, and the tablet keeps its file and tries again. */
+const unmounted = (root: string) =>
+  Object.assign(
+    new Error(`${root} has gone. Mount it again or, if it is lost for good, restart the server.`),
+    {
+      code: 'EIO',
+    },
+  );
+
 export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
   const root = join(dataDir, 'media');
-  const incoming = join(dataDir, 'incoming');
+  // Inside the store, which may be a disk of its own: a file cannot be renamed from one disk to another.
+  const incoming = join(root, '.incoming');
   await mkdir(root, { recursive: true, mode: 0o700 });
-  await mkdir(incoming, { recursive: true, mode: 0o700 });
   await syncFolder(dataDir);
-  await sweep(incoming);
-
-  function locate(path: string) {
-    if (!isMediaPath(path)) throw new Error('Not a media path');
-    return join(root, path);
-  }
+  // It is made once, by the first write. If it goes after that, the disk has gone, and no file may land in its place.
+  let incomingMade = existsSync(incoming);
+  if (incomingMade) await sweep(incoming);
 
   // A folder is durable once its parent is synced. Writers share that work, and none runs ahead of it.
   const folders = new Map<string, Promise<void>>();
@@ -48,44 +89,34 @@ export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
     return ready;
   }
 
+  async function moveIn(unfinished: string, target: string) {
+    await ensureFolder(dirname(target));
+    await rename(unfinished, target);
+    await syncFolder(dirname(target));
+  }
+
   return {
+    ...readFolder(root),
+
     async put(path, bytes) {
-      const target = locate(path);
+      const target = locate(root, path);
       const unfinished = join(incoming, randomUUID());
       try {
-        await ensureFolder(dirname(target));
+        if (!incomingMade) await mkdir(incoming, { recursive: true, mode: 0o700 });
+        incomingMade = true;
         await writeNewFile(unfinished, bytes);
-        await rename(unfinished, target);
-        await syncFolder(dirname(target));
+        await moveIn(unfinished, target).catch((error: unknown) => {
+          if (!isAbsent(error)) throw error;
+          // A folder that was made earlier has been deleted.
+          folders.clear();
+          return moveIn(unfinished, target);
+        });
       } catch (error) {
         await rm(unfinished, { force: true });
-        throw error;
+        throw isAbsent(error) ? unmounted(root) : error;
       }
     },
 
-    async open(path) {
-      try {
-        const handle = await open(locate(path));
-        const file = await handle.stat();
-        if (file.isFile())
-          return { size: file.size, stream: handle.createReadStream({ highWaterMark: READ_BYTES }) };
-        await handle.close();
-      } catch (error) {
-        if (!isAbsent(error)) throw error;
-      }
-      return undefined;
-    },
-
-    remove: (path) => rm(locate(path), { force: true }),
-
-    list: () => filesUnder(root),
+    remove: (path) => rm(locate(root, path), { force: true }),
   };
-
-  async function* filesUnder(folder: string): AsyncGenerator<string> {
-    for await (const entry of await opendir(folder)) {
-      const path = join(folder, entry.name);
-      if (entry.isDirectory()) yield* filesUnder(path);
-      else yield relative(root, path).replaceAll(sep, '/');
-    }
-  }
 }

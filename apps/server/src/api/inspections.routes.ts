@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { receivePhotos } from '../services/intake/receive-photo';
 import { submitInspection } from '../services/intake/submit-inspection';
 import { openMedia } from '../services/reports/open-media';
-import { closeReport, readReport } from '../services/reports/read-report';
+import { openReport } from '../services/reports/open-report';
+import { closeReport } from '../services/reports/read-report';
 import { listChoices } from '../services/reports/report-values';
 import { searchReports } from '../services/reports/search-reports';
 import { requireFormat } from '../services/templates/require-format';
@@ -27,7 +28,7 @@ export function addInspectionRoutes(app: FastifyInstance) {
   implement(app, reports.list, ({ caller, query }) => searchReports(ctx.db, caller, query));
   implement(app, reports.choices, ({ caller, query }) => listChoices(ctx.db, caller, query));
   implement(app, reports.get, async ({ caller, params, templateFormat }) => {
-    const report = await readReport(ctx.db, caller, params.id);
+    const report = await openReport(ctx, caller, params.id);
     // An app judges a report again to lay it out. A program that names no format only reads it.
     if (templateFormat !== undefined) requireFormat(report.template, templateFormat);
     return report;

@@ -1,22 +1,48 @@
-import { resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { replaceJobs } from '../jobs/boss';
-import { withResources } from '../resources';
-import { verifyBackup } from '../services/backup/backup-folder';
+import { withResources, withResourcesOrCopy } from '../resources';
+import { faultyFilesOf, verifyBackup } from '../services/backup/backup-folder';
 import { restoreBackup } from '../services/backup/restore';
 import { writeBackup } from '../services/backup/write-backup';
+import { describeFault, type CheckedFile } from '../services/media/cited-files';
+import { StartupError } from '../startup-error';
+
+interface Options {
+  allowMissing: number;
+  replace?: boolean;
+}
 
 const showProgress = (step: string) => console.error(step);
 
-export function backupCommand(folder: string) {
-  return withResources(process.env, async (resources) => {
-    await writeBackup(resources, resolve(folder), showProgress);
-    console.log(`Backed up to ${resolve(folder)}`);
-  });
+function showFaults(faulty: CheckedFile[]) {
+  for (const file of faulty) console.log(describeFault(file));
+  if (faulty.length > 0) console.log(`Cited files that the backup lacks: ${faulty.length}`);
 }
 
-export async function restoreCommand(folder: string, { replace = false }: { replace?: boolean }) {
+export async function backupCommand(name: string, { allowMissing }: Options) {
+  const folder = resolve(name);
+  await withResourcesOrCopy(process.env, dirname(folder), showProgress, (resources) =>
+    writeBackup(resources, folder, showProgress),
+  );
+  const faulty = await faultyFilesOf(folder, showProgress);
+  showFaults(faulty);
+  // The folder stays: one lost photo must not leave the operator with no backup at all.
+  if (faulty.length > allowMissing)
+    throw new StartupError(
+      `The backup is incomplete. Is the media store mounted, and are DATA_DIR and S3_BUCKET right? All else is in ${folder}.\n` +
+        `If these files are gone for good, add --allow-missing ${faulty.length} to back up or restore without them.`,
+    );
+  console.log(`Backed up to ${folder}`);
+}
+
+export async function restoreCommand(folder: string, { replace = false, allowMissing }: Options) {
   showProgress('Checking the backup');
-  const backup = await verifyBackup(resolve(folder));
+  const backup = await verifyBackup(resolve(folder), showProgress);
+  showFaults(backup.faulty);
+  if (backup.faulty.length > allowMissing)
+    throw new StartupError(
+      `The backup is incomplete. Nothing was restored. To restore it without these files, add --allow-missing ${backup.faulty.length}`,
+    );
   await withResources(process.env, async (resources) => {
     await replaceJobs(resources, await restoreBackup(resources, backup, replace, showProgress));
     console.log(`Restored the backup of ${backup.manifest.createdAt}`);

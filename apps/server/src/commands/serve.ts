@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import { startServer } from '../server';
 import { hasOrganisation } from '../services/accounts/organisations';
+import { watchForUpdateRequests } from '../services/media/update-requests';
 
 async function seedDemoIfEmpty(ctx: ServerContext) {
   if (await hasOrganisation(ctx.db)) return;
@@ -16,10 +17,14 @@ export async function serveCommand({ demo }: { demo?: boolean }) {
   // In a demo, a line for each request would scroll the sign-ins out of sight.
   const env = demo ? { LOG_LEVEL: 'warn', ...process.env } : process.env;
   const server = await startServer(env, { prepare: demo ? seedDemoIfEmpty : undefined });
+  const stopWatching = watchForUpdateRequests(server.ctx);
 
   let stopping: Promise<void> | undefined;
   // Under npm, one Ctrl+C arrives more than once.
-  const stop = () => void (stopping ??= server.close().then(() => process.exit(0)));
+  const stop = () =>
+    void (stopping ??= stopWatching()
+      .then(() => server.close())
+      .then(() => process.exit(0)));
   process.on('SIGINT', stop).on('SIGTERM', stop);
 
   if (!(await hasOrganisation(server.ctx.db)))

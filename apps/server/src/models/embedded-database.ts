@@ -10,7 +10,7 @@ import { syncFolder, syncTree } from '../adapters/durable-files';
 import { paths } from '../paths';
 import { type Database, DRIZZLE_OPTIONS, type ReportFault } from './connection';
 import { type Engine, hasRoomForCheckpoint, superviseEngine } from './embedded-engine';
-import { lockFolder } from './folder-lock';
+import { lockFolder, unlessBeingCopied } from './folder-lock';
 
 const UPKEEP_INTERVAL_MS = 30_000;
 
@@ -57,7 +57,9 @@ export async function openEmbedded(dataDir: string, report: ReportFault): Promis
     const timer = setInterval(() => {
       // On a full disk, a checkpoint would crash an engine that can still be read.
       upkeep = upkeep
-        .then(async () => ((await hasRoomForCheckpoint(folder)) ? runUpkeep(engine) : undefined))
+        .then(async () => {
+          if (await hasRoomForCheckpoint(folder)) await unlessBeingCopied(dataDir, () => runUpkeep(engine));
+        })
         .catch(report);
     }, UPKEEP_INTERVAL_MS).unref();
 

@@ -95,6 +95,10 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** The files that a report's PDF waits for: those that have yet to arrive, unless a manager has closed the report. */
+export const awaitedMedia = ({ missingMedia, lostMedia = [], closedByName }: Report): string[] =>
+  closedByName === null ? missingMedia.filter((id) => !lostMedia.includes(id)) : [];
+
 /** `unconfirmed`: the mail server has not taken it so far. `notSetUp`: this server sends no mail. */
 export const MAIL_STATES = ['sent', 'unconfirmed', 'noSuchAddress', 'notSetUp'] as const;
 

@@ -1,4 +1,4 @@
-import { MANAGERS, reportNotes } from '@loadgate/shared';
+import { awaitedMedia, MANAGERS, reportNotes } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useReader } from '../../hooks/useReader';
@@ -12,6 +12,7 @@ export function ReportNotices({ shown }: { shown: ShownReport }) {
   const { t } = reader;
   const navigation = useNavigation();
   const { report, received, complete } = shown;
+  const awaited = awaitedMedia(report).length;
   return (
     <>
       {!received && (
@@ -24,9 +25,7 @@ export function ReportNotices({ shown }: { shown: ShownReport }) {
           testID="report-unsent"
         />
       )}
-      {received && !complete && report.missingMedia.length > 0 && (
-        <OutstandingFiles id={report.id} count={report.missingMedia.length} />
-      )}
+      {received && !complete && awaited > 0 && <OutstandingFiles id={report.id} count={awaited} />}
       {reportNotes(report, reader).map((note) => (
         <Callout key={note} tone="warning" message={note} testID="report-note" />
       ))}

@@ -25,6 +25,7 @@ export function ReportPhotos({ check, shown }: { check: Check; shown: ShownRepor
         ]
       : [];
   });
+  const absentId = photoIds.find((id) => !shown.files[id]);
   const copyButton = (id: string) => {
     const path = shown.serverPaths[id];
     return path && <CopyToSheetButton path={path} />;
@@ -32,15 +33,19 @@ export function ReportPhotos({ check, shown }: { check: Check; shown: ShownRepor
   return (
     <Stack gap="sm">
       <ThumbnailStrip items={items} renderAction={manages ? copyButton : undefined} />
-      {items.length < photoIds.length && <AbsentFile shown={shown} />}
+      {absentId && <AbsentFile id={absentId} shown={shown} />}
     </Stack>
   );
 }
 
-export function AbsentFile({ shown }: { shown: ShownReport }) {
+function reasonOfAbsence(id: string | null, { report, complete }: ShownReport) {
+  if (id && report.lostMedia?.includes(id)) return 'reportText.lost';
+  if (report.closedByName) return 'reportText.neverReceived';
+  return complete ? 'report.fileOnServer' : 'report.fileOutstanding';
+}
+
+export function AbsentFile({ id, shown }: { id: string | null; shown: ShownReport }) {
   const { t } = useReader();
-  const label = shown.report.closedByName
-    ? t('reportText.neverReceived')
-    : t(shown.complete ? 'report.fileOnServer' : 'report.fileOutstanding');
+  const label = t(reasonOfAbsence(id, shown));
   return <Badge tone="warning" icon="image-off-outline" label={label} testID="absent-file" />;
 }

@@ -14,7 +14,7 @@ export function ReportSignature({
 }) {
   const styles = useStyles();
   const file = shown.files[id ?? ''];
-  if (!file) return <AbsentFile shown={shown} />;
+  if (!file) return <AbsentFile id={id} shown={shown} />;
   return (
     <MediaImage
       source={file.original}

@@ -1,13 +1,13 @@
-import { evaluateInspection, type Evaluation, type Report } from '@loadgate/shared';
+import { ApiError, awaitedMedia, evaluateInspection, type Evaluation, type Report } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { device, useApi, useLocalInspection } from '../../stores';
 import type { ShownFiles } from '../inspection/inspection-media';
 import type { MediaSource } from '../media/media-source';
 
 export interface ShownReport extends Pick<Evaluation, 'groups' | 'checks'> {
   report: Report;
-  /** Those that can be shown; the others have not arrived. */
+  /** Those that can be shown; the others have not arrived, or are lost. */
   files: ShownFiles;
   /** Of each photo that has arrived, with its drawings. */
   serverPaths: Readonly<Record<string, string | null>>;
@@ -21,25 +21,18 @@ const WHILE_INCOMPLETE_MS = 5000;
 
 export const reportKey = (id: string) => ['report', id];
 
-const isComplete = ({ missingMedia, closedByName }: Report) =>
-  missingMedia.length === 0 || closedByName !== null;
+const isComplete = (report: Report) => awaitedMedia(report).length === 0;
 
 function filesOf(report: Report | null | undefined, sourceOf: (path: string) => MediaSource): ShownFiles {
   const listed = report ? [...report.photos, ...report.signatures] : [];
   return Object.fromEntries(
-    listed.flatMap(({ id, originalPath, annotatedPath }) =>
-      originalPath
-        ? [
-            [
-              id,
-              {
-                original: sourceOf(originalPath),
-                annotated: annotatedPath ? sourceOf(annotatedPath) : undefined,
-              },
-            ],
-          ]
-        : [],
-    ),
+    listed.flatMap(({ id, originalPath, annotatedPath }) => {
+      // Where the server has lost one of the two, the other is shown alone.
+      const [original, annotated] = [originalPath, annotatedPath]
+        .filter((path) => path !== null)
+        .map(sourceOf);
+      return original ? [[id, { original, annotated }]] : [];
+    }),
   );
 }
 
@@ -64,13 +57,27 @@ export function useReport(id: string) {
     refetchInterval: ({ state }) => !!state.data && !isComplete(state.data) && WHILE_INCOMPLETE_MS,
   });
 
+  const { refetch: readAgain } = served;
+  /** The server notices that a file is lost when it is asked for it. The report then says so. */
+  const fromServer = useCallback(
+    (path: string): MediaSource => ({
+      key: path,
+      load: () =>
+        api.media.get({ params: { '*': path } }).catch((error: unknown) => {
+          if (error instanceof ApiError && error.code === 'fileLost') void readAgain();
+          throw error;
+        }),
+    }),
+    [api, readAgain],
+  );
+
   const synced = local?.state === 'synced';
   const data = useMemo((): ShownReport | undefined => {
     const report = served.data ?? kept.data;
     if (!report) return undefined;
     const { groups, checks } = evaluateInspection(report);
     const files = {
-      ...filesOf(served.data, (media) => ({ media })),
+      ...filesOf(served.data, fromServer),
       ...filesOf(kept.data, (file) => ({ file })),
     };
     const serverPaths = Object.fromEntries(
@@ -85,7 +92,7 @@ export function useReport(id: string) {
       received: onServer,
       complete: synced || (!!served.data && isComplete(served.data)),
     };
-  }, [served.data, kept.data, onServer, synced]);
+  }, [served.data, kept.data, onServer, synced, fromServer]);
 
   const source = onServer ? served : kept;
   return { data, error: kept.isLoading ? null : source.error, refetch: source.refetch };

@@ -6,9 +6,11 @@ import { pipeline as joinStreams } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import splitLines from 'split2';
 import { z } from 'zod';
+import { readFolder } from '../../adapters/disk-media-store';
 import { syncFolder, syncTree } from '../../adapters/durable-files';
 import { isMediaPath } from '../../adapters/media-store';
 import { StartupError } from '../../startup-error';
+import { checkCitedFiles, type CheckedFile } from '../media/cited-files';
 
 // A backup is a folder. Its manifest is written last and holds the checksum of SHA256SUMS, which holds every other file's.
 
@@ -30,6 +32,8 @@ const manifestSchema = z.object({
 export interface Backup {
   folder: string;
   manifest: z.infer<typeof manifestSchema>;
+  /** The files that its tables cite and that it lacks, or holds damaged. */
+  faulty: CheckedFile[];
 }
 
 export type Content = AsyncIterable<string | Uint8Array>;
@@ -78,15 +82,26 @@ export async function writeBackupFolder(
 export const linesOf = (folder: string, name: string): AsyncIterable<string> =>
   joinStreams(createReadStream(join(folder, name)), splitLines(), () => undefined);
 
-export async function* listedFiles(folder: string) {
+async function* listedFiles(folder: string) {
   for await (const line of linesOf(folder, CHECKSUMS)) {
     const [sha256, name = ''] = line.split('  ');
     yield { sha256, name };
   }
 }
 
+export const mediaOf = (folder: string) => readFolder(join(folder, MEDIA_PREFIX));
+
+/** Checks the backup against its own tables. The checksums cannot: they only say that it is as it was written. */
+export async function faultyFilesOf(folder: string, progress: Progress): Promise<CheckedFile[]> {
+  const faulty: CheckedFile[] = [];
+  const readTable = (table: string) => linesOf(folder, tableFile(table));
+  for await (const file of checkCitedFiles(readTable, mediaOf(folder), progress))
+    if (file.fault) faulty.push(file);
+  return faulty;
+}
+
 /** Reads every byte, so that damage is found before anything is overwritten. */
-export async function verifyBackup(folder: string): Promise<Backup> {
+export async function verifyBackup(folder: string, progress: Progress = () => undefined): Promise<Backup> {
   const damaged = (name: string) =>
     new StartupError(
       `The backup is damaged or unfinished: ${name} is missing or has changed. Nothing was restored.`,
@@ -98,5 +113,5 @@ export async function verifyBackup(folder: string): Promise<Backup> {
   for await (const { sha256, name } of listedFiles(folder)) {
     if (!isMediaPath(name) || (await hashOf(join(folder, name))) !== sha256) throw damaged(name);
   }
-  return { folder, manifest };
+  return { folder, manifest, faulty: await faultyFilesOf(folder, progress) };
 }

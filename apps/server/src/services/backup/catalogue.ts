@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
 
 /** Read from the database itself, so that no new table can be left out of a backup. Those that cite another come last. */
@@ -18,6 +18,21 @@ export async function storedTables(db: Db) {
   return rows;
 }
 
-export async function migrationCount(db: Db): Promise<number> {
-  return (await db.execute(sql`select 1 from drizzle.__drizzle_migrations`)).rows.length;
+export const inSnapshot = <Result>(db: Db, read: (tx: Db) => Promise<Result>) =>
+  db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+
+/** Each row as JSON, a few at a time. It needs a transaction, and must be read to its end before the next. */
+export async function* jsonLines(tx: Db, query: SQL): AsyncGenerator<string> {
+  await tx.execute(
+    sql`declare lines cursor for select row_to_json(copied.*)::text as line from (${query}) copied`,
+  );
+  for (;;) {
+    const { rows } = await tx.execute<{ line: string }>(sql`fetch 200 from lines`);
+    if (rows.length === 0) break;
+    yield* rows.map(({ line }) => line);
+  }
+  await tx.execute(sql`close lines`);
 }
+
+export const tableLines = (tx: Db, table: string) =>
+  jsonLines(tx, sql`select * from ${sql.identifier(table)}`);

@@ -4,17 +4,19 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { z } from 'zod';
+import type { MediaStore } from '../../adapters/media-store';
 import type { Resources } from '../../context';
 import type { Db } from '../../models/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
 import { updateStoredKeys } from '../master-data/stored-keys';
+import { verifyInspectionFiles } from '../media/inspection-files';
 import {
   JOBS_FILE,
   linesOf,
-  listedFiles,
   MEDIA_PREFIX,
+  mediaOf,
   tableFile,
   type Backup,
   type Progress,
@@ -23,6 +25,7 @@ import { storedTables } from './catalogue';
 import { recordRestore } from './record-restore';
 
 const STATEMENT_LETTERS = 2_000_000;
+const FILES_A_STEP = 1000;
 
 const waitingJobSchema = z.object({ id: z.string(), name: z.string(), data: z.looseObject({}) });
 export type WaitingJob = z.infer<typeof waitingJobSchema>;
@@ -60,13 +63,26 @@ async function ownTables(tx: Db, migrations: MigrationMeta[]) {
   return (await storedTables(tx)).filter(({ name }) => script.includes(`CREATE TABLE "${name}"`));
 }
 
+async function restoreMedia(media: MediaStore, { folder, faulty }: Backup, progress: Progress) {
+  if (!existsSync(join(folder, MEDIA_PREFIX))) return;
+  // The store may still hold a good copy of these.
+  const damaged = new Set(faulty.map(({ path }) => path));
+  let count = 0;
+  for await (const path of mediaOf(folder).list()) {
+    if (count++ % FILES_A_STEP === 0) progress(`Restoring media, from file ${count}`);
+    if (!damaged.has(path)) await media.put(path, await readFile(join(folder, MEDIA_PREFIX, path)));
+  }
+}
+
 /** Loads a verified backup: the database changes whole or not at all. Returns the jobs that were waiting in it. */
 export async function restoreBackup(
-  { db, media }: Resources,
-  { folder, manifest }: Backup,
+  resources: Resources,
+  backup: Backup,
   replace: boolean,
   progress: Progress,
 ): Promise<WaitingJob[]> {
+  const { db, media } = resources;
+  const { folder, manifest, faulty } = backup;
   const migrations = readMigrationFiles({ migrationsFolder: paths.migrations });
   if (manifest.migrations > migrations.length)
     throw new StartupError('The backup was made by a later release. Upgrade, then restore it.');
@@ -74,11 +90,7 @@ export async function restoreBackup(
     throw new StartupError('The database is not empty. Add --replace to overwrite it.');
 
   // First, so that no restored row ever names a file that is not there. A path always holds the same bytes.
-  progress('Restoring media');
-  for await (const { name } of listedFiles(folder)) {
-    if (name.startsWith(MEDIA_PREFIX))
-      await media.put(name.slice(MEDIA_PREFIX.length), await readFile(join(folder, name)));
-  }
+  await restoreMedia(media, backup, progress);
 
   await db.transaction(async (tx) => {
     // The rows go into the layout that they came from, and are then upgraded as a live database would be.
@@ -94,6 +106,9 @@ export async function restoreBackup(
     await recordRestore(tx);
   });
   await db.execute(sql`analyze`);
+  // So that tablets are asked for the files that the store lacks too.
+  for (const id of new Set(faulty.flatMap(({ inspectionId }) => inspectionId ?? [])))
+    await verifyInspectionFiles(resources, id);
 
   const jobs: WaitingJob[] = [];
   if (existsSync(join(folder, JOBS_FILE)))

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { readMedia, type MediaStore } from '../../adapters/media-store';
+import type { MediaStore } from '../../adapters/media-store';
 import type { ServerContext } from '../../context';
 import { inspections } from '../../models/inspections.table';
 import { libraryFilePath, ownerOfPath } from '../access/media-paths';
 import { visibleTo, type Caller } from '../access/policy';
-import { found, notFound, Refusal } from '../refusal';
+import { openInspectionFile } from '../media/inspection-files';
+import { notFound, Refusal } from '../refusal';
 
 const LONG_SIDE_PX = 1920;
 const PDF_TAIL_BYTES = 4096;
@@ -28,13 +30,15 @@ export async function storeLibraryFile(
 }
 
 /** A copy, so that the report's own photo stays as private as the report. */
-export async function copyInspectionPhoto({ db, media }: ServerContext, caller: Caller, path: string) {
+export async function copyInspectionPhoto(ctx: ServerContext, caller: Caller, path: string) {
+  const { db, media } = ctx;
   const { inspectionId } = ownerOfPath(path);
   const visible =
     inspectionId &&
     (await db.$count(inspections, and(eq(inspections.id, inspectionId), visibleTo(caller, inspections))));
   if (!visible || path.endsWith('.pdf')) throw notFound('path');
-  return storeLibraryFile(media, caller.orgId, found(await readMedia(media, path)));
+  const { stream } = await openInspectionFile(ctx, inspectionId, path);
+  return storeLibraryFile(media, caller.orgId, await buffer(stream));
 }
 
 export async function isLibraryFile(media: MediaStore, orgId: string, path: string): Promise<boolean> {

@@ -14,6 +14,7 @@ import { inspectionContents, inspections } from '../../models/inspections.table'
 import { sheetRevisions, sheets } from '../../models/sheets.table';
 import { templateVersions } from '../../models/templates.table';
 import { visibleTo, type Caller } from '../access/policy';
+import { openLibraryFile } from '../media/verify-file';
 import { keyset } from '../paging';
 import { found, notFound } from '../refusal';
 import type { QueryOf } from '../request-types';
@@ -106,7 +107,7 @@ export async function openReportSheetFile(
 ) {
   const { mediaPaths } = await readReportSheet(db, caller, key);
   if (!mediaPaths.includes(path)) throw notFound();
-  const { stream, size } = found(await media.open(path));
+  const { stream, size } = await openLibraryFile(media, path);
   return { content: stream, size, mimeType: isPdfPath(path) ? 'application/pdf' : 'image/jpeg' };
 }
 
