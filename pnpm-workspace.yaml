@@ -19,6 +19,9 @@ peerDependencyRules:
   allowedVersions:
     '@config-plugins/react-native-pdf>expo': '57'
 
-# On Android it deletes its database, and so the unsent queue, when it fails to open it, as on a full disk.
+# docs/mobile.md says what each patch does.
 patchedDependencies:
   '@react-native-async-storage/async-storage@2.2.0': apps/mobile/patches/@react-native-async-storage__async-storage@2.2.0.patch
+  expo-camera@57.0.6: apps/mobile/patches/expo-camera@57.0.6.patch
+  expo-file-system@57.0.7: apps/mobile/patches/expo-file-system@57.0.7.patch
+  react-native-pdf@7.0.5: apps/mobile/patches/react-native-pdf@7.0.5.patch

@@ -14,6 +14,8 @@ const promptsIn = ({ permissions }: Pick<typeof en, 'permissions'>) => ({
   NSPhotoLibraryUsageDescription: permissions.photos,
   NSLocationWhenInUseUsageDescription: permissions.location,
   NSLocalNetworkUsageDescription: permissions.localNetwork,
+  // Never asked for. The App Store refuses a build without it, since expo-location links the motion API.
+  NSMotionUsageDescription: permissions.motion,
 });
 
 // Android's default of 6 MB holds neither a large fleet nor a week without signal.
@@ -41,6 +43,9 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND },
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
@@ -53,6 +58,8 @@ const config: ExpoConfig = {
     bugsnag: { apiKey: env.BUGSNAG_API_KEY },
   },
   plugins: [
+    // iOS 27 stops an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
