@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigation-ref';
+import { pick, press, type } from '../../testing/actions';
 import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
 import { DetailsScreen } from './DetailsScreen';
@@ -12,9 +13,6 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
 }));
 jest.mock('./ControlPointsScreen', () => ({}));
-
-const press = (testID) => act(async () => void fireEvent.press(screen.getByTestId(testID)));
-const type = (testID, text) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
 
 /** Step 1, on a tablet that has synced what `prepare` adds. */
 async function openDetails(prepare) {
@@ -29,11 +27,6 @@ async function openDetails(prepare) {
   renderScreens({ Tabs: () => null, InspectionDetails: DetailsScreen });
   await act(async () => navigationRef.navigate('InspectionDetails'));
   return { api, fleet, added, tablet, draft: () => tablet.device.drafts.stored.all()[0] };
-}
-
-async function pick(field, record) {
-  await press(`field-${field}`);
-  await press(`option-${record.id}`);
 }
 
 async function typeUnlisted(field, text) {

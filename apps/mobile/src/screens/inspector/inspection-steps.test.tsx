@@ -1,12 +1,12 @@
 import { fillDraft, submitInspection } from '@loadgate/offline/testing';
 import { routes } from '@loadgate/shared';
 import { refusal, sampleAnswer, samplePoint } from '@loadgate/shared/testing';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Text } from 'react-native';
-import { afterPaint } from '../../hooks/after-paint';
 import { navigationRef } from '../../navigation/navigation-ref';
+import { answer, pick, press, type } from '../../testing/actions';
 import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
 import { ReportScreen } from '../shared/ReportScreen';
@@ -44,19 +44,7 @@ async function open(name, params?) {
   await act(async () => navigationRef.navigate(name, params));
 }
 
-const press = (testID) => act(async () => void fireEvent.press(screen.getByTestId(testID)));
-const type = (testID, text) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
-async function answer(key, verdict) {
-  fireEvent.press(within(screen.getByTestId(`point-${key}`)).getByTestId(`answer-${verdict}`));
-  await act(() => new Promise(afterPaint));
-}
 const draftOf = (tablet) => tablet.device.drafts.stored.all()[0];
-
-async function pick(field, record, query = '') {
-  await press(`field-${field}`);
-  if (query) await type('option-search', query);
-  await press(`option-${record.id}`);
-}
 
 async function addUnlisted(field, typed) {
   await press(`field-${field}`);
