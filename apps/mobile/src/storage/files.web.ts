@@ -1,26 +1,42 @@
 import type { FileStore } from '@loadgate/offline';
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
 const store = createStore('loadgate-files', 'values');
 /** `0` is the character after `/`. */
 const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}0`, false, true);
 
+/**
+ * A file is two values: its size and type under its path, and its bytes under this key, so that checking a size loads no
+ * photo. A Blob would do both, but Safari refuses to store one in a private window.
+ */
+const bytesKey = (path: string) => `${path}/bytes`;
+type Description = Pick<Blob, 'size' | 'type'>;
+
 async function blobAt(path: string): Promise<Blob> {
-  const blob = await get<Blob>(path, store);
-  if (!blob) throw new Error('No such file');
-  return blob;
+  const [file, bytes] = await getMany<Description | ArrayBuffer | undefined>([path, bytesKey(path)], store);
+  // As releases up to 0.2.0 stored it.
+  if (file instanceof Blob) return file;
+  if (!file || !('type' in file) || !(bytes instanceof ArrayBuffer)) throw new Error('No such file');
+  return new Blob([bytes], { type: file.type });
 }
 
 export const files: FileStore = {
   write: (path, { bytes, mimeType }) =>
-    set(path, new Blob([new Uint8Array(bytes)], { type: mimeType }), store),
+    setMany(
+      [
+        [path, { size: bytes.length, type: mimeType } satisfies Description],
+        // A copy, since `bytes` may be a view of a larger buffer.
+        [bytesKey(path), new Uint8Array(bytes).buffer],
+      ],
+      store,
+    ),
 
   async read(path) {
     const blob = await blobAt(path);
     return { bytes: new Uint8Array(await blob.arrayBuffer()), mimeType: blob.type };
   },
 
-  size: async (path) => (await get<Blob>(path, store))?.size ?? null,
+  size: async (path) => (await get<Description>(path, store))?.size ?? null,
   forUpload: blobAt,
 
   async list(folder) {
@@ -30,7 +46,7 @@ export const files: FileStore = {
       .filter((path) => !path.includes('/', folder.length + 1));
   },
 
-  remove: (path) => del(path, store),
+  remove: (path) => delMany([path, bytesKey(path)], store),
 
   removeFolder: (folder) =>
     store('readwrite', (values) => {

@@ -1,5 +1,7 @@
 import type { Tabs } from '@loadgate/offline';
 
+export { protectStorage } from './browser-durability';
+
 export function openTabs(): Tabs {
   const channel = new BroadcastChannel('loadgate');
   return {
@@ -12,6 +14,3 @@ export function openTabs(): Tabs {
     },
   };
 }
-
-/** Otherwise a browser that is short of space may evict unsent work. */
-export const protectStorage = (): void => void navigator.storage.persist();

@@ -12,6 +12,7 @@ import { StartCard } from '../../components/home/StartCard';
 import { TodaysInspections } from '../../components/home/TodaysInspections';
 import { useTodaysInspections } from '../../components/home/useTodaysInspections';
 import { LateRemarks } from '../../components/inspection/late/LateRemarks';
+import { InstallNotice } from '../../components/install/InstallNotice';
 import { FigureCard } from '../../components/kpis/FigureCard';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -53,6 +54,7 @@ export function HomeScreen() {
               <StartCard />
             </>
           )}
+          {inspects && <InstallNotice />}
           <LateRemarks />
           <Columns min={96} gap="sm">
             <FigureCard
