@@ -1,9 +1,10 @@
-import { ensureChromium } from './support/browser';
+import { ensureChromium, ensureWebKitAndFirefox } from './support/browser';
 import { buildServer, buildWebApp } from './support/builds';
 import { announce, run } from './support/commands';
 
 export async function main(): Promise<void> {
   ensureChromium();
+  ensureWebKitAndFirefox();
   await buildServer();
   await buildWebApp();
 
@@ -11,6 +12,6 @@ export async function main(): Promise<void> {
   run('vitest', ['run']);
   announce('The app under the iOS and Android presets');
   run('npm', ['run', '-s', 'test', '--', '--maxWorkers=2'], 'apps/mobile');
-  announce('The app in Chromium, against the real server');
+  announce('The app in Chromium, WebKit and Firefox, against the real server');
   run('playwright', ['test']);
 }
