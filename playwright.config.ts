@@ -27,6 +27,8 @@ const PLAYWRIGHT_DISABLES = [
 
 export default defineConfig({
   testDir: 'e2e',
+  // WebKit's driver exists only for Linux. Elsewhere `npm test` says that these did not run.
+  testIgnore: process.platform === 'linux' ? [] : 'engines.spec.ts',
   globalSetup: `${import.meta.dirname}/e2e/support/global-setup.ts`,
   outputDir: `${import.meta.dirname}/test-results`,
   fullyParallel: true,

@@ -34,6 +34,10 @@ const shownTexts = (selector: string) =>
     .map((one) => one.textContent);
 
 /** Runs in the page. */
+const countShownImages = () =>
+  [...document.images].filter((one) => one.naturalWidth > 0 && one.getClientRects().length > 0).length;
+
+/** Runs in the page. */
 function collectFaults() {
   const note = (fault: unknown) => (sessionStorage.faults = `${sessionStorage.faults ?? ''}${fault}\n`);
   addEventListener('error', ({ message }) => note(message));
@@ -55,7 +59,10 @@ export function userOf(engine: Engine) {
       .poll(async () => (box = await engine.evaluate(boxWhenReady, selectorOf(target))), target)
       .toMatchObject({ x: expect.any(Number) });
     await engine.press(
-      points.map(([x, y]) => ({ x: Math.round(box.x + x * box.width), y: Math.round(box.y + y * box.height) })),
+      points.map(([x, y]) => ({
+        x: Math.round(box.x + x * box.width),
+        y: Math.round(box.y + y * box.height),
+      })),
     );
   }
   const tap = (target: string) => drag(target, [0.5, 0.5]);
@@ -74,6 +81,7 @@ export function userOf(engine: Engine) {
     sees: (target: string, text = '') =>
       patiently.poll(() => texts(target), target).toContainEqual(expect.stringContaining(text)),
     seesNo: (target: string) => patiently.poll(() => texts(target), target).toEqual([]),
+    seesImages: (count: number) => patiently.poll(() => engine.evaluate(countShownImages)).toBe(count),
     waitsFor: (check: () => unknown) => patiently.poll(() => engine.evaluate(check)).toBe(true),
     faults: () => engine.evaluate(() => sessionStorage.faults ?? ''),
     async screenshot(path: string) {

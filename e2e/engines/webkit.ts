@@ -18,9 +18,13 @@ const miniBrowser = () =>
 
 /** WebKitGTK has no headless mode. */
 async function startDisplay() {
-  const screen = spawn(programFrom('xvfb'), ['-displayfd', '1', '-screen', '0', '1280x1024x24', '-nolisten', 'tcp'], {
-    stdio: ['ignore', 'pipe', 'ignore'],
-  });
+  const screen = spawn(
+    programFrom('xvfb'),
+    ['-displayfd', '1', '-screen', '0', '1280x1024x24', '-nolisten', 'tcp'],
+    {
+      stdio: ['ignore', 'pipe', 'ignore'],
+    },
+  );
   const [number] = await once(screen.stdout, 'data');
   return { screen, DISPLAY: `:${String(number).trim()}` };
 }
@@ -56,7 +60,12 @@ export async function openWebKit(proxyPort: number): Promise<Engine> {
   try {
     await expect(() => fetch(`${url}/status`)).toPass({ timeout: 30_000 });
     driver = WebDriver.createSession(new Executor(new HttpClient(url)), {
-      proxy: { proxyType: 'manual', httpProxy: `127.0.0.1:${proxyPort}`, sslProxy: `127.0.0.1:${proxyPort}`, noProxy: ['127.0.0.1'] },
+      proxy: {
+        proxyType: 'manual',
+        httpProxy: `127.0.0.1:${proxyPort}`,
+        sslProxy: `127.0.0.1:${proxyPort}`,
+        noProxy: ['127.0.0.1'],
+      },
       'webkitgtk:browserOptions': {
         binary: miniBrowser(),
         args: ['--automation', '--enable-media-stream=true', '--enable-mock-capture-devices=true'],
@@ -72,7 +81,10 @@ export async function openWebKit(proxyPort: number): Promise<Engine> {
     goto: (address) => driver.get(address),
     evaluate: (script, argument = '') => driver.executeScript(script, argument),
     press([first, ...rest]) {
-      const actions = driver.actions({ async: true }).move({ ...first, duration: 0 }).press();
+      const actions = driver
+        .actions({ async: true })
+        .move({ ...first, duration: 0 })
+        .press();
       for (const point of rest) actions.move({ ...point, duration: 20 });
       return actions.release().perform();
     },

@@ -26,7 +26,8 @@ export const enginePrograms = () => ({
 
 /** Where it cannot install them, the tests that need them fail, and say what to install. */
 export function ensureWebKitAndFirefox(): void {
-  if (process.platform !== 'linux') return announce('The tests in WebKit and Firefox need Linux, and will not run');
+  if (process.platform !== 'linux')
+    return announce('The tests in WebKit and Firefox need Linux, and will not run');
   for (const [name, program] of Object.entries(enginePrograms()))
     if (!program && canInstall) installDebianPackage(name, '--no-install-recommends');
 }

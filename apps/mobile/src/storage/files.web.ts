@@ -61,6 +61,7 @@ export async function openFileUri(path: string) {
   return { uri, release: () => URL.revokeObjectURL(uri) };
 }
 
+/** Fails where the browser has no `navigator.storage`, and the Sync screen then shows no figure. */
 export async function freeBytes(): Promise<number> {
   const { quota = 0, usage = 0 } = await navigator.storage.estimate();
   return quota - usage;

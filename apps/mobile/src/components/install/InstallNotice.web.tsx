@@ -32,7 +32,9 @@ export const InstallNotice = memo(function InstallNotice() {
         message={t(workWaits ? 'install.waitingMessage' : 'install.message')}
         action={{ label: t('install.how'), onPress: () => setShowsSteps(true), testID: 'install-how' }}
       />
-      {showsSteps && <InstallSheet guide={guide} workWaits={workWaits} onClose={() => setShowsSteps(false)} />}
+      {showsSteps && (
+        <InstallSheet guide={guide} workWaits={workWaits} onClose={() => setShowsSteps(false)} />
+      )}
     </>
   );
 });

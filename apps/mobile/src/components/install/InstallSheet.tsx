@@ -18,7 +18,9 @@ export function InstallSheet({ guide, workWaits, onClose }: InstallSheetProps) {
       title={t('install.stepsTitle')}
       onClose={onClose}
       footer={
-        guide.byPermission && <Button grow label={t('install.ask')} onPress={protectStorage} testID="install-ask" />
+        guide.byPermission && (
+          <Button grow label={t('install.ask')} onPress={protectStorage} testID="install-ask" />
+        )
       }
     >
       <Stack gap="lg">

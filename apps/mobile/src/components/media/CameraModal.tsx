@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { settleCameraPreview } from '../../device/camera-preview';
+import { settleCameraPreview, takePicture } from '../../device/camera-preview';
 import type { FileContent } from '../../device/file-content';
 import { preparePhoto, UnusablePhotoError } from '../../device/prepare-photo';
 import { useCameraAccess } from '../../device/useCameraAccess';
@@ -88,11 +88,9 @@ function Viewfinder({ torch, onCapture, onUnavailable }: ViewfinderProps) {
 
   const shoot = () =>
     run(async () => {
-      const picture = await camera.current
-        ?.takePictureAsync({ imageType: 'jpg', quality: 0.92 })
-        .catch(() => undefined);
-      if (!picture) throw new UnusablePhotoError('The camera gave no picture');
-      await onCapture(await preparePhoto(picture.uri));
+      const uri = await takePicture(camera.current, frame.current, 0.92).catch(() => undefined);
+      if (!uri) throw new UnusablePhotoError('The camera gave no picture');
+      await onCapture(await preparePhoto(uri));
     });
   const failure = error instanceof UnusablePhotoError ? 'media.camera.unusable' : 'media.saveFailed';
 

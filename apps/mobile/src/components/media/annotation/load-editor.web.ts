@@ -4,5 +4,8 @@ import { vendorUrl } from '../../../device/vendor-url';
 export async function loadEditor() {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: vendorUrl });
+  // Skia shows a drawing only through WebGL. Where the browser has none, the photo would be black.
+  if (!document.createElement('canvas').getContext('webgl2'))
+    CanvasKit.MakeWebGLCanvasSurface = (canvas) => CanvasKit.MakeSWCanvasSurface(canvas);
   return import('./skia-editor');
 }
