@@ -12,7 +12,7 @@ test('Q13: a large sideways capture, marked offline, reaches the report upright 
   await startInspection(page, { plate: fleet.vehicle.plate });
   await network.cut();
 
-  // expo-camera reads its frame through toDataURL: for one shot, that gives what a phone's camera would.
+  // The app reads the frame through toDataURL: for one shot, that gives what a phone's camera would.
   await page.evaluate(
     (capture) => {
       const { toDataURL } = HTMLCanvasElement.prototype;
