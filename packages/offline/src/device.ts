@@ -12,6 +12,7 @@ import { createDrafts } from './inspections/drafts';
 import { createKits } from './inspections/kits';
 import { createOutbox } from './inspections/outbox';
 import { createQueue } from './inspections/queue';
+import { createResends } from './inspections/resends';
 import { createUploader } from './inspections/uploader';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
@@ -72,6 +73,7 @@ export function createDevice(platform: Platform) {
     uploader.newRound();
     master.failures.setState({ count: 0 });
     void master.refresh();
+    background.run(resends.check());
     background.run(checkEveryone());
   });
   const session = createSession(context, settings, accounts, () => background.run(connection.probe()));
@@ -88,7 +90,8 @@ export function createDevice(platform: Platform) {
     currentRecords,
     onQueued: () => uploader.wake(),
   });
-  const uploader = createUploader(context, { settings, accounts, connection, outbox });
+  const uploader = createUploader(context, { settings, accounts, connection, kits, outbox });
+  const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });
   const upkeep = createUpkeep(context, {
@@ -97,6 +100,7 @@ export function createDevice(platform: Platform) {
     drafts,
     kits,
     outbox,
+    resends,
     sheetFiles,
     isUpgraded: versioned.isUpgraded,
   });
@@ -142,6 +146,7 @@ export function createDevice(platform: Platform) {
     uploader.wake();
     if (!network.getState().online && master.store.getState().ready) return;
     background.run(checkEveryone());
+    background.run(resends.check());
     await master.refresh();
   }
 
@@ -208,6 +213,7 @@ export function createDevice(platform: Platform) {
   /** For a return to the foreground, or a new network: whatever had failed gets five more attempts. */
   function resume() {
     uploader.newRound();
+    resends.doubtAll();
     void sync();
   }
 

@@ -22,7 +22,6 @@ export type {
 } from './inspections/draft';
 export { chosenAtGate } from './inspections/draft-facts';
 export { followUpsOf } from './inspections/follow-ups';
-export { revisionKey } from './inspections/kits';
 export type { LocalInspection, QueueState, UploadState } from './inspections/queue';
 export { SIGNERS, statementOf, validSignatures, type Signer } from './inspections/signatures';
 export {

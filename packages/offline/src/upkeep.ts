@@ -7,6 +7,7 @@ import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
 import { DRAFTS, type Drafts } from './inspections/drafts';
 import type { Kits } from './inspections/kits';
 import type { Outbox } from './inspections/outbox';
+import type { Resends } from './inspections/resends';
 import {
   inspectionKey,
   INSPECTIONS,
@@ -26,6 +27,7 @@ interface Parts {
   drafts: Drafts;
   kits: Kits;
   outbox: Outbox;
+  resends: Resends;
   sheetFiles: SheetFiles;
   isUpgraded: () => boolean;
 }
@@ -33,15 +35,16 @@ interface Parts {
 /** All that the app deletes unasked. None of it is unsent. */
 export function createUpkeep(
   context: Context,
-  { settings, accounts, drafts, kits, outbox, sheetFiles, isUpgraded }: Parts,
+  { settings, accounts, drafts, kits, outbox, resends, sheetFiles, isUpgraded }: Parts,
 ) {
   const { records, files, tabs, background } = context;
   const { entries } = outbox;
 
-  /** The entry goes last: without it, what is left would pass for unsent. */
+  /** Only what the server has just said that it still holds. The entry goes last, or what is left would pass for unsent. */
   async function removeSynced(isDue: (syncedAt: number) => boolean) {
+    const isOnServer = await resends.confirmAll();
     const due = (entry: OutboxEntry | undefined) =>
-      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt) && !isUnreadRefusal(entry);
+      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt) && isOnServer(entry) && !isUnreadRefusal(entry);
     for (const { id } of entries.all().filter(due)) {
       // Sent on a full disk, it is still stored as unsent, and a restart would report its files as lost.
       await background.attempt(entries.save(id));
@@ -110,8 +113,8 @@ export function createUpkeep(
 
   return {
     async tidy() {
-      await signOutIdle();
       await removeSynced((syncedAt) => settings.now() - syncedAt > KEEP_SYNCED_MS);
+      await signOutIdle();
       // An upgrade that has yet to end may need a cache that lies under an old name.
       if (isUpgraded()) await removeCaches(accounts.stored.all().flatMap(cachesKeptFor));
       await removeUnusedKits();

@@ -44,6 +44,7 @@ export * from './rules/templates/contradictions';
 export * from './rules/templates/differences';
 export * from './rules/templates/editing';
 export { fitsFormat } from './rules/templates/format';
+export * from './rules/templates/identity';
 export * from './rules/templates/keystrokes';
 export * from './rules/templates/merge';
 export * from './rules/templates/outline';

@@ -3,7 +3,6 @@ import {
   gateVehicles,
   latestHistory,
   localVisits,
-  revisionKey,
   type MasterData,
 } from '@loadgate/offline';
 import type { Sheet } from '@loadgate/shared';
@@ -37,12 +36,17 @@ export function useVehicleHistory(id: string, plate: string) {
   }, [id, plate, known, inspections]);
 }
 
-/** The newest cached sheet or, given a revision, that one if the device has it. */
-export function useSheet(sheetId: string | null | undefined, revision?: number): Sheet | undefined {
+/**
+ * The newest cached sheet or, given a revision, that one if the device has it. After a restore two revisions can share
+ * a number, and `savedBy` then rules out the later one.
+ */
+export function useSheet(sheetId: string | null | undefined, revision?: number, savedBy?: string): Sheet | undefined {
   const newest = useStore(device().master.store, ({ sheets }) => sheets.get(sheetId));
-  const kept = useStore(
-    device().sheetRevisions,
-    (sheets) => sheets[revisionKey(sheetId ?? '', revision ?? 0)],
-  );
-  return revision === undefined || newest?.revision === revision ? newest : kept;
+  const kept = useStore(device().sheetRevisions, (sheets) => (revision === undefined ? undefined : sheets));
+  if (!kept) return newest;
+  return [newest ?? [], Object.values(kept)]
+    .flat()
+    .filter((sheet) => sheet.id === sheetId && sheet.revision === revision)
+    .filter(({ updatedAt }) => !savedBy || Date.parse(updatedAt) <= Date.parse(savedBy))
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
 }

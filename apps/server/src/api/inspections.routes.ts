@@ -1,5 +1,6 @@
 import { routes, unpackPhotos } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { findMissingWork } from '../services/intake/missing-inspections';
 import { receivePhotos } from '../services/intake/receive-photo';
 import { submitInspection } from '../services/intake/submit-inspection';
 import { openMedia } from '../services/reports/open-media';
@@ -15,6 +16,7 @@ export function addInspectionRoutes(app: FastifyInstance) {
   const { ctx } = app;
 
   implement(app, inspections.submit, ({ caller, body }) => submitInspection(ctx, caller, body));
+  implement(app, inspections.missing, ({ caller, body }) => findMissingWork(ctx.db, caller, body.ids));
   implement(app, inspections.uploadPhoto, async ({ caller, fields: { id, inspectionId }, files }) => {
     await receivePhotos(ctx, caller, inspectionId, [{ id, ...files }]);
     return { id };

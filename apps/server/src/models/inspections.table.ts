@@ -119,7 +119,12 @@ export type InspectionContent = Pick<
   | 'inspectorName'
   | 'sentByName'
   | 'languages'
->;
+  | 'recovered'
+  | 'sheetsSavedBy'
+> & {
+  /** Only where the server has no such version. */
+  template?: Report['template'];
+};
 
 export const inspectionContents = pgTable('inspection_contents', {
   inspectionId: uuid().primaryKey(),

@@ -240,6 +240,7 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
       body: gate.fill({ onBehalfOf: (await org.addUser('inspector')).id }).body,
     })),
   ],
+  'inspections.missing': own('ima', () => ({ body: { ids: [randomUUID()] } })),
   'inspections.uploadPhoto': ofBranch(
     'ima',
     ({

@@ -1,7 +1,6 @@
 import { ApiError, NetworkError, routes } from '@loadgate/shared';
 import { sampleId, sampleImage, samplePoint } from '@loadgate/shared/testing';
 import { expect, test, vi } from 'vitest';
-import { revisionKey } from '../inspections/kits';
 import { detailsOf, openTestSite, submitInspection } from '../testing';
 import { countReadySheets, sheetFilePath } from './sheet-files';
 import { localVisits } from './local-visits';
@@ -221,7 +220,7 @@ test('a draft keeps the sheet revision that it began with, files included', asyn
   await replace();
   await tablet.runTimers(60_000);
   const { sheetRevisions, drafts } = await tablet.restart();
-  expect(sheetRevisions.getState()[revisionKey(sheet.id, 1)].mediaPaths).toContain(old);
+  expect(Object.values(sheetRevisions.getState()).find(({ revision }) => revision === 1).mediaPaths).toContain(old);
   expect(holds(old)).toBe(true);
 
   await drafts.discard(id);

@@ -1,8 +1,10 @@
-import { isWorse, NetworkError, packPhotos } from '@loadgate/shared';
+import { ApiError, isWorse, NetworkError, packPhotos } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { Context } from '../tasks';
+import type { Kits } from './kits';
+import { originOf } from './origin';
 import { isIntact, type Outbox } from './outbox';
 import { LostFileError } from './rejection';
 import { lacksReasons, type OutboxEntry, type StoredInspection } from './stored-inspection';
@@ -19,13 +21,14 @@ export type Deliver = (task: Task, inspection: StoredInspection) => Promise<void
 interface Parts {
   settings: Settings;
   accounts: Accounts;
+  kits: Kits;
   outbox: Outbox;
 }
 
 /** Each makes one request and stores its receipt, or throws. */
 export function createDeliveries(
   { files, background }: Context,
-  { settings, accounts, outbox: { entries } }: Parts,
+  { settings, accounts, kits, outbox: { entries } }: Parts,
 ) {
   /** The fraction sent of each file under way. It changes often, so only its own bar watches it. */
   const progress = createStore<Record<string, number>>(() => ({}));
@@ -34,6 +37,7 @@ export function createDeliveries(
     ...entry,
     missing,
     syncedAt: missing.length === 0 ? settings.now() : null,
+    resending: missing.length === 0 ? undefined : entry.resending,
   });
 
   /** A receipt gives only the result. Whatever goes wrong here holds up neither that nor the files. */
@@ -44,11 +48,25 @@ export function createDeliveries(
     await entries.change(id, (now) => ({ ...now, findings }));
   }
 
-  const sendRecord: Deliver = async ({ entry: { id }, sender }, { submission, authorId, media }) => {
+  /** The template is large, so it goes only to a server that turns out not to have it. */
+  async function handIn({ entry, sender }: Task, inspection: StoredInspection) {
+    const { submission, authorId } = inspection;
     const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
-    const receipt = await accounts.apiOf(sender).inspections.submit({ body });
+    const { template, ...origin } = await originOf(kits, inspection, entry);
+    const api = accounts.apiOf(sender).inspections;
+    try {
+      return await api.submit({ body: { ...body, origin } });
+    } catch (error) {
+      if (!(template && error instanceof ApiError && error.code === 'unpublishedTemplate')) throw error;
+      return api.submit({ body: { ...body, origin: { ...origin, template } } });
+    }
+  }
+
+  const sendRecord: Deliver = async (task, inspection) => {
+    const { id } = task.entry;
+    const receipt = await handIn(task, inspection);
     if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
-    const missing = media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
+    const missing = inspection.media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
     await entries.change(id, (entry) => ({
       ...withMissing(entry, missing),
       receivedAt: entry.receivedAt ?? settings.now(),
@@ -57,7 +75,7 @@ export function createDeliveries(
         lateVerdict: { shown: entry.result, dismissedBy: [] },
       }),
     }));
-    background.run(fetchReasons(id, sender));
+    background.run(fetchReasons(id, task.sender));
   };
 
   async function openFile(id: string, { media }: StoredInspection) {

@@ -105,6 +105,8 @@ export interface Draft extends DraftFields {
   branchId: string;
   startedAt: string;
   updatedAt: string;
+  /** When master data had last been synced as it began. That tells a restored server whether it is older work. */
+  recordsAsOf?: string;
   /** The template's sheets, as they were when it was chosen. */
   sheets: Sheet[];
   media: LocalMedia[];

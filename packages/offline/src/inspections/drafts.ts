@@ -1,4 +1,4 @@
-import { dayIn, LIMITS, type FileReply } from '@loadgate/shared';
+import { dayIn, isSameVersion, LIMITS, type FileReply } from '@loadgate/shared';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { MasterCache } from '../cache/master-data';
@@ -71,6 +71,13 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
 
   const stamp = () => new Date(settings.now()).toISOString();
 
+  /** Never after the last contact, which is by the server's own clock. */
+  function recordsAsOf(): string | undefined {
+    const { syncedAt } = master.store.getState();
+    if (syncedAt === null) return undefined;
+    return new Date(Math.min(syncedAt, settings.get().contact?.serverTime ?? syncedAt)).toISOString();
+  }
+
   // A branch taken away since must not strand the work: a manager can still send it.
   const branchOf = ({ authorId, branchId }: Draft) =>
     accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? {
@@ -81,16 +88,18 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
   function withTemplate(draft: Draft, fields: Partial<DraftFields>): Draft {
     const { template = draft.template } = fields;
     if (!template) return { ...draft, ...fields, sheets: [] };
-    if (template.id === draft.template?.id && template.version === draft.template.version) {
+    if (draft.template && isSameVersion(template, draft.template))
       return { ...draft, ...fields, template: draft.template };
-    }
     const { id, version, name, sections } = template;
     const kit = {
       template: { id, version, name, sections },
       sheets: sheetIdsOf(template).flatMap((sheetId) => master.store.getState().sheets.get(sheetId) ?? []),
     };
     kits.show(kit);
-    return { ...draft, ...fields, ...kit };
+    // After a restore, a number can be published again with other content. A signature names only the number.
+    const sameNumber = id === draft.template?.id && version === draft.template.version;
+    const unsigned = sameNumber && { inspectorSig: null, driverSig: null };
+    return { ...draft, ...fields, ...kit, ...unsigned };
   }
 
   /** A new signature is for the draft as it stands, unless `fields` say what was signed. */
@@ -151,6 +160,7 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
         branchId: branch.id,
         startedAt,
         updatedAt: startedAt,
+        recordsAsOf: recordsAsOf(),
         sheets: [],
         media: [],
       };

@@ -1,4 +1,4 @@
-import type { Sheet, TemplateSnapshot } from '@loadgate/shared';
+import { templateIdentity, type Sheet, type TemplateSnapshot } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import { idsIn, readJson } from '../storage/json';
 import type { Context } from '../tasks';
@@ -12,7 +12,9 @@ export interface Kit {
 const FOLDER = 'kit';
 const keyOf = (id: string) => `${FOLDER}/${id}`;
 
-export const revisionKey = (sheetId: string, revision: number) => `${sheetId}@${revision}`;
+/** After a restore, a revision's number can be used again. */
+const revisionKey = ({ id, revision, updatedAt }: Sheet) => `${id}@${revision}@${updatedAt}`;
+export const sheetsSavedBy = (sheets: readonly Sheet[]) => sheets.map(({ updatedAt }) => updatedAt).sort().at(-1);
 export const sheetRevisionsOf = (sheets: readonly Sheet[]) =>
   Object.fromEntries(sheets.map(({ id, revision }) => [id, revision]));
 
@@ -28,11 +30,20 @@ export function createKits({ records, sha256 }: Context) {
   const opened = new Map<string, Kit>();
 
   function show({ sheets }: Kit) {
-    const added = sheets.filter(({ id, revision }) => !sheetRevisions.getState()[revisionKey(id, revision)]);
+    const added = sheets.filter((sheet) => !sheetRevisions.getState()[revisionKey(sheet)]);
     if (added.length > 0)
       sheetRevisions.setState(
-        Object.fromEntries(added.map((sheet) => [revisionKey(sheet.id, sheet.revision), sheet])),
+        Object.fromEntries(added.map((sheet) => [revisionKey(sheet), sheet])),
       );
+  }
+
+  const hashOfText = (text: string) => sha256(new TextEncoder().encode(text));
+  /** Worked out once for each template, since every save of a draft needs it. */
+  const hashes = new WeakMap<TemplateSnapshot, string>();
+  async function hashOf(template: TemplateSnapshot): Promise<string> {
+    const hash = hashes.get(template) ?? (await hashOfText(templateIdentity(template)));
+    hashes.set(template, hash);
+    return hash;
   }
 
   const storedIds = async () => idsIn(FOLDER, await records.keys());
@@ -42,10 +53,10 @@ export function createKits({ records, sha256 }: Context) {
     sheetRevisions,
     show,
 
-    idOf: ({ template, sheets }: Kit) =>
-      sha256(
-        new TextEncoder().encode(JSON.stringify([template.id, template.version, sheetRevisionsOf(sheets)])),
-      ),
+    hashOf,
+
+    idOf: async ({ template, sheets }: Kit) =>
+      hashOfText(JSON.stringify([await hashOf(template), sheets.map(revisionKey)])),
 
     async keep(id: string, kit: Kit) {
       if ((await records.get(keyOf(id))) === null) await records.set(keyOf(id), JSON.stringify(kit));

@@ -1,12 +1,13 @@
-import type { Report, TemplateSnapshot } from '@loadgate/shared';
+import type { Report } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
+import { sheetsSavedBy, type Kit } from './kits';
 import type { OutboxEntry, StoredInspection } from './stored-inspection';
 
 /** An inspection made here, in the shape of the server's report. Its paths are those of the file store. */
 export function localReport(
   stored: StoredInspection,
   entry: OutboxEntry,
-  template: TemplateSnapshot,
+  { template, sheets }: Kit,
 ): Report {
   const { submission, heading, media } = stored;
   const { findings } = entry;
@@ -23,6 +24,7 @@ export function localReport(
     ...submission,
     ...heading,
     template,
+    sheetsSavedBy: sheetsSavedBy(sheets),
     findings,
     inspectorId: stored.authorId,
     status: entry.syncedAt === null ? 'submitted' : 'synced',

@@ -114,6 +114,7 @@ export function createOutbox(context: Context, parts: Parts) {
       result: evaluation.result,
       findings: evaluation.findings,
       queuedAt,
+      recordsAsOf: draft.recordsAsOf,
       heading: {
         orgId: author.organisation.id,
         branchName: name,
@@ -181,7 +182,7 @@ export function createOutbox(context: Context, parts: Parts) {
       const entry = entries.get(id);
       const inspection = entry && entry.authorId === accounts.active()?.id ? await read(id) : null;
       return entry && inspection
-        ? localReport(inspection, entry, (await kits.open(inspection.kitId)).template)
+        ? localReport(inspection, entry, await kits.open(inspection.kitId))
         : null;
     },
   };

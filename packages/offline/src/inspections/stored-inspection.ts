@@ -23,6 +23,8 @@ export interface StoredInspection {
   findings: Finding[];
   /** Rises with each submission, whatever the clock does. */
   queuedAt: number;
+  /** The draft's. */
+  recordsAsOf?: string;
   heading: Pick<Report, 'orgId' | 'branchName' | 'timezone' | 'inspectorName' | 'languages'>;
 }
 
@@ -67,6 +69,10 @@ export interface OutboxEntry extends Pick<
   sentBy: string | null;
   /** Set by the receipt. `result` is then the server's, and so are `findings` once they are fetched. */
   lateVerdict?: LateVerdict;
+  /** What the server had acknowledged and has since lost, until it has all of it again. */
+  resending?: 'record' | 'files';
+  /** The time of the server's restore after which a refused record was last tried again. */
+  retriedAfter?: string;
 }
 
 export function entryFor({

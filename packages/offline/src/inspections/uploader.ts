@@ -5,6 +5,7 @@ import type { Connection } from '../accounts/connection';
 import type { Settings } from '../accounts/settings';
 import { oneAtATime, type Context } from '../tasks';
 import { createDeliveries, type Deliver, type Task } from './deliveries';
+import type { Kits } from './kits';
 import { runLane, type Lane, type Transfer } from './lane';
 import type { Outbox } from './outbox';
 import { LostFileError, rejectionOf } from './rejection';
@@ -27,19 +28,21 @@ interface Parts {
   settings: Settings;
   accounts: Accounts;
   connection: Connection;
+  kits: Kits;
   outbox: Outbox;
 }
 
 export type Uploader = ReturnType<typeof createUploader>;
 
 /** Records and files go in separate lanes, so a new refusal never waits behind a slow photo. */
-export function createUploader(context: Context, { settings, accounts, connection, outbox }: Parts) {
+export function createUploader(context: Context, { settings, accounts, connection, kits, outbox }: Parts) {
   const { background, tabs } = context;
   const { entries } = outbox;
   const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
   const { progress, sendRecord, sendFiles, fetchReasons } = createDeliveries(context, {
     settings,
     accounts,
+    kits,
     outbox,
   });
   /** Inspections whose files failed as a batch. That uses no attempt: each file then has its own five. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MANAGERS, ROLES, STAFF } from '../types/account.types';
 import { idParamsSchema, idSchema, mediaPathSchema, pageOf } from '../types/common.types';
-import { receiptSchema, submissionSchema } from '../types/inspection.types';
+import { MISSING_WORK_IDS, missingWorkSchema, receiptSchema, submissionSchema } from '../types/inspection.types';
 import {
   reportChoicesQuerySchema,
   reportChoicesSchema,
@@ -21,6 +21,14 @@ export const inspectionRoutes = {
       access: STAFF,
       body: submissionSchema,
       reply: receiptSchema,
+    },
+    missing: {
+      method: 'POST',
+      path: '/inspections/missing',
+      summary: 'Ask which of these inspections, and which of their files, the server lacks',
+      access: STAFF,
+      body: z.object({ ids: z.array(idSchema).max(MISSING_WORK_IDS) }),
+      reply: missingWorkSchema,
     },
     uploadPhoto: {
       method: 'POST',

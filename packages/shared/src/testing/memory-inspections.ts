@@ -40,7 +40,7 @@ export function inspectionHandlers(state: MemoryState) {
     });
   }
 
-  function submit({ caller, body: { onBehalfOf, ...submission } }) {
+  function submit({ caller, body: { onBehalfOf, origin, ...submission } }) {
     const branch = found(worksIn(caller, submission.branchId) && state.branches.get(submission.branchId));
     if (onBehalfOf && !MANAGERS.includes(caller.role)) throw refusal(403, 'forbidden');
     const author = state.users.get(onBehalfOf) ?? caller;
@@ -52,7 +52,7 @@ export function inspectionHandlers(state: MemoryState) {
     const template = state.templateVersions.get(`${submission.templateId} ${submission.templateVersion}`);
     if (!template) throw refusal(422, 'unpublishedTemplate');
     const receivedAt = state.now();
-    const judged = judgeSubmission(submission, {
+    const judged = judgeSubmission({ ...submission, origin }, {
       template,
       currentFacts: currentFacts(submission),
       lookalikes: { vehicles: live('vehicles'), drivers: live('drivers') },
@@ -100,6 +100,15 @@ export function inspectionHandlers(state: MemoryState) {
       });
     }
     return receiptOf(inspection);
+  }
+
+  function missing({ body: { ids } }) {
+    const wanted = ids.flatMap((id) => (inspections.has(id) ? [[id, missingOf(inspections.get(id))]] : []));
+    return {
+      inspections: ids.filter((id) => !inspections.has(id)),
+      files: Object.fromEntries(wanted.filter(([, fileIds]) => fileIds.length > 0)),
+      restoredAt: null,
+    };
   }
 
   function readable(caller, id) {
@@ -236,6 +245,7 @@ export function inspectionHandlers(state: MemoryState) {
 
   return [
     [routes.inspections.submit, submit],
+    [routes.inspections.missing, missing],
     [routes.inspections.uploadPhoto, uploadPhoto],
     [routes.inspections.uploadPhotos, uploadPhotos],
     [routes.reports.get, report],

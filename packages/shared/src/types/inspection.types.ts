@@ -11,7 +11,7 @@ import {
 } from './common.types';
 import { factsSchema, HOLDERS } from './facts.types';
 import { LIMITS } from './limits';
-import { localIdSchema, REPEAT_KINDS } from './template.types';
+import { localIdSchema, REPEAT_KINDS, templateSnapshotSchema } from './template.types';
 
 /** From best to worst. */
 export const RESULTS = ['pass', 'passWithRemarks', 'fail'] as const;
@@ -92,6 +92,22 @@ export type Subject = (typeof SUBJECTS)[number];
 /** An entry that was wrong while points were answered. `was` is empty where it named nothing, or another carrier's. */
 export const correctionSchema = z.object({ subject: z.enum(SUBJECTS), was: shortTextSchema });
 
+/** What a server that was restored from a backup needs from the device. A repeat may differ in it. */
+const originSchema = z.object({
+  /** By the server's clock, when the device had last synced as the inspection began. Null where it kept no note. */
+  recordsAsOf: instantSchema.nullable(),
+  /** Of the version that was used: see `templateIdentity`. */
+  templateSha256: sha256Schema.optional(),
+  /** That version itself, once the server has refused with `unpublishedTemplate`. */
+  template: templateSnapshotSchema.optional(),
+  /** No sheet that the device held was saved later. A revision's number can come twice, like a version's. */
+  sheetsSavedBy: instantSchema.optional(),
+  inspectorName: shortTextSchema.optional(),
+  /** Where the server has received it before and found worse than the device. */
+  earlierResult: resultSchema.optional(),
+});
+export type Origin = z.infer<typeof originSchema>;
+
 export const submissionSchema = z.object({
   id: idSchema,
   branchId: idSchema,
@@ -127,6 +143,7 @@ export const submissionSchema = z.object({
   sheetRevisions: z.record(idSchema, z.int().min(1).max(1_000_000)).default({}),
   /** Only for a manager who sends another person's work. Otherwise the inspector is the signed-in user. */
   onBehalfOf: idSchema.optional(),
+  origin: originSchema.optional(),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
@@ -136,3 +153,16 @@ export const receiptSchema = z.object({
   missingMedia: z.array(idSchema),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The most inspections that one request may ask about. */
+export const MISSING_WORK_IDS = 1000;
+
+export const missingWorkSchema = z.object({
+  /** Those that the server does not have. */
+  inspections: z.array(idSchema),
+  /** The files that it wants of the others, by inspection id. */
+  files: z.record(idSchema, z.array(idSchema)),
+  /** When a backup was last restored. */
+  restoredAt: instantSchema.nullable(),
+});
+export type MissingWork = z.infer<typeof missingWorkSchema>;

@@ -57,7 +57,7 @@ export const reportFileSchema = z.object({
 export type ReportFile = z.infer<typeof reportFileSchema>;
 
 /** Whole in itself: it needs no master data to be shown. */
-export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: true }).extend({
+export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: true, origin: true }).extend({
   ...reportSummarySchema.shape,
   orgId: idSchema,
   branchName: z.string(),
@@ -72,6 +72,10 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
   evaluatedOn: calendarDateSchema,
   facts: factsSchema,
   template: templateSnapshotSchema,
+  /** A restore took away something that it cites, so that comes from the device's own copy. */
+  recovered: z.boolean().optional(),
+  /** No sheet that the inspector saw was saved later. */
+  sheetsSavedBy: instantSchema.optional(),
   findings: z.array(findingSchema),
   photos: z.array(reportFileSchema),
   signatures: z.array(reportFileSchema),

@@ -85,6 +85,7 @@ export function reportNotes(report: Report, { t, language }: Reader): string[] {
         was,
       }),
     ),
+    report.recovered && t('reportText.note.recovered'),
     sentByName && t('reportText.note.sentBy', { manager: sentByName, inspector: report.inspectorName }),
     closedByName && t('reportText.note.closedBy', { manager: closedByName }),
     lostMedia.length > 0 && t('reportText.note.filesLost', { total: lostMedia.length }),

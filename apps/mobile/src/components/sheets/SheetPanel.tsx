@@ -20,6 +20,8 @@ interface SheetPanelProps {
   reportId?: string;
   /** The revision that a draft or a report names. */
   revision?: number;
+  /** That revision was saved no later than this. */
+  savedBy?: string;
   /** In place of OK and NOK. */
   footer?: ReactNode;
   /** Below the sheet. */
@@ -36,12 +38,13 @@ function OpenPanel({
   answer,
   reportId,
   revision,
+  savedBy,
   footer,
   children,
 }: SheetPanelProps & { sheetId: string }) {
   const { t } = useTranslation();
   const newest = useSheet(sheetId);
-  const kept = useSheet(sheetId, revision);
+  const kept = useSheet(sheetId, revision, savedBy);
   const shown = reportId ? (revision === undefined ? undefined : kept) : (kept ?? newest);
   const answerButtons =
     answer &&

@@ -47,6 +47,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         sheetId={sheetId}
         reportId={id}
         revision={report?.sheetRevisions[sheetId ?? '']}
+        savedBy={report?.sheetsSavedBy}
         onClose={() => setSheetId(null)}
       />
     </Screen>

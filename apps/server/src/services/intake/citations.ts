@@ -13,6 +13,7 @@ import type { Db } from '../../models/connection';
 import { isWantedFile } from '../../models/inspections.table';
 import { documentTypes } from '../../models/master-data.table';
 import { prepared } from '../../models/prepared';
+import { lastRestoredAt } from '../../models/restores.table';
 import { recordJson, tableOf } from '../master-data/record-store';
 
 const CITED_IDS = [
@@ -24,9 +25,10 @@ const CITED_IDS = [
   'carrierId',
   'driverId',
   'productId',
+  'templateId',
 ] as const;
 
-export type Citation = Pick<Submission, (typeof CITED_IDS)[number]> & {
+export type Citation = Pick<Submission, (typeof CITED_IDS)[number] | 'templateVersion'> & {
   orgId: string;
   authorId: string;
   followsId: string | null;
@@ -53,6 +55,14 @@ export interface Cited {
   lookalikes: Lookalikes;
   /** The inspection that `follows` names, whoever it belongs to. */
   followed: (Visit & { orgId: string }) | null;
+  templateOrgId: string | null;
+  /** When the version of that number was published. */
+  publishedAt: string | null;
+  restoredAt: string | null;
+  /** No organisation has a user with the author's id. */
+  authorIsUnknown: boolean;
+  /** One of the records came back from an inspection's copy. */
+  citesRecovered: boolean;
 }
 
 export function citationOf(submission: Submission, orgId: string, authorId: string): Citation {
@@ -67,6 +77,8 @@ export function citationOf(submission: Submission, orgId: string, authorId: stri
     carrierId,
     driverId,
     productId,
+    templateId: submission.templateId,
+    templateVersion: submission.templateVersion,
     orgId,
     authorId,
     followsId: follows?.inspectionId ?? null,
@@ -126,8 +138,14 @@ const selectCited = prepared<Cited, { citations: string }>(
     coalesce((select c."branchId" = any(former_branch_ids || branch_id) from depots where id = c."depotId"), false) as "depotIsInBranch",
     json_build_object('vehicles', ${samePlates}, 'drivers', ${blockedDrivers}) as lookalikes,
     (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id, 'trailerId', trailer_id)
-     from inspections where id = c."followsId") as followed
-  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text)) with ordinality as c
+     from inspections where id = c."followsId") as followed,
+    (select org_id from templates where id = c."templateId") as "templateOrgId",
+    (select published_at::text from template_versions where template_id = c."templateId" and version = c."templateVersion") as "publishedAt",
+    ${lastRestoredAt} as "restoredAt",
+    not exists(select from users where id = c."authorId") as "authorIsUnknown",
+    exists(select from recovered_records
+      where id in (c."vehicleId", c."trailerId", c."carrierId", c."driverId", c."depotId", c."productId")) as "citesRecovered"
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text, "templateVersion" integer)) with ordinality as c
   order by c.ordinality`,
 );
 

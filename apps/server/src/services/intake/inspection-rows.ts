@@ -75,7 +75,9 @@ function contentOf({
   sender,
   authorId,
   records,
+  template: { isCopy, id, version, name, sections },
   judgement,
+  recovered,
 }: Judged): InspectionRows['content']['content'] {
   const { startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions } = submission;
   const { answers, findings, facts, evaluatedOn, deviceResult } = judgement;
@@ -88,6 +90,9 @@ function contentOf({
     driverSig,
     follows,
     sheetRevisions,
+    sheetsSavedBy: submission.origin?.sheetsSavedBy,
+    recovered: recovered || undefined,
+    template: isCopy && { id, version, name, sections },
     corrections: submission.corrections,
     wrongDeviceTime: submission.wrongDeviceTime,
     answers,

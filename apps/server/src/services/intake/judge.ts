@@ -11,6 +11,7 @@ import type { Caller } from '../access/policy';
 import { Refusal } from '../refusal';
 import type { Cited } from './citations';
 import type { PublishedTemplate } from './published-templates';
+import { predatesRestore, templateUsed, type UsedTemplate } from './recovery';
 
 /** A submission, with what is known of it before any record is read. */
 export interface Arrival {
@@ -26,12 +27,17 @@ type Records = Omit<Cited, Required> & { [Name in Required]: NonNullable<Cited[N
 
 export interface Judged extends Arrival {
   records: Records;
-  template: PublishedTemplate;
+  template: UsedTemplate;
   judgement: AcceptedInspection;
+  /** It could be accepted only because of a restore. */
+  recovered: boolean;
 }
 
 function requireRecords({ submission, sender }: Arrival, cited: Cited): Records {
-  const { branch, author, vehicle, carrier, driver, depot } = cited;
+  const { branch, vehicle, carrier, driver, depot } = cited;
+  const mayRecover = predatesRestore(submission, cited);
+  const displayName = mayRecover && cited.authorIsUnknown && submission.origin?.inspectorName;
+  const author = displayName ? { displayName, language: sender.language } : cited.author;
   const known = {
     onBehalfOf: author,
     vehicleId: vehicle,
@@ -48,15 +54,17 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
       fields: Object.fromEntries(unknown.map(([field]) => [field, (t) => t('errors.unknownReference')])),
     });
   }
-  if (!cited.depotIsInBranch) throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
+  // The restore may have undone the depot's move.
+  if (!cited.depotIsInBranch && !mayRecover) throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
   return { ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 
 /** Refuses what cites another organisation's records, or could not have passed Submit. */
-export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplate | undefined): Judged {
+export function judge(arrival: Arrival, cited: Cited, published: PublishedTemplate | undefined): Judged {
   const { submission, sender, receivedAt } = arrival;
   const records = requireRecords(arrival, cited);
-  if (template?.orgId !== sender.orgId) {
+  const template = templateUsed(submission, cited, published, sender.orgId);
+  if (!template) {
     const message = 'errors.unpublishedTemplate';
     throw new Refusal(422, 'unpublishedTemplate', {
       fields: { templateId: (t) => t(message), templateVersion: (t) => t(message) },
@@ -88,5 +96,8 @@ export function judge(arrival: Arrival, cited: Cited, template: PublishedTemplat
     trailerId: records.trailer?.id ?? null,
   };
   const follows = settledFollowUp(submission.follows, visit, records.followed);
-  return { ...arrival, submission: { ...submission, follows }, records, template, judgement };
+  const recovered =
+    predatesRestore(submission, cited) &&
+    (template.isCopy || cited.citesRecovered || cited.authorIsUnknown || !cited.depotIsInBranch);
+  return { ...arrival, submission: { ...submission, follows }, records, template, judgement, recovered };
 }

@@ -33,7 +33,7 @@ export async function loadPublishedTemplate(
   return row && { ...row, id, version };
 }
 
-// A published version never changes, so no server's copy can go stale.
+// A published version never changes. After a restore its number can be used again, so the key holds its time too.
 const cache = perServer(
   ({ db }: Resources) =>
     new LRUCache<string, PublishedTemplate, { id: string; version: number }>({
@@ -44,5 +44,5 @@ const cache = perServer(
     }),
 );
 
-export const publishedTemplate = (ctx: Resources, id: string, version: number) =>
-  cache(ctx).fetch(`${id} ${version}`, { context: { id, version } });
+export const publishedTemplate = async (ctx: Resources, id: string, version: number, publishedAt: string | null) =>
+  publishedAt === null ? undefined : cache(ctx).fetch(`${id} ${version} ${publishedAt}`, { context: { id, version } });

@@ -41,7 +41,7 @@ export function requestHashOf(
   authorId: string,
   schema: z.ZodType = submissionSchema,
 ) {
-  const content = withoutDefaults(schema, { ...submission, onBehalfOf: undefined });
+  const content = withoutDefaults(schema, { ...submission, onBehalfOf: undefined, origin: undefined });
   return (
     PREFIX +
     createHash('sha256')

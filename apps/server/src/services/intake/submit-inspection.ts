@@ -3,11 +3,13 @@ import { perServer, type ServerContext } from '../../context';
 import { type Caller, isManager, worksIn } from '../access/policy';
 import { createBatcher } from '../batcher';
 import { adoptProvisionalRecords } from '../master-data/provisional-records';
+import { recoverRecords } from '../master-data/recovered-records';
 import { found, notFound, Refusal } from '../refusal';
 import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
 import { publishedTemplate } from './published-templates';
+import { citesUnknownRecord, predatesRestore } from './recovery';
 import { isSameRequest, requestHashOf } from './request-hash';
 import { storeInspections } from './store-inspections';
 
@@ -55,17 +57,19 @@ export async function submitInspection(
   };
   const citation = citationOf(submission, orgId, authorId);
   const { read, store } = batchers(ctx);
-  const [cited, template] = await Promise.all([
-    read(citation),
-    publishedTemplate(ctx, submission.templateId, submission.templateVersion),
-  ]);
+  const cited = await read(citation);
   if (!cited.branch) throw notFound('branchId');
   if (cited.stored) return repeatReceipt(arrival, cited.stored);
 
-  if (citesUnlisted(submission)) {
+  const { templateId, templateVersion } = submission;
+  const template = await publishedTemplate(ctx, templateId, templateVersion, cited.publishedAt);
+  const recovers = predatesRestore(submission, cited) && citesUnknownRecord(submission, cited);
+  if (recovers || citesUnlisted(submission)) {
+    const addedBy = cited.author ? authorId : sender.id;
     // On its own, since adding master data waits for other such writes. A refusal undoes the new records.
     await storeInspections(ctx, async (tx) => {
-      await adoptProvisionalRecords(tx, orgId, authorId, submission);
+      if (recovers) await recoverRecords(tx, orgId, addedBy, submission);
+      await adoptProvisionalRecords(tx, orgId, addedBy, submission);
       const [adopted] = await readCited(tx, [citation]);
       const judged = judge(arrival, found(adopted), template);
       return [rowsOf(judged)];

@@ -39,7 +39,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     trailerId: inspections.trailerId,
   };
   const [template, files, followers, followed] = await Promise.all([
-    loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
+    content.template ?? loadPublishedTemplate(db, inspection.templateId, inspection.templateVersion),
     db
       .select()
       .from(inspectionFiles)

@@ -82,7 +82,7 @@ export async function readReportSheet(
     })
     .from(inspections)
     .innerJoin(inspectionContents, eq(inspectionContents.inspectionId, inspections.id))
-    .innerJoin(
+    .leftJoin(
       templateVersions,
       and(
         eq(templateVersions.templateId, inspections.templateId),
@@ -90,13 +90,18 @@ export async function readReportSheet(
       ),
     )
     .where(and(eq(inspections.id, id), visibleTo(caller, inspections)));
-  const { content, sections, inspectedAt } = found(report);
-  if (!sections.some(({ points }) => points.some((point) => point.sheetId === sheetId))) throw notFound();
+  const { content, sections: published, inspectedAt } = found(report);
+  const sections = content.template?.sections ?? published;
+  if (!sections?.some(({ points }) => points.some((point) => point.sheetId === sheetId))) throw notFound();
 
   const held = content.sheetRevisions[sheetId];
   // A sender that names no revision gets the one that was current at the inspection.
   const current = sql`(${lte(sheetRevisions.savedAt, inspectedAt)} or ${eq(sheetRevisions.revision, 1)})`;
-  return newestRevision(db, caller.orgId, sheetId, held ? lte(sheetRevisions.revision, held) : current);
+  if (!held) return newestRevision(db, caller.orgId, sheetId, current);
+  // After a restore, a later revision may bear the number of the one that was held.
+  const { sheetsSavedBy } = content;
+  const savedInTime = sheetsSavedBy ? lte(sheetRevisions.savedAt, new Date(sheetsSavedBy)) : sql`true`;
+  return newestRevision(db, caller.orgId, sheetId, sql`${lte(sheetRevisions.revision, held)} and ${savedInTime}`);
 }
 
 export async function openReportSheetFile(

@@ -98,7 +98,10 @@ export function judgeSubmission(
   }
 
   const deviceResult = submission.result ?? atGate.result;
-  const unexplained = shownResultFindings(deviceResult, [...atGate.findings, ...recheck.findings]);
+  // After a restore, the block behind an earlier, worse result may be gone. The device showed that result too.
+  const earlier = submission.origin?.earlierResult ?? deviceResult;
+  const shown = isWorse(earlier, deviceResult) ? earlier : deviceResult;
+  const unexplained = shownResultFindings(shown, [...atGate.findings, ...recheck.findings]);
   const findings = withLateFindings(atGate.findings, [...recheck.findings, ...unexplained], language);
   const result = resultOf(findings);
   return {

@@ -43,6 +43,7 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
       <SheetPanel
         sheetId={sheetId}
         revision={sheets.find(({ id }) => id === sheetId)?.revision}
+        savedBy={sheets.find(({ id }) => id === sheetId)?.updatedAt}
         answer={
           type === 'okNokNa'
             ? { value: check.verdict, onAnswer: (verdict) => answer(check, verdict) }

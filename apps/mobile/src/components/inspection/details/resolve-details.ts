@@ -9,6 +9,7 @@ import {
   factGaps,
   factsFrom,
   fitsUnits,
+  isSameVersion,
   metresBetween,
   positionOf,
   templateFits,
@@ -71,7 +72,7 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
   const template = answered ?? (offered && snapshotOf(offered));
   const onRecordAs = master.templates.get(template?.id);
   const templateVehicleTypes =
-    onRecordAs && onRecordAs.version === template?.version
+    onRecordAs && template && isSameVersion(onRecordAs, template)
       ? onRecordAs.vehicleTypes
       : fields.templateVehicleTypes;
 

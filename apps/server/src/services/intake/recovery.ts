@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+import {
+  templateIdentity,
+  templateSnapshotSchema,
+  type Submission,
+  type TemplateSnapshot,
+} from '@loadgate/shared';
+import type { Cited } from './citations';
+import type { PublishedTemplate } from './published-templates';
+
+/**
+ * Whether the work rests on what the server held before its last restore. For a tablet that is so until it has synced
+ * again, and for the drafts that it began until then. A sender that does not say is judged by when the work began.
+ */
+export function predatesRestore({ origin, startedAt }: Submission, { restoredAt }: Cited): boolean {
+  if (restoredAt === null) return false;
+  const asOf = origin ? origin.recordsAsOf : startedAt;
+  return asOf === null || new Date(asOf) < new Date(restoredAt);
+}
+
+const hashes = new WeakMap<TemplateSnapshot, string>();
+
+/** Parsed first, as a tablet's copy was, so that both have the same defaults. */
+function hashOf(template: TemplateSnapshot): string {
+  const hash =
+    hashes.get(template) ??
+    createHash('sha256')
+      .update(templateIdentity(templateSnapshotSchema.parse(template)))
+      .digest('hex');
+  hashes.set(template, hash);
+  return hash;
+}
+
+/** `isCopy`: the server has no such version, so the inspection keeps its own. */
+export type UsedTemplate = PublishedTemplate & { isCopy?: true };
+
+/** The version that the answers were given on. Nothing where the server lacks it and has no copy that it may take. */
+export function templateUsed(
+  submission: Submission,
+  cited: Cited,
+  published: PublishedTemplate | undefined,
+  orgId: string,
+): UsedTemplate | undefined {
+  if ((cited.templateOrgId ?? orgId) !== orgId) return undefined;
+  const { origin, templateId, templateVersion } = submission;
+  if (!origin || !predatesRestore(submission, cited)) return published;
+
+  const copy = origin.template;
+  const usedHash = copy ? hashOf(copy) : origin.templateSha256;
+  if (published && (!usedHash || usedHash === hashOf(published))) return published;
+  if (copy?.id !== templateId || copy.version !== templateVersion) return undefined;
+  // The tablet offered it for this branch and truck, and nothing is left to check that against.
+  return { ...copy, orgId, branchIds: [], vehicleTypes: [], isCopy: true };
+}
+
+export const citesUnknownRecord = ({ trailerId, productId }: Submission, cited: Cited): boolean =>
+  [
+    cited.vehicle,
+    cited.carrier,
+    cited.driver,
+    cited.depot,
+    cited.trailer ?? !trailerId,
+    cited.product ?? !productId,
+  ].some((known) => !known);
