@@ -11,6 +11,8 @@ export async function calmDown({ sites, people, disabled, org, chance, count }: 
     if (!tablet.isRunning || chance.happens(0.3)) await tablet.restart();
     await tablet.setOnline(true);
     const { accounts, outbox, queue } = tablet.device;
+    // With nobody signed in, a tablet cannot ask what a restore took away.
+    if (!tablet.device.session.store.getState().user) await tablet.signIn(org.manager);
     for (const person of people) {
       const hasWork = outbox.entries
         .all()
@@ -42,7 +44,7 @@ async function checkInspections({ org, entered, signed, began }: World) {
     'never submitted',
   ).toEqual([]);
 
-  for (const [id, { fate, authorId, submissions, savedComment, site }] of entered) {
+  for (const [id, { fate, authorId, submissions, savedComment, site, filesMayBeLost }] of entered) {
     const copies = received.filter((other) => other === id).length;
     const draft = site.tablet.device.drafts.get(id);
     if (fate === 'submitted' || copies > 0)
@@ -52,7 +54,7 @@ async function checkInspections({ org, entered, signed, began }: World) {
       for (const { original } of draft.media)
         expect(site.tablet.disk.files.get(original.path)?.bytes.length).toBe(original.size);
     }
-    if (copies === 0) continue;
+    if (copies === 0 || filesMayBeLost) continue;
 
     const report = await reports.get({ params: { id } });
     const bytesAt = async (path) => (path ? (await media.get({ params: { '*': path } })).bytes : undefined);

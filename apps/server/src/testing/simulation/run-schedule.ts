@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
+import type { RestorableServer } from '../restorable-server';
 import type { TestServer } from '../test-server';
 import { officeSteps } from './office-steps';
 import { calmDown, checkPromises } from './promises';
+import { backUp } from './restore-steps';
 import { tabletSteps } from './tablet-steps';
 import { createWorld, type World } from './world';
 
@@ -59,12 +61,23 @@ async function takeStep(world: World, log: string[]) {
   if (chance.happens(0.5)) await tablet.settle();
 }
 
-/** The seed fixes the steps and each link's faults. Which request meets which fault also depends on timing. */
-export async function runSchedule(server: TestServer, seed: number, count: (event: string) => void) {
+/** The seed fixes the steps and each link's faults. Which request meets which fault also depends on timing. A server that can be restored is, once. */
+export async function runSchedule(server: TestServer | RestorableServer, seed: number, count: (event: string) => void) {
   const world = await createWorld(server, seed, count);
   const log: string[] = [];
   try {
-    for (let step = 0; step < STEPS; step++) await takeStep(world, log);
+    const takeSteps = async (steps: number) => {
+      for (let step = 0; step < steps; step++) await takeStep(world, log);
+    };
+    if ('restore' in server) {
+      await takeSteps(world.chance.below(STEPS / 3));
+      log.push('backup');
+      const restore = await backUp(world, server);
+      await takeSteps(STEPS);
+      log.push('restore');
+      await restore();
+      await takeSteps(world.chance.below(STEPS));
+    } else await takeSteps(STEPS);
     await calmDown(world);
     await checkPromises(world);
   } catch (error) {

@@ -12,6 +12,8 @@ export interface Entered {
   savedComment: number;
   /** `unsure`: the app died, or said that it had failed, before it answered. */
   fate: 'draft' | 'unsure' | 'submitted' | 'discarded';
+  /** The tablet had removed it before a restore, which may have taken its files. */
+  filesMayBeLost?: boolean;
   /** One for each time that Submit was pressed. */
   submissions: {
     /** What the answers and the tablet's own master data gave, just before and just after. */
@@ -24,7 +26,7 @@ export interface Entered {
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
-export async function createWorld(server: TestServer, seed: number, count: (event: string) => void) {
+export async function createWorld(server: Pick<TestServer, 'url' | 'createOrg'>, seed: number, count: (event: string) => void) {
   const began = Date.now();
   const chance = chanceFrom(seed);
   const org = await server.createOrg();
