@@ -122,7 +122,9 @@ describe('after a backup was restored', () => {
   afterOneRestore(
     {},
     {
-      async *'a lost inspection goes again with its files, and one that survived raises no second alert'(site) {
+      async *'a lost inspection goes again with its files, and one that survived raises no second alert'(
+        site,
+      ) {
         const { tablet, link, inspect, sync, item, report, alertsOf } = site;
         const kept = await inspect({}, { nok: 'tyres' });
         const [alert] = await alertsOf(kept);
@@ -227,10 +229,12 @@ describe('after a backup was restored', () => {
         expect(await sheetOf(fresh)).toMatchObject({ revision: 2, title: { en: 'After' } });
       },
 
-      async *'every kind of forgotten record comes back from its copy, and joins one that was entered anew'(site) {
+      async *'every kind of forgotten record comes back from its copy, and joins one that was entered anew'(
+        site,
+      ) {
         const { org, api, fleet, tablet, addVehicle, sync, report } = site;
         const permit = await api.documentTypes.create({
-          body: { name: { en: 'Permit' }, appliesTo: ['trailer'], whenMissing: 'block' },
+          body: { name: { en: 'Permit' }, appliesTo: ['trailer'], whenMissing: 'refusal' },
         });
         yield;
         const carrier = await api.carriers.create({ body: { name: 'New Haulage' } });
@@ -275,7 +279,10 @@ describe('after a backup was restored', () => {
           vehicleId: enteredAnew.id,
           template: { name: 'New Check' },
         });
-        expect(await api.vehicles.get({ params: records.trailer })).toMatchObject({ provisional: true, documents });
+        expect(await api.vehicles.get({ params: records.trailer })).toMatchObject({
+          provisional: true,
+          documents,
+        });
         expect(await api.carriers.get({ params: carrier })).toMatchObject({ active: false });
       },
 
@@ -291,7 +298,11 @@ describe('after a backup was restored', () => {
         expect(item(id)).toMatchObject({ state: 'signedOut', resending: 'record', canSendOnBehalf: true });
         await tablet.device.queue.sendOnBehalf(id);
         await tablet.settle();
-        expect(await report(id)).toMatchObject({ inspectorName: 'New Comer', recovered: true, missingMedia: [] });
+        expect(await report(id)).toMatchObject({
+          inspectorName: 'New Comer',
+          recovered: true,
+          missingMedia: [],
+        });
       },
 
       async *'nothing is tidied away or cleared until the server has said that it has it'(site) {
@@ -342,7 +353,9 @@ describe('after a backup was restored', () => {
         expect(await report(id)).toMatchObject({ result: 'fail', recovered: true, missingMedia: [] });
       },
 
-      async *'the result of an app that names no content is never stored as better, and its repeat is no conflict'(site) {
+      async *'the result of an app that names no content is never stored as better, and its repeat is no conflict'(
+        site,
+      ) {
         const { tablet, link, publish, inspect, item, report, alertsOf } = site;
         link.oldApp = true;
         yield;
@@ -354,7 +367,11 @@ describe('after a backup was restored', () => {
         await tablet.setOnline(true);
         expect(await report(id)).toMatchObject({ result: 'fail' });
         link.oldApp = false;
-        await tablet.device.outbox.entries.change(id, (entry) => ({ ...entry, missing: null, syncedAt: null }));
+        await tablet.device.outbox.entries.change(id, (entry) => ({
+          ...entry,
+          missing: null,
+          syncedAt: null,
+        }));
         await tablet.restart();
         expect(item(id).state).toBe('synced');
         expect(await alertsOf(id)).toMatchObject([{ kind: 'refused' }]);
@@ -382,7 +399,10 @@ describe('after a backup was restored', () => {
         expect(await outcome({ vehicleId: randomUUID(), startedAt, origin: later })).toBe('unknownReference');
         for (const name of ['vehicle', 'carrier', 'driver', 'depot'])
           expect(await outcome({ [`${name}Id`]: theirs[name].id, origin: earlier })).toBe('unknownReference');
-        const onBehalf = { onBehalfOf: stranger.inspector.id, origin: { ...earlier, inspectorName: 'Theirs' } };
+        const onBehalf = {
+          onBehalfOf: stranger.inspector.id,
+          origin: { ...earlier, inspectorName: 'Theirs' },
+        };
         expect(await outcome(onBehalf, org.manager)).toBe('unknownReference');
 
         const withCopy = (id, origin) => ({
@@ -408,7 +428,10 @@ test("within the hour, a tablet repairs an older inspection's file that the serv
   const id = await inspect();
   for (let count = 0; count < 20; count++) await inspect();
   await tablet.runTimers(20_000);
-  await server.ctx.db.update(inspectionFiles).set({ originalLost: true }).where(eq(inspectionFiles.inspectionId, id));
+  await server.ctx.db
+    .update(inspectionFiles)
+    .set({ originalLost: true })
+    .where(eq(inspectionFiles.inspectionId, id));
   await sync();
   expect((await report(id)).missingMedia).toHaveLength(2);
   await tablet.runTimers(3_600_000);

@@ -30,7 +30,9 @@ test(
     let submitted = 0;
     for (let seed = firstSeed; seed < firstSeed + withRestore; seed++) {
       const server = await startRestorableServer();
-      await runSchedule(server, seed, (event) => void (submitted += Number(event === 'submitted'))).finally(server.close);
+      await runSchedule(server, seed, (event) => void (submitted += Number(event === 'submitted'))).finally(
+        server.close,
+      );
     }
     expect(submitted).toBeGreaterThan(0);
   },

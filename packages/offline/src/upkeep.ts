@@ -44,7 +44,11 @@ export function createUpkeep(
   async function removeSynced(isDue: (syncedAt: number) => boolean) {
     const isOnServer = await resends.confirmAll();
     const due = (entry: OutboxEntry | undefined) =>
-      entry !== undefined && entry.syncedAt !== null && isDue(entry.syncedAt) && isOnServer(entry) && !isUnreadRefusal(entry);
+      entry !== undefined &&
+      entry.syncedAt !== null &&
+      isDue(entry.syncedAt) &&
+      isOnServer(entry) &&
+      !isUnreadRefusal(entry);
     for (const { id } of entries.all().filter(due)) {
       // Sent on a full disk, it is still stored as unsent, and a restart would report its files as lost.
       await background.attempt(entries.save(id));

@@ -1,10 +1,4 @@
-import {
-  gateDrivers,
-  gateVehicles,
-  latestHistory,
-  localVisits,
-  type MasterData,
-} from '@loadgate/offline';
+import { gateDrivers, gateVehicles, latestHistory, localVisits, type MasterData } from '@loadgate/offline';
 import type { Sheet } from '@loadgate/shared';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -40,7 +34,11 @@ export function useVehicleHistory(id: string, plate: string) {
  * The newest cached sheet or, given a revision, that one if the device has it. After a restore two revisions can share
  * a number, and `savedBy` then rules out the later one.
  */
-export function useSheet(sheetId: string | null | undefined, revision?: number, savedBy?: string): Sheet | undefined {
+export function useSheet(
+  sheetId: string | null | undefined,
+  revision?: number,
+  savedBy?: string,
+): Sheet | undefined {
   const newest = useStore(device().master.store, ({ sheets }) => sheets.get(sheetId));
   const kept = useStore(device().sheetRevisions, (sheets) => (revision === undefined ? undefined : sheets));
   if (!kept) return newest;

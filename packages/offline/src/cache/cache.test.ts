@@ -220,7 +220,9 @@ test('a draft keeps the sheet revision that it began with, files included', asyn
   await replace();
   await tablet.runTimers(60_000);
   const { sheetRevisions, drafts } = await tablet.restart();
-  expect(Object.values(sheetRevisions.getState()).find(({ revision }) => revision === 1).mediaPaths).toContain(old);
+  expect(
+    Object.values(sheetRevisions.getState()).find(({ revision }) => revision === 1).mediaPaths,
+  ).toContain(old);
   expect(holds(old)).toBe(true);
 
   await drafts.discard(id);

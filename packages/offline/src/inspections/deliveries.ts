@@ -66,7 +66,9 @@ export function createDeliveries(
     const { id } = task.entry;
     const receipt = await handIn(task, inspection);
     if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
-    const missing = inspection.media.map((file) => file.id).filter((fileId) => receipt.missingMedia.includes(fileId));
+    const missing = inspection.media
+      .map((file) => file.id)
+      .filter((fileId) => receipt.missingMedia.includes(fileId));
     await entries.change(id, (entry) => ({
       ...withMissing(entry, missing),
       receivedAt: entry.receivedAt ?? settings.now(),

@@ -14,7 +14,11 @@ const keyOf = (id: string) => `${FOLDER}/${id}`;
 
 /** After a restore, a revision's number can be used again. */
 const revisionKey = ({ id, revision, updatedAt }: Sheet) => `${id}@${revision}@${updatedAt}`;
-export const sheetsSavedBy = (sheets: readonly Sheet[]) => sheets.map(({ updatedAt }) => updatedAt).sort().at(-1);
+export const sheetsSavedBy = (sheets: readonly Sheet[]) =>
+  sheets
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .at(-1);
 export const sheetRevisionsOf = (sheets: readonly Sheet[]) =>
   Object.fromEntries(sheets.map(({ id, revision }) => [id, revision]));
 
@@ -32,9 +36,7 @@ export function createKits({ records, sha256 }: Context) {
   function show({ sheets }: Kit) {
     const added = sheets.filter((sheet) => !sheetRevisions.getState()[revisionKey(sheet)]);
     if (added.length > 0)
-      sheetRevisions.setState(
-        Object.fromEntries(added.map((sheet) => [revisionKey(sheet), sheet])),
-      );
+      sheetRevisions.setState(Object.fromEntries(added.map((sheet) => [revisionKey(sheet), sheet])));
   }
 
   const hashOfText = (text: string) => sha256(new TextEncoder().encode(text));

@@ -4,11 +4,7 @@ import { sheetsSavedBy, type Kit } from './kits';
 import type { OutboxEntry, StoredInspection } from './stored-inspection';
 
 /** An inspection made here, in the shape of the server's report. Its paths are those of the file store. */
-export function localReport(
-  stored: StoredInspection,
-  entry: OutboxEntry,
-  { template, sheets }: Kit,
-): Report {
+export function localReport(stored: StoredInspection, entry: OutboxEntry, { template, sheets }: Kit): Report {
   const { submission, heading, media } = stored;
   const { findings } = entry;
   const { facts } = submission;

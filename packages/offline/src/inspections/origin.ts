@@ -3,7 +3,11 @@ import { sheetsSavedBy, type Kits } from './kits';
 import type { OutboxEntry, StoredInspection } from './stored-inspection';
 
 /** What a restored server needs in order to take an inspection in. `template` is sent only where it asks for it. */
-export async function originOf(kits: Kits, inspection: StoredInspection, entry: OutboxEntry): Promise<Origin> {
+export async function originOf(
+  kits: Kits,
+  inspection: StoredInspection,
+  entry: OutboxEntry,
+): Promise<Origin> {
   const { submission, kitId, result, heading, recordsAsOf = null } = inspection;
   const origin = {
     recordsAsOf,

@@ -181,9 +181,7 @@ export function createOutbox(context: Context, parts: Parts) {
     async report(id: string): Promise<Report | null> {
       const entry = entries.get(id);
       const inspection = entry && entry.authorId === accounts.active()?.id ? await read(id) : null;
-      return entry && inspection
-        ? localReport(inspection, entry, await kits.open(inspection.kitId))
-        : null;
+      return entry && inspection ? localReport(inspection, entry, await kits.open(inspection.kitId)) : null;
     },
   };
 }

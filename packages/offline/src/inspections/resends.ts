@@ -25,7 +25,10 @@ interface Parts {
 export type Resends = ReturnType<typeof createResends>;
 
 /** Asks whether the server still has what it acknowledged, and queues again what a restore or a lost file took away. */
-export function createResends({ files, background }: Context, { accounts, connection, outbox, onQueued }: Parts) {
+export function createResends(
+  { files, background }: Context,
+  { accounts, connection, outbox, onQueued }: Parts,
+) {
   const { entries } = outbox;
   /** Sent whole, and found so since. An entry that changes is a new object, and is therefore asked about again. */
   let confirmed = new WeakSet<OutboxEntry>();
@@ -90,7 +93,9 @@ export function createResends({ files, background }: Context, { accounts, connec
     // Once even about nothing, since the reply also says when the last restore was.
     for (let start = 0; start === 0 || start < about.length; start += MISSING_WORK_IDS) {
       const batch = about.slice(start, start + MISSING_WORK_IDS);
-      const missing = await accounts.apiOf(asker).inspections.missing({ body: { ids: batch.map(({ id }) => id) } });
+      const missing = await accounts
+        .apiOf(asker)
+        .inspections.missing({ body: { ids: batch.map(({ id }) => id) } });
       ({ restoredAt } = missing);
       for (const entry of batch) if (await settle(entry, missing)) anyLost = true;
     }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { MANAGERS, ROLES, STAFF } from '../types/account.types';
 import { idParamsSchema, idSchema, mediaPathSchema, pageOf } from '../types/common.types';
-import { MISSING_WORK_IDS, missingWorkSchema, receiptSchema, submissionSchema } from '../types/inspection.types';
+import {
+  MISSING_WORK_IDS,
+  missingWorkSchema,
+  receiptSchema,
+  submissionSchema,
+} from '../types/inspection.types';
 import {
   reportChoicesQuerySchema,
   reportChoicesSchema,

@@ -52,14 +52,17 @@ export function inspectionHandlers(state: MemoryState) {
     const template = state.templateVersions.get(`${submission.templateId} ${submission.templateVersion}`);
     if (!template) throw refusal(422, 'unpublishedTemplate');
     const receivedAt = state.now();
-    const judged = judgeSubmission({ ...submission, origin }, {
-      template,
-      currentFacts: currentFacts(submission),
-      lookalikes: { vehicles: live('vehicles'), drivers: live('drivers') },
-      timezone: branch.timezone,
-      language: author.language,
-      receivedAt,
-    });
+    const judged = judgeSubmission(
+      { ...submission, origin },
+      {
+        template,
+        currentFacts: currentFacts(submission),
+        lookalikes: { vehicles: live('vehicles'), drivers: live('drivers') },
+        timezone: branch.timezone,
+        language: author.language,
+        receivedAt,
+      },
+    );
     if (!judged.accepted) throw refusal(422, 'inspectionIncomplete');
     const { facts, findings } = judged;
     const inspection = {

@@ -85,7 +85,11 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
         {item.received && <ProgressBar value={sent / total} label={progress} />}
       </Stack>
       {item.resending && (
-        <Callout testID="upload-resending" icon="backup-restore" message={t(`sync.resend.${item.resending}`)} />
+        <Callout
+          testID="upload-resending"
+          icon="backup-restore"
+          message={t(`sync.resend.${item.resending}`)}
+        />
       )}
       {!!problem && <Callout testID="upload-problem" tone={isStuck ? 'nok' : 'warning'} message={problem} />}
       {showsFiles && <UploadFiles item={item} />}

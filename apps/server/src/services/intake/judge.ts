@@ -55,7 +55,8 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
     });
   }
   // The restore may have undone the depot's move.
-  if (!cited.depotIsInBranch && !mayRecover) throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
+  if (!cited.depotIsInBranch && !mayRecover)
+    throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
   return { ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 

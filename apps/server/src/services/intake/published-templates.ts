@@ -44,5 +44,12 @@ const cache = perServer(
     }),
 );
 
-export const publishedTemplate = async (ctx: Resources, id: string, version: number, publishedAt: string | null) =>
-  publishedAt === null ? undefined : cache(ctx).fetch(`${id} ${version} ${publishedAt}`, { context: { id, version } });
+export const publishedTemplate = async (
+  ctx: Resources,
+  id: string,
+  version: number,
+  publishedAt: string | null,
+) =>
+  publishedAt === null
+    ? undefined
+    : cache(ctx).fetch(`${id} ${version} ${publishedAt}`, { context: { id, version } });

@@ -36,7 +36,8 @@ async function recover<Kind extends RecordKind>(
   if (taken) return taken.mergedIntoId ?? id;
 
   const name = recordName(fields);
-  const named = kind === 'vehicles' ? eq(vehicles.plateKey, plateKey(name)) : eq(table.sortKey, sortKey(name));
+  const named =
+    kind === 'vehicles' ? eq(vehicles.plateKey, plateKey(name)) : eq(table.sortKey, sortKey(name));
   const [twin, another] = (await selectRecords(tx, kind, and(liveIn(kind, orgId), named))).filter(isSame);
   const removal = twin && !another ? { mergedIntoId: twin.id } : undefined;
   await writeRecords(change, kind, [{ id, fields, removal }], 'gate');

@@ -101,7 +101,12 @@ export async function readReportSheet(
   // After a restore, a later revision may bear the number of the one that was held.
   const { sheetsSavedBy } = content;
   const savedInTime = sheetsSavedBy ? lte(sheetRevisions.savedAt, new Date(sheetsSavedBy)) : sql`true`;
-  return newestRevision(db, caller.orgId, sheetId, sql`${lte(sheetRevisions.revision, held)} and ${savedInTime}`);
+  return newestRevision(
+    db,
+    caller.orgId,
+    sheetId,
+    sql`${lte(sheetRevisions.revision, held)} and ${savedInTime}`,
+  );
 }
 
 export async function openReportSheetFile(

@@ -17,7 +17,9 @@ export async function backUp(world: World, server: RestorableServer) {
     // What a tablet had already removed, with the server's word that it had it, is beyond anyone's reach.
     const { items } = await org.manager.api.reports.list({ query: { limit: 1000 } });
     for (const [id, work] of entered) {
-      const isHeld = ['inspection', 'draft'].some((folder) => work.site.tablet.disk.records.has(`${folder}/${id}`));
+      const isHeld = ['inspection', 'draft'].some((folder) =>
+        work.site.tablet.disk.records.has(`${folder}/${id}`),
+      );
       if (isHeld) continue;
       if (items.some((report) => report.id === id)) work.filesMayBeLost = true;
       else work.fate = 'discarded';

@@ -62,7 +62,11 @@ async function takeStep(world: World, log: string[]) {
 }
 
 /** The seed fixes the steps and each link's faults. Which request meets which fault also depends on timing. A server that can be restored is, once. */
-export async function runSchedule(server: TestServer | RestorableServer, seed: number, count: (event: string) => void) {
+export async function runSchedule(
+  server: TestServer | RestorableServer,
+  seed: number,
+  count: (event: string) => void,
+) {
   const world = await createWorld(server, seed, count);
   const log: string[] = [];
   try {

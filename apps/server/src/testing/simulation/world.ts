@@ -26,7 +26,11 @@ export interface Entered {
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
-export async function createWorld(server: Pick<TestServer, 'url' | 'createOrg'>, seed: number, count: (event: string) => void) {
+export async function createWorld(
+  server: Pick<TestServer, 'url' | 'createOrg'>,
+  seed: number,
+  count: (event: string) => void,
+) {
   const began = Date.now();
   const chance = chanceFrom(seed);
   const org = await server.createOrg();

@@ -12,4 +12,7 @@ export const templateIdentity = ({ id, version, name, sections }: TemplateSnapsh
 
 /** The same test, without writing either of them out. */
 export const isSameVersion = (one: TemplateSnapshot, other: TemplateSnapshot): boolean =>
-  one.id === other.id && one.version === other.version && one.name === other.name && dequal(one.sections, other.sections);
+  one.id === other.id &&
+  one.version === other.version &&
+  one.name === other.name &&
+  dequal(one.sections, other.sections);
