@@ -2,7 +2,7 @@ import { translatorFor } from '@loadgate/shared';
 import { program } from 'commander';
 import { version } from '../package.json';
 import { createOrgCommand, resetPasswordCommand } from './commands/accounts';
-import { backupCommand, restoreCommand } from './commands/backup';
+import { backupCommand, recordRestoreCommand, restoreCommand } from './commands/backup';
 import { checkCommand } from './commands/check';
 import { allowMissingOption } from './commands/missing-files';
 import { serveCommand } from './commands/serve';
@@ -48,6 +48,13 @@ program
   .option('--replace', 'overwrite a database that is not empty')
   .addOption(allowMissingOption())
   .action(restoreCommand);
+
+program
+  .command('record-restore')
+  .description(
+    'after putting the database back by other means, let tablets send work that cites what it has forgotten',
+  )
+  .action(recordRestoreCommand);
 
 program
   .command('check')

@@ -2,6 +2,7 @@ import { dirname, resolve } from 'node:path';
 import { replaceJobs } from '../jobs/boss';
 import { withResources, withResourcesOrCopy } from '../resources';
 import { faultyFilesOf, verifyBackup } from '../services/backup/backup-folder';
+import { recordRestore } from '../services/backup/record-restore';
 import { restoreBackup } from '../services/backup/restore';
 import { writeBackup } from '../services/backup/write-backup';
 import { describeFault, type CheckedFile } from '../services/media/cited-files';
@@ -48,3 +49,11 @@ export async function restoreCommand(folder: string, { replace = false, allowMis
     console.log(`Restored the backup of ${backup.manifest.createdAt}`);
   });
 }
+
+export const recordRestoreCommand = () =>
+  withResources(process.env, async ({ db }) => {
+    await db.transaction(recordRestore);
+    console.log(
+      'The restore is recorded. Tablets fetch their master data afresh, and send what was refused.',
+    );
+  });

@@ -155,6 +155,10 @@ test('signing out with no network keeps the work, blocks "clear cache", and revo
   await tablet.device.clearCache();
   const { master, outbox } = await tablet.restart();
   expect(master.store.getState().ready).toBe(false);
+  expect(tablet.disk.files.size, 'the server could not be asked whether it still has them').toBe(4);
+  await tablet.setOnline(true);
+  await tablet.device.clearCache();
+  await tablet.settle();
   expect(tablet.disk.files.size).toBe(2);
   expect(await outbox.submit(draft)).toEqual({ blockers: [] });
 });

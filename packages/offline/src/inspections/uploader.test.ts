@@ -234,10 +234,11 @@ test('killed at any write of Submit or of the upload, the inspection arrives exa
 });
 
 test('synced photos leave after 30 days; unsent ones and drafts never do', async () => {
-  const { tablet, fleet } = await openTestSite();
+  const { server, tablet, fleet } = await openTestSite();
   await submitInspection(tablet.device, fleet, { nok: 'tyres' });
   await tablet.settle();
-  await tablet.setOnline(false);
+  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.submit });
+  const began = Date.now();
   const unsent = await submitInspection(tablet.device, fleet);
   const draft = await fillDraft(tablet.device, fleet);
   for (const [days, files] of [
@@ -246,6 +247,7 @@ test('synced photos leave after 30 days; unsent ones and drafts never do', async
     [3000, 4],
   ]) {
     tablet.clockOffset = days * DAY_MS;
+    server.state.now = () => new Date(began + days * DAY_MS);
     await tablet.restart();
     await tablet.runTimers(15_000);
     expect(tablet.disk.files.size).toBe(files);

@@ -50,3 +50,23 @@ test('Q7, Q8: a colleague sees a count but no plate, and a wrong clock is pointe
   expect(screen.getByTestId('clock-warning')).toHaveTextContent(/1980/);
   expect(screen.queryByText('AB-123-CD')).toBeNull();
 });
+
+test('an inspection that the server has lost says so in place of "Synced", until it is sent again', async () => {
+  const { server, tablet, fleet } = await startTestDevice();
+  const id = await submitInspection(tablet.device, fleet);
+  await tablet.settle();
+  show();
+  expect(screen.queryByTestId('sync-banner')).toBeNull();
+
+  server.state.inspections.clear();
+  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.submit });
+  await act(() => tablet.device.sync().then(tablet.settle));
+  fireEvent.press(screen.getByText('1 inspection to send'));
+  expect(await screen.findByText(/The server no longer has this inspection/)).toBeOnTheScreen();
+  await screen.findByTestId('free-storage');
+
+  server.recover();
+  await act(() => tablet.runTimers(5000));
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  expect([...server.state.inspections.keys()]).toEqual([id]);
+});
