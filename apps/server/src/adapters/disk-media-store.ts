@@ -57,7 +57,7 @@ export function readFolder(root: string): Pick<MediaStore, 'open' | 'list'> {
 /** Answered like a failing disk: 503, and the tablet keeps its file and tries again. */
 const unmounted = (root: string) =>
   Object.assign(
-    new Error(`${root} has gone. Mount it again or, if it is lost for good, restart the server.`),
+    new Error(`${root} is empty. Mount it or, if it is lost for good, run loadgate check and then restart.`),
     {
       code: 'EIO',
     },
@@ -69,9 +69,16 @@ export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
   const incoming = join(root, '.incoming');
   await mkdir(root, { recursive: true, mode: 0o700 });
   await syncFolder(dataDir);
-  // It is made once, by the first write. If it goes after that, the disk has gone, and no file may land in its place.
-  let incomingMade = existsSync(incoming);
-  if (incomingMade) await sweep(incoming);
+  let holdsFiles = existsSync(incoming);
+  if (holdsFiles) await sweep(incoming);
+
+  /** An empty folder that should hold files is a mount point without its disk, which would hide what is written now. */
+  async function ensureIncoming() {
+    if (existsSync(incoming)) return;
+    if (holdsFiles && !(await readdir(root)).some(isMediaPath)) throw unmounted(root);
+    await mkdir(incoming, { recursive: true, mode: 0o700 });
+    holdsFiles = true;
+  }
 
   // A folder is durable once its parent is synced. Writers share that work, and none runs ahead of it.
   const folders = new Map<string, Promise<void>>();
@@ -97,13 +104,13 @@ export async function openDiskMediaStore(dataDir: string): Promise<MediaStore> {
 
   return {
     ...readFolder(root),
+    expectFiles: () => void (holdsFiles = true),
 
     async put(path, bytes) {
       const target = locate(root, path);
       const unfinished = join(incoming, randomUUID());
       try {
-        if (!incomingMade) await mkdir(incoming, { recursive: true, mode: 0o700 });
-        incomingMade = true;
+        await ensureIncoming();
         await writeNewFile(unfinished, bytes);
         await moveIn(unfinished, target).catch((error: unknown) => {
           if (!isAbsent(error)) throw error;

@@ -13,6 +13,8 @@ export interface MediaStore {
   /** Does nothing when there is no such file. */
   remove(path: string): Promise<void>;
   list(): AsyncIterable<string>;
+  /** Says that the store should not be empty, so that a disk that is not mounted takes no writes. */
+  expectFiles?(): void;
 }
 
 /** Segments of letters, digits, dashes, underscores and inner dots: nothing that could leave the store. */

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import { startServer } from '../server';
 import { hasOrganisation } from '../services/accounts/organisations';
+import { countsOnStoredFiles } from '../services/media/inspection-files';
 import { watchForUpdateRequests } from '../services/media/update-requests';
 
 async function seedDemoIfEmpty(ctx: ServerContext) {
@@ -16,7 +17,12 @@ async function seedDemoIfEmpty(ctx: ServerContext) {
 export async function serveCommand({ demo }: { demo?: boolean }) {
   // In a demo, a line for each request would scroll the sign-ins out of sight.
   const env = demo ? { LOG_LEVEL: 'warn', ...process.env } : process.env;
-  const server = await startServer(env, { prepare: demo ? seedDemoIfEmpty : undefined });
+  const server = await startServer(env, {
+    async prepare(ctx) {
+      if (await countsOnStoredFiles(ctx)) ctx.media.expectFiles?.();
+      if (demo) await seedDemoIfEmpty(ctx);
+    },
+  });
   const stopWatching = watchForUpdateRequests(server.ctx);
 
   let stopping: Promise<void> | undefined;

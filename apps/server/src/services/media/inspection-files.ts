@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, not, or, type SQL } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { inspectionFiles, isWantedFile } from '../../models/inspections.table';
 import { notFound } from '../refusal';
@@ -32,6 +32,12 @@ export async function verifyInspectionFiles(
       .where(and(ofInspection, eq(inspectionFiles.id, file.id)));
   }
   return { read: files.length, lostPaths };
+}
+
+/** Whether the database counts on any photo or signature being in the store. */
+export async function countsOnStoredFiles({ db }: Resources): Promise<boolean> {
+  const some = await db.select().from(inspectionFiles).where(not(isWantedFile)).limit(1);
+  return some.length > 0;
 }
 
 /** Lost files come back when a disk is mounted again, or an operator copies them in. */
