@@ -11,6 +11,7 @@ import { mailAlert, pushAlert, recipientsOf } from '../services/notices/send-not
 import { closePdfs, ensurePdf } from '../services/pdf/stored-pdf';
 import { QUEUE_OPTIONS, startBoss } from './boss';
 import { giveWayToRequests } from './give-way';
+import { workApart } from './work-apart';
 
 interface Payloads {
   pdf: { inspectionId: string };
@@ -37,7 +38,7 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
 
   const boss = await startBoss(resources);
 
-  const workers = new Map<keyof Payloads, string>();
+  const senders: ReturnType<typeof workApart>[] = [];
   const stopping = new AbortController();
 
   async function serve<Name extends keyof Payloads>(
@@ -61,12 +62,18 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
       burstWhenBatchFull: true,
       perJobResults: true,
     } as const;
-    workers.set(
-      queue,
-      await boss.work<Payloads[Name], unknown, typeof options>(queue, options, (jobs) =>
-        Promise.all(jobs.map(settle)),
-      ),
+    await boss.work<Payloads[Name], unknown, typeof options>(queue, options, (jobs) =>
+      Promise.all(jobs.map(settle)),
     );
+  }
+
+  async function serveSending<Name extends 'mail' | 'push'>(
+    queue: Name,
+    batchSize: number,
+    handle: (data: Payloads[Name]) => Promise<unknown>,
+  ) {
+    await boss.createQueue(queue, QUEUE_OPTIONS);
+    senders.push(workApart({ boss, log, queue, batchSize, handle }));
   }
 
   async function enqueue<Name extends keyof Payloads>(tx: Db, queue: Name, payloads: Payloads[Name][]) {
@@ -83,9 +90,9 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
     await ensurePdf(resources, inspectionId);
   });
   await serve('refile', 1, () => refileLateReports(db));
-  if (mailer) await serve('mail', 5, ({ alertId, to }) => mailAlert(resources, mailer, alertId, to));
+  if (mailer) await serveSending('mail', 5, ({ alertId, to }) => mailAlert(resources, mailer, alertId, to));
   if (notifies) {
-    await serve('push', 50, ({ alertId, token }) => pushAlert(resources, pushSenders, alertId, token));
+    await serveSending('push', 50, ({ alertId, token }) => pushAlert(resources, pushSenders, alertId, token));
     await serve('notify', 10, async ({ alertId }) => {
       const { addresses, devices } = await recipientsOf(db, alertId);
       if (mailer)
@@ -99,8 +106,7 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
         'push',
         devices.filter(({ platform }) => pushSenders[platform]).map(({ token }) => ({ alertId, token })),
       );
-      for (const [queue, workerId] of workers)
-        if (queue === 'mail' || queue === 'push') boss.notifyWorker(workerId);
+      for (const sender of senders) sender.wake();
     });
   }
 
@@ -130,7 +136,10 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
     },
     async stop() {
       stopping.abort();
-      await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      await Promise.all([
+        ...senders.map((sender) => sender.stop(STOP_TIMEOUT_MS)),
+        boss.stop({ timeout: STOP_TIMEOUT_MS }),
+      ]);
       await Promise.all([
         closePdfs(resources),
         ...Object.values(pushSenders).map((sender) => sender.close()),

@@ -4,7 +4,7 @@ import { readSettings } from '../config';
 import { mailSettingsSchema, openMailer } from '../adapters/mailer';
 import { pushSettingsSchema } from '../adapters/push/push-settings';
 import { devices } from '../models/accounts.table';
-import { createTestDatabase, setUpGate, startTestServer } from '../testing';
+import { createTestDatabase, setUpGate, startTestServer, uploadFiles } from '../testing';
 import { startMailMock, startPushMocks } from '../testing/notice-mocks';
 
 let database, mail, push, server, trust;
@@ -126,6 +126,32 @@ test('a mail counts as sent only once the mail server has taken it', async () =>
       { address: 'relayed@reach.example', state: 'unconfirmed' },
     ]),
   );
+});
+
+test('mails that hang hold up no other mail, push or PDF, and each is sent once when the mail server answers', async () => {
+  const org = await server.createOrg();
+  const [slow, gate] = [await setUpGate(org, { plate: 'SLOW' }), await setUpGate(org, { plate: 'QUICK' })];
+  const alertEmails = Array.from({ length: 7 }, (_, n) => `hanging${n}@carrier.example`);
+  await org.manager.api.carriers.update({ params: slow.carrier, body: { ...slow.carrier, alertEmails } });
+  await org.manager.api.devices.register({ body: { platform: 'android', token: 'beside-mail' } });
+  const mailStates = async ({ id }) =>
+    (await org.manager.api.alerts.reach({ params: { id } })).mails.map(({ state }) => state);
+  const held = await slow.submit({ nok: ['tyres'] });
+  await eventually(() => expect(mail.hanging).toHaveLength(7));
+
+  const sent = await gate.submit({ nok: ['tyres'] });
+  await uploadFiles(org.inspector, sent);
+  await eventually(async () => {
+    expect(await mailStates(sent)).toEqual(['sent']);
+    expect(push.google.map(({ data }) => data.inspectionId)).toContain(sent.id);
+    expect((await org.manager.api.reports.get({ params: sent })).pdfPath).not.toBeNull();
+  });
+  expect(await mailStates(held)).toEqual(Array(7).fill('unconfirmed'));
+
+  mail.release();
+  await eventually(async () => expect(await mailStates(held)).toEqual(Array(7).fill('sent')));
+  const recipients = mail.received.flatMap(({ to }) => to);
+  expect(recipients.filter((to) => to.startsWith('hanging')).sort()).toEqual(alertEmails);
 });
 
 test('a mailbox that does not exist ends the retries, a refusal to relay does not, and a resent mail keeps its id', async () => {

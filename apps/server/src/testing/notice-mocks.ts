@@ -20,9 +20,9 @@ async function listening(server) {
 /** Undefined where the sender died before the end of its message, which a real service drops too. */
 const wholeText = (stream) => text(stream).catch(() => undefined);
 
-/** It has no mailbox for `nobody@`, and does not relay to `relayed@`. */
+/** It has no mailbox for `nobody@`, does not relay to `relayed@`, and keeps `hanging…@` waiting until `release`. */
 export async function startMailMock() {
-  const mock = { down: false, refusals: 0, received: [] as { to: string[]; source: string }[] };
+  const mock = { down: false, refusals: 0, hanging: [], received: [] as { to: string[]; source: string }[] };
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
@@ -32,6 +32,7 @@ export async function startMailMock() {
       done(mock.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : undefined);
     },
     onRcptTo({ address }, _session, done) {
+      if (address.startsWith('hanging')) return void mock.hanging.push(done);
       const refusal = { nobody: '5.1.1 User unknown', relayed: '5.7.1 Relaying denied' }[
         address.split('@')[0]
       ];
@@ -45,7 +46,11 @@ export async function startMailMock() {
     },
   }).on('error', () => undefined);
   const settings = { SMTP_URL: `smtp://${await listening(server.server)}`, MAIL_FROM: 'gate@test.example' };
-  return Object.assign(mock, { settings, close: () => server.close() });
+  return Object.assign(mock, {
+    settings,
+    release: () => mock.hanging.splice(0).forEach((answer) => answer()),
+    close: () => server.close(),
+  });
 }
 
 /** A token that starts with `dead` is refused as unregistered. One of Apple's that starts with `5a` is the sandbox's. */
