@@ -8,7 +8,7 @@ import {
   type Routes,
   type VehicleHistory,
 } from '@loadgate/shared';
-import { and, desc, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from '../../models/connection';
@@ -51,7 +51,8 @@ function touchedSince(caller: Caller, from: number): SQL {
 
 async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limit: number) {
   function lastAs(column: PgColumn) {
-    const visits = sql`from ${inspections} where ${column} = ${vehicles.id} and ${inBranchesOf(caller, inspections)}`;
+    // `is true` rules out the branch's indexes. A planner with no statistics would read one whole for each vehicle.
+    const visits = sql`from ${inspections} where ${column} = ${vehicles.id} and (${inBranchesOf(caller, inspections)}) is true`;
     // The time comes from the index alone, so visits to other branches are passed over without reading them.
     return sql`(
       select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} ${visits}
@@ -78,21 +79,28 @@ async function openDefects(
   const defects = new Map(vehicleIds.map((id) => [id, new Map<string, Finding>()]));
   if (vehicleIds.length === 0) return defects;
   const { vehicleId, trailerId, effectiveAt } = inspections;
-  // A defect may have been noted at every visit for years, so only its newest mention leaves the database.
-  const defect = [vehicleId, trailerId, actions.pointId, sql`${actions.finding} ->> 'instance'`];
-  const newest = db
-    .selectDistinctOn(defect, { id: actions.id, vehicleId, trailerId, effectiveAt })
+  // `offset 0` keeps this a look-up by inspection. As a plain join, a planner with no statistics compares every
+  // action with every inspection.
+  const raised = db
+    .select({ id: actions.id, pointId: actions.pointId, finding: actions.finding, status: actions.status })
     .from(actions)
-    .innerJoin(inspections, eq(inspections.id, actions.inspectionId))
+    .where(sql`${actions.inspectionId} = ${inspections.id} offset 0`)
+    .as('raised');
+  // A defect may have been noted at every visit for years, so only its newest mention leaves the database.
+  const defect = [vehicleId, trailerId, raised.pointId, sql`${raised.finding} ->> 'instance'`];
+  const newest = db
+    .selectDistinctOn(defect, { id: raised.id, vehicleId, trailerId, effectiveAt })
+    .from(inspections)
+    .crossJoinLateral(raised)
     .where(
       and(
-        inBranchesOf(caller, actions),
         inBranchesOf(caller, inspections),
-        inArray(actions.status, ['open', 'inProgress']),
         or(isOneOf(vehicleId, vehicleIds), isOneOf(trailerId, vehicleIds)),
+        gt(inspections.findingCount, 0),
+        inArray(raised.status, ['open', 'inProgress']),
       ),
     )
-    .orderBy(...defect, desc(effectiveAt), actions.id)
+    .orderBy(...defect, desc(effectiveAt), raised.id)
     .as('newest');
   const rows = await db
     .select({

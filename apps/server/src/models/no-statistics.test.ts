@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { syncHistory } from '../services/sync/sync-history';
+import { setUpGate, startTestServer } from '../testing';
+
+// Until its first ANALYZE, a database takes every organisation to have about one row.
+const [VISITS, TRUCKS] = [400, 60];
+
+let server, org, gate;
+beforeAll(async () => {
+  server = await startTestServer();
+  org = await server.createOrg();
+  gate = await setUpGate(org);
+  for (let n = 1; n < TRUCKS; n++)
+    await org.admin.api.vehicles.create({ body: { carrierId: gate.carrier.id, plate: `T-${n}`, type: 'rigid' } });
+  for (let sent = 0; sent < VISITS; sent += 100)
+    await Promise.all(Array.from({ length: 100 }, () => gate.submit({ nok: ['horn', 'lights'] })));
+});
+afterAll(() => server.close());
+
+/** How many table rows and index entries the work reads. */
+const rowsReadBy = (work) =>
+  server.ctx.db.transaction(async (tx) => {
+    const soFar = sql`select sum(pg_stat_get_xact_tuples_returned(oid))::int as count from pg_class
+      where relnamespace = 'public'::regnamespace`;
+    const before = (await tx.execute(soFar)).rows[0].count;
+    await work(tx);
+    return (await tx.execute(soFar)).rows[0].count - before;
+  });
+
+test.each(['inspector', 'admin'])("a new database reads a few rows a visit for an %s's history", async (role) => {
+  const read = await rowsReadBy(async (tx) => {
+    const { items } = await syncHistory(tx, org[role].caller, {});
+    expect(items.map(({ openDefects }) => openDefects.length)).toEqual([2]);
+  });
+  expect(read).toBeGreaterThan(0);
+  expect(read).toBeLessThan(20 * VISITS);
+});
