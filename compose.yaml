@@ -7,10 +7,19 @@ services:
     stop_grace_period: 30s
     ports:
       - 127.0.0.1:8080:8080
+    # Every setting in .env reaches the server, except the four below, which the ports and volumes here rely on.
+    env_file:
+      - path: .env
+        required: false
     environment:
+      HOST: 0.0.0.0
+      PORT: '8080'
+      DATA_DIR: /data
       DATABASE_URL: postgres://loadgate:${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in .env, in letters and digits}@database/loadgate
     volumes:
       - media:/data
+      # For the key files of push: APNS_KEY_FILE=/keys/… and FCM_SERVICE_ACCOUNT_FILE=/keys/…
+      - ./keys:/keys:ro
     depends_on:
       database:
         condition: service_healthy
