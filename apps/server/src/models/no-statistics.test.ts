@@ -12,7 +12,9 @@ beforeAll(async () => {
   org = await server.createOrg();
   gate = await setUpGate(org);
   for (let n = 1; n < TRUCKS; n++)
-    await org.admin.api.vehicles.create({ body: { carrierId: gate.carrier.id, plate: `T-${n}`, type: 'rigid' } });
+    await org.admin.api.vehicles.create({
+      body: { carrierId: gate.carrier.id, plate: `T-${n}`, type: 'rigid' },
+    });
   for (let sent = 0; sent < VISITS; sent += 100)
     await Promise.all(Array.from({ length: 100 }, () => gate.submit({ nok: ['horn', 'lights'] })));
 });
@@ -28,11 +30,14 @@ const rowsReadBy = (work) =>
     return (await tx.execute(soFar)).rows[0].count - before;
   });
 
-test.each(['inspector', 'admin'])("a new database reads a few rows a visit for an %s's history", async (role) => {
-  const read = await rowsReadBy(async (tx) => {
-    const { items } = await syncHistory(tx, org[role].caller, {});
-    expect(items.map(({ openDefects }) => openDefects.length)).toEqual([2]);
-  });
-  expect(read).toBeGreaterThan(0);
-  expect(read).toBeLessThan(20 * VISITS);
-});
+test.each(['inspector', 'admin'])(
+  "a new database reads a few rows a visit for an %s's history",
+  async (role) => {
+    const read = await rowsReadBy(async (tx) => {
+      const { items } = await syncHistory(tx, org[role].caller, {});
+      expect(items.map(({ openDefects }) => openDefects.length)).toEqual([2]);
+    });
+    expect(read).toBeGreaterThan(0);
+    expect(read).toBeLessThan(20 * VISITS);
+  },
+);
