@@ -21,14 +21,16 @@ export function withLargeRecords({ records, files, newId }: Platform): RecordSto
 
     async set(key, value) {
       if (value.length <= LONGEST_ROW) return records.set(key, value);
-      const earlier = await files.list(folderOf(key));
+      // A power cut can undo the write of the row, so the copy that it cites now stays until the next write.
+      const row = await records.get(key);
+      const stale = (await files.list(folderOf(key))).filter((path) => IN_FILE + path !== row);
       const path = `${folderOf(key)}/${newId()}.json`;
       await writeWholeFile(files, path, {
         bytes: new TextEncoder().encode(value),
         mimeType: 'application/json',
       });
       await records.set(key, IN_FILE + path);
-      await Promise.allSettled(earlier.map((stale) => files.remove(stale)));
+      await Promise.allSettled(stale.map((copy) => files.remove(copy)));
     },
 
     async remove(key) {
