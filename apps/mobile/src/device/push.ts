@@ -1,15 +1,23 @@
 import type { Device } from '@loadgate/shared';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
+
+const RETRY_MS = 30_000;
 
 interface PushHandlers {
   /** What Android's settings call these notifications. */
   channelName: string;
-  onDevice: (device: Device) => void;
+  /** Gives the server this device's token. Left out while there is no network. */
+  register?: (device: Device) => Promise<unknown>;
   onOpenReport: (inspectionId: string) => void;
 }
 
-async function askForToken(channelName: string) {
+let asked = false;
+let registering: Promise<unknown> | undefined;
+let stopping: Promise<unknown> = Promise.resolve();
+
+/** Asks once a launch, since Android would show its prompt again. */
+async function isAllowed(channelName: string) {
   // Android 13 asks for permission only once a channel exists.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync('alerts', {
@@ -17,17 +25,50 @@ async function askForToken(channelName: string) {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted ? Notifications.getDevicePushTokenAsync() : undefined;
+  const answer = asked ? Notifications.getPermissionsAsync() : Notifications.requestPermissionsAsync();
+  asked = true;
+  return (await answer).granted;
 }
 
-/** Hands over the device's own APNs or FCM token, and taps on notifications, until the returned function is called. */
-export function listenForPush({ channelName, onDevice, onOpenReport }: PushHandlers) {
+/** Registers the device's own APNs or FCM token, trying again until the server has it. Returns a function that ends this. */
+function keepRegistered(channelName: string, register: NonNullable<PushHandlers['register']>) {
   let stopped = false;
-  const handOver = (token?: Notifications.DevicePushToken) => {
-    if (token && !stopped)
-      onDevice({ token: String(token.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' });
+  let registered: string | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  async function attempt(renewed?: Notifications.DevicePushToken) {
+    try {
+      // A token read while the previous user's is being dropped would be dropped with it.
+      await stopping;
+      if (!(await isAllowed(channelName)) || stopped) return;
+      const token = String((renewed ?? (await Notifications.getDevicePushTokenAsync())).data);
+      if (stopped || token === registered) return;
+      registering = register({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' });
+      await registering;
+      registered = token;
+    } catch {
+      // A build without push credentials ends here too. Its alerts still arrive while the app is open.
+      clearTimeout(retry);
+      if (!stopped) retry = setTimeout(() => void attempt(), RETRY_MS);
+    }
+  }
+
+  const subscriptions = [
+    Notifications.addPushTokenListener((token) => void attempt(token)),
+    // The user may have allowed notifications in the settings.
+    AppState.addEventListener('change', (state) => state === 'active' && !registered && void attempt()),
+  ];
+  void attempt();
+
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    for (const subscription of subscriptions) subscription.remove();
   };
+}
+
+/** Keeps the device registered, and hands over taps on notifications, until the returned function is called. */
+export function listenForPush({ channelName, register, onOpenReport }: PushHandlers) {
   const open = (response: Notifications.NotificationResponse | null) => {
     const inspectionId = response?.notification.request.content.data?.inspectionId;
     if (typeof inspectionId !== 'string') return;
@@ -35,25 +76,26 @@ export function listenForPush({ channelName, onDevice, onOpenReport }: PushHandl
     onOpenReport(inspectionId);
   };
 
-  const subscriptions = [
-    Notifications.addPushTokenListener(handOver),
-    Notifications.addNotificationResponseReceivedListener(open),
-  ];
+  const taps = Notifications.addNotificationResponseReceivedListener(open);
   // The tap that started the app came before anyone listened.
   open(Notifications.getLastNotificationResponse());
-  // A build without push credentials has no token; its alerts still arrive while the app is open.
-  askForToken(channelName).then(handOver, () => undefined);
+  const stopRegistering = register && keepRegistered(channelName, register);
 
   return () => {
-    stopped = true;
-    for (const subscription of subscriptions) subscription.remove();
+    taps.remove();
+    stopRegistering?.();
   };
 }
 
-/** Drops the token on the device too, so that nothing arrives even if the server never hears of the sign-out. */
+/** Drops the token on the device, so that nothing arrives whatever the server still holds, and clears what did arrive. */
 export async function stopPush() {
-  await Promise.allSettled([
+  Notifications.clearLastNotificationResponse();
+  stopping = Promise.allSettled([
+    stopping,
+    // Arriving after the next user's, it would take the device back.
+    registering,
     Notifications.unregisterForNotificationsAsync(),
     Notifications.dismissAllNotificationsAsync(),
-  ]);
+  ]).then(() => undefined);
+  await stopping;
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertListener } from '../components/alerts/AlertListener';
+import { usePushHandOver } from '../components/alerts/usePushHandOver';
 import { ScreenBanner } from '../components/common';
 import { useKeyboardControls } from '../device/keyboard';
 import { ChangeListener } from '../components/sync/ChangeListener';
@@ -30,6 +31,7 @@ const banner = <SyncBanner />;
 /** Sign-in and the first choice of branch leave the address alone, so that a link still leads to its page after them. */
 export function AppNavigator() {
   useKeyboardControls();
+  usePushHandOver();
   const user = useSession((session) => session.user);
   const mustChoose = useSession(({ activeBranch, branches }) => !activeBranch && branches.length > 1);
   const look = useNavigationLook();

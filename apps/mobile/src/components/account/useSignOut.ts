@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { stopPush } from '../../device/push';
 import { device, useOnline, useQueue } from '../../stores';
 import { confirm, errorMessage, toast } from '../common';
 
@@ -20,7 +19,6 @@ export function useSignOut() {
       confirmLabel: t('settings.signOut.label'),
     };
     if (costs.length > 0 && !(await confirm(question))) return;
-    void stopPush();
     await device()
       .session.signOut()
       .catch((error: unknown) => toast(errorMessage(t, error)));

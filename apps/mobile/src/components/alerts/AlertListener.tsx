@@ -1,10 +1,10 @@
 import type { Device } from '@loadgate/shared';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listenForPush } from '../../device/push';
 import { navigationRef } from '../../navigation/navigation-ref';
-import { device, useOnline } from '../../stores';
+import { useApi, useOnline } from '../../stores';
 import { toast } from '../common';
 import { useLiveUpdates } from '../sync/useLiveUpdates';
 
@@ -30,19 +30,11 @@ function useLiveAlerts() {
 function usePushAlerts() {
   const channelName = useTranslation().t('nav.Alerts');
   const online = useOnline();
-  const [pushDevice, setPushDevice] = useState<Device>();
-  useEffect(
-    () => listenForPush({ channelName, onDevice: setPushDevice, onOpenReport: openReport }),
-    [channelName],
-  );
+  const api = useApi();
   useEffect(() => {
-    // A failure is made good at the next connection.
-    if (pushDevice && online)
-      device()
-        .api()
-        .devices.register({ body: pushDevice })
-        .catch(() => undefined);
-  }, [pushDevice, online]);
+    const register = online ? (body: Device) => api.devices.register({ body }) : undefined;
+    return listenForPush({ channelName, register, onOpenReport: openReport });
+  }, [api, channelName, online]);
 }
 
 /** Mounted for those who receive alerts, once navigation is ready. */

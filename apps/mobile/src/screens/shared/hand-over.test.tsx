@@ -8,8 +8,6 @@ import { ReportsScreen } from './ReportsScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SyncStatusScreen } from './SyncStatusScreen';
 
-jest.mock('../../device/push', () => ({ stopPush: async () => undefined }));
-
 const press = (testID) => act(async () => void fireEvent.press(screen.getAllByTestId(testID)[0]));
 const userOf = (tablet) => tablet.device.session.store.getState().user;
 
