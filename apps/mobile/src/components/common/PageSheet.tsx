@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from '../../device/ModalLayer';
 import { BarText, makeStyles, radius, shadow, space, useBreakpoint } from '../../theme';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { OverlayHost } from './OverlayHost';
@@ -73,9 +74,7 @@ function OpenSheet({
                   <IconButton icon="close" label={t('ui.close')} onPress={close} testID="sheet-close" />
                 </Row>
                 {scroll ? (
-                  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    {children}
-                  </ScrollView>
+                  <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
                 ) : (
                   <View style={styles.body}>{children}</View>
                 )}

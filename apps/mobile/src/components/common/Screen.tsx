@@ -1,8 +1,9 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarText, contentWidth, makeStyles, space, useBreakpoint, type ContentWidth } from '../../theme';
 import { useScreenFocus } from '../../device/keyboard';
+import { FormScroll } from './FormScroll';
 import { Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { usePageTitle } from './usePageTitle';
@@ -68,10 +69,9 @@ export function Screen(props: ScreenProps) {
         </BarText>
         {!!toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
             contentContainerStyle={[
               column,
@@ -80,7 +80,7 @@ export function Screen(props: ScreenProps) {
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[column, styles.body, !footer && { paddingBottom: bottom }]}>{children}</View>
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, space, target, useTheme } from '../../theme';
 import { Field, useInputBox, type FieldProps } from './Field';
+import { useAboveKeyboard } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { enterSubmits } from '../../device/keyboard';
@@ -42,9 +43,11 @@ export function TextField(props: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const box = useInputBox({ error, disabled, size }, focused);
+  const { boxRef, onLayout, maxHeight } = useAboveKeyboard(focused && !!input.multiline);
+  const minHeight = Math.min(lines * 22 * textScale + 2 * space.md, maxHeight ?? Infinity);
   return (
     <Field {...{ label, hideLabel, optional, hint, error }} testID={input.testID}>
-      <View style={box}>
+      <View ref={boxRef} onLayout={input.multiline ? onLayout : undefined} style={box}>
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
@@ -67,7 +70,7 @@ export function TextField(props: TextFieldProps) {
             styles.input,
             (direction ? direction === 'rtl' : rtl) ? styles.rtl : styles.ltr,
             icon && styles.afterIcon,
-            input.multiline && [styles.multiline, { minHeight: lines * 22 * textScale + 2 * space.md }],
+            input.multiline && [styles.multiline, { minHeight, maxHeight }],
           ]}
         />
         {!!suffix && (

@@ -11,6 +11,7 @@ export { DateField } from './DateField';
 export { EmptyState, LoadingState } from './EmptyState';
 export { Field } from './Field';
 export * from './FormFields';
+export { FormScroll } from './FormScroll';
 export { FormSheet, SaveButton } from './FormSheet';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

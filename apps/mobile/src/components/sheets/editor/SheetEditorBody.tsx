@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, space } from '../../../theme';
-import { Card, ChipGroup, FormError, Text } from '../../common';
+import { Card, ChipGroup, FormError, FormScroll, Text } from '../../common';
 import { SheetView } from '../SheetView';
 import { contentOf } from './sheet-form';
 import { SheetFields } from './SheetFields';
@@ -47,15 +47,14 @@ export function SheetEditorBody({ editing, children }: SheetEditorBodyProps) {
         </View>
       )}
       <View style={styles.panes}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           style={both || pane === 'fields' ? styles.pane : styles.hidden}
           contentContainerStyle={styles.column}
         >
           <SheetNotices editing={editing} />
           <SheetFields editing={editing} content={content} />
           {children}
-        </ScrollView>
+        </FormScroll>
         {(both || pane === 'preview') && (
           <ScrollView
             tabIndex={0}

@@ -1,10 +1,10 @@
 import { placeName, sectionOfPoint } from '@loadgate/shared';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { contentWidth, space } from '../../../theme';
-import { ChipGroup, languageOptions, Menu, Row, Stack, Text } from '../../common';
+import { ChipGroup, FormScroll, languageOptions, Menu, Row, Stack, Text } from '../../common';
 import { useEditor, useEditorState } from '../editor/editor-context';
 import type { ItemSelection, Selection } from '../editor/editor-store';
 import { useItemActions } from '../editor/useItemActions';
@@ -62,9 +62,8 @@ function Settings() {
 
 export const ItemPane = memo(function ItemPane({ selection }: { selection: Selection }) {
   return (
-    <ScrollView
+    <FormScroll
       key={'id' in selection ? `${selection.kind}|${selection.id}` : selection.kind}
-      keyboardShouldPersistTaps="handled"
       style={styles.pane}
       contentContainerStyle={styles.content}
       testID="item-pane"
@@ -72,7 +71,7 @@ export const ItemPane = memo(function ItemPane({ selection }: { selection: Selec
       {selection.kind === 'settings' ? <Settings /> : <Heading item={selection} />}
       {selection.kind === 'point' && <PointForm pointId={selection.id} />}
       {selection.kind === 'section' && <SectionForm sectionId={selection.id} />}
-    </ScrollView>
+    </FormScroll>
   );
 });
 

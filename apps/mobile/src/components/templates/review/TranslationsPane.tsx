@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { contentWidth, space } from '../../../theme';
-import { Card, Chip, ChipGroup, Columns, EmptyState, Row, Stack, Text } from '../../common';
+import { Card, Chip, ChipGroup, Columns, EmptyState, FormScroll, Row, Stack, Text } from '../../common';
 import { useEditor, useEditorState } from '../editor/editor-context';
 import { WordingInput } from '../form/WordingInput';
 import { SheetGaps } from './SheetGaps';
@@ -125,7 +125,7 @@ export const TranslationsPane = memo(function TranslationsPane() {
         data={rows}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <TranslationRow key={item.key} entry={item} languages={languages} />}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={FormScroll}
         ListHeaderComponent={<SheetGaps languages={languages} />}
         ListEmptyComponent={
           <EmptyState
