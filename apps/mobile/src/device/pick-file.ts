@@ -10,8 +10,12 @@ export class FileTooLargeError extends Error {}
 
 /** Resolves to null when the user cancels. */
 export async function pickDocument(mimeTypes: readonly string[]): Promise<NamedFile | null> {
-  const { assets } = await getDocumentAsync({ type: [...mimeTypes], base64: false });
-  const asset = assets?.[0];
+  const picked = await getDocumentAsync({ type: [...mimeTypes], base64: false }).catch((error: unknown) => {
+    // A second tap. The picker that the first one opened gives the answer.
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_PICKING_IN_PROGRESS') return null;
+    throw error;
+  });
+  const asset = picked?.assets?.[0];
   return asset ? readPicked(asset.uri, asset.name, asset.mimeType, asset.size) : null;
 }
 

@@ -3,7 +3,7 @@ import '@shopify/react-native-skia/jestSetup.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
-import { AppState, Linking } from 'react-native';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
 
 import { mockManipulator } from '../../testing/image-manipulator';
 import { renderInApp } from '../../testing/render-screen';
@@ -79,4 +79,17 @@ test('a denied camera links to the settings, and opens on the way back from them
   allowCamera(true);
   await act(async () => listen.mock.calls.at(-1)![1]('active'));
   expect(await screen.findByTestId('camera-shutter')).toBeOnTheScreen();
+});
+
+test('on an iPad that shares its screen, the camera says what to do about a black picture', async () => {
+  const whole = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+  if (Platform.OS === 'ios') jest.spyOn(Platform, 'isPad', 'get').mockReturnValue(true);
+  Dimensions.set({ screen: whole, window: { ...whole, width: 585 } });
+  allowCamera(true);
+  renderInApp(<CameraModal onCapture={jest.fn()} onClose={jest.fn()} />);
+  await waitFor(() => expect(screen.getByTestId('camera-shutter')).toBeEnabled());
+  expect(screen.queryAllByText(/put Loadgate in full screen/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+
+  act(() => Dimensions.set({ screen: whole, window: whole }));
+  expect(screen.queryByText(/put Loadgate in full screen/)).toBeNull();
 });

@@ -7,9 +7,10 @@ import { settleCameraPreview, takePicture } from '../../device/camera-preview';
 import type { FileContent } from '../../device/file-content';
 import { preparePhoto, UnusablePhotoError } from '../../device/prepare-photo';
 import { useCameraAccess } from '../../device/useCameraAccess';
+import { useSharesScreen } from '../../device/useSharesScreen';
 import { space } from '../../theme';
 import { mediaColors } from '../../theme/media-colors';
-import { IconButton, Touchable } from '../common';
+import { Callout, IconButton, Touchable } from '../common';
 import { StageModal } from './StageModal';
 import { FilePending, StageError, StageNotice } from './StageNotice';
 import { useAttempt } from './useAttempt';
@@ -85,6 +86,8 @@ function Viewfinder({ torch, onCapture, onUnavailable }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
   const { busy, error, run } = useAttempt();
+  // Only some iPads run the camera beside another app, and the others report no error.
+  const sharesScreen = useSharesScreen();
 
   const shoot = () =>
     run(async () => {
@@ -107,6 +110,11 @@ function Viewfinder({ torch, onCapture, onUnavailable }: ViewfinderProps) {
           onMountError={onUnavailable}
         />
         <View style={styles.overPreview}>
+          {sharesScreen && (
+            <View style={styles.hint}>
+              <Callout message={t('media.camera.needsFullScreen')} testID="camera-shared-screen" />
+            </View>
+          )}
           <StageError message={error ? t(failure) : undefined} />
         </View>
       </View>
@@ -135,6 +143,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   landscape: { flexDirection: 'row' },
   overPreview: { position: 'absolute', bottom: 0, start: 0, end: 0 },
+  hint: { padding: space.sm },
   controls: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   shutter: {
     width: SHUTTER,
