@@ -13,6 +13,7 @@ import { createKits } from './inspections/kits';
 import { createOutbox } from './inspections/outbox';
 import { createQueue } from './inspections/queue';
 import { createResends } from './inspections/resends';
+import { createStuckNotices } from './inspections/stuck-notices';
 import { createUploader } from './inspections/uploader';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
@@ -88,10 +89,14 @@ export function createDevice(platform: Platform) {
     drafts,
     kits,
     currentRecords,
-    onQueued: () => uploader.wake(),
+    onQueued() {
+      uploader.wake();
+      background.run(tellOfStuck());
+    },
   });
   const uploader = createUploader(context, { settings, accounts, connection, kits, outbox });
   const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
+  const tellOfStuck = createStuckNotices(context, accounts, outbox);
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });
   const upkeep = createUpkeep(context, {
@@ -107,8 +112,13 @@ export function createDevice(platform: Platform) {
   const storedMaps = [settings.stored, accounts.stored, drafts.stored, outbox.entries];
 
   const network = derive([connection.store, session.store, master.failures], () => {
-    const online = connection.isReachable(session.store.getState().serverAddress);
-    return { online, syncFailing: online && master.failures.getState().count >= FAILURES_TO_SHOW };
+    const { serverAddress } = session.store.getState();
+    const online = connection.isReachable(serverAddress);
+    return {
+      online,
+      serverUnreachable: connection.isDown(serverAddress),
+      syncFailing: online && master.failures.getState().count >= FAILURES_TO_SHOW,
+    };
   });
 
   async function restore() {
@@ -143,9 +153,10 @@ export function createDevice(platform: Platform) {
       storedMaps.some(({ store }) => store.getState().unreadable.length > 0);
     if (anyUnreadable) await background.attempt(restore());
     await connection.probe();
+    uploader.countOutage();
     uploader.wake();
     if (!network.getState().online && master.store.getState().ready) return;
-    background.run(checkEveryone());
+    background.run(checkEveryone().then(tellOfStuck));
     background.run(resends.check());
     await master.refresh();
   }

@@ -22,7 +22,7 @@ export type {
 } from './inspections/draft';
 export { chosenAtGate } from './inspections/draft-facts';
 export { followUpsOf } from './inspections/follow-ups';
-export type { LocalInspection, QueueState, UploadState } from './inspections/queue';
+export { needsManager, type LocalInspection, type QueueState, type UploadState } from './inspections/queue';
 export { SIGNERS, statementOf, validSignatures, type Signer } from './inspections/signatures';
 export {
   attributeQuestions,

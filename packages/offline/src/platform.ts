@@ -44,6 +44,8 @@ export interface Platform {
   defaultServerAddress: string;
   deviceLanguage: Language;
   connect(serverAddress: string, language: () => Language): Transport;
+  /** What the system says. It only tells a server that is down from no network, and never stops a call. */
+  hasNetwork(): boolean;
   /** The device's own clock, which may be wrong. */
   now(): number;
   /** Returns a function that cancels it. */

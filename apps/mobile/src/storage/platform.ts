@@ -4,6 +4,7 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { i18n } from '../config/i18n';
 import { defaultServerAddress } from '../config/server-address';
 import { noteSyncFailure } from '../device/crash-reports';
+import { hasNetwork } from '../device/network-state';
 import { files } from './files';
 import { records, secrets } from './records';
 import { openTabs } from './tabs';
@@ -21,6 +22,7 @@ export const appPlatform = (): Platform => ({
   defaultServerAddress,
   deviceLanguage: languageSchema.parse(i18n.language),
   connect: (baseUrl, language) => httpTransport({ baseUrl, language }),
+  hasNetwork,
   now: Date.now,
   schedule(run, delayMs) {
     const timer = setTimeout(run, delayMs);

@@ -33,6 +33,10 @@ export function usePreference(key: string): [string | undefined, (value: string)
 
 export const useOnline = () => useStore(device().network, ({ online }) => online);
 
+/** There is a network, and yet the server does not answer. */
+export const useServerUnreachable = () =>
+  useStore(device().network, ({ serverUnreachable }) => serverUnreachable);
+
 /** Online, and yet the master data is not arriving. */
 export const useSyncFailing = () => useStore(device().network, ({ syncFailing }) => syncFailing);
 

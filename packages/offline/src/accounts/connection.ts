@@ -4,8 +4,10 @@ import type { Context } from '../tasks';
 import { activeBranchOf, type Account, type Accounts } from './accounts';
 import type { Settings } from './settings';
 
-/** `ailing`: the server answers, but with errors of its own. */
-type Health = 'up' | 'ailing' | 'unreachable';
+/** `ailing`: the server answers, but with errors of its own. `unreachable`: it does not, though there is a network. */
+type Health = 'up' | 'ailing' | 'unreachable' | 'offline';
+
+const answers = (health: Health = 'up') => health === 'up' || health === 'ailing';
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -21,7 +23,7 @@ export function createConnection(
   let asked = 0;
   let inFlight = 0;
 
-  const isReachable = (address: string) => store.getState()[address] !== 'unreachable';
+  const isReachable = (address: string) => answers(store.getState()[address]);
 
   async function takeProfile(
     { id }: Account,
@@ -58,7 +60,7 @@ export function createConnection(
       await takeProfile(account, await (language ? me.update({ body: { language } }) : me.get()), language);
       return 'up';
     } catch (error) {
-      if (wentUnanswered(error)) return 'unreachable';
+      if (wentUnanswered(error)) return context.hasNetwork() ? 'unreachable' : 'offline';
       context.background.note(error);
       return error instanceof ApiError && error.status >= 500 ? 'ailing' : 'up';
     }
@@ -76,10 +78,10 @@ export function createConnection(
       const before = store.getState()[address] ?? 'up';
       if (health !== before) {
         store.setState({ [address]: health });
-        if (before === 'unreachable' || health === 'up') onReconnect();
+        if (answers(health) && (!answers(before) || health === 'up')) onReconnect();
       }
     }
-    return health !== 'unreachable';
+    return answers(health);
   }
 
   /** One signed-in person for each server, the current user first. */
@@ -95,6 +97,7 @@ export function createConnection(
   return {
     store,
     isReachable,
+    isDown: (address: string) => store.getState()[address] === 'unreachable',
     checkIn,
     probe,
     allReachable: () => spokespeople().every(({ serverAddress }) => isReachable(serverAddress)),

@@ -103,6 +103,8 @@ export interface Draft extends DraftFields {
   id: string;
   authorId: string;
   branchId: string;
+  /** As it was at the start, for when the author is taken out of it. */
+  branch?: { name: string; timezone: string };
   startedAt: string;
   updatedAt: string;
   /** When master data had last been synced as it began. That tells a restored server whether it is older work. */

@@ -79,11 +79,8 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
   }
 
   // A branch taken away since must not strand the work: a manager can still send it.
-  const branchOf = ({ authorId, branchId }: Draft) =>
-    accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? {
-      name: '',
-      timezone: 'UTC',
-    };
+  const branchOf = ({ authorId, branchId, branch = { name: '', timezone: 'UTC' } }: Draft) =>
+    accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? branch;
 
   function withTemplate(draft: Draft, fields: Partial<DraftFields>): Draft {
     const { template = draft.template } = fields;
@@ -158,6 +155,7 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
         id: context.newId(),
         authorId: author.id,
         branchId: branch.id,
+        branch: { name: branch.name, timezone: branch.timezone },
         startedAt,
         updatedAt: startedAt,
         recordsAsOf: recordsAsOf(),

@@ -3,11 +3,13 @@ import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import { derive } from '../derive';
 import type { Outbox } from './outbox';
+import { whyNoSender } from './senders';
 import { isPending, isUnreadRefusal, oldestFirst, type OutboxEntry } from './stored-inspection';
 import { MAX_ATTEMPTS, type Trial, type Uploader } from './uploader';
 
-/** `failed`: five attempts are used up. `rejected`: retrying unchanged would not help. */
-export type UploadState = 'waiting' | 'sending' | 'failed' | 'rejected' | 'signedOut' | 'synced';
+/** `failed`: five attempts are used up. `rejected`: retrying unchanged would not help. `otherBranch`: its author has left its branch. */
+export type UploadState =
+  'waiting' | 'sending' | 'failed' | 'rejected' | 'signedOut' | 'otherBranch' | 'synced';
 
 export interface LocalInspection extends OutboxEntry {
   state: UploadState;
@@ -27,7 +29,7 @@ export interface QueueState {
   /** Unsent and oldest first: the user's own and, for a manager, those of their branches. */
   waiting: LocalInspection[];
   /** Unsent work that the current user may not see, counted by author. */
-  others: { authorId: string; authorName: string; signedOut: boolean; count: number }[];
+  others: { authorId: string; authorName: string; branchName?: string; state: UploadState; count: number }[];
   /** Those whose result the server made worse, where the current user has yet to read that. Oldest first. */
   lateVerdicts: LocalInspection[];
   unreadable: number;
@@ -44,6 +46,8 @@ interface Parts {
   outbox: Outbox;
   uploader: Uploader;
 }
+
+export const needsManager = (state: UploadState) => state === 'signedOut' || state === 'otherBranch';
 
 const STATUS = ['state', 'authorName', 'cause', 'canSendOnBehalf'] as const;
 
@@ -76,7 +80,7 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
   function stateOf(entry: OutboxEntry, unsent: string[]): UploadState {
     const { trials, sending } = uploader.store.getState();
     if (!isPending(entry)) return 'synced';
-    if (!uploader.senderOf(entry)) return 'signedOut';
+    if (!uploader.senderOf(entry)) return whyNoSender(accounts, entry);
     if (unsent.some((id) => sending.has(id))) return 'sending';
     if (unsent.some((id) => entry.rejections[id])) return 'rejected';
     return unsent.some((id) => (trials.get(id)?.failures ?? 0) >= MAX_ATTEMPTS) ? 'failed' : 'waiting';
@@ -87,7 +91,7 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
     const author = accounts.stored.get(entry.authorId);
     const unsent = entry.missing ?? [entry.id];
     const state = stateOf(entry, unsent);
-    const isStranded = state === 'signedOut' || (state === 'rejected' && uploader.senderOf(entry) !== viewer);
+    const isStranded = needsManager(state) || (state === 'rejected' && uploader.senderOf(entry) !== viewer);
     const status = {
       state,
       received: entry.receivedAt !== null,
@@ -118,7 +122,8 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
         others.set(authorId, {
           authorId,
           authorName,
-          signedOut: item.state === 'signedOut',
+          branchName: item.branchName,
+          state: item.state,
           count: (others.get(authorId)?.count ?? 0) + 1,
         });
     }

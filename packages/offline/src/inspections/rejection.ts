@@ -11,6 +11,6 @@ export function rejectionOf(error: unknown): Rejection | null {
   // These three say nothing against the inspection itself.
   const isFinal = error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
   return isFinal
-    ? { code: error.code, message: [error.message, ...Object.values(error.fields)].join('\n') }
+    ? { code: error.code, message: [...new Set([error.message, ...Object.values(error.fields)])].join('\n') }
     : null;
 }

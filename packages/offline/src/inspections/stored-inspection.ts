@@ -48,6 +48,7 @@ export interface OutboxEntry extends Pick<
 > {
   id: string;
   branchId: string;
+  branchName?: string;
   vehicleId: string;
   trailerId: string | null;
   plate: string;
@@ -83,12 +84,14 @@ export function entryFor({
   result,
   findings,
   queuedAt,
+  heading,
 }: StoredInspection): OutboxEntry {
   const { id, branchId, vehicleId, trailerId, submittedAt, facts, evaluatedOn } = submission;
   return {
     id,
     authorId,
     branchId,
+    branchName: heading.branchName,
     vehicleId,
     trailerId,
     kitId,

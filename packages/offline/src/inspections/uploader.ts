@@ -1,6 +1,6 @@
 import { ApiError, effectiveTime, firstPhotoBatch, NetworkError } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
-import type { Account, Accounts } from '../accounts/accounts';
+import type { Accounts } from '../accounts/accounts';
 import type { Connection } from '../accounts/connection';
 import type { Settings } from '../accounts/settings';
 import { oneAtATime, type Context } from '../tasks';
@@ -9,6 +9,7 @@ import type { Kits } from './kits';
 import { runLane, type Lane, type Transfer } from './lane';
 import type { Outbox } from './outbox';
 import { LostFileError, rejectionOf } from './rejection';
+import { senderFor } from './senders';
 import { isPending, lacksReasons, oldestFirst, type OutboxEntry } from './stored-inspection';
 
 export const MAX_ATTEMPTS = 5;
@@ -21,7 +22,7 @@ const UPLOADS_AT_ONCE = 4;
 export interface Trial {
   failures: number;
   resting: boolean;
-  cause: 'network' | 'server' | 'storage';
+  cause: 'network' | 'unreachable' | 'server' | 'storage';
 }
 
 interface Parts {
@@ -66,8 +67,20 @@ export function createUploader(context: Context, { settings, accounts, connectio
     store.setState({ sending });
   }
 
-  function senderOf({ sentBy, authorId }: OutboxEntry): Account | undefined {
-    return [sentBy, authorId].map((id) => accounts.stored.get(id ?? '')).find((account) => account?.signedIn);
+  const senderOf = (entry: OutboxEntry) => senderFor(accounts, entry);
+
+  /** While a server is down, each sync counts as an attempt at all that waits for it, and spares a backlog its timeouts. */
+  function countOutage() {
+    const tried = entries
+      .all()
+      .filter((entry) => isPending(entry) && connection.isDown(senderOf(entry)?.serverAddress ?? ''))
+      .map(({ id, missing }) => missing?.[0] ?? id)
+      .map((id): [string, Trial] => [
+        id,
+        { failures: (trialOf(id)?.failures ?? 0) + 1, resting: true, cause: 'unreachable' },
+      ])
+      .filter(([, { failures }]) => failures <= MAX_ATTEMPTS);
+    if (tried.length > 0) store.setState(({ trials }) => ({ trials: new Map([...trials, ...tried]) }));
   }
 
   function nextTask(unsentIds: (entry: OutboxEntry) => string[]): Task | undefined {
@@ -94,7 +107,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
 
     const cause =
       error instanceof NetworkError ? 'network' : error instanceof ApiError ? 'server' : 'storage';
-    // Time offline uses no attempt.
+    // Time offline uses no attempt, and `countOutage` counts a server that is down.
     if (cause !== 'storage' && !(await connection.checkIn(sender))) return;
     // Nor does a send that the link lost before it came back.
     if (cause === 'network' && sentInRound !== round) return;
@@ -199,6 +212,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
     store,
     progress,
     senderOf,
+    countOutage,
     wake,
     drain,
     retry,

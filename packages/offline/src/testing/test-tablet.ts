@@ -34,9 +34,10 @@ export function createTestTablet(transport: Transport, build: (platform: Platfor
       deviceLanguage: 'en',
       connect: () => async (route, request, accessToken) => {
         guard();
-        if (!tablet.online) throw new NetworkError('No network');
+        if (!tablet.online || tablet.serverDown) throw new NetworkError('No network');
         return transport(route, request, accessToken);
       },
+      hasNetwork: () => tablet.online,
       now: () => Date.now() + tablet.clockOffset,
       schedule(run, delayMs) {
         const timer = { at: elapsed + delayMs, run };
@@ -52,6 +53,7 @@ export function createTestTablet(transport: Transport, build: (platform: Platfor
   const tablet = {
     disk,
     online: true,
+    serverDown: false,
     clockOffset: 0,
     failures: [] as string[],
     newId: (): string => crypto.randomUUID(),

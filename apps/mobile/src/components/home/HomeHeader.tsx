@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goToTab } from '../../navigation/navigation-ref';
-import { useOnline, usePendingCount, useSession, useSyncFailing, useUser } from '../../stores';
+import {
+  useOnline,
+  usePendingCount,
+  useServerUnreachable,
+  useSession,
+  useSyncFailing,
+  useUser,
+} from '../../stores';
 import { contentWidth, makeStyles, radius, space, target } from '../../theme';
 import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 import { Icon, IconButton, Row, Text, Touchable, type IconName } from '../common';
@@ -21,13 +28,14 @@ export const HomeHeader = memo(function HomeHeader() {
   const branch = useSession((session) => session.activeBranch);
   const hasChoice = useSession((session) => session.branches.length > 1);
   const online = useOnline();
+  const noServer = useServerUnreachable() ? 'sync.unreachable' : 'home.offline';
   const failing = useSyncFailing();
   const pending = usePendingCount();
   const openAlerts = useOpenAlertCount();
   const inspects = STAFF.includes(user.role);
   const onlineIcon = pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline';
   const connection = [
-    t(failing ? 'sync.failing.title' : online ? 'home.online' : 'home.offline'),
+    t(failing ? 'sync.failing.title' : online ? 'home.online' : noServer),
     pending > 0 && t('home.pending', { count: pending }),
   ];
 

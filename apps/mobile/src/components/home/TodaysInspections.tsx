@@ -12,6 +12,7 @@ const stateLooks = {
   waiting: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
   sending: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
   signedOut: { word: 'pending', tone: 'primary', icon: 'cloud-upload-outline' },
+  otherBranch: { word: 'failed', tone: 'nok', icon: 'cloud-alert' },
   failed: { word: 'failed', tone: 'nok', icon: 'cloud-alert' },
   rejected: { word: 'failed', tone: 'nok', icon: 'cloud-alert' },
 } as const;

@@ -1,3 +1,4 @@
+import { needsManager } from '@loadgate/offline';
 import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import {
   useOnline,
   usePendingCount,
   useQueue,
+  useServerUnreachable,
   useSession,
   useSyncFailing,
 } from '../../stores';
@@ -23,9 +25,11 @@ interface Notice {
 function useNotice(): Notice | null {
   const { t } = useTranslation();
   const online = useOnline();
+  const unreachable = useServerUnreachable();
+  const noServer = t(unreachable ? 'sync.unreachable' : 'sync.offline');
   const pending = usePendingCount();
   const failed = useQueue(({ stuck, unreadable }) => stuck + unreadable > 0);
-  const stranded = useQueue(({ waiting }) => waiting.some((item) => item.canSendOnBehalf));
+  const stranded = useQueue(({ waiting }) => waiting.find(({ state }) => needsManager(state))?.state);
   const notSyncing = useSyncFailing();
   const clockWrong = useClock(device().isClockWrong);
   if (notSyncing && !failed) return { tone: 'nok', icon: 'cloud-alert', title: t('sync.failing.title') };
@@ -33,11 +37,13 @@ function useNotice(): Notice | null {
     return {
       tone: 'warning',
       icon: 'clock-alert-outline',
-      title: [!online && t('sync.offline'), t('sync.clock.title')].filter(Boolean).join(' · '),
+      title: [!online && noServer, t('sync.clock.title')].filter(Boolean).join(' · '),
     };
-  if (!online) return { tone: 'warning', icon: 'cloud-off-outline', title: t('sync.offline') };
+  if (unreachable && failed)
+    return { tone: 'nok', icon: 'cloud-alert', title: `${t('sync.state.failed')} · ${noServer}` };
+  if (!online) return { tone: 'warning', icon: 'cloud-off-outline', title: noServer };
   if (failed) return { tone: 'nok', icon: 'cloud-alert', title: t('sync.state.failed') };
-  if (stranded) return { tone: 'warning', icon: 'account-off-outline', title: t('sync.state.signedOut') };
+  if (stranded) return { tone: 'warning', icon: 'account-off-outline', title: t(`sync.state.${stranded}`) };
   return pending > 0 ? { tone: 'primary', icon: 'cloud-upload-outline', title: '' } : null;
 }
 

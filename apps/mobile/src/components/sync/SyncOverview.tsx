@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat } from '../../hooks/useFormat';
 import { freeBytes } from '../../storage/files';
-import { device, useClock, useMasterData, useOnline, useQueue, useSyncFailing, useToday } from '../../stores';
+import {
+  device,
+  useClock,
+  useMasterData,
+  useOnline,
+  useQueue,
+  useServerUnreachable,
+  useSyncFailing,
+  useToday,
+} from '../../stores';
 import { Callout, ListRow, RowGroup, Stack } from '../common';
 import { agoText, sizeText } from './sync-wording';
 import { UpdateNotice } from './UpdateNotice';
@@ -33,6 +42,7 @@ function ClockWarning() {
 export function SyncOverview() {
   const { t, i18n } = useTranslation();
   const online = useOnline();
+  const unreachable = useServerUnreachable();
   const failing = useSyncFailing();
   const now = useClock(thisMinute);
   const clockWrong = useClock(device().isClockWrong);
@@ -87,7 +97,7 @@ export function SyncOverview() {
           testID="sync-connection"
           icon={online ? 'cloud-check-outline' : 'cloud-off-outline'}
           tone={online ? 'ok' : 'warning'}
-          title={t(online ? 'sync.online' : 'sync.offline')}
+          title={t(online ? 'sync.online' : unreachable ? 'sync.unreachable' : 'sync.offline')}
           subtitle={online ? undefined : t('sync.offlineNote')}
         />
         <ListRow

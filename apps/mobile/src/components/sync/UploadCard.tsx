@@ -1,4 +1,4 @@
-import type { LocalInspection, UploadState } from '@loadgate/offline';
+import { needsManager, type LocalInspection, type UploadState } from '@loadgate/offline';
 import type { Translate } from '@loadgate/shared';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ import {
   Text,
   type IconName,
 } from '../common';
+import { whoCanSendText } from './sync-wording';
 import { UploadFiles } from './UploadFiles';
 
 const LOOKS: Record<UploadState, { tone: Tone; icon: IconName }> = {
@@ -26,11 +27,13 @@ const LOOKS: Record<UploadState, { tone: Tone; icon: IconName }> = {
   failed: { tone: 'nok', icon: 'cloud-alert' },
   rejected: { tone: 'nok', icon: 'cloud-alert' },
   signedOut: { tone: 'warning', icon: 'account-off-outline' },
+  otherBranch: { tone: 'warning', icon: 'account-arrow-right-outline' },
   synced: { tone: 'ok', icon: 'cloud-check-outline' },
 };
 
-function problemText(t: Translate, { state, rejections, cause, authorName }: LocalInspection): string {
-  if (state === 'signedOut') return t('sync.signedOutNote', { name: authorName });
+function problemText(t: Translate, item: LocalInspection): string {
+  const { state, rejections, cause } = item;
+  if (needsManager(state)) return whoCanSendText(t, item);
   const reasons = Object.values(rejections).map(({ code, message }) =>
     code === 'fileLost' ? t('sync.fileLost') : message,
   );

@@ -1,3 +1,4 @@
+import type { LocalInspection } from '@loadgate/offline';
 import { formatNumber, type Translate } from '@loadgate/shared';
 
 export function agoText(t: Translate, elapsedMs: number): string {
@@ -13,3 +14,11 @@ export function sizeText(t: Translate, language: string, bytes: number): string 
   if (bytes >= 1e6) return t('sync.size.mega', { value: formatNumber(bytes / 1e6, language, 1) });
   return t('sync.size.kilo', { value: formatNumber(Math.ceil(bytes / 1e3), language) });
 }
+
+export const whoCanSendText = (
+  t: Translate,
+  { state, authorName: name, branchName }: Pick<LocalInspection, 'state' | 'authorName' | 'branchName'>,
+) =>
+  state === 'otherBranch'
+    ? t('sync.otherBranchNote', { name, branch: branchName || t('sync.formerBranch') })
+    : t('sync.signedOutNote', { name });

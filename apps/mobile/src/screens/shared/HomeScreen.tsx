@@ -9,6 +9,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { SetupGuide } from '../../components/home/SetupGuide';
 import { Shortcuts } from '../../components/home/Shortcuts';
 import { StartCard } from '../../components/home/StartCard';
+import { StuckInspections } from '../../components/home/StuckInspections';
 import { TodaysInspections } from '../../components/home/TodaysInspections';
 import { useTodaysInspections } from '../../components/home/useTodaysInspections';
 import { LateRemarks } from '../../components/inspection/late/LateRemarks';
@@ -87,6 +88,7 @@ export function HomeScreen() {
         </Stack>
         <Stack gap="lg">
           {focused && <Drafts />}
+          {MANAGERS.includes(role) && <StuckInspections />}
           {MANAGERS.includes(role) && <Attention />}
           <TodaysInspections today={today} most={phone ? 5 : 12} onSeeAll={seeToday} />
           {phone && <Shortcuts />}

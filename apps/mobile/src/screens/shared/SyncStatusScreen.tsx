@@ -1,7 +1,9 @@
+import { needsManager } from '@loadgate/offline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, EmptyState, ListRow, RowGroup, Screen, Section, Stack, Text } from '../../components/common';
+import { whoCanSendText } from '../../components/sync/sync-wording';
 import { SyncOverview } from '../../components/sync/SyncOverview';
 import { UploadCard } from '../../components/sync/UploadCard';
 import { device, usePendingCount, useQueue } from '../../stores';
@@ -15,15 +17,15 @@ function OthersWork() {
   return (
     <Section title={t('sync.others')} testID="others-work">
       <RowGroup>
-        {others.map(({ authorId, authorName, count, signedOut }) => (
+        {others.map(({ authorId, count, ...work }) => (
           <ListRow
             key={authorId}
-            icon={signedOut ? 'account-off-outline' : 'account-outline'}
-            tone={signedOut ? 'warning' : 'primary'}
-            title={authorName}
+            icon={needsManager(work.state) ? 'account-off-outline' : 'account-outline'}
+            tone={needsManager(work.state) ? 'warning' : 'primary'}
+            title={work.authorName}
             subtitle={t('sync.count', { count })}
           >
-            {signedOut && <Text variant="meta">{t('sync.signedOutNote', { name: authorName })}</Text>}
+            {needsManager(work.state) && <Text variant="meta">{whoCanSendText(t, work)}</Text>}
           </ListRow>
         ))}
       </RowGroup>

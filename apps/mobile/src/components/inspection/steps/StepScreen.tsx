@@ -6,6 +6,7 @@ import { device, useDraftSaveFailed } from '../../../stores';
 import { makeStyles, space } from '../../../theme';
 import { Callout, confirm, Row, Screen, toast } from '../../common';
 import { ScreenHeader } from '../../common/ScreenHeader';
+import { FormerBranchNotice, useFormerBranch } from './FormerBranchNotice';
 
 const STEPS = ['details', 'points', 'conclusion'] as const;
 
@@ -24,6 +25,7 @@ export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScre
   const { t } = useTranslation();
   const styles = useStyles();
   const saveFailed = useDraftSaveFailed(draftId ?? '');
+  const formerBranch = useFormerBranch(draftId);
   const position = STEPS.indexOf(step);
   const title = t(`inspection.steps.${step}`);
 
@@ -91,8 +93,7 @@ export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScre
       {...screen}
       title={title}
       header={header}
-      toolbar={warning}
-
+      toolbar={warning || (formerBranch && <FormerBranchNotice branch={formerBranch} />)}
       testID={`step-${step}`}
     />
   );
