@@ -16,7 +16,10 @@
   footer: context text(size: 8pt, fill: muted, grid(
     columns: (1fr, auto),
     report.footer,
-    [#report.headings.page #counter(page).display() / #counter(page).final().first()],
+    {
+      if report.partCount > 1 [#report.headings.part #report.part / #report.partCount · ]
+      [#report.headings.page #counter(page).display() / #counter(page).final().first()]
+    },
   )),
 )
 #set table(stroke: (x: none, y: rule), inset: (x: 5pt, y: 6pt))
@@ -42,27 +45,36 @@
   text(size: 8.5pt, entry.caption)
 })
 
-#text(fill: muted, report.title)
-#block(width: 100%, inset: 14pt, radius: 6pt, above: 9pt, fill: solid.at(report.tone), text(fill: if report.tone == "remark" { ink } else { white }, {
-  block(below: 12pt, text(size: 24pt, weight: "bold", report.result))
-  text(size: 12pt, report.subject)
-}))
-#for note in report.notes { block(width: 100%, inset: 8pt, radius: 4pt, above: 6pt, fill: tint.remark, note) }
+// A very long report comes in parts, each with some of the rows. A heading is repeated where its rows go on.
+#if report.part == 1 {
+  text(fill: muted, report.title)
+  block(width: 100%, inset: 14pt, radius: 6pt, above: 9pt, fill: solid.at(report.tone), text(fill: if report.tone == "remark" { ink } else { white }, {
+    block(below: 12pt, text(size: 24pt, weight: "bold", report.result))
+    text(size: 12pt, report.subject)
+  }))
+  for note in report.notes { block(width: 100%, inset: 8pt, radius: 4pt, above: 6pt, fill: tint.remark, note) }
+  if not report.hasFindings [
+    = #report.headings.findings
+    #report.noFindings
+  ]
+}
 
-= #report.headings.findings
-#if report.findings.len() == 0 { report.noFindings } else {
-  table(
+#if report.findings.len() > 0 [
+  = #report.headings.findings
+  #table(
     columns: (auto, 1fr),
     fill: (_, row) => tint.at(report.findings.at(row).tone),
     ..report.findings.map(row => (toned(row.tone, row.severity), over(strong(row.title), ..row.lines))).flatten(),
   )
-}
+]
 
-= #report.headings.details
-#table(
-  columns: (auto, 1fr, auto, 1fr),
-  ..report.details.map(row => (text(fill: muted, row.label), row.value)).flatten(),
-)
+#if report.details.len() > 0 [
+  = #report.headings.details
+  #table(
+    columns: (auto, 1fr, auto, 1fr),
+    ..report.details.map(row => (text(fill: muted, row.label), row.value)).flatten(),
+  )
+]
 
 #if report.comment != "" [
   = #report.headings.comment
@@ -84,5 +96,7 @@
   #grid(columns: (1fr, 1fr), gutter: 10pt, ..report.photos.map(entry => picture(entry, 64mm)))
 ]
 
-= #report.headings.signatures
-#grid(columns: (1fr, 1fr), gutter: 10pt, ..report.signatures.map(entry => picture(entry, 28mm)))
+#if report.signatures.len() > 0 [
+  = #report.headings.signatures
+  #grid(columns: (1fr, 1fr), gutter: 10pt, ..report.signatures.map(entry => picture(entry, 28mm)))
+]

@@ -16,6 +16,8 @@ export interface JobQueue {
   inspectionsAccepted(tx: Db, accepted: AcceptedForJobs[]): Promise<void>;
   /** The last file of each has arrived, or a manager has closed it. */
   reportsCompleted(tx: Db, inspectionIds: string[]): Promise<void>;
+  /** A manager has asked again for a PDF that was set aside. */
+  pdfRetried(tx: Db, inspectionId: string): Promise<void>;
   /** Soon afterwards, moves the reports that were arriving during the merge. */
   recordsMerged(tx: Db): Promise<void>;
   stop(): Promise<void>;

@@ -1,37 +1,74 @@
-import workerpool from 'workerpool';
-import { paths } from '../paths';
-import type { TypesetterTasks } from './typesetter.worker';
+import pLimit from 'p-limit';
+import { perServer, type Resources } from '../context';
+import {
+  type Allowance,
+  startTypesetterProcess,
+  type Task,
+  type TaskName,
+  TypesetterDied,
+  type TypesetterProcess,
+} from './typesetter-process';
 
-const GIVE_UP_AFTER_MS = 5 * 60_000;
-/** glibc otherwise keeps, for each thread, the memory of the largest pictures that it has handled. */
-const THRIFTY_ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '262144' };
-
-/** Each is shrunk on a thread of its own. */
-export const PICTURES_AT_ONCE = 8;
+const MB = 2 ** 20;
+/** A task that is expected to need more memory than this is large. */
+export const SMALL_TASK_BYTES = 150 * MB;
+const ALLOWANCES = {
+  small: { megabytes: 400, secondsATask: 10 },
+  large: { megabytes: 1000, secondsATask: 90 },
+};
+const MOST_DEATHS = 3;
 
 export type Typesetter = ReturnType<typeof createTypesetter>;
 
-/** Typst blocks while it works and is native code, so it gets a process of its own, started on first use. */
-export function createTypesetter() {
-  const script = paths.worker('adapters/typesetter.worker');
-  const pool = workerpool.pool(script, {
-    workerType: 'process',
-    maxWorkers: 1,
-    forkOpts: {
-      serialization: 'advanced',
-      env: { ...process.env, ...THRIFTY_ALLOCATOR, UV_THREADPOOL_SIZE: String(PICTURES_AT_ONCE) },
-      execArgv: ['--max-semi-space-size=1', ...(script.endsWith('.ts') ? ['--import', 'tsx'] : [])],
-    },
-  });
-  const task =
-    <Name extends keyof TypesetterTasks>(name: Name) =>
-    async (...args: Parameters<TypesetterTasks[Name]>) =>
-      // The pool passes on whatever the worker returns, untyped.
-      (await pool.exec(name, args).timeout(GIVE_UP_AFTER_MS)) as Awaited<ReturnType<TypesetterTasks[Name]>>;
+/**
+ * Runs what may block, crash or take much memory (Typst, image decoders, the PDF reader) outside the server.
+ * Small tasks take turns in one process, which stays. Large ones take turns too, each in a fresh process,
+ * so that they hold up no small one and give all their memory back.
+ */
+export function createTypesetter(log: Pick<Resources['log'], 'warn'>, allowances = ALLOWANCES) {
+  const turns = { small: pLimit(1), large: pLimit(1) };
+  const current: { small?: TypesetterProcess; large?: TypesetterProcess } = {};
+  let closed = false;
+
+  function requireOpen() {
+    if (closed) throw new Error('The typesetter is closed');
+  }
+
+  function start(allowance: Allowance) {
+    requireOpen();
+    return startTypesetterProcess(allowance);
+  }
+
+  const runSmall = <Name extends TaskName>(task: Task<Name>) =>
+    turns.small(() => {
+      if (!current.small?.isAlive()) current.small = start(allowances.small);
+      return current.small.run(task);
+    });
+
+  const runLarge = <Name extends TaskName>(task: Task<Name>) =>
+    turns.large(() => {
+      const fresh = (current.large = start(allowances.large));
+      return fresh.run(task).finally(() => fresh.stop());
+    });
 
   return {
-    shrink: task('shrink'),
-    typeset: task('typeset'),
-    close: async () => void (await pool.terminate(true)),
+    /** After a death the task is tried again at once, as a large one. Throws `TypesetterDied` at the third. */
+    async run<Name extends TaskName>(task: Task<Name>, expectedBytes: number) {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await (attempt === 1 && expectedBytes <= SMALL_TASK_BYTES ? runSmall(task) : runLarge(task));
+        } catch (err) {
+          requireOpen();
+          if (!(err instanceof TypesetterDied) || attempt === MOST_DEATHS) throw err;
+          log.warn({ err }, 'the typesetter stopped, and its task is tried again');
+        }
+      }
+    },
+    async close() {
+      closed = true;
+      await Promise.all([current.small?.stop(), current.large?.stop()]);
+    },
   };
 }
+
+export const typesetterOf = perServer(({ log }: Resources) => createTypesetter(log));

@@ -1,9 +1,11 @@
 import { constants, setPriority } from 'node:os';
 import { dirname } from 'node:path';
-import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import { Worker } from 'node:worker_threads';
+import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import sharp from 'sharp';
-import workerpool from 'workerpool';
 import { paths } from '../paths';
+import { libraryImage } from './library-image';
+import type { Task } from './typesetter-process';
 
 // Whenever they compete for a core, intake and alerts come before PDFs.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
@@ -11,13 +13,22 @@ sharp.cache(false);
 // A report's pictures are already shrunk side by side.
 sharp.concurrency(1);
 
+// Ends this process once it passes its memory or outlives its server. On a thread, since native code blocks this one.
+const WATCHDOG = `
+  const { bytes, server } = require('node:worker_threads').workerData;
+  setInterval(() => {
+    if (process.memoryUsage.rss() > bytes || process.ppid !== server) process.kill(process.pid, 'SIGKILL');
+  }, 50);`;
+const workerData = { bytes: Number(process.argv[2]) * 2 ** 20, server: process.ppid };
+new Worker(WATCHDOG, { eval: true, execArgv: [], workerData }).unref();
+
 const FONTS = ['noto-sans', 'noto-sans-arabic'].flatMap((family) =>
   ['400Regular', '700Bold'].map((weight) =>
     dirname(paths.packageFile(`@expo-google-fonts/${family}/${weight}/index.js`)),
   ),
 );
 const layout = paths.asset('report.typ');
-const compiler = NodeCompiler.create({ workspace: dirname(layout), fontArgs: [{ fontPaths: FONTS }] });
+let typst: NodeCompiler | undefined;
 
 /** An upright JPEG of at most `pixels` a side, or null for a file too damaged to decode. */
 const shrinkOne = (bytes: Uint8Array, pixels: number): Promise<Uint8Array | null> =>
@@ -32,10 +43,38 @@ const tasks = {
   shrink: (images: { bytes: Uint8Array; pixels: number }[]) =>
     Promise.all(images.map(({ bytes, pixels }) => shrinkOne(bytes, pixels))),
 
-  typeset(report: string, images: [name: string, bytes: Uint8Array][]): Uint8Array {
+  /** Null for a damaged file. */
+  libraryImage: (bytes: Uint8Array) => libraryImage(bytes).catch(() => null),
+
+  /** Opens the file with pdf.js, which the browser app reads it with too. */
+  async checkPdf(bytes: Uint8Array): Promise<'readable' | 'locked' | 'damaged'> {
+    const { getResolvedPDFJS } = await import('unpdf');
+    const loading = (await getResolvedPDFJS()).getDocument({ data: new Uint8Array(bytes), verbosity: 0 });
+    try {
+      const pdf = await loading.promise;
+      await Promise.all([pdf.getPage(1), pdf.getPage(pdf.numPages)]);
+      return 'readable';
+    } catch (error) {
+      return error instanceof Error && error.name === 'PasswordException' ? 'locked' : 'damaged';
+    } finally {
+      await loading.destroy();
+    }
+  },
+
+  /** `tagged` adds the structure that screen readers use, which `join` cannot keep. */
+  async typeset(
+    report: string,
+    images: [name: string, bytes: Uint8Array][],
+    tagged: boolean,
+  ): Promise<Uint8Array> {
+    const { NodeCompiler } = await import('@myriaddreamin/typst-ts-node-compiler');
+    const compiler = (typst ??= NodeCompiler.create({
+      workspace: dirname(layout),
+      fontArgs: [{ fontPaths: FONTS }],
+    }));
     try {
       for (const [name, bytes] of images) compiler.mapShadow(paths.asset(name), Buffer.from(bytes));
-      return compiler.pdf({ mainFilePath: layout, inputs: { report } });
+      return compiler.pdf({ mainFilePath: layout, inputs: { report } }, { pdfTags: tagged });
     } finally {
       // Typst otherwise keeps every report's images and layout. What this one used mostly serves the next.
       compiler.resetShadow();
@@ -43,8 +82,27 @@ const tasks = {
       setImmediate(() => compiler.evictCache(1));
     }
   },
+
+  async join(parts: Uint8Array[], title: string, language: string): Promise<Uint8Array> {
+    const { PDFDocument } = await import('@cantoo/pdf-lib');
+    const whole = await PDFDocument.create();
+    whole.setTitle(title);
+    whole.setLanguage(language);
+    for (const bytes of parts) {
+      const part = await PDFDocument.load(bytes);
+      for (const page of await whole.copyPages(part, part.getPageIndices())) whole.addPage(page);
+    }
+    return whole.save();
+  },
 };
 
 export type TypesetterTasks = typeof tasks;
 
-workerpool.worker(tasks);
+async function answer({ name, args }: Task) {
+  const result: unknown = await Reflect.apply(tasks[name], undefined, args);
+  process.send?.({ result });
+}
+
+// A task that throws ends the process with its error, and counts as any other death.
+process.on('message', (task: Task) => void answer(task));
+process.send?.('ready');

@@ -1,5 +1,6 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { listSetAside, retryPdf } from '../services/pdf/set-aside';
 import { openPdf } from '../services/pdf/stored-pdf';
 import { implement } from './support/implement';
 
@@ -9,4 +10,6 @@ export function addPdfRoutes(app: FastifyInstance) {
     if (pdf.missingMedia) return { status: 202, body: pdf };
     return { content: pdf.stream, size: pdf.size, mimeType: 'application/pdf', fileName: pdf.fileName };
   });
+  implement(app, routes.reports.setAsidePdfs, ({ ctx, caller }) => listSetAside(ctx.db, caller));
+  implement(app, routes.reports.retryPdf, ({ ctx, caller, params }) => retryPdf(ctx, caller, params.id));
 }

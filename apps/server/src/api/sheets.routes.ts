@@ -1,6 +1,6 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { copyInspectionPhoto, storeLibraryFile } from '../services/sheets/library-files';
+import { copyInspectionPhoto, uploadToLibrary } from '../services/sheets/library-files';
 import {
   listRevisions,
   openReportSheetFile,
@@ -21,7 +21,7 @@ export function addSheetRoutes(app: FastifyInstance) {
   implement(app, sheets.remove, ({ ctx, caller, params }) => removeSheet(ctx.db, caller, params.id));
 
   implement(app, library.upload, ({ ctx, caller, files }) =>
-    storeLibraryFile(ctx.media, caller.orgId, files.file.bytes),
+    uploadToLibrary(ctx, caller.orgId, files.file.bytes),
   );
   implement(app, library.copyPhoto, ({ ctx, caller, body }) => copyInspectionPhoto(ctx, caller, body.path));
   implement(app, library.usage, ({ ctx, caller }) => readSheetUsage(ctx.db, caller));

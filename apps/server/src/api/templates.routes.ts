@@ -1,5 +1,6 @@
 import { fitsFormat, readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { takeTurn } from '../services/imports/import-turns';
 import { installStarterTemplate } from '../services/starter-templates/install-starter-template';
 import { exportTemplateTable } from '../services/template-tables/export-table';
 import { previewTemplateTable } from '../services/template-tables/import-table';
@@ -67,14 +68,16 @@ export function addTemplateRoutes(app: FastifyInstance) {
     );
     return { content: bytes, mimeType, fileName: `${template.name}.${format}` };
   });
-  implement(app, library.previewTable, async ({ caller, params, query, files, templateFormat }) => {
+  implement(app, library.previewTable, async ({ ctx, caller, params, query, files, templateFormat }) => {
     const { language, defaultLanguage } = caller;
     const { sections } = requireFormat(await readTemplate(db, caller, params.id), templateFormat);
-    return previewTemplateTable(
-      sections,
-      files.file.bytes,
-      { ...query, defaultLanguage },
-      readerFor(language, defaultLanguage),
+    return takeTurn(ctx, undefined, () =>
+      previewTemplateTable(
+        sections,
+        files.file.bytes,
+        { ...query, defaultLanguage },
+        readerFor(language, defaultLanguage),
+      ),
     );
   });
 }

@@ -1,10 +1,10 @@
 import { tmpdir } from 'node:os';
+import { typesetterOf } from '../adapters/typesetter';
 import { withResourcesOrCopy } from '../resources';
 import { hasOrganisation } from '../services/accounts/organisations';
 import { checkMedia, updateReports } from '../services/media/check-media';
 import { describeFault } from '../services/media/cited-files';
 import { requestUpdates } from '../services/media/update-requests';
-import { closePdfs } from '../services/pdf/stored-pdf';
 import { StartupError } from '../startup-error';
 
 const showProgress = (step: string) => console.error(step);
@@ -18,7 +18,8 @@ export function checkCommand() {
       (file) => console.log(describeFault(file)),
       showProgress,
     );
-    if (!isCopy) await updateReports(resources, reportIds, showProgress).finally(() => closePdfs(resources));
+    if (!isCopy)
+      await updateReports(resources, reportIds, showProgress).finally(() => typesetterOf(resources).close());
     else if (reportIds.length > 0) await requestUpdates(resources.config.DATA_DIR, reportIds);
 
     console.log(`Files checked: ${checked}. Missing or damaged: ${faulty}.`);

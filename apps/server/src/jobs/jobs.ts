@@ -3,14 +3,14 @@ import { sql } from 'drizzle-orm';
 import { fromDrizzle, type JobResult } from 'pg-boss';
 import { mailSettingsSchema, openMailer } from '../adapters/mailer';
 import { openPushSenders, pushSettingsSchema } from '../adapters/push/push-settings';
+import { typesetterOf } from '../adapters/typesetter';
 import { readSettings } from '../config';
 import type { JobQueue, Resources } from '../context';
 import type { Db } from '../models/connection';
 import { refileLateReports } from '../services/master-data/move-reports';
 import { mailAlert, pushAlert, recipientsOf } from '../services/notices/send-notices';
-import { closePdfs, ensurePdf } from '../services/pdf/stored-pdf';
 import { QUEUE_OPTIONS, startBoss } from './boss';
-import { giveWayToRequests } from './give-way';
+import { createPdfJob } from './pdf-job';
 import { workApart } from './work-apart';
 
 interface Payloads {
@@ -85,10 +85,7 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
     );
   }
 
-  await serve('pdf', 2, async ({ inspectionId }) => {
-    await giveWayToRequests(stopping.signal);
-    await ensurePdf(resources, inspectionId);
-  });
+  await serve('pdf', 2, createPdfJob(resources, stopping.signal));
   await serve('refile', 1, () => refileLateReports(db));
   if (mailer) await serveSending('mail', 5, ({ alertId, to }) => mailAlert(resources, mailer, alertId, to));
   if (notifies) {
@@ -120,6 +117,9 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
   return {
     sendsMail: mailer !== undefined,
     reportsCompleted,
+    // Under a new id, since the queue may still hold its finished job.
+    pdfRetried: async (tx, inspectionId) =>
+      void (await boss.send('pdf', { inspectionId }, { db: fromDrizzle(tx, sql) })),
     recordsMerged: async (tx) =>
       void (await boss.send('refile', {}, { startAfter: REFILE_AFTER_SECONDS, db: fromDrizzle(tx, sql) })),
     async inspectionsAccepted(tx, accepted) {
@@ -141,7 +141,7 @@ export async function startJobs(resources: Resources): Promise<JobQueue> {
         boss.stop({ timeout: STOP_TIMEOUT_MS }),
       ]);
       await Promise.all([
-        closePdfs(resources),
+        typesetterOf(resources).close(),
         ...Object.values(pushSenders).map((sender) => sender.close()),
       ]);
     },

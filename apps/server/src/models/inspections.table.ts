@@ -124,6 +124,8 @@ export type InspectionContent = Pick<
 > & {
   /** Only where the server has no such version. */
   template?: Report['template'];
+  /** The ids of listed files that nothing cites. One that is sent is acknowledged and not kept. */
+  ignoredMedia?: string[];
 };
 
 export const inspectionContents = pgTable('inspection_contents', {

@@ -31,6 +31,8 @@ export const templateVersions = pgTable(
     /** Kept beside the sections, so that lists need not read them. */
     pointCount: integer().notNull().default(0),
     criticalCount: integer().notNull().default(0),
+    /** Published by release 0.2.0 or earlier, whose apps had no limit on answers or signatures. */
+    predatesLimits: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.templateId, table.version] })],
 );

@@ -275,6 +275,8 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'reports.choices': own('imca', () => ({ query: { filter: 'depotId' } })),
   'reports.get': ofBranch('imca', byId('report')),
   'reports.pdf': ofBranch('imca', byId('report')),
+  'reports.setAsidePdfs': own('ma'),
+  'reports.retryPdf': ofBranch('ma', byId('report')),
   'reports.close': ofBranch('ma', byId('report')),
 
   'alerts.list': [own('imca'), own('imca', ({ ids }) => ({ query: { branchId: ids.branch } }))],

@@ -90,10 +90,26 @@ export const inspectionRoutes = {
     pdf: {
       method: 'GET',
       path: '/reports/:id/pdf',
-      summary: 'Fetch the PDF; 202 with `missingMedia` while files are outstanding',
+      summary:
+        'Fetch the PDF; 202 with `missingMedia` while files are outstanding, 409 while it is set aside',
       access: ROLES,
       params: idParamsSchema,
       reply: 'file',
+    },
+    setAsidePdfs: {
+      method: 'GET',
+      path: '/reports/set-aside-pdfs',
+      summary: 'List the 20 reports whose PDF was last set aside',
+      access: MANAGERS,
+      reply: z.object({ items: z.array(reportSummarySchema) }),
+    },
+    retryPdf: {
+      method: 'POST',
+      path: '/reports/:id/pdf/retry',
+      summary: 'Try again to make a PDF that was set aside',
+      access: MANAGERS,
+      params: idParamsSchema,
+      reply: reportSchema,
     },
     close: {
       method: 'POST',

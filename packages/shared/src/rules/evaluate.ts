@@ -4,6 +4,7 @@ import { LIMITS } from '../types/limits';
 import type { Point, Section, Verdict } from '../types/template.types';
 import { answerKey, emptyAnswer, judgeValue, type Judgement, type ValueProblem } from './answers';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
+import { passedLimits } from './inspection-size';
 import { recordFindings } from './record-findings';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
@@ -48,7 +49,15 @@ export interface CheckGroup {
 export type Blocker =
   | { reason: PointProblem; check: Check }
   | {
-      reason: 'inspectorSig' | 'driverSig' | 'tooManyPhotos' | 'tooLarge' | 'countMissing';
+      reason:
+        | 'inspectorSig'
+        | 'driverSig'
+        | 'tooManyPhotos'
+        | 'tooManySignatures'
+        | 'tooManyAnswers'
+        | 'tooMuchText'
+        | 'tooLarge'
+        | 'countMissing';
       check?: undefined;
     };
 
@@ -166,13 +175,17 @@ export function evaluateInspection(input: InspectionInput): Evaluation {
     ...checks.filter(({ verdict }) => verdict === 'nok').map(findingOf),
   ];
 
-  const blockers: Blocker[] = [];
+  const blockers: Blocker[] = passedLimits(groups).map((reason) => ({ reason }));
   let photoCount = 0;
   for (const check of checks) {
     for (const reason of check.problems) blockers.push({ reason, check });
     photoCount += check.answer.photoIds.length;
   }
   if (photoCount > LIMITS.inspectionPhotos) blockers.push({ reason: 'tooManyPhotos' });
+  const signatures = new Set(
+    [input.inspectorSig, input.driverSig, ...checks.map(signatureIdOf)].filter(Boolean),
+  );
+  if (signatures.size > LIMITS.inspectionSignatures) blockers.push({ reason: 'tooManySignatures' });
   if (!input.inspectorSig) blockers.push({ reason: 'inspectorSig' });
   if (!input.driverSig) blockers.push({ reason: 'driverSig' });
 

@@ -12,6 +12,12 @@ export type FilledInspection = Submission & { facts: Facts; evaluatedOn: string 
 
 const mediaIdsOf = (check: Check) => [signatureIdOf(check), ...check.answer.photoIds];
 
+/** The entries that a signature or an answer that applies cites. The limits on those bound this list. */
+export function usedMedia({ media, inspectorSig, driverSig }: Submission, checks: Check[]): MediaEntry[] {
+  const used = new Set([inspectorSig, driverSig, ...checks.flatMap(mediaIdsOf)]);
+  return media.filter(({ id }) => used.has(id));
+}
+
 /** Step 1 asks for these numbers, but a draft begun with an earlier release may lack one. */
 function lacksCount(filled: FilledInspection, template: Template): boolean {
   const facts = withZeroAsUnknown(filled.facts);
@@ -24,12 +30,11 @@ export function prepareSubmission(
   template: Template,
 ): { submission: FilledInspection; evaluation: Evaluation; blockers: Blocker[] } {
   const evaluation = evaluateInspection({ ...filled, template });
-  const used = new Set([filled.inspectorSig, filled.driverSig, ...evaluation.checks.flatMap(mediaIdsOf)]);
   const submission = {
     ...filled,
     result: evaluation.result,
     answers: evaluation.checks.map(({ answer }) => answer),
-    media: filled.media.filter(({ id }) => used.has(id)),
+    media: usedMedia(filled, evaluation.checks),
   };
   const blockers = [...evaluation.blockers, ...mediaBlockers(submission, evaluation.checks)];
   if (lacksCount(submission, template)) blockers.push({ reason: 'countMissing' });
@@ -51,7 +56,5 @@ export function mediaBlockers({ media, inspectorSig, driverSig }: Submission, ch
     .map((check) => ({ reason: 'mediaNotListed', check }));
   if (unlisted(inspectorSig, 'signature')) blockers.push({ reason: 'inspectorSig' });
   if (unlisted(driverSig, 'signature')) blockers.push({ reason: 'driverSig' });
-  if (media.filter(({ kind }) => kind === 'photo').length > LIMITS.inspectionPhotos)
-    blockers.push({ reason: 'tooManyPhotos' });
   return blockers;
 }

@@ -253,6 +253,7 @@ export function inspectionHandlers(state: MemoryState) {
     [routes.inspections.uploadPhotos, uploadPhotos],
     [routes.reports.get, report],
     [routes.reports.list, reports],
+    [routes.reports.setAsidePdfs, () => ({ items: [] })],
     [routes.alerts.list, listAlerts],
     [routes.alerts.acknowledge, acknowledge],
     [routes.alerts.reach, reach],

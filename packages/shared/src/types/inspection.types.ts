@@ -127,7 +127,9 @@ export const submissionSchema = z.object({
   comment: longTextSchema.default(''),
   inspectorSig: idSchema.nullable().default(null),
   driverSig: idSchema.nullable().default(null),
+  /** At most 5,000 may apply. The rest are hidden by conditions, and ignored. */
   answers: z.array(answerSchema).max(LIMITS.templatePoints * LIMITS.sectionRepeats),
+  /** An entry that no answer or signature cites is ignored. */
   media: z.array(mediaEntrySchema).default([]),
   /** The device's own verdict. */
   result: resultSchema.nullish(),

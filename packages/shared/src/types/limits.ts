@@ -5,10 +5,16 @@ export const LIMITS = {
   jsonBytes: 5 * MB,
   fileBytes: 25 * MB,
   imagePixels: 100_000_000,
+  /** Also the most that a JPEG can have. */
+  imageSide: 65_535,
   importRows: 100_000,
   templatePoints: 2000,
   sectionRepeats: 50,
   inspectionPhotos: 200,
+  inspectionSignatures: 200,
+  inspectionAnswers: 5000,
+  /** The template's characters that one inspection repeats: see `wordingLength`. */
+  inspectionWording: 20_000_000,
   shortText: 200,
   longText: 5000,
 } as const;

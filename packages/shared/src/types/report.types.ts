@@ -94,6 +94,8 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
     }),
   ),
   pdfPath: z.string().nullable(),
+  /** The PDF kept failing, and is not tried again until a manager asks. */
+  pdfSetAside: z.boolean().optional(),
   /** When the PDF was made again, because the first was lost. */
   pdfRemadeAt: instantSchema.optional(),
 });

@@ -103,11 +103,23 @@ export function problemText(problem: PointProblem, { decimals }: Point, { t }: R
 export function blockerText({ reason, check }: Blocker, reader: Reader): string {
   return check
     ? problemText(reason, check.point, reader)
-    : reader.t(`blocker.${reason}`, { photos: LIMITS.inspectionPhotos });
+    : reader.t(`blocker.${reason}`, {
+        photos: LIMITS.inspectionPhotos,
+        signatures: LIMITS.inspectionSignatures,
+        answers: LIMITS.inspectionAnswers,
+        characters: LIMITS.inspectionWording,
+      });
 }
 
 // With repeats, a short request can lack 100,000 answers, which would take seconds to word.
 const MOST_NAMED = LIMITS.templatePoints;
+
+const FIELD_OF_LIMIT: Partial<Record<Blocker['reason'], string>> = {
+  tooManyPhotos: 'media',
+  tooManySignatures: 'media',
+  tooManyAnswers: 'answers',
+  tooMuchText: 'answers',
+};
 
 /** The `fields` of the 422 for an inspection that could not have passed Submit. */
 export function refusalFields(
@@ -118,10 +130,7 @@ export function refusalFields(
   const add = (key: string, message: string) =>
     messages.set(key, (messages.get(key) ?? new Set<string>()).add(message));
   for (const blocker of blockers.slice(0, MOST_NAMED))
-    add(
-      blocker.check?.key ?? (blocker.reason === 'tooManyPhotos' ? 'media' : blocker.reason),
-      blockerText(blocker, reader),
-    );
+    add(blocker.check?.key ?? FIELD_OF_LIMIT[blocker.reason] ?? blocker.reason, blockerText(blocker, reader));
   for (const { key, reason } of irregularities.slice(0, MOST_NAMED)) add(key, reader.t(`blocker.${reason}`));
   return Object.fromEntries(
     [...messages].map(([key, texts]) => [key, [...texts].join(reader.t('answer.separator'))]),

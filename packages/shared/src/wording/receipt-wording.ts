@@ -43,6 +43,11 @@ export const notAskedText = (causes: readonly DecidingFact[], shown: Facts, reco
     ].join(' '),
   );
 
+export const manyNotAskedWording = (total: number) => ({
+  label: inEveryLanguage((t) => t('finding.manyNotAsked')),
+  explanation: inEveryLanguage((t) => t('finding.manyNotAskedWhy', { total })),
+});
+
 export const plateBlockText = (plate: string, reason: string) =>
   inEveryLanguage((t) => t('finding.blockOn.plate', { name: isolated(plate), reason: isolated(reason) }));
 

@@ -7,6 +7,7 @@ import { device, useUser } from '../../stores';
 import { ListRow, resultLook, RowGroup, Section } from '../common';
 import { DuplicatesRow } from '../master-data/duplicates/DuplicatesRow';
 import { useOverview } from '../master-data/record-queries';
+import { SET_ASIDE_PDFS_KEY } from '../report/SetAsidePdf';
 
 const NEWEST_ALERTS = 3;
 
@@ -26,6 +27,11 @@ export const Attention = memo(function Attention() {
         .api()
         .alerts.list({ query: { open: true, limit: NEWEST_ALERTS }, signal }),
   }).data?.items;
+  const setAside = useQuery({
+    subscribed,
+    queryKey: SET_ASIDE_PDFS_KEY,
+    queryFn: ({ signal }) => device().api().reports.setAsidePdfs({ signal }),
+  }).data?.items;
   const users = useQuery({
     subscribed,
     enabled: isAdmin,
@@ -40,7 +46,8 @@ export const Attention = memo(function Attention() {
   const expired = overview?.documents.expired ?? 0;
   const duplicatePlates = overview?.duplicatePlates ?? 0;
   const alone = users?.length === 1;
-  if (!alerts?.length && addedAtGate + expired + duplicatePlates === 0 && !alone) return null;
+  if (!alerts?.length && !setAside?.length && addedAtGate + expired + duplicatePlates === 0 && !alone)
+    return null;
   return (
     <Section title={t('home.attention')} testID="attention">
       <RowGroup>
@@ -52,6 +59,17 @@ export const Attention = memo(function Attention() {
             subtitle={`${branchTime(createdAt, branchId)} · ${carrierName}`}
             onPress={() => navigation.navigate('Report', { id: inspectionId })}
             testID="attention-alert"
+          />
+        ))}
+        {setAside?.map(({ id, plate, carrierName, submittedAt, branchId }) => (
+          <ListRow
+            key={id}
+            icon="file-alert-outline"
+            tone="warning"
+            title={`${plate} · ${t('report.pdfSetAside.title')}`}
+            subtitle={`${branchTime(submittedAt, branchId)} · ${carrierName}`}
+            onPress={() => navigation.navigate('Report', { id })}
+            testID="attention-pdf"
           />
         ))}
         {duplicatePlates > 0 && <DuplicatesRow plates={duplicatePlates} />}

@@ -4,6 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useReader } from '../../hooks/useReader';
 import { useApi, useUser } from '../../stores';
 import { Callout, confirm, errorMessage, toast } from '../common';
+import { SetAsidePdf } from './SetAsidePdf';
 import { reportKey, type ShownReport } from './useReport';
 
 /** What a reader must know before trusting the report: unsent, incomplete, or at odds with the tablet. */
@@ -26,6 +27,7 @@ export function ReportNotices({ shown }: { shown: ShownReport }) {
         />
       )}
       {received && !complete && awaited > 0 && <OutstandingFiles id={report.id} count={awaited} />}
+      {report.pdfSetAside && <SetAsidePdf id={report.id} />}
       {reportNotes(report, reader).map((note) => (
         <Callout key={note} tone="warning" message={note} testID="report-note" />
       ))}

@@ -294,6 +294,23 @@ describe('Step 3', () => {
   });
 });
 
+test('a report says that its PDF is set aside, and a manager can try again', async () => {
+  const { fleet, tablet } = await startTestDevice({ role: 'manager' });
+  const id = await submitInspection(tablet.device, fleet);
+  await tablet.settle();
+  const api = tablet.device.api();
+  const report = await api.reports.get({ params: { id } });
+  jest.spyOn(api.reports, 'get').mockResolvedValue({ ...report, pdfSetAside: true });
+  const retry = jest.spyOn(api.reports, 'retryPdf').mockResolvedValue(report);
+  await open('Report', { id });
+
+  expect(await screen.findByText('The PDF could not be made')).toBeOnTheScreen();
+  await press('retry-pdf');
+  expect(await screen.findByText('The server is trying the PDF again')).toBeOnTheScreen();
+  expect(retry).toHaveBeenCalledWith({ params: { id } });
+  expect(screen.queryByTestId('pdf-set-aside')).toBeNull();
+});
+
 test('Q5: a report says which files are outstanding, and a manager can close it', async () => {
   const { server, fleet, tablet } = await startTestDevice({ role: 'manager' });
   server.fail(refusal(503, 'unavailable'), { route: routes.inspections.uploadPhoto });

@@ -6,6 +6,7 @@ import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { type Caller, canSee, type Owned, visibleTo } from '../access/policy';
 import { matching } from '../filters';
+import { jsonBytes, withinPageBytes } from '../page-bytes';
 import { keyset } from '../paging';
 import { found, notFound, Refusal, requireRevision, unknownReference } from '../refusal';
 import { findInspection, readReport } from '../reports/read-report';
@@ -36,19 +37,25 @@ function asAction({ action, ...labels }: Awaited<ReturnType<typeof selectActions
   } satisfies CorrectiveAction;
 }
 
-export async function listActions(
-  db: Db,
-  caller: Caller,
-  query: QueryOf<ActionRoutes['list']>,
-): Promise<Page<CorrectiveAction>> {
-  const overdue = await overdueIn(db, caller.orgId);
-  const paging = keyset(query, {
+const newestFirst = (query: QueryOf<ActionRoutes['list']>) =>
+  keyset(query, {
     by: [
       [actions.createdAt, 'timestamptz'],
       [actions.id, 'uuid'],
     ],
     descending: true,
   });
+
+export const findingBytes = (id: SQL) =>
+  sql`select ${jsonBytes(actions.finding)} from ${actions} where ${actions.id} = ${id}`;
+
+export async function listActions(
+  db: Db,
+  caller: Caller,
+  query: QueryOf<ActionRoutes['list']>,
+): Promise<Page<CorrectiveAction>> {
+  const overdue = await overdueIn(db, caller.orgId);
+  const { where, orderBy } = newestFirst(query);
   const conditions = and(
     visibleTo(caller, actions),
     ...(['status', 'kind', 'inspectionId', 'branchId'] as const).map((name) =>
@@ -56,8 +63,15 @@ export async function listActions(
     ),
     query.unfinished === undefined ? undefined : query.unfinished ? isUnfinished : not(isUnfinished),
     query.overdue === undefined ? undefined : query.overdue ? overdue : not(overdue),
-    paging.where,
+    where,
   );
+  const ids = db
+    .select({ id: actions.id })
+    .from(actions)
+    .where(conditions)
+    .orderBy(...orderBy)
+    .limit(query.limit);
+  const paging = newestFirst(await withinPageBytes(db, query, ids, findingBytes));
   const rows = await selectActions(db, overdue)
     .where(conditions)
     .orderBy(...paging.orderBy)

@@ -70,6 +70,12 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
   };
 }
 
+function ignoredMedia({ media }: Judged['submission'], { media: used }: Judged['judgement']) {
+  if (media.length === used.length) return undefined;
+  const kept = new Set(used);
+  return media.filter((entry) => !kept.has(entry)).map(({ id }) => id);
+}
+
 function contentOf({
   submission,
   sender,
@@ -96,6 +102,7 @@ function contentOf({
     corrections: submission.corrections,
     wrongDeviceTime: submission.wrongDeviceTime,
     answers,
+    ignoredMedia: ignoredMedia(submission, judgement),
     findings,
     facts,
     evaluatedOn,
@@ -127,7 +134,7 @@ function valuesOf(
 
 export function rowsOf(judged: Judged): InspectionRows {
   const { submission, requestHash, receivedAt: createdAt, records } = judged;
-  const { findings, alertKind, effectiveAt, day } = judged.judgement;
+  const { findings, alertKind, effectiveAt, day, media } = judged.judgement;
   const inspectionId = submission.id;
   const about = { ...ownerOf(judged), inspectionId };
   const inspection = summaryOf(judged);
@@ -137,8 +144,8 @@ export function rowsOf(judged: Judged): InspectionRows {
   return {
     inspection,
     content: { inspectionId, requestHash, content: contentOf(judged) },
-    state: { inspectionId, missingFiles: submission.media.length },
-    files: submission.media.map((entry, position) => ({ ...entry, inspectionId, position })),
+    state: { inspectionId, missingFiles: media.length },
+    files: media.map((entry, position) => ({ ...entry, inspectionId, position })),
     nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),
     alert: alertKind
       ? {

@@ -32,6 +32,14 @@ export const readListings = (db: Db, keys: FileKey[]) =>
     ids: keys.map(({ id }) => id),
   });
 
+/** Whether the inspection listed this file, but nothing in it cites the file. */
+export async function isIgnored(db: Db, { inspectionId, id }: FileKey): Promise<boolean> {
+  const { rows } = await db.execute(sql`
+    select 1 from inspection_contents
+    where inspection_id = ${inspectionId} and (content -> 'ignoredMedia')::jsonb @> to_jsonb(${id}::text)`);
+  return rows.length > 0;
+}
+
 // A file counts once however often it is sent, and the counter's row lock lets exactly one writer see it reach zero.
 const updateFiles = prepared<{ inspectionId: string }, { files: string; inspectionIds: string[] }>(
   'mark_files_received',

@@ -5,7 +5,8 @@ import { perServer, type Resources } from '../../context';
 import type { Db } from '../../models/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 
-export type PublishedTemplate = TemplateSnapshot & Pick<Template, 'orgId' | 'branchIds' | 'vehicleTypes'>;
+export type PublishedTemplate = TemplateSnapshot &
+  Pick<Template, 'orgId' | 'branchIds' | 'vehicleTypes'> & { predatesLimits?: boolean };
 
 /** Also of a template that has since been retired or deleted. */
 export async function loadPublishedTemplate(
@@ -20,6 +21,7 @@ export async function loadPublishedTemplate(
       sections: templateVersions.sections,
       branchIds: templateVersions.branchIds,
       vehicleTypes: templateVersions.vehicleTypes,
+      predatesLimits: templateVersions.predatesLimits,
     })
     .from(templateVersions)
     .innerJoin(templates, eq(templates.id, templateVersions.templateId))

@@ -6,7 +6,7 @@ import { inspectionFilePath } from '../access/media-paths';
 import { type Caller, worksIn } from '../access/policy';
 import { createBatcher } from '../batcher';
 import { notFound, Refusal } from '../refusal';
-import { type FileKey, markReceived, readListings, type ReceivedPaths } from './listed-files';
+import { type FileKey, isIgnored, markReceived, readListings, type ReceivedPaths } from './listed-files';
 
 const EXTENSIONS = ['jpg', 'png', 'webp'];
 
@@ -61,6 +61,7 @@ async function check(
   const listed = await batchers(ctx).readListing({ inspectionId, id });
   const { orgId, branchId } = listed;
   if (!orgId || !branchId || !worksIn(caller, { orgId, branchId })) throw notFound('inspectionId');
+  if (!listed.sha256 && (await isIgnored(ctx.db, { inspectionId, id }))) return [];
   if (!listed.sha256) throw new Refusal(422, 'photoNotListed', { field: 'id' });
   requireHash('original', original?.bytes, listed.sha256);
   requireHash('annotated', annotated?.bytes, listed.annotatedSha256);

@@ -1,4 +1,5 @@
 import type { Receipt, Submission } from '@loadgate/shared';
+import pLimit from 'p-limit';
 import { perServer, type ServerContext } from '../../context';
 import { type Caller, isManager, worksIn } from '../access/policy';
 import { createBatcher } from '../batcher';
@@ -13,6 +14,9 @@ import { citesUnknownRecord, predatesRestore } from './recovery';
 import { isSameRequest, requestHashOf } from './request-hash';
 import { storeInspections } from './store-inspections';
 
+/** A longer one is stored on its own, or a batch of them could run to a gigabyte. */
+const MOST_CHARACTERS_IN_BATCH = 200_000;
+
 // Inspections that arrive together share one read and one commit.
 const batchers = perServer((ctx: ServerContext) => ({
   read: createBatcher({
@@ -20,12 +24,20 @@ const batchers = perServer((ctx: ServerContext) => ({
     maxItems: 64,
     maxRunning: 2,
   }),
-  store: createBatcher({
+  storeTogether: createBatcher({
     run: (batch: InspectionRows[]) => storeInspections(ctx, () => batch),
     maxItems: 32,
     maxRunning: 2,
   }),
+  largeInTurn: pLimit(1),
 }));
+
+async function store(ctx: ServerContext, rows: InspectionRows) {
+  const { storeTogether, largeInTurn } = batchers(ctx);
+  if (JSON.stringify(rows.content).length <= MOST_CHARACTERS_IN_BATCH) return storeTogether(rows);
+  const [stored] = await largeInTurn(() => storeInspections(ctx, () => [rows]));
+  return stored;
+}
 
 function repeatReceipt(arrival: Arrival, stored: NonNullable<Cited['stored']>): Receipt {
   if (!isSameRequest(stored.requestHash, arrival))
@@ -56,7 +68,7 @@ export async function submitInspection(
     receivedAt: new Date(),
   };
   const citation = citationOf(submission, orgId, authorId);
-  const { read, store } = batchers(ctx);
+  const { read } = batchers(ctx);
   const cited = await read(citation);
   if (!cited.branch) throw notFound('branchId');
   if (cited.stored) return repeatReceipt(arrival, cited.stored);
@@ -76,11 +88,11 @@ export async function submitInspection(
     });
   } else {
     const rows = rowsOf(judge(arrival, cited, template));
-    if (await store(rows))
+    if (await store(ctx, rows))
       return {
         id: submission.id,
         result: rows.inspection.result,
-        missingMedia: submission.media.map(({ id }) => id),
+        missingMedia: rows.files.map(({ id }) => id),
       };
   }
   // Either this request or a copy of it has stored the inspection by now.

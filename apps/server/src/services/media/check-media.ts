@@ -1,5 +1,6 @@
 import type { Resources } from '../../context';
 import { inSnapshot, tableLines } from '../backup/catalogue';
+import { ignoreSetAside } from '../pdf/set-aside';
 import { ensurePdf } from '../pdf/stored-pdf';
 import { checkCitedFiles, type CheckedFile } from './cited-files';
 import { verifyInspectionFiles } from './inspection-files';
@@ -33,7 +34,7 @@ export function checkMedia(
 export async function updateReport(resources: Resources, inspectionId: string) {
   try {
     await verifyInspectionFiles(resources, inspectionId);
-    await ensurePdf(resources, inspectionId);
+    await ensurePdf(resources, inspectionId).catch(ignoreSetAside);
   } catch (err) {
     // The other reports go on, and the next check finds this one again.
     resources.log.warn({ err, inspectionId }, 'report not updated');

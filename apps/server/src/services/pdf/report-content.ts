@@ -19,6 +19,7 @@ import {
   type Report,
   type ReportFile,
 } from '@loadgate/shared';
+import { withBoundedLines } from './text-lines';
 
 export interface Picture {
   /** In the media store; null for a file that never arrived or is lost. */
@@ -39,7 +40,7 @@ export function reportContent(report: Report) {
   const [language = 'en', ...fallbacks] = report.languages;
   const reader = readerFor(language, ...fallbacks);
   const { t, languages } = reader;
-  const set = (text: string) => inOwnDirection(breakable(text), isRightToLeft(language));
+  const set = (text: string) => inOwnDirection(breakable(withBoundedLines(text)), isRightToLeft(language));
   const line = (...parts: (string | null | undefined)[]) =>
     parts.flatMap((part) => (part ? [set(part)] : [])).join(' · ');
   const { groups, checks } = evaluateInspection(report);
@@ -81,10 +82,9 @@ export function reportContent(report: Report) {
     ),
     notes: reportNotes(report, reader).map(set),
     headings: Object.fromEntries(
-      (['findings', 'details', 'comment', 'answers', 'photos', 'signatures', 'page'] as const).map((name) => [
-        name,
-        t(`reportText.${name}`),
-      ]),
+      (['findings', 'details', 'comment', 'answers', 'photos', 'signatures', 'part', 'page'] as const).map(
+        (name) => [name, t(`reportText.${name}`)],
+      ),
     ),
     noFindings: t('reportText.noFindings'),
     findings: report.findings.map((finding) => ({

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { awaitedMedia } from '@loadgate/shared';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { StoredFile } from '../../adapters/media-store';
-import { createTypesetter } from '../../adapters/typesetter';
+import { typesetterOf } from '../../adapters/typesetter';
 import { perServer, type Resources } from '../../context';
 import { reportStates } from '../../models/inspections.table';
 import { inspectionFilePath } from '../access/media-paths';
@@ -14,19 +14,16 @@ import { found } from '../refusal';
 import { loadReport, readReport } from '../reports/read-report';
 import { findIntactPdf, isUnchanged, readReportState } from './intact-pdf';
 import { renderReport } from './render-report';
+import { unlessSetAside } from './set-aside';
 
-const pdfState = perServer(() => ({
-  typesetter: createTypesetter(),
-  underWay: new Map<string, Promise<string | undefined>>(),
-}));
+const underWayOn = perServer(() => new Map<string, Promise<string | undefined>>());
 
-export const closePdfs = (resources: Resources) => pdfState(resources).typesetter.close();
-
-async function render(resources: Resources, inspectionId: string, remadeAt: Date | null) {
-  const report = found(await loadReport(resources.db, inspectionId));
-  const marked = { ...report, pdfRemadeAt: remadeAt?.toISOString() };
-  return renderReport(marked, resources.media, pdfState(resources).typesetter);
-}
+const render = (resources: Resources, inspectionId: string, remadeAt: Date | null) =>
+  unlessSetAside(resources, inspectionId, async () => {
+    const report = found(await loadReport(resources.db, inspectionId));
+    const marked = { ...report, pdfRemadeAt: remadeAt?.toISOString() };
+    return renderReport(marked, resources.media, typesetterOf(resources));
+  });
 
 async function storeOnce(resources: Resources, inspectionId: string): Promise<string | undefined> {
   const { db, media } = resources;
@@ -61,7 +58,7 @@ async function storeOnce(resources: Resources, inspectionId: string): Promise<st
  * photo or signature is awaited or lost, so that a passing fault leaves no gap in it for good.
  */
 export function ensurePdf(resources: Resources, inspectionId: string): Promise<string | undefined> {
-  const { underWay } = pdfState(resources);
+  const underWay = underWayOn(resources);
   const storing =
     underWay.get(inspectionId) ??
     storeOnce(resources, inspectionId).finally(() => underWay.delete(inspectionId));

@@ -14,6 +14,7 @@ import {
   inspections,
   reportStates,
 } from '../../models/inspections.table';
+import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { loadPublishedTemplate } from '../intake/published-templates';
 import { found } from '../refusal';
@@ -25,10 +26,16 @@ export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row)
 
 async function selectReport(db: Db, id: string, visible: SQL | undefined): Promise<Report | undefined> {
   const [row] = await db
-    .select({ inspection: inspections, content: inspectionContents.content, state: reportStates })
+    .select({
+      inspection: inspections,
+      content: inspectionContents.content,
+      state: reportStates,
+      setAside: setAsidePdfs.inspectionId,
+    })
     .from(inspections)
     .innerJoin(inspectionContents, eq(inspectionContents.inspectionId, inspections.id))
     .innerJoin(reportStates, eq(reportStates.inspectionId, inspections.id))
+    .leftJoin(setAsidePdfs, eq(setAsidePdfs.inspectionId, inspections.id))
     .where(and(eq(inspections.id, id), visible));
   if (!row) return undefined;
 
@@ -80,6 +87,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     closedByName: state.closedByName,
     pdfPath: state.remadePdfPath ?? state.pdfPath,
     pdfRemadeAt: state.pdfRemadeAt?.toISOString(),
+    pdfSetAside: row.setAside !== null,
     // Settled again here, since a follow-up can arrive before its refusal, and vehicles can be merged.
     follows: settledFollowUp(content.follows, inspection, followed[0]),
     followedBy: followers.map((follower) => ({ ...follower, kind: followUpKind(follower, inspection) })),

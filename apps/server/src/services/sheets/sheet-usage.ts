@@ -7,12 +7,21 @@ import type { Caller } from '../access/policy';
 
 const ofTemplate = eq(templateVersions.templateId, templates.id);
 
+/** One version at a time, since each can run to megabytes. */
+async function pointsOf(db: Db, templateId: string, version: number) {
+  const [row] = await db
+    .select({ sections: templateVersions.sections })
+    .from(templateVersions)
+    .where(and(eq(templateVersions.templateId, templateId), eq(templateVersions.version, version)));
+  return row?.sections.flatMap(({ points }) => points) ?? [];
+}
+
 export async function readSheetUsage(db: Db, { orgId }: Caller): Promise<SheetUsage> {
   const versions = await db
     .select({
       templateId: templates.id,
       templateName: templateVersions.name,
-      sections: templateVersions.sections,
+      version: templateVersions.version,
       latest: sql<boolean>`${templateVersions.version} = ${templates.latestVersion}`,
     })
     .from(templates)
@@ -32,8 +41,8 @@ export async function readSheetUsage(db: Db, { orgId }: Caller): Promise<SheetUs
   const pointsBySheet: SheetUsage['pointsBySheet'] = {};
   const criticalWithoutSheet: PointReference[] = [];
   const listed = new Set<string>();
-  for (const { templateId, templateName, sections, latest } of versions) {
-    for (const { id: pointId, label, sheetId, critical } of sections.flatMap((section) => section.points)) {
+  for (const { templateId, templateName, version, latest } of versions) {
+    for (const { id: pointId, label, sheetId, critical } of await pointsOf(db, templateId, version)) {
       const point = { templateId, templateName, pointId, label };
       const use = `${sheetId}|${templateId}|${pointId}`;
       if (sheetId && !listed.has(use)) (pointsBySheet[sheetId] ??= []).push(point);

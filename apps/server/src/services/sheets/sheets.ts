@@ -9,12 +9,13 @@ import {
   type Sheet,
   type SheetContent,
 } from '@loadgate/shared';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../models/connection';
 import { sheetRevisions, sheets } from '../../models/sheets.table';
 import type { Caller } from '../access/policy';
 import { withChange } from '../change-number';
+import { jsonBytes, withinPageBytes } from '../page-bytes';
 import { keyset } from '../paging';
 import { found, Refusal, requireRevision } from '../refusal';
 import type { BodyOf, QueryOf } from '../request-types';
@@ -35,16 +36,23 @@ export const liveSheetsOf = (orgId: string) => and(eq(sheets.orgId, orgId), isNu
 
 const asSheet = (row: SheetRow): Sheet => ({ ...asStored(row), ...row.content });
 
+const byId = (query: QueryOf<SheetRoutes['list']>) => keyset(query, { by: [[sheets.id, 'uuid']] });
+
+const sheetBytes = (id: SQL) =>
+  sql`select ${jsonBytes(sheets.content)} from ${sheets} where ${sheets.id} = ${id}`;
+
 export async function listSheets(
   db: Db,
   { orgId }: Caller,
   query: QueryOf<SheetRoutes['list']>,
 ): Promise<Page<Sheet>> {
-  const paging = keyset(query, { by: [[sheets.id, 'uuid']] });
+  const wanted = and(liveSheetsOf(orgId), byId(query).where);
+  const ids = db.select({ id: sheets.id }).from(sheets).where(wanted).orderBy(sheets.id).limit(query.limit);
+  const paging = byId(await withinPageBytes(db, query, ids, sheetBytes));
   const rows = await db
     .select()
     .from(sheets)
-    .where(and(liveSheetsOf(orgId), paging.where))
+    .where(wanted)
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   return paging.page(rows.map(asSheet), ({ id }) => [id]);

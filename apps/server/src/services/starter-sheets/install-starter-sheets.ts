@@ -1,6 +1,7 @@
 import type { SheetContent } from '@loadgate/shared';
 import { and, inArray } from 'drizzle-orm';
 import sharp from 'sharp';
+import { libraryImage } from '../../adapters/library-image';
 import type { MediaStore } from '../../adapters/media-store';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../models/connection';
@@ -67,11 +68,11 @@ async function contentOf(
   const frenchCriteria = fr.refuseWhen.split('\n');
   const mediaNotes: SheetContent['mediaNotes'] = {};
   for (const { name, verdict, caption } of diagrams) {
-    const { path } = await storeLibraryFile(
-      media,
-      orgId,
-      await sharp(Buffer.from(DIAGRAMS[name])).png({ compressionLevel: 1 }).toBuffer(),
-    );
+    const drawn = await sharp(Buffer.from(DIAGRAMS[name])).png({ compressionLevel: 1 }).toBuffer();
+    const { path } = await storeLibraryFile(media, orgId, {
+      bytes: await libraryImage(drawn),
+      extension: 'jpg',
+    });
     mediaNotes[path] = { caption, example: verdict };
   }
   return {

@@ -16,6 +16,8 @@ export interface MasterSource<Entity extends SyncEntity = SyncEntity> {
   known?: (branchId: string) => SQL;
   /** How many vehicles' worth of a page one record takes. */
   weight: number;
+  /** Whether one record can run to megabytes, so that a page of them is measured before it is read. */
+  mayBeLarge?: boolean;
 }
 
 const plain = (entity: RecordKind): MasterSource => ({
@@ -42,6 +44,7 @@ export const MASTER_SOURCES: MasterSource[] = [
     table: sheets,
     record: sql`${sheets.content} || jsonb_build_object(${storedJson(sheets)}, 'archived', ${sheets.archived})`,
     weight: 10,
+    mayBeLarge: true,
   },
   {
     entity: 'templates',
@@ -55,6 +58,7 @@ export const MASTER_SOURCES: MasterSource[] = [
       where ${version.templateId} = ${templates.id} and ${version.version} = ${templates.publishedVersion})`,
     known: () => sql`${templates.publishedVersion} is not null`,
     weight: 100,
+    mayBeLarge: true,
   },
   plain('vehicles'),
   plain('drivers'),

@@ -16,7 +16,9 @@ import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { vehicles } from '../../models/master-data.table';
 import { inBranchesOf, type Caller } from '../access/policy';
+import { findingBytes } from '../follow-up/actions';
 import { isOneOf, isoInstant, liveIn } from '../master-data/record-store';
+import { rowsThatFit } from '../page-bytes';
 import type { QueryOf } from '../request-types';
 import { readCursor, readSyncState, writeCursor } from './cursor';
 
@@ -71,12 +73,18 @@ async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limi
   return rows;
 }
 
+/** An action, and its finding without the texts, which are read only for those that are sent. */
+interface Defect {
+  id: string;
+  finding: Finding;
+}
+
 async function openDefects(
   db: Db,
   caller: Caller,
   vehicleIds: string[],
-): Promise<Map<string, Map<string, Finding>>> {
-  const defects = new Map(vehicleIds.map((id) => [id, new Map<string, Finding>()]));
+): Promise<Map<string, Map<string, Defect>>> {
+  const defects = new Map(vehicleIds.map((id) => [id, new Map<string, Defect>()]));
   if (vehicleIds.length === 0) return defects;
   const { vehicleId, trailerId, effectiveAt } = inspections;
   // `offset 0` keeps this a look-up by inspection. As a plain join, a planner with no statistics compares every
@@ -104,24 +112,53 @@ async function openDefects(
     .as('newest');
   const rows = await db
     .select({
-      finding: sql<Finding | null>`(select finding from actions mention where mention.id = newest.id)`,
+      id: newest.id,
+      finding: sql<Finding | null>`(
+        select (finding::jsonb #- '{repeat,itemLabel}') || '{"label": {}, "comment": "", "explanation": {}}'
+        from actions mention where mention.id = newest.id)`,
       vehicle: newest.vehicleId,
       trailer: newest.trailerId,
     })
     .from(newest)
     .orderBy(desc(newest.effectiveAt), newest.id);
-  for (const { finding, ...units } of rows) {
+  for (const { id, finding, ...units } of rows) {
     if (!finding) continue;
     const about = (['vehicle', 'trailer'] as const).filter((unit) => isDefectOf(unit, finding));
     const key = answerKey(finding.pointId, finding.instance);
     for (const known of about.map((unit) => defects.get(units[unit] ?? '')))
-      if (known && !known.has(key)) known.set(key, finding);
+      if (known && !known.has(key)) known.set(key, { id, finding });
   }
   return defects;
 }
 
-const worstFirst = (findings: Iterable<Finding> = []) =>
-  [...findings].sort((one, other) => Number(other.critical) - Number(one.critical)).slice(0, MOST_DEFECTS);
+const worstFirst = (defects: Iterable<Defect> = []) =>
+  [...defects]
+    .sort((one, other) => Number(other.finding.critical) - Number(one.finding.critical))
+    .slice(0, MOST_DEFECTS)
+    .map(({ id }) => id);
+
+/** The first vehicles, each with all its defects, up to the one that fills the page with text. */
+async function withDefects(db: Db, caller: Caller, rows: Omit<VehicleHistory, 'openDefects'>[]) {
+  const defects = await openDefects(
+    db,
+    caller,
+    rows.map(({ id }) => id),
+  );
+  const all = rows.map((row) => ({ row, ids: worstFirst(defects.get(row.id)?.values()) }));
+  const allIds = all.flatMap(({ ids }) => ids);
+  if (allIds.length === 0) return rows.map((row) => ({ ...row, openDefects: [] }));
+
+  const { count, isCut } = await rowsThatFit(db, sql`${sql.param(allIds)}::uuid[]`, findingBytes);
+  let counted = 0;
+  const sent = isCut ? all.slice(0, all.findIndex(({ ids }) => (counted += ids.length) >= count) + 1) : all;
+  const sentIds = sent.flatMap(({ ids }) => ids);
+  const whole = await db
+    .select({ id: actions.id, finding: actions.finding })
+    .from(actions)
+    .where(isOneOf(actions.id, sentIds));
+  const findings = new Map(whole.map(({ id, finding }) => [id, finding]));
+  return sent.map(({ row, ids }) => ({ ...row, openDefects: ids.flatMap((id) => findings.get(id) ?? []) }));
+}
 
 export async function syncHistory(
   db: Db,
@@ -141,15 +178,11 @@ export async function syncHistory(
     round && gt(vehicles.id, round.after),
   );
   const rows = await lastResults(db, caller, wanted, limit);
-  const defects = await openDefects(
-    db,
-    caller,
-    rows.map(({ id }) => id),
-  );
+  const items = await withDefects(db, caller, rows);
   const to = round?.to ?? oldest;
-  const last = rows[limit - 1];
+  const last = rows.length === limit || items.length < rows.length ? items.at(-1) : undefined;
   return {
-    items: rows.map((row) => ({ ...row, openDefects: worstFirst(defects.get(row.id)?.values()) })),
+    items,
     cursor: writeCursor(last ? { scope, from, round: { to, after: last.id } } : { scope, from: to }),
     hasMore: last !== undefined,
     reset: !!since && !resumes,

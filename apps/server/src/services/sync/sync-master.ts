@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { Db } from '../../models/connection';
 import { prepared } from '../../models/prepared';
 import { requireBranch, type Caller } from '../access/policy';
+import { jsonBytes, rowsThatFit } from '../page-bytes';
 import type { QueryOf } from '../request-types';
 import { readCursor, readSyncState, writeCursor } from './cursor';
 import { MASTER_SOURCES, type MasterSource } from './master-sources';
@@ -53,7 +54,7 @@ async function readRows(
   source: MasterSource,
   { branchId, from }: Position,
   round: Round,
-  limit: number,
+  most: number,
 ) {
   const { table } = source;
   const held = and(sql`${table.deletedAt} is null`, source.held?.(branchId));
@@ -66,12 +67,21 @@ async function readRows(
     // A first round need not remove what went before it began.
     from === 0 ? sql`(${held} or ${table.changeNumber} > ${round.to})` : undefined,
   );
+  const inOrder = sql`from ${table} where ${wanted} order by ${table.changeNumber}, ${table.id}`;
+  const fit =
+    source.mayBeLarge &&
+    (await rowsThatFit(
+      db,
+      sql`array(select ${table.id} ${inOrder} limit ${most})`,
+      (id) => sql`select ${jsonBytes(source.record)} from ${table} where ${table.id} = ${id}`,
+    ));
+  const limit = fit && fit.isCut ? fit.count : most;
   // The page is chosen first, so that whatever the plan, only its rows are turned into JSON.
   const { rows } = await db.execute<Row<SyncEntity>>(sql`
     select ${table.id}, ${table.changeNumber}::float8 as number, case when ${held} then ${source.record} end as record
-    from (select * from ${table} where ${wanted} order by ${table.changeNumber}, ${table.id} limit ${limit}) ${table}
+    from (select * ${inOrder} limit ${limit}) ${table}
     order by ${table.changeNumber}, ${table.id}`);
-  return rows;
+  return { rows, isFull: rows.length === limit };
 }
 
 /** Every tablet fetches at each change, which mostly touches one kind of record. One query saves asking for the rest. */
@@ -105,13 +115,13 @@ async function fillPage(
     const round = index === start.source ? start : { to: start.to, source: index };
     if (room <= 0) return round;
     const limit = Math.ceil(room / source.weight);
-    const rows = await readRows(db, orgId, source, position, round, limit);
+    const { rows, isFull } = await readRows(db, orgId, source, position, round, limit);
     const records: unknown[] = content[source.entity];
     for (const { id, record } of rows) {
       if (record) records.push(record);
       else content.removed.push({ entity: source.entity, id });
     }
-    const last = rows[limit - 1];
+    const last = isFull && rows.at(-1);
     if (last) return { ...round, after: [last.number, last.id] } satisfies Round;
     room -= rows.length * source.weight;
   }

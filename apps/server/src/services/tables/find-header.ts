@@ -1,5 +1,7 @@
 import { type Cell, HEADER_SEARCH_ROWS, type IsHeading, type TableRow } from './table';
 
+const LONGEST_HEADING = 1000;
+
 export interface HeaderGuess {
   index: number;
   /** How many of its cells are headings that the caller knows. */
@@ -14,7 +16,8 @@ export interface HeaderGuess {
 export function findHeader(rows: Pick<TableRow, 'cells'>[], isHeading: IsHeading): HeaderGuess {
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }, index) => {
     const filled = cells.filter((cell) => cell !== '');
-    return { index, filled: filled.length, known: new Set(filled.map(String).filter(isHeading)).size };
+    const known = filled.map(String).filter((text) => text.length <= LONGEST_HEADING && isHeading(text));
+    return { index, filled: filled.length, known: new Set(known).size };
   });
   const widest = Math.max(...candidates.map(({ filled }) => filled));
   const isWide = ({ filled }: HeaderGuess) => filled > widest / 2;

@@ -73,7 +73,7 @@ export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encodin
         // A slice's unfinished last row is parsed again with the next, and only then judged.
         const broken = errors.find(({ row = 0 }) => row < data.length);
         if (broken) throw new TableError('tableBrokenQuotes', { row: rowsRead + (broken.row ?? 0) + 1 });
-        for (const cells of data) collector.add(++rowsRead, cells.map(readCell));
+        for (const cells of data) collector.add(++rowsRead, cells, readCell);
       },
       complete,
       error,

@@ -1,5 +1,5 @@
 import { type CellValue, readXlsx, streamXlsxRows } from 'hucre/xlsx';
-import { forEachPaced } from '../pacing';
+import { createPacer, forEachPaced } from '../pacing';
 import { findHeader } from './find-header';
 import {
   type Cell,
@@ -26,8 +26,11 @@ function readCell(value: CellValue): Cell {
 
 async function streamSheet(bytes: Buffer, sheet: string, maxRows?: number): Promise<TableRow[]> {
   const collector = new RowCollector();
-  for await (const { index, values } of streamXlsxRows(bytes, { sheet, maxRows }))
-    collector.add(index + 1, values.map(readCell));
+  const pace = createPacer();
+  for await (const { index, values } of streamXlsxRows(bytes, { sheet, maxRows })) {
+    collector.add(index + 1, values, readCell);
+    await pace();
+  }
   return collector.rows;
 }
 
@@ -41,12 +44,11 @@ async function readPaddedSheet(
   const [content] = (await readXlsx(bytes, { sheets: [sheet], readStyles: true })).sheets;
   const collector = new RowCollector();
   await forEachPaced(content?.rows ?? [], (values, row) => {
-    const cells = values.map((value, column) => {
+    collector.add(row + 1, values, (value, column) => {
       if (typeof value !== 'number' || !Number.isInteger(value) || value < 0) return readCell(value);
       const format = content?.cells?.get(`${row},${column}`)?.style?.numFmt ?? '';
       return /^0{2,30}$/.test(format) ? String(value).padStart(format.length, '0') : value;
     });
-    collector.add(row + 1, cells);
   });
   return collector.rows;
 }

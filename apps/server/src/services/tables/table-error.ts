@@ -4,6 +4,7 @@ const STATUSES = {
   tableTooLarge: 413,
   tableTooManyRows: 413,
   tableTooManyCells: 413,
+  tableTooMuchText: 413,
   tableTooWide: 413,
   tableUnpacksTooLarge: 413,
   tableOldWorkbook: 415,

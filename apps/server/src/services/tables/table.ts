@@ -37,6 +37,10 @@ export type IsHeading = (text: string) => boolean;
 export const HEADER_SEARCH_ROWS = 30;
 export const MAX_COLUMNS = 500;
 const MAX_CELLS = 6_000_000;
+/** More than the largest CSV file holds. A workbook can pass it, since its cells can share one text. */
+const MAX_CHARACTERS = 30_000_000;
+/** Room for all the options of a template's point. */
+const MAX_CELL_CHARACTERS = 250_000;
 
 const PLAIN_TEXT = /^[ -~]*$/;
 const INVISIBLE =
@@ -58,8 +62,17 @@ export function cleanText(text: string): string {
 export class RowCollector {
   readonly rows: TableRow[] = [];
   private cellCount = 0;
+  private characterCount = 0;
 
-  add(number: number, cells: Cell[]) {
+  /** Text is measured before `read` cleans it, which may copy it. */
+  add<Value>(number: number, values: Value[], read: (value: Value, column: number) => Cell) {
+    for (const value of values) {
+      if (typeof value !== 'string') continue;
+      this.characterCount += value.length;
+      if (value.length > MAX_CELL_CHARACTERS || this.characterCount > MAX_CHARACTERS)
+        throw new TableError('tableTooMuchText', { limit: MAX_CHARACTERS, cell: MAX_CELL_CHARACTERS });
+    }
+    const cells = values.map(read);
     const width = cells.findLastIndex((cell) => cell !== '') + 1;
     if (width === 0) return;
     this.cellCount += width;

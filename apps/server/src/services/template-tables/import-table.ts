@@ -10,6 +10,7 @@ import {
   sectionSchema,
   type TemplateTablePreview,
 } from '@loadgate/shared';
+import { createPacer } from '../pacing';
 import { readTable } from '../tables/read-table';
 import type { TableRow } from '../tables/table';
 import { type Column, columnOf, type Field } from './columns';
@@ -111,14 +112,18 @@ export async function previewTemplateTable(
         known.some(({ text, heading }) => text !== heading),
     );
   if (rows.length === 0) return refuse(t('templates.table.noRows'));
+  // A template is saved in one request, so it can never hold more.
+  const characters = rows.flatMap(({ known }) => known).reduce((sum, { text }) => sum + text.length, 0);
+  if (characters > LIMITS.jsonBytes)
+    return refuse(t('errors.bodyTooLarge', { megabytes: LIMITS.jsonBytes / 2 ** 20 }));
   const rowReader = new RowReader(
     sections,
     new Set(rows.flatMap(({ known }) => textsOf(known, 'id'))),
     reader,
   );
 
-  const problems = rows.flatMap(({ number: row, known, overflows }): ImportProblem | ImportProblem[] => {
-    if (overflows) return { row, field: '', message: t('templates.table.overflow') };
+  function readRow({ number: row, known, overflows }: (typeof rows)[number]): ImportProblem[] {
+    if (overflows) return [{ row, field: '', message: t('templates.table.overflow') }];
     try {
       return problemsOf(rowReader.read(known, row), reader).map(([field, message]) => ({
         row,
@@ -128,9 +133,15 @@ export async function previewTemplateTable(
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       const replace = { value: error.cell.text.slice(0, 80), ...error.values };
-      return { row, field: error.cell.heading, message: t(`templates.cell.${error.reason}`, { replace }) };
+      return [{ row, field: error.cell.heading, message: t(`templates.cell.${error.reason}`, { replace }) }];
     }
-  });
+  }
+  const problems: ImportProblem[] = [];
+  const pace = createPacer();
+  for (const row of rows) {
+    problems.push(...readRow(row));
+    await pace();
+  }
 
   const result = rowReader.draft.result(removeUnlisted);
   if (Math.max(pointsById(result).size, result.length) > LIMITS.templatePoints) return refuse(tooMany);

@@ -1,9 +1,10 @@
 import type { Page, Routes, Template, TemplateSummary, TemplateVersion } from '@loadgate/shared';
-import { and, desc, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../models/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 import { type Caller, isManager } from '../access/policy';
+import { jsonBytes, withinPageBytes } from '../page-bytes';
 import { keyset } from '../paging';
 import { found } from '../refusal';
 import type { QueryOf } from '../request-types';
@@ -58,10 +59,22 @@ export async function readTemplateVersion(db: Db, caller: Caller, id: string, ve
 }
 
 export async function listTemplates(db: Db, caller: Caller, query: PageQuery): Promise<Page<Template>> {
-  const paging = byName(query);
+  const { where, orderBy } = byName(query);
+  const wanted = and(ownedBy(caller), where);
+  const ids = db
+    .select({ id: templates.id })
+    .from(templates)
+    .innerJoin(templateVersions, currentVersion(caller))
+    .where(wanted)
+    .orderBy(...orderBy)
+    .limit(query.limit);
+  const bytesOf = (id: SQL) => sql`
+    select ${jsonBytes(sections)} from ${templates} join ${templateVersions} on ${currentVersion(caller)}
+    where ${templates.id} = ${id}`;
+  const paging = byName(await withinPageBytes(db, query, ids, bytesOf));
   const rows = await selectVersions(db, currentVersion(caller))
-    .where(and(ownedBy(caller), paging.where))
-    .orderBy(...paging.orderBy)
+    .where(wanted)
+    .orderBy(...orderBy)
     .limit(paging.limit);
   return paging.page(rows.map(asVersion), ({ name, id }) => [name, id]);
 }

@@ -9,6 +9,7 @@ import { factGaps } from '../fact-gaps';
 import { factsFrom } from '../facts';
 import { isWorse } from '../results';
 import { prepareSubmission } from '../submission';
+import { checkTemplate } from '../templates/publishing-checks';
 import { judgeSubmission } from './judge-submission';
 
 const [PHOTO, SIGNATURE] = [sampleId(1), sampleId(2)];
@@ -101,6 +102,55 @@ test('Submit refuses what would pass the size limit of the request', () => {
   const template = { sections: [{ id: 's', title: {}, points }] };
   expect(prepareSubmission(commented('a'), template).blockers).toEqual([]);
   expect(prepareSubmission(commented('ع'), template).blockers).toEqual([{ reason: 'tooLarge' }]);
+});
+
+const repeated = (kind, pointCount, settings = {}) => {
+  const points = Array.from({ length: pointCount }, (_, n) => point(`p${n}`, settings));
+  return { sections: [{ id: 's', title: {}, repeat: { kind }, points }] };
+};
+const allOk = ({ sections }, instances) =>
+  instances.flatMap((instance) => sections[0].points.map(({ id }) => answer(id, 'ok', { instance })));
+const numbered = (length) => Array.from({ length }, (_, n) => String(n + 1));
+
+test('Submit and the server refuse over 5,000 answers, except from an app that knew no such limit', () => {
+  const template = repeated('manual', 125);
+  const [most, over] = [40, 41].map((count) =>
+    filled({ answers: allOk(template, numbered(count)), result: 'pass' }),
+  );
+  expect(prepareSubmission(most, template).blockers).toEqual([]);
+  expect(receive(most, { template }).accepted).toBe(true);
+  expect(prepareSubmission(over, template).blockers).toEqual([{ reason: 'tooManyAnswers' }]);
+  expect(receive(over, { template }).blockers).toEqual([{ reason: 'tooManyAnswers' }]);
+
+  const earlier = { template: { ...template, predatesLimits: true } };
+  expect(receive(over, earlier).accepted).toBe(true);
+  expect(receive({ ...over, result: undefined }, earlier).accepted).toBe(false);
+});
+
+test('Submit refuses over 200 signatures', () => {
+  const template = repeated('manual', 199, { type: 'signature' });
+  const signedBy = (driverSig) => {
+    const answers = template.sections[0].points.map(({ id }, n) =>
+      answer(id, sampleId(100 + n), { instance: '1' }),
+    );
+    return evaluateInspection({ ...filled({ answers, driverSig }), template }).blockers;
+  };
+  expect([signedBy(SIGNATURE), signedBy(sampleId(3))]).toEqual([[], [{ reason: 'tooManySignatures' }]]);
+});
+
+test('more unasked critical points than a report can list refuse the truck in one finding that counts them', () => {
+  const template = repeated('axle', 500, { critical: true });
+  const withAxles = (axles) => ({ ...sampleFacts(), vehicle: { ...sampleFacts().vehicle, axles } });
+  const submission = filled({ facts: withAxles(1), answers: allOk(template, ['vehicle.1']) });
+  const { result, findings } = receive(submission, { template, currentFacts: withAxles(12) });
+  expect([result, findings.length]).toEqual(['fail', 1]);
+  expect(findingDetail(findings[0], readerFor('en'))).toContain('5,500');
+});
+
+test('a manager is warned of a template whose repeats could pass the limit on answers', () => {
+  const warnings = (pointCount) =>
+    checkTemplate(repeated('axle', pointCount).sections).filter(({ kind }) => kind === 'mayPassLimits');
+  expect([warnings(100), warnings(101)]).toEqual([[], [{ kind: 'mayPassLimits', blocking: false }]]);
 });
 
 const section = (points, settings = {}) => ({ id: points[0].id, title: {}, points, ...settings });

@@ -1,14 +1,14 @@
 import type { AlertKind } from '../../types/alert.types';
 import type { Language } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
-import type { Answer, Finding, InspectionResult, Submission } from '../../types/inspection.types';
+import type { Answer, Finding, InspectionResult, MediaEntry, Submission } from '../../types/inspection.types';
 import { gateResultWording } from '../../wording/receipt-wording';
 import { answerKey } from '../answers';
 import { dayIn, effectiveTime } from '../calendar';
 import { evaluateInspection, type Blocker } from '../evaluate';
 import { reservedFinding } from '../record-findings';
 import { alertKindFor, criticalFirst, isWorse, resultOf } from '../results';
-import { mediaBlockers } from '../submission';
+import { mediaBlockers, usedMedia } from '../submission';
 import { irregularities, type Irregularity } from './irregularities';
 import { secondLook, type ServerRecords } from './second-look';
 
@@ -25,6 +25,8 @@ export interface AcceptedInspection {
   evaluatedOn: string;
   /** Those that apply, in their stored form. */
   answers: Answer[];
+  /** Those that the answers and signatures cite. No other is waited for. */
+  media: MediaEntry[];
   findings: Finding[];
   result: InspectionResult;
   deviceResult: InspectionResult;
@@ -66,6 +68,9 @@ function shownResultFindings(shown: InspectionResult, findings: Finding[]): Find
 const mayComeFromApp = ({ facts, evaluatedOn, result }: Submission) =>
   Boolean(facts && evaluatedOn && result);
 
+/** Submit in release 0.2.0 allowed these, so a tablet may hold such work on a version that was published by then. */
+const NEWER_LIMITS: Blocker['reason'][] = ['tooManyAnswers', 'tooManySignatures'];
+
 /**
  * The server's side of Submit. Completeness is judged by the device's day and facts alone, so whatever
  * `prepareSubmission` allowed is accepted. The server's own records can then only make the result worse.
@@ -79,7 +84,10 @@ export function judgeSubmission(
   const evaluatedOn = submission.evaluatedOn ?? dayIn(timezone, submission.submittedAt);
   const atGate = evaluateInspection({ ...submission, template, facts, evaluatedOn });
 
-  const blockers = [...atGate.blockers, ...mediaBlockers(submission, atGate.checks)];
+  const excused = template.predatesLimits && mayComeFromApp(submission) ? NEWER_LIMITS : [];
+  const blockers = [...atGate.blockers, ...mediaBlockers(submission, atGate.checks)].filter(
+    ({ reason }) => !excused.includes(reason),
+  );
   const irregular = irregularities(submission, template.sections, facts, evaluatedOn);
   if (blockers.length > 0 || irregular.length > 0)
     return { accepted: false, blockers, irregularities: irregular };
@@ -109,6 +117,7 @@ export function judgeSubmission(
     facts,
     evaluatedOn,
     answers,
+    media: usedMedia(submission, atGate.checks),
     findings,
     result,
     deviceResult,

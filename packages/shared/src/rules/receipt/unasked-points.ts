@@ -1,9 +1,11 @@
 import type { LocalizedText } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
 import type { Finding } from '../../types/inspection.types';
-import { notAskedText } from '../../wording/receipt-wording';
+import { manyNotAskedWording, notAskedText } from '../../wording/receipt-wording';
 import { unknownCountOf } from '../counts';
 import { evaluateInspection, findingOf, type Check, type InspectionInput } from '../evaluate';
+import { fitInOneReport } from '../inspection-size';
+import { reservedFinding } from '../record-findings';
 import { differingFacts, withShownFact } from './recorded-facts';
 
 /**
@@ -22,6 +24,8 @@ export function unaskedFindings(
       point.critical && problems.includes('unanswered') && !unknownCountOf(instance, recorded),
   );
   if (unasked.length === 0) return [];
+  if (!fitInOneReport(unasked.map(findingOf)))
+    return [reservedFinding('@notAsked', manyNotAskedWording(unasked.length))];
 
   const differences = differingFacts(shown, recorded).map((fact) => {
     const without = evaluateInspection({ ...byRecords, facts: withShownFact(recorded, shown, fact) });

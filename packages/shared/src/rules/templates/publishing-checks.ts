@@ -1,6 +1,7 @@
 import type { LocalizedText } from '../../types/common.types';
 import type { ConditionRule, Point, Section, Verdict } from '../../types/template.types';
 import { optionsOf } from '../answers';
+import { mayPassLimits } from '../inspection-size';
 import { isBlank } from '../text';
 import { contradict } from './contradictions';
 import { pointsById, templatePlaces, type TemplatePlace } from './outline';
@@ -26,7 +27,13 @@ type Fault =
   | 'neverApplies';
 
 /** These are legal but seldom meant, so the manager reads them before publishing. */
-const WARNINGS = ['emptyTitle', 'emptySection', 'criticalNeverFails', 'alwaysFails'] as const;
+const WARNINGS = [
+  'emptyTitle',
+  'emptySection',
+  'criticalNeverFails',
+  'alwaysFails',
+  'mayPassLimits',
+] as const;
 
 export type TemplateProblemKind = Fault | (typeof WARNINGS)[number];
 
@@ -123,6 +130,7 @@ export function checkTemplate(sections: readonly Section[]): TemplateProblem[] {
   const earlierPoints = new Set<string>();
   const earlierSections = new Set<string>();
   const problems: TemplateProblem[] = points.size === 0 ? [{ kind: 'noPoints', blocking: true }] : [];
+  if (mayPassLimits(sections)) problems.push({ kind: 'mayPassLimits', blocking: false });
 
   for (const place of templatePlaces(sections)) {
     const { section, point } = place;

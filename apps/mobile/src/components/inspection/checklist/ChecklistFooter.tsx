@@ -1,7 +1,7 @@
-import { findingTitle } from '@loadgate/shared';
+import { blockerText, findingTitle } from '@loadgate/shared';
 import { View } from 'react-native';
 import { BarText, inkOn, makeStyles, radius, space, useTheme } from '../../../theme';
-import { Button, Icon, resultLook, Row, Text } from '../../common';
+import { Button, Callout, Icon, resultLook, Row, Text } from '../../common';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import { isMissing } from './checklist-state';
 import { column } from './column';
@@ -21,6 +21,7 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   return (
     <View style={styles.footer}>
       <BarText>
+        <PassedLimit />
         <View style={[column, styles.halves]}>
           <View style={styles.half}>{(refused || (showResult && !incomplete)) && <RunningResult />}</View>
           <Row gap="md" align="stretch" style={[styles.half, styles.buttons]}>
@@ -48,6 +49,22 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
           </Row>
         </View>
       </BarText>
+    </View>
+  );
+}
+
+/** Said at once, not after thousands of answers. */
+function PassedLimit() {
+  const { reader } = useChecklistTools();
+  const styles = useStyles();
+  const message = useChecklistState(({ evaluation: { blockers } }) => {
+    const passed = blockers.find(({ reason }) => reason === 'tooManyAnswers' || reason === 'tooMuchText');
+    return passed && blockerText(passed, reader);
+  });
+  if (!message) return null;
+  return (
+    <View style={[column, styles.limit]}>
+      <Callout tone="warning" message={message} testID="passed-limit" />
     </View>
   );
 }
@@ -85,6 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // Side by side where there is room. The verdict keeps its half while empty, so that the buttons never move.
   halves: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
+  limit: { marginTop: space.sm },
   buttons: { marginTop: space.sm },
   result: {
     flexGrow: 1,
