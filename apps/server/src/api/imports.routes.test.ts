@@ -47,6 +47,33 @@ describe('field cases', () => {
     expect((await api.carriers.get({ params: { id: vehicle.carrierId } })).name).toBe('München');
   });
 
+  it('blocks a driver for "No licence", and does not take a "missing" date for the stored one', async () => {
+    await addDriver('Eva Roy', 'L-1');
+    const rows = [
+      'L-1,Eva Roy,missing,',
+      'L-2,Ana,2030-01-01,No licence',
+      'L-3,Bob,2030-01-01,n/a',
+      'L-4,Cem,2030-01-01,Sans permis',
+    ];
+    const file = ['licenceNo,fullName,licenceExpiry,blockedReason', ...rows].join('\n');
+    const result = await commit('drivers', file, { defaults: { carrierId: carrier.id } });
+    expect(faults(result)).toEqual(['2 licenceExpiry']);
+    const reasons = (await stored('drivers')).map(({ blockedReason }) => blockedReason);
+    expect(reasons).toEqual(['No licence', null, 'Sans permis', null]);
+  });
+
+  it('keeps short names that resemble a word for "none", and creates each once', async () => {
+    const file = 'firstName,fullName,licenceNo\nNan,Li,1\nNil,Puig,2\nSo,Kim,3\nn/a,Sukarno,4';
+    await commit('drivers', file, { defaults: { carrierId: carrier.id, licenceExpiry: '2030-01-01' } });
+    const names = (await stored('drivers')).map(({ fullName }) => fullName);
+    expect(names).toEqual(['Nan Li', 'Nil Puig', 'So Kim', 'Sukarno']);
+    expect(faults(await commit('carriers', 'Name\nNan\nNan\nX\nX\nNaN'))).toEqual([
+      '3 name',
+      '5 name',
+      '6 name',
+    ]);
+  });
+
   it('refuses a tanker with no compartment, and reads the digits of any script', async () => {
     await addVehicle('T-1', { compartments: 4 });
     const file = 'Plate,Type,Compartments\nT-1,,0\nT-2,tanker,0\nT-3,tanker,५\nT-4,tractor,0\n';

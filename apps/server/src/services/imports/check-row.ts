@@ -5,9 +5,9 @@ import {
   type FieldsOf,
   isPlaceholder,
   type MasterKind,
+  namesNothing,
   RECORD_FIELDS,
   recordProblems,
-  saysNothing,
   type Translate,
 } from '@loadgate/shared';
 import { quoted } from './import-field';
@@ -15,8 +15,8 @@ import type { RowFault } from './read-rows';
 
 const IDENTIFYING = [
   ['plate', isPlaceholder],
-  ['name', saysNothing],
-  ['fullName', saysNothing],
+  ['name', namesNothing],
+  ['fullName', namesNothing],
   ['licenceNo', isPlaceholder],
 ] as const;
 

@@ -4,6 +4,7 @@ import {
   isPlaceholder,
   type MasterKind,
   metresBetween,
+  namesNothing,
   positionOf,
   recordName,
   type RecordOf,
@@ -63,13 +64,14 @@ async function byField(
     keyOf(recordName(record)),
   );
   const match = keyedMatcher(directory, interview, field);
+  const meansNone = field === 'plate' ? isPlaceholder : namesNothing;
   return (values, row) => {
     const key = keyOf(values[field] ?? '');
     const alike = stored.get(key) ?? [];
     // An export lists each duplicate under its own spelling, so that one is compared first.
     const isSpeltAlike = (record: StoredRecord) => Number(recordName(record) === values[field]);
     const candidates = alike.slice(0, MOST_COMPARED).sort((a, b) => isSpeltAlike(b) - isSpeltAlike(a));
-    return !key || (candidates.length === 0 && isPlaceholder(values[field] ?? ''))
+    return !key || (candidates.length === 0 && meansNone(values[field] ?? ''))
       ? {}
       : match(key, candidates, values, row);
   };
