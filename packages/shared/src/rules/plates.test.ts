@@ -39,6 +39,7 @@ test.each([
   ['Persian and Arabic yeh', '7305 سلیمانی', '7305 سليماني'],
   ['Persian and Arabic kaf', '۱۲ ک ۳۴۵', '12 ك 345'],
   ['a stretched heh', '12 هـ 345', '12 ھ 345'],
+  ['an alef without its hamza', '12345 أ 6', '12345 ا 6'],
   ['Arabic vowel marks', 'دُبَي 5', 'دبي 5'],
   ['a Turkish capital i', '34 İZ 12', '34 iz 12'],
 ])('look-alike letters make no other plate: %s', (_, stored, typed) => {

@@ -8,8 +8,10 @@ export function lettersAndDigits(text: string): string {
   if (/^[ -~]*$/.test(text)) return text.toUpperCase().replace(/[^A-Z\d]/g, '');
   // A Turkish keyboard gives İ as the capital of i.
   const letters = capitals(text.normalize('NFKD')).replaceAll('I\u0307', 'I').normalize('NFC');
+  // Alef is typed with or without its hamza or madda, and no two plates differ by them.
+  const unmarked = withoutAccents(letters).replace(/[\u0622\u0623\u0625]/g, '\u0627');
   // U+0640 only stretches an Arabic word.
-  return latinDigits(withoutAccents(letters)).replace(/[^\p{L}\p{M}\p{N}]|\u0640/gu, '');
+  return latinDigits(unmarked).replace(/[^\p{L}\p{M}\p{N}]|\u0640/gu, '');
 }
 
 /**
