@@ -45,6 +45,7 @@ test.each(['vehicle', 'driver'])(
 test.each([
   ['S. Driver', '001230', 'Banned'],
   ['Sample Driver', 'N/A', 'Banned'],
+  ['DRIVER, Sample', 'N/A', 'Banned'],
   ['Sample Driver', '999', null],
   ['Alex Other', 'N/A', null],
 ])(

@@ -3,8 +3,8 @@ import {
   factGaps,
   factsFrom,
   fitsUnits,
-  isPlaceholder,
-  nameKey,
+  isSameDriver,
+  isSameName,
   plateKey,
   unitsOf,
   type DocumentFact,
@@ -75,14 +75,14 @@ function driverOf(fields: DraftFields, { drivers }: Records): FactSources['drive
   const typed = fields.unlisted.driver;
   const entry = listed ?? asSource(fields.facts?.driver) ?? (typed && { ...typed, ...ADDED_AT_GATE });
   if (!entry) return undefined;
-  const alike = [...drivers.withTerm(entry.fullName), ...drivers.withTerm(entry.licenceNo)];
-  const twins = alike.filter(
-    ({ fullName, licenceNo }) =>
-      !isPlaceholder(licenceNo) &&
-      nameKey(fullName) === nameKey(entry.fullName) &&
-      plateKey(licenceNo) === plateKey(entry.licenceNo),
-  );
+  const holders = drivers.withTerm(entry.licenceNo);
+  const twins = holders.filter((holder) => isSameDriver(holder, entry));
   const driver = withTwins<FactSources['driver']>(listed, entry, twins);
+  if (!driver.provisional) return driver;
+  const namesakes = drivers.all.filter(
+    ({ blockedReason, fullName }) => blockedReason !== null && isSameName(fullName, driver.fullName),
+  );
+  const alike = [...holders, ...namesakes];
   return { ...driver, blockedReason: driver.blockedReason ?? blockOnSamePerson(driver, alike) };
 }
 

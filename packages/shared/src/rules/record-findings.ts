@@ -5,7 +5,7 @@ import type { Finding, Unit } from '../types/inspection.types';
 import type { Driver } from '../types/master-data.types';
 import { daysBetween, isPast } from './calendar';
 import { isPlaceholder } from './placeholders';
-import { searchKey } from './records';
+import { isSameDriver, isSameLicence, isSameName } from './same-driver';
 
 export const LICENCE_POINT_ID = '@licence';
 export const BLOCK_POINT_ID = '@block';
@@ -40,17 +40,18 @@ type Person = Pick<Driver, 'fullName' | 'licenceNo'>;
 
 /** The licence number decides. Where either number is a placeholder, only the names are left to go by. */
 function mayBeSamePerson(one: Person, other: Person): boolean {
-  const field = isPlaceholder(one.licenceNo) || isPlaceholder(other.licenceNo) ? 'fullName' : 'licenceNo';
-  return searchKey(one[field]) === searchKey(other[field]);
+  return isPlaceholder(one.licenceNo) || isPlaceholder(other.licenceNo)
+    ? isSameName(one.fullName, other.fullName)
+    : isSameLicence(one.licenceNo, other.licenceNo);
 }
 
-/** The reason for a block on someone who may be this driver. It holds until a manager approves the driver's record. */
+/** The reason for a block on someone who may be this driver. Once a manager has approved the driver, only a duplicate's holds. */
 export function blockOnSamePerson(
   driver: Person & Pick<Driver, 'provisional'>,
   others: readonly (Person & Pick<Driver, 'blockedReason'>)[],
 ): string | null {
-  if (!driver.provisional) return null;
-  const blocked = others.find((other) => other.blockedReason !== null && mayBeSamePerson(driver, other));
+  const isSame = driver.provisional ? mayBeSamePerson : isSameDriver;
+  const blocked = others.find((other) => other.blockedReason !== null && isSame(driver, other));
   return blocked?.blockedReason ?? null;
 }
 

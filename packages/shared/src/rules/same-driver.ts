@@ -16,8 +16,9 @@ export const personKey = (fullName: string): string =>
 export const isSameLicence = (one: string, other: string): boolean =>
   searchKey(one) === searchKey(other) && !isPlaceholder(one);
 
+export const isSameName = (one: string, other: string): boolean =>
+  searchKey(one) === searchKey(other) || personKey(one) === personKey(other);
+
 /** Namesakes exist, and licence numbers are mistyped: only both together make the same driver. */
 export const isSameDriver = (one: Person, other: Person): boolean =>
-  isSameLicence(one.licenceNo, other.licenceNo) &&
-  (searchKey(one.fullName) === searchKey(other.fullName) ||
-    personKey(one.fullName) === personKey(other.fullName));
+  isSameLicence(one.licenceNo, other.licenceNo) && isSameName(one.fullName, other.fullName);

@@ -107,11 +107,12 @@ const samePlates = sql`array(
   where org_id = c."orgId" and deleted_at is null
     and plate_key in (c."vehicleKey", c."trailerKey", ${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}))`;
 
-// Read only for a driver whom no manager has approved yet.
+// All of them for a driver whom no manager has approved yet, else those with the licence number, which ends a search text.
 const blockedDrivers = sql`array(
   select json_build_object('fullName', full_name, 'licenceNo', licence_no, 'blockedReason', blocked_reason) from drivers
   where org_id = c."orgId" and deleted_at is null and blocked_reason is not null
-    and (select provisional from drivers where id = ${idOf('drivers', 'driverId')}))`;
+    and (select cited.provisional or split_part(cited.search_text, ' ', 2) = split_part(drivers.search_text, ' ', 2)
+      from drivers cited where cited.id = ${idOf('drivers', 'driverId')}))`;
 
 const columns = sql.raw(
   [...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '),

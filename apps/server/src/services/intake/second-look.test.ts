@@ -131,6 +131,7 @@ test('a block on a record with the same plate holds, for a vehicle and a trailer
 test.each([
   ['Sam Blocked', 'L-1', 'S. Blocked', 'l 1', 'fail'],
   ['Sam Blocked', 'L-1', 'sam blocked', 'N/A', 'fail'],
+  ['Sam Blocked', 'L-1', 'BLOCKED, Sam', 'N/A', 'fail'],
   ['Sam Blocked', 'none', 'Sam Blocked', 'none', 'fail'],
   ['Sam Blocked', 'L-1', 'Sam Blocked', 'L-2', 'pass'],
   ['Sam Blocked', 'N/A', 'Alex Other', 'N/A', 'pass'],
@@ -145,6 +146,26 @@ test.each([
     expect(await queue({ driverId, facts })).toMatchObject({ driverId, result });
   },
 );
+
+test('a block on a duplicate of a listed driver holds, and one on another holder of the number does not', async () => {
+  const { gate, api, queue } = await setUp();
+  const body = { ...gate.driver, id: randomUUID(), fullName: 'Alex Other', blockedReason: 'Banned' };
+  const params = await api.drivers.create({ body });
+  expect(found(await queue())).toEqual([]);
+  await api.drivers.update({ params, body: { fullName: gate.driver.fullName } });
+  expect(found(await queue())).toEqual(['@block driver']);
+});
+
+test('a driver typed in with the family name first is the known one, whose licence has expired', async () => {
+  const { gate, api, factsOf, queue } = await setUp();
+  await api.drivers.update({
+    params: gate.driver,
+    body: { fullName: 'Eva Roy', licenceExpiry: '2020-01-01' },
+  });
+  const facts = factsOf({ driver: { ...gate.driver, fullName: 'ROY Eva', provisional: true } });
+  const report = await queue({ driverId: randomUUID(), facts });
+  expect([report.driverId, ...found(report)]).toEqual([gate.driver.id, '@licence driver']);
+});
 
 test.each(['in order', 'before the refusal'])(
   'follow-ups that arrive %s are linked by their trucks',

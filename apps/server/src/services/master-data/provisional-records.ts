@@ -2,12 +2,12 @@ import {
   compartmentsOf,
   isSameDriver,
   plateKey,
-  sortKey,
+  searchKey,
   type FieldsOf,
   type Submission,
   type VehicleFacts,
 } from '@loadgate/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, like } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
 import { takeChangeNumber } from '../change-number';
@@ -63,12 +63,13 @@ async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrie
 }
 
 async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers'>) {
-  const namesakes = await selectRecords(
+  // A driver's search text ends with the licence number.
+  const holders = await selectRecords(
     change.tx,
     'drivers',
-    and(liveIn('drivers', change.orgId), eq(drivers.sortKey, sortKey(fields.fullName))),
+    and(liveIn('drivers', change.orgId), like(drivers.searchText, `% ${searchKey(fields.licenceNo)}`)),
   );
-  const twins = namesakes.filter((namesake) => isSameDriver(namesake, fields));
+  const twins = holders.filter((holder) => isSameDriver(holder, fields));
   const twin = twins.find(({ blockedReason }) => blockedReason !== null) ?? twins[0];
   await adopt(change, 'drivers', id, fields, twin?.id);
 }
