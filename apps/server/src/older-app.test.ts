@@ -100,6 +100,50 @@ test('an older app can neither open nor change such a template, so it strips not
   expect(await server.ctx.db.$count(templateVersions, eq(templateVersions.templateId, params.id))).toBe(2);
 });
 
+const sectionsOf = (...points) => [
+  {
+    id: 'all',
+    points: points.map((point, index) => ({ id: `p${index}`, label: { en: 'Point' }, ...point })),
+  },
+];
+
+test('text left on a point whose type was changed is not published, so the oldest app gets the template', async () => {
+  const { org, gate } = await setUp();
+  const params = { id: gate.template.id };
+  const dateRule = { kind: 'maxAgeMonths', months: 12 };
+  const sections = sectionsOf(
+    { type: 'okNokNa', unreadable: { max: '7,500' } },
+    { type: 'text', dateRule: { ...dateRule, unreadable: 'six' } },
+    { type: 'number', min: 1.6, unreadable: {} },
+    { type: 'date', dateRule },
+  );
+  await org.manager.api.templates.update({ params, body: { sections } });
+  await org.manager.api.templates.publish({ params });
+
+  const unnamed = await org.inspector.send(routes.sync.master, { query: { branchId: org.branchId } });
+  expect((await unnamed.json()).templates).toMatchObject([
+    { version: 2, sections: [{ points: [{}, {}, { min: 1.6 }, { dateRule }] }] },
+  ]);
+});
+
+test('a script that names no format works with a newer template, which the oldest editor cannot strip', async () => {
+  const { org } = await setUp();
+  const send = (route, request) => org.manager.send(routes.templates[route], request);
+  const sections = sectionsOf({ type: 'okNokNa', unreadable: { max: '7,500' } });
+  const { id, revision } = await (await send('create', { body: { name: 'Newer', sections } })).json();
+  const params = { id };
+
+  const stripped = await send('update', {
+    params,
+    body: { sections: sectionsOf({ type: 'okNokNa' }), revision },
+  });
+  expect(await stripped.json()).toMatchObject({ code: 'appOutdated' });
+  expect(await (await send('get', { params })).json()).toMatchObject({ sections });
+  expect((await (await send('list', {})).json()).items.map((each) => each.id)).toContain(id);
+  expect((await send('update', { params, body: { sections, revision } })).status).toBe(200);
+  expect((await send('publish', { params })).status).toBe(200);
+});
+
 test('an app is not shown a report that it would judge wrongly, while a program still reads it', async () => {
   const { org, gate } = await setUp();
   const params = { id: (await gate.submit()).id };

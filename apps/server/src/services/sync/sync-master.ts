@@ -1,5 +1,6 @@
 import {
   describeUnreadable,
+  FIRST_TEMPLATE_FORMAT,
   fitsFormat,
   idSchema,
   type MasterPage,
@@ -129,7 +130,7 @@ async function fillPage(
 }
 
 /** A template that the caller cannot judge is removed, so that an older version does not serve in its place. */
-function withholdTemplates(content: Content, format: number | undefined) {
+function withholdTemplates(content: Content, format = FIRST_TEMPLATE_FORMAT) {
   const withheld = content.templates.filter((template) => !fitsFormat(template, format));
   return {
     ...content,

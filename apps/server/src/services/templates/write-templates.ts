@@ -7,6 +7,7 @@ import {
   type TemplateContent,
   templatePoints,
   templateProblemFields,
+  withoutUnreadable,
 } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../models/connection';
@@ -18,7 +19,7 @@ import { found, Refusal, requireRevision } from '../refusal';
 import type { BodyOf } from '../request-types';
 import { nextRevision } from '../stored';
 import { readTemplate } from './read-templates';
-import { requireFormat } from './require-format';
+import { requireFormat, requireNothingDropped } from './require-format';
 import { requireLinks } from './template-links';
 
 type TemplateRoutes = Routes['templates'];
@@ -113,6 +114,7 @@ export function updateTemplate(
   { revision, archived, ...edits }: BodyOf<TemplateRoutes['update']>,
 ) {
   return changeTemplate(db, caller, { ...target, revision }, async (tx, stored, nextNumber) => {
+    if (target.templateFormat === undefined) requireNothingDropped(stored, { ...edits, revision });
     const retirement =
       archived !== undefined && archived !== stored.archived
         ? { archived, changeNumber: await nextNumber() }
@@ -136,7 +138,7 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
     await requireLinks(tx, caller, stored, 'published');
     await tx
       .update(templateVersions)
-      .set({ publishedAt: new Date(), publishedBy: caller.id })
+      .set({ sections: withoutUnreadable(stored.sections), publishedAt: new Date(), publishedBy: caller.id })
       .where(versionRow(stored));
     return { publishedVersion: stored.version, changeNumber: await nextNumber() };
   });

@@ -38,6 +38,18 @@ export function unreadableWith(
   return Object.keys(texts).length > 0 ? texts : undefined;
 }
 
+/** For publishing. A point whose type was changed may still hold text that was typed for the old type. */
+export const withoutUnreadable = (sections: readonly Section[]): Section[] =>
+  sections.map((section) => ({
+    ...section,
+    points: section.points.map((point) =>
+      patched(point, {
+        unreadable: undefined,
+        dateRule: point.dateRule?.unreadable === undefined ? point.dateRule : undefined,
+      }),
+    ),
+  }));
+
 export const sectionOfPoint = (sections: readonly Section[], pointId: string) =>
   sections.find(({ points }) => points.some(({ id }) => id === pointId));
 

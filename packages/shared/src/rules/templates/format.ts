@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FIRST_TEMPLATE_FORMAT, TEMPLATE_FORMAT } from '../../types/template-format';
 import { contentOf } from './differences';
 import format1 from './formats/1.json';
 import format2 from './formats/2.json';
@@ -9,9 +10,6 @@ import format2 from './formats/2.json';
  */
 export const FORMAT_SCHEMAS: readonly object[] = [format1, format2];
 
-/** What a caller that names no format is taken to know. */
-const FIRST_FORMAT = 1;
-
 type Content = Parameters<typeof contentOf>[0];
 
 let checks: z.ZodType[] | undefined;
@@ -21,10 +19,14 @@ export function formatNeededBy(template: Partial<Content> & Pick<Content, 'name'
   checks ??= FORMAT_SCHEMAS.map((schema) => z.fromJSONSchema(schema as z.core.JSONSchema.JSONSchema));
   const content = contentOf({ vehicleTypes: [], branchIds: [], ...template });
   const index = checks.findIndex((check) => check.safeParse(content).success);
-  return index < 0 ? Infinity : index + FIRST_FORMAT;
+  return index < 0 ? Infinity : index + FIRST_TEMPLATE_FORMAT;
 }
 
-export function fitsFormat(template: Parameters<typeof formatNeededBy>[0], format = FIRST_FORMAT): boolean {
+/** With no format named, it may hold all that this build knows: a script judges nothing, so it needs to name none. */
+export function fitsFormat(
+  template: Parameters<typeof formatNeededBy>[0],
+  format = TEMPLATE_FORMAT,
+): boolean {
   const needed = formatNeededBy(template);
   return Number.isFinite(needed) && needed <= format;
 }
