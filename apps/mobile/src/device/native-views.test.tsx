@@ -286,7 +286,7 @@ describe.each([
     await keyboard('keyboardDidShow');
     scrolled(252);
     placeField(298, 112);
-    fireEvent(screen.getByTestId('comment'), 'layout', { nativeEvent: { layout: {} } });
+    fireEvent(screen.getByTestId('comment'), 'layout', { persist() {}, nativeEvent: { layout: {} } });
 
     expect(scrollTo.mock.calls).toEqual(onIos ? [[{ y: 252 }], [{ y: 274 }]] : []);
     expect(StyleSheet.flatten(screen.getByTestId('comment').props.style).maxHeight).toBe(
