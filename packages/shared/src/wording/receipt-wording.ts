@@ -48,6 +48,8 @@ export const manyNotAskedWording = (total: number) => ({
   explanation: inEveryLanguage((t) => t('finding.manyNotAskedWhy', { total })),
 });
 
+export const futureDateText = () => inEveryLanguage((t) => t('blocker.futureDate'));
+
 export const plateBlockText = (plate: string, reason: string) =>
   inEveryLanguage((t) => t('finding.blockOn.plate', { name: isolated(plate), reason: isolated(reason) }));
 

@@ -266,6 +266,18 @@ test('a block found on receipt is kept where the truck was refused for something
   ]);
 });
 
+test('a last test dated after today is a finding, though a fast clock let it pass', () => {
+  const dateRule = { kind: 'maxAgeMonths', months: 12 };
+  const template = { sections: [section([point('test', { type: 'date', critical: true, dateRule })])] };
+  const fastClock = { evaluatedOn: '2028-01-06', submittedAt: '2028-01-06T08:00:00Z' };
+  const testedOn = (day) => receive(filled({ ...fastClock, answers: [answer('test', day)] }), { template });
+  expect(testedOn('2027-12-01')).toMatchObject({
+    result: 'fail',
+    findings: [{ pointId: 'test', comment: 'This date cannot be in the future', foundOnReceipt: true }],
+  });
+  expect(testedOn('2027-01-06').result).toBe('pass');
+});
+
 test('a block lifted since still refuses the truck that it was shown for', () => {
   expect(receive(filled({ facts: sampleFacts({ vehicle: { blockedReason: 'Stolen' } }) })).result).toBe(
     'fail',

@@ -1,10 +1,10 @@
 import type { Facts } from '../../types/facts.types';
 import type { Answer, Finding } from '../../types/inspection.types';
 import type { Template } from '../../types/template.types';
-import { unknownCountWording, wrongTemplateWording } from '../../wording/receipt-wording';
+import { futureDateText, unknownCountWording, wrongTemplateWording } from '../../wording/receipt-wording';
 import { unitsOf } from '../conditions';
 import { unknownCounts, type Count } from '../counts';
-import { evaluateInspection } from '../evaluate';
+import { evaluateInspection, findingOf, type Check } from '../evaluate';
 import { fitsBranch, fitsUnits } from '../facts';
 import { reservedFinding } from '../record-findings';
 import { identityFindings, type Lookalikes } from './identity-findings';
@@ -33,6 +33,12 @@ function templateFindings(template: ServerRecords['template'], branchId: string,
   return [reservedFinding('@template', wrongTemplateWording(atBranch ? types : 'branch'))];
 }
 
+/** A clock that runs fast accepts a last test that has yet to happen, which would pass any age limit. */
+const futureDateFindings = (checks: readonly Check[]): Finding[] =>
+  checks
+    .filter(({ problems }) => problems.includes('futureDate'))
+    .map((check) => ({ ...findingOf(check), explanation: futureDateText() }));
+
 /** Judges the answers again, by the server's own records and date. */
 export function secondLook(
   { branchId, facts: shown, answers, day }: Seen,
@@ -46,6 +52,7 @@ export function secondLook(
     uncounted,
     findings: [
       ...findings,
+      ...futureDateFindings(checks),
       ...identityFindings(shown, recorded, lookalikes),
       ...templateFindings(template, branchId, recorded),
       ...uncounted.map(({ unit, attribute }) =>
