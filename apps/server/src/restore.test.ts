@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createTestTablet, detailsOf, fillDraft, submitInspection } from '@loadgate/offline/testing';
 import { factsFrom, httpTransport, NetworkError } from '@loadgate/shared';
 import { addSampleFleet, samplePoint } from '@loadgate/shared/testing';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { inspectionFiles } from './models/inspections.table';
 import { recordRestore } from './services/backup/record-restore';
+import { verifyInspectionFiles } from './services/media/inspection-files';
 import { setUpGate } from './testing';
 import { pdfContents } from './testing/pdf-contents';
 import { startRestorableServer } from './testing/restorable-server';
@@ -424,18 +424,20 @@ describe('after a backup was restored', () => {
 });
 
 test("within the hour, a tablet repairs an older inspection's file that the server has lost", async () => {
-  const { tablet, inspect, sync, report } = await openSite(server);
+  const { api, tablet, inspect, report } = await openSite(server);
   const id = await inspect();
   for (let count = 0; count < 20; count++) await inspect();
   await tablet.runTimers(20_000);
-  await server.ctx.db
-    .update(inspectionFiles)
-    .set({ originalLost: true })
-    .where(eq(inspectionFiles.inspectionId, id));
-  await sync();
-  expect((await report(id)).missingMedia).toHaveLength(2);
+  await vi.waitFor(() => api.reports.pdf({ params: { id } }), 30_000);
+  const [{ id: fileId, originalPath }] = (await report(id)).signatures;
+  const fetchFile = () => api.media.get({ params: { '*': originalPath } });
+  const { bytes } = await fetchFile();
+  await server.ctx.media.put(originalPath, Buffer.from('damaged'));
+  await verifyInspectionFiles(server.ctx, id);
+  expect((await report(id)).missingMedia).toEqual([fileId]);
   await tablet.runTimers(3_600_000);
   expect((await report(id)).missingMedia).toEqual([]);
+  expect((await fetchFile()).bytes).toEqual(bytes);
 });
 
 test('a running server judges by the version that its database holds now', async () => {
