@@ -4,7 +4,10 @@ import type { DraftFields } from './draft';
 export const SIGNERS = ['inspectorSig', 'driverSig'] as const;
 export type Signer = (typeof SIGNERS)[number];
 
-/** What a signature agrees to: who and what was inspected, on which checklist, with which findings and verdict. */
+/**
+ * What a signature agrees to: who and what was inspected, on which checklist, with which findings and verdict, and
+ * which critical points were left unchecked.
+ */
 export function statementOf(draft: DraftFields, evaluatedOn: string): string {
   const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template, facts, answers } = draft;
   const evaluation = template && facts && evaluateInspection({ template, facts, answers, evaluatedOn });
@@ -13,6 +16,9 @@ export function statementOf(draft: DraftFields, evaluatedOn: string): string {
     [template?.id, template?.version],
     evaluation?.result,
     evaluation?.findings.map(({ pointId, instance }) => answerKey(pointId, instance)).sort(),
+    evaluation?.checks
+      .filter(({ point, verdict }) => point.critical && verdict === 'na')
+      .map(({ key }) => key),
   ]);
 }
 

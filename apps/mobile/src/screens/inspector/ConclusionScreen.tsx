@@ -1,4 +1,4 @@
-import { SIGNERS, statementOf, validSignatures, type Signer } from '@loadgate/offline';
+import { SIGNERS, statementOf, strandedDefects, validSignatures, type Signer } from '@loadgate/offline';
 import { evaluateInspection, LIMITS, type Blocker, type Check } from '@loadgate/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { Button, Callout, Card, Columns, Section, Stack, Text, TextField } from 
 import { BlockerList } from '../../components/inspection/conclusion/BlockerList';
 import { Signatures } from '../../components/inspection/conclusion/Signatures';
 import { SkippedCriticalPoints } from '../../components/inspection/conclusion/SkippedCriticalPoints';
+import { StrandedDefects } from '../../components/inspection/conclusion/StrandedDefects';
 import { FindingList } from '../../components/inspection/FindingList';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
@@ -43,6 +44,10 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
     [template, facts, answers, inspectorSig, driverSig, evaluatedOn],
   );
   const { result, findings, checks } = evaluation;
+  const stranded = useMemo(
+    () => strandedDefects({ template, facts, answers, evaluatedOn }),
+    [template, facts, answers, evaluatedOn],
+  );
   // A pad closes if the verdict changes behind it: nobody signs for what they have not seen.
   const [pad, setPad] = useState<{ signer: Signer; statement: string }>();
   const signing = pad?.statement === statement ? pad.signer : undefined;
@@ -52,6 +57,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
   // Submit checks the files and the size too. What it finds holds until the draft changes.
   const [refused, setRefused] = useState<{ draft: DetailedDraft; blockers: Blocker[] }>();
   const blockers = refused?.draft === draft ? refused.blockers : evaluation.blockers;
+  const remaining = blockers.length + stranded.length;
 
   useEffect(() => {
     if (result === 'fail') signalRefusal();
@@ -67,7 +73,8 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
     });
 
   // A truck is never shown as cleared while a point could still fail it.
-  const decided = result === 'fail' || checks.every(({ verdict }) => verdict !== null);
+  const decided =
+    result === 'fail' || (stranded.length === 0 && checks.every(({ verdict }) => verdict !== null));
   const footer = (
     <Stack grow gap="sm">
       {!!error && (
@@ -78,9 +85,9 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
           testID="submit-failed"
         />
       )}
-      {blockers.length > 0 && (
+      {remaining > 0 && (
         <Text variant="meta" color="muted" align="center">
-          {t('inspection.conclusion.remaining', { total: blockers.length })}
+          {t('inspection.conclusion.remaining', { total: remaining })}
         </Text>
       )}
       <SettlingRow>
@@ -92,7 +99,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
           label={t(
             result === 'fail' ? 'inspection.conclusion.submitRefusal' : 'inspection.conclusion.submit',
           )}
-          disabled={blockers.length > 0}
+          disabled={remaining > 0}
           loading={busy}
           onPress={submit}
           testID="submit-inspection"
@@ -112,6 +119,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
       <Columns min={340} gap="lg">
         <Stack gap="lg">
           <VerdictBanner result={decided ? result : null} detail={truckName(facts)} />
+          <StrandedDefects draftId={id} defects={stranded} />
           {SIGNERS.some((signer) => draft[signer] && !signatures[signer]) && (
             <Callout
               tone="warning"

@@ -134,6 +134,21 @@ describe('a change on Step 1 after points are answered', () => {
     expect(drafts.get(id).wrongEntries).toEqual([]);
   });
 
+  test('a driver who went with the wrong truck and is chosen again is not reported as corrected', async () => {
+    const { api, tablet, fleet, other, drafts } = await openSite();
+    const truck = await api.vehicles.create({
+      body: { carrierId: other.carrier.id, plate: 'YY-7', type: 'rigid' },
+    });
+    await tablet.device.master.refresh();
+    const id = await fillDraft(tablet.device, fleet);
+    await open('InspectionDetails', id);
+    await pick('vehicle', truck);
+    await press('keep-answers');
+    expect(drafts.get(id).driverId).toBeNull();
+    await pick('driver', fleet.driver);
+    expect(drafts.get(id).wrongEntries).toMatchObject([{ subject: 'vehicle' }]);
+  });
+
   test("a driver's signature point goes with the driver", async () => {
     const points = [samplePoint('tyres'), samplePoint('declaration', { type: 'signature' })];
     const { tablet, fleet, other, drafts } = await openSite({ points });
@@ -194,6 +209,15 @@ test('the refused truck as its own replacement is a repeat, and another truck as
     expect(drafts.get(id).follows).toEqual({ kind, inspectionId: refused.id });
     screen.unmount();
   }
+});
+
+test('a critical point that becomes NA after signing needs new signatures', async () => {
+  const { tablet, fleet, drafts } = await openSite();
+  const id = await fillDraft(tablet.device, fleet);
+  drafts.update(id, { answers: [sampleAnswer('tyres', 'na'), sampleAnswer('lights', 'ok')] });
+  await open('Conclusion', id);
+  expect(screen.getByTestId('sign-again')).toBeOnTheScreen();
+  expect(screen.getByTestId('submit-inspection')).toBeDisabled();
 });
 
 test('a block that arrives while the driver signs closes the pad and changes the verdict', async () => {

@@ -36,12 +36,15 @@ export function subjectChanges(before: DraftFields, after: DraftFields, master: 
   }));
 }
 
-/** Only the entry was wrong: the answers stay, and the report names the entry that they were first given for. */
+/**
+ * Only the entry was wrong: the answers stay, and the report names the entry that they were first given for, unless
+ * that one is chosen again. `fields` already hold the new choice.
+ */
 export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Partial<DraftFields> {
   const wrongEntries = SUBJECTS.flatMap((subject) => {
     const change = changes.find((other) => other.subject === subject);
     const first = fields.wrongEntries.find((entry) => entry.subject === subject) ?? change?.before;
-    return first && first.id !== change?.after.id ? [first] : [];
+    return first && first.id !== fields[`${subject}Id`] ? [first] : [];
   });
   if (!changes.some(({ subject }) => subject === 'driver')) return { wrongEntries };
 

@@ -29,7 +29,9 @@ export function useDetailChanges(draft: Draft | undefined, master: MasterData) {
     // The later steps open only on facts that Next has confirmed.
     const changes = { ...differing(given, open), facts: null };
     const replaced = subjectChanges(open, { ...open, ...changes }, master);
-    if (replaced.length === 0) return drafts.update(open.id, changes);
+    const keepAnswers = () =>
+      drafts.update(open.id, (now) => ({ ...changes, ...asCorrection({ ...now, ...changes }, replaced) }));
+    if (replaced.length === 0) return keepAnswers();
 
     const keepsDraft = holdsDefects(open, today);
     const close = () => setQuestion(undefined);
@@ -39,7 +41,7 @@ export function useDetailChanges(draft: Draft | undefined, master: MasterData) {
       onCancel: close,
       onWrongEntry() {
         close();
-        drafts.update(open.id, (now) => ({ ...changes, ...asCorrection(now, replaced) }));
+        keepAnswers();
       },
       onAnother() {
         close();

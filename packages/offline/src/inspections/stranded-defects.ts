@@ -1,0 +1,53 @@
+import {
+  answerKey,
+  instancesOf,
+  judgeCondition,
+  judgeValue,
+  type Answer,
+  type Check,
+  type Facts,
+  type InspectionInput,
+  type Instance,
+  type Point,
+  type Section,
+} from '@loadgate/shared';
+
+export type StrandedDefect = Pick<Check, 'key' | 'point' | 'instance' | 'answer'>;
+
+/** An axle, compartment or unit that the facts no longer have, read back from its key. */
+function formerInstance({ repeat }: Section, { instance: key }: Answer): Instance | undefined {
+  if (!repeat || repeat.kind === 'manual') return undefined;
+  const [name, number] = key.split('.');
+  const unit = name === 'trailer' ? 'trailer' : 'vehicle';
+  return repeat.kind === 'unit'
+    ? { key, kind: repeat.kind, unit }
+    : { key, kind: repeat.kind, unit, number: Number(number), namesUnit: true };
+}
+
+/** Rules on answers are left undecided: a follow-up that the inspector closed is not the facts' doing. */
+function factsAllow(section: Section, point: Point, instance: Instance | undefined, facts: Facts) {
+  const scope = { facts, unit: instance?.unit, judgeAnswerRule: () => [] };
+  return [section, point].every(({ condition }) => judgeCondition(condition, scope) !== false);
+}
+
+/**
+ * The NOKs on points that other facts have taken away since, such as compartment 6 of a tanker that now has 4.
+ * The evaluation no longer sees them, so the truck would be cleared with a defect that somebody saw.
+ */
+export function strandedDefects({ template, facts, answers, evaluatedOn }: InspectionInput) {
+  const points = new Map(
+    template.sections.flatMap((section) => {
+      const instances = instancesOf(section, facts, answers);
+      return section.points.map((point) => [point.id, { section, point, instances }] as const);
+    }),
+  );
+  return answers.flatMap((answer): StrandedDefect[] => {
+    const asked = points.get(answer.pointId);
+    if (!asked || judgeValue(asked.point, answer.value, evaluatedOn).verdict !== 'nok') return [];
+    const { section, point, instances } = asked;
+    const present = instances.filter((instance) => (instance?.key ?? '') === answer.instance);
+    if (present.some((instance) => factsAllow(section, point, instance, facts))) return [];
+    const instance = present[0] ?? formerInstance(section, answer);
+    return [{ key: answerKey(point.id, answer.instance), point, instance, answer }];
+  });
+}
