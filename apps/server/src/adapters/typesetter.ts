@@ -5,7 +5,6 @@ import {
   startTypesetterProcess,
   type Task,
   type TaskName,
-  TypesetterDied,
   type TypesetterProcess,
 } from './typesetter-process';
 
@@ -52,14 +51,17 @@ export function createTypesetter(log: Pick<Resources['log'], 'warn'>, allowances
     });
 
   return {
-    /** After a death the task is tried again at once, as a large one. Throws `TypesetterDied` at the third. */
+    /**
+     * After a death the task is tried again at once, as a large one. The third is thrown: as `TypesetterDied`,
+     * unless the process could not even start, which is not the task's fault.
+     */
     async run<Name extends TaskName>(task: Task<Name>, expectedBytes: number) {
       for (let attempt = 1; ; attempt++) {
         try {
           return await (attempt === 1 && expectedBytes <= SMALL_TASK_BYTES ? runSmall(task) : runLarge(task));
         } catch (err) {
           requireOpen();
-          if (!(err instanceof TypesetterDied) || attempt === MOST_DEATHS) throw err;
+          if (attempt === MOST_DEATHS) throw err;
           log.warn({ err }, 'the typesetter stopped, and its task is tried again');
         }
       }

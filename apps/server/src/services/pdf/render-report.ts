@@ -7,6 +7,8 @@ import { shrinkPictures } from './shrink-pictures';
 
 /** 280 dpi on the page. */
 const PHOTO_PIXELS = 960;
+/** With more, the file itself could pass 100 MB, and joining its parts takes several times that. */
+const MANY_PHOTOS = { over: 80, pixels: 640 };
 const SIGNATURE_PIXELS = 600;
 
 const sized = (pictures: Picture[], pixels: number) =>
@@ -20,10 +22,11 @@ export async function renderReport(
 ): Promise<Uint8Array> {
   const whole = reportContent(report);
   const parts = await splitIntoParts(whole, partBytes);
+  const photoPixels = whole.photos.length > MANY_PHOTOS.over ? MANY_PHOTOS.pixels : PHOTO_PIXELS;
 
   async function typeset({ content, bytes }: (typeof parts)[number], index: number) {
     const wanted = new Map([
-      ...sized(content.photos, PHOTO_PIXELS),
+      ...sized(content.photos, photoPixels),
       ...sized(content.signatures, SIGNATURE_PIXELS),
     ]);
     const shrunk = await shrinkPictures([...wanted], media, typesetter);
