@@ -103,6 +103,6 @@ async function answer({ name, args }: Task) {
   process.send?.({ result });
 }
 
-// A task that throws ends the process with its error, and counts as any other death.
+// A task that throws ends the process with its error, and counts like any other death.
 process.on('message', (task: Task) => void answer(task));
 process.send?.('ready');

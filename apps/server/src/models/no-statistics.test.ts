@@ -1,5 +1,7 @@
+import { submissionSchema } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { citationOf, readCited } from '../services/intake/citations';
 import { syncHistory } from '../services/sync/sync-history';
 import { setUpGate, startTestServer } from '../testing';
 
@@ -41,3 +43,12 @@ test.each(['inspector', 'admin'])(
     expect(read).toBeLessThan(20 * VISITS);
   },
 );
+
+test('a new database does not read the fleet to take in an inspection', async () => {
+  const citation = citationOf(submissionSchema.parse(gate.fill().body), org.id, org.inspector.id);
+  const read = await rowsReadBy(async (tx) => {
+    const [{ lookalikes }] = await readCited(tx, [citation]);
+    expect(lookalikes.vehicles).toMatchObject([{ plate: gate.vehicle.plate }]);
+  });
+  expect(read).toBeLessThan(TRUCKS);
+});

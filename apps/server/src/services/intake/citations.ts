@@ -101,11 +101,13 @@ function record(kind: RecordKind, field: keyof Citation) {
 const plateKeyOf = (field: keyof Citation) =>
   sql`(select plate_key from vehicles where id = ${idOf('vehicles', field)})`;
 
-// The live vehicles that bear a plate that was shown, or that of a cited record.
+// The live vehicles that bear a plate that was shown, or that of a cited record. Each plate is looked up alone: given
+// a list, a database with no statistics yet reads the whole fleet.
 const samePlates = sql`array(
-  select json_build_object('plate', plate, 'blockedReason', blocked_reason) from vehicles
-  where org_id = c."orgId" and deleted_at is null
-    and plate_key in (c."vehicleKey", c."trailerKey", ${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}))`;
+  select unnest(array(
+    select json_build_object('plate', plate, 'blockedReason', blocked_reason) from vehicles
+    where org_id = c."orgId" and deleted_at is null and plate_key = wanted.key))
+  from (select distinct unnest(array[c."vehicleKey", c."trailerKey", ${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}]) as key) wanted)`;
 
 // All of them for a driver whom no manager has approved yet, else those with the licence number, which ends a search text.
 const blockedDrivers = sql`array(
