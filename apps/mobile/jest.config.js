@@ -30,4 +30,7 @@ const onPlatform = (platform) => ({
 const nativeProjects = { displayName: 'prebuild', testMatch: ['<rootDir>/native-projects.test.ts'] };
 
 // With a cold cache, a test also waits for Babel to compile the modules that it is first to load.
-module.exports = { projects: [onPlatform('ios'), onPlatform('android'), nativeProjects], testTimeout: 180_000 };
+module.exports = {
+  projects: [onPlatform('ios'), onPlatform('android'), nativeProjects],
+  testTimeout: 180_000,
+};
