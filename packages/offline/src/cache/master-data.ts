@@ -24,11 +24,14 @@ export interface MasterData extends MasterTables {
   /** It is being read from storage or fetched for the first time. */
   loading: boolean;
   syncedAt: number | null;
+  /** The id of the record that one was merged into, by the id that is gone. */
+  mergedInto: Table<string>;
   /** What needs a newer app. Each is missing from its table, or there as a stand-in that clears no truck. */
   unreadable: readonly UnreadableRecord[];
 }
 
 const UNREADABLE = 'unreadable';
+const MERGED = 'merged';
 
 const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => string } = {
   vehicles: ({ plate, fleetNumber }) => searchText([plate, fleetNumber]),
@@ -59,7 +62,10 @@ async function masterPage(
   const ended = rows.filter(([, id]) => marked.has(id)).map(([, id]): Row => [UNREADABLE, id, null, '']);
   const notes = page.unreadable.map((record): Row => [UNREADABLE, record.id, record, '']);
   for (const { id } of page.unreadable) marked.add(id);
-  return { ...page, rows: [...rows, ...ended, ...notes] };
+  const merges = page.removed.flatMap(({ id, mergedIntoId }): Row[] =>
+    mergedIntoId ? [[MERGED, id, mergedIntoId, '']] : [],
+  );
+  return { ...page, rows: [...rows, ...merges, ...ended, ...notes] };
 }
 
 async function historyPage(api: LoadgateApi, since: string | undefined): Promise<FeedPage> {
@@ -70,7 +76,7 @@ async function historyPage(api: LoadgateApi, since: string | undefined): Promise
 const NO_ROWS = new Map<string, Indexed<never>>();
 const built = new WeakMap<object, Table<unknown>>();
 
-function masterTables(tables: Tables): MasterTables & Pick<MasterData, 'unreadable'> {
+function masterTables(tables: Tables): MasterTables & Pick<MasterData, 'mergedInto' | 'unreadable'> {
   function tableNamed(name: string) {
     const rows = tables.get(name) ?? NO_ROWS;
     const table = built.get(rows) ?? tableOf<unknown>(rows, name !== 'vehicles');
@@ -81,6 +87,7 @@ function masterTables(tables: Tables): MasterTables & Pick<MasterData, 'unreadab
   // Each row was stored under the name of the list that it arrived in.
   return {
     ...(Object.fromEntries(entries) as MasterTables),
+    mergedInto: tableNamed(MERGED) as Table<string>,
     unreadable: tableNamed(UNREADABLE).all as UnreadableRecord[],
   };
 }

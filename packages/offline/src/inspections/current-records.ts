@@ -2,7 +2,7 @@ import { dayIn, isWorse, recordFindings, resultOf, type Facts } from '@loadgate/
 import { dequal } from 'dequal';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
-import type { MasterCache } from '../cache/master-data';
+import type { MasterCache, MasterData } from '../cache/master-data';
 import type { Draft } from './draft';
 import { currentFacts } from './draft-facts';
 import type { Drafts } from './drafts';
@@ -14,13 +14,27 @@ interface Parts {
   drafts: Drafts;
 }
 
+const CITED_IDS = ['vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId'] as const;
+
+/** A record that was merged gives way to the one that was kept, with its block and documents. */
+function withMergesFollowed(draft: Draft, mergedInto: MasterData['mergedInto']): Draft {
+  return CITED_IDS.reduce((followed, field) => {
+    // A set's loop also visits what is added to it, and each id only once.
+    const chain = new Set([draft[field]]);
+    for (const id of chain) chain.add(mergedInto.get(id) ?? id);
+    return chain.size > 1 ? { ...followed, [field]: [...chain].at(-1) } : followed;
+  }, draft);
+}
+
 export type CurrentRecords = ReturnType<typeof followRecords>;
 
 /** Keeps the user's drafts in step with master data, so that a block or a renewal counts right up to Submit. */
 export function followRecords({ settings, accounts, master, drafts }: Parts) {
-  function withCurrentFacts(draft: Draft): Draft {
+  function withCurrentFacts(stored: Draft): Draft {
     const [records, user] = [master.store.getState(), accounts.active()];
-    if (!draft.facts || !records.ready || user?.id !== draft.authorId) return draft;
+    if (!records.ready || user?.id !== stored.authorId) return stored;
+    const draft = withMergesFollowed(stored, records.mergedInto);
+    if (!draft.facts) return draft;
     const facts = currentFacts(draft, records);
     if (dequal(facts, draft.facts)) return draft;
 

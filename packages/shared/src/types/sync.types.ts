@@ -56,7 +56,7 @@ const unreadableRecordSchema = z.object({
 export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
 
 export const masterPageSchema = masterRecordsSchema.extend({
-  removed: z.array(z.object({ entity: syncEntitySchema, id: idSchema })),
+  removed: z.array(z.object({ entity: syncEntitySchema, id: idSchema, mergedIntoId: idSchema.optional() })),
   /** Each is also in `removed`, or in its own list as a stand-in that clears no truck. */
   unreadable: z.array(unreadableRecordSchema).default([]),
   serverTime: instantSchema,

@@ -46,6 +46,7 @@ type Position = z.infer<typeof positionSchema>;
 type Row<Entity extends SyncEntity> = {
   id: string;
   number: number;
+  mergedIntoId: string | null;
   record: MasterRecords[Entity][number] | null;
 };
 
@@ -77,9 +78,11 @@ async function readRows(
       (id) => sql`select ${jsonBytes(source.record)} from ${table} where ${table.id} = ${id}`,
     ));
   const limit = fit && fit.isCut ? fit.count : most;
+  const mergedIntoId = 'mergedIntoId' in table ? table.mergedIntoId : sql`null`;
   // The page is chosen first, so that whatever the plan, only its rows are turned into JSON.
   const { rows } = await db.execute<Row<SyncEntity>>(sql`
-    select ${table.id}, ${table.changeNumber}::float8 as number, case when ${held} then ${source.record} end as record
+    select ${table.id}, ${table.changeNumber}::float8 as number, ${mergedIntoId} as "mergedIntoId",
+      case when ${held} then ${source.record} end as record
     from (select * ${inOrder} limit ${limit}) ${table}
     order by ${table.changeNumber}, ${table.id}`);
   return { rows, isFull: rows.length === limit };
@@ -118,9 +121,9 @@ async function fillPage(
     const limit = Math.ceil(room / source.weight);
     const { rows, isFull } = await readRows(db, orgId, source, position, round, limit);
     const records: unknown[] = content[source.entity];
-    for (const { id, record } of rows) {
+    for (const { id, mergedIntoId, record } of rows) {
       if (record) records.push(record);
-      else content.removed.push({ entity: source.entity, id });
+      else content.removed.push({ entity: source.entity, id, mergedIntoId: mergedIntoId ?? undefined });
     }
     const last = isFull && rows.at(-1);
     if (last) return { ...round, after: [last.number, last.id] } satisfies Round;

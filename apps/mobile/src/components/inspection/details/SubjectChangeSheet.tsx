@@ -1,4 +1,5 @@
 import { subjectName } from '@loadgate/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { Fact, ListRow, PageSheet, Row, RowGroup, Stack, Text } from '../../common';
@@ -24,9 +25,16 @@ export function SubjectChangeSheet({
 }: SubjectQuestion) {
   const reader = useReader();
   const { t } = reader;
+  // A browser's Forward button can leave Step 1 with the question open.
+  const focused = useIsFocused();
   const none = t('inspection.changed.none');
   return (
-    <PageSheet visible title={t('inspection.changed.title')} onClose={onCancel} testID="subject-changed">
+    <PageSheet
+      visible={focused}
+      title={t('inspection.changed.title')}
+      onClose={onCancel}
+      testID="subject-changed"
+    >
       {changes.map(({ subject, before, after }) => (
         <Stack key={subject} gap="xs">
           <Text variant="label">{subjectName(subject, reader)}</Text>
