@@ -1,6 +1,6 @@
 import type { Device, Language, Role } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 
 export const organisations = pgTable('organisations', {
@@ -50,6 +50,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
     refreshTokenHash: text().notNull().unique(),
+    /** How often the refresh token has been replaced. */
+    renewals: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
   (table) => [index('sessions_user').on(table.userId)],

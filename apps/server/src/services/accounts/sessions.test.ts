@@ -1,4 +1,5 @@
 import { routes } from '@loadgate/shared';
+import { eq } from 'drizzle-orm';
 import { createSigner } from 'fast-jwt';
 import { beforeAll, expect, test } from 'vitest';
 import { devices, sessions } from '../../models/accounts.table';
@@ -54,10 +55,37 @@ test('a refresh can be repeated until its successor is used, and only hashes are
   for (const { refreshToken } of [inspector, again, next]) expect(stored).not.toContain(refreshToken);
 });
 
+test('a token that was renewed since a restored backup holds, but no replaced, altered or signed-out one', async () => {
+  const { inspector } = await server.createOrg();
+  const { db } = server.ctx;
+  const ofSession = eq(sessions.id, inspector.caller.sessionId);
+  const [backedUp] = await db.select().from(sessions).where(ofSession);
+  const restore = () => db.update(sessions).set(backedUp).where(ofSession);
+  const statusOf = async (token) => (await refusalOf(refresh(token))).status;
+  const tokens = [inspector.refreshToken];
+  for (let count = 0; count < 4; count++) tokens.push((await refresh(tokens.at(-1))).refreshToken);
+  expect(await statusOf(tokens[2])).toBe(401);
+  expect(await statusOf(tokens[2].replace('.2.', '.9.'))).toBe(401);
+
+  await restore();
+  const renewed = await refresh(tokens[4]);
+  expect((await profile(renewed.accessToken)).user.id).toBe(inspector.id);
+  expect((await refresh(tokens[4])).refreshToken).toBe(renewed.refreshToken);
+  for (const replaced of tokens.slice(0, 4)) expect(await statusOf(replaced)).toBe(401);
+
+  await restore();
+  await connect(server.url).auth.logout({ body: { refreshToken: renewed.refreshToken } });
+  expect(await statusOf(renewed.refreshToken)).toBe(401);
+});
+
 test('an expired or foreign access token is refused', async () => {
   const { inspector } = await server.createOrg();
   const sign = (key: string, seconds: number) =>
-    createSigner({ key })({ sid: inspector.caller.sessionId, exp: Math.floor(Date.now() / 1000) + seconds });
+    createSigner({ key })({
+      sub: inspector.id,
+      sid: inspector.caller.sessionId,
+      exp: Math.floor(Date.now() / 1000) + seconds,
+    });
   expect((await profile(sign(server.ctx.signingSecret, 600))).user.id).toBe(inspector.id);
   for (const token of [
     sign(server.ctx.signingSecret, -1),

@@ -11,8 +11,9 @@ import { isRightPassword } from '../passwords';
 import { Refusal } from '../refusal';
 import type { BodyOf } from '../request-types';
 import { readProfile } from './profile';
+import { readRefreshToken, type RefreshToken, successorOf, writeRefreshToken } from './refresh-tokens';
 import { type Attempt, limitAttempts } from './sign-in-limits';
-import { hashToken, randomToken, signAccessToken, successorOf } from './tokens';
+import { hashToken, randomToken, signAccessToken } from './tokens';
 
 /** Apple's push tokens are hexadecimal; Google's are not. */
 const APNS_TOKEN = /^[\da-f]{64,}$/i;
@@ -52,26 +53,32 @@ export async function signIn(ctx: Resources, attempt: Attempt, password: string)
   return { ...tokens, ...(await readProfile(ctx.db, await authenticate(ctx, tokens.accessToken))) };
 }
 
-/** A refresh token holds until its successor is used, so a lost reply locks nobody out. */
-const heldBy = (ctx: Resources, refreshToken: string) =>
+/**
+ * A refresh token holds until its successor is used, so a lost reply locks nobody out. One that is ahead of its session
+ * was given out after the backup that has since been restored, and holds too.
+ */
+const heldBy = (ctx: Resources, { secret, renewal }: RefreshToken) =>
   or(
-    eq(sessions.refreshTokenHash, hashToken(refreshToken)),
-    eq(sessions.refreshTokenHash, hashToken(successorOf(ctx, refreshToken))),
+    eq(sessions.refreshTokenHash, hashToken(secret)),
+    eq(sessions.refreshTokenHash, hashToken(successorOf(ctx, secret))),
+    renewal && and(eq(sessions.id, renewal.sessionId), lt(sessions.renewals, renewal.count)),
   );
 
 export function refreshSession(ctx: Resources, refreshToken: string): Promise<Tokens> {
-  const successor = successorOf(ctx, refreshToken);
+  const token = readRefreshToken(ctx, refreshToken);
+  const successor = successorOf(ctx, token.secret);
+  const renewals = (token.renewal?.count ?? 0) + 1;
   return ctx.db.transaction(async (tx) => {
     const [session] = await tx
       .update(sessions)
-      .set({ refreshTokenHash: hashToken(successor), expiresAt: idleExpiry })
-      .where(and(heldBy(ctx, refreshToken), gt(sessions.expiresAt, sql`now()`)))
+      .set({ refreshTokenHash: hashToken(successor), renewals, expiresAt: idleExpiry })
+      .where(and(heldBy(ctx, token), gt(sessions.expiresAt, sql`now()`)))
       .returning();
     const [account] = session ? await accountsOf(tx, [session.id]) : [];
     const caller = admit(account);
     return {
       accessToken: signAccessToken(ctx, { id: caller.sessionId, userId: caller.id }),
-      refreshToken: successor,
+      refreshToken: writeRefreshToken(ctx, successor, caller.sessionId, renewals),
     };
   });
 }
@@ -79,7 +86,10 @@ export function refreshSession(ctx: Resources, refreshToken: string): Promise<To
 /** Ends this device's session and push registration. An unknown token is already signed out. */
 export function signOut(ctx: Resources, refreshToken: string) {
   return ctx.db.transaction(async (tx) => {
-    const [session] = await tx.delete(sessions).where(heldBy(ctx, refreshToken)).returning();
+    const [session] = await tx
+      .delete(sessions)
+      .where(heldBy(ctx, readRefreshToken(ctx, refreshToken)))
+      .returning();
     if (session) await announceAccessChange(tx, session.userId);
   });
 }

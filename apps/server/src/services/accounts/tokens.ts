@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { z } from 'zod';
 import { perServer, type Resources } from '../../context';
@@ -43,7 +43,3 @@ export const sessionIdOf = (ctx: Resources, accessToken: string) => claimsOf(ctx
 export const userIdOf = (ctx: Resources, accessToken: string) => claimsOf(ctx, accessToken)?.sub;
 
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
-
-/** The same token always has the same successor, so a refresh can be repeated when its reply is lost. */
-export const successorOf = ({ signingSecret }: Resources, refreshToken: string) =>
-  createHmac('sha256', `refresh:${signingSecret}`).update(refreshToken).digest('base64url');
