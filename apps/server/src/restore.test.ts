@@ -18,11 +18,15 @@ async function openSite(server) {
   const { api } = org.manager;
   const fleet = await addSampleFleet(api, org.branchId);
   const transport = httpTransport({ baseUrl: server.url });
-  const link = { sent: [], oldApp: false, refuses: '' };
+  const link = { sent: [], oldApp: false, refuses: '', beforeFailing: undefined };
   const tablet = createTestTablet(async (route, request, token) => {
     if (route.path === link.refuses) throw new NetworkError('Lost');
     link.sent.push({ path: route.path, body: request.body });
-    if (!link.oldApp) return transport(route, request, token);
+    if (!link.oldApp)
+      return transport(route, request, token).catch(async (error) => {
+        await link.beforeFailing?.(route.path);
+        throw error;
+      });
     // Release 0.2.0 names no content, and never asks what the server lacks.
     if (route.path === '/inspections/missing') return { inspections: [], files: {}, restoredAt: null };
     const body = route.path === '/inspections' ? { ...request.body, origin: undefined } : request.body;
@@ -332,6 +336,57 @@ describe('after a backup was restored', () => {
         yield;
         await sync();
         expect(await report(id)).toMatchObject({ deviceResult: 'pass', result: 'fail' });
+      },
+
+      async *'a pass that the server had given stands, though the renewal behind it is gone'(site) {
+        const { api, fleet, inspect, sync, item, report, alertsOf } = site;
+        await api.drivers.update({ params: fleet.driver, body: { licenceExpiry: '2020-01-01' } });
+        await api.vehicles.update({ params: fleet.vehicle, body: { blockedReason: 'Brakes' } });
+        yield;
+        await api.drivers.update({ params: fleet.driver, body: { licenceExpiry: '2099-12-31' } });
+        await api.vehicles.update({ params: fleet.vehicle, body: { blockedReason: null } });
+        await sync();
+        const id = await inspect();
+        expect(await report(id)).toMatchObject({ result: 'pass' });
+        yield;
+        await sync();
+        expect(await report(id)).toMatchObject({ result: 'pass', findings: [], recovered: true });
+        expect(await alertsOf(id)).toEqual([]);
+        expect(item(id).lateVerdict).toBeUndefined();
+      },
+
+      async *'a claim of an earlier pass clears no blocked truck since the restore'({ org, api }) {
+        const gate = await setUpGate(org, { plate: 'OWN-1' });
+        const facts = factsFrom({ ...gate, trailer: null, product: null, documentTypes: [] });
+        await api.vehicles.update({ params: gate.vehicle, body: { blockedReason: 'Brakes' } });
+        yield;
+        yield;
+        const origin = { recordsAsOf: null, earlierResult: 'pass' };
+        expect(await gate.submit({ facts, origin })).toMatchObject({ result: 'fail' });
+      },
+
+      async *'a file that is refused while its record goes again is sent unaided'(site) {
+        const { tablet, link, inspect, sync, item, report } = site;
+        yield;
+        const stop = tablet.device.outbox.entries.store.subscribe(({ items }) => {
+          if (Object.values(items).some(({ missing }) => missing)) tablet.online = false;
+        });
+        const id = await inspect();
+        stop();
+        yield;
+        const hasArrived = () => vi.waitFor(() => report(id), 30_000);
+        // The files go first, and each refusal is slow to come back.
+        link.refuses = '/inspections/missing';
+        link.beforeFailing = async (path) => {
+          if (path !== '/photos') return;
+          link.refuses = '';
+          void tablet.device.sync();
+          await hasArrived();
+        };
+        await tablet.setOnline(true);
+        await sync();
+        expect(item(id).state).toBe('synced');
+        expect((await report(id)).missingMedia).toEqual([]);
       },
 
       async *'what an app that names no content had refused goes by itself once the app is updated'(site) {

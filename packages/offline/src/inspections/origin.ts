@@ -12,7 +12,7 @@ export async function originOf(
   const origin = {
     recordsAsOf,
     inspectorName: heading.inspectorName,
-    earlierResult: entry.lateVerdict && entry.result,
+    earlierResult: entry.lateVerdict || entry.resending ? entry.result : undefined,
   };
   // A kit that cannot be read must not hold up the record.
   const kit = await kits.open(kitId).catch(() => null);

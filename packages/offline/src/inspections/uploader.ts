@@ -100,10 +100,12 @@ export function createUploader(context: Context, { settings, accounts, connectio
     if (!accounts.stored.get(sender.id)?.signedIn) return;
     const rejection = rejectionOf(error);
     if (rejection)
-      return entries.change(entry.id, (now) => ({
-        ...now,
-        rejections: { ...now.rejections, [id]: rejection },
-      }));
+      // A restored server refuses a file for want of its record, which may have been queued again meanwhile.
+      return entries.change(entry.id, (now) =>
+        now.receivedAt === entry.receivedAt
+          ? { ...now, rejections: { ...now.rejections, [id]: rejection } }
+          : now,
+      );
 
     const cause =
       error instanceof NetworkError ? 'network' : error instanceof ApiError ? 'server' : 'storage';

@@ -103,7 +103,7 @@ const originSchema = z.object({
   /** No sheet that the device held was saved later. A revision's number can come twice, like a version's. */
   sheetsSavedBy: instantSchema.optional(),
   inspectorName: shortTextSchema.optional(),
-  /** Where the server has received it before and found worse than the device. */
+  /** The server's result, where it has acknowledged the inspection before. */
   earlierResult: resultSchema.optional(),
 });
 export type Origin = z.infer<typeof originSchema>;

@@ -1,6 +1,7 @@
 import {
   type AcceptedInspection,
   factsFrom,
+  isWorse,
   judgeSubmission,
   readerFor,
   refusalFields,
@@ -11,7 +12,7 @@ import type { Caller } from '../access/policy';
 import { Refusal } from '../refusal';
 import type { Cited } from './citations';
 import type { PublishedTemplate } from './published-templates';
-import { predatesRestore, templateUsed, type UsedTemplate } from './recovery';
+import { acknowledgedResult, predatesRestore, templateUsed, type UsedTemplate } from './recovery';
 
 /** A submission, with what is known of it before any record is read. */
 export interface Arrival {
@@ -60,9 +61,27 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
   return { ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 
+/** A restore can undo a renewal or the lifting of a block. That must not worsen a result that the server has given. */
+function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, template: UsedTemplate) {
+  const receiver = {
+    template,
+    currentFacts: factsFrom(records),
+    lookalikes: records.lookalikes,
+    timezone: records.branch.timezone,
+    language: records.author.language,
+    receivedAt,
+  };
+  const judgement = judgeSubmission(submission, receiver);
+  const acknowledged = acknowledgedResult(submission, records);
+  if (!(judgement.accepted && acknowledged && isWorse(judgement.result, acknowledged)))
+    return { judgement, byOwnCopy: false };
+  const ownCopy = { currentFacts: judgement.facts, lookalikes: { vehicles: [], drivers: [] } };
+  return { judgement: judgeSubmission(submission, { ...receiver, ...ownCopy }), byOwnCopy: true };
+}
+
 /** Refuses what cites another organisation's records, or could not have passed Submit. */
 export function judge(arrival: Arrival, cited: Cited, published: PublishedTemplate | undefined): Judged {
-  const { submission, sender, receivedAt } = arrival;
+  const { submission, sender } = arrival;
   const records = requireRecords(arrival, cited);
   const template = templateUsed(submission, cited, published, sender.orgId);
   if (!template) {
@@ -78,14 +97,7 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
     throw new Refusal(422, 'inspectionIncomplete', { fields: { [field]: (t) => t('field.required') } });
   }
 
-  const judgement = judgeSubmission(submission, {
-    template,
-    currentFacts: factsFrom(records),
-    lookalikes: records.lookalikes,
-    timezone: records.branch.timezone,
-    language: records.author.language,
-    receivedAt,
-  });
+  const { judgement, byOwnCopy } = judgeByRecords(arrival, records, template);
   if (!judgement.accepted) {
     throw new Refusal(422, 'inspectionIncomplete', {
       fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
@@ -99,6 +111,6 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
   const follows = settledFollowUp(submission.follows, visit, records.followed);
   const recovered =
     predatesRestore(submission, cited) &&
-    (template.isCopy || cited.citesRecovered || cited.authorIsUnknown || !cited.depotIsInBranch);
+    (template.isCopy || byOwnCopy || cited.citesRecovered || cited.authorIsUnknown || !cited.depotIsInBranch);
   return { ...arrival, submission: { ...submission, follows }, records, template, judgement, recovered };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   templateIdentity,
   templateSnapshotSchema,
+  type InspectionResult,
   type Submission,
   type TemplateSnapshot,
 } from '@loadgate/shared';
@@ -16,6 +17,13 @@ export function predatesRestore({ origin, startedAt }: Submission, { restoredAt 
   if (restoredAt === null) return false;
   const asOf = origin ? origin.recordsAsOf : startedAt;
   return asOf === null || new Date(asOf) < new Date(restoredAt);
+}
+
+/** The result that the server gave this work before its last restore. Work that is dated later cannot have had one. */
+export function acknowledgedResult(submission: Submission, cited: Cited): InspectionResult | undefined {
+  const { restoredAt } = cited;
+  const madeBefore = restoredAt !== null && new Date(submission.submittedAt) < new Date(restoredAt);
+  return madeBefore && predatesRestore(submission, cited) ? submission.origin?.earlierResult : undefined;
 }
 
 const hashes = new WeakMap<TemplateSnapshot, string>();
