@@ -96,6 +96,6 @@ describe.each(TEST_STORES)('on $store', { timeout: 180_000 }, ({ createStore }) 
       code: 0,
       output: expect.stringContaining('Missing or damaged: 0.'),
     });
-    expect((await readdir(env.DATA_DIR)).join()).not.toContain('reports-to-update');
+    await soon(async () => expect((await readdir(env.DATA_DIR)).join()).not.toContain('reports-to-update'));
   });
 });
