@@ -1,6 +1,7 @@
 import { dirname, resolve } from 'node:path';
 import { replaceJobs } from '../jobs/boss';
 import { withResources, withResourcesOrCopy } from '../resources';
+import { hasOrganisation } from '../services/accounts/organisations';
 import { faultyFilesOf, verifyBackup } from '../services/backup/backup-folder';
 import { recordRestore } from '../services/backup/record-restore';
 import { restoreBackup } from '../services/backup/restore';
@@ -52,6 +53,10 @@ export async function restoreCommand(folder: string, { replace = false, allowMis
 
 export const recordRestoreCommand = () =>
   withResources(process.env, async ({ db }) => {
+    if (!(await hasOrganisation(db)))
+      throw new StartupError(
+        'The database is empty, so nothing was recorded. Check DATA_DIR and DATABASE_URL.',
+      );
     await db.transaction(recordRestore);
     console.log(
       'The restore is recorded. Tablets fetch their master data afresh, and send what was refused.',
