@@ -127,7 +127,7 @@ test('Q1, Q6: a draft survives a closed tab, two tabs share one queue, and sync 
   // The browser is online again before the server can be reached, and says nothing when it can.
   await context.setOffline(false);
   await second.reload();
-  await expect(shown(second, 'sync-banner')).toHaveText(/Offline · 3 inspections/);
+  await expect(shown(second, 'sync-banner')).toHaveText(/Server cannot be reached · 3 inspections/);
   link.restore();
   for (const tab of [second, third])
     await expect(shown(tab, 'sync-banner')).toHaveCount(0, { timeout: 30_000 });

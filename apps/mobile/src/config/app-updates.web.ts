@@ -5,6 +5,12 @@ import { device } from '../stores';
 const CHECK_EVERY_MS = 5 * 60_000;
 const OPEN_TAB = 'loadgate-open-tab';
 
+/** Holds a shared lock for as long as the tab is open. Resolves once it is granted. */
+const countThisTab = () =>
+  new Promise<void>((granted) => {
+    void navigator.locks.request(OPEN_TAB, { mode: 'shared' }, () => new Promise(() => granted()));
+  });
+
 /** A new version removes the old one's files, which another open tab may yet need, for the annotator for one. */
 async function takeOver({ waiting }: ServiceWorkerRegistration) {
   if (!waiting || !navigator.serviceWorker.controller) return;
@@ -25,8 +31,8 @@ function hasNothingToLose(): boolean {
 }
 
 async function watchForReleases() {
-  const { serviceWorker, locks } = navigator;
-  void locks.request(OPEN_TAB, { mode: 'shared' }, () => new Promise(() => undefined));
+  const { serviceWorker } = navigator;
+  const counted = countThisTab();
   let touched = false;
   for (const type of ['pointerdown', 'keydown'])
     addEventListener(type, () => (touched = true), { capture: true });
@@ -42,6 +48,8 @@ async function watchForReleases() {
   });
 
   const registration = await serviceWorker.register('/app/service-worker.js');
+  // Until this tab is counted, one other open tab would be taken for it.
+  await counted;
   await takeOver(registration);
   setInterval(() => {
     atRest = !touched && hasNothingToLose();
