@@ -11,7 +11,7 @@ import { Refusal } from '../../services/refusal';
 
 // PostgreSQL can hold neither NUL nor half of a surrogate pair, as a cut-off emoji leaves. Both become U+FFFD:
 // a refusal would strand an inspection over one invisible character.
-const JSON_ESCAPE = /\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2}|\\(u0000|ud[89a-f][\da-f]{2})|\\./gi;
+const JSON_ESCAPE = /\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2}|\\(u0000|ud[89a-f][\da-f]{2})|\\\\/gi;
 
 export const storableText = (text: string) => text.replaceAll('\0', '\ufffd');
 export const storableJson = (json: string) =>

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Receipt, Submission } from '@loadgate/shared';
 import pLimit from 'p-limit';
 import { perServer, type ServerContext } from '../../context';
@@ -16,6 +17,8 @@ import { storeInspections } from './store-inspections';
 
 /** A longer one is stored on its own, or a batch of them could run to a gigabyte. */
 const MOST_CHARACTERS_IN_BATCH = 200_000;
+/** Judging and storing a large one can each hold the process for a second. Other requests run in between. */
+const PAUSE_BEFORE_LARGE_MS = 50;
 
 // Inspections that arrive together share one read and one commit.
 const batchers = perServer((ctx: ServerContext) => ({
@@ -35,7 +38,10 @@ const batchers = perServer((ctx: ServerContext) => ({
 async function store(ctx: ServerContext, rows: InspectionRows) {
   const { storeTogether, largeInTurn } = batchers(ctx);
   if (JSON.stringify(rows.content).length <= MOST_CHARACTERS_IN_BATCH) return storeTogether(rows);
-  const [stored] = await largeInTurn(() => storeInspections(ctx, () => [rows]));
+  const [stored] = await largeInTurn(async () => {
+    await sleep(PAUSE_BEFORE_LARGE_MS);
+    return storeInspections(ctx, () => [rows]);
+  });
   return stored;
 }
 

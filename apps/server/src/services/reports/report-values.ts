@@ -59,7 +59,7 @@ export function saveReportValues(ctx: Resources, tx: Db, values: ReportValue[]) 
 
 /** Call only once the transaction that saved them has committed. */
 export function rememberReportValues(ctx: Resources, values: ReportValue[]) {
-  for (const value of values) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
+  for (const value of distinct(values)) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
 }
 
 const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) =>
