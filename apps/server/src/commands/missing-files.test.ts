@@ -72,7 +72,9 @@ describe.each(TEST_STORES)('on $store', { timeout: 180_000 }, ({ createStore }) 
     const tablet = connect(server.url, org.inspector.accessToken);
     const other = await gate.submit({}, { api: tablet });
     await uploadFiles({ api: tablet }, other);
-    await tablet.reports.pdf({ params: other });
+    const soon = (assertion) => vi.waitFor(assertion, { timeout: 50_000, interval: 200 });
+    // Made by its job, which would otherwise still be waiting, and make the lost PDF again before the check.
+    await soon(async () => expect((await tablet.reports.get({ params: other })).pdfPath).not.toBeNull());
     const { pdfPath } = await tablet.reports.get({ params: other });
     await damage(media, paths.photo);
     await lose(media, pdfPath);
@@ -84,7 +86,6 @@ describe.each(TEST_STORES)('on $store', { timeout: 180_000 }, ({ createStore }) 
       [`damaged ${paths.photo}`, `missing ${pdfPath}`, `missing ${paths.scan}`],
     ]);
     expect(first.output).toMatch(/Checking media, from file 1\n.*Files checked: 10\./s);
-    const soon = (assertion) => vi.waitFor(assertion, { timeout: 50_000, interval: 200 });
     await soon(async () =>
       expect((await tablet.inspections.submit({ body: sent.body })).missingMedia).toEqual([sent.files[2].id]),
     );
