@@ -121,8 +121,8 @@ export default defineConfig(
     `${OTHER_SIDE}|^(\\.\\./)+api/`,
   ),
   forbidImports(
-    ['apps/server/src/models/**'],
-    'Models are the lowest layer.',
+    ['apps/server/src/{models,database}/**'],
+    'Tables and the database are the lowest layer.',
     `${OTHER_SIDE}|^(\\.\\./)+(api|services|jobs)/`,
   ),
 );

@@ -12,7 +12,7 @@ import {
 
 test.use(ONLINE_ONLY);
 
-test('Q1, T1: a draft killed while a comment is typed reopens whole, on the version that it began with', async ({
+test('a draft killed while a comment is typed reopens whole, on the version that it began with', async ({
   page,
   context,
   org,
@@ -83,7 +83,7 @@ for (const timezoneId of ['America/Bogota', 'Pacific/Tongatapu']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('T3, T4: a number is judged as it is typed on any keypad, and 31 March stays 31 March', async ({
+    test('a number is judged as it is typed on any keypad, and 31 March stays 31 March', async ({
       page,
       org,
     }) => {

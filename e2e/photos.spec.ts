@@ -2,7 +2,7 @@ import { inspectImage, sidewaysPhoto } from '../apps/server/src/testing/sample-f
 import { expect, shown, signIn, test } from './support';
 import { answer, finishInspection, point, reportDefect, startInspection } from './support/inspection';
 
-test('Q13: a large sideways capture, marked offline, reaches the report upright with its arrow in place', async ({
+test('a large sideways capture, marked offline, reaches the report upright with its arrow in place', async ({
   page,
   org,
   fleet,

@@ -35,7 +35,7 @@ async function inspect(page: Page) {
   return finishInspection(page);
 }
 
-test('Q7: people swap by PIN with no network, work keeps its author, and a disabled account strands nothing', async ({
+test('people swap by PIN with no network, work keeps its author, and a disabled account strands nothing', async ({
   page,
   org,
   fleet,
@@ -97,7 +97,7 @@ test('Q7: people swap by PIN with no network, work keeps its author, and a disab
   });
 });
 
-test('Q1, Q6: a draft survives a closed tab, two tabs share one queue, and sync needs no word from the browser', async ({
+test('a draft survives a closed tab, two tabs share one queue, and sync needs no word from the browser', async ({
   page,
   context,
   org,

@@ -44,7 +44,7 @@ async function expectColour(within: Locator, colour: string) {
   expect((await inspectImage(new Uint8Array(bytes))).colourAt(0.5, 0.5)).toBe(colour);
 }
 
-test('T6: a sheet with images and a PDF is read offline in Step 2, and a report keeps the image that it had', async ({
+test('a sheet with images and a PDF is read offline in Step 2, and a report keeps the image that it had', async ({
   page,
   org,
   fleet,

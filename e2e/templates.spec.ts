@@ -115,7 +115,7 @@ test('a template built in the editor judges two different trucks offline, as the
   });
 });
 
-test('acceptance 3, acceptance 10 and T5, on a template pasted and translated in the editor', async ({
+test('acceptance 3 and 10, with a blank translation, on a template pasted and translated in the editor', async ({
   page,
   org,
   openAs,

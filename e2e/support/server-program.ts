@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '../../apps/server/src/server';
 import { createOrganisation } from '../../apps/server/src/services/accounts/organisations';
-import { hashPassword } from '../../apps/server/src/services/passwords';
+import { hashPassword } from '../../apps/server/src/services/accounts/passwords';
 import type { OrganisationRequest } from './server';
 
 const server = await startServer(process.env);

@@ -6,7 +6,7 @@ import { backupCommand, recordRestoreCommand, restoreCommand } from './commands/
 import { checkCommand } from './commands/check';
 import { allowMissingOption } from './commands/missing-files';
 import { serveCommand } from './commands/serve';
-import { Refusal } from './services/refusal';
+import { RequestError } from './services/support/request-error';
 import { StartupError } from './startup-error';
 
 program.name('loadgate').description('Pre-loading vehicle inspections').version(version);
@@ -67,7 +67,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (error instanceof StartupError) program.error(error.message);
-  if (error instanceof Refusal)
+  if (error instanceof RequestError)
     program.error(translatorFor('en')(`errors.${error.code}`, { replace: error.options.values ?? {} }));
   throw error;
 }

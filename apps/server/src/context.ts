@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { MediaStore } from './adapters/media-store';
 import type { Config, Environment } from './config';
-import type { Database, Db } from './models/connection';
+import type { Database, Db } from './database/connection';
 
 export interface AcceptedForJobs {
   inspectionId: string;

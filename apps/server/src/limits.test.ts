@@ -5,7 +5,7 @@ import {
   connect,
   createTestDatabase,
   plainImage,
-  refusalOf,
+  errorOf,
   setUpGate,
   sha256,
   startTestServer,
@@ -36,21 +36,21 @@ const submit = (options) => manager.inspections.submit({ body: gate.fill(options
 
 test('a template may have 2,000 points and a section 50 repeats, and no more of either', async () => {
   const { templatePoints, sectionRepeats } = LIMITS;
-  expect(await refusalOf(publish(templatePoints + 1))).toMatchObject({ status: 400 });
+  expect(await errorOf(publish(templatePoints + 1))).toMatchObject({ status: 400 });
 
   // One answer in the last repeat leaves 99,999 missing.
   const answers = answersTo(templatePoints, sectionRepeats).slice(-1);
-  const incomplete = await refusalOf(submit({ ...(await publish(templatePoints)), answers }));
+  const incomplete = await errorOf(submit({ ...(await publish(templatePoints)), answers }));
   expect([incomplete.status, Object.keys(incomplete.fields).length]).toEqual([422, templatePoints]);
 
-  const over = await refusalOf(submit({ ...(await publish(1)), answers: answersTo(1, sectionRepeats + 1) }));
+  const over = await errorOf(submit({ ...(await publish(1)), answers: answersTo(1, sectionRepeats + 1) }));
   expect([over.status, Object.keys(over.fields)]).toEqual([422, ['p1|51']]);
 });
 
 test('an inspection may have 5,000 answers, and the refusal of more names that limit', async () => {
   const template = await publish(125);
   expect(await submit({ ...template, answers: answersTo(125, 40) })).toMatchObject({ result: 'pass' });
-  expect(await refusalOf(submit({ ...template, answers: answersTo(125, 41) }))).toMatchObject({
+  expect(await errorOf(submit({ ...template, answers: answersTo(125, 41) }))).toMatchObject({
     status: 422,
     fields: { answers: expect.stringContaining('5,000') },
   });
@@ -59,7 +59,7 @@ test('an inspection may have 5,000 answers, and the refusal of more names that l
 test('a short request that would repeat 50 million characters of labels is refused', async () => {
   const label = Object.fromEntries(upTo(1000).map((n) => [`en-x${n}`, prose(n, 1000)]));
   const answers = answersTo(1, 50, () => ({ value: 'nok', comment: 'Worn' }));
-  expect(await refusalOf(submit({ ...(await publish(1, () => ({ label }))), answers }))).toMatchObject({
+  expect(await errorOf(submit({ ...(await publish(1, () => ({ label }))), answers }))).toMatchObject({
     status: 422,
     fields: { answers: expect.stringContaining('20,000,000') },
   });
@@ -79,12 +79,12 @@ test('listed media that nothing uses are not counted, awaited or kept', async ()
 test('a small workbook whose rows share one long text is refused', async () => {
   const file = new Blob([await workbookSharing(['Plate', 'Carrier'], prose('e\u0301', 32_000), 9000)]);
   const importing = manager.imports.run({ params: { kind: 'vehicles' }, fields: {}, files: { file } });
-  expect(await refusalOf(importing)).toMatchObject({ status: 413, code: 'tableTooMuchText' });
+  expect(await errorOf(importing)).toMatchObject({ status: 413, code: 'tableTooMuchText' });
 });
 
 test('a sheet image with a side that no JPEG could have is refused', async () => {
   const file = new Blob([await plainImage('png', 'red', LIMITS.imageSide + 1, 1)]);
-  const refusal = await refusalOf(manager.library.upload({ files: { file } }));
+  const refusal = await errorOf(manager.library.upload({ files: { file } }));
   expect(refusal).toMatchObject({ status: 413, code: 'imageSide' });
 });
 
@@ -92,7 +92,7 @@ test.each([{}, 1])('a body filled to 5 MB with answers such as %j is refused', a
   const answers = Array(Math.floor((LIMITS.jsonBytes - 2000) / (JSON.stringify(answer).length + 1))).fill(
     answer,
   );
-  expect(await refusalOf(submit({ answers }))).toMatchObject({ status: 400 });
+  expect(await errorOf(submit({ answers }))).toMatchObject({ status: 400 });
 });
 
 test('an upload of eight times the limit is refused, and the server goes on', async () => {
@@ -102,6 +102,6 @@ test('an upload of eight times the limit is refused, and the server goes on', as
     fields: { id: missingMedia[0], inspectionId: id },
     files: { original },
   });
-  expect(await refusalOf(upload)).toMatchObject({ status: 413 });
+  expect(await errorOf(upload)).toMatchObject({ status: 413 });
   expect((await manager.reports.get({ params: { id } })).missingMedia).toEqual(missingMedia);
 });

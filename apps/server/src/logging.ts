@@ -1,5 +1,5 @@
 import { type DestinationStream, pino } from 'pino';
-import { faultCode, rootCause } from './models/database-faults';
+import { faultCode, rootCause } from './database/database-faults';
 
 const isSqlState = (code: string) => /^\d[0-9A-Z]{4}$|^(P0|XX|F0|HV)\w{3}$/.test(code);
 

@@ -6,7 +6,7 @@ import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { vehicles } from './models/master-data.table';
 import { templateVersions } from './models/templates.table';
-import { refusalOf, setUpGate, sharedTestServer } from './testing';
+import { errorOf, setUpGate, sharedTestServer } from './testing';
 
 /** A gate, and a tablet that reaches it through a relay, which can name another format and change the replies. */
 async function setUp() {
@@ -94,7 +94,7 @@ test('an older app can neither open nor change such a template, so it strips not
     () => templateLibrary.version({ params: { ...params, version: 2 } }),
     () => templateLibrary.duplicate({ params, body: { name: 'Copy' } }),
   ])
-    expect(await refusalOf(call())).toMatchObject({ status: 409, code: 'appOutdated' });
+    expect(await errorOf(call())).toMatchObject({ status: 409, code: 'appOutdated' });
   expect((await templates.list()).items).toEqual([]);
   expect((await templateLibrary.summaries()).items).toMatchObject([{ name: 'Newer', version: 2 }]);
   expect(await server.ctx.db.$count(templateVersions, eq(templateVersions.templateId, params.id))).toBe(2);
@@ -148,7 +148,7 @@ test('an app is not shown a report that it would judge wrongly, while a program 
   const { org, gate } = await setUp();
   const params = { id: (await gate.submit()).id };
   const older = org.manager.api.reports.get({ params, headers: { [TEMPLATE_FORMAT_HEADER]: '0' } });
-  expect((await refusalOf(older)).code).toBe('appOutdated');
+  expect((await errorOf(older)).code).toBe('appOutdated');
   expect((await org.manager.send(routes.reports.get, { params })).status).toBe(200);
 });
 

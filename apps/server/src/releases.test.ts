@@ -9,12 +9,12 @@ import { extract } from 'tar';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../package.json';
 import { openDiskMediaStore } from './adapters/disk-media-store';
-import { DRIZZLE_OPTIONS } from './models/connection';
+import { DRIZZLE_OPTIONS } from './database/connection';
 import { withResources } from './resources';
 import { verifyBackup } from './services/backup/backup-folder';
 import { restoreBackup } from './services/backup/restore';
 import { writeBackup } from './services/backup/write-backup';
-import { createTestDatabase, refusalOf, startTestServer } from './testing';
+import { createTestDatabase, errorOf, startTestServer } from './testing';
 import { contentsOf } from './testing/installation';
 import { connect } from './testing/test-client';
 
@@ -74,7 +74,7 @@ test.each(recorded)('an inspection stored by %s gets its receipt when it is sent
   for (const report of contents.reports) {
     const body = requestOf(report, contents.files);
     expect(await submit({ body })).toEqual({ id: report.id, result: report.result, missingMedia: [] });
-    expect((await refusalOf(submit({ body: { ...body, comment: 'Other' } }))).status).toBe(409);
+    expect((await errorOf(submit({ body: { ...body, comment: 'Other' } }))).status).toBe(409);
   }
 });
 

@@ -5,9 +5,9 @@ import { openDiskMediaStore } from './adapters/disk-media-store';
 import { type Config, type Environment, readConfig } from './config';
 import type { Resources } from './context';
 import { createLogger } from './logging';
-import { openDatabase } from './models/database';
-import { copyEmbedded } from './models/embedded-copy';
-import { FolderInUse } from './models/folder-lock';
+import { openDatabase } from './database/database';
+import { copyEmbedded } from './database/embedded-copy';
+import { FolderInUse } from './database/folder-lock';
 import { loadSigningSecret } from './services/accounts/tokens';
 import { updateStoredKeys } from './services/master-data/stored-keys';
 

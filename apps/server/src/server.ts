@@ -4,7 +4,7 @@ import { buildApp } from './api/app';
 import type { Environment } from './config';
 import type { ServerContext } from './context';
 import { startJobs } from './jobs/jobs';
-import { faultCode } from './models/database-faults';
+import { faultCode } from './database/database-faults';
 import { openResources } from './resources';
 import { StartupError } from './startup-error';
 

@@ -141,14 +141,14 @@ test('a photo goes up from disk as multipart, in order, and tokens stay in the k
   expect(stored).not.toContain(await device.session.accessToken());
 });
 
-test('Q12: photos and signatures survive the system wiping the cache folder', async () => {
+test('photos and signatures survive the system wiping the cache folder', async () => {
   const id = await queueRefusal();
   Paths.cache.delete();
 
   await expectToShowAndUpload(id);
 });
 
-test('Q11: photos still show and upload after the documents folder has moved', async () => {
+test('photos still show and upload after the documents folder has moved', async () => {
   const id = await queueRefusal();
   const moved = new Directory('file:///mock/after-update');
   moved.create({ intermediates: true });
@@ -163,7 +163,7 @@ test('Q11: photos still show and upload after the documents folder has moved', a
   documents.mockRestore();
 });
 
-test('Q9: a write that fails half way leaves no file behind', async () => {
+test('a write that fails half way leaves no file behind', async () => {
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(function () {
     this.create();
     throw new Error('No space left on device');
@@ -207,7 +207,7 @@ test('files written together each get their own bytes, and one that cannot be fl
     expect((await files.read(`together/${name}.png`)).bytes).toEqual(sampleImage(name).bytes);
 });
 
-test('Q9: the write after a failed one ends with a short value, which makes iOS store its manifest', async () => {
+test('the write after a failed one ends with a short value, which makes iOS store its manifest', async () => {
   const long = 'x'.repeat(2000);
   AsyncStorage.setItem.mockClear().mockRejectedValueOnce(new Error('Failed to write manifest file'));
   await expect(records.set('draft/a', long)).rejects.toThrow('manifest');

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { users } from '../models/accounts.table';
 import {
-  refusalOf,
+  errorOf,
   send,
   setUpGate,
   startTestServer,
@@ -89,7 +89,7 @@ test('an error has a code, the request’s id and a message in the reader’s la
     requestId: response.headers.get('x-request-id'),
   });
   await org.inspector.api.me.update({ body: { language: 'ar' } });
-  expect((await refusalOf(org.inspector.api.users.list())).message).toBe('دورك لا يسمح بذلك.');
+  expect((await errorOf(org.inspector.api.users.list())).message).toBe('دورك لا يسمح بذلك.');
 });
 
 test('malformed requests get a 4xx of the usual shape', async () => {
@@ -188,14 +188,14 @@ test('a full disk gets 503 and stores nothing, reading goes on, and writing resu
   const gate = await setUpGate(org);
   const sent = await gate.submit({}, org.manager);
   const reserve = vi.spyOn(server.ctx.config, 'MIN_FREE_DISK_MB', 'get').mockReturnValue(1e9);
-  expect(await refusalOf(gate.submit())).toMatchObject({ status: 503, code: 'diskFull' });
+  expect(await errorOf(gate.submit())).toMatchObject({ status: 503, code: 'diskFull' });
   expect((await org.manager.api.reports.list()).items).toHaveLength(1);
   reserve.mockRestore();
 
   vi.spyOn(server.ctx.media, 'put').mockRejectedValueOnce(
     Object.assign(new Error('no space left'), { code: 'ENOSPC' }),
   );
-  expect(await refusalOf(uploadFiles(org.manager, sent))).toMatchObject({ status: 503, code: 'diskFull' });
+  expect(await errorOf(uploadFiles(org.manager, sent))).toMatchObject({ status: 503, code: 'diskFull' });
   expect((await org.manager.api.reports.get({ params: sent })).missingMedia).toHaveLength(2);
   await uploadFiles(org.manager, sent);
   expect((await org.manager.api.reports.get({ params: sent })).missingMedia).toEqual([]);

@@ -1,7 +1,7 @@
 import { createHttpApi, createApi, memoryTokenStore } from '@loadgate/shared';
 import { addSampleFleet, createMemoryServer, sampleImage, sha256Of } from '@loadgate/shared/testing';
 import { describe, expect, test } from 'vitest';
-import { refusalOf, sharedTestServer } from '../testing';
+import { errorOf, sharedTestServer } from '../testing';
 
 async function realSite() {
   const server = await sharedTestServer();
@@ -32,7 +32,7 @@ async function memorySite() {
 }
 
 const { bytes } = sampleImage();
-const statusOf = async (call) => (await refusalOf(call)).status;
+const statusOf = async (call) => (await errorOf(call)).status;
 const upload = (api, inspectionId, id, content = bytes) =>
   api.inspections.uploadPhoto({ fields: { id, inspectionId }, files: { original: new Blob([content]) } });
 
@@ -78,7 +78,7 @@ describe.each([
     const { id, email, password, api: otherDevice } = await site.addUser('inspector');
     const tokens = memoryTokenStore();
     const api = site.clientWith(tokens);
-    expect((await refusalOf(api.auth.login({ body: { email, password: 'wrong' } }))).code).toBe(
+    expect((await errorOf(api.auth.login({ body: { email, password: 'wrong' } }))).code).toBe(
       'invalidCredentials',
     );
     const { refreshToken } = await api.auth.login({ body: { email, password } });
@@ -92,8 +92,8 @@ describe.each([
     expect(await tokens.read()).toBeNull();
     await otherDevice.me.get();
     await (await site.addUser('admin')).api.users.update({ params: { id }, body: { active: false } });
-    expect((await refusalOf(otherDevice.me.get())).code).toBe('accountDisabled');
-    expect((await refusalOf(api.auth.login({ body: { email, password } }))).code).toBe('accountDisabled');
+    expect((await errorOf(otherDevice.me.get())).code).toBe('accountDisabled');
+    expect((await errorOf(api.auth.login({ body: { email, password } }))).code).toBe('accountDisabled');
   });
 
   test("syncs a branch's master data in pages, then only what changed", async () => {
@@ -125,7 +125,7 @@ describe.each([
     expect(await statusOf(inspector.api.carriers.create({ body: { name: 'No' } }))).toBe(403);
   });
 
-  test('Q2: the same inspection eight times at once gives eight receipts, one report and one alert', async () => {
+  test('the same inspection eight times at once gives eight receipts, one report and one alert', async () => {
     const { inspector, manager, body } = await gate();
     const receipts = await Promise.all(
       Array.from({ length: 8 }, () => inspector.api.inspections.submit({ body })),

@@ -10,7 +10,7 @@ import {
 import { acknowledgeAlert, listAlerts } from '../services/follow-up/alerts';
 import { computeKpis } from '../services/follow-up/kpis';
 import { listStuckInspections, noteStuckInspection } from '../services/follow-up/stuck-inspections';
-import { readAlertReach } from '../services/notices/alert-reach';
+import { readAlertReach } from '../services/follow-up/notices/alert-reach';
 import { implement } from './support/implement';
 
 export function addFollowUpRoutes(app: FastifyInstance) {

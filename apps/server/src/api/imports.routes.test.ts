@@ -3,8 +3,8 @@ import { MASTER_KINDS, routes, TABLE_FORMATS } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import iconv from 'iconv-lite';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { takeTurn } from '../services/imports/import-turns';
-import { refusalOf, startTestServer } from '../testing';
+import { takeTurn } from '../services/master-data/imports/import-turns';
+import { errorOf, startTestServer } from '../testing';
 
 let server, org, api, carrier;
 beforeAll(async () => void (server = await startTestServer()));
@@ -34,7 +34,7 @@ const addDriver = (fullName, licenceNo) =>
 const tankers = () => ({ defaults: { carrierId: carrier.id, type: 'tanker' } });
 
 describe('field cases', () => {
-  it('M1: separators and encodings give identical records', async () => {
+  it('separators and encodings give identical records', async () => {
     const texts = [
       'Plate,Carrier,Type,Capacity\nM-1,München,tanker,"32000,5"\n',
       'Plate;Carrier;Type;Capacity\r\nM-1;München;tanker;32000,5\r\n',
@@ -97,7 +97,7 @@ describe('field cases', () => {
     expect((await commit('carriers', french)).changes).toMatchObject([{ name: 'Hélène' }]);
   });
 
-  it('M2: an ambiguous date is asked, an impossible one refused, and zeros are kept', async () => {
+  it('an ambiguous date is asked, an impossible one refused, and zeros are kept', async () => {
     const file =
       'Name,Licence no,Licence expiry,Carrier\nAnn Lee,001230,03/04/2027,Acme Haulage\nBo Ray,77,31/02/2027,Acme Haulage\n';
     const asked = await commit('drivers', file);
@@ -115,7 +115,7 @@ describe('field cases', () => {
     expect((await stored('drivers'))[0].licenceExpiry).toBe('2027-03-04');
   });
 
-  it('M3: a preview writes nothing, blanks keep values, and a second import changes nothing', async () => {
+  it('a preview writes nothing, blanks keep values, and a second import changes nothing', async () => {
     await addVehicle('CHANGED-1', { capacityLitres: 9000, fleetNumber: 'F1' });
     await addVehicle('SAME-1', { capacityLitres: 5000 });
     const file =
@@ -154,7 +154,7 @@ describe('field cases', () => {
     expect((await stored('carriers')).map(({ name }) => name)).toEqual(['Acme Haulage', 'Nord Fret']);
   });
 
-  it('M4: another spelling of a plate is the same vehicle, even from two managers at once', async () => {
+  it('another spelling of a plate is the same vehicle, even from two managers at once', async () => {
     await addVehicle('AB-123-CD');
     const file = 'Plate,Carrier,Type\nab 123 cd,,\nZZ-9,Nord Fret,rigid\nzz9,,\n';
     const outcomes = await Promise.all([commit('vehicles', file), commit('vehicles', file, {}, org.admin)]);
@@ -276,13 +276,12 @@ describe('vehicles', () => {
       { defaults: { plate: 'A-1' } },
       { defaults: { carrierId: foreign.id } },
     ];
-    for (const options of wrong)
-      expect((await refusalOf(preview('vehicles', file, options))).status).toBe(422);
+    for (const options of wrong) expect((await errorOf(preview('vehicles', file, options))).status).toBe(422);
     expect(
       (await org.manager.send(routes.imports.run, { ...request('vehicles', file), fields: { options: '{' } }))
         .status,
     ).toBe(400);
-    expect((await refusalOf(preview('vehicles', file, {}, org.inspector))).status).toBe(403);
+    expect((await errorOf(preview('vehicles', file, {}, org.inspector))).status).toBe(403);
   });
 
   it('refuses a commit once a record has changed since its preview', async () => {
@@ -290,7 +289,7 @@ describe('vehicles', () => {
     const file = 'Plate,Axles\nA-1,3\n';
     const { previewId } = await preview('vehicles', file);
     await org.admin.api.vehicles.update({ params: { id }, body: { axles: 4 } });
-    expect((await refusalOf(commit('vehicles', file, { previewId }))).code).toBe('importOutdated');
+    expect((await errorOf(commit('vehicles', file, { previewId }))).code).toBe('importOutdated');
     expect((await stored('vehicles'))[0].axles).toBe(4);
   });
 
@@ -299,7 +298,7 @@ describe('vehicles', () => {
     await server.ctx.db.execute(
       sql`alter table vehicles add constraint fails_late check (plate <> 'ALL-2099')`,
     );
-    await refusalOf(commit('vehicles', file));
+    await errorOf(commit('vehicles', file));
     await server.ctx.db.execute(sql`alter table vehicles drop constraint fails_late`);
     expect([await stored('vehicles'), await stored('carriers')]).toEqual([[], [carrier]]);
 
@@ -322,7 +321,7 @@ it('reports progress under the sender’s id while the work lasts', async () => 
   const stranger = () => server.api.imports.progress({ params: { id: randomUUID() } });
   expect(await takeTurn(server.ctx, id, stranger)).toEqual({ stage: null, fraction: 0 });
   const guessable = { progressId: '00000000-0000-0000-0000-000000000001' };
-  expect((await refusalOf(preview('products', 'Name\nA\n', guessable))).fields).toHaveProperty('progressId');
+  expect((await errorOf(preview('products', 'Name\nA\n', guessable))).fields).toHaveProperty('progressId');
 });
 
 it('matches drivers by licence or name, and never gives a licence to someone else', async () => {
@@ -369,7 +368,7 @@ describe('depots', () => {
     ).toEqual([0, 1, 0, 0]);
     expect(faults(await commit('depots', 'Name,Branch\nYard,South\n'))).toEqual(['2 branchId']);
     expect(
-      (await refusalOf(commit('depots', 'Name\nYard\n', { defaults: { branchId: other.id } }))).status,
+      (await errorOf(commit('depots', 'Name\nYard\n', { defaults: { branchId: other.id } }))).status,
     ).toBe(422);
     expect(
       Buffer.from(

@@ -1,10 +1,10 @@
 import { importOptionsSchema, type MasterKind, routes, type Translate } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../services/access/policy';
-import { blankTemplate, exportRecords, rejectedRows } from '../services/imports/downloads';
-import { progressOf } from '../services/imports/import-turns';
-import { type ImportRequest, runImport } from '../services/imports/run-import';
-import { Refusal } from '../services/refusal';
+import { blankTemplate, exportRecords, rejectedRows } from '../services/master-data/imports/downloads';
+import { progressOf } from '../services/master-data/imports/import-turns';
+import { type ImportRequest, runImport } from '../services/master-data/imports/run-import';
+import { RequestError } from '../services/support/request-error';
 import type { ReceivedFile } from './support/form';
 import { implement } from './support/implement';
 import { parseInput } from './support/input';
@@ -21,7 +21,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text || '{}');
   } catch {
-    throw new Refusal(400, 'malformedRequest', { field: 'options' });
+    throw new RequestError(400, 'malformedRequest', { field: 'options' });
   }
 }
 

@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { LIVE_CLOSE_CODES, liveHelloSchema, liveQuerySchema } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { startLiveHub } from '../services/follow-up/live-hub';
-import { Refusal } from '../services/refusal';
+import { RequestError } from '../services/support/request-error';
 import { bearerTokenOf } from './support/input';
 import { createWaitingRoom } from './support/waiting-room';
 
@@ -13,7 +13,7 @@ function readHello(message: string): string {
   try {
     return liveHelloSchema.parse(JSON.parse(message)).accessToken;
   } catch {
-    throw new Refusal(400, 'malformedRequest');
+    throw new RequestError(400, 'malformedRequest');
   }
 }
 
@@ -54,7 +54,7 @@ export async function addLiveRoute(app: FastifyInstance) {
         void closed.then(await hub.join(socket, readToken(), changes));
         leaveWaitingRoom();
       } catch (error) {
-        socket.close(error instanceof Refusal ? 4000 + error.status : LIVE_CLOSE_CODES.reconnect);
+        socket.close(error instanceof RequestError ? 4000 + error.status : LIVE_CLOSE_CODES.reconnect);
       }
     }
     // A browser cannot set the header, so the app sends its token as the first message.

@@ -1,7 +1,7 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { listSetAside, retryPdf } from '../services/pdf/set-aside';
-import { openPdf } from '../services/pdf/stored-pdf';
+import { listSetAside, retryPdf } from '../services/reports/pdf/set-aside';
+import { openPdf } from '../services/reports/pdf/stored-pdf';
 import { implement } from './support/implement';
 
 export function addPdfRoutes(app: FastifyInstance) {

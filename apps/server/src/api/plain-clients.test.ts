@@ -3,7 +3,7 @@ import { routes } from '@loadgate/shared';
 import { inArray } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { devices } from '../models/accounts.table';
-import { openLive, refusalOf, send, setUpGate, sharedTestServer } from '../testing';
+import { openLive, errorOf, send, setUpGate, sharedTestServer } from '../testing';
 
 // What an operator's script sends, written from the contract alone.
 let server, org, gate, api;
@@ -38,9 +38,9 @@ test('a template may have untitled sections, and null for what is left out', asy
 
 test('null neither passes for a required value nor goes unnoticed in a patch', async () => {
   const create = api.carriers.create({ body: { name: null, phone: null, alertEmails: [null] } });
-  expect(Object.keys((await refusalOf(create)).fields).sort()).toEqual(['alertEmails.0', 'name']);
+  expect(Object.keys((await errorOf(create)).fields).sort()).toEqual(['alertEmails.0', 'name']);
   const patch = api.carriers.update({ params: gate.carrier, body: { alertEmails: null } });
-  expect((await refusalOf(patch)).fields).toHaveProperty('alertEmails');
+  expect((await errorOf(patch)).fields).toHaveProperty('alertEmails');
 });
 
 test('an inspection with nulls is the same as one without, and an invisible comment is none', async () => {
@@ -51,7 +51,7 @@ test('an inspection with nulls is the same as one without, and an invisible comm
 
   const unexplained = gate.fill({ nok: ['horn'] }).body;
   unexplained.answers[2].comment = '\u200f \u200b';
-  expect(Object.keys((await refusalOf(submit(unexplained))).fields)).toEqual(['horn']);
+  expect(Object.keys((await errorOf(submit(unexplained))).fields)).toEqual(['horn']);
 });
 
 test('a large limit, an open period and a plate of signs are answered', async () => {
@@ -100,6 +100,6 @@ test('an action keeps the id that it is given, so sending it again makes no seco
   const inspectionId = (await gate.submit()).id;
   const body = { id: randomUUID(), inspectionId };
   expect((await api.actions.create({ body })).id).toBe(body.id);
-  expect((await refusalOf(api.actions.create({ body }))).status).toBe(409);
+  expect((await errorOf(api.actions.create({ body }))).status).toBe(409);
   expect((await api.actions.list({ query: { inspectionId } })).items).toHaveLength(1);
 });

@@ -1,9 +1,9 @@
 import { fitsFormat, readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { takeTurn } from '../services/imports/import-turns';
-import { installStarterTemplate } from '../services/starter-templates/install-starter-template';
-import { exportTemplateTable } from '../services/template-tables/export-table';
-import { previewTemplateTable } from '../services/template-tables/import-table';
+import { takeTurn } from '../services/master-data/imports/import-turns';
+import { installStarterTemplate } from '../services/templates/starters/install-starter-template';
+import { exportTemplateTable } from '../services/templates/spreadsheets/export-table';
+import { previewTemplateTable } from '../services/templates/spreadsheets/import-table';
 import {
   listTemplates,
   listTemplateSummaries,

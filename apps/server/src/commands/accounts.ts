@@ -9,11 +9,11 @@ import {
 } from '@loadgate/shared';
 import { z } from 'zod';
 import { readSettings } from '../config';
-import type { Db } from '../models/connection';
+import type { Db } from '../database/connection';
 import { withResources } from '../resources';
 import { createOrganisation } from '../services/accounts/organisations';
 import { resetPassword } from '../services/accounts/password-changes';
-import { generatePassword, hashPassword } from '../services/passwords';
+import { generatePassword, hashPassword } from '../services/accounts/passwords';
 import { StartupError } from '../startup-error';
 
 function readOptions<Schema extends z.ZodType>(schema: Schema, options: unknown): z.output<Schema> {

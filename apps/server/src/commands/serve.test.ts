@@ -1,7 +1,7 @@
 import { readdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { connect, createTestDatabase, refusalOf, setUpGate, startTestServer, uploadFiles } from '../testing';
+import { connect, createTestDatabase, errorOf, setUpGate, startTestServer, uploadFiles } from '../testing';
 import { buildServer, serveProgram } from '../testing/server-process';
 
 beforeAll(buildServer);
@@ -21,7 +21,7 @@ test('a server that starts without its media disk takes no upload until the disk
   const server = await serveProgram(env);
   onTestFinished(() => server.stop());
   const tablet = { api: connect(server.url, org.inspector.accessToken) };
-  expect((await refusalOf(uploadFiles(tablet, waiting))).status).toBe(503);
+  expect((await errorOf(uploadFiles(tablet, waiting))).status).toBe(503);
   expect(await readdir(mountPoint)).toEqual([]);
 
   await rename(`${mountPoint}-away`, mountPoint);

@@ -6,9 +6,9 @@ import { openPushSenders, pushSettingsSchema } from '../adapters/push/push-setti
 import { typesetterOf } from '../adapters/typesetter';
 import { readSettings } from '../config';
 import type { JobQueue, Resources } from '../context';
-import type { Db } from '../models/connection';
+import type { Db } from '../database/connection';
 import { refileLateReports } from '../services/master-data/move-reports';
-import { mailAlert, pushAlert, recipientsOf } from '../services/notices/send-notices';
+import { mailAlert, pushAlert, recipientsOf } from '../services/follow-up/notices/send-notices';
 import { QUEUE_OPTIONS, startBoss } from './boss';
 import { createPdfJob } from './pdf-job';
 import { workApart } from './work-apart';

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Resources } from '../context';
-import { ignoreSetAside } from '../services/pdf/set-aside';
-import { ensurePdf } from '../services/pdf/stored-pdf';
+import { ignoreSetAside } from '../services/reports/pdf/set-aside';
+import { ensurePdf } from '../services/reports/pdf/stored-pdf';
 import { giveWayToRequests } from './give-way';
 
 const PATIENCE_MS = 5000;

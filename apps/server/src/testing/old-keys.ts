@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Db } from '../models/connection';
+import type { Db } from '../database/connection';
 
 /** Gives a vehicle and its reports a plate, with the key that release 0.2.0 stored for it. No request can do that. */
 export async function storeOldPlate(db: Db, vehicleId: string, plate: string) {

@@ -67,7 +67,7 @@ export function connect(url: string, accessToken?: string): LoadgateApi {
 }
 
 /** The error that a call is refused with. Fails if it is not refused. */
-export async function refusalOf(call: Promise<unknown>): Promise<ApiError> {
+export async function errorOf(call: Promise<unknown>): Promise<ApiError> {
   const outcome = await call.then(
     () => new Error('The call was not refused'),
     (error: unknown) => error,

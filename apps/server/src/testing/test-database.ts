@@ -4,7 +4,7 @@ import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { openEmbedded } from '../models/embedded-database';
+import { openEmbedded } from '../database/embedded-database';
 import { paths } from '../paths';
 
 export interface TestDatabase {

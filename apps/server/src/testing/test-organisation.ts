@@ -6,7 +6,7 @@ import { authenticate } from '../services/access/authenticate';
 import type { Caller } from '../services/access/policy';
 import { createOrganisation } from '../services/accounts/organisations';
 import { openSession } from '../services/accounts/sessions';
-import { hashPassword } from '../services/passwords';
+import { hashPassword } from '../services/accounts/passwords';
 import { connect, type RawRequest, send } from './test-client';
 
 export const TEST_PASSWORD = 'a password for tests';

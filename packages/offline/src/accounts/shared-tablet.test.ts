@@ -18,7 +18,7 @@ async function twoInspectors() {
   return { ...site, colleague };
 }
 
-test("Q7: one person's queued work is hidden from the next, and uploads under its author's name", async () => {
+test("one person's queued work is hidden from the next, and uploads under its author's name", async () => {
   const { tablet, server, fleet, user, colleague } = await twoInspectors();
   await tablet.setOnline(false);
   expect(await tablet.device.pins.unlock(user.id, '1234')).toEqual({ outcome: 'accepted' });

@@ -11,7 +11,7 @@ const plates = (vehicles) => vehicles.map(({ plate }) => plate);
 const addVehicle = ({ api, fleet }, plate, fields = {}) =>
   api.vehicles.create({ body: { carrierId: fleet.carrier.id, plate, type: 'rigid', ...fields } });
 
-test('Q10: 20,000 vehicles and 200 queued inspections are all there after a restart, under a 2 MB row limit', async () => {
+test('20,000 vehicles and 200 queued inspections are all there after a restart, under a 2 MB row limit', async () => {
   const { tablet, server, fleet } = await openTestSite();
   for (let number = 1; number < 20_000; number++) {
     const record = { ...fleet.vehicle, id: sampleId(number), plate: `XY-${number}` };
@@ -32,7 +32,7 @@ test('Q10: 20,000 vehicles and 200 queued inspections are all there after a rest
   expect(queue.store.getState()).toMatchObject({ pending: 200, unreadable: 0 });
 }, 60_000);
 
-test('Q10: an inspection larger than a row is kept and sent', async () => {
+test('an inspection larger than a row is kept and sent', async () => {
   const points = Array.from({ length: 300 }, (_, index) => samplePoint(`note${index}`, { type: 'text' }));
   const { tablet, server, fleet } = await openTestSite({ points });
   const { drafts } = tablet.device;
@@ -53,7 +53,7 @@ test('Q10: an inspection larger than a row is kept and sent', async () => {
   expect([...tablet.disk.files.keys()].filter((path) => path.startsWith('records/draft'))).toEqual([]);
 });
 
-test('Q10: a read error is never an empty queue', async () => {
+test('a read error is never an empty queue', async () => {
   const { tablet, server, fleet } = await openTestSite();
   await tablet.setOnline(false);
   const id = await submitInspection(tablet.device, fleet);
@@ -193,7 +193,7 @@ async function siteWithSheet() {
   return { ...site, sheet, old, fresh, replace, holds, readiness };
 }
 
-test('T6: only changed sheet files are fetched, and the old copy stays until the new one is in', async () => {
+test('only changed sheet files are fetched, and the old copy stays until the new one is in', async () => {
   const { tablet, server, old, fresh, replace, holds, readiness } = await siteWithSheet();
   await tablet.runTimers(180_000);
   expect(server.callsTo(routes.media.get)).toHaveLength(2);

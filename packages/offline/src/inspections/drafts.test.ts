@@ -3,7 +3,7 @@ import { sampleAnswer, sampleImage } from '@loadgate/shared/testing';
 import { expect, test } from 'vitest';
 import { detailsOf, fillDraft, openTestSite } from '../testing';
 
-test('Q1: killed while a comment is being typed, the draft reopens with answers, photo and comment', async () => {
+test('killed while a comment is being typed, the draft reopens with answers, photo and comment', async () => {
   const { tablet, fleet } = await openTestSite();
   const id = await fillDraft(tablet.device, fleet, { nok: 'tyres' });
   for (const comment of ['D', 'Dr', 'Driver to']) tablet.device.drafts.update(id, { comment });
@@ -33,7 +33,7 @@ test('a change shows at once, and a burst of them is written once, without the t
   expect(tablet.disk.records.get(`draft/${id}`)).not.toContain('Tyres');
 });
 
-test('Q9: on a full disk a photo written with 0 bytes is refused, and the draft survives', async () => {
+test('on a full disk a photo written with 0 bytes is refused, and the draft survives', async () => {
   const { tablet, fleet } = await openTestSite();
   const id = await fillDraft(tablet.device, fleet);
   await tablet.settle();
@@ -105,7 +105,7 @@ test('annotating keeps the original; removing a photo and discarding a draft fre
   expect((await tablet.restart()).drafts.get(id)).toBeUndefined();
 });
 
-test('T1: a draft keeps its template version when the next is published', async () => {
+test('a draft keeps its template version when the next is published', async () => {
   const { tablet, fleet, api, server } = await openTestSite();
   const id = await fillDraft(tablet.device, fleet);
   const params = { id: fleet.template.id };

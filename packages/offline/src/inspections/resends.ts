@@ -8,7 +8,7 @@ import { isPending, type OutboxEntry } from './stored-inspection';
 /** A database that is put back loses its newest work first, so these few tell whether to ask about the rest. */
 const NEWEST = 20;
 /** How the server refuses work that cites what it has forgotten. */
-const REFUSALS_AFTER_RESTORE = [
+const REJECTIONS_AFTER_RESTORE = [
   'unknownReference',
   'unpublishedTemplate',
   'inspectionIncomplete',
@@ -84,7 +84,7 @@ export function createResends(
   /** Each restore earns one more try for what was refused, whichever release of the app it was refused to. */
   async function retryRefused(work: OutboxEntry[], restoredAt: string) {
     for (const { id, rejections, retriedAfter } of work)
-      if (retriedAfter !== restoredAt && REFUSALS_AFTER_RESTORE.includes(rejections[id]?.code ?? ''))
+      if (retriedAfter !== restoredAt && REJECTIONS_AFTER_RESTORE.includes(rejections[id]?.code ?? ''))
         await entries.change(id, (now) => ({ ...now, rejections: {}, retriedAfter: restoredAt }));
   }
 

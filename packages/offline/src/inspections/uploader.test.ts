@@ -30,7 +30,7 @@ test('all records go first, oldest first, then their files, even if the clock wa
   expect(queueOf(tablet).pending).toBe(0);
 });
 
-test('Q2: Submit tapped twice and a lost reply give one inspection and one alert', async () => {
+test('Submit tapped twice and a lost reply give one inspection and one alert', async () => {
   const { tablet, fleet, server } = await openTestSite();
   server.fail(new NetworkError(), { route: submit, times: 1, after: true });
   const id = await fillDraft(tablet.device, fleet, { nok: 'tyres' });
@@ -45,7 +45,7 @@ test('Q2: Submit tapped twice and a lost reply give one inspection and one alert
   expect(queueOf(tablet).mine).toMatchObject([{ state: 'synced' }]);
 });
 
-test('Q3: a refusal overtakes a slow photo, and both sync unaided after a restart mid-upload', async () => {
+test('a refusal overtakes a slow photo, and both sync unaided after a restart mid-upload', async () => {
   const { tablet, fleet, server } = await openTestSite();
   const release = server.delay(uploadPhotos);
   const first = await submitInspection(tablet.device, fleet);
@@ -80,7 +80,7 @@ test.each([
   expect(stateOf(tablet, id)).toBe('synced');
 });
 
-test('Q4: a server that was down as a whole is noticed to be back with no action at all', async () => {
+test('a server that was down as a whole is noticed to be back with no action at all', async () => {
   const { tablet, fleet, server } = await openTestSite();
   server.fail(refusal(503, 'unavailable'));
   const id = await submitInspection(tablet.device, fleet);
@@ -91,7 +91,7 @@ test('Q4: a server that was down as a whole is noticed to be back with no action
   expect(stateOf(tablet, id)).toBe('synced');
 });
 
-test('Q5: when photo 3 of 5 fails the alert is out, and only that file is sent again', async () => {
+test('when photo 3 of 5 fails the alert is out, and only that file is sent again', async () => {
   const { tablet, fleet, server, api } = await openTestSite();
   const id = await fillDraft(tablet.device, fleet, { nok: 'tyres', photos: 5 });
   const third = tablet.device.drafts.get(id).media[2].id;
@@ -114,7 +114,7 @@ test('Q5: when photo 3 of 5 fails the alert is out, and only that file is sent a
   expect(queueOf(tablet).pending).toBe(0);
 });
 
-test('Q6: time offline uses no attempt, and sync runs when the API answers, with no hint from the system', async () => {
+test('time offline uses no attempt, and sync runs when the API answers, with no hint from the system', async () => {
   const { tablet, fleet } = await openTestSite();
   tablet.online = false;
   const id = await submitInspection(tablet.device, fleet);
@@ -128,7 +128,7 @@ test('Q6: time offline uses no attempt, and sync runs when the API answers, with
   expect(stateOf(tablet, id)).toBe('synced');
 });
 
-test('Q6: a send that the lost link fails only once it is back uses no attempt, and goes again at once', async () => {
+test('a send that the lost link fails only once it is back uses no attempt, and goes again at once', async () => {
   const { server, fleet, user } = await openTestSite();
   let failHungSend;
   const tablet = createTestTablet((...call) =>

@@ -219,7 +219,7 @@ export function createUploader(context: Context, { settings, accounts, connectio
     drain,
     retry,
 
-    /** Gives five new attempts to all that has failed. Refusals stay until someone retries them. */
+    /** Gives five new attempts to all that has failed. Rejected ones stay until someone retries them. */
     newRound() {
       round++;
       if (store.getState().trials.size > 0) store.setState({ trials: new Map() });

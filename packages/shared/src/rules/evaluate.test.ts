@@ -83,7 +83,7 @@ describe('master data', () => {
 });
 
 describe('conditions', () => {
-  test('T2: a hidden critical NOK counts for nothing, and returns when shown again', () => {
+  test('a hidden critical NOK counts for nothing, and returns when shown again', () => {
     const sections = [
       section([
         point('loaded'),
@@ -210,7 +210,7 @@ describe('repeats', () => {
   });
 });
 
-test("T5: a blank translation falls back to the organisation's language, then to any", () => {
+test("a blank translation falls back to the organisation's language, then to any", () => {
   expect(localize({ ar: 'إطارات', en: 'Tyres', fr: '  ' }, ['fr', 'en'])).toBe('Tyres');
   expect(localize({ en: '', de: 'Reifen' }, ['fr', 'en'])).toBe('Reifen');
 });

@@ -19,7 +19,7 @@ test('search ignores case, accents and word order, reads every language, and put
   expect(search(' ')).toHaveLength(3);
 });
 
-test('T5: blank translations are gaps, and parts written in no language are not', () => {
+test('blank translations are gaps, and parts written in no language are not', () => {
   const partly = sheet({
     title: { en: 'Tyres', fr: 'Pneus', ar: ' ' },
     mediaNotes: { 'a.jpg': { caption: { en: 'Worn', fr: '' } }, 'b.jpg': {} },

@@ -41,7 +41,7 @@ const type = (key, text, testID = 'answer-input') =>
   fireEvent.changeText(card(key).getByTestId(testID), text);
 const progress = () => screen.getByTestId('progress');
 
-test('T2: a critical NOK refuses at once, leaves with its point, and returns with its comment', () => {
+test('a critical NOK refuses at once, leaves with its point, and returns with its comment', () => {
   const condition = { match: 'all', rules: [{ kind: 'verdict', pointId: 'crane.fitted', verdicts: ['ok'] }] };
   show([samplePoint('crane.fitted'), samplePoint('locked', { critical: true, naAllowed: false, condition })]);
   expect(screen.queryByTestId('point-locked')).toBeNull();
@@ -90,7 +90,7 @@ test('a blocked truck is refused before any answer', () => {
   expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load · Blocked by a manager/);
 });
 
-test('T3: a number is judged as it is typed, and stays as typed', () => {
+test('a number is judged as it is typed, and stays as typed', () => {
   show([samplePoint('tread', { type: 'number', min: 1.6, unit: 'mm' })]);
   for (const [typed, feedback] of [
     ['1,6', 'OK · 1.6 mm · At least 1.6 mm'],

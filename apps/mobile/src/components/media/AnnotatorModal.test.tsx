@@ -47,7 +47,7 @@ function open(bytes = photo, onSave = jest.fn(), saved = undefined) {
   return { onSave, onClose, save };
 }
 
-test('Q13: marks land where they were drawn, at the photo’s own resolution; undo and redo choose which', async () => {
+test('marks land where they were drawn, at the photo’s own resolution; undo and redo choose which', async () => {
   const { save } = open();
   await draw([120, 160], [30, 40]);
   await press('tool-circle');

@@ -37,7 +37,7 @@ async function shoot(bytes: Uint8Array, onCapture = jest.fn()) {
   return { onCapture, capture };
 }
 
-test('Q13: a 4000×3000 capture over 2 MB with EXIF orientation 6 comes out upright at 1440×1920', async () => {
+test('a 4000×3000 capture over 2 MB with EXIF orientation 6 comes out upright at 1440×1920', async () => {
   const { onCapture, capture } = await shoot(samplePhoto(4000, 3000, { sideways: true, bytes: 2_200_000 }));
   const photo = inspectPhoto(onCapture.mock.calls[0][0].bytes);
   expect(photo.size).toEqual([1440, 1920]);

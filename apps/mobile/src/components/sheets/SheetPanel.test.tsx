@@ -27,7 +27,7 @@ function Point({ sheetId, onAnswer = jest.fn() }: { sheetId: string; onAnswer?: 
 
 const press = (testID: string) => act(async () => void fireEvent.press(screen.getByTestId(testID)));
 
-test('T5: a blank French text falls back, one tap shows the driver another language, and NOK answers the point', async () => {
+test('a blank French text falls back, one tap shows the driver another language, and NOK answers the point', async () => {
   const { api, tablet } = await startTestDevice();
   const { id } = await api.sheets.create({
     body: {

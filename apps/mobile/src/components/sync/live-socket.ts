@@ -9,7 +9,7 @@ interface LiveSocketOptions {
   onRefused: () => void;
 }
 
-const REFUSALS = [LIVE_CLOSE_CODES.notSignedIn, LIVE_CLOSE_CODES.disabled];
+const ACCESS_ENDED_CODES = [LIVE_CLOSE_CODES.notSignedIn, LIVE_CLOSE_CODES.disabled];
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 30_000;
 
@@ -32,7 +32,7 @@ export function openLiveSocket({ serverAddress, accessToken, onEvent, onRefused 
     const opened = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/live?changes=true`);
     opened.onopen = () => opened.send(JSON.stringify({ accessToken: token }));
     opened.onclose = ({ code }) => {
-      if (!stopped && REFUSALS.includes(code)) onRefused();
+      if (!stopped && ACCESS_ENDED_CODES.includes(code)) onRefused();
       reconnectLater();
     };
     opened.onmessage = ({ data }) => {

@@ -251,7 +251,7 @@ describe('Step 3', () => {
     });
   });
 
-  test('Q2: Submit tapped twice makes one refusal, which says that nobody knows until it is sent', async () => {
+  test('Submit tapped twice makes one refusal, which says that nobody knows until it is sent', async () => {
     const { server, fleet, tablet } = await startTestDevice();
     await tablet.setOnline(false);
     const draftId = await fillDraft(tablet.device, fleet, { nok: 'tyres' });
@@ -311,7 +311,7 @@ test('a report says that its PDF is set aside, and a manager can try again', asy
   expect(screen.queryByTestId('pdf-set-aside')).toBeNull();
 });
 
-test('Q5: a report says which files are outstanding, and a manager can close it', async () => {
+test('a report says which files are outstanding, and a manager can close it', async () => {
   const { server, fleet, tablet } = await startTestDevice({ role: 'manager' });
   server.fail(refusal(503, 'unavailable'), { route: routes.inspections.uploadPhoto });
   const id = await submitInspection(tablet.device, fleet, { nok: 'tyres' });

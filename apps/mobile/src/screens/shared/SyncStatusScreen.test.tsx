@@ -9,7 +9,7 @@ import { SyncStatusScreen } from './SyncStatusScreen';
 
 const show = () => renderScreens({ Home: SyncBanner, SyncStatus: SyncStatusScreen });
 
-test('Q4: the banner says "Sync failed", and leads to the cause and to Retry', async () => {
+test('the banner says "Sync failed", and leads to the cause and to Retry', async () => {
   const { server, tablet, fleet } = await startTestDevice();
   show();
   expect(screen.queryByTestId('sync-banner')).toBeNull();
@@ -34,7 +34,7 @@ test('Q4: the banner says "Sync failed", and leads to the cause and to Retry', a
   expect(server.state.alerts.size).toBe(1);
 });
 
-test('Q7, Q8: a colleague sees a count but no plate, and a wrong clock is pointed out', async () => {
+test('a colleague sees a count but no plate, and a wrong clock is pointed out', async () => {
   const { server, tablet, fleet, user } = await startTestDevice();
   await tablet.setOnline(false);
   await submitInspection(tablet.device, fleet);

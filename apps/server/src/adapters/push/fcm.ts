@@ -6,7 +6,7 @@ type ServiceAccount = Record<'project_id' | 'client_email' | 'private_key' | 'to
 
 const TIMEOUT_MS = 20_000;
 
-const refusalSchema = z.object({
+const errorSchema = z.object({
   error: z.object({
     details: z.array(
       z.object({
@@ -19,7 +19,7 @@ const refusalSchema = z.object({
 
 /** INVALID_ARGUMENT also stands for a bad message, and then names the field at fault. */
 function isDeadToken(reply: unknown): boolean {
-  const details = refusalSchema.safeParse(reply).data?.error.details ?? [];
+  const details = errorSchema.safeParse(reply).data?.error.details ?? [];
   const codes = details.map(({ errorCode }) => errorCode);
   const fields = details.flatMap(({ fieldViolations = [] }) => fieldViolations.map(({ field }) => field));
   return (

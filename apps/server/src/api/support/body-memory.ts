@@ -2,7 +2,7 @@ import { Transform } from 'node:stream';
 import { LIMITS } from '@loadgate/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { perServer } from '../../context';
-import type { Refusal } from '../../services/refusal';
+import type { RequestError } from '../../services/support/request-error';
 import { createBudget } from './budget';
 import { bodyTooLarge } from './errors';
 import { whenRequestEnds } from './request-end';
@@ -37,7 +37,7 @@ const countingStream = (count: (bytes: number) => void) =>
         count(chunk.length);
       } catch (refusal) {
         // Only `hold` throws here.
-        return done(refusal as Refusal);
+        return done(refusal as RequestError);
       }
       done(null, chunk);
     },

@@ -1,4 +1,4 @@
-import { Refusal } from '../../services/refusal';
+import { RequestError } from '../../services/support/request-error';
 
 /**
  * Shares out something scarce, such as memory. A holder gets no more than it leaves free, so the first to be
@@ -19,7 +19,7 @@ export function createBudget(total: () => number, mostEach = Infinity) {
     /** Refuses with 503 when the holder has had its share. */
     take(holder: string, amount: number) {
       const wanted = (heldBy.get(holder) ?? 0) + amount;
-      if (wanted > Math.min(mostEach, total() - used)) throw new Refusal(503, 'overloaded');
+      if (wanted > Math.min(mostEach, total() - used)) throw new RequestError(503, 'overloaded');
       change(holder, amount);
     },
     giveBack: (holder: string, amount: number) => change(holder, -amount),

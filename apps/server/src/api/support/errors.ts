@@ -1,14 +1,16 @@
 import { type ErrorBody, LANGUAGES, LIMITS, type Translate, translatorFor } from '@loadgate/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { faultCode, isDuplicate, isOutage, isUnstorable } from '../../models/database-faults';
-import { Refusal, type Wording } from '../../services/refusal';
+import { faultCode, isDuplicate, isOutage, isUnstorable } from '../../database/database-faults';
+import { RequestError, type Wording } from '../../services/support/request-error';
 
 const RETRY_AFTER_SECONDS = 5;
 
 export const inMegabytes = (bytes: number) => bytes / 1024 / 1024;
 
 export const bodyTooLarge = (limitBytes: number) =>
-  new Refusal(413, 'bodyTooLarge', { values: { megabytes: Number(inMegabytes(limitBytes).toFixed(2)) } });
+  new RequestError(413, 'bodyTooLarge', {
+    values: { megabytes: Number(inMegabytes(limitBytes).toFixed(2)) },
+  });
 
 /** The user's own language; before sign-in, the first in Accept-Language that the server speaks. */
 export function translatorOf({ caller, headers }: FastifyRequest): Translate {
@@ -19,24 +21,24 @@ export function translatorOf({ caller, headers }: FastifyRequest): Translate {
   return translatorFor(caller?.language ?? spoken[0] ?? 'en');
 }
 
-function asRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  if (['ENOSPC', 'EDQUOT', '53100'].includes(faultCode(error))) return new Refusal(503, 'diskFull');
-  if (isOutage(error)) return new Refusal(503, 'unavailable');
-  if (isUnstorable(error)) return new Refusal(400, 'invalidRequest');
-  if (isDuplicate(error)) return new Refusal(409, 'alreadyExists');
+function asRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) return error;
+  if (['ENOSPC', 'EDQUOT', '53100'].includes(faultCode(error))) return new RequestError(503, 'diskFull');
+  if (isOutage(error)) return new RequestError(503, 'unavailable');
+  if (isUnstorable(error)) return new RequestError(400, 'invalidRequest');
+  if (isDuplicate(error)) return new RequestError(409, 'alreadyExists');
 
   // Fastify and its plugins refuse some requests before any of our code runs.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status === 413) return bodyTooLarge(LIMITS.jsonBytes);
-  if (status === 415) return new Refusal(415, 'wrongContentType');
-  if ([403, 404, 414].includes(status)) return new Refusal(404, 'notFound');
-  return status < 500 ? new Refusal(400, 'malformedRequest') : new Refusal(500, 'internal');
+  if (status === 415) return new RequestError(415, 'wrongContentType');
+  if ([403, 404, 414].includes(status)) return new RequestError(404, 'notFound');
+  return status < 500 ? new RequestError(400, 'malformedRequest') : new RequestError(500, 'internal');
 }
 
 /** Every error leaves by here, so none can show SQL or a stack. */
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, options } = asRefusal(error);
+  const { status, code, options } = asRequestError(error);
   if (status >= 500) request.log[status === 503 ? 'warn' : 'error']({ err: error }, 'request failed');
 
   const t = translatorOf(request);

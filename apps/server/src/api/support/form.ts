@@ -1,7 +1,7 @@
 import type { MultipartFile } from '@fastify/multipart';
 import { LIMITS } from '@loadgate/shared';
 import type { FastifyRequest } from 'fastify';
-import { Refusal } from '../../services/refusal';
+import { RequestError } from '../../services/support/request-error';
 import { bodyMemoryOf } from './body-memory';
 import { bodyTooLarge, inMegabytes } from './errors';
 import { storableText } from './input';
@@ -18,7 +18,7 @@ const FIELD_BYTES = 1024 * 1024;
 const REQUEST_BYTES = 2 * LIMITS.fileBytes;
 
 const tooLarge = (field: string, bytes: number) =>
-  new Refusal(413, 'fileTooLarge', { field, values: { megabytes: inMegabytes(bytes) } });
+  new RequestError(413, 'fileTooLarge', { field, values: { megabytes: inMegabytes(bytes) } });
 
 async function readFile(part: MultipartFile, hold: (bytes: number) => void): Promise<ReceivedFile> {
   const chunks: Buffer[] = [];
@@ -62,7 +62,7 @@ async function readParts(
   } catch (error) {
     // Reads and drops the rest, or a sender that is still writing would never see the reply.
     request.raw.unpipe().resume();
-    throw error instanceof Refusal ? error : new Refusal(400, 'malformedRequest');
+    throw error instanceof RequestError ? error : new RequestError(400, 'malformedRequest');
   }
   return { fields, files };
 }
@@ -73,13 +73,13 @@ export async function withForm<Result>(
   fileNames: readonly string[],
   use: (form: Awaited<ReturnType<typeof readParts>>) => Promise<Result>,
 ): Promise<Result> {
-  if (!request.isMultipart()) throw new Refusal(415, 'wrongContentType');
+  if (!request.isMultipart()) throw new RequestError(415, 'wrongContentType');
   const memory = bodyMemoryOf(request);
   try {
     const form = await readParts(request, fileNames, memory.hold);
     const [required = ''] = fileNames;
     if (!form.files[required])
-      throw new Refusal(400, 'invalidRequest', { fields: { [required]: (t) => t('field.required') } });
+      throw new RequestError(400, 'invalidRequest', { fields: { [required]: (t) => t('field.required') } });
     return await use(form);
   } finally {
     memory.release();

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { authenticate } from '../../services/access/authenticate';
 import type { Caller } from '../../services/access/policy';
-import { notFound, Refusal } from '../../services/refusal';
+import { notFound, RequestError } from '../../services/support/request-error';
 import { translatorOf } from './errors';
 import { type ReceivedFile, withForm } from './form';
 import { bearerTokenOf, givenParameters, parseInput, templateFormatOf } from './input';
@@ -62,7 +62,7 @@ type Answer<R> = R extends { reply: infer Schema extends z.ZodType } ? z.input<S
 async function admitCaller({ access }: Route, request: FastifyRequest) {
   if (access === 'public') return;
   request.caller = await authenticate(request.server.ctx, bearerTokenOf(request) ?? '');
-  if (!access.includes(request.caller.role)) throw new Refusal(403, 'forbidden');
+  if (!access.includes(request.caller.role)) throw new RequestError(403, 'forbidden');
 }
 
 function readCall(route: Route, request: FastifyRequest) {

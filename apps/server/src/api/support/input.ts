@@ -7,7 +7,7 @@ import {
 } from '@loadgate/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { Refusal } from '../../services/refusal';
+import { RequestError } from '../../services/support/request-error';
 
 // PostgreSQL can hold neither NUL nor half of a surrogate pair, as a cut-off emoji leaves. Both become U+FFFD:
 // a refusal would strand an inspection over one invisible character.
@@ -27,7 +27,7 @@ export function acceptJsonBodies(app: FastifyInstance) {
   });
   // Others, such as `curl -d ''`, call an empty body a form.
   app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_, text, done) =>
-    done(text === '' ? null : new Refusal(415, 'wrongContentType')),
+    done(text === '' ? null : new RequestError(415, 'wrongContentType')),
   );
 }
 
@@ -38,7 +38,7 @@ export const bearerTokenOf = ({ headers }: FastifyRequest) =>
 export function templateFormatOf({ headers }: FastifyRequest): number | undefined {
   const named = headers[TEMPLATE_FORMAT_HEADER];
   if (named === undefined) return undefined;
-  if (!/^\d+$/.test(String(named))) throw new Refusal(400, 'malformedRequest');
+  if (!/^\d+$/.test(String(named))) throw new RequestError(400, 'malformedRequest');
   return Math.min(Number(named), TEMPLATE_FORMAT);
 }
 
@@ -83,5 +83,5 @@ export function parseInput<Schema extends z.ZodType>(
   let parsed = parse();
   if (!parsed.success && dropNulls(input, parsed.error.issues, isPatch ? 2 : 1)) parsed = parse();
   if (parsed.success) return parsed.data;
-  throw new Refusal(400, 'invalidRequest', { fields: fieldMessages(parsed.error) });
+  throw new RequestError(400, 'invalidRequest', { fields: fieldMessages(parsed.error) });
 }

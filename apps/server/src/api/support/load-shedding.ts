@@ -1,7 +1,7 @@
 import { statfsSync } from 'node:fs';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { userIdOf } from '../../services/accounts/tokens';
-import { Refusal } from '../../services/refusal';
+import { RequestError } from '../../services/support/request-error';
 import { createBudget } from './budget';
 import { sendError } from './errors';
 import { bearerTokenOf } from './input';
@@ -34,7 +34,7 @@ function shareRequests(app: FastifyInstance) {
 
     const leave = enterWaitingRoom(request.ip, () => {
       if (!reply.sent)
-        sendError(new Refusal(503, 'overloaded'), request, reply.header('connection', 'close'));
+        sendError(new RequestError(503, 'overloaded'), request, reply.header('connection', 'close'));
     });
     leaveWaitingRoom.set(request, leave);
     whenRequestEnds(reply, leave);
@@ -71,9 +71,10 @@ export function shedLoad(app: FastifyInstance) {
   });
 
   app.addHook('onRequest', (request, _reply, done) => {
-    if (closing) return done(new Refusal(503, 'unavailable'));
+    if (closing) return done(new RequestError(503, 'unavailable'));
     const reads = request.method === 'GET' || request.method === 'HEAD';
-    if (!reads && !request.url.startsWith('/auth/') && isDiskLow()) return done(new Refusal(503, 'diskFull'));
+    if (!reads && !request.url.startsWith('/auth/') && isDiskLow())
+      return done(new RequestError(503, 'diskFull'));
     done();
   });
 

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { perServer, type Resources } from '../../context';
-import type { Db } from '../../models/connection';
-import { prepared } from '../../models/prepared';
+import type { Db } from '../../database/connection';
+import { prepared } from '../../database/prepared';
 import { sessionIdOf } from '../accounts/tokens';
-import { createBatcher } from '../batcher';
-import { Refusal } from '../refusal';
+import { createBatcher } from '../support/batcher';
+import { RequestError } from '../support/request-error';
 import type { Caller } from './policy';
 
 type Account = Caller & { active: boolean };
@@ -32,8 +32,8 @@ const accountReader = perServer(({ db }: Resources) =>
 );
 
 export function admit(account: Account | undefined): Caller {
-  if (!account) throw new Refusal(401, 'notSignedIn');
-  if (!account.active) throw new Refusal(403, 'accountDisabled');
+  if (!account) throw new RequestError(401, 'notSignedIn');
+  if (!account.active) throw new RequestError(403, 'accountDisabled');
   return account;
 }
 

@@ -2,8 +2,8 @@ import { type Language, MANAGERS, type Role } from '@loadgate/shared';
 import { and, arrayContains, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { branches, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
-import { notFound } from '../refusal';
+import type { Db } from '../../database/connection';
+import { notFound } from '../support/request-error';
 
 /** The signed-in user, as their record stands at this request. */
 export interface Caller {

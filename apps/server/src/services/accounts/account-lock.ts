@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 
 /** Changes to one organisation's users and branches take turns, so that two admins cannot remove each other. */
 export function changeAccounts<Result>(

@@ -1,15 +1,15 @@
 import { foldText, type Branch, type Page, type Routes } from '@loadgate/shared';
 import { and, arrayContains, eq, isNull, ne, sql } from 'drizzle-orm';
 import { branches, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { depots } from '../../models/master-data.table';
 import { branchesOf, type Caller, requireBranch } from '../access/policy';
-import { announceBranchChange } from '../live-events';
-import { keyset } from '../paging';
-import { found, Refusal, requireRevision } from '../refusal';
-import type { BodyOf, QueryOf } from '../request-types';
-import { asStored, nextRevision } from '../stored';
+import { announceBranchChange } from '../events/live-events';
+import { keyset } from '../support/paging';
+import { found, RequestError, requireRevision } from '../support/request-error';
+import type { BodyOf, QueryOf } from '../support/request-types';
+import { asStored, nextRevision } from '../support/stored';
 import { changeAccounts } from './account-lock';
 
 type BranchRoutes = Routes['branches'];
@@ -44,7 +44,7 @@ async function requireFreeName(tx: Db, caller: Caller, name: string, ownId?: str
     .from(branches)
     .where(branchesOf(caller));
   if (all.some((other) => other.id !== ownId && foldText(other.name) === foldText(name)))
-    throw new Refusal(409, 'branchNameTaken', { field: 'name' });
+    throw new RequestError(409, 'branchNameTaken', { field: 'name' });
 }
 
 function changeBranches(db: Db, orgId: string, change: (tx: Db) => Promise<Branch>) {
@@ -102,8 +102,8 @@ export function removeBranch(db: Db, caller: Caller, id: string): Promise<Branch
       reports: await tx.$count(inspections, eq(inspections.branchId, id)),
     };
     if (Object.values(uses).some((count) => count > 0))
-      throw new Refusal(409, 'branchInUse', { values: uses, details: uses });
-    if ((await tx.$count(branches, branchesOf(caller))) === 1) throw new Refusal(409, 'lastBranch');
+      throw new RequestError(409, 'branchInUse', { values: uses, details: uses });
+    if ((await tx.$count(branches, branchesOf(caller))) === 1) throw new RequestError(409, 'lastBranch');
 
     await tx
       .update(branches)

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type Language, translatorFor } from '@loadgate/shared';
 import { branches, organisations, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
-import { isDuplicate } from '../../models/database-faults';
-import { Refusal } from '../refusal';
+import type { Db } from '../../database/connection';
+import { isDuplicate } from '../../database/database-faults';
+import { RequestError } from '../support/request-error';
 
 interface NewOrganisation {
   name: string;
@@ -14,7 +14,7 @@ interface NewOrganisation {
 }
 
 export function refuseTakenEmail(error: unknown): never {
-  throw isDuplicate(error, 'users_email') ? new Refusal(409, 'emailTaken', { field: 'email' }) : error;
+  throw isDuplicate(error, 'users_email') ? new RequestError(409, 'emailTaken', { field: 'email' }) : error;
 }
 
 /** Creates an organisation with its first branch and its admin. */

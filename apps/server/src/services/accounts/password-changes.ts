@@ -1,10 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import type { Caller } from '../access/policy';
-import { hashPassword } from '../passwords';
-import { Refusal } from '../refusal';
+import { hashPassword } from './passwords';
+import { RequestError } from '../support/request-error';
 import { checkPassword, endSessions } from './sessions';
 import { forgetFailures } from './sign-in-limits';
 
@@ -26,7 +26,7 @@ export async function changePassword(
   change: { currentPassword: string; newPassword: string; address: string },
 ) {
   if (!(await checkPassword(ctx, { email: caller.email, address: change.address }, change.currentPassword))) {
-    throw new Refusal(422, 'wrongPassword', { field: 'currentPassword' });
+    throw new RequestError(422, 'wrongPassword', { field: 'currentPassword' });
   }
   const passwordHash = await hashPassword(change.newPassword);
   await ctx.db.transaction((tx) => storePassword(tx, caller, passwordHash, caller.sessionId));

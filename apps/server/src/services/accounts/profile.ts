@@ -1,10 +1,10 @@
 import type { Language, Profile } from '@loadgate/shared';
 import { eq } from 'drizzle-orm';
 import { branches, organisations, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { branchesOf, type Caller } from '../access/policy';
-import { found } from '../refusal';
-import { asStored, nextRevision } from '../stored';
+import { found } from '../support/request-error';
+import { asStored, nextRevision } from '../support/stored';
 
 export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
   const [[row], ownBranches, everyBranch] = await Promise.all([

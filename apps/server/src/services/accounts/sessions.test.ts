@@ -4,7 +4,7 @@ import { createSigner } from 'fast-jwt';
 import { beforeAll, expect, test } from 'vitest';
 import { devices, sessions } from '../../models/accounts.table';
 import { signInFailures } from '../../models/sign-in.table';
-import { connect, refusalOf, send, sharedTestServer, type TestServer } from '../../testing';
+import { connect, errorOf, send, sharedTestServer, type TestServer } from '../../testing';
 import { limitAttempts, SIGN_IN_LIMITS } from './sign-in-limits';
 
 let server: TestServer;
@@ -29,7 +29,7 @@ test('a wrong password tells nothing about the account; the right one says that 
   const { admin, manager, inspector } = await server.createOrg();
   await admin.api.users.update({ params: inspector, body: { active: false } });
   for (const email of [manager.email, inspector.email, 'nobody@test.example']) {
-    expect(await refusalOf(login(email, 'wrong'))).toMatchObject({
+    expect(await errorOf(login(email, 'wrong'))).toMatchObject({
       status: 401,
       code: 'invalidCredentials',
       message: 'Wrong email or password.',
@@ -40,7 +40,7 @@ test('a wrong password tells nothing about the account; the right one says that 
     () => refresh(inspector.refreshToken),
     () => inspector.api.me.get(),
   ]) {
-    expect(await refusalOf(call())).toMatchObject({ status: 403, code: 'accountDisabled' });
+    expect(await errorOf(call())).toMatchObject({ status: 403, code: 'accountDisabled' });
   }
 });
 
@@ -50,7 +50,7 @@ test('a refresh can be repeated until its successor is used, and only hashes are
   expect(again.refreshToken).toBe(lost.refreshToken);
   expect((await profile(again.accessToken)).user.id).toBe(inspector.id);
   const next = await refresh(again.refreshToken);
-  expect((await refusalOf(refresh(inspector.refreshToken))).status).toBe(401);
+  expect((await errorOf(refresh(inspector.refreshToken))).status).toBe(401);
   const stored = JSON.stringify(await server.ctx.db.select().from(sessions));
   for (const { refreshToken } of [inspector, again, next]) expect(stored).not.toContain(refreshToken);
 });
@@ -61,7 +61,7 @@ test('a token that was renewed since a restored backup holds, but no replaced, a
   const ofSession = eq(sessions.id, inspector.caller.sessionId);
   const [backedUp] = await db.select().from(sessions).where(ofSession);
   const restore = () => db.update(sessions).set(backedUp).where(ofSession);
-  const statusOf = async (token) => (await refusalOf(refresh(token))).status;
+  const statusOf = async (token) => (await errorOf(refresh(token))).status;
   const tokens = [inspector.refreshToken];
   for (let count = 0; count < 4; count++) tokens.push((await refresh(tokens.at(-1))).refreshToken);
   expect(await statusOf(tokens[2])).toBe(401);
@@ -92,7 +92,7 @@ test('an expired or foreign access token is refused', async () => {
     sign('another installation', 600),
     inspector.refreshToken,
   ]) {
-    expect((await refusalOf(profile(token))).code).toBe('notSignedIn');
+    expect((await errorOf(profile(token))).code).toBe('notSignedIn');
   }
 });
 
@@ -110,8 +110,8 @@ test('signing out ends that device’s tokens and push registration, and no othe
   });
 
   await server.api.auth.logout({ body: { refreshToken: phone.refreshToken } });
-  expect((await refusalOf(profile(phone.accessToken))).status).toBe(401);
-  expect((await refusalOf(refresh(phone.refreshToken))).status).toBe(401);
+  expect((await errorOf(profile(phone.accessToken))).status).toBe(401);
+  expect((await errorOf(refresh(phone.refreshToken))).status).toBe(401);
   expect(await tokens()).toEqual([`${manager.id} tablet`]);
   expect((await manager.api.me.get()).user.id).toBe(manager.id);
 });
@@ -121,12 +121,12 @@ test('changing a password needs the current one, and signs the other devices out
   const phone = await login(manager.email, manager.password);
   const change = (currentPassword: string) =>
     manager.api.me.changePassword({ body: { currentPassword, newPassword: 'crème brûlée' } });
-  expect(await refusalOf(change('wrong'))).toMatchObject({
+  expect(await errorOf(change('wrong'))).toMatchObject({
     status: 422,
     fields: { currentPassword: 'That is not your current password.' },
   });
   await change(manager.password);
-  expect((await refusalOf(profile(phone.accessToken))).status).toBe(401);
+  expect((await errorOf(profile(phone.accessToken))).status).toBe(401);
   expect((await manager.api.me.get()).user.id).toBe(manager.id);
   expect((await login(manager.email, 'crème brûlée'.normalize('NFD'))).user.id).toBe(manager.id);
 });
@@ -144,12 +144,12 @@ test('guesses at one account are limited, known or not, while colleagues at the 
       0,
     );
   }
-  expect((await refusalOf(login(inspector.email, inspector.password))).code).toBe('tooManyAttempts');
+  expect((await errorOf(login(inspector.email, inspector.password))).code).toBe('tooManyAttempts');
   expect((await login(manager.email, manager.password)).user.id).toBe(manager.id);
 
   await admin.api.users.update({ params: inspector, body: { password: 'a new password' } });
   expect((await login(inspector.email, 'a new password')).user.id).toBe(inspector.id);
-  expect((await refusalOf(inspector.api.me.get())).status).toBe(401);
+  expect((await errorOf(inspector.api.me.get())).status).toBe(401);
 });
 
 test('a busy address is slowed but never shut out, an account is limited across addresses, and limits lapse', async () => {

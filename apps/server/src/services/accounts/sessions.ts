@@ -3,13 +3,13 @@ import type { Routes, Tokens } from '@loadgate/shared';
 import { and, eq, gt, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { devices, sessions, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { accountsOf, admit, authenticate } from '../access/authenticate';
 import type { Caller } from '../access/policy';
-import { announceAccessChange } from '../live-events';
-import { isRightPassword } from '../passwords';
-import { Refusal } from '../refusal';
-import type { BodyOf } from '../request-types';
+import { announceAccessChange } from '../events/live-events';
+import { isRightPassword } from './passwords';
+import { RequestError } from '../support/request-error';
+import type { BodyOf } from '../support/request-types';
 import { readProfile } from './profile';
 import { readRefreshToken, type RefreshToken, successorOf, writeRefreshToken } from './refresh-tokens';
 import { type Attempt, limitAttempts } from './sign-in-limits';
@@ -46,9 +46,9 @@ export function checkPassword(ctx: Resources, attempt: Attempt, password: string
 
 export async function signIn(ctx: Resources, attempt: Attempt, password: string) {
   const user = await checkPassword(ctx, attempt, password);
-  if (!user) throw new Refusal(401, 'invalidCredentials');
+  if (!user) throw new RequestError(401, 'invalidCredentials');
   // Only someone who knows the password learns that the account exists.
-  if (!user.active) throw new Refusal(403, 'accountDisabled');
+  if (!user.active) throw new RequestError(403, 'accountDisabled');
   const tokens = await openSession(ctx, user.id);
   return { ...tokens, ...(await readProfile(ctx.db, await authenticate(ctx, tokens.accessToken))) };
 }

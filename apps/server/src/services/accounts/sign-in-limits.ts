@@ -1,8 +1,8 @@
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { perServer, type Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { signInFailures } from '../../models/sign-in.table';
-import { Refusal } from '../refusal';
+import { RequestError } from '../support/request-error';
 import { hashToken } from './tokens';
 
 const WINDOW_MINUTES = 15;
@@ -62,7 +62,7 @@ async function attemptAlone<Proof>(
     reached(keys.pair, busy ? SIGN_IN_LIMITS.accountAtBusyAddress : SIGN_IN_LIMITS.accountAtAddress);
   if (blocking) {
     const retryAfterSeconds = Math.max(1, Math.ceil((blocking.resetsAt.getTime() - Date.now()) / 1000));
-    throw new Refusal(429, 'tooManyAttempts', {
+    throw new RequestError(429, 'tooManyAttempts', {
       retryAfterSeconds,
       values: { minutes: Math.ceil(retryAfterSeconds / 60) },
     });

@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { z } from 'zod';
 import { perServer, type Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { installation } from '../../models/sign-in.table';
-import { found } from '../refusal';
+import { found } from '../support/request-error';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 

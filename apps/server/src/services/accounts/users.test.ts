@@ -1,6 +1,6 @@
 import { routes } from '@loadgate/shared';
 import { expect, test } from 'vitest';
-import { refusalOf, setUpGate, sharedTestServer } from '../../testing';
+import { errorOf, setUpGate, sharedTestServer } from '../../testing';
 
 const createOrg = async () => (await sharedTestServer()).createOrg({ language: 'en' });
 
@@ -21,13 +21,13 @@ test('an admin creates a user, whose e-mail is unique and whose role gets what i
     branchIds: [branchId],
     carrierId: null,
   });
-  expect((await refusalOf(admin.api.users.create({ body }))).fields).toEqual({
+  expect((await errorOf(admin.api.users.create({ body }))).fields).toEqual({
     email: 'An account already uses this email address.',
   });
-  expect(
-    (await refusalOf(admin.api.users.update({ params: user, body: { email: manager.email } }))).code,
-  ).toBe('emailTaken');
-  expect((await refusalOf(admin.api.users.update({ params: user, body: { role: 'carrier' } }))).code).toBe(
+  expect((await errorOf(admin.api.users.update({ params: user, body: { email: manager.email } }))).code).toBe(
+    'emailTaken',
+  );
+  expect((await errorOf(admin.api.users.update({ params: user, body: { role: 'carrier' } }))).code).toBe(
     'carrierRequired',
   );
 
@@ -35,7 +35,7 @@ test('an admin creates a user, whose e-mail is unique and whose role gets what i
     await admin.api.users.update({ params: user, body: { displayName: 'Zoé B', revision: 1 } }),
   ).toMatchObject({ branchIds: [branchId], revision: 2 });
   expect(
-    (await refusalOf(admin.api.users.update({ params: user, body: { active: false, revision: 1 } }))).code,
+    (await errorOf(admin.api.users.update({ params: user, body: { active: false, revision: 1 } }))).code,
   ).toBe('staleRevision');
   expect((await admin.api.users.list({ query: { search: 'zoé b' } })).items).toMatchObject([{ id: user.id }]);
   const first = await admin.api.users.list({ query: { limit: 3 } });
@@ -49,9 +49,9 @@ test('the last admin cannot be demoted, disabled or deleted, even by two admins 
   const org = await createOrg();
   const { admin } = org;
   for (const body of [{ role: 'manager' }, { active: false }] as const) {
-    expect((await refusalOf(admin.api.users.update({ params: admin, body }))).code).toBe('lastAdmin');
+    expect((await errorOf(admin.api.users.update({ params: admin, body }))).code).toBe('lastAdmin');
   }
-  expect((await refusalOf(admin.api.users.remove({ params: admin }))).code).toBe('lastAdmin');
+  expect((await errorOf(admin.api.users.remove({ params: admin }))).code).toBe('lastAdmin');
 
   const second = await org.addUser('admin');
   const replies = await Promise.all(
@@ -66,14 +66,14 @@ test('a user named in a report is disabled rather than deleted; a deleted one is
   const org = await createOrg();
   const { admin, manager, inspector } = org;
   await (await setUpGate(org)).submit();
-  expect(await refusalOf(admin.api.users.remove({ params: inspector }))).toMatchObject({
+  expect(await errorOf(admin.api.users.remove({ params: inspector }))).toMatchObject({
     code: 'userInUse',
     details: { reports: 1 },
   });
   expect((await inspector.api.me.get()).user.active).toBe(true);
 
   await admin.api.users.remove({ params: manager });
-  expect((await refusalOf(manager.api.me.get())).status).toBe(401);
+  expect((await errorOf(manager.api.me.get())).status).toBe(401);
   expect(
     (
       await admin.api.users.create({
@@ -92,27 +92,26 @@ test('taking a branch or a role away takes effect on the very next request', asy
   expect((await manager.api.reports.get({ params: sent })).id).toBe(sent.id);
 
   await admin.api.users.update({ params: manager, body: { branchIds: [south.id] } });
-  expect((await refusalOf(manager.api.reports.get({ params: sent }))).status).toBe(404);
+  expect((await errorOf(manager.api.reports.get({ params: sent }))).status).toBe(404);
   await admin.api.users.update({ params: manager, body: { role: 'inspector' } });
-  expect((await refusalOf(manager.api.users.list())).status).toBe(403);
+  expect((await errorOf(manager.api.users.list())).status).toBe(403);
 });
 
 test('a branch can be deleted only when nothing uses it, and one always stays', async () => {
   const { admin, manager, inspector, branchId } = await createOrg();
   const params = { id: branchId };
-  expect((await refusalOf(admin.api.branches.remove({ params }))).message).toBe(
+  expect((await errorOf(admin.api.branches.remove({ params }))).message).toBe(
     'This branch is in use (depots: 0, users: 2, reports: 0).',
   );
   for (const user of [manager, inspector]) await admin.api.users.remove({ params: user });
-  expect((await refusalOf(admin.api.branches.remove({ params }))).code).toBe('lastBranch');
+  expect((await errorOf(admin.api.branches.remove({ params }))).code).toBe('lastBranch');
   expect(
-    (await refusalOf(admin.api.branches.create({ body: { name: 'South', timezone: 'Mars/Olympus' } })))
-      .fields,
+    (await errorOf(admin.api.branches.create({ body: { name: 'South', timezone: 'Mars/Olympus' } }))).fields,
   ).toHaveProperty('timezone');
 
   const south = await admin.api.branches.create({ body: { name: 'South' } });
   for (const clash of [admin.api.branches.create, admin.api.branches.update])
-    expect((await refusalOf(clash({ params, body: { name: 'south' } }))).code).toBe('branchNameTaken');
+    expect((await errorOf(clash({ params, body: { name: 'south' } }))).code).toBe('branchNameTaken');
   await admin.api.branches.remove({ params });
   expect((await admin.api.branches.list()).items).toEqual([south]);
   expect((await admin.api.users.get({ params: admin })).branchIds).toEqual([]);

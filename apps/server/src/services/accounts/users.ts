@@ -1,17 +1,17 @@
 import type { Page, Routes, User } from '@loadgate/shared';
 import { and, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { branches, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { carriers } from '../../models/master-data.table';
 import { branchesOf, type Caller } from '../access/policy';
-import { announceAccessChange } from '../live-events';
-import { keyset } from '../paging';
-import { hashPassword } from '../passwords';
-import { found, Refusal, requireRevision, unknownReference } from '../refusal';
-import type { BodyOf, QueryOf } from '../request-types';
-import { asStored, nextRevision } from '../stored';
+import { announceAccessChange } from '../events/live-events';
+import { keyset } from '../support/paging';
+import { hashPassword } from './passwords';
+import { found, RequestError, requireRevision, unknownReference } from '../support/request-error';
+import type { BodyOf, QueryOf } from '../support/request-types';
+import { asStored, nextRevision } from '../support/stored';
 import { changeAccounts } from './account-lock';
 import { refuseTakenEmail } from './organisations';
 import { storePassword } from './password-changes';
@@ -75,7 +75,7 @@ async function checkedAccess(tx: Db, caller: Caller, { role, carrierId, ...given
     throw unknownReference('branchIds');
   }
   if (role !== 'carrier') return { role, branchIds, carrierId: null };
-  if (!carrierId) throw new Refusal(422, 'carrierRequired', { field: 'carrierId' });
+  if (!carrierId) throw new RequestError(422, 'carrierRequired', { field: 'carrierId' });
   const carrier = and(
     eq(carriers.id, carrierId),
     eq(carriers.orgId, caller.orgId),
@@ -92,7 +92,7 @@ async function requireAnAdmin(tx: Db, orgId: string) {
     eq(users.active, true),
     isNull(users.deletedAt),
   );
-  if ((await tx.$count(users, admins)) === 0) throw new Refusal(409, 'lastAdmin');
+  if ((await tx.$count(users, admins)) === 0) throw new RequestError(409, 'lastAdmin');
 }
 
 export async function createUser(
@@ -152,7 +152,8 @@ export function removeUser(db: Db, caller: Caller, id: string): Promise<User> {
       reports: await tx.$count(inspections, eq(inspections.inspectorId, id)),
       actions: await tx.$count(actions, and(eq(actions.orgId, caller.orgId), eq(actions.ownerId, id))),
     };
-    if (uses.reports + uses.actions > 0) throw new Refusal(409, 'userInUse', { values: uses, details: uses });
+    if (uses.reports + uses.actions > 0)
+      throw new RequestError(409, 'userInUse', { values: uses, details: uses });
     await endSessions(tx, id);
     return user;
   });

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 
 /** Read from the database itself, so that no new table can be left out of a backup. Those that cite another come last. */
 export async function storedTables(db: Db) {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { organisations } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { restores } from '../../models/restores.table';
 
 /** From now on, work that was begun earlier may cite what the database has forgotten. */

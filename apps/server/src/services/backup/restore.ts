@@ -6,7 +6,7 @@ import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { z } from 'zod';
 import type { MediaStore } from '../../adapters/media-store';
 import type { Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';

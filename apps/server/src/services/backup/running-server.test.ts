@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { holdOffCheckpoints, lockFolder, unlessBeingCopied } from '../../models/folder-lock';
+import { holdOffCheckpoints, lockFolder, unlessBeingCopied } from '../../database/folder-lock';
 import { connect, createTestDatabase, setUpGate, startTestServer, uploadFiles } from '../../testing';
 import { buildServer, runProgram } from '../../testing/server-process';
 

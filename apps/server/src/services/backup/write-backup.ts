@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { isMediaPath } from '../../adapters/media-store';
 import type { Resources } from '../../context';
-import type { Db } from '../../models/connection';
-import { migrationCount } from '../../models/database';
+import type { Db } from '../../database/connection';
+import { migrationCount } from '../../database/database';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
 import { failedToRead } from '../media/cited-files';

@@ -1,17 +1,17 @@
 import type { CorrectiveAction, Page, Routes } from '@loadgate/shared';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { type Caller, canSee, type Owned, visibleTo } from '../access/policy';
-import { matching } from '../filters';
-import { jsonBytes, withinPageBytes } from '../page-bytes';
-import { keyset } from '../paging';
-import { found, notFound, Refusal, requireRevision, unknownReference } from '../refusal';
+import { matching } from '../support/filters';
+import { jsonBytes, withinPageBytes } from '../support/page-bytes';
+import { keyset } from '../support/paging';
+import { found, notFound, RequestError, requireRevision, unknownReference } from '../support/request-error';
 import { findInspection, readReport } from '../reports/read-report';
-import type { BodyOf, QueryOf } from '../request-types';
-import { asStored, nextRevision } from '../stored';
+import type { BodyOf, QueryOf } from '../support/request-types';
+import { asStored, nextRevision } from '../support/stored';
 import { isUnfinished, overdueIn } from './overdue';
 
 type ActionRoutes = Routes['actions'];
@@ -89,7 +89,8 @@ export async function readAction(db: Db, caller: Caller, id: string) {
 async function requireOwner(db: Db, ownerId: string, action: Owned) {
   const [owner] = await db.select().from(users).where(eq(users.id, ownerId));
   if (owner?.orgId !== action.orgId || owner.deletedAt) throw unknownReference('ownerId');
-  if (!owner.active || !canSee(owner, action)) throw new Refusal(422, 'ownerCannotSee', { field: 'ownerId' });
+  if (!owner.active || !canSee(owner, action))
+    throw new RequestError(422, 'ownerCannotSee', { field: 'ownerId' });
 }
 
 /** Tablets show a vehicle's open defects, and learn of changes through its inspection. */
@@ -154,7 +155,7 @@ export function updateAction(
 /** Only what a manager added can go: the action that a NOK raised is part of the record. */
 export function removeAction(db: Db, caller: Caller, id: string): Promise<CorrectiveAction> {
   return db.transaction(async (tx) => {
-    if ((await lockAction(tx, caller, id)).automatic) throw new Refusal(409, 'actionOfFinding');
+    if ((await lockAction(tx, caller, id)).automatic) throw new RequestError(409, 'actionOfFinding');
     const action = await readAction(tx, caller, id);
     await tx.delete(actions).where(eq(actions.id, id));
     await touchInspection(tx, action.inspectionId);

@@ -1,14 +1,14 @@
 import type { Alert, Routes } from '@loadgate/shared';
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { alerts } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
-import { matching } from '../filters';
-import { keyset } from '../paging';
-import { found } from '../refusal';
-import type { QueryOf } from '../request-types';
+import { matching } from '../support/filters';
+import { keyset } from '../support/paging';
+import { found } from '../support/request-error';
+import type { QueryOf } from '../support/request-types';
 
 const { plate, carrierName, depotName, findingCount } = inspections;
 

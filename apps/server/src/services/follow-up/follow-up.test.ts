@@ -1,6 +1,6 @@
 import { addDays, dayIn } from '@loadgate/shared';
 import { expect, test } from 'vitest';
-import { openLive, refusalOf, setUpGate, sharedTestServer } from '../../testing';
+import { openLive, errorOf, setUpGate, sharedTestServer } from '../../testing';
 
 async function setUp(timezone = 'UTC') {
   const server = await sharedTestServer();
@@ -100,8 +100,8 @@ test('an action is overdue from the day after its due date in its own branch, un
   expect((await update(ahead, { status: 'done' })).overdue).toBe(false);
   expect(await unfinished()).toMatchObject([{ id: behind.id }]);
 
-  expect((await refusalOf(update(behind, { ownerId: org.inspector.id }))).code).toBe('ownerCannotSee');
-  expect((await refusalOf(update(ahead, { note: 'Late edit', revision: ahead.revision }))).code).toBe(
+  expect((await errorOf(update(behind, { ownerId: org.inspector.id }))).code).toBe('ownerCannotSee');
+  expect((await errorOf(update(ahead, { note: 'Late edit', revision: ahead.revision }))).code).toBe(
     'staleRevision',
   );
 });
@@ -121,10 +121,10 @@ test('a manager adds and removes a preventive action, but a NOK’s own action s
     finding: { comment: 'Faulty lights' },
   });
   expect(
-    (await refusalOf(api.actions.create({ body: { inspectionId, pointId: 'wings' } }))).fields,
+    (await errorOf(api.actions.create({ body: { inspectionId, pointId: 'wings' } }))).fields,
   ).toHaveProperty('pointId');
   await api.actions.remove({ params: added });
-  expect((await refusalOf(api.actions.remove({ params: raised }))).status).toBe(409);
+  expect((await errorOf(api.actions.remove({ params: raised }))).status).toBe(409);
   expect((await api.actions.list()).items).toEqual([raised]);
 });
 

@@ -1,14 +1,14 @@
 import { type InspectionResult, type Kpis, type Routes, UNFINISHED_STATUSES } from '@loadgate/shared';
 import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections, nokPoints } from '../../models/inspections.table';
 import { carriers } from '../../models/master-data.table';
 import { type Caller, inBranchesOf, requireBranch } from '../access/policy';
-import { matching, within } from '../filters';
+import { matching, within } from '../support/filters';
 import { labelsOf } from '../reports/report-values';
-import type { QueryOf } from '../request-types';
+import type { QueryOf } from '../support/request-types';
 import { overdueIn } from './overdue';
 
 type Tally = { result: InspectionResult; count: number };

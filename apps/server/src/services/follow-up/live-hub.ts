@@ -2,8 +2,8 @@ import { alertSchema, LIVE_CLOSE_CODES, STAFF, type LiveChange, type LiveEvent }
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
 import { type Caller, hearsOf } from '../access/policy';
-import { LIVE_CHANNEL, type LiveNotice } from '../live-events';
-import { Refusal } from '../refusal';
+import { LIVE_CHANNEL, type LiveNotice } from '../events/live-events';
+import { RequestError } from '../support/request-error';
 import { loadAlerts } from './alerts';
 import { throttleByKey } from './throttle';
 
@@ -35,7 +35,7 @@ export async function startLiveHub(ctx: Resources) {
   function add(listener: Listener) {
     const { id, orgId } = listener.caller;
     const open = socketsOfUser.get(id) ?? 0;
-    if (open >= ctx.config.MAX_SOCKETS_PER_USER) throw new Refusal(503, 'overloaded');
+    if (open >= ctx.config.MAX_SOCKETS_PER_USER) throw new RequestError(503, 'overloaded');
     socketsOfUser.set(id, open + 1);
     byOrganisation.set(orgId, (byOrganisation.get(orgId) ?? new Set<Listener>()).add(listener));
   }

@@ -1,7 +1,7 @@
 import { dayIn, UNFINISHED_STATUSES } from '@loadgate/shared';
 import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 import { branches } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 
 export const isUnfinished = inArray(actions.status, [...UNFINISHED_STATUSES]);

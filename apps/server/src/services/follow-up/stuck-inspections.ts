@@ -1,11 +1,11 @@
 import type { StuckInspectionFields } from '@loadgate/shared';
 import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
 import { branches, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { stuckInspections } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { type Caller, inBranchesOf } from '../access/policy';
-import { unknownReference } from '../refusal';
+import { unknownReference } from '../support/request-error';
 
 const MOST_LISTED = 200;
 

@@ -9,10 +9,10 @@ import {
   type Visit,
 } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { isWantedFile } from '../../models/inspections.table';
 import { documentTypes } from '../../models/master-data.table';
-import { prepared } from '../../models/prepared';
+import { prepared } from '../../database/prepared';
 import { lastRestoredAt } from '../../models/restores.table';
 import { recordJson, tableOf } from '../master-data/record-store';
 

@@ -9,7 +9,7 @@ import {
   type Submission,
 } from '@loadgate/shared';
 import type { Caller } from '../access/policy';
-import { Refusal } from '../refusal';
+import { RequestError } from '../support/request-error';
 import type { Cited } from './citations';
 import type { PublishedTemplate } from './published-templates';
 import { acknowledgedResult, predatesRestore, templateUsed, type UsedTemplate } from './recovery';
@@ -51,13 +51,13 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
   };
   const unknown = Object.entries(known).filter(([, record]) => !record);
   if (unknown.length > 0 || !(branch && author && vehicle && carrier && driver && depot)) {
-    throw new Refusal(422, 'unknownReference', {
+    throw new RequestError(422, 'unknownReference', {
       fields: Object.fromEntries(unknown.map(([field]) => [field, (t) => t('errors.unknownReference')])),
     });
   }
   // The restore may have undone the depot's move.
   if (!cited.depotIsInBranch && !mayRecover)
-    throw new Refusal(422, 'depotOfOtherBranch', { field: 'depotId' });
+    throw new RequestError(422, 'depotOfOtherBranch', { field: 'depotId' });
   return { ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 
@@ -86,7 +86,7 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
   const template = templateUsed(submission, cited, published, sender.orgId);
   if (!template) {
     const message = 'errors.unpublishedTemplate';
-    throw new Refusal(422, 'unpublishedTemplate', {
+    throw new RequestError(422, 'unpublishedTemplate', {
       fields: { templateId: (t) => t(message), templateVersion: (t) => t(message) },
     });
   }
@@ -94,12 +94,12 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
   // Facts that leave out a cited trailer would hide its points and documents.
   if (submission.facts && !submission.facts.trailer !== !submission.trailerId) {
     const field = submission.trailerId ? 'facts.trailer' : 'trailerId';
-    throw new Refusal(422, 'inspectionIncomplete', { fields: { [field]: (t) => t('field.required') } });
+    throw new RequestError(422, 'inspectionIncomplete', { fields: { [field]: (t) => t('field.required') } });
   }
 
   const { judgement, byOwnCopy } = judgeByRecords(arrival, records, template);
   if (!judgement.accepted) {
-    throw new Refusal(422, 'inspectionIncomplete', {
+    throw new RequestError(422, 'inspectionIncomplete', {
       fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
     });
   }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Db } from '../../models/connection';
-import { prepared } from '../../models/prepared';
+import type { Db } from '../../database/connection';
+import { prepared } from '../../database/prepared';
 
 export interface FileKey {
   inspectionId: string;

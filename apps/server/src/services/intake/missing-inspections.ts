@@ -1,11 +1,11 @@
 import type { MissingWork } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { isWantedFile } from '../../models/inspections.table';
-import { prepared } from '../../models/prepared';
+import { prepared } from '../../database/prepared';
 import { lastRestoredAt } from '../../models/restores.table';
 import type { Caller } from '../access/policy';
-import { found } from '../refusal';
+import { found } from '../support/request-error';
 
 // Each subquery is a look-up by key, whatever the tables held when the plan was made.
 const selectMissing = prepared<MissingWork, { ids: string[]; orgId: string }>(

@@ -2,7 +2,7 @@ import type { Template, TemplateSnapshot } from '@loadgate/shared';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 
 export type PublishedTemplate = TemplateSnapshot &

@@ -4,7 +4,7 @@ import { LIMITS, packPhotos, routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
 import {
   plainImage,
-  refusalOf,
+  errorOf,
   setUpGate,
   sha256,
   sharedTestServer,
@@ -59,7 +59,7 @@ function watched() {
   };
 }
 
-test('Q5, acceptance 6: the report says what is outstanding, and keeps the original beside the annotated copy', async () => {
+test('acceptance 6: the report says what is outstanding, and keeps the original beside the annotated copy', async () => {
   const sent = await gate.submit({ nok: ['tyres'] });
   const [first, second, photo] = sent.files;
   await uploadFiles(org.inspector, { ...sent, files: [first, photo] });
@@ -73,7 +73,7 @@ test('Q5, acceptance 6: the report says what is outstanding, and keeps the origi
   expect((await read(sent.id)).missingMedia).toEqual([]);
 });
 
-test('Q2: files sent together and twice over complete the report exactly once', async () => {
+test('files sent together and twice over complete the report exactly once', async () => {
   const [a, b] = [watched(), watched()];
   const sent = await gate.submit({ nok: ['tyres'] });
   await Promise.all(
@@ -112,7 +112,7 @@ test('bytes other than those listed are refused by field, and nothing is stored'
     [{ ...photo, id: randomUUID() }, 'id'],
   ] as const;
   for (const [file, field] of attempts) {
-    const { status, fields } = await refusalOf(uploadFiles(org.inspector, { ...sent, files: [file] }));
+    const { status, fields } = await errorOf(uploadFiles(org.inspector, { ...sent, files: [file] }));
     expect([status, Object.keys(fields)]).toEqual([422, [field]]);
   }
   expect((await read(sent.id)).missingMedia).toHaveLength(3);
@@ -136,7 +136,7 @@ test('a batch is stored whole or not at all, and may repeat a file', async () =>
     [400, ...Array(9).fill(first)],
     [413, large, large, large],
   ];
-  for (const [status, ...files] of refused) expect((await refusalOf(send(...files))).status).toBe(status);
+  for (const [status, ...files] of refused) expect((await errorOf(send(...files))).status).toBe(status);
   expect((await read(sent.id)).missingMedia).toHaveLength(3);
 
   expect(await send(first, first)).toEqual({ ids: [first.id, first.id] });

@@ -4,8 +4,8 @@ import { imageMeta } from 'image-meta';
 import { perServer, type ServerContext } from '../../context';
 import { inspectionFilePath } from '../access/media-paths';
 import { type Caller, worksIn } from '../access/policy';
-import { createBatcher } from '../batcher';
-import { notFound, Refusal } from '../refusal';
+import { createBatcher } from '../support/batcher';
+import { notFound, RequestError } from '../support/request-error';
 import { type FileKey, isIgnored, markReceived, readListings, type ReceivedPaths } from './listed-files';
 
 const EXTENSIONS = ['jpg', 'png', 'webp'];
@@ -26,8 +26,9 @@ const batchers = perServer((ctx: ServerContext) => ({
 function requireHash(field: string, bytes: Buffer | undefined, listed: string | null) {
   const actual = bytes ? createHash('sha256').update(bytes).digest('hex') : null;
   if (actual === listed) return;
-  if (!bytes) throw new Refusal(422, 'photoMismatch', { fields: { [field]: (t) => t('field.required') } });
-  throw new Refusal(422, listed ? 'photoMismatch' : 'photoNotListed', { field });
+  if (!bytes)
+    throw new RequestError(422, 'photoMismatch', { fields: { [field]: (t) => t('field.required') } });
+  throw new RequestError(422, listed ? 'photoMismatch' : 'photoNotListed', { field });
 }
 
 /** Reads only the image's header, so a file that would unpack to gigabytes costs nothing. */
@@ -42,9 +43,9 @@ function headerOf(bytes: Buffer) {
 function extensionOf(field: string, bytes: Buffer): string {
   const image = headerOf(bytes);
   const extension = EXTENSIONS.find((known) => known === image?.type);
-  if (!image?.height || !extension) throw new Refusal(415, 'photoFormat', { field });
+  if (!image?.height || !extension) throw new RequestError(415, 'photoFormat', { field });
   if (image.width * image.height > LIMITS.imagePixels) {
-    throw new Refusal(413, 'photoPixels', { field, values: { megapixels: LIMITS.imagePixels / 1e6 } });
+    throw new RequestError(413, 'photoPixels', { field, values: { megapixels: LIMITS.imagePixels / 1e6 } });
   }
   return extension;
 }
@@ -62,7 +63,7 @@ async function check(
   const { orgId, branchId } = listed;
   if (!orgId || !branchId || !worksIn(caller, { orgId, branchId })) throw notFound('inspectionId');
   if (!listed.sha256 && (await isIgnored(ctx.db, { inspectionId, id }))) return [];
-  if (!listed.sha256) throw new Refusal(422, 'photoNotListed', { field: 'id' });
+  if (!listed.sha256) throw new RequestError(422, 'photoNotListed', { field: 'id' });
   requireHash('original', original?.bytes, listed.sha256);
   requireHash('annotated', annotated?.bytes, listed.annotatedSha256);
   if (!original) return [];

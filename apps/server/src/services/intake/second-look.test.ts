@@ -3,9 +3,9 @@ import { factsFrom, findingDetail, findingTitle, readerFor } from '@loadgate/sha
 import { eq } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { vehicles } from '../../models/master-data.table';
-import { refusalOf, setUpGate, sharedTestServer, type TestServer } from '../../testing';
-import { mailText } from '../notices/notice-texts';
-import { reportContent } from '../pdf/report-content';
+import { errorOf, setUpGate, sharedTestServer, type TestServer } from '../../testing';
+import { mailText } from '../follow-up/notices/notice-texts';
+import { reportContent } from '../reports/pdf/report-content';
 
 let server: TestServer;
 beforeAll(async () => void (server = await sharedTestServer()));
@@ -75,7 +75,7 @@ test('a tanker with 0 compartments is accepted from a tablet as a refusal, and r
   expect((await api.vehicles.get({ params: { id: report.vehicleId } })).compartments).toBeNull();
 
   const bare = gate.submit({ ...template, vehicleId: report.vehicleId, answers: valves('ok', 'ok') });
-  expect(await refusalOf(bare)).toMatchObject({
+  expect(await errorOf(bare)).toMatchObject({
     status: 422,
     fields: { 'facts.vehicle.compartments': expect.any(String) },
   });

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import {
   inspectionContents,
@@ -10,9 +10,9 @@ import {
   nokPoints,
   reportStates,
 } from '../../models/inspections.table';
-import { insertFromJson } from '../../models/json-rows';
-import { prepared } from '../../models/prepared';
-import { LIVE_CHANNEL } from '../live-events';
+import { insertFromJson } from '../../database/json-rows';
+import { prepared } from '../../database/prepared';
+import { LIVE_CHANNEL } from '../events/live-events';
 import { rememberReportValues, saveReportValues } from '../reports/report-values';
 import type { InspectionRows } from './inspection-rows';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { factsFrom, routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
 import {
-  refusalOf,
+  errorOf,
   setUpGate,
   sharedTestServer,
   type TestGate,
@@ -41,7 +41,7 @@ test('a number sent as text that reads two ways is refused by its point', async 
   const weigh = (value) => gate.submit({ templateId, answers: [{ pointId: 'mass', value }] });
 
   for (const value of ['44,500', '44.500'])
-    expect(await refusalOf(weigh(value))).toMatchObject({
+    expect(await errorOf(weigh(value))).toMatchObject({
       status: 422,
       fields: { mass: 'This number could be a decimal or thousands' },
     });
@@ -74,7 +74,7 @@ test('the result decides the alert, and each NOK opens an action', async () => {
   ]);
 });
 
-test('Q2: eight copies at once, and one more after a lost reply, make one inspection and one alert', async () => {
+test('eight copies at once, and one more after a lost reply, make one inspection and one alert', async () => {
   const { org, gate, send } = await setUp();
   const { body } = gate.fill({ nok: ['tyres'], facts: factsOf(gate) });
   const receipts = await Promise.all(Array.from({ length: 8 }, () => send(body)));
@@ -99,7 +99,7 @@ test('other content under the same id gets 409, also in a race and from another 
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
   const comment = 'abcd'[replies.findIndex(({ ok }) => ok)];
   expect((await org.manager.api.reports.get({ params: body })).comment).toBe(comment);
-  expect((await refusalOf(send({ ...body, comment }, org.manager))).code).toBe('inspectionConflict');
+  expect((await errorOf(send({ ...body, comment }, org.manager))).code).toBe('inspectionConflict');
   expect(await counts(org)).toEqual([1, 1, 1]);
 });
 
@@ -110,16 +110,16 @@ test('what could not have passed Submit is refused by point, in the sender’s l
     { pointId: 'lights', value: 'nok' },
     { pointId: 'brakes', value: 'ok' },
   ];
-  const refusal = await refusalOf(
+  const refusal = await errorOf(
     send(gate.fill({ answers, driverSig: null }).body, await org.addUser('inspector', { language: 'fr' })),
   );
   expect(refusal).toMatchObject({ status: 422, message: 'L’inspection est incomplète.' });
   expect(Object.keys(refusal.fields).sort()).toEqual(['brakes', 'driverSig', 'horn', 'lights', 'tyres']);
-  expect(await refusalOf(send(gate.fill({ templateVersion: 2 }).body))).toMatchObject({
+  expect(await errorOf(send(gate.fill({ templateVersion: 2 }).body))).toMatchObject({
     status: 422,
     code: 'unpublishedTemplate',
   });
-  expect((await refusalOf(send({ ...gate.fill().body, lat: 91, submittedAt: 'today' }))).fields).toEqual({
+  expect((await errorOf(send({ ...gate.fill().body, lat: 91, submittedAt: 'today' }))).fields).toEqual({
     lat: 'At most 90',
     submittedAt: 'Not valid',
   });
@@ -145,7 +145,7 @@ test('a failure while queueing jobs stores nothing, and spares the inspections w
   expect(await counts(org)).toEqual([2, 2, 2]);
 });
 
-test('T1: records archived, deleted, moved or republished while the tablet was offline are still accepted', async () => {
+test('records archived, deleted, moved or republished while the tablet was offline are still accepted', async () => {
   const { org, gate, send } = await setUp();
   const { api } = org.admin;
   const { body } = gate.fill({ facts: factsOf(gate) });
@@ -170,7 +170,7 @@ test('T1: records archived, deleted, moved or republished while the tablet was o
   });
 });
 
-test('Q8: a tablet whose clock says 1980 cannot hide an expired licence, and both times are kept', async () => {
+test('a tablet whose clock says 1980 cannot hide an expired licence, and both times are kept', async () => {
   const { org, gate } = await setUp();
   await org.manager.api.drivers.update({ params: gate.driver, body: { licenceExpiry: '2020-01-01' } });
   const submittedAt = '1980-01-01T00:00:00.000Z';
@@ -200,7 +200,7 @@ test('two tablets that add the same plate end with one vehicle and both inspecti
     }).body;
   const plates = async () => (await org.manager.api.vehicles.list()).items.map(({ plate }) => plate);
 
-  expect((await refusalOf(send({ ...unlisted('NO-1'), answers: [] }))).status).toBe(422);
+  expect((await errorOf(send({ ...unlisted('NO-1'), answers: [] }))).status).toBe(422);
   expect(await plates()).toEqual(['AB-123-CD']);
   const first = unlisted('NEW-1');
   await Promise.all([send(first), send(first), send(unlisted('new 1'))]);
@@ -218,7 +218,7 @@ test('a manager sends a disabled author’s work, and the report says so', async
   const { org, gate, send } = await setUp();
   const early = await gate.submit();
   const late = gate.fill({ nok: ['tyres'], onBehalfOf: org.inspector.id });
-  expect((await refusalOf(send(late.body, await org.addUser('inspector')))).status).toBe(403);
+  expect((await errorOf(send(late.body, await org.addUser('inspector')))).status).toBe(403);
   await org.admin.api.users.update({ params: org.inspector, body: { active: false } });
 
   expect((await send({ ...early.body, onBehalfOf: org.inspector.id }, org.manager)).id).toBe(early.id);
@@ -267,7 +267,7 @@ test('an inspection holds 200 photos and no more', async () => {
     return { ...body, media: [...body.media, ...photos] };
   };
   expect((await send(withPhotos(200))).missingMedia).toHaveLength(202);
-  expect((await refusalOf(send(withPhotos(201)))).fields).toEqual({
+  expect((await errorOf(send(withPhotos(201)))).fields).toEqual({
     media: 'An inspection holds at most 200 photos',
   });
 });

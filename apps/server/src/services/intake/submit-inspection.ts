@@ -3,10 +3,10 @@ import type { Receipt, Submission } from '@loadgate/shared';
 import pLimit from 'p-limit';
 import { perServer, type ServerContext } from '../../context';
 import { type Caller, isManager, worksIn } from '../access/policy';
-import { createBatcher } from '../batcher';
+import { createBatcher } from '../support/batcher';
 import { adoptProvisionalRecords } from '../master-data/provisional-records';
 import { recoverRecords } from '../master-data/recovered-records';
-import { found, notFound, Refusal } from '../refusal';
+import { found, notFound, RequestError } from '../support/request-error';
 import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
@@ -47,7 +47,7 @@ async function store(ctx: ServerContext, rows: InspectionRows) {
 
 function repeatReceipt(arrival: Arrival, stored: NonNullable<Cited['stored']>): Receipt {
   if (!isSameRequest(stored.requestHash, arrival))
-    throw new Refusal(409, 'inspectionConflict', { field: 'id' });
+    throw new RequestError(409, 'inspectionConflict', { field: 'id' });
   return { id: arrival.submission.id, result: stored.result, missingMedia: stored.missingMedia };
 }
 
@@ -64,7 +64,7 @@ export async function submitInspection(
   const authorId = submission.onBehalfOf ?? sender.id;
   if (!worksIn(sender, { orgId, branchId: submission.branchId })) throw notFound('branchId');
   if (authorId !== sender.id && !isManager(sender))
-    throw new Refusal(403, 'forbidden', { field: 'onBehalfOf' });
+    throw new RequestError(403, 'forbidden', { field: 'onBehalfOf' });
 
   const arrival = {
     submission,

@@ -12,10 +12,10 @@ import {
 } from '@loadgate/shared';
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { branches } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { carriers, documentTypes, drivers, vehicles } from '../../models/master-data.table';
 import { branchesOf, requireBranch, type Caller } from '../access/policy';
-import { keyset } from '../paging';
+import { keyset } from '../support/paging';
 import { countSharedPlates } from './duplicate-vehicles';
 import { archivedIn, matchesSearch } from './list-records';
 import { visibleRecords } from './record-access';

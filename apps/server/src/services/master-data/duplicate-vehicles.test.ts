@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { factsFrom } from '@loadgate/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { refusalOf, setUpGate, sharedTestServer } from '../../testing';
+import { errorOf, setUpGate, sharedTestServer } from '../../testing';
 import { storeOldPlate } from '../../testing/old-keys';
 import { updateStoredKeys } from './stored-keys';
 
@@ -40,8 +40,8 @@ const importVehicles = (content) =>
 describe('a plate in look-alike letters makes no second vehicle', () => {
   it('by form', async () => {
     const { id } = await add(CYRILLIC);
-    expect(await refusalOf(add(LATIN))).toMatchObject({ code: 'plateExists', details: { id } });
-    expect(await refusalOf(edit(gate.vehicle, { plate: GREEK }))).toMatchObject({ code: 'plateExists' });
+    expect(await errorOf(add(LATIN))).toMatchObject({ code: 'plateExists', details: { id } });
+    expect(await errorOf(edit(gate.vehicle, { plate: GREEK }))).toMatchObject({ code: 'plateExists' });
   });
 
   it('by import', async () => {
@@ -96,10 +96,10 @@ describe('vehicles that an upgrade finds to share a plate', () => {
       blockedReason: 'Tyres',
     });
     expect(await edit(cyrillic, { plate: CYRILLIC, axles: 3 })).toMatchObject({ axles: 3 });
-    expect(await refusalOf(add(GREEK))).toMatchObject({ code: 'plateExists' });
+    expect(await errorOf(add(GREEK))).toMatchObject({ code: 'plateExists' });
     await edit(latin, { plate: 'KA 7306 BX' });
     expect(await plates({ duplicated: true })).toEqual([]);
-    expect(await refusalOf(edit(latin, { plate: LATIN }))).toMatchObject({ code: 'plateExists' });
+    expect(await errorOf(edit(latin, { plate: LATIN }))).toMatchObject({ code: 'plateExists' });
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { vehicles } from '../../models/master-data.table';
 import { liveIn } from './record-store';
 

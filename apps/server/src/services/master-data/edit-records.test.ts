@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dayIn, RECORD_KINDS, routes } from '@loadgate/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { refusalOf, sharedTestServer } from '../../testing';
+import { errorOf, sharedTestServer } from '../../testing';
 
 const server = await sharedTestServer();
 let org, api, carrierId;
@@ -28,20 +28,20 @@ it('refuses a tanker with no compartment, new or retyped', async () => {
     () => addVehicle('T-2', { type: 'tanker', compartments: 0 }),
     () => api.vehicles.update({ params: tractor, body: { type: 'tanker' } }),
   ])
-    expect((await refusalOf(attempt())).fields).toEqual({
+    expect((await errorOf(attempt())).fields).toEqual({
       compartments: 'A tanker has at least 1 compartment',
     });
 });
 
 describe('plates', () => {
-  it('M4: refuses the same plate however it is typed, names its holder, and finds it by any part', async () => {
+  it('refuses the same plate however it is typed, names its holder, and finds it by any part', async () => {
     const { id } = await addVehicle('AB-123-CD', { archived: true });
     const other = await addVehicle('XY-1');
     for (const attempt of [
       () => addVehicle('ab 123 cd'),
       () => api.vehicles.update({ params: other, body: { plate: 'AB١٢٣CD' } }),
     ]) {
-      expect(await refusalOf(attempt())).toMatchObject({
+      expect(await errorOf(attempt())).toMatchObject({
         status: 409,
         message: 'Plate already exists',
         fields: { plate: 'Plate already exists' },
@@ -52,7 +52,7 @@ describe('plates', () => {
     expect((await api.vehicles.update({ params: { id }, body: { plate: 'ab123cd' } })).plate).toBe('ab123cd');
   });
 
-  it('M4: makes one vehicle when managers add a plate at once', async () => {
+  it('makes one vehicle when managers add a plate at once', async () => {
     const outcomes = await Promise.allSettled(
       ['AB-123-CD', 'ab 123 cd', 'AB123CD', 'ab-123-cd'].map((plate) => addVehicle(plate)),
     );
@@ -64,8 +64,8 @@ describe('plates', () => {
   it('frees the plate of a deleted vehicle, but not its id', async () => {
     const { id } = await addVehicle('AB-1');
     await api.vehicles.remove({ params: { id } });
-    expect((await refusalOf(api.vehicles.get({ params: { id } }))).status).toBe(404);
-    expect((await refusalOf(addVehicle('AB-2', { id }))).status).toBe(409);
+    expect((await errorOf(api.vehicles.get({ params: { id } }))).status).toBe(404);
+    expect((await errorOf(addVehicle('AB-2', { id }))).status).toBe(409);
     await addVehicle('AB-1');
     expect(await plates()).toEqual(['AB-1']);
   });
@@ -100,7 +100,7 @@ describe('changes', () => {
     const vehicle = await addVehicle('AB-1', { axles: 2 });
     await api.vehicles.update({ params: vehicle, body: { axles: 3, revision: 1 } });
     await api.vehicles.update({ params: vehicle, body: { axles: 4, revision: 2 } });
-    const refusal = await refusalOf(
+    const refusal = await errorOf(
       org.admin.api.vehicles.update({ params: vehicle, body: { axles: 5, revision: 1 } }),
     );
     expect(refusal).toMatchObject({ status: 409, code: 'staleRevision' });
@@ -133,13 +133,13 @@ describe('changes', () => {
       name: () => addType(' '),
     };
     for (const [field, attempt] of Object.entries(attempts))
-      expect(Object.keys((await refusalOf(attempt())).fields)).toEqual([field]);
+      expect(Object.keys((await errorOf(attempt())).fields)).toEqual([field]);
     expect(await api.vehicles.get({ params: vehicle })).toEqual(vehicle);
 
-    const hijack = await refusalOf(api.carriers.create({ body: { id: foreignId, name: 'Mine' } }));
+    const hijack = await errorOf(api.carriers.create({ body: { id: foreignId, name: 'Mine' } }));
     expect(hijack.status).toBe(409);
     expect(
-      (await refusalOf(api.carriers.update({ params: { id: foreignId }, body: { name: 'Mine' } }))).status,
+      (await errorOf(api.carriers.update({ params: { id: foreignId }, body: { name: 'Mine' } }))).status,
     ).toBe(404);
   });
 
@@ -151,14 +151,14 @@ describe('changes', () => {
       documents: [{ typeId: type.id, expiresOn: '2030-01-01' }],
     });
     await org.addUser('carrier', { carrierId });
-    expect(await refusalOf(api.carriers.remove({ params: { id: carrierId } }))).toMatchObject({
+    expect(await errorOf(api.carriers.remove({ params: { id: carrierId } }))).toMatchObject({
       status: 409,
       message: 'It can’t be deleted: it is used by 1 vehicle, 1 driver, 1 user. Archive it instead.',
     });
-    expect((await refusalOf(api.drivers.remove({ params: driver }))).details).toEqual({
+    expect((await errorOf(api.drivers.remove({ params: driver }))).details).toEqual({
       uses: { vehicles: 1 },
     });
-    expect((await refusalOf(api.documentTypes.remove({ params: type }))).details).toEqual({
+    expect((await errorOf(api.documentTypes.remove({ params: type }))).details).toEqual({
       uses: { vehicles: 1 },
     });
     await api.vehicles.remove({ params: vehicle });
@@ -170,7 +170,7 @@ describe('changes', () => {
     const ids = [(await addVehicle('A1')).id, (await addVehicle('A2', { archived: true })).id];
     const bulk = (kind, action, chosen) =>
       api.records.bulk({ params: { kind }, body: { action, ids: chosen } });
-    expect((await refusalOf(bulk('vehicles', 'archive', [...ids, randomUUID()]))).status).toBe(404);
+    expect((await errorOf(bulk('vehicles', 'archive', [...ids, randomUUID()]))).status).toBe(404);
     expect(await bulk('vehicles', 'archive', ids)).toEqual({ changed: 1 });
     expect(await plates({ archived: false })).toEqual([]);
     expect(await bulk('vehicles', 'restore', ids)).toEqual({ changed: 2 });
@@ -224,7 +224,7 @@ describe('lists', () => {
     const branch = await org.admin.api.branches.create({ body: { name: 'South' } });
     const depot = await org.admin.api.depots.create({ body: { name: 'Quay', branchId: branch.id } });
     expect((await api.depots.list()).items).toEqual([]);
-    expect((await refusalOf(api.records.changes({ params: { kind: 'depots', id: depot.id } }))).status).toBe(
+    expect((await errorOf(api.records.changes({ params: { kind: 'depots', id: depot.id } }))).status).toBe(
       404,
     );
     expect((await org.admin.api.depots.list()).names).toEqual({ [branch.id]: 'South' });

@@ -10,9 +10,9 @@ import {
 } from '@loadgate/shared';
 import { and } from 'drizzle-orm';
 import type { Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import type { Caller } from '../access/policy';
-import { notFound, Refusal } from '../refusal';
+import { notFound, RequestError } from '../support/request-error';
 import { changeAs, readRecord, visibleRecords } from './record-access';
 import { requireCurrent } from './record-changes';
 import { checkRecord, requireScans } from './record-checks';
@@ -64,7 +64,7 @@ export function removeRecord<Kind extends RecordKind>(
     const before = await readRecord(change.tx, caller, kind, id);
     const uses = await countUses(change.tx, caller.orgId, kind, id);
     if (Object.keys(uses).length > 0) {
-      throw new Refusal(409, 'recordInUse', {
+      throw new RequestError(409, 'recordInUse', {
         message: (t) => t('errors.recordInUse', { uses: usesText(uses, t) }),
         details: { uses },
       });

@@ -1,10 +1,10 @@
 import { searchKey, TOWED_TYPES, type RecordKind, type RecordOf, type RecordQuery } from '@loadgate/shared';
 import { and, eq, inArray, like, not, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { carriers, vehicles } from '../../models/master-data.table';
 import type { Caller } from '../access/policy';
-import { keyset } from '../paging';
+import { keyset } from '../support/paging';
 import { sharesPlate } from './duplicate-vehicles';
 import { visibleRecords } from './record-access';
 import { namesCitedBy } from './record-links';

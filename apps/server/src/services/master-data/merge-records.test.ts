@@ -3,7 +3,7 @@ import { factsFrom } from '@loadgate/shared';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { inspections } from '../../models/inspections.table';
-import { refusalOf, setUpGate, sharedTestServer } from '../../testing';
+import { errorOf, setUpGate, sharedTestServer } from '../../testing';
 import { refileLateReports } from './move-reports';
 
 const server = await sharedTestServer();
@@ -26,7 +26,7 @@ describe('merging', () => {
     const [first, second] = [await addVehicle('TYPO-1'), await addVehicle('TYPO-2', { axles: 3 })];
     const tractor = await addVehicle('TR-1', { usualTrailerId: first.id });
     const past = await gate.submit({ vehicleId: first.id });
-    expect((await refusalOf(api.vehicles.remove({ params: first }))).details.uses).toEqual({
+    expect((await errorOf(api.vehicles.remove({ params: first }))).details.uses).toEqual({
       inspections: 1,
       vehicles: 1,
     });
@@ -116,7 +116,7 @@ describe('merging', () => {
         }),
     };
     for (const [code, attempt] of Object.entries(attempts))
-      expect((await refusalOf(attempt())).code).toBe(code);
+      expect((await errorOf(attempt())).code).toBe(code);
   });
 });
 

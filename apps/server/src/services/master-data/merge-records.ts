@@ -10,7 +10,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Caller } from '../access/policy';
-import { Refusal } from '../refusal';
+import { RequestError } from '../support/request-error';
 import { moveReports } from './move-reports';
 import { changeAs, readRecord } from './record-access';
 import { requireCurrent } from './record-changes';
@@ -37,7 +37,7 @@ export function mergeDuplicate(
   { kind, id }: { kind: MasterKind; id: string },
   { intoId, revision, intoRevision, laterDates }: MergeRequest,
 ) {
-  if (id === intoId) throw new Refusal(422, 'mergeIntoItself', { field: 'intoId' });
+  if (id === intoId) throw new RequestError(422, 'mergeIntoItself', { field: 'intoId' });
   return changeAs(db, caller, async (change) => {
     const { tx, orgId } = change;
     const duplicate = await readRecord(tx, caller, kind, id);
@@ -46,9 +46,9 @@ export function mergeDuplicate(
     await requireCurrent(tx, kind, survivor, intoRevision);
     const branchOf = ({ branchId }: AnyFields) => branchId;
     if (branchOf(duplicate) !== branchOf(survivor))
-      throw new Refusal(422, 'mergeAcrossBranches', { field: 'intoId' });
+      throw new RequestError(422, 'mergeAcrossBranches', { field: 'intoId' });
     const merged = mergeRecords(survivor, duplicate, laterDates);
-    if (!RECORD_FIELDS[kind].safeParse(merged).success) throw new Refusal(422, 'mergeOverfull');
+    if (!RECORD_FIELDS[kind].safeParse(merged).success) throw new RequestError(422, 'mergeOverfull');
 
     const writes = [
       { ...rewrite(duplicate, {}), removal: { mergedIntoId: intoId } },

@@ -2,11 +2,11 @@ import { MASTER_KINDS, recordName, type MasterKind } from '@loadgate/shared';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
-import { withChange } from '../change-number';
-import { nextRevision } from '../stored';
+import { withChange } from '../sync/change-number';
+import { nextRevision } from '../support/stored';
 import { INSPECTION_LINKS } from './record-links';
 import { selectRecords, tableOf } from './record-store';
 

@@ -8,9 +8,9 @@ import {
   type VehicleFacts,
 } from '@loadgate/shared';
 import { and, eq, like } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
-import { takeChangeNumber } from '../change-number';
+import { takeChangeNumber } from '../sync/change-number';
 import { archivedIn } from './list-records';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { rewrite, writeRecords, type Change } from './record-writer';

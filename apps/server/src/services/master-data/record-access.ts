@@ -1,10 +1,10 @@
 import type { RecordKind, RecordOf } from '@loadgate/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { depots } from '../../models/master-data.table';
 import { inBranchesOf, type Caller } from '../access/policy';
-import { withChange } from '../change-number';
-import { found } from '../refusal';
+import { withChange } from '../sync/change-number';
+import { found } from '../support/request-error';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import type { Change } from './record-writer';
 

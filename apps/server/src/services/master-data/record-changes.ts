@@ -1,12 +1,12 @@
 import { sideOf, type FieldChanges, type MasterRecord, type RecordKind, type Routes } from '@loadgate/shared';
 import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { recordChanges } from '../../models/master-data.table';
 import type { Caller } from '../access/policy';
-import { keyset } from '../paging';
-import { Refusal } from '../refusal';
-import type { QueryOf } from '../request-types';
+import { keyset } from '../support/paging';
+import { RequestError } from '../support/request-error';
+import type { QueryOf } from '../support/request-types';
 import { readRecord } from './record-access';
 import { namesCitedBy } from './record-links';
 
@@ -53,7 +53,7 @@ export async function requireCurrent(
   for (const [field, values] of missed.flatMap((row) => Object.entries(row.changes)))
     since[field] = { from: (since[field] ?? values).from, to: values.to };
   const changedBy = [...new Set(missed.map(({ authorName }) => authorName))];
-  throw new Refusal(409, 'staleRevision', {
+  throw new RequestError(409, 'staleRevision', {
     details: { revision: current.revision, current, changes: since, changedBy },
   });
 }

@@ -1,10 +1,10 @@
 import { plateKey, recordProblems, type AnyFields, type RecordKind } from '@loadgate/shared';
 import { and, eq, ne } from 'drizzle-orm';
 import type { MediaStore } from '../../adapters/media-store';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { vehicles } from '../../models/master-data.table';
 import { requireBranch, type Caller } from '../access/policy';
-import { Refusal, unknownReference } from '../refusal';
+import { RequestError, unknownReference } from '../support/request-error';
 import { isLibraryFile } from '../sheets/library-files';
 import { citationsOf } from './record-links';
 import { isOneOf, liveIn, selectRecords, tableOf } from './record-store';
@@ -12,7 +12,7 @@ import { isOneOf, liveIn, selectRecords, tableOf } from './record-store';
 const breaks = (
   field: string,
   key: 'ownTrailer' | 'scanUnknown' | ReturnType<typeof recordProblems>[number]['key'],
-) => new Refusal(422, 'invalidRequest', { fields: { [field]: (t) => t(`field.custom.${key}`) } });
+) => new RequestError(422, 'invalidRequest', { fields: { [field]: (t) => t(`field.custom.${key}`) } });
 
 async function requireFreePlate(tx: Db, orgId: string, id: string, plate: string) {
   const [holder] = await selectRecords(
@@ -22,7 +22,7 @@ async function requireFreePlate(tx: Db, orgId: string, id: string, plate: string
   );
   if (!holder) return;
   const details = { id: holder.id, plate: holder.plate, archived: holder.archived };
-  throw new Refusal(409, 'plateExists', { field: 'plate', details });
+  throw new RequestError(409, 'plateExists', { field: 'plate', details });
 }
 
 /** What a record cited already passes: one added at the gate may name a carrier that was deleted meanwhile. */

@@ -9,7 +9,7 @@ import {
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { branches, users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
 import { branchesOf, type Caller } from '../access/policy';

@@ -1,7 +1,7 @@
 import { fieldNamesOf, type RecordField, type RecordKind, type RecordOf } from '@loadgate/shared';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { carriers, depots, documentTypes, drivers, products, vehicles } from '../../models/master-data.table';
 
 const TABLES = { vehicles, carriers, drivers, depots, products, documentTypes };

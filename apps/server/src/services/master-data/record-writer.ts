@@ -13,7 +13,7 @@ import {
 } from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { depots, recordChanges } from '../../models/master-data.table';
 import { columnOf, tableOf } from './record-store';
 

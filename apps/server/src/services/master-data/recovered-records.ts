@@ -12,10 +12,10 @@ import {
   type VehicleFacts,
 } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { vehicles } from '../../models/master-data.table';
 import { recoveredRecords } from '../../models/restores.table';
-import { takeChangeNumber } from '../change-number';
+import { takeChangeNumber } from '../sync/change-number';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { writeRecords, type Change } from './record-writer';
 

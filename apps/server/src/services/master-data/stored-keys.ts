@@ -1,6 +1,6 @@
 import { plateKey, RECORD_KINDS, type RecordKind } from '@loadgate/shared';
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { installation } from '../../models/sign-in.table';
 import { plateValue, writeReportValues } from '../reports/report-values';

@@ -1,7 +1,7 @@
 import type { Resources } from '../../context';
 import { inSnapshot, tableLines } from '../backup/catalogue';
-import { ignoreSetAside } from '../pdf/set-aside';
-import { ensurePdf } from '../pdf/stored-pdf';
+import { ignoreSetAside } from '../reports/pdf/set-aside';
+import { ensurePdf } from '../reports/pdf/stored-pdf';
 import { checkCitedFiles, type CheckedFile } from './cited-files';
 import { verifyInspectionFiles } from './inspection-files';
 

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, not, or, type SQL } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { inspectionFiles, isWantedFile } from '../../models/inspections.table';
-import { notFound } from '../refusal';
+import { notFound } from '../support/request-error';
 import { faultOf, fileLost, openVerified } from './verify-file';
 
 /** Reads the photos and signatures that have arrived, and notes which are lost and which are back. Returns the lost paths. */

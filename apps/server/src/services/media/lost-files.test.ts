@@ -2,7 +2,7 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { routes } from '@loadgate/shared';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { plainImage, refusalOf, sha256, startTestServer, uploadFiles } from '../../testing';
+import { plainImage, errorOf, sha256, startTestServer, uploadFiles } from '../../testing';
 import { damage, lose, storeEveryKindOfFile } from '../../testing/lost-media';
 import { pdfContents } from '../../testing/pdf-contents';
 import { TEST_STORES } from '../../testing/test-stores';
@@ -41,7 +41,7 @@ describe.each(TEST_STORES)('on $store', ({ createStore }) => {
   test.each(HARMS)('a %s photo is not served, is wanted again, and a tablet repairs it', async (_, harm) => {
     const { sent, report, photo } = await refusedTruck();
     await harm(media, photo.annotatedPath);
-    expect(await refusalOf(read.file(photo.annotatedPath))).toMatchObject({ status: 404, code: 'fileLost' });
+    expect(await errorOf(read.file(photo.annotatedPath))).toMatchObject({ status: 404, code: 'fileLost' });
     expect(await read.report(sent)).toMatchObject({
       missingMedia: [photo.id],
       lostMedia: [photo.id],
@@ -96,7 +96,7 @@ describe.each(TEST_STORES)('on $store', ({ createStore }) => {
 
   test('a damaged sheet file is not served, and uploading it again repairs it', async () => {
     await damage(media, paths.sheetFile);
-    expect((await refusalOf(read.file(paths.sheetFile))).code).toBe('fileLost');
+    expect((await errorOf(read.file(paths.sheetFile))).code).toBe('fileLost');
     await org.manager.api.library.upload({ files: { file: new Blob([await plainImage('png', 'blue')]) } });
     expect(paths.sheetFile).toContain(sha256((await read.file(paths.sheetFile)).bytes));
   });
@@ -104,14 +104,14 @@ describe.each(TEST_STORES)('on $store', ({ createStore }) => {
   test('a damaged photo is not copied to a sheet', async () => {
     await damage(media, paths.photo);
     const copying = org.manager.api.library.copyPhoto({ body: { path: paths.photo } });
-    expect((await refusalOf(copying)).code).toBe('fileLost');
+    expect((await errorOf(copying)).code).toBe('fileLost');
   });
 
   test('a store that does not answer gives 503, and no file is taken for lost', async () => {
     const { sent, report, photo } = await refusedTruck();
     const open = vi.spyOn(media, 'open').mockRejectedValue(Object.assign(new Error('Down'), { code: 'EIO' }));
     onTestFinished(() => open.mockRestore());
-    expect((await refusalOf(read.file(photo.originalPath))).status).toBe(503);
+    expect((await errorOf(read.file(photo.originalPath))).status).toBe(503);
     expect((await org.manager.send(routes.reports.pdf, { params: sent })).status).toBe(503);
     expect(await read.report(sent)).toEqual(report);
   });
@@ -130,7 +130,7 @@ test('while the media disk is away no upload lands in its place, and afterwards 
   expect((await pdfContents(await read.pdf(sent))).text).toMatch(/made again.*File missing on the server/);
   expect((await read.report(sent)).lostMedia).toHaveLength(3);
   const later = await gate.submit();
-  expect((await refusalOf(uploadFiles(org.inspector, later))).status).toBe(503);
+  expect((await errorOf(uploadFiles(org.inspector, later))).status).toBe(503);
   expect(await readdir(mountPoint)).toEqual([]);
 
   await rename(`${mountPoint}-away`, mountPoint);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { basename, extname } from 'node:path';
 import type { MediaStore, StoredFile } from '../../adapters/media-store';
-import { notFound, Refusal } from '../refusal';
+import { notFound, RequestError } from '../support/request-error';
 
 /** A file as the database knows it. Only a PDF stored by release 0.2.0 or earlier has no hash. */
 export interface KnownFile {
@@ -36,7 +36,7 @@ export async function faultOf(
   return intact ? undefined : 'damaged';
 }
 
-export const fileLost = () => new Refusal(404, 'fileLost');
+export const fileLost = () => new RequestError(404, 'fileLost');
 
 /** Opens a file that has just been verified. Reading it twice spares holding it in memory for a slow reader. */
 export async function openVerified(media: FileSource, path: string): Promise<StoredFile> {

@@ -5,9 +5,9 @@ import { ownerOfPath } from '../access/media-paths';
 import type { Caller } from '../access/policy';
 import { openInspectionFile } from '../media/inspection-files';
 import { openLibraryFile } from '../media/verify-file';
-import { readReportState } from '../pdf/intact-pdf';
-import { openCurrentPdf } from '../pdf/stored-pdf';
-import { notFound } from '../refusal';
+import { readReportState } from './pdf/intact-pdf';
+import { openCurrentPdf } from './pdf/stored-pdf';
+import { notFound } from '../support/request-error';
 import { findInspection } from './read-report';
 
 const MIME_TYPES: Partial<Record<string, string>> = {

@@ -2,7 +2,7 @@ import type { Report } from '@loadgate/shared';
 import type { Resources } from '../../context';
 import type { Caller } from '../access/policy';
 import { lookForLostFiles } from '../media/inspection-files';
-import { findIntactPdf, readReportState } from '../pdf/intact-pdf';
+import { findIntactPdf, readReportState } from './pdf/intact-pdf';
 import { readReport } from './read-report';
 
 /** The report, after a look at whether any file that it has lost is back. */

@@ -7,7 +7,7 @@ import {
 } from '@loadgate/shared';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import {
   inspectionContents,
   inspectionFiles,
@@ -17,7 +17,7 @@ import {
 import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { loadPublishedTemplate } from '../intake/published-templates';
-import { found } from '../refusal';
+import { found } from '../support/request-error';
 
 export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row) {
   const times = { submittedAt: row.submittedAt.toISOString(), receivedAt: row.receivedAt.toISOString() };

@@ -2,12 +2,12 @@ import { localize, nameKey, type LocalizedText, type Routes } from '@loadgate/sh
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Resources } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { type ReportValueKind, reportValues } from '../../models/inspections.table';
-import { insertFromJson } from '../../models/json-rows';
-import { prepared } from '../../models/prepared';
+import { insertFromJson } from '../../database/json-rows';
+import { prepared } from '../../database/prepared';
 import { type Caller, type Owned, visibleTo } from '../access/policy';
-import type { QueryOf } from '../request-types';
+import type { QueryOf } from '../support/request-types';
 
 export type ReportValue = Owned & { kind: ReportValueKind; value: string; label: LocalizedText };
 

@@ -1,6 +1,6 @@
 import { addDays, dayIn, type ReportFilters } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
-import { refusalOf, setUpGate, sharedTestServer, type TestGate, type TestOrganisation } from '../../testing';
+import { errorOf, setUpGate, sharedTestServer, type TestGate, type TestOrganisation } from '../../testing';
 
 const day = addDays(dayIn('UTC', new Date()), -10);
 let org: TestOrganisation, ab: TestGate, xy: TestGate;
@@ -59,11 +59,11 @@ test('acceptance 9: each filter, alone and combined, finds just its reports, new
 test('a bad filter names its field', async () => {
   const cases = { from: '31/01/2027', carrierId: '7', result: 'good', limit: 0, cursor: 'nonsense' };
   for (const [field, value] of Object.entries(cases)) {
-    const { status, fields } = await refusalOf(org.admin.api.reports.list({ query: { [field]: value } }));
+    const { status, fields } = await errorOf(org.admin.api.reports.list({ query: { [field]: value } }));
     expect([status, Object.keys(fields)]).toEqual([400, [field]]);
   }
   expect(
-    (await refusalOf(org.admin.api.reports.list({ query: { from: day, to: addDays(day, -1) } }))).fields,
+    (await errorOf(org.admin.api.reports.list({ query: { from: day, to: addDays(day, -1) } }))).fields,
   ).toHaveProperty('to');
   expect(await search({ from: '', plate: '', pointId: '\0' })).toBe('');
 });

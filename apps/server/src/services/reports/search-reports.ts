@@ -1,12 +1,12 @@
 import { type Page, plateKey, type ReportFilters, type ReportSummary, type Routes } from '@loadgate/shared';
 import { and, arrayContains, desc, eq, getTableColumns, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspections, nokPoints, reportValues, searchTerms } from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
-import { matching, within } from '../filters';
-import { keyset } from '../paging';
-import type { QueryOf } from '../request-types';
+import { matching, within } from '../support/filters';
+import { keyset } from '../support/paging';
+import type { QueryOf } from '../support/request-types';
 import { summaryOf } from './read-report';
 
 const EXACT_FILTERS = [

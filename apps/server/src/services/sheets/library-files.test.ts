@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 import { LIMITS } from '@loadgate/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { refusalOf, sharedTestServer } from '../../testing';
+import { errorOf, sharedTestServer } from '../../testing';
 import { inspectImage, colouredImage, samplePdf, sidewaysPhoto } from '../../testing/sample-files';
 
 const server = await sharedTestServer();
@@ -78,7 +78,7 @@ test.each([
   ['a PDF with a password', samplePdf(['Secret'], { locked: true }), 422, /password/],
   ['over 25 MB', Buffer.concat([jpeg], LIMITS.fileBytes + 1), 413, /25 MB/],
 ])('%s is refused with its cause', async (_, bytes, status, message) => {
-  const refusal = await refusalOf(upload(bytes));
+  const refusal = await errorOf(upload(bytes));
   expect(refusal.status).toBe(status);
   expect(refusal.message).toMatch(message);
 });

@@ -8,7 +8,7 @@ import { inspections } from '../../models/inspections.table';
 import { libraryFilePath, ownerOfPath } from '../access/media-paths';
 import { visibleTo, type Caller } from '../access/policy';
 import { openInspectionFile } from '../media/inspection-files';
-import { notFound } from '../refusal';
+import { notFound } from '../support/request-error';
 import { prepareUpload } from './prepare-upload';
 
 /** Under a path that names its content. */

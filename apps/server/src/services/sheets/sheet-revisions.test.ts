@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { refusalOf, sharedTestServer } from '../../testing';
+import { errorOf, sharedTestServer } from '../../testing';
 import { inspectImage, colouredImage } from '../../testing/sample-files';
 import { setUpGate, uploadFiles } from '../../testing/test-gate';
 
@@ -49,7 +49,7 @@ test('a report opens the revision that the tablet held, for its readers and no o
     () => otherCarrier.api.library.reportSheet({ params }),
     () => otherCarrier.api.library.reportSheetFile({ params: { ...params, '*': red } }),
   ];
-  for (const call of refused) expect((await refusalOf(call())).status).toBe(404);
+  for (const call of refused) expect((await errorOf(call())).status).toBe(404);
 });
 
 test('a copy of an inspection photo is for every branch, and only the branch’s own managers can make one', async () => {
@@ -60,9 +60,9 @@ test('a copy of an inspection photo is for every branch, and only the branch’s
   const branch = await org.admin.api.branches.create({ body: { name: 'South', timezone: 'UTC' } });
   const elsewhere = await org.addUser('manager', { branchIds: [branch.id] });
 
-  expect((await refusalOf(elsewhere.api.library.copyPhoto({ body: { path } }))).status).toBe(404);
+  expect((await errorOf(elsewhere.api.library.copyPhoto({ body: { path } }))).status).toBe(404);
   const copy = await org.manager.api.library.copyPhoto({ body: { path } });
   const { bytes } = await elsewhere.api.media.get({ params: { '*': copy.path } });
   expect((await inspectImage(bytes)).colourAt(0.5, 0.5)).toBe('red');
-  expect((await refusalOf(elsewhere.api.media.get({ params: { '*': path } }))).status).toBe(404);
+  expect((await errorOf(elsewhere.api.media.get({ params: { '*': path } }))).status).toBe(404);
 });

@@ -9,15 +9,15 @@ import {
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspectionContents, inspections } from '../../models/inspections.table';
 import { sheetRevisions, sheets } from '../../models/sheets.table';
 import { templateVersions } from '../../models/templates.table';
 import { visibleTo, type Caller } from '../access/policy';
 import { openLibraryFile } from '../media/verify-file';
-import { keyset } from '../paging';
-import { found, notFound } from '../refusal';
-import type { QueryOf } from '../request-types';
+import { keyset } from '../support/paging';
+import { found, notFound } from '../support/request-error';
+import type { QueryOf } from '../support/request-types';
 import { readSheet, updateSheet } from './sheets';
 
 interface RevisionKey {

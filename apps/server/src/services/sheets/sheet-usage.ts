@@ -1,7 +1,7 @@
 import type { PointReference, SheetUsage } from '@loadgate/shared';
 import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 import type { Caller } from '../access/policy';
 

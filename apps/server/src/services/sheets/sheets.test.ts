@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { localize, sheetContentSchema, untranslatedParts } from '@loadgate/shared';
 import { expect, test } from 'vitest';
-import { refusalOf, sharedTestServer, type TestOrganisation } from '../../testing';
+import { errorOf, sharedTestServer, type TestOrganisation } from '../../testing';
 import { colouredImage } from '../../testing/sample-files';
 import {
   installStarterSheets,
   STARTER_SHEETS,
   type StarterSheetKey,
-} from '../starter-sheets/install-starter-sheets';
+} from './starters/install-starter-sheets';
 
 const server = await sharedTestServer();
 
@@ -32,7 +32,7 @@ test('each change is a revision with its author, and restoring one makes another
   const params = { id };
   await admin.api.sheets.update({ params, body: { body: { en: 'Second' }, revision: 1 } });
 
-  const stale = await refusalOf(
+  const stale = await errorOf(
     manager.api.sheets.update({ params, body: { body: { en: 'Third' }, revision: 1 } }),
   );
   expect(stale.code).toBe('staleRevision');
@@ -59,7 +59,7 @@ test('each change is a revision with its author, and restoring one makes another
   ]);
 });
 
-test('T5: a French text that is empty or only spaces counts as missing', async () => {
+test('a French text that is empty or only spaces counts as missing', async () => {
   const { manager } = await server.createOrg();
   const sheet = await manager.api.sheets.create({
     body: {
@@ -72,11 +72,11 @@ test('T5: a French text that is empty or only spaces counts as missing', async (
   expect(sheet.refuseWhen).toEqual([{ en: 'Cords show' }]);
   expect(untranslatedParts(sheet, 'fr')).toEqual(['title', 'refuseWhen']);
 
-  const untitled = await refusalOf(manager.api.sheets.create({ body: { title: { en: ' ' } } }));
+  const untitled = await errorOf(manager.api.sheets.create({ body: { title: { en: ' ' } } }));
   expect(untitled.fields).toEqual({ title: 'Give the sheet a title in at least one language.' });
 });
 
-test('T6: an image replaced under the same name reaches tablets by a new path, with no new template', async () => {
+test('an image replaced under the same name reaches tablets by a new path, with no new template', async () => {
   const org = await server.createOrg();
   const [before, after] = [await uploadImage(org, 'red'), await uploadImage(org, 'green')];
   const sync = (since?: string) =>
@@ -102,7 +102,7 @@ test('a sheet holds only files of its own organisation, and no other organisatio
   const [org, other] = [await server.createOrg(), await server.createOrg()];
   const own = await uploadImage(org, 'red');
   for (const path of [await uploadImage(other, 'red'), own.replace(/\w+\.jpg$/, 'absent.jpg')]) {
-    const refusal = await refusalOf(
+    const refusal = await errorOf(
       org.manager.api.sheets.create({ body: { title: { en: 'Tyres' }, mediaPaths: [own, path] } }),
     );
     expect([refusal.status, Object.keys(refusal.fields)]).toEqual([422, ['mediaPaths.1']]);
@@ -113,9 +113,9 @@ test('a sheet holds only files of its own organisation, and no other organisatio
   const params = { id, revision: 1 };
   const { sheets, library } = other.manager.api;
   for (const call of [sheets.get, sheets.remove, library.revisions, library.revision, library.restore]) {
-    expect((await refusalOf(call({ params }))).status).toBe(404);
+    expect((await errorOf(call({ params }))).status).toBe(404);
   }
-  expect((await refusalOf(sheets.create({ body: { id, title: { en: 'Mine now' } } }))).status).toBe(409);
+  expect((await errorOf(sheets.create({ body: { id, title: { en: 'Mine now' } } }))).status).toBe(409);
 });
 
 test('usage names the points, lists the gaps, and a sheet that any version cites cannot be deleted', async () => {
@@ -144,7 +144,7 @@ test('usage names the points, lists the gaps, and a sheet that any version cites
   await templates.update({ params: { id }, body: { sections: sectionsWith({ id: 'horn' }) } });
   await templates.publish({ params: { id } });
   expect((await library.usage()).pointsBySheet).toEqual({});
-  expect((await refusalOf(sheets.remove({ params: { id: used.id } }))).code).toBe('sheetInUse');
+  expect((await errorOf(sheets.remove({ params: { id: used.id } }))).code).toBe('sheetInUse');
   await sheets.remove({ params: { id: unused.id } });
   expect((await sheets.list()).items.map((sheet) => sheet.id)).toEqual([used.id]);
 });

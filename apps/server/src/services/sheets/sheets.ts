@@ -11,15 +11,15 @@ import {
 } from '@loadgate/shared';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { sheetRevisions, sheets } from '../../models/sheets.table';
 import type { Caller } from '../access/policy';
-import { withChange } from '../change-number';
-import { jsonBytes, withinPageBytes } from '../page-bytes';
-import { keyset } from '../paging';
-import { found, Refusal, requireRevision } from '../refusal';
-import type { BodyOf, QueryOf } from '../request-types';
-import { asStored, nextRevision } from '../stored';
+import { withChange } from '../sync/change-number';
+import { jsonBytes, withinPageBytes } from '../support/page-bytes';
+import { keyset } from '../support/paging';
+import { found, RequestError, requireRevision } from '../support/request-error';
+import type { BodyOf, QueryOf } from '../support/request-types';
+import { asStored, nextRevision } from '../support/stored';
 import { isLibraryFile } from './library-files';
 import { isCitedByAnyVersion } from './sheet-usage';
 
@@ -86,7 +86,7 @@ export async function insertSheet(
     .values({ ...values, content: tidy(values.content), orgId: author.orgId, changeNumber })
     .onConflictDoNothing()
     .returning();
-  if (!row) throw new Refusal(409, 'alreadyExists', { field: 'id' });
+  if (!row) throw new RequestError(409, 'alreadyExists', { field: 'id' });
   await keepRevision(tx, row, author.id);
   return asSheet(row);
 }
@@ -119,7 +119,7 @@ export async function updateSheet(
 export function removeSheet(db: Db, caller: Caller, id: string): Promise<Sheet> {
   return withChange(db, caller.orgId, async (tx, changeNumber) => {
     const sheet = await readSheet(tx, caller, id);
-    if (await isCitedByAnyVersion(tx, caller.orgId, id)) throw new Refusal(409, 'sheetInUse');
+    if (await isCitedByAnyVersion(tx, caller.orgId, id)) throw new RequestError(409, 'sheetInUse');
     await tx.update(sheets).set({ deletedAt: new Date(), changeNumber }).where(eq(sheets.id, id));
     return sheet;
   });
@@ -132,7 +132,7 @@ async function keepRevision(tx: Db, { id, revision, content, updatedAt }: SheetR
 async function requireFiles({ media }: ServerContext, { orgId }: Caller, paths: readonly string[]) {
   for (const [index, path] of paths.entries()) {
     if (!(await isLibraryFile(media, orgId, path)))
-      throw new Refusal(422, 'sheetFileUnknown', { field: `mediaPaths.${index}` });
+      throw new RequestError(422, 'sheetFileUnknown', { field: `mediaPaths.${index}` });
   }
 }
 

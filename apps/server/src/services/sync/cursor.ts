@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { organisations } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
-import { found } from '../refusal';
+import type { Db } from '../../database/connection';
+import { found } from '../support/request-error';
 
 export const writeCursor = (position: object) => Buffer.from(JSON.stringify(position)).toString('base64url');
 

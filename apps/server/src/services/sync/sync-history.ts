@@ -11,15 +11,15 @@ import {
 import { and, desc, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { vehicles } from '../../models/master-data.table';
 import { inBranchesOf, type Caller } from '../access/policy';
 import { findingBytes } from '../follow-up/actions';
 import { isOneOf, isoInstant, liveIn } from '../master-data/record-store';
-import { rowsThatFit } from '../page-bytes';
-import type { QueryOf } from '../request-types';
+import { rowsThatFit } from '../support/page-bytes';
+import type { QueryOf } from '../support/request-types';
 import { readCursor, readSyncState, writeCursor } from './cursor';
 
 const PAGE_SIZE = 1000;

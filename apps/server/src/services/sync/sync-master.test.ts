@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { organisations } from '../../models/accounts.table';
-import { refusalOf, sharedTestServer } from '../../testing';
+import { errorOf, sharedTestServer } from '../../testing';
 
 const server = await sharedTestServer();
 
@@ -158,7 +158,7 @@ it('removes a depot that leaves the branch, and says nothing of other branches',
     depots: [],
     removed: [{ entity: 'depots', id: depot.id }],
   });
-  expect((await refusalOf(tablet(org.inspector, southId).pullPage())).status).toBe(404);
+  expect((await errorOf(tablet(org.inspector, southId).pullPage())).status).toBe(404);
 });
 
 it('starts over from a cursor that is damaged, another branch’s or from before a restore', async () => {

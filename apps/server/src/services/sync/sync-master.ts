@@ -10,11 +10,11 @@ import {
 } from '@loadgate/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Db } from '../../models/connection';
-import { prepared } from '../../models/prepared';
+import type { Db } from '../../database/connection';
+import { prepared } from '../../database/prepared';
 import { requireBranch, type Caller } from '../access/policy';
-import { jsonBytes, rowsThatFit } from '../page-bytes';
-import type { QueryOf } from '../request-types';
+import { jsonBytes, rowsThatFit } from '../support/page-bytes';
+import type { QueryOf } from '../support/request-types';
 import { readCursor, readSyncState, writeCursor } from './cursor';
 import { MASTER_SOURCES, type MasterSource } from './master-sources';
 

@@ -1,14 +1,14 @@
 import type { Page, Routes, Template, TemplateSummary, TemplateVersion } from '@loadgate/shared';
 import { and, desc, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 import { type Caller, isManager } from '../access/policy';
-import { jsonBytes, withinPageBytes } from '../page-bytes';
-import { keyset } from '../paging';
-import { found } from '../refusal';
-import type { QueryOf } from '../request-types';
-import { asStored } from '../stored';
+import { jsonBytes, withinPageBytes } from '../support/page-bytes';
+import { keyset } from '../support/paging';
+import { found } from '../support/request-error';
+import type { QueryOf } from '../support/request-types';
+import { asStored } from '../support/stored';
 
 type PageQuery = QueryOf<Routes['templates']['list']>;
 

@@ -1,12 +1,12 @@
 import { FIRST_TEMPLATE_FORMAT, fitsFormat, type Section } from '@loadgate/shared';
-import { Refusal } from '../refusal';
+import { RequestError } from '../support/request-error';
 
 /** An app drops the settings that it does not know, so it would judge such a template wrongly, and save it damaged. */
 export function requireFormat<Content extends Parameters<typeof fitsFormat>[0]>(
   template: Content,
   format: number | undefined,
 ): Content {
-  if (!fitsFormat(template, format)) throw new Refusal(409, 'appOutdated');
+  if (!fitsFormat(template, format)) throw new RequestError(409, 'appOutdated');
   return template;
 }
 

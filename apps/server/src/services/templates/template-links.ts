@@ -1,10 +1,10 @@
 import { placePath, readerFor, sheetIdsOf, type TemplateContent, templatePlaces } from '@loadgate/shared';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { branches } from '../../models/accounts.table';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { sheets } from '../../models/sheets.table';
 import type { Caller } from '../access/policy';
-import { Refusal } from '../refusal';
+import { RequestError } from '../support/request-error';
 
 /**
  * Refuses sheets and branches that are not the organisation's, naming the points. A draft may cite a sheet that
@@ -40,5 +40,6 @@ export async function requireLinks(
   }
   if (!content.branchIds.every((id) => ownBranches.some((branch) => branch.id === id)))
     fields.set('branchIds', reader.t('templates.missingBranch'));
-  if (fields.size > 0) throw new Refusal(422, 'templateLinkMissing', { fields: Object.fromEntries(fields) });
+  if (fields.size > 0)
+    throw new RequestError(422, 'templateLinkMissing', { fields: Object.fromEntries(fields) });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@loadgate/shared';
 import { beforeAll, expect, test } from 'vitest';
-import { refusalOf, sharedTestServer, type TestOrganisation, type TestServer } from '../../testing';
+import { errorOf, sharedTestServer, type TestOrganisation, type TestServer } from '../../testing';
 
 let server: TestServer;
 let org: TestOrganisation;
@@ -33,7 +33,7 @@ async function published() {
   return params;
 }
 
-test('T1: editing a published template makes version 2, and version 1 stays as it was', async () => {
+test('editing a published template makes version 2, and version 1 stays as it was', async () => {
   const { templates, templateLibrary } = org.manager.api;
   const params = await published();
   const edited = await templates.update({ params, body: { sections: sectionsWith({ min: 3 }) } });
@@ -53,7 +53,7 @@ test('T1: editing a published template makes version 2, and version 1 stays as i
 
 test('publishing names each faulty point and changes nothing', async () => {
   const params = await draft({ max: 1 });
-  const refusal = await refusalOf(org.manager.api.templates.publish({ params }));
+  const refusal = await errorOf(org.manager.api.templates.publish({ params }));
   expect(refusal.status).toBe(422);
   expect(refusal.fields).toEqual({ tread: 'Walk-around › Tread: The minimum is above the maximum.' });
   expect(await org.manager.api.templates.get({ params })).toMatchObject({ published: false, revision: 1 });
@@ -70,8 +70,8 @@ test('of two managers who save the same revision, one is refused; so is publishi
   );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
   const query = { revision };
-  expect((await refusalOf(templates.publish({ params, query }))).code).toBe('staleRevision');
-  expect((await refusalOf(templateLibrary.discardDraft({ params, query }))).code).toBe('staleRevision');
+  expect((await errorOf(templates.publish({ params, query }))).code).toBe('staleRevision');
+  expect((await errorOf(templateLibrary.discardDraft({ params, query }))).code).toBe('staleRevision');
   expect(await templateLibrary.discardDraft({ params })).toMatchObject({
     version: 1,
     published: true,
@@ -82,11 +82,11 @@ test('of two managers who save the same revision, one is refused; so is publishi
 test('inspectors see no draft and change nothing; another organisation sees nothing', async () => {
   const params = await draft();
   const { inspector } = org;
-  expect((await refusalOf(inspector.api.templates.get({ params }))).status).toBe(404);
+  expect((await errorOf(inspector.api.templates.get({ params }))).status).toBe(404);
   expect(
-    (await refusalOf(inspector.api.templateLibrary.version({ params: { ...params, version: 1 } }))).status,
+    (await errorOf(inspector.api.templateLibrary.version({ params: { ...params, version: 1 } }))).status,
   ).toBe(404);
-  expect((await refusalOf(inspector.api.templates.publish({ params }))).status).toBe(403);
+  expect((await errorOf(inspector.api.templates.publish({ params }))).status).toBe(403);
   for (const list of [inspector.api.templates.list, inspector.api.templateLibrary.summaries])
     expect((await list({})).items.map(({ id }) => id)).not.toContain(params.id);
 
@@ -98,13 +98,13 @@ test('inspectors see no draft and change nothing; another organisation sees noth
     api.templates.remove,
     api.templateLibrary.versions,
   ])
-    expect((await refusalOf(call({ params }))).status).toBe(404);
+    expect((await errorOf(call({ params }))).status).toBe(404);
 });
 
 test("refuses another organisation's branch and an unknown sheet", async () => {
   const { branchId } = await server.createOrg();
   const body = { name: 'Gate', branchIds: [branchId], sections: sectionsWith({ sheetId: randomUUID() }) };
-  const refusal = await refusalOf(org.manager.api.templates.create({ body }));
+  const refusal = await errorOf(org.manager.api.templates.create({ body }));
   expect([refusal.status, Object.keys(refusal.fields)]).toEqual([422, ['tread', 'branchIds']]);
 });
 
@@ -121,5 +121,5 @@ test('retiring makes no version, a copy starts as a draft, and an unused templat
   expect(summary).not.toHaveProperty('sections');
 
   await templates.remove({ params });
-  expect((await refusalOf(templates.get({ params }))).status).toBe(404);
+  expect((await errorOf(templates.get({ params }))).status).toBe(404);
 });

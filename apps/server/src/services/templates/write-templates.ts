@@ -10,14 +10,14 @@ import {
   withoutUnreadable,
 } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../../models/connection';
+import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { templates, templateVersions } from '../../models/templates.table';
 import type { Caller } from '../access/policy';
-import { holdChanges, takeChangeNumber, withChange } from '../change-number';
-import { found, Refusal, requireRevision } from '../refusal';
-import type { BodyOf } from '../request-types';
-import { nextRevision } from '../stored';
+import { holdChanges, takeChangeNumber, withChange } from '../sync/change-number';
+import { found, RequestError, requireRevision } from '../support/request-error';
+import type { BodyOf } from '../support/request-types';
+import { nextRevision } from '../support/stored';
 import { readTemplate } from './read-templates';
 import { requireFormat, requireNothingDropped } from './require-format';
 import { requireLinks } from './template-links';
@@ -133,7 +133,7 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
     const faults = checkTemplate(stored.sections).filter(({ blocking }) => blocking);
     if (faults.length > 0) {
       const fields = templateProblemFields(faults, readerFor(caller.language, caller.defaultLanguage));
-      throw new Refusal(422, 'templateInvalid', { fields });
+      throw new RequestError(422, 'templateInvalid', { fields });
     }
     await requireLinks(tx, caller, stored, 'published');
     await tx
@@ -146,7 +146,7 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
 
 export function discardTemplateDraft(db: Db, caller: Caller, target: Target) {
   return changeTemplate(db, caller, target, async (tx, stored) => {
-    if (stored.publishedVersion === null) throw new Refusal(409, 'templateNeverPublished');
+    if (stored.publishedVersion === null) throw new RequestError(409, 'templateNeverPublished');
     if (stored.published) return null;
     await tx.delete(templateVersions).where(versionRow(stored));
     return { latestVersion: stored.publishedVersion };
@@ -161,7 +161,7 @@ export function removeTemplate(db: Db, caller: Caller, target: Target) {
       .from(inspections)
       .where(eq(inspections.templateId, target.id))
       .limit(1);
-    if (used) throw new Refusal(409, 'templateInUse');
+    if (used) throw new RequestError(409, 'templateInUse');
     return { deletedAt: new Date(), changeNumber: await nextNumber() };
   });
 }

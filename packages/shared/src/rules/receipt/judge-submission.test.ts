@@ -73,7 +73,7 @@ test('a block that the tablet had not heard of is found on receipt', () => {
   });
 });
 
-test('Q8: a clock set to 1980 does not revive a licence, and a late upload does not expire one', () => {
+test('a clock set to 1980 does not revive a licence, and a late upload does not expire one', () => {
   const facts = sampleFacts({ driver: { licenceExpiry: '2026-12-30' } });
   const madeOn = (day) =>
     receive(filled({ facts, evaluatedOn: day, submittedAt: `${day}T08:00:00Z` }), { currentFacts: facts });

@@ -57,7 +57,7 @@ test('pasted lines lose their bullets and numbering, and keep a number that belo
   expect(readPastedLines(`Horn\n${'x'.repeat(1001)}`, 'en').overlongLine).toBe(2);
 });
 
-test("T5: a French text that is missing, empty or only spaces shows the organisation's, and is listed as a gap", () => {
+test("a French text that is missing, empty or only spaces shows the organisation's, and is listed as a gap", () => {
   const options = [
     { id: 'wet', label: { en: 'Wet', fr: '' } },
     { id: 'dry', label: { en: 'Dry', fr: 'Sec' } },

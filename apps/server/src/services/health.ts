@@ -1,7 +1,0 @@
-import { sql } from 'drizzle-orm';
-import type { Db } from '../models/connection';
-
-export async function checkHealth(db: Db) {
-  await db.execute(sql`select 1`);
-  return { status: 'ok', service: 'loadgate' };
-}

@@ -1,0 +1,18 @@
+import { and, eq, gte, lte } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { RequestError } from './request-error';
+
+interface Period {
+  from?: string;
+  to?: string;
+}
+
+/** Both ends are included. */
+export function within(day: PgColumn, { from, to }: Period) {
+  if (from && to && to < from) throw new RequestError(400, 'periodReversed', { field: 'to' });
+  return and(from ? gte(day, from) : undefined, to ? lte(day, to) : undefined);
+}
+
+/** Equality with a filter's value, or no condition where the filter is not set. */
+export const matching = (column: PgColumn, value: string | undefined) =>
+  value === undefined ? undefined : eq(column, value);

@@ -1,0 +1,74 @@
+import { LANGUAGES, type Translate, translatorFor } from '@loadgate/shared';
+import { headingKey } from '../../spreadsheets/cell-words';
+
+/** In the order written. `shownWhen` words for people what `sectionRules` and `rules` say exactly. */
+// prettier-ignore
+export const FIELDS = [
+  'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments',
+  'unit', 'decimals', 'min', 'max', 'outsideLimits', 'options', 'failingOptions', 'multiple',
+  'monthOnly', 'notExpired', 'graceMonths', 'maxAgeMonths', 'multiline', 'signerNameRequired',
+  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules',
+] as const;
+export type Field = (typeof FIELDS)[number];
+
+const TRANSLATED: readonly Field[] = ['title', 'label', 'hint', 'nokComments', 'options', 'itemLabel'];
+
+export interface Column {
+  field: Field;
+  /** Empty for a field that is not translated. */
+  language: string;
+}
+
+export const columnsFor = (languages: readonly string[]): Column[] =>
+  FIELDS.flatMap((field) =>
+    (TRANSLATED.includes(field) ? languages : ['']).map((language) => ({ field, language })),
+  );
+
+export const headingOf = ({ field, language }: Column, t: Translate) =>
+  t(`templates.column.${field}`) + (language && ` (${language})`);
+
+/** Finds a value by its own name or by its wording in any of the app's languages, whatever the case or accents. */
+export function lookupOf<Value extends string>(
+  values: readonly Value[],
+  wordings: (value: Value, t: Translate) => string[],
+  aliases: Record<string, Value> = {},
+): (text: string) => Value | undefined {
+  const worded = values.flatMap((value) =>
+    [value, ...LANGUAGES.flatMap((language) => wordings(value, translatorFor(language)))].map(
+      (word) => [word, value] as const,
+    ),
+  );
+  const known = new Map(
+    [...Object.entries(aliases), ...worded].map(([word, value]) => [headingKey(word), value]),
+  );
+  return (text) => known.get(headingKey(text));
+}
+
+// prettier-ignore
+const fieldNamed = lookupOf(FIELDS, (field, t) => [t(`templates.column.${field}`)], {
+  'control point': 'label', point: 'label', question: 'label', check: 'label', item: 'label',
+  'point de contrôle': 'label', category: 'title', group: 'title', catégorie: 'title', rubrique: 'title',
+  reference: 'legalReference', choices: 'options', "answer type": "type", "type de réponse": "type", "section title": "title",
+});
+
+const languageNamed = lookupOf(LANGUAGES, (language) =>
+  LANGUAGES.map((spoken) => new Intl.DisplayNames(spoken, { type: 'language' }).of(language) ?? language),
+);
+
+/** "Label (fr)", "label_fr" and "Libellé French" are one column. Without a language, it is in `defaultLanguage`. */
+export function columnOf(heading: string, defaultLanguage: string): Column | undefined {
+  const field = fieldNamed(heading);
+  if (field) return { field, language: TRANSLATED.includes(field) ? defaultLanguage : '' };
+
+  const [, name = '', suffix = ''] =
+    /^(.+?)[\s_:.([-]+(\p{L}+(?:-[A-Za-z\d]{2,8})?)[)\]]?$/u.exec(heading.normalize('NFKC').slice(0, 200)) ??
+    [];
+  const translated = fieldNamed(name);
+  const tag = /^[a-z]{2,3}(-|$)/i.test(suffix)
+    ? suffix.replace(/^\w+/, (code) => code.toLowerCase())
+    : undefined;
+  const language = languageNamed(suffix) ?? tag;
+  return translated && language && TRANSLATED.includes(translated)
+    ? { field: translated, language }
+    : undefined;
+}

@@ -1,0 +1,40 @@
+import {
+  LANGUAGES,
+  languagesUsed,
+  pointsById,
+  type Reader,
+  type TableFormat,
+  type TemplateContent,
+  templatePlaces,
+  templateTexts,
+} from '@loadgate/shared';
+import { type Cell, cleanText } from '../../spreadsheets/table';
+import { writeTable } from '../../spreadsheets/write-table';
+import { columnsFor, type Field, headingOf } from './columns';
+import { cellOf } from './write-cells';
+
+const NUMBERS: readonly Field[] = ['decimals', 'min', 'max', 'graceMonths', 'maxAgeMonths'];
+
+// As the reader would, so that each cell comes back just as it left.
+const tidy = (cell: Cell) => (typeof cell === 'string' ? cleanText(cell) : cell);
+
+/** A row a point, with a column for every language, so that a translator can fill the empty ones. */
+export function exportTemplateTable(
+  { name, sections }: TemplateContent,
+  format: TableFormat,
+  reader: Reader,
+) {
+  const used = languagesUsed(templateTexts(sections));
+  const columns = columnsFor([...new Set([...reader.languages, ...LANGUAGES, ...used])]);
+  const points = pointsById(sections);
+  return writeTable(format, {
+    title: name,
+    columns: columns.map((column) => ({
+      heading: headingOf(column, reader.t),
+      type: NUMBERS.includes(column.field) ? 'number' : undefined,
+    })),
+    rows: templatePlaces(sections)
+      .filter(({ section, point }) => point ?? section.points.length === 0)
+      .map((place) => columns.map((column) => tidy(cellOf(place, column, points, reader)))),
+  });
+}

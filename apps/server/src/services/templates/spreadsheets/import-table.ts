@@ -1,0 +1,159 @@
+import {
+  checkTemplate,
+  fieldErrorMap,
+  type ImportProblem,
+  LIMITS,
+  pointSchema,
+  pointsById,
+  type Reader,
+  type Section,
+  sectionSchema,
+  type TemplateTablePreview,
+} from '@loadgate/shared';
+import { createPacer } from '../../support/pacing';
+import { readTable } from '../../spreadsheets/read-table';
+import type { TableRow } from '../../spreadsheets/table';
+import { type Column, columnOf, type Field } from './columns';
+import { CellError } from './row-cells';
+import { type FileCell, RowReader, textsOf } from './row-reader';
+
+/** The publishing checks that a row alone can break. */
+const FIELD_AT_FAULT: Record<string, Field | undefined> = {
+  emptyLabel: 'label',
+  minAboveMax: 'min',
+  outsideNeedsRange: 'outsideLimits',
+  noOptions: 'options',
+  emptyOption: 'options',
+};
+
+type FileColumn = Column & { heading: string; index: number };
+
+function problemsOf(
+  { section, edited }: ReturnType<RowReader['read']>,
+  { t }: Reader,
+): [field: string, message: string][] {
+  const error = fieldErrorMap(t);
+  const alone = {
+    ...section,
+    condition: undefined,
+    points: edited ? [{ ...edited, condition: undefined }] : [],
+  };
+  const sectionIssues = sectionSchema.safeParse({ ...alone, points: [] }, { error }).error?.issues ?? [];
+  const pointIssues = (edited && pointSchema.safeParse(edited, { error }).error?.issues) ?? [];
+  return [
+    ...sectionIssues.map(({ path: [field], message }): [string, string] => [
+      field === 'id' ? 'sectionId' : String(field),
+      message,
+    ]),
+    ...pointIssues.map(({ path: [field, part], message }): [string, string] => [
+      part === 'months' ? 'maxAgeMonths' : String(field === 'dateRule' ? part : field),
+      message,
+    ]),
+    ...checkTemplate([alone]).flatMap(({ kind }): [string, string][] => {
+      const field = FIELD_AT_FAULT[kind];
+      return field ? [[field, t(`templates.problem.${kind}`)]] : [];
+    }),
+  ];
+}
+
+interface TableOptions {
+  removeUnlisted: boolean;
+  defaultLanguage: string;
+  encoding?: string;
+}
+
+/** What the sections would be with the table laid over them, or the faults of its rows. It writes nothing. */
+export async function previewTemplateTable(
+  sections: readonly Section[],
+  bytes: Buffer,
+  { removeUnlisted, defaultLanguage, encoding }: TableOptions,
+  reader: Reader,
+): Promise<TemplateTablePreview> {
+  const { t } = reader;
+  const table = await readTable(bytes, {
+    encoding,
+    isHeading: (text) => columnOf(text, defaultLanguage) !== undefined,
+  });
+  const { choices = [], settled = true } = table.spelling ?? {};
+  const spellings = choices.length > 1 ? choices : undefined;
+  const columns = table.columns.flatMap((heading, index): FileColumn | [] => {
+    const column = columnOf(heading, defaultLanguage);
+    return column ? { ...column, heading, index } : [];
+  });
+  const refuse = (message: string, field = '', row = table.headerRow) => ({
+    sections: null,
+    ignoredColumns: [],
+    spellings,
+    problems: [{ row, field, message }],
+  });
+  const repeated = columns.find(
+    ({ field, language }, at) =>
+      columns.findIndex((other) => other.field === field && other.language === language) < at,
+  );
+  if (!settled) return refuse(t('imports.problem.encoding'));
+  if (repeated) return refuse(t('templates.table.repeatedColumn'), repeated.heading);
+  if (!columns.some(({ field }) => field === 'label' || field === 'id'))
+    return refuse(t('templates.table.noLabelColumn'));
+  const tooMany = t('field.custom.tooManyPoints', { maximum: LIMITS.templatePoints });
+  if (table.rows.length > 2 * LIMITS.templatePoints) return refuse(tooMany);
+
+  const cellsOf = ({ cells }: TableRow): FileCell[] =>
+    columns.map((column) => ({
+      ...column,
+      value: cells[column.index] ?? '',
+      text: String(cells[column.index] ?? ''),
+    }));
+  const rows = table.rows
+    .map((row) => ({ ...row, known: cellsOf(row) }))
+    // Printed lists draw rules, and repeat their headings on each page.
+    .filter(
+      ({ known }) =>
+        known.some(({ text }) => /[\p{L}\p{N}]/u.test(text)) &&
+        known.some(({ text, heading }) => text !== heading),
+    );
+  if (rows.length === 0) return refuse(t('templates.table.noRows'));
+  // A template is saved in one request, so it can never hold more.
+  const characters = rows.flatMap(({ known }) => known).reduce((sum, { text }) => sum + text.length, 0);
+  if (characters > LIMITS.jsonBytes)
+    return refuse(t('errors.bodyTooLarge', { megabytes: LIMITS.jsonBytes / 2 ** 20 }));
+  const rowReader = new RowReader(
+    sections,
+    new Set(rows.flatMap(({ known }) => textsOf(known, 'id'))),
+    reader,
+  );
+
+  function readRow({ number: row, known, overflows }: (typeof rows)[number]): ImportProblem[] {
+    if (overflows) return [{ row, field: '', message: t('templates.table.overflow') }];
+    try {
+      return problemsOf(rowReader.read(known, row), reader).map(([field, message]) => ({
+        row,
+        field: columns.find((column) => column.field === field)?.heading ?? '',
+        message,
+      }));
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      const replace = { value: error.cell.text.slice(0, 80), ...error.values };
+      return [{ row, field: error.cell.heading, message: t(`templates.cell.${error.reason}`, { replace }) }];
+    }
+  }
+  const problems: ImportProblem[] = [];
+  const pace = createPacer();
+  for (const row of rows) {
+    problems.push(...readRow(row));
+    await pace();
+  }
+
+  const result = rowReader.draft.result(removeUnlisted);
+  if (Math.max(pointsById(result).size, result.length) > LIMITS.templatePoints) return refuse(tooMany);
+  const unknown = table.columns.filter(
+    (_, index) =>
+      !columns.some((column) => column.index === index) &&
+      table.rows.some(({ cells }) => (cells[index] ?? '') !== ''),
+  );
+  return {
+    sections: problems.length > 0 ? null : result,
+    problems,
+    ignoredColumns: [...unknown, ...rowReader.ignored],
+    spellings,
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  conditionSentence,
+  localize,
+  type LocalizedText,
+  optionsOf,
+  type Point,
+  type Reader,
+  type TemplatePlace,
+} from '@loadgate/shared';
+import { rounded } from '../../master-data/imports/values/numbers';
+import type { Cell } from '../../spreadsheets/table';
+import type { Column } from './columns';
+import { conditionCell } from './condition-cells';
+
+/** Holds the place of a list entry that is not translated yet. */
+export const NO_TRANSLATION = '-';
+
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+const listCell = (entries: string[]) =>
+  entries.some(Boolean)
+    ? entries.map((entry) => oneLine(entry).replaceAll('|', '\\|') || NO_TRANSLATION).join(' | ')
+    : '';
+
+/** A plain option reads the same in every language. */
+export const wordingIn = (text: LocalizedText, language: string) => text[language] ?? text.und ?? '';
+
+function pointCell(point: Point, { field, language }: Column, { t, languages }: Reader): Cell {
+  const yesNo = (flag: boolean | undefined) => t(flag ? 'templates.value.yes' : 'templates.value.no');
+  const { dateRule } = point;
+  switch (field) {
+    case 'label':
+    case 'hint':
+      return point[field]?.[language] ?? '';
+    case 'type':
+      return t(`templates.type.${point.type}`);
+    case 'critical':
+      return yesNo(point.critical);
+    case 'naAllowed':
+      return yesNo(point.naAllowed !== false);
+    case 'outsideLimits':
+    case 'multiple':
+    case 'monthOnly':
+    case 'multiline':
+    case 'signerNameRequired':
+      return point[field] ? yesNo(true) : '';
+    case 'nokComments':
+      return listCell((point.nokComments ?? []).map((comment) => wordingIn(comment, language)));
+    case 'options':
+      return listCell(optionsOf(point).map(({ label }) => wordingIn(label, language)));
+    case 'failingOptions':
+      return listCell(optionsOf(point).flatMap(({ label, nok }) => (nok ? localize(label, languages) : [])));
+    case 'notExpired':
+      return dateRule?.kind === 'notExpired' ? yesNo(true) : '';
+    case 'graceMonths':
+      return dateRule?.kind === 'notExpired' ? (dateRule.graceMonths ?? '') : '';
+    case 'maxAgeMonths':
+      return dateRule?.kind === 'maxAgeMonths' ? dateRule.months : '';
+    case 'id':
+    case 'sheetId':
+    case 'legalReference':
+    case 'unit':
+      return point[field] ?? '';
+    case 'decimals':
+    case 'min':
+    case 'max':
+      return point[field] == null ? '' : rounded(point[field]);
+    default:
+      return '';
+  }
+}
+
+/** What the table says of a point in one column. A section without points has a row of its own. */
+export function cellOf(
+  place: TemplatePlace,
+  column: Column,
+  points: Map<string, Point>,
+  reader: Reader,
+): Cell {
+  const { section, point } = place;
+  switch (column.field) {
+    case 'sectionId':
+      return section.id;
+    case 'title':
+      return section.title[column.language] ?? '';
+    case 'repeat':
+      return section.repeat ? reader.t(`templates.repeat.${section.repeat.kind}`) : '';
+    case 'itemLabel':
+      return section.repeat?.itemLabel?.[column.language] ?? '';
+    case 'sectionRules':
+      return conditionCell(section.condition, points, reader);
+    case 'rules':
+      return conditionCell(point?.condition, points, reader);
+    case 'shownWhen':
+      return [section.condition, point?.condition]
+        .flatMap((condition) => (condition ? conditionSentence(condition, points, reader) : []))
+        .join(' ');
+    default:
+      return point ? pointCell(point, column, reader) : '';
+  }
+}
