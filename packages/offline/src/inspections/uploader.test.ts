@@ -65,7 +65,7 @@ test.each([
   ['a reconnect', (tablet) => tablet.setOnline(false).then(() => tablet.setOnline(true))],
   ['a return to the foreground', (tablet) => tablet.device.resume()],
   ['Retry', (tablet) => tablet.device.queue.retryAll()],
-])('Q4: five 503s give "Sync failed", and %s starts a new round', async (_, startRound) => {
+])('five 503s give "Sync failed", and %s starts a new round', async (_, startRound) => {
   const { tablet, fleet, server } = await openTestSite();
   server.fail(refusal(503, 'unavailable'), { route: submit });
   const id = await submitInspection(tablet.device, fleet);

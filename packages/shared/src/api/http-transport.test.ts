@@ -53,7 +53,7 @@ test.each([
   [401, '<html>Proxy sign-in</html>'],
   [403, { error: 'blocked' }],
   [502, '<html>Bad gateway</html>'],
-])('Q6: status %i with %j is a network error, and signs no one out', async (...reply) => {
+])('status %i with %j is a network error, and signs no one out', async (...reply) => {
   const { api, tokens } = await apiAnswering(() => reply);
   for (const call of [
     () => upload(api),
@@ -86,7 +86,7 @@ test.each([
   ['a refusal', refused(401), null],
   ['a 503', refused(503), TOKENS],
   ["a portal's page", [200, '<html></html>'], TOKENS],
-])('Q6: a refresh answered by %s', async (_, reply, left) => {
+])('a refresh answered by %s', async (_, reply, left) => {
   const { api, tokens } = await apiAnswering(({ url }) => (url === '/auth/refresh' ? reply : refused(401)));
   await expect(api.me.get()).rejects.toThrow();
   expect(await tokens.read()).toEqual(left);

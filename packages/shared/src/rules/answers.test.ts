@@ -20,7 +20,7 @@ describe('numbers', () => {
     ['1 6', 'invalidNumber'],
     ['12 000,5', 'ok'],
     [0, 'nok'],
-  ])('T3: with a minimum of 1.6, %j is %s', (typed, expected) =>
+  ])('with a minimum of 1.6, %j is %s', (typed, expected) =>
     expect(judge({ type: 'number', min: 1.6 }, typed)).toBe(expected),
   );
 

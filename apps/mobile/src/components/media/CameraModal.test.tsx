@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each([
-  ['Q9: an empty capture', new Uint8Array(0)],
+  ['an empty capture', new Uint8Array(0)],
   ['a damaged capture', new Uint8Array([0xff, 0xd8, 1, 2, 3])],
 ])('%s is an error, and no evidence', async (_, bytes) => {
   const { onCapture } = await shoot(bytes);
