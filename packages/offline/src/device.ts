@@ -9,7 +9,7 @@ import { createSheetFiles } from './cache/sheet-files';
 import { derive } from './derive';
 import { followRecords } from './inspections/current-records';
 import { createDrafts } from './inspections/drafts';
-import { createKits } from './inspections/kits';
+import { createPinnedTemplates } from './inspections/pinned-templates';
 import { createOutbox } from './inspections/outbox';
 import { createQueue } from './inspections/queue';
 import { createResends } from './inspections/resends';
@@ -80,30 +80,30 @@ export function createDevice(platform: Platform) {
   const session = createSession(context, settings, accounts, () => background.run(connection.probe()));
   const pins = createPins(context, settings, accounts);
   const master = createMasterCache(context, settings, accounts, () => background.run(sheetFiles.update()));
-  const kits = createKits(context);
-  const drafts = createDrafts(context, { settings, accounts, kits, master });
+  const pinnedTemplates = createPinnedTemplates(context);
+  const drafts = createDrafts(context, { settings, accounts, pinnedTemplates, master });
   const currentRecords = followRecords({ settings, accounts, master, drafts });
   const outbox = createOutbox(context, {
     settings,
     accounts,
     drafts,
-    kits,
+    pinnedTemplates,
     currentRecords,
     onQueued() {
       uploader.wake();
       background.run(tellOfStuck());
     },
   });
-  const uploader = createUploader(context, { settings, accounts, connection, kits, outbox });
+  const uploader = createUploader(context, { settings, accounts, connection, pinnedTemplates, outbox });
   const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
   const tellOfStuck = createStuckNotices(context, accounts, outbox);
   const queue = createQueue({ settings, accounts, outbox, uploader });
-  const sheetFiles = createSheetFiles(context, { accounts, connection, master, kits, uploader });
+  const sheetFiles = createSheetFiles(context, { accounts, connection, master, pinnedTemplates, uploader });
   const upkeep = createUpkeep(context, {
     settings,
     accounts,
     drafts,
-    kits,
+    pinnedTemplates,
     outbox,
     resends,
     sheetFiles,
@@ -239,7 +239,7 @@ export function createDevice(platform: Platform) {
     queue,
     uploads: { store: uploader.store, progress: uploader.progress },
     sheetFiles: sheetFiles.store,
-    sheetRevisions: kits.sheetRevisions,
+    sheetRevisions: pinnedTemplates.sheetRevisions,
     files: platform.files,
     /** For what other features keep, under folders of their own, which nothing here removes. */
     records: context.records,

@@ -5,7 +5,7 @@ import { CACHE } from './cache/feed';
 import { cacheNamesOf } from './cache/master-data';
 import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
 import { DRAFTS, type Drafts } from './inspections/drafts';
-import type { Kits } from './inspections/kits';
+import type { PinnedTemplates } from './inspections/pinned-templates';
 import type { Outbox } from './inspections/outbox';
 import type { Resends } from './inspections/resends';
 import {
@@ -25,7 +25,7 @@ interface Parts {
   settings: Settings;
   accounts: Accounts;
   drafts: Drafts;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   outbox: Outbox;
   resends: Resends;
   sheetFiles: SheetFiles;
@@ -35,7 +35,7 @@ interface Parts {
 /** All that the app deletes unasked. None of it is unsent. */
 export function createUpkeep(
   context: Context,
-  { settings, accounts, drafts, kits, outbox, resends, sheetFiles, isUpgraded }: Parts,
+  { settings, accounts, drafts, pinnedTemplates, outbox, resends, sheetFiles, isUpgraded }: Parts,
 ) {
   const { records, files, tabs, background } = context;
   const { entries } = outbox;
@@ -65,16 +65,16 @@ export function createUpkeep(
   }
 
   /** Goes by what is stored, not by memory, and removes nothing if any of that cannot be read. */
-  const removeUnusedKits = () =>
+  const removeUnusedTemplates = () =>
     drafts.stored.exclusively(async () => {
       const keys = await records.keys();
-      const kitOf = async (key: string) =>
+      const templateIdIn = async (key: string) =>
         (await readJson<{ kitId: string | null }>(records, key))?.kitId ?? null;
       const used = new Set<string | null>();
-      for (const id of idsIn(DRAFTS, keys)) used.add(await kitOf(`${DRAFTS}/${id}`));
+      for (const id of idsIn(DRAFTS, keys)) used.add(await templateIdIn(`${DRAFTS}/${id}`));
       for (const id of idsIn(INSPECTIONS, keys))
-        used.add(entries.get(id)?.kitId ?? (await kitOf(inspectionKey(id))));
-      await kits.removeAllBut(used);
+        used.add(entries.get(id)?.kitId ?? (await templateIdIn(inspectionKey(id))));
+      await pinnedTemplates.removeAllBut(used);
     });
 
   /** Heads go first, so that a cache is never left pointing at chunks that are gone. */
@@ -121,7 +121,7 @@ export function createUpkeep(
       await signOutIdle();
       // An upgrade that has yet to end may need a cache that lies under an old name.
       if (isUpgraded()) await removeCaches(accounts.stored.all().flatMap(cachesKeptFor));
-      await removeUnusedKits();
+      await removeUnusedTemplates();
       await sheetFiles.prune();
     },
 
@@ -129,7 +129,7 @@ export function createUpkeep(
     async clear() {
       await removeCaches([]);
       await removeSynced(() => true);
-      await removeUnusedKits();
+      await removeUnusedTemplates();
       await sheetFiles.prune();
     },
   };

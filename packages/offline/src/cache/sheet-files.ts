@@ -2,7 +2,7 @@ import { NetworkError, type Sheet } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Connection } from '../accounts/connection';
-import type { Kits } from '../inspections/kits';
+import type { PinnedTemplates } from '../inspections/pinned-templates';
 import type { Uploader } from '../inspections/uploader';
 import { readJson } from '../storage/json';
 import { SaveError } from '../storage/save-error';
@@ -27,14 +27,17 @@ interface Parts {
   accounts: Accounts;
   connection: Connection;
   master: MasterCache;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   uploader: Uploader;
 }
 
 export type SheetFiles = ReturnType<typeof createSheetFiles>;
 
 /** The images and PDFs of explanatory sheets. */
-export function createSheetFiles(context: Context, { accounts, connection, master, kits, uploader }: Parts) {
+export function createSheetFiles(
+  context: Context,
+  { accounts, connection, master, pinnedTemplates, uploader }: Parts,
+) {
   const { files, records, tabs, background } = context;
   const store = createStore(() => ({ held: new Set<string>() }));
   const exclusively = (work: () => Promise<void>) => tabs.exclusively(FOLDER, work);
@@ -51,7 +54,7 @@ export function createSheetFiles(context: Context, { accounts, connection, maste
     const unused = new Set(await files.list(FOLDER));
     const spare = (paths: string[] | null) => paths?.forEach((path) => unused.delete(sheetFilePath(path)));
     for (const { id } of accounts.stored.all()) spare(await readJson<string[]>(records, listKey(id)));
-    if (unused.size > 0) spare(await kits.mediaPaths());
+    if (unused.size > 0) spare(await pinnedTemplates.mediaPaths());
     for (const path of unused) await files.remove(path);
     await load();
   }

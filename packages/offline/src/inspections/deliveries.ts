@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { Context } from '../tasks';
-import type { Kits } from './kits';
+import type { PinnedTemplates } from './pinned-templates';
 import { originOf } from './origin';
 import { isIntact, type Outbox } from './outbox';
 import { LostFileError } from './rejection';
@@ -21,14 +21,14 @@ export type Deliver = (task: Task, inspection: StoredInspection) => Promise<void
 interface Parts {
   settings: Settings;
   accounts: Accounts;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   outbox: Outbox;
 }
 
 /** Each makes one request and stores its receipt, or throws. */
 export function createDeliveries(
   { files, background }: Context,
-  { settings, accounts, kits, outbox: { entries } }: Parts,
+  { settings, accounts, pinnedTemplates, outbox: { entries } }: Parts,
 ) {
   /** The fraction sent of each file under way. It changes often, so only its own bar watches it. */
   const progress = createStore<Record<string, number>>(() => ({}));
@@ -52,7 +52,7 @@ export function createDeliveries(
   async function handIn({ entry, sender }: Task, inspection: StoredInspection) {
     const { submission, authorId } = inspection;
     const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
-    const { template, ...origin } = await originOf(kits, inspection, entry);
+    const { template, ...origin } = await originOf(pinnedTemplates, inspection, entry);
     const api = accounts.apiOf(sender).inspections;
     try {
       return await api.submit({ body: { ...body, origin } });

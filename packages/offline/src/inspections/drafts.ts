@@ -8,7 +8,7 @@ import { createStoredMap } from '../storage/stored-map';
 import { writeWholeFile } from '../storage/whole-file';
 import type { Context } from '../tasks';
 import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
-import { sheetIdsOf, type Kits } from './kits';
+import { sheetIdsOf, type PinnedTemplates } from './pinned-templates';
 import { rebaseDraft } from './rebase-draft';
 import { SIGNERS, withSignaturesTied } from './signatures';
 import { inspectionKey, mediaFolder } from './stored-inspection';
@@ -43,28 +43,28 @@ export type Drafts = ReturnType<typeof createDrafts>;
 interface Parts {
   settings: Settings;
   accounts: Accounts;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   master: MasterCache;
 }
 
-export function createDrafts(context: Context, { settings, accounts, kits, master }: Parts) {
+export function createDrafts(context: Context, { settings, accounts, pinnedTemplates, master }: Parts) {
   const { records, files, background } = context;
-  /** The kit last stored for each draft. Upkeep spares a kit while a stored draft cites it. */
+  /** The pinned template last stored for each draft. Upkeep spares a pinned template while a stored draft cites it. */
   const kept = new Map<string, string>();
 
   const stored = createStoredMap<Draft>(context, DRAFTS, {
     async encode({ template, sheets, ...draft }) {
-      const kitId = template && (await kits.idOf({ template, sheets }));
+      const kitId = template && (await pinnedTemplates.idOf({ template, sheets }));
       const isSafe = kept.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
-      if (template && kitId && !isSafe) await kits.keep(kitId, { template, sheets });
+      if (template && kitId && !isSafe) await pinnedTemplates.keep(kitId, { template, sheets });
       kept.set(draft.id, kitId ?? '');
       return JSON.stringify({ ...draft, kitId } satisfies StoredDraft);
     },
     async decode(text) {
       const { kitId, ...draft } = parseStored<StoredDraft>(text);
       kept.delete(draft.id);
-      const kit = kitId ? await kits.open(kitId) : { template: null, sheets: [] };
-      return withSignaturesTied({ ...EMPTY_FIELDS, ...draft, ...kit }, draft.updatedAt.slice(0, 10));
+      const pinned = kitId ? await pinnedTemplates.open(kitId) : { template: null, sheets: [] };
+      return withSignaturesTied({ ...EMPTY_FIELDS, ...draft, ...pinned }, draft.updatedAt.slice(0, 10));
     },
     rebase: rebaseDraft,
   });
@@ -88,15 +88,15 @@ export function createDrafts(context: Context, { settings, accounts, kits, maste
     if (draft.template && isSameVersion(template, draft.template))
       return { ...draft, ...fields, template: draft.template };
     const { id, version, name, sections } = template;
-    const kit = {
+    const pinned = {
       template: { id, version, name, sections },
       sheets: sheetIdsOf(template).flatMap((sheetId) => master.store.getState().sheets.get(sheetId) ?? []),
     };
-    kits.show(kit);
+    pinnedTemplates.show(pinned);
     // After a restore, a number can be published again with other content. A signature names only the number.
     const sameNumber = id === draft.template?.id && version === draft.template.version;
     const unsigned = sameNumber && { inspectorSig: null, driverSig: null };
-    return { ...draft, ...fields, ...kit, ...unsigned };
+    return { ...draft, ...fields, ...pinned, ...unsigned };
   }
 
   /** A new signature is for the draft as it stands, unless `fields` say what was signed. */

@@ -1,10 +1,14 @@
 import type { Report } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
-import { sheetsSavedBy, type Kit } from './kits';
+import { sheetsSavedBy, type PinnedTemplate } from './pinned-templates';
 import type { OutboxEntry, StoredInspection } from './stored-inspection';
 
 /** An inspection made here, in the shape of the server's report. Its paths are those of the file store. */
-export function localReport(stored: StoredInspection, entry: OutboxEntry, { template, sheets }: Kit): Report {
+export function localReport(
+  stored: StoredInspection,
+  entry: OutboxEntry,
+  { template, sheets }: PinnedTemplate,
+): Report {
   const { submission, heading, media } = stored;
   const { findings } = entry;
   const { facts } = submission;

@@ -18,7 +18,7 @@ import type { Context } from '../tasks';
 import type { Draft, LocalMedia } from './draft';
 import type { CurrentRecords } from './current-records';
 import type { Drafts } from './drafts';
-import { sheetRevisionsOf, type Kits } from './kits';
+import { sheetRevisionsOf, type PinnedTemplates } from './pinned-templates';
 import { localReport } from './local-report';
 import { addMissingSubjects } from './missing-subjects';
 import { statementOf, validSignatures } from './signatures';
@@ -49,7 +49,7 @@ interface Parts {
   settings: Settings;
   accounts: Accounts;
   drafts: Drafts;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   currentRecords: CurrentRecords;
   onQueued: () => void;
 }
@@ -58,7 +58,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 /** The inspections submitted on this device, sent or not. */
 export function createOutbox(context: Context, parts: Parts) {
-  const { settings, accounts, drafts, kits, currentRecords, onQueued } = parts;
+  const { settings, accounts, drafts, pinnedTemplates, currentRecords, onQueued } = parts;
   const { records, files, background } = context;
   const entries = createStoredMap<OutboxEntry>(context, 'outbox');
   /** Inspections that are stored but could not be read. They count as pending. */
@@ -109,7 +109,7 @@ export function createOutbox(context: Context, parts: Parts) {
     return {
       submission,
       authorId: author.id,
-      kitId: await kits.idOf({ template, sheets }),
+      kitId: await pinnedTemplates.idOf({ template, sheets }),
       media: media.filter(({ id }) => used.has(id)),
       result: evaluation.result,
       findings: evaluation.findings,
@@ -129,7 +129,7 @@ export function createOutbox(context: Context, parts: Parts) {
     try {
       // Without its author on record, no one could send it.
       await accounts.stored.save(inspection.authorId);
-      if (template) await kits.keep(inspection.kitId, { template, sheets });
+      if (template) await pinnedTemplates.keep(inspection.kitId, { template, sheets });
       await records.set(inspectionKey(id), JSON.stringify(inspection));
     } catch (cause) {
       if (!(await read(id).catch(() => null))) throw new SaveError('storage', cause);
@@ -181,7 +181,9 @@ export function createOutbox(context: Context, parts: Parts) {
     async report(id: string): Promise<Report | null> {
       const entry = entries.get(id);
       const inspection = entry && entry.authorId === accounts.active()?.id ? await read(id) : null;
-      return entry && inspection ? localReport(inspection, entry, await kits.open(inspection.kitId)) : null;
+      return entry && inspection
+        ? localReport(inspection, entry, await pinnedTemplates.open(inspection.kitId))
+        : null;
     },
   };
 }

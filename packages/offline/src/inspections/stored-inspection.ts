@@ -17,6 +17,7 @@ export const mediaFolder = (id: string) => `inspections/${id}`;
 export interface StoredInspection {
   submission: FilledInspection;
   authorId: string;
+  /** The id of its pinned template. */
   kitId: string;
   media: LocalMedia[];
   result: InspectionResult;

@@ -5,8 +5,8 @@ import type { Connection } from '../accounts/connection';
 import type { Settings } from '../accounts/settings';
 import { oneAtATime, type Context } from '../tasks';
 import { createDeliveries, type Deliver, type Task } from './deliveries';
-import type { Kits } from './kits';
-import { runLane, type Lane, type Transfer } from './lane';
+import type { PinnedTemplates } from './pinned-templates';
+import { runTransfers, type TransferQueue, type Transfer } from './parallel-transfers';
 import type { Outbox } from './outbox';
 import { LostFileError, rejectionOf } from './rejection';
 import { senderFor } from './senders';
@@ -29,21 +29,24 @@ interface Parts {
   settings: Settings;
   accounts: Accounts;
   connection: Connection;
-  kits: Kits;
+  pinnedTemplates: PinnedTemplates;
   outbox: Outbox;
 }
 
 export type Uploader = ReturnType<typeof createUploader>;
 
-/** Records and files go in separate lanes, so a new refusal never waits behind a slow photo. */
-export function createUploader(context: Context, { settings, accounts, connection, kits, outbox }: Parts) {
+/** Records and files go in separate queues, so a refused truck's record never waits behind a slow photo. */
+export function createUploader(
+  context: Context,
+  { settings, accounts, connection, pinnedTemplates, outbox }: Parts,
+) {
   const { background, tabs } = context;
   const { entries } = outbox;
   const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
   const { progress, sendRecord, sendFiles, fetchReasons } = createDeliveries(context, {
     settings,
     accounts,
-    kits,
+    pinnedTemplates,
     outbox,
   });
   /** Inspections whose files failed as a batch. That uses no attempt: each file then has its own five. */
@@ -172,9 +175,9 @@ export function createUploader(context: Context, { settings, accounts, connectio
     return transferOf({ ...task, ids: batch.map(({ id }) => id) }, sendFiles, bytes);
   }
 
-  /** Only one tab at a time works in a lane. */
-  const run = (lane: string, mostAtOnce: number, next: Lane['next']) =>
-    tabs.exclusively(`send-${lane}`, () => runLane({ mostAtOnce, next, now: () => context.now() }));
+  /** Only one tab at a time sends from each queue. */
+  const run = (queue: string, mostAtOnce: number, next: TransferQueue['next']) =>
+    tabs.exclusively(`send-${queue}`, () => runTransfers({ mostAtOnce, next, now: () => context.now() }));
 
   const sendRecords = oneAtATime(async () => {
     if (nextRecord()) await run('record', RECORDS_AT_ONCE, nextRecord);

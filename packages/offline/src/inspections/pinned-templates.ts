@@ -3,12 +3,16 @@ import { createStore } from 'zustand/vanilla';
 import { idsIn, readJson } from '../storage/json';
 import type { Context } from '../tasks';
 
-/** A template version with its sheets. It is stored once, so that saving a draft writes only the answers. */
-export interface Kit {
+/**
+ * The template version and sheets that an inspection was started with. Later syncs do not change them. They are
+ * stored apart from the draft, so that saving a draft writes only the answers.
+ */
+export interface PinnedTemplate {
   template: TemplateSnapshot;
   sheets: Sheet[];
 }
 
+/** Devices already hold them under this name, which is also why records refer to one as `kitId`. */
 const FOLDER = 'kit';
 const keyOf = (id: string) => `${FOLDER}/${id}`;
 
@@ -26,14 +30,14 @@ export function sheetIdsOf({ sections }: TemplateSnapshot): string[] {
   return [...new Set(sections.flatMap(({ points }) => points.flatMap(({ sheetId }) => sheetId ?? [])))];
 }
 
-export type Kits = ReturnType<typeof createKits>;
+export type PinnedTemplates = ReturnType<typeof createPinnedTemplates>;
 
-export function createKits({ records, sha256 }: Context) {
-  /** The sheets of every kit opened so far, by `revisionKey`. */
+export function createPinnedTemplates({ records, sha256 }: Context) {
+  /** The sheets of every pinned template opened so far, by `revisionKey`. */
   const sheetRevisions = createStore<Record<string, Sheet>>(() => ({}));
-  const opened = new Map<string, Kit>();
+  const opened = new Map<string, PinnedTemplate>();
 
-  function show({ sheets }: Kit) {
+  function show({ sheets }: PinnedTemplate) {
     const added = sheets.filter((sheet) => !sheetRevisions.getState()[revisionKey(sheet)]);
     if (added.length > 0)
       sheetRevisions.setState(Object.fromEntries(added.map((sheet) => [revisionKey(sheet), sheet])));
@@ -50,33 +54,33 @@ export function createKits({ records, sha256 }: Context) {
 
   const storedIds = async () => idsIn(FOLDER, await records.keys());
 
-  // `idOf` and `keep` are apart so that a draft whose kit is stored already need not read or write it.
+  // `idOf` and `keep` are apart so that a draft whose pinned template is stored already need not read or write it.
   return {
     sheetRevisions,
     show,
 
     hashOf,
 
-    idOf: async ({ template, sheets }: Kit) =>
+    idOf: async ({ template, sheets }: PinnedTemplate) =>
       hashOfText(JSON.stringify([await hashOf(template), sheets.map(revisionKey)])),
 
-    async keep(id: string, kit: Kit) {
-      if ((await records.get(keyOf(id))) === null) await records.set(keyOf(id), JSON.stringify(kit));
+    async keep(id: string, pinned: PinnedTemplate) {
+      if ((await records.get(keyOf(id))) === null) await records.set(keyOf(id), JSON.stringify(pinned));
     },
 
-    async open(id: string): Promise<Kit> {
-      const kit = opened.get(id) ?? (await readJson<Kit>(records, keyOf(id)));
-      if (!kit) throw new Error('A stored template is missing');
-      opened.set(id, kit);
-      show(kit);
-      return kit;
+    async open(id: string): Promise<PinnedTemplate> {
+      const pinned = opened.get(id) ?? (await readJson<PinnedTemplate>(records, keyOf(id)));
+      if (!pinned) throw new Error('A stored template is missing');
+      opened.set(id, pinned);
+      show(pinned);
+      return pinned;
     },
 
     async mediaPaths(): Promise<string[]> {
       const paths: string[] = [];
       for (const id of await storedIds()) {
-        const kit = await readJson<Kit>(records, keyOf(id));
-        paths.push(...(kit?.sheets.flatMap(({ mediaPaths }) => mediaPaths) ?? []));
+        const pinned = await readJson<PinnedTemplate>(records, keyOf(id));
+        paths.push(...(pinned?.sheets.flatMap(({ mediaPaths }) => mediaPaths) ?? []));
       }
       return paths;
     },

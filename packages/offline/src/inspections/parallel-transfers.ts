@@ -2,14 +2,14 @@
 const WORK_IN_FLIGHT_MS = 3000;
 
 export interface Transfer {
-  /** In any unit, the same throughout a lane. */
+  /** In any unit, the same throughout a queue. */
   size: number;
   alone: boolean;
   /** Resolves with whether it got through, and never rejects. */
   send(): Promise<boolean>;
 }
 
-export interface Lane {
+export interface TransferQueue {
   mostAtOnce: number;
   now: () => number;
   /** The first in line that is not under way. */
@@ -20,7 +20,7 @@ export interface Lane {
  * Starts transfers in order until none is left. It begins with one at a time, and overlaps only as much as the link
  * has just shown that it carries in a few seconds: on a slow link, files that shared it would all time out.
  */
-export async function runLane({ mostAtOnce, now, next }: Lane): Promise<void> {
+export async function runTransfers({ mostAtOnce, now, next }: TransferQueue): Promise<void> {
   const underWay = new Map<Transfer, Promise<void>>();
   let room = 0;
 

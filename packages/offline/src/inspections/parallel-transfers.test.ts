@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../accounts/clock';
 import { createTestTablet, openTestSite, submitInspection } from '../testing';
-import { runLane } from './lane';
+import { runTransfers } from './parallel-transfers';
 
 const LATENCY_MS = 150;
 
@@ -27,7 +27,7 @@ async function sendOverLink(sizes: number[], bytesPerMs: number, fails = (_index
       });
     return index < sizes.length ? { size: sizes[index], alone: false, send } : undefined;
   };
-  void runLane({ mostAtOnce: 4, now: () => now, next }).then(() => (ended = true));
+  void runTransfers({ mostAtOnce: 4, now: () => now, next }).then(() => (ended = true));
   for (;;) {
     await new Promise(setImmediate);
     if (ended) return log;
