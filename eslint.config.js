@@ -29,6 +29,7 @@ const DEVICES_LACK = [
   ...['Worker', 'Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'],
 ];
 const PLATFORM = '^(node:|react|expo|@expo/|@loadgate/(server|mobile))|/apps/';
+const SERVER = '^(node:|@loadgate/server)|/server/src/';
 const OTHER_SIDE = '^@loadgate/(offline|mobile)';
 
 export default defineConfig(
@@ -104,10 +105,11 @@ export default defineConfig(
   // Imports run one way: apps → offline → shared, and api → services → models.
   forbidImports(['packages/shared/src/**'], 'The shared package runs everywhere.', `${PLATFORM}|^@loadgate/`),
   forbidImports(['packages/offline/src/**'], 'The offline package is handed its platform.', PLATFORM),
+  forbidImports(['apps/mobile/src/**'], 'The app reaches the server through the API.', SERVER),
   forbidImports(
-    ['apps/mobile/src/**'],
-    'The app reaches the server through the API.',
-    '^(node:|@loadgate/server)|/server/src/',
+    ['apps/mobile/src/{config,device,storage,stores}/**'],
+    'Screens and components use these folders, never the reverse.',
+    `${SERVER}|^(\\.\\./)+(components|screens|navigation|hooks|startup)(/|$)`,
   ),
   forbidImports(['apps/server/src/**'], 'The server shares only the shared package.', OTHER_SIDE),
   forbidImports(

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { App } from './App';
-import { followSession } from './config/follow-session';
+import { followSession } from './startup/follow-session';
 import { queryClient } from './config/query-client';
 import { navigationRef } from './navigation/navigation-ref';
 import { device } from './stores';

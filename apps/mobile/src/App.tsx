@@ -9,7 +9,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState, LoadingState, OverlayHost } from './components/common';
 import { LateRefusalWatcher } from './components/inspection/late/LateRefusalWatcher';
-import { Rehearsal } from './components/inspection/Rehearsal';
 import { StorageFailure } from './components/sync/StorageFailure';
 import { i18n } from './config/i18n';
 import { queryClient } from './config/query-client';
@@ -65,7 +64,6 @@ function Startup() {
     <>
       <AppNavigator />
       <LateRefusalWatcher />
-      <Rehearsal />
     </>
   );
 }

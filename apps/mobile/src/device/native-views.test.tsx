@@ -14,7 +14,7 @@ import { RecordFormScreen } from '../screens/manager/RecordFormScreen';
 import { SheetEditorScreen } from '../screens/manager/SheetEditorScreen';
 import { renderInApp, renderScreens } from '../testing/render-screen';
 import { startTestDevice } from '../testing/test-device';
-import { PositionMap } from './map/PositionMap';
+import { PositionMap } from '../components/map/PositionMap';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));

@@ -1,6 +1,7 @@
 import type { Role } from '@loadgate/shared';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
+import type { RootParams } from './types';
 
 export interface ScreenEntry {
   /** In a browser, after `/app/`. `:name` takes a param; the others go in the query. */
@@ -13,7 +14,7 @@ export interface ScreenEntry {
 }
 
 /** A feature's screens. One that is left out can be named in links, but not opened. */
-export type ScreenTable<Params> = Partial<Record<keyof Params, ScreenEntry>>;
+export type ScreenTable = Partial<Record<keyof RootParams, ScreenEntry>>;
 
 // Each screen declares the props of its own route, which is what the navigator passes.
 export const componentLoader = (load: ScreenEntry['load']) => load as () => FunctionComponent;

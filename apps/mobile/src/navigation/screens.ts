@@ -10,7 +10,7 @@ import { templatesRoutes } from './features/templates.routes';
 import type { ScreenEntry, ScreenTable } from './screen-table';
 import type { RootParams, TabName } from './types';
 
-const stack: ScreenTable<RootParams> = {
+const stack: ScreenTable = {
   ...generalRoutes,
   ...inspectionRoutes,
   ...sheetsRoutes,

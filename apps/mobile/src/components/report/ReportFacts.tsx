@@ -1,6 +1,6 @@
 import { positionOf, reportDetails } from '@loadgate/shared';
 import { View } from 'react-native';
-import { PositionMap } from '../../device/map/PositionMap';
+import { PositionMap } from '../map/PositionMap';
 import { useReader } from '../../hooks/useReader';
 import { makeStyles, space } from '../../theme';
 import { Card, Columns, Fact, Icon, Row, Section, Text } from '../common';

@@ -36,7 +36,7 @@ export function SheetDrawer(props: SheetDrawerProps) {
   );
 }
 
-export function Drawer({ onClose, footer, children }: SheetDrawerProps) {
+function Drawer({ onClose, footer, children }: SheetDrawerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,18 +1,7 @@
-import { ADMINS, MANAGERS, ROLES, STAFF, type ReportFilters } from '@loadgate/shared';
+import { ADMINS, MANAGERS, ROLES, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type GeneralParams = {
-  BranchPicker: undefined;
-  /** `name` is what to call the record that it filters by. */
-  ReportSearch: (ReportFilters & { name?: string; branchName?: string }) | undefined;
-  /** Without an id, adds a preventive action to the report. */
-  Action: { id?: string; inspectionId?: string } | undefined;
-  Kpis: undefined;
-  Users: undefined;
-  Branches: undefined;
-};
-
-export const generalRoutes: ScreenTable<GeneralParams> = {
+export const generalRoutes: ScreenTable = {
   BranchPicker: {
     path: 'branch',
     roles: STAFF,

@@ -1,11 +1,7 @@
-import { MANAGERS, type MasterKind } from '@loadgate/shared';
+import { MANAGERS } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type ImportsParams = {
-  Import: { kind: MasterKind };
-};
-
-export const importsRoutes: ScreenTable<ImportsParams> = {
+export const importsRoutes: ScreenTable = {
   Import: {
     path: 'import/:kind',
     roles: MANAGERS,

@@ -1,16 +1,7 @@
 import { ROLES, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type InspectionParams = {
-  InspectionDetails: { draftId?: string } | undefined;
-  /** `point` is the answer key of the point to bring into view. */
-  ControlPoints: { draftId: string; point?: string };
-  Conclusion: { draftId: string };
-  Refusal: { id: string };
-  Report: { id: string };
-};
-
-export const inspectionRoutes: ScreenTable<InspectionParams> = {
+export const inspectionRoutes: ScreenTable = {
   InspectionDetails: {
     path: 'inspection/details',
     roles: STAFF,

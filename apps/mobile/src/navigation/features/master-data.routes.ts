@@ -1,19 +1,7 @@
-import { MANAGERS, type DueState, type MasterKind, type RecordKind } from '@loadgate/shared';
+import { MANAGERS } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type MasterDataParams = {
-  /** Without a kind, the overview of them all. */
-  MasterData: { kind?: RecordKind } | undefined;
-  Record: { kind: RecordKind; id: string };
-  /** Without an id, adds a record. A picker that waits for it gives its `newId`, and the `name` that was searched for. */
-  RecordForm: { kind: RecordKind; id?: string; newId?: string; name?: string };
-  RecordMerge: { kind: MasterKind; id: string; intoId?: string };
-  RecordDuplicates: undefined;
-  DueDocuments: { state?: DueState } | undefined;
-  ProvisionalRecords: undefined;
-};
-
-export const masterDataRoutes: ScreenTable<MasterDataParams> = {
+export const masterDataRoutes: ScreenTable = {
   MasterData: {
     path: 'master-data/:kind?',
     roles: MANAGERS,

@@ -1,13 +1,7 @@
 import { MANAGERS, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type SheetsParams = {
-  SheetLibrary: undefined;
-  /** `addFile` is the media path of a library file to add to the sheet. */
-  SheetEditor: { id?: string; addFile?: string } | undefined;
-};
-
-export const sheetsRoutes: ScreenTable<SheetsParams> = {
+export const sheetsRoutes: ScreenTable = {
   SheetLibrary: {
     path: 'sheets',
     roles: STAFF,

@@ -1,13 +1,7 @@
 import { ROLES, STAFF } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type SyncParams = {
-  SyncStatus: undefined;
-  SwitchUser: undefined;
-  SetPin: undefined;
-};
-
-export const syncRoutes: ScreenTable<SyncParams> = {
+export const syncRoutes: ScreenTable = {
   SyncStatus: {
     path: 'sync',
     roles: ROLES,

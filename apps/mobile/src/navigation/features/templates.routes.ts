@@ -1,12 +1,7 @@
 import { MANAGERS } from '@loadgate/shared';
 import type { ScreenTable } from '../screen-table';
 
-export type TemplatesParams = {
-  TemplateList: undefined;
-  TemplateEditor: { id: string; pointId?: string };
-};
-
-export const templatesRoutes: ScreenTable<TemplatesParams> = {
+export const templatesRoutes: ScreenTable = {
   TemplateList: {
     path: 'templates',
     roles: MANAGERS,

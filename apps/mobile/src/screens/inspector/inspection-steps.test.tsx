@@ -30,7 +30,7 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('../../device/PdfDocument', () => ({}));
 jest.mock('../../components/media/annotation/load-editor', () => ({}));
-jest.mock('../../device/map/PositionMap', () => ({}));
+jest.mock('../../components/map/PositionMap', () => ({}));
 
 async function open(name, params?) {
   renderScreens({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findPosition } from '../../../device/location';
-import { PositionMap } from '../../../device/map/PositionMap';
+import { PositionMap } from '../../map/PositionMap';
 import { Button, Callout } from '../../common';
 import type { RecordFormState } from './useRecordForm';
 

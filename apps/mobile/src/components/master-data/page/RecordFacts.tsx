@@ -1,7 +1,7 @@
 import { isUnset, positionOf, type RecordKind } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PositionMap } from '../../../device/map/PositionMap';
+import { PositionMap } from '../../map/PositionMap';
 import { makeStyles, space } from '../../../theme';
 import { Card, Fact, Section } from '../../common';
 import { KINDS } from '../record-kinds';

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { Stack } from '../../components/common';
+import { Stack } from '../common';
 import { radius, useTheme } from '../../theme';
 import { PositionCard, type PositionProps } from './PositionCard';
 

@@ -7,7 +7,7 @@ import {
   type Position,
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { IconDisc, Row, Stack, Text } from '../../components/common';
+import { IconDisc, Row, Stack, Text } from '../common';
 
 export interface PositionProps {
   position: Position;

@@ -2,8 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
 import { useOverlays } from '../components/common/overlays';
 import { device } from '../stores';
-import { i18n } from './i18n';
-import { queryClient } from './query-client';
+import { i18n } from '../config/i18n';
+import { queryClient } from '../config/query-client';
 
 /** Keeps the language in step with the session, and leaves nothing of one user on screen for the next. */
 export function followSession() {
