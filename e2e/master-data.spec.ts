@@ -207,8 +207,19 @@ test('a list is searched, sorted and archived in bulk, and a depot takes the pos
   await shown(page, 'status-archived').click();
   await expect(rows).toHaveCount(2);
 
+  await api.vehicles.create({
+    body: { carrierId: fleet.carrier.id, plate: 'ZZ-901-AA', type: 'tanker', provisional: true },
+  });
   await page.goto('/app/added-at-the-gate');
-  await expect(shown(page, 'waiting-record')).toContainText('ZZ-900-AA');
+  const waiting = shown(page, 'waiting-record');
+  await expect(waiting).toHaveCount(2);
+  // A double click whose second half lands on the next truck, once that has slid under the pointer.
+  await shown(page, 'approve').first().click();
+  await expect(waiting).toHaveCount(1);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.reload();
+  await expect(waiting).toContainText('ZZ-90');
   await shown(page, 'approve').click();
   await expect(shown(page, 'empty-state')).toContainText('Nothing to approve');
 

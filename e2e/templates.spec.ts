@@ -204,8 +204,9 @@ test('a starter goes out and comes back unchanged, a faulty table names its rows
   org,
 }) => {
   await signIn(page, org.manager, 'templates');
-  await shown(page, 'starter-tanker').click();
+  await shown(page, 'starter-tanker').dblclick();
   await selectPoint(page, 'Driver’s ADR certificate');
+  expect((await org.manager.api.templates.list()).items).toHaveLength(1);
   await screenshots(page, 'starter');
 
   for (const format of ['xlsx', 'json']) {

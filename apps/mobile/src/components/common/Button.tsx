@@ -36,6 +36,7 @@ export function Button(props: ButtonProps) {
   return (
     <Touchable
       {...(props.submits && submitButton)}
+      once
       testID={props.testID}
       onPress={() => props.onPress()}
       disabled={disabled || loading}

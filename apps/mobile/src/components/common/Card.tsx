@@ -20,7 +20,7 @@ export function Card({ onPress, flush, tone, style, ...rest }: CardProps) {
     style,
   ];
   if (!onPress) return <View {...rest} style={look} />;
-  return <Touchable {...rest} feedback="fade" onPress={() => onPress()} style={look} />;
+  return <Touchable {...rest} once feedback="fade" onPress={() => onPress()} style={look} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

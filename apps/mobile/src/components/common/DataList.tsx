@@ -73,7 +73,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
           {checkbox}
           <Body
             testID={itemID}
-            {...(open && { onPress: open })}
+            {...(open && { onPress: open, once: true })}
             style={[styles.cardBody, !!checkbox && styles.afterCheckbox]}
           >
             {renderCard(item)}

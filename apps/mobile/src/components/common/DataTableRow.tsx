@@ -109,7 +109,7 @@ export function DataTableRow<Item>({
     <Row gap="none" style={[styles.line, last && styles.last]}>
       {checkbox}
       {onPress ? (
-        <Touchable testID={testID} onPress={onPress} style={[styles.cells, styles.row]}>
+        <Touchable once testID={testID} onPress={onPress} style={[styles.cells, styles.row]}>
           {cells}
         </Touchable>
       ) : (

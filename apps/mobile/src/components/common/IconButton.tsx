@@ -11,6 +11,8 @@ interface IconButtonProps extends Action {
   color?: TextColor;
   size?: keyof typeof target;
   count?: number;
+  /** For steppers such as undo and zoom, where each of several quick presses counts. */
+  repeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,12 +22,14 @@ export function IconButton({
   color = 'muted',
   size = 'min',
   count,
+  repeatable,
   ...rest
 }: IconButtonProps) {
   const side = target[size];
   return (
     <Touchable
       {...rest}
+      once={!repeatable}
       aria-label={count ? `${label} (${countText(count)})` : label}
       onPress={() => onPress()}
       style={[

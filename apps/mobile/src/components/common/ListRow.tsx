@@ -57,7 +57,7 @@ export function ListRow(props: ListRowProps) {
   );
   const style = [styles.row, !!action && styles.beside];
   const row = onPress ? (
-    <Touchable testID={testID} onPress={() => onPress()} disabled={disabled} style={style}>
+    <Touchable once testID={testID} onPress={() => onPress()} disabled={disabled} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -46,7 +46,7 @@ export function Menu({ items, label, icon = 'dots-vertical', color, testID = 'me
 // Paper moves the focus to the first item when its animation ends, undoing an arrow key pressed meanwhile.
 const AT_ONCE = { animation: { scale: 0 } };
 
-/** Hangs from a stand-in over the button, so that the button itself stays to get the focus back. */
+/** Anchored to an empty view over the button, so that the button stays mounted and gets the focus back. */
 function OpenMenu({ items, onClose }: Pick<MenuProps, 'items'> & { onClose: () => void }) {
   const { t } = useTranslation();
   useReturnFocus();
@@ -68,6 +68,7 @@ function OpenMenu({ items, onClose }: Pick<MenuProps, 'items'> & { onClose: () =
               <Touchable
                 key={title}
                 {...rest}
+                once
                 role="menuitem"
                 onPress={() => {
                   onClose();

@@ -37,6 +37,7 @@ export function MonthField({ value, onChange, ...field }: CalendarFieldProps) {
           <Row justify="space-between">
             <IconButton
               size="glove"
+              repeatable
               icon="chevron-left"
               label={t('ui.previousYear')}
               onPress={() => setYear(year - 1)}
@@ -47,6 +48,7 @@ export function MonthField({ value, onChange, ...field }: CalendarFieldProps) {
             </Text>
             <IconButton
               size="glove"
+              repeatable
               icon="chevron-right"
               label={t('ui.nextYear')}
               onPress={() => setYear(year + 1)}

@@ -85,6 +85,7 @@ const OptionRow = memo(function OptionRow({ index, icon, tone, multiple, checked
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
+      once={!multiple}
       aria-checked={checked}
       onPress={() => pickAt(index)}
       style={styles.row}

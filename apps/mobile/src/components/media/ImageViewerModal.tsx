@@ -75,6 +75,7 @@ export function ImageViewerModal({ items, initialIndex = 0, onClose }: ImageView
       {items.length > 1 && (
         <Row justify="center" gap="xl" style={styles.pager}>
           <IconButton
+            repeatable
             icon="chevron-left"
             size="glove"
             color="onSolid"
@@ -86,6 +87,7 @@ export function ImageViewerModal({ items, initialIndex = 0, onClose }: ImageView
             {t('media.viewer.position', { number: index + 1, total: items.length })}
           </Text>
           <IconButton
+            repeatable
             icon="chevron-right"
             size="glove"
             color="onSolid"

@@ -10,6 +10,7 @@ export function ZoomButtons({ onZoom }: { onZoom: (factor: number) => void }) {
   return (
     <>
       <IconButton
+        repeatable
         icon="magnify-minus-outline"
         size="glove"
         color="onSolid"
@@ -18,6 +19,7 @@ export function ZoomButtons({ onZoom }: { onZoom: (factor: number) => void }) {
         testID="zoom-out"
       />
       <IconButton
+        repeatable
         icon="magnify-plus-outline"
         size="glove"
         color="onSolid"

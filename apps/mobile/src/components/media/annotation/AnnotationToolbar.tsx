@@ -44,6 +44,7 @@ export function AnnotationToolbar({ tool, onTool, onUndo, onRedo }: AnnotationTo
         ))}
       </Row>
       <IconButton
+        repeatable
         icon="undo"
         size="control"
         color="onSolid"
@@ -53,6 +54,7 @@ export function AnnotationToolbar({ tool, onTool, onUndo, onRedo }: AnnotationTo
         testID="annotator-undo"
       />
       <IconButton
+        repeatable
         icon="redo"
         size="control"
         color="onSolid"

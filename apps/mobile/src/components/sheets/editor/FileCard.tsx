@@ -49,6 +49,7 @@ export function FileCard({
           )}
         </Stack>
         <IconButton
+          repeatable
           icon="arrow-up"
           label={t('sheets.files.moveUp')}
           disabled={!onMoveUp}
@@ -56,6 +57,7 @@ export function FileCard({
           testID="sheet-file-up"
         />
         <IconButton
+          repeatable
           icon="arrow-down"
           label={t('sheets.files.moveDown')}
           disabled={!onMoveDown}

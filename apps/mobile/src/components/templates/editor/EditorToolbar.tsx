@@ -41,6 +41,7 @@ export function UndoButtons() {
   return (
     <Row gap="none">
       <IconButton
+        repeatable
         icon="undo"
         color="text"
         label={t('templates.undo')}
@@ -49,6 +50,7 @@ export function UndoButtons() {
         testID="undo"
       />
       <IconButton
+        repeatable
         icon="redo"
         color="text"
         label={t('templates.redo')}
