@@ -4,11 +4,12 @@ import { branches, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { depots } from '../../models/master-data.table';
-import { branchesOf, type Caller, requireBranch } from '../access/policy';
+import { branchesOf, type Caller, inBranchesOf } from '../access/policy';
 import { announceBranchChange } from '../events/live-events';
 import { keyset } from '../support/paging';
-import { found, RequestError, requireRevision } from '../support/request-error';
+import { found, notFound, removed, RequestError, requireRevision } from '../support/request-error';
 import type { BodyOf, QueryOf } from '../support/request-types';
+import { alreadyHas, repeatedCreation } from '../support/retries';
 import { asStored, nextRevision } from '../support/stored';
 import { changeAccounts } from './account-lock';
 
@@ -34,8 +35,16 @@ export async function listBranches(
   return paging.page(rows.map(asStored), ({ name, id }) => [name, id]);
 }
 
-export const readBranch = async (db: Db, caller: Caller, id: string): Promise<Branch> =>
-  asStored(await requireBranch(db, caller, id, 'id'));
+export async function readBranch(db: Db, caller: Caller, id: string): Promise<Branch> {
+  const visible = inBranchesOf(caller, { orgId: branches.orgId, branchId: branches.id });
+  const [branch] = await db
+    .select()
+    .from(branches)
+    .where(and(visible, eq(branches.id, id)));
+  if (!branch) throw notFound('id');
+  if (branch.deletedAt) throw removed();
+  return asStored(branch);
+}
 
 /** Pickers and imports know a branch by its name alone. */
 async function requireFreeName(tx: Db, caller: Caller, name: string, ownId?: string) {
@@ -61,6 +70,8 @@ export function createBranch(
 ): Promise<Branch> {
   const { orgId } = caller;
   return changeBranches(db, orgId, async (tx) => {
+    if (fields.id && (await tx.$count(branches, and(branchesOf(caller), eq(branches.id, fields.id)))))
+      return repeatedCreation(await readBranch(tx, caller, fields.id), fields);
     await requireFreeName(tx, caller, fields.name);
     const [branch] = await tx
       .insert(branches)
@@ -78,6 +89,7 @@ export function updateBranch(
 ): Promise<Branch> {
   return changeBranches(db, caller.orgId, async (tx) => {
     const stored = await readBranch(tx, caller, id);
+    if (alreadyHas(stored, fields)) return stored;
     requireRevision(stored, revision);
     if (fields.name && fields.name !== stored.name) await requireFreeName(tx, caller, fields.name, id);
     const [branch] = await tx

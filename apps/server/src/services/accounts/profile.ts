@@ -4,7 +4,7 @@ import { branches, organisations, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { branchesOf, type Caller } from '../access/policy';
 import { found } from '../support/request-error';
-import { asStored, nextRevision } from '../support/stored';
+import { asStored } from '../support/stored';
 
 export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
   const [[row], ownBranches, everyBranch] = await Promise.all([
@@ -29,10 +29,8 @@ export async function readProfile(db: Db, caller: Caller): Promise<Profile> {
   };
 }
 
+/** Leaves the revision alone, so that it does not fail the save of an admin who has this user open. */
 export async function setLanguage(db: Db, caller: Caller, language: Language): Promise<Profile> {
-  await db
-    .update(users)
-    .set({ language, ...nextRevision(users) })
-    .where(eq(users.id, caller.id));
+  await db.update(users).set({ language }).where(eq(users.id, caller.id));
   return readProfile(db, caller);
 }

@@ -116,3 +116,36 @@ test('a branch can be deleted only when nothing uses it, and one always stays', 
   expect((await admin.api.branches.list()).items).toEqual([south]);
   expect((await admin.api.users.get({ params: admin })).branchIds).toEqual([]);
 });
+
+test('an admin disables a user who changed language meanwhile, and both changes stay', async () => {
+  const { admin, inspector } = await createOrg();
+  const { revision } = await admin.api.users.get({ params: inspector });
+  await inspector.api.me.update({ body: { language: 'fr' } });
+  expect(
+    await admin.api.users.update({ params: inspector, body: { active: false, revision } }),
+  ).toMatchObject({
+    active: false,
+    language: 'fr',
+  });
+});
+
+test('a refused edit leaves the password alone', async () => {
+  const { admin, manager } = await createOrg();
+  const body = { displayName: 'Late', password: 'another password', revision: 0 };
+  expect((await errorOf(admin.api.users.update({ params: manager, body }))).code).toBe('staleRevision');
+  expect((await manager.api.me.get()).user.id).toBe(manager.id);
+});
+
+test('editing a deleted user or branch says that it was deleted, but not to another organisation', async () => {
+  const [{ admin, manager }, stranger] = [await createOrg(), await createOrg()];
+  const south = await admin.api.branches.create({ body: { name: 'South' } });
+  for (const [resource, params] of [
+    ['users', manager],
+    ['branches', south],
+  ] as const) {
+    await admin.api[resource].remove({ params });
+    const edit = ({ api }) => errorOf(api[resource].update({ params, body: {} }));
+    expect(await edit(admin)).toMatchObject({ status: 404, details: { deleted: true } });
+    expect((await edit(stranger.admin)).details).toEqual({});
+  }
+});

@@ -9,8 +9,9 @@ import { branchesOf, type Caller } from '../access/policy';
 import { announceAccessChange } from '../events/live-events';
 import { keyset } from '../support/paging';
 import { hashPassword } from './passwords';
-import { found, RequestError, requireRevision, unknownReference } from '../support/request-error';
+import { found, removed, RequestError, requireRevision, unknownReference } from '../support/request-error';
 import type { BodyOf, QueryOf } from '../support/request-types';
+import { alreadyHas, repeatedCreation } from '../support/retries';
 import { asStored, nextRevision } from '../support/stored';
 import { changeAccounts } from './account-lock';
 import { refuseTakenEmail } from './organisations';
@@ -26,11 +27,7 @@ function knownTo(caller: Caller): SQL | undefined {
     inArray(users.role, ['admin', 'carrier']),
     sql`${users.branchIds} && ${sql.param(caller.branchIds, users.branchIds)}::uuid[]`,
   );
-  return and(
-    eq(users.orgId, caller.orgId),
-    isNull(users.deletedAt),
-    caller.role === 'admin' ? undefined : colleagues,
-  );
+  return and(eq(users.orgId, caller.orgId), caller.role === 'admin' ? undefined : colleagues);
 }
 
 export async function listUsers(
@@ -51,7 +48,7 @@ export async function listUsers(
   const rows = await db
     .select({ user: users, sortName })
     .from(users)
-    .where(and(knownTo(caller), matches, paging.where))
+    .where(and(knownTo(caller), isNull(users.deletedAt), matches, paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const { items, nextCursor } = paging.page(rows, (row) => [row.sortName, row.user.id]);
@@ -63,6 +60,7 @@ export async function readUser(db: Db, caller: Caller, id: string): Promise<User
     .select()
     .from(users)
     .where(and(knownTo(caller), eq(users.id, id)));
+  if (user?.deletedAt) throw removed();
   return asStored(found(user));
 }
 
@@ -104,6 +102,12 @@ export async function createUser(
   const passwordHash = await hashPassword(password);
   return changeAccounts(db, orgId, async (tx) => {
     const access = await checkedAccess(tx, caller, fields);
+    if (fields.id && (await tx.$count(users, and(knownTo(caller), eq(users.id, fields.id))))) {
+      const earlier = repeatedCreation(await readUser(tx, caller, fields.id), { ...fields, ...access });
+      // Comparing passwords here would let an admin guess them, so the one sent last is stored.
+      await storePassword(tx, earlier, passwordHash, caller.sessionId);
+      return earlier;
+    }
     const [user] = await tx
       .insert(users)
       .values({ ...fields, ...access, orgId, passwordHash, language: fields.language ?? defaultLanguage })
@@ -121,21 +125,21 @@ export async function updateUser(
   const passwordHash = password && (await hashPassword(password));
   return changeAccounts(db, caller.orgId, async (tx) => {
     const before = await readUser(tx, caller, id);
-    requireRevision(before, revision);
     const access =
       fields.role || fields.branchIds || 'carrierId' in fields
         ? await checkedAccess(tx, caller, { ...before, ...fields })
         : {};
+    if (passwordHash) await storePassword(tx, { ...before, ...fields }, passwordHash, caller.sessionId);
+    if (alreadyHas(before, { ...fields, ...access })) return before;
+    requireRevision(before, revision);
     const [row] = await tx
       .update(users)
       .set({ ...fields, ...access, ...nextRevision(users) })
       .where(eq(users.id, id))
       .returning();
-    const user = asStored(found(row));
     await requireAnAdmin(tx, caller.orgId);
-    if (passwordHash) await storePassword(tx, user, passwordHash, caller.sessionId);
     await announceAccessChange(tx, id);
-    return user;
+    return asStored(found(row));
   }).catch(refuseTakenEmail);
 }
 

@@ -11,6 +11,7 @@ import { keyset } from '../support/paging';
 import { found, notFound, RequestError, requireRevision, unknownReference } from '../support/request-error';
 import { findInspection, readReport } from '../reports/read-report';
 import type { BodyOf, QueryOf } from '../support/request-types';
+import { alreadyHas, repeatedCreation } from '../support/retries';
 import { asStored, nextRevision } from '../support/stored';
 import { isUnfinished, overdueIn } from './overdue';
 
@@ -79,12 +80,15 @@ export async function listActions(
   return paging.page(rows.map(asAction), ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function readAction(db: Db, caller: Caller, id: string) {
+async function findAction(db: Db, caller: Caller, id: string) {
   const [row] = await selectActions(db, await overdueIn(db, caller.orgId)).where(
     and(eq(actions.id, id), visibleTo(caller, actions)),
   );
-  return asAction(found(row));
+  return row && asAction(row);
 }
+
+export const readAction = async (db: Db, caller: Caller, id: string) =>
+  found(await findAction(db, caller, id));
 
 async function requireOwner(db: Db, ownerId: string, action: Owned) {
   const [owner] = await db.select().from(users).where(eq(users.id, ownerId));
@@ -93,7 +97,7 @@ async function requireOwner(db: Db, ownerId: string, action: Owned) {
     throw new RequestError(422, 'ownerCannotSee', { field: 'ownerId' });
 }
 
-/** Tablets show a vehicle's open defects, and learn of changes through its inspection. */
+/** Tablets sync a vehicle's open defects with their inspection, so it must count as changed too. */
 const touchInspection = (tx: Db, id: string) =>
   tx
     .update(inspections)
@@ -115,11 +119,14 @@ export async function createAction(
   if (ownerId) await requireOwner(db, ownerId, owned);
 
   return db.transaction(async (tx) => {
+    // This locks the inspection, so a retry that overtakes the first request waits here and then finds its action.
+    await touchInspection(tx, inspectionId);
+    const earlier = fields.id && (await findAction(tx, caller, fields.id));
+    if (earlier) return repeatedCreation(earlier, fields);
     const [action] = await tx
       .insert(actions)
       .values({ ...fields, ...owned, finding, automatic: false, createdAt: new Date() })
       .returning();
-    await touchInspection(tx, inspectionId);
     return readAction(tx, caller, found(action).id);
   });
 }
@@ -141,6 +148,7 @@ export function updateAction(
 ): Promise<CorrectiveAction> {
   return db.transaction(async (tx) => {
     const before = await lockAction(tx, caller, id);
+    if (alreadyHas(before, fields)) return readAction(tx, caller, id);
     requireRevision(before, revision);
     if (fields.ownerId && fields.ownerId !== before.ownerId) await requireOwner(tx, fields.ownerId, before);
     await tx
@@ -152,7 +160,7 @@ export function updateAction(
   });
 }
 
-/** Only what a manager added can go: the action that a NOK raised is part of the record. */
+/** Only an action that a manager added can be deleted. One raised by a NOK is part of the inspection's record. */
 export function removeAction(db: Db, caller: Caller, id: string): Promise<CorrectiveAction> {
   return db.transaction(async (tx) => {
     if ((await lockAction(tx, caller, id)).automatic) throw new RequestError(409, 'actionOfFinding');

@@ -261,3 +261,31 @@ describe('lists', () => {
     });
   });
 });
+
+describe('editing a record that is gone', () => {
+  const rename = (user, params) => errorOf(user.api.depots.update({ params, body: { name: 'New' } }));
+  const addDepot = (name) => api.depots.create({ body: { name, branchId: org.branchId } });
+
+  it('says that it was deleted, only to those who could see it', async () => {
+    const depot = await addDepot('Quay');
+    await api.depots.remove({ params: depot });
+    expect(await rename(org.manager, depot)).toMatchObject({ status: 404, details: { deleted: true } });
+
+    const south = await org.admin.api.branches.create({ body: { name: 'South' } });
+    await org.admin.api.users.update({ params: org.manager, body: { branchIds: [south.id] } });
+    for (const outsider of [org.manager, (await server.createOrg()).admin])
+      expect((await rename(outsider, depot)).details).toEqual({});
+  });
+
+  it('names the record that it was merged into, while the caller may see that one', async () => {
+    const [duplicate, kept] = [await addDepot('Quay 1'), await addDepot('Quay')];
+    await api.records.merge({ params: { kind: 'depots', id: duplicate.id }, body: { intoId: kept.id } });
+    const error = await rename(org.manager, duplicate);
+    expect(error.details).toEqual({ mergedInto: { id: kept.id, name: 'Quay' } });
+    expect(error.message).toContain('Quay');
+
+    const south = await org.admin.api.branches.create({ body: { name: 'South' } });
+    await org.admin.api.depots.update({ params: kept, body: { branchId: south.id } });
+    expect((await rename(org.manager, duplicate)).details).toEqual({ deleted: true });
+  });
+});

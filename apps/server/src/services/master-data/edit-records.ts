@@ -13,7 +13,8 @@ import type { Resources } from '../../context';
 import type { Db } from '../../database/connection';
 import type { Caller } from '../access/policy';
 import { notFound, RequestError } from '../support/request-error';
-import { changeAs, readRecord, visibleRecords } from './record-access';
+import { alreadyHas, repeatedCreation } from '../support/retries';
+import { changeAs, findRecord, readRecord, visibleRecords } from './record-access';
 import { requireCurrent } from './record-changes';
 import { checkRecord, requireScans } from './record-checks';
 import { countUses } from './record-links';
@@ -30,6 +31,8 @@ export async function createRecord<Kind extends RecordKind>(
   const write: RecordWrite<Kind> = { id, fields };
   await requireScans(media, caller.orgId, write.fields);
   return changeAs(db, caller, async (change) => {
+    const earlier = fields.id && (await findRecord(change.tx, caller, kind, id));
+    if (earlier) return repeatedCreation(earlier, fields);
     await checkRecord(change.tx, caller, id, write.fields);
     await writeRecords(change, kind, [write], 'edit');
     return readRecord(change.tx, caller, kind, id);
@@ -41,12 +44,13 @@ export async function updateRecord<Kind extends RecordKind>(
   caller: Caller,
   kind: Kind,
   id: string,
-  patch: AnyFields & { revision?: number },
+  { revision, ...patch }: AnyFields & { revision?: number },
 ): Promise<RecordOf[Kind]> {
   await requireScans(media, caller.orgId, patch);
   return changeAs(db, caller, async (change) => {
     const before = await readRecord(change.tx, caller, kind, id);
-    await requireCurrent(change.tx, kind, before, patch.revision);
+    if (alreadyHas(before, patch)) return before;
+    await requireCurrent(change.tx, kind, before, revision);
     const write = rewrite<Kind>(before, patch);
     await checkRecord(change.tx, caller, id, write.fields, before);
     await writeRecords(change, kind, [write], 'edit');

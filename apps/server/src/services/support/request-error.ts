@@ -29,6 +29,15 @@ export class RequestError extends Error {
 /** Absent, or not the caller's to see: the reply is the same. */
 export const notFound = (field?: string) => new RequestError(404, 'notFound', { field });
 
+/** For a caller who could see the record before it was deleted or merged into another. */
+export function removed(mergedInto?: { id: string; name: string }) {
+  return new RequestError(404, 'notFound', {
+    message: (t) =>
+      mergedInto ? t('records.gone.merged', { name: mergedInto.name }) : t('records.gone.deleted'),
+    details: mergedInto ? { mergedInto } : { deleted: true },
+  });
+}
+
 /** A body cites a record that is absent or another organisation's. */
 export const unknownReference = (field: string) => new RequestError(422, 'unknownReference', { field });
 
