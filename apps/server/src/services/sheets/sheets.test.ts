@@ -3,11 +3,8 @@ import { localize, sheetContentSchema, untranslatedParts } from '@loadgate/share
 import { expect, test } from 'vitest';
 import { errorOf, sharedTestServer, type TestOrganisation } from '../../testing';
 import { colouredImage } from '../../testing/sample-files';
-import {
-  installStarterSheets,
-  STARTER_SHEETS,
-  type StarterSheetKey,
-} from './starters/install-starter-sheets';
+import { installStarterSheets } from './starters/install-starter-sheets';
+import { STARTER_SHEETS, type StarterSheetKey } from './starters/starter-sheets';
 
 const server = await sharedTestServer();
 

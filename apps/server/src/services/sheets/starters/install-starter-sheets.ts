@@ -7,23 +7,12 @@ import type { ServerContext } from '../../../context';
 import type { Db } from '../../../database/connection';
 import { sheets } from '../../../models/sheets.table';
 import type { Caller } from '../../access/policy';
+import { starterSheetTexts, starterText } from '../../support/starter-texts';
 import { withChange } from '../../sync/change-number';
 import { storeLibraryFile } from '../library-files';
 import { insertSheet, liveSheetsOf } from '../sheets';
-import { DANGEROUS_GOODS_SHEETS } from './dangerous-goods-sheets';
 import { DIAGRAMS } from './diagrams';
-import { SITE_SHEETS } from './site-sheets';
-import type { StarterSheet } from './starter-sheet';
-import { TANK_SHEETS } from './tank-sheets';
-import { VEHICLE_SHEETS } from './vehicle-sheets';
-
-export const STARTER_SHEETS = {
-  ...DANGEROUS_GOODS_SHEETS,
-  ...TANK_SHEETS,
-  ...VEHICLE_SHEETS,
-  ...SITE_SHEETS,
-};
-export type StarterSheetKey = keyof typeof STARTER_SHEETS;
+import { STARTER_SHEETS, type StarterSheetKey } from './starter-sheets';
 
 /**
  * Gives the id of each of these sheets, and adds those that the organisation lacks. One that it has is kept as its
@@ -36,7 +25,7 @@ export async function installStarterSheets(
 ): Promise<Map<StarterSheetKey, string>> {
   const wanted = [...new Set(keys)];
   const contents = await Promise.all(
-    wanted.map(async (key) => ({ key, content: await contentOf(media, author.orgId, STARTER_SHEETS[key]) })),
+    wanted.map(async (key) => ({ key, content: await contentOf(media, author.orgId, key) })),
   );
 
   return withChange(db, author.orgId, async (tx, changeNumber) => {
@@ -60,30 +49,16 @@ async function installedIds(db: Db, orgId: string, keys: string[]) {
   return new Map(rows.map(({ key, id }) => [key, id]));
 }
 
-async function contentOf(
-  media: MediaStore,
-  orgId: string,
-  { en, fr, reference, tags, diagrams = [] }: StarterSheet,
-): Promise<SheetContent> {
-  const frenchCriteria = fr.refuseWhen.split('\n');
+async function contentOf(media: MediaStore, orgId: string, key: StarterSheetKey): Promise<SheetContent> {
+  const { regulation, tags, diagrams = [] } = STARTER_SHEETS[key];
   const mediaNotes: SheetContent['mediaNotes'] = {};
-  for (const { name, verdict, caption } of diagrams) {
+  for (const [name, example] of diagrams) {
     const drawn = await sharp(Buffer.from(DIAGRAMS[name])).png({ compressionLevel: 1 }).toBuffer();
     const { path } = await storeLibraryFile(media, orgId, {
       bytes: await libraryImage(drawn),
       extension: 'jpg',
     });
-    mediaNotes[path] = { caption, example: verdict };
+    mediaNotes[path] = { caption: starterText('captions', name), example };
   }
-  return {
-    title: { en: en.title, fr: fr.title },
-    body: { en: en.body, fr: fr.body },
-    refuseWhen: en.refuseWhen
-      .split('\n')
-      .map((criterion, index) => ({ en: criterion, fr: frenchCriteria[index] ?? '' })),
-    regulation: reference,
-    tags,
-    mediaPaths: Object.keys(mediaNotes),
-    mediaNotes,
-  };
+  return { ...starterSheetTexts(key), regulation, tags, mediaPaths: Object.keys(mediaNotes), mediaNotes };
 }

@@ -1,39 +1,48 @@
 import type { ChoiceOption, Condition, ConditionRule, HazardClass, Point, Section } from '@loadgate/shared';
-import type { StarterSheetKey } from '../../sheets/starters/install-starter-sheets';
+import type { StarterSheetKey } from '../../sheets/starters/starter-sheets';
+import { type StarterKey, starterText } from '../../support/starter-texts';
 
-export const say = (en: string, fr: string, ar: string) => ({ en, fr, ar });
-export type Wording = ReturnType<typeof say>;
+export type StarterPointId = StarterKey<'points'>;
 
 /** A point that names its sheet by topic, since the sheet's id differs in each organisation. */
 export type StarterPoint = Point & { sheet?: StarterSheetKey };
 export type StarterSection = Omit<Section, 'points'> & { points: StarterPoint[] };
 
+export const section = (id: StarterKey<'sections'>) => ({ id, title: starterText('sections', id) });
+export const itemLabel = (sectionId: StarterKey<'items'>) => starterText('items', sectionId);
+export const hint = (pointId: StarterKey<'hints'>) => starterText('hints', pointId);
+export const comment = (key: StarterKey<'comments'>) => starterText('comments', key);
+
 /** A NOK here is a remark. */
-export const minor = (id: string, label: Wording, settings?: Partial<StarterPoint>): StarterPoint => ({
+export const minor = (id: StarterPointId, settings?: Partial<StarterPoint>): StarterPoint => ({
   id,
-  label,
+  label: starterText('points', id),
   type: 'okNokNa',
   critical: false,
   ...settings,
 });
 
 /** A NOK here refuses the truck. Its condition says when it applies, so NA is off unless `settings` allow it. */
-export const critical = (id: string, sheet: StarterSheetKey, label: Wording, settings?: Partial<Point>) =>
-  minor(id, label, { critical: true, naAllowed: false, sheet, ...settings });
+export const critical = (id: StarterPointId, sheet: StarterSheetKey, settings?: Partial<Point>) =>
+  minor(id, { critical: true, naAllowed: false, sheet, ...settings });
 
-export const passing = (id: string, label: Wording): ChoiceOption => ({ id, label });
-export const failing = (id: string, label: Wording): ChoiceOption => ({ id, label, nok: true });
+/** An option's key is `<point id>/<option id>`. */
+export const passing = (key: StarterKey<'options'>): ChoiceOption => ({
+  id: key.slice(key.indexOf('/') + 1),
+  label: starterText('options', key),
+});
+export const failing = (key: StarterKey<'options'>): ChoiceOption => ({ ...passing(key), nok: true });
 
 export const when = (...rules: ConditionRule[]): Condition => ({ match: 'all', rules });
 export const whenAny = (...rules: ConditionRule[]): Condition => ({ match: 'any', rules });
 export const carrying = (...classes: HazardClass[]): ConditionRule => ({ kind: 'hazardClass', classes });
 
 export const NOT_EXPIRED = { type: 'date', dateRule: { kind: 'notExpired' } } as const;
-export const MISSING = say('Missing', 'Absent', 'غير موجود');
+export const MISSING = comment('missing');
 
 export const TYRE_FAULTS = [
-  say('Cord showing', 'Toile apparente', 'الأسلاك ظاهرة'),
-  say('Bulge in the sidewall', 'Hernie sur le flanc', 'انتفاخ في الجدار الجانبي'),
-  say('Deep cut', 'Coupure profonde', 'قطع عميق'),
-  say('Flat or losing air', 'À plat ou perd de l’air', 'فارغ أو يسرّب الهواء'),
+  comment('cord-showing'),
+  comment('bulge-in-the-sidewall'),
+  comment('deep-cut'),
+  comment('flat-or-losing-air'),
 ];
