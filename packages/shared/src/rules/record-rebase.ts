@@ -1,13 +1,7 @@
 import { dequal } from 'dequal';
 import type { AnyFields, RecordField, RecordKind } from '../types/record.types';
+import type { Versions } from './joining/versions';
 import { fieldNamesOf } from './records';
-
-export interface Versions<Value> {
-  /** What the form was opened with. */
-  base: Value;
-  mine: Value;
-  theirs: Value;
-}
 
 /** Whichever side changed it; where both did, `winner`. */
 export function settleEdit<Value>({ base, mine, theirs }: Versions<Value>, winner: 'mine' | 'theirs'): Value {

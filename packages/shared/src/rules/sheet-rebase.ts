@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 import type { LocalizedText } from '../types/common.types';
 import type { SheetContent } from '../types/sheet.types';
-import { settleEdit, type Versions } from './record-rebase';
+import type { Versions } from './joining/versions';
+import { settleEdit } from './record-rebase';
 
 export type SheetClash = 'title' | 'body' | 'refuseWhen' | 'regulation' | 'tags' | 'files';
 

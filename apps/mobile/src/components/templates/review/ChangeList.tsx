@@ -2,7 +2,7 @@ import { LANGUAGE_NAMES, placeName, type TemplateChange, type TemplateContent } 
 import { StyleSheet } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { Badge, Icon, Row, Stack, Text } from '../../common';
-import { LongList } from './LongList';
+import { LongList } from '../../common/LongList';
 import { useFieldText } from './useFieldText';
 
 const LOOKS = {

@@ -4,7 +4,7 @@ import { useReader } from '../../../hooks/useReader';
 import { makeStyles, radius, space } from '../../../theme';
 import { Button, Columns, Icon, PageSheet, Row, Stack, Text, Touchable } from '../../common';
 import { useEditorSession, useEditorState, useSaverState } from '../editor/editor-context';
-import { LongList } from './LongList';
+import { LongList } from '../../common/LongList';
 import { useFieldText } from './useFieldText';
 
 const SIDES = ['mine', 'theirs'] as const;

@@ -31,7 +31,7 @@ import {
 import { useEditor, useEditorSession, useEditorState, useSaverState } from '../editor/editor-context';
 import { usePublishedVersion } from '../template-queries';
 import { ChangeList } from './ChangeList';
-import { LongList } from './LongList';
+import { LongList } from '../../common/LongList';
 
 function Problems({ problems, title }: { problems: TemplateProblem[]; title: string }) {
   const reader = useReader();

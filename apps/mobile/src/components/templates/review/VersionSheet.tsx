@@ -19,7 +19,7 @@ import { useEditor } from '../editor/editor-context';
 import { POINT_ICONS } from '../point-icons';
 import { usePublishedVersion } from '../template-queries';
 import { ChangeList } from './ChangeList';
-import { LongList } from './LongList';
+import { LongList } from '../../common/LongList';
 import { useFieldText } from './useFieldText';
 
 function Contents({ template }: { template: Template }) {

@@ -6,7 +6,7 @@ import { useApi } from '../../../stores';
 import { Badge, EmptyState, ListRow, PageSheet, QueryState } from '../../common';
 import { useSaverState } from '../editor/editor-context';
 import { TEMPLATES_KEY } from '../template-queries';
-import { LongList } from './LongList';
+import { LongList } from '../../common/LongList';
 import { VersionSheet } from './VersionSheet';
 
 export function VersionsSheet({ onClose }: { onClose: () => void }) {

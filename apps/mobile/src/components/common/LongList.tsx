@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Divider, Stack } from '../../common';
+import { Button, Divider, Stack } from './';
 
 const PAGE = 40;
 
