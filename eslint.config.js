@@ -45,7 +45,7 @@ export default defineConfig(
   },
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
-    ignores: TESTS,
+    ignores: [...TESTS, '!packages/shared/src/testing/*'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/await-thenable': 'error',

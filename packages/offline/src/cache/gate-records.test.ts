@@ -1,5 +1,5 @@
 import { routes } from '@loadgate/shared';
-import { refusal } from '@loadgate/shared/testing';
+import { apiError } from '@loadgate/shared/testing';
 import { expect, test } from 'vitest';
 import { fillDraft } from '../testing/sample-inspection';
 import { openTestSite } from '../testing/test-site';
@@ -56,7 +56,7 @@ test('colleagues of the branch find an unsent truck; another branch and a carrie
     server.addUser('inspector', { branchIds: [server.addBranch().id] }),
     server.addUser('carrier', { carrierId: fleet.carrier.id }),
   ];
-  server.fail(refusal(503, 'overloaded'), { route: routes.inspections.submit });
+  server.fail(apiError(503, 'overloaded'), { route: routes.inspections.submit });
   const seen = [];
   for (const other of others) {
     await tablet.signIn(user);

@@ -1,5 +1,5 @@
 import { NetworkError, routes } from '@loadgate/shared';
-import { refusal } from '@loadgate/shared/testing';
+import { apiError } from '@loadgate/shared/testing';
 import { expect, test, vi } from 'vitest';
 import { DAY_MS } from '../accounts/clock';
 import { createTestTablet, fillDraft, openTestSite, submitInspection } from '../testing';
@@ -67,7 +67,7 @@ test.each([
   ['Retry', (tablet) => tablet.device.queue.retryAll()],
 ])('five 503s give "Sync failed", and %s starts a new round', async (_, startRound) => {
   const { tablet, fleet, server } = await openTestSite();
-  server.fail(refusal(503, 'unavailable'), { route: submit });
+  server.fail(apiError(503, 'unavailable'), { route: submit });
   const id = await submitInspection(tablet.device, fleet);
   await tablet.runTimers(29_000);
   expect([stateOf(tablet, id), server.callsTo(submit).length]).toEqual(['waiting', 4]);
@@ -82,7 +82,7 @@ test.each([
 
 test('a server that was down as a whole is noticed to be back with no action at all', async () => {
   const { tablet, fleet, server } = await openTestSite();
-  server.fail(refusal(503, 'unavailable'));
+  server.fail(apiError(503, 'unavailable'));
   const id = await submitInspection(tablet.device, fleet);
   await tablet.runTimers(300_000);
   expect(stateOf(tablet, id)).toBe('failed');
@@ -166,7 +166,7 @@ test.each(['/inspections', '/photos'])('a reply to %s that echoes another id is 
 
 test('a 4xx stops retries, says why, holds up no other inspection, and deletes nothing', async () => {
   const { tablet, fleet, server } = await openTestSite();
-  server.fail(refusal(422, 'depotOfOtherBranch'), { route: submit, times: 1 });
+  server.fail(apiError(422, 'depotOfOtherBranch'), { route: submit, times: 1 });
   const refused = await submitInspection(tablet.device, fleet);
   const next = await submitInspection(tablet.device, fleet);
   await tablet.settle();
@@ -237,7 +237,7 @@ test('synced photos leave after 30 days; unsent ones and drafts never do', async
   const { server, tablet, fleet } = await openTestSite();
   await submitInspection(tablet.device, fleet, { nok: 'tyres' });
   await tablet.settle();
-  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.submit });
+  server.fail(apiError(503, 'unavailable'), { route: routes.inspections.submit });
   const began = Date.now();
   const unsent = await submitInspection(tablet.device, fleet);
   const draft = await fillDraft(tablet.device, fleet);

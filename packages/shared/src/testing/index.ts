@@ -1,4 +1,4 @@
 export { createMemoryServer, type MemoryServer } from './memory-server';
-export { refusal, sha256Of } from './memory-state';
+export { apiError, sha256Of } from './memory-state';
 export * from './sample-fleet';
 export * from './samples';

@@ -1,18 +1,20 @@
 import { routes } from '../api/routes';
-import { refusal, worksIn, type MemoryState } from './memory-state';
+import type { Profile } from '../types/account.types';
+import { serve } from './memory-route';
+import { apiError, found, worksIn, type MemoryState, type MemoryUser } from './memory-state';
 
-function holderOf(state: MemoryState, refreshToken: string | undefined) {
-  const user = state.users.get(state.refreshTokens.get(refreshToken));
-  if (!user) throw refusal(401, 'notSignedIn');
-  if (!user.active) throw refusal(403, 'accountDisabled');
+function ownerOf(state: MemoryState, refreshToken = '') {
+  const user = state.users.get(state.refreshTokens.get(refreshToken) ?? '');
+  if (!user) throw apiError(401, 'notSignedIn');
+  if (!user.active) throw apiError(403, 'accountDisabled');
   return user;
 }
 
-export const callerOf = (state: MemoryState, accessToken: string | undefined) =>
-  holderOf(state, state.accessTokens.get(accessToken));
+export const callerOf = (state: MemoryState, accessToken = '') =>
+  ownerOf(state, state.accessTokens.get(accessToken));
 
 export function accountHandlers(state: MemoryState) {
-  const profileOf = (user) => ({
+  const profileOf = (user: MemoryUser): Profile => ({
     user,
     organisation: state.organisation,
     branches: [...state.branches.values()].filter(({ id }) => worksIn(user, id)),
@@ -24,30 +26,28 @@ export function accountHandlers(state: MemoryState) {
     serverTime: state.now().toISOString(),
   });
 
-  function login({ body }) {
-    const user = [...state.users.values()].find(
-      ({ email, password }) => email === body.email && password === body.password,
-    );
-    if (!user) throw refusal(401, 'invalidCredentials');
-    if (!user.active) throw refusal(403, 'accountDisabled');
-    return { ...profileOf(user), ...state.openSession(user.id) };
-  }
-
-  function logout({ body }) {
-    state.refreshTokens.delete(body.refreshToken);
-    return { done: true };
-  }
-
   return [
-    [routes.auth.login, login],
-    [routes.auth.logout, logout],
-    [
-      routes.auth.refresh,
-      ({ body }) => state.openSession(holderOf(state, body.refreshToken).id, body.refreshToken),
-    ],
-    [routes.me.get, ({ caller }) => profileOf(caller)],
-    [routes.me.update, ({ caller, body }) => profileOf(Object.assign(caller, body))],
-    [routes.devices.register, () => ({ done: true })],
-    [routes.users.update, ({ params, body }) => Object.assign(state.users.get(params.id), body)],
+    serve(routes.auth.login, ({ body }) => {
+      const user = [...state.users.values()].find(
+        ({ email, password }) => email === body.email && password === body.password,
+      );
+      if (!user) throw apiError(401, 'invalidCredentials');
+      if (!user.active) throw apiError(403, 'accountDisabled');
+      return { ...profileOf(user), ...state.openSession(user.id) };
+    }),
+    serve(routes.auth.logout, ({ body }) => {
+      state.refreshTokens.delete(body.refreshToken);
+      return { done: true as const };
+    }),
+    serve(routes.auth.refresh, ({ body: { refreshToken } }) =>
+      state.openSession(ownerOf(state, refreshToken).id, refreshToken),
+    ),
+    serve(routes.me.get, ({ caller }) => profileOf(caller)),
+    serve(routes.me.update, ({ caller, body }) => profileOf(Object.assign(caller, body))),
+    serve(routes.devices.register, () => ({ done: true as const })),
+    serve(routes.users.update, ({ params, body }) => {
+      const user = found(state.users.get(params.id));
+      return Object.assign(user, state.patched(user, body));
+    }),
   ];
 }

@@ -1,71 +1,78 @@
-import { unpackPhotos } from '../api/photo-batch';
+import { unpackPhotos, type PhotoUpload } from '../api/photo-batch';
 import { routes } from '../api/routes';
 import { factsFrom } from '../rules/facts';
-import { settledFollowUp } from '../rules/follow-ups';
-import { plateKey } from '../rules/plates';
 import { judgeSubmission } from '../rules/receipt/judge-submission';
 import { MANAGERS } from '../types/account.types';
-import { canSee, found, refusal, sha256Of, worksIn, type MemoryState } from './memory-state';
+import type { Receipt, Submission } from '../types/inspection.types';
+import { serve } from './memory-route';
+import { apiError, canSee, found, sha256Of, worksIn } from './memory-state';
+import type { MemoryFile, MemoryInspection, MemoryState, MemoryUser } from './memory-state';
+
+export const filePath = (inspectionId: string, mediaId: string, part: 'original' | 'annotated') =>
+  `inspections/${inspectionId}/${mediaId}-${part}.jpg`;
+
+export const missingMediaOf = ({ files }: MemoryState, { id, media }: MemoryInspection) =>
+  media.map((file) => file.id).filter((mediaId) => !files.has(filePath(id, mediaId, 'original')));
+
+export function readableInspection({ inspections }: MemoryState, caller: MemoryUser, id: string) {
+  const inspection = found(inspections.get(id));
+  return found(canSee(caller, inspection) && inspection);
+}
+
+function known<Cited>(record: Cited | undefined): Cited {
+  if (!record) throw apiError(422, 'unknownReference');
+  return record;
+}
+
+/** A truck or driver that was typed in at the gate has no record, so the device's facts stand in for it. */
+const typedIn = <Fact extends { provisional: boolean }>(fact: Fact | null | undefined) =>
+  fact?.provisional ? { ...fact, documents: [] } : undefined;
 
 export function inspectionHandlers(state: MemoryState) {
-  const { inspections, alerts, files } = state;
-  const recordOf = (id) => state.records.get(id)?.record;
-  const live = (entity) =>
-    [...state.records.values()]
-      .filter((row) => row.entity === entity && !row.removed)
-      .map((row) => row.record);
-  const pathOf = (inspectionId, mediaId, part) => `inspections/${inspectionId}/${mediaId}-${part}.jpg`;
-  const storedPath = (...name: [string, string, string]) =>
-    files.has(pathOf(...name)) ? pathOf(...name) : null;
-  const missingOf = ({ id, media }) =>
-    media.map((file) => file.id).filter((mediaId) => !storedPath(id, mediaId, 'original'));
-  const receiptOf = (inspection) => ({
+  const { inspections, recordOf, liveRecords } = state;
+  const receiptOf = (inspection: MemoryInspection): Receipt => ({
     id: inspection.id,
     result: inspection.result,
-    missingMedia: missingOf(inspection),
+    missingMedia: missingMediaOf(state, inspection),
   });
-  const visible = (caller, items: Map<string, object>) =>
-    [...items.values()].filter((item) => canSee(caller, item)).reverse();
 
-  function currentFacts({ facts, ...ids }) {
-    const cited = (name) => {
-      const record =
-        recordOf(ids[`${name}Id`]) ?? (facts?.[name]?.provisional && { ...facts[name], documents: [] });
-      if (ids[`${name}Id`] && !record) throw refusal(422, 'unknownReference');
-      return [name, record || null];
-    };
-    return factsFrom({
-      ...Object.fromEntries(['vehicle', 'trailer', 'carrier', 'driver', 'depot', 'product'].map(cited)),
-      documentTypes: live('documentTypes'),
+  const currentFacts = ({ facts, trailerId, productId, ...ids }: Submission) =>
+    factsFrom({
+      vehicle: known(recordOf('vehicles', ids.vehicleId) ?? typedIn(facts?.vehicle)),
+      trailer: trailerId ? known(recordOf('vehicles', trailerId) ?? typedIn(facts?.trailer)) : null,
+      driver: known(recordOf('drivers', ids.driverId) ?? typedIn(facts?.driver)),
+      carrier: known(recordOf('carriers', ids.carrierId)),
+      depot: known(recordOf('depots', ids.depotId)),
+      product: productId ? known(recordOf('products', productId)) : null,
+      documentTypes: liveRecords('documentTypes'),
     });
-  }
 
-  function submit({ caller, body: { onBehalfOf, origin, ...submission } }) {
+  function submit(caller: MemoryUser, { onBehalfOf, origin, ...submission }: Submission) {
     const branch = found(worksIn(caller, submission.branchId) && state.branches.get(submission.branchId));
-    if (onBehalfOf && !MANAGERS.includes(caller.role)) throw refusal(403, 'forbidden');
-    const author = state.users.get(onBehalfOf) ?? caller;
+    if (onBehalfOf && !MANAGERS.includes(caller.role)) throw apiError(403, 'forbidden');
+    const author = state.users.get(onBehalfOf ?? '') ?? caller;
     const content = JSON.stringify([author.id, submission]);
     const earlier = inspections.get(submission.id);
-    if (earlier && earlier.content !== content) throw refusal(409, 'inspectionConflict');
-    if (earlier) return receiptOf(earlier);
+    if (earlier && earlier.content !== content) throw apiError(409, 'inspectionConflict');
+    if (earlier) return earlier;
 
     const template = state.templateVersions.get(`${submission.templateId} ${submission.templateVersion}`);
-    if (!template) throw refusal(422, 'unpublishedTemplate');
+    if (!template) throw apiError(422, 'unpublishedTemplate');
     const receivedAt = state.now();
     const judged = judgeSubmission(
       { ...submission, origin },
       {
         template,
         currentFacts: currentFacts(submission),
-        lookalikes: { vehicles: live('vehicles'), drivers: live('drivers') },
+        lookalikes: { vehicles: liveRecords('vehicles'), drivers: liveRecords('drivers') },
         timezone: branch.timezone,
         language: author.language,
         receivedAt,
       },
     );
-    if (!judged.accepted) throw refusal(422, 'inspectionIncomplete');
+    if (!judged.accepted) throw apiError(422, 'inspectionIncomplete');
     const { facts, findings } = judged;
-    const inspection = {
+    const inspection: MemoryInspection = {
       ...submission,
       ...judged,
       content,
@@ -90,175 +97,66 @@ export function inspectionHandlers(state: MemoryState) {
     inspections.set(inspection.id, inspection);
     if (judged.alertKind) {
       const id = state.newId();
-      const unseen = { acknowledgedBy: null, acknowledgedByName: null, acknowledgedAt: null };
-      const recipients = recordOf(submission.carrierId).alertEmails;
-      alerts.set(id, {
+      state.alerts.set(id, {
         ...inspection,
-        ...unseen,
         id,
         inspectionId: inspection.id,
         kind: judged.alertKind,
         createdAt: inspection.receivedAt,
-        recipients,
+        recipients: recordOf('carriers', submission.carrierId)?.alertEmails ?? [],
+        acknowledgedBy: null,
+        acknowledgedByName: null,
+        acknowledgedAt: null,
       });
     }
-    return receiptOf(inspection);
+    return inspection;
   }
 
-  function missing({ body: { ids } }) {
-    const wanted = ids.flatMap((id) => (inspections.has(id) ? [[id, missingOf(inspections.get(id))]] : []));
-    return {
-      inspections: ids.filter((id) => !inspections.has(id)),
-      files: Object.fromEntries(wanted.filter(([, fileIds]) => fileIds.length > 0)),
-      restoredAt: null,
-    };
-  }
-
-  function readable(caller, id) {
-    const inspection = found(inspections.get(id));
-    return found(canSee(caller, inspection) && inspection);
-  }
-
-  async function checkedFiles(caller, inspectionId, { id, ...parts }) {
-    const listed = readable(caller, inspectionId).media.find((file) => file.id === id);
-    if (!listed) throw refusal(422, 'photoNotListed');
-    const received = [];
-    for (const [part, sha256] of [
-      ['original', listed.sha256],
-      ['annotated', listed.annotatedSha256],
-    ]) {
-      const bytes = parts[part] && new Uint8Array(await parts[part].arrayBuffer());
-      if ((bytes ? await sha256Of(bytes) : null) !== (sha256 ?? null)) throw refusal(422, 'photoMismatch');
-      if (bytes)
-        received.push([pathOf(inspectionId, id, part), { bytes, mimeType: parts[part].type, inspectionId }]);
+  /** Stores all of them, or none. */
+  async function storeFiles(
+    caller: MemoryUser,
+    inspectionId: string,
+    uploads: PhotoUpload<Blob | undefined>[],
+  ) {
+    const { media } = readableInspection(state, caller, inspectionId);
+    const received = new Map<string, MemoryFile>();
+    for (const upload of uploads) {
+      const listed = media.find(({ id }) => id === upload.id);
+      if (!listed) throw apiError(422, 'photoNotListed');
+      const hashes = { original: listed.sha256, annotated: listed.annotatedSha256 ?? undefined };
+      for (const part of ['original', 'annotated'] as const) {
+        const blob = upload[part];
+        const file = blob && { bytes: new Uint8Array(await blob.arrayBuffer()), mimeType: blob.type };
+        if ((file && (await sha256Of(file.bytes))) !== hashes[part]) throw apiError(422, 'photoMismatch');
+        if (file) received.set(filePath(inspectionId, upload.id, part), { ...file, inspectionId });
+      }
     }
-    return received;
-  }
-
-  async function storeFiles(caller, inspectionId, uploads) {
-    const checked = await Promise.all(uploads.map((upload) => checkedFiles(caller, inspectionId, upload)));
-    for (const [path, file] of checked.flat()) files.set(path, file);
-  }
-
-  async function uploadPhoto({ caller, fields: { id, inspectionId }, files: parts }) {
-    await storeFiles(caller, inspectionId, [{ id, ...parts }]);
-    return { id };
-  }
-
-  async function uploadPhotos({ caller, fields: { ids, inspectionId }, files: parts }) {
-    await storeFiles(caller, inspectionId, unpackPhotos(ids, parts));
-    return { ids };
-  }
-
-  function report({ caller, params }) {
-    const inspection = readable(caller, params.id);
-    const filesOf = (kind) =>
-      inspection.media
-        .filter((file) => file.kind === kind)
-        .map(({ id }) => ({
-          id,
-          originalPath: storedPath(params.id, id, 'original'),
-          annotatedPath: storedPath(params.id, id, 'annotated'),
-        }));
-    return {
-      ...inspection,
-      follows: settledFollowUp(
-        inspection.follows,
-        inspection,
-        inspections.get(inspection.follows?.inspectionId),
-      ),
-      photos: filesOf('photo'),
-      signatures: filesOf('signature'),
-      missingMedia: missingOf(inspection),
-      closedByName: null,
-      followedBy: [],
-      pdfPath: null,
-    };
-  }
-
-  function reports({ caller, query: { limit, cursor = '0', from, to, plate, pointId, ...equal } }) {
-    const matching = visible(caller, inspections).filter(
-      (item) =>
-        Object.entries(equal).every(([field, value]) => item[field] === value) &&
-        item.day >= (from ?? '') &&
-        item.day <= (to ?? '9999') &&
-        [item.plate, item.trailerPlate ?? ''].some((held) =>
-          plateKey(held).includes(plateKey(plate ?? '')),
-        ) &&
-        (!pointId || item.findings.some((finding) => finding.pointId === pointId && !finding.notAsked)),
-    );
-    const end = Number(cursor) + limit;
-    return {
-      items: matching.slice(Number(cursor), end),
-      nextCursor: end < matching.length ? String(end) : null,
-    };
-  }
-
-  function listAlerts({ caller, query }) {
-    const all = visible(caller, alerts).filter(
-      ({ branchId, inspectionId }) =>
-        branchId === (query.branchId ?? branchId) && inspectionId === (query.inspectionId ?? inspectionId),
-    );
-    const open = all.filter(({ acknowledgedAt }) => !acknowledgedAt);
-    return { items: query.open ? open : all, openCount: open.length, nextCursor: null };
-  }
-
-  function acknowledge({ caller, params }) {
-    const alert = found(visible(caller, alerts).find(({ id }) => id === params.id));
-    return Object.assign(alert, {
-      acknowledgedBy: caller.id,
-      acknowledgedByName: caller.displayName,
-      acknowledgedAt: state.now().toISOString(),
-    });
-  }
-
-  function reach({ caller, params }) {
-    const alert = found(visible(caller, alerts).find(({ inspectionId }) => inspectionId === params.id));
-    const audience = [...state.users.values()].filter((user) => user.active && canSee(user, alert));
-    return {
-      managerNames: audience.filter(({ role }) => MANAGERS.includes(role)).map((user) => user.displayName),
-      carrierUsers: audience.filter(({ role }) => role === 'carrier').length,
-      mails: alert.recipients.map((address) => ({ address, state: 'notSetUp' })),
-    };
-  }
-
-  function history({ caller, query }) {
-    const seen = visible(caller, inspections);
-    const unitsOf = (item) => [item.vehicleId, item.trailerId].filter(Boolean);
-    const changed = new Set(seen.filter(({ change }) => change > Number(query.since ?? 0)).flatMap(unitsOf));
-    const items = [...changed].map((id) => {
-      const own = seen.filter((item) => unitsOf(item).includes(id));
-      const openDefects = own.flatMap(({ findings }) => findings);
-      return {
-        id,
-        inspectionId: own[0].id,
-        submittedAt: own[0].submittedAt,
-        result: own[0].result,
-        openDefects,
-      };
-    });
-    return { items, cursor: String(state.changes), hasMore: false, reset: false };
-  }
-
-  function media({ caller, params }) {
-    const { bytes, mimeType, inspectionId } = found(files.get(params['*']));
-    found(inspectionId ? readable(caller, inspectionId) : caller.role !== 'carrier');
-    return { bytes, mimeType };
+    for (const [path, file] of received) state.files.set(path, file);
   }
 
   return [
-    [routes.inspections.submit, submit],
-    [routes.inspections.missing, missing],
-    [routes.inspections.uploadPhoto, uploadPhoto],
-    [routes.inspections.uploadPhotos, uploadPhotos],
-    [routes.reports.get, report],
-    [routes.reports.list, reports],
-    [routes.reports.setAsidePdfs, () => ({ items: [] })],
-    [routes.alerts.list, listAlerts],
-    [routes.alerts.acknowledge, acknowledge],
-    [routes.alerts.reach, reach],
-    [routes.actions.list, () => ({ items: [], nextCursor: null })],
-    [routes.sync.history, history],
-    [routes.media.get, media],
+    serve(routes.inspections.submit, ({ caller, body }) => receiptOf(submit(caller, body))),
+    serve(routes.inspections.missing, ({ body: { ids } }) => {
+      const receipts = ids.flatMap((id) => inspections.get(id) ?? []).map(receiptOf);
+      const incomplete = receipts.filter(({ missingMedia }) => missingMedia.length > 0);
+      return {
+        inspections: ids.filter((id) => !inspections.has(id)),
+        files: Object.fromEntries(incomplete.map(({ id, missingMedia }) => [id, missingMedia])),
+        restoredAt: null,
+      };
+    }),
+    serve(routes.inspections.uploadPhoto, async ({ caller, fields: { id, inspectionId }, files }) => {
+      await storeFiles(caller, inspectionId, [{ id, original: files.original, annotated: files.annotated }]);
+      return { id };
+    }),
+    serve(routes.inspections.uploadPhotos, async ({ caller, fields: { ids, inspectionId }, files }) => {
+      await storeFiles(caller, inspectionId, unpackPhotos(ids, files));
+      return { ids };
+    }),
+    serve(routes.media.get, ({ caller, params }) => {
+      const { bytes, mimeType, inspectionId } = found(state.files.get(params['*']));
+      found(inspectionId ? readableInspection(state, caller, inspectionId) : caller.role !== 'carrier');
+      return { bytes, mimeType };
+    }),
   ];
 }

@@ -1,95 +1,118 @@
 import { routes } from '../api/routes';
 import { plateKey } from '../rules/plates';
-import { syncEntitySchema } from '../types/sync.types';
-import { found, refusal, sha256Of, worksIn, type MemoryState } from './memory-state';
+import { checkTemplate } from '../rules/templates/publishing-checks';
+import {
+  masterRecordsSchema,
+  syncEntitySchema,
+  type MasterRecords,
+  type SyncEntity,
+} from '../types/sync.types';
+import { templateSchema } from '../types/template.types';
+import { serve } from './memory-route';
+import { apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
+import type { MemoryState, RecordRow, SyncedRecord } from './memory-state';
 
-const EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
+const EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
 
 export function recordHandlers(state: MemoryState) {
   const { records, templateDrafts } = state;
 
-  function put(entity: string, record, removed = false) {
-    const holdsPlate = (other) =>
-      other.entity === 'vehicles' &&
-      !other.removed &&
-      other.record.id !== record.id &&
-      plateKey(other.record.plate) === plateKey(record.plate);
-    if (entity === 'vehicles' && !removed && [...records.values()].some(holdsPlate))
-      throw refusal(409, 'alreadyExists');
+  const live = <Entity extends SyncEntity>(entity: Entity, id: string) =>
+    found(state.liveRecords(entity).find((record) => record.id === id));
+
+  function store<Stored extends SyncedRecord>(entity: SyncEntity, record: Stored, removed = false) {
     records.set(record.id, { entity, record, removed, change: ++state.changes });
     return record;
   }
 
-  const live = (id: string) => found(records.get(id)?.removed === false && records.get(id).record);
-  const changed = (record, body) => ({ ...record, ...body, ...state.stamp(record.id, record.revision + 1) });
-
-  const crud = (entity) => [
-    [routes[entity].create, ({ body }) => put(entity, { ...body, ...state.stamp(body.id) })],
-    [routes[entity].update, ({ params, body }) => put(entity, changed(live(params.id), body))],
-    [routes[entity].remove, ({ params }) => put(entity, live(params.id), true)],
-  ];
-
-  function draftTemplate(template, version: number) {
-    templateDrafts.set(template.id, { ...template, version, published: false, publishedAt: null });
-    return templateDrafts.get(template.id);
+  function save(entity: SyncEntity, fields: object) {
+    const record = masterRecordsSchema.shape[entity].element.parse(fields);
+    if ('carrierId' in record && records.get(record.carrierId)?.removed !== false)
+      throw apiError(422, 'unknownReference');
+    const others = state.liveRecords('vehicles').filter(({ id }) => id !== record.id);
+    if ('plate' in record && others.some(({ plate }) => plateKey(plate) === plateKey(record.plate)))
+      throw apiError(409, 'plateExists');
+    return store(entity, record);
   }
 
-  function publish({ params }) {
-    const template = {
-      ...found(templateDrafts.get(params.id)),
-      published: true,
-      publishedAt: state.now().toISOString(),
-    };
-    templateDrafts.delete(template.id);
-    state.templateVersions.set(`${template.id} ${template.version}`, template);
-    return put('templates', template);
-  }
-
-  function updateTemplate({ params, body }) {
-    const draft = templateDrafts.get(params.id);
-    const { revision } = draft ?? live(params.id);
-    if ((body.revision ?? revision) !== revision) throw refusal(409, 'staleRevision');
-    return draftTemplate(
-      changed(draft ?? live(params.id), body),
-      draft?.version ?? live(params.id).version + 1,
+  function isInUse(id: string) {
+    const holders = (['vehicles', 'drivers', 'carriers'] as const).flatMap<SyncedRecord>(state.liveRecords);
+    const documents = holders.flatMap((holder) => ('documents' in holder ? holder.documents : []));
+    return [...holders, ...documents, ...state.users.values(), ...state.inspections.values()].some((citing) =>
+      Object.entries(citing).some(([field, value]) => field.endsWith('Id') && value === id),
     );
   }
 
-  function master({ caller, query }) {
-    found(state.branches.has(query.branchId) && worksIn(caller, query.branchId));
-    const reset = query.since !== undefined && !(Number(query.since) <= state.changes);
-    const since = reset ? 0 : Number(query.since ?? 0);
-    const due = [...records.values()]
-      .filter(({ change }) => change > since)
-      .sort((a, b) => a.change - b.change);
-    const page = due.slice(0, query.limit ?? state.pageSize);
-    const isGone = ({ removed, record }) => removed || (record.branchId ?? query.branchId) !== query.branchId;
-    const listOf = (name) =>
-      page.filter((row) => row.entity === name && !isGone(row)).map(({ record }) => record);
-    return {
-      ...Object.fromEntries(syncEntitySchema.options.map((name) => [name, listOf(name)])),
-      removed: page.filter(isGone).map(({ entity, record }) => ({ entity, id: record.id })),
-      cursor: String(page.at(-1)?.change ?? since),
-      hasMore: page.length < due.length,
-      reset,
-      serverTime: state.now().toISOString(),
-    };
-  }
+  const crud = (entity: Exclude<SyncEntity, 'templates'>) => [
+    serve(routes[entity].create, ({ body }) => save(entity, { ...body, ...state.stamp(body.id) })),
+    serve(routes[entity].update, ({ params, body }) =>
+      save(entity, state.patched(live(entity, params.id), body)),
+    ),
+    serve(routes[entity].remove, ({ params }) => {
+      const record = live(entity, params.id);
+      if (isInUse(record.id)) throw apiError(409, 'recordInUse');
+      return store(entity, record, true);
+    }),
+  ];
 
-  async function upload({ files: { file } }) {
-    const bytes = new Uint8Array(await file.arrayBuffer());
-    const path = `library/${await sha256Of(bytes)}.${EXTENSIONS[file.type] ?? 'png'}`;
-    state.files.set(path, { bytes, mimeType: file.type || 'image/png' });
-    return { path };
+  const newestTemplate = (id: string) => templateDrafts.get(id) ?? live('templates', id);
+
+  function saveDraft(fields: object, version: number) {
+    const draft = templateSchema.parse({ ...fields, version, published: false, publishedAt: null });
+    templateDrafts.set(draft.id, draft);
+    return draft;
   }
 
   return [
     ...syncEntitySchema.options.filter((entity) => entity !== 'templates').flatMap(crud),
-    [routes.templates.create, ({ body }) => draftTemplate({ ...body, ...state.stamp(body.id) }, 1)],
-    [routes.templates.get, ({ params }) => templateDrafts.get(params.id) ?? live(params.id)],
-    [routes.templates.update, updateTemplate],
-    [routes.templates.publish, publish],
-    [routes.sync.master, master],
-    [routes.library.upload, upload],
+    serve(routes.templates.create, ({ body }) => saveDraft({ ...body, ...state.stamp(body.id) }, 1)),
+    serve(routes.templates.get, ({ params }) => newestTemplate(params.id)),
+    serve(routes.templates.update, ({ params, body }) => {
+      const newest = newestTemplate(params.id);
+      return saveDraft(state.patched(newest, body), newest.version + (newest.published ? 1 : 0));
+    }),
+
+    serve(routes.templates.publish, ({ params, query }) => {
+      const newest = newestTemplate(params.id);
+      if (newest.published) return newest;
+      requireRevision(newest, query.revision);
+      if (checkTemplate(newest.sections).some(({ blocking }) => blocking))
+        throw apiError(422, 'templateInvalid');
+      const template = { ...newest, published: true, publishedAt: state.now().toISOString() };
+      templateDrafts.delete(template.id);
+      state.templateVersions.set(`${template.id} ${template.version}`, template);
+      return store('templates', template);
+    }),
+
+    serve(routes.sync.master, ({ caller, query }) => {
+      found(state.branches.has(query.branchId) && worksIn(caller, query.branchId));
+      const reset = query.since !== undefined && !(Number(query.since) <= state.changes);
+      const since = reset ? 0 : Number(query.since ?? 0);
+      const due = [...records.values()]
+        .filter(({ change }) => change > since)
+        .sort((a, b) => a.change - b.change);
+      const page = due.slice(0, query.limit ?? state.pageSize);
+      const isGone = ({ removed, record }: RecordRow) =>
+        removed || ('branchId' in record && record.branchId !== query.branchId);
+      const listOf = (entity: SyncEntity) =>
+        page.filter((row) => row.entity === entity && !isGone(row)).map(({ record }) => record);
+      const lists = Object.fromEntries(syncEntitySchema.options.map((entity) => [entity, listOf(entity)]));
+      return {
+        ...(lists as MasterRecords),
+        removed: page.filter(isGone).map(({ entity, record }) => ({ entity, id: record.id })),
+        cursor: String(page.at(-1)?.change ?? since),
+        hasMore: page.length < due.length,
+        reset,
+        serverTime: state.now().toISOString(),
+      };
+    }),
+
+    serve(routes.library.upload, async ({ files: { file } }) => {
+      if (!file) throw apiError(400, 'invalidRequest');
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      const path = `library/${await sha256Of(bytes)}.${EXTENSIONS[file.type] ?? 'png'}`;
+      state.files.set(path, { bytes, mimeType: file.type || 'image/png' });
+      return { path };
+    }),
   ];
 }

@@ -1,47 +1,68 @@
+import type { z } from 'zod';
 import { ApiError } from '../api/api-error';
-import { createApi, memoryTokenStore, type Transport } from '../api/client';
+import { createApi, memoryTokenStore, type AnyRequest, type Transport } from '../api/client';
+import type { Route } from '../api/route';
 import { routes } from '../api/routes';
 import { accountHandlers, callerOf } from './memory-accounts';
 import { inspectionHandlers } from './memory-inspections';
 import { recordHandlers } from './memory-records';
-import { createMemoryState, refusal } from './memory-state';
+import { reportHandlers } from './memory-reports';
+import { createMemoryState, apiError } from './memory-state';
 
-/** The part of the API that a tablet uses, kept in maps. One contract suite holds it to the real server. */
+interface Fault {
+  error: Error;
+  /** Every route, if left out. */
+  route?: Route;
+  times: number;
+  /** The server acts first, as when a reply is lost. */
+  after: boolean;
+  when?: (request: AnyRequest) => boolean;
+}
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
+
+/**
+ * The part of the API that a tablet uses, kept in maps. The server's contract.test.ts runs the same tests on both.
+ * A route with no handler answers 501, so a new route needs one only when a test of the app calls it.
+ */
 export function createMemoryServer() {
   const state = createMemoryState();
   const handlers = new Map([
     ...accountHandlers(state),
     ...recordHandlers(state),
     ...inspectionHandlers(state),
+    ...reportHandlers(state),
   ]);
-  const calls: { route: object; request: object }[] = [];
-  let faults: { error: Error; route?: object; times: number; after: boolean; when?: (request) => boolean }[] =
-    [];
-  const holds = new Map<object, Promise<void>>();
+  const calls: { route: Route; request: AnyRequest }[] = [];
+  let faults: Fault[] = [];
+  const holds = new Map<Route, Promise<void>>();
 
-  function strike(route, request, after: boolean) {
-    // What stops one photo stops a batch of them.
-    const struck =
+  function throwIfFaulty(route: Route, request: AnyRequest, after: boolean) {
+    // A fault set on single uploads also applies to batches.
+    const affected: Route[] =
       route === routes.inspections.uploadPhotos ? [route, routes.inspections.uploadPhoto] : [route];
     const fault = faults.find(
       (f) =>
-        f.times > 0 && f.after === after && struck.includes(f.route ?? route) && (f.when?.(request) ?? true),
+        f.times > 0 &&
+        f.after === after &&
+        affected.includes(f.route ?? route) &&
+        (f.when?.(request) ?? true),
     );
     if (!fault) return;
     fault.times--;
     throw fault.error;
   }
 
-  function checked(schema, input) {
+  function checked(schema: z.ZodType | undefined, input: unknown) {
     const parsed = schema?.safeParse(input ?? {});
-    if (parsed && !parsed.success) throw refusal(400, 'invalidRequest');
+    if (parsed && !parsed.success) throw apiError(400, 'invalidRequest');
     return parsed?.data;
   }
 
   const transport: Transport = async (route, request, accessToken) => {
     calls.push({ route, request });
     await holds.get(route);
-    strike(route, request, false);
+    throwIfFaulty(route, request, false);
     const handler = handlers.get(route);
     if (!handler)
       throw new ApiError(501, {
@@ -49,7 +70,7 @@ export function createMemoryServer() {
         message: `${route.method} ${route.path} is not kept in memory`,
       });
     const caller = route.access === 'public' ? undefined : callerOf(state, accessToken);
-    if (caller && !route.access.includes(caller.role)) throw refusal(403, 'forbidden');
+    if (caller && !route.access.includes(caller.role)) throw apiError(403, 'forbidden');
     const reply = await handler({
       caller,
       params: checked(route.params, request.params),
@@ -58,7 +79,7 @@ export function createMemoryServer() {
       fields: checked(route.form?.fields, request.fields),
       files: request.files,
     });
-    strike(route, request, true);
+    throwIfFaulty(route, request, true);
     return route.reply === 'file' ? reply : route.reply.parse(reply);
   };
 
@@ -68,28 +89,20 @@ export function createMemoryServer() {
     transport,
     addUser: state.addUser,
     addBranch: state.addBranch,
-    callsTo: (route: object) => calls.filter((call) => call.route === route),
+    callsTo: (route: Route) => calls.filter((call) => call.route === route),
     expireAccessTokens: () => state.accessTokens.clear(),
 
     /** The API as a user who has just signed in. */
     apiOf: (user: { id: string }) => createApi(transport, memoryTokenStore(state.openSession(user.id))),
 
-    /** Makes calls throw. With `after`, the server acts first, as when a reply is lost. */
-    fail(
-      error: Error,
-      {
-        route = undefined as object | undefined,
-        times = Infinity,
-        after = false,
-        when = undefined as ((request) => boolean) | undefined,
-      } = {},
-    ) {
-      faults.push({ error, route, times, after, when });
+    /** Makes calls throw until `recover`. */
+    fail(error: Error, options: Partial<Omit<Fault, 'error'>> = {}) {
+      faults.push({ error, times: Infinity, after: false, ...options });
     },
     recover: () => void (faults = []),
 
     /** Holds calls to a route until the returned function is called. */
-    delay(route: object = routes.inspections.uploadPhoto) {
+    delay(route: Route = routes.inspections.uploadPhoto) {
       let release = () => {};
       holds.set(route, new Promise((resolve) => (release = resolve)));
       return () => {

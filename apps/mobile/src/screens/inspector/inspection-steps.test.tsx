@@ -1,6 +1,6 @@
 import { fillDraft, submitInspection } from '@loadgate/offline/testing';
 import { routes } from '@loadgate/shared';
-import { refusal, sampleAnswer, samplePoint } from '@loadgate/shared/testing';
+import { apiError, sampleAnswer, samplePoint } from '@loadgate/shared/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
@@ -313,7 +313,7 @@ test('a report says that its PDF is set aside, and a manager can try again', asy
 
 test('a report says which files are outstanding, and a manager can close it', async () => {
   const { server, fleet, tablet } = await startTestDevice({ role: 'manager' });
-  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.uploadPhoto });
+  server.fail(apiError(503, 'unavailable'), { route: routes.inspections.uploadPhoto });
   const id = await submitInspection(tablet.device, fleet, { nok: 'tyres' });
   await tablet.settle();
   const api = tablet.device.api();

@@ -1,6 +1,6 @@
 import { submitInspection } from '@loadgate/offline/testing';
 import { routes } from '@loadgate/shared';
-import { refusal } from '@loadgate/shared/testing';
+import { apiError } from '@loadgate/shared/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { renderScreens } from '../../testing/render-screen';
@@ -14,7 +14,7 @@ test('the banner says "Sync failed", and leads to the cause and to Retry', async
   show();
   expect(screen.queryByTestId('sync-banner')).toBeNull();
 
-  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.submit });
+  server.fail(apiError(503, 'unavailable'), { route: routes.inspections.submit });
   await act(async () => {
     await submitInspection(tablet.device, fleet, { nok: 'tyres' });
     await tablet.runTimers(40_000);
@@ -59,7 +59,7 @@ test('an inspection that the server has lost says so in place of "Synced", until
   expect(screen.queryByTestId('sync-banner')).toBeNull();
 
   server.state.inspections.clear();
-  server.fail(refusal(503, 'unavailable'), { route: routes.inspections.submit });
+  server.fail(apiError(503, 'unavailable'), { route: routes.inspections.submit });
   await act(() => tablet.device.sync().then(tablet.settle));
   fireEvent.press(screen.getByText('1 inspection to send'));
   expect(await screen.findByText(/The server no longer has this inspection/)).toBeOnTheScreen();
