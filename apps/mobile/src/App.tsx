@@ -1,7 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { LateRefusalWatcher } from './components/inspection/late/LateRefusalWatc
 import { StorageFailure } from './components/sync/StorageFailure';
 import { i18n } from './config/i18n';
 import { queryClient } from './config/query-client';
+import { LightStatusBar } from './device/LightStatusBar';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { useOnline, useSession } from './stores';
@@ -24,7 +24,7 @@ export function App() {
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <StatusBar style="light" />
+              <LightStatusBar />
               <CrashBoundary>
                 <Startup />
               </CrashBoundary>

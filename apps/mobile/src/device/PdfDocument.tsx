@@ -3,15 +3,8 @@ import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import { mediaColors } from '../theme/media-colors';
+import type { PdfDocumentProps } from './PdfDocument.types';
 import { createTemporaryFile } from './temporary-file';
-
-export interface PdfDocumentProps {
-  bytes: Uint8Array;
-  /** 1 fits the page to the width. */
-  zoom: number;
-  onPage: (page: number, pageCount: number) => void;
-  onError: () => void;
-}
 
 export function PdfDocument({ bytes, zoom, onPage, onError }: PdfDocumentProps) {
   const [uri, setUri] = useState<string>();

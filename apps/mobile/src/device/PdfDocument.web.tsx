@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { mediaColors } from '../theme/media-colors';
-import type { PdfDocumentProps } from './PdfDocument';
+import type { PdfDocumentProps } from './PdfDocument.types';
 import { vendorUrl } from './vendor-url';
 
 const GAP = 12;

@@ -6,3 +6,8 @@ export interface FileContent {
 export interface NamedFile extends FileContent {
   name: string;
 }
+
+export interface TemporaryFile {
+  uri: string;
+  discard: () => void;
+}

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useInsertionEffect, useRef, useState } from 'react';
+import type { TextInputProps, View } from 'react-native';
 
 // What a browser gives its own forms, radios and dialogs, and react-native-web's lack.
 
@@ -11,10 +12,10 @@ let usingKeys = false;
 
 export const submitButton = { dataSet: { submits: true } };
 
-export const enterSubmits = {
+export const enterSubmits: TextInputProps = {
   blurOnSubmit: false,
-  onSubmitEditing({ target }: { target: HTMLInputElement }) {
-    if (target.enterKeyHint === 'search') return;
+  onSubmitEditing({ target }) {
+    if (!(target instanceof HTMLElement) || target.enterKeyHint === 'search') return;
     target.closest('[role=dialog], [data-screen]')?.querySelector<HTMLElement>('[data-submits]')?.click();
   },
 };
@@ -114,10 +115,10 @@ export function useBrowserModal(onClose: () => void) {
 /** For the root of a screen. The focus starts at its title, and is where it was left when the screen comes back. */
 export function useScreenFocus() {
   const navigation = useContext(NavigationContext);
-  const ref = useRef<HTMLElement>(null);
+  const ref = useRef<View>(null);
   useEffect(() => {
-    const screen = ref.current;
-    if (!screen) return;
+    const screen: unknown = ref.current;
+    if (!(screen instanceof HTMLElement)) return;
     screen.dataset.screen = '';
     let left: EventTarget | null = null;
     const note = ({ target }: FocusEvent) => (left = target);

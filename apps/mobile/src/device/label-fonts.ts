@@ -1,9 +1,4 @@
-import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
-
-export interface LabelFonts {
-  families: string[];
-  provider?: SkTypefaceFontProvider;
-}
+import type { LabelFonts } from './label-fonts.types';
 
 /** On a phone Skia falls back through the system's fonts, which cover every script. */
 export async function loadLabelFonts(): Promise<LabelFonts> {

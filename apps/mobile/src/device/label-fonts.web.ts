@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import type { LabelFonts } from './label-fonts';
+import type { LabelFonts } from './label-fonts.types';
 import { readUri } from './temporary-file';
 import { vendorUrl } from './vendor-url';
 

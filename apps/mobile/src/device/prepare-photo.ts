@@ -1,4 +1,9 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 
 import type { FileContent } from './file-content';
 import { discardUri, readUri } from './temporary-file';
@@ -6,6 +11,11 @@ import { discardUri, readUri } from './temporary-file';
 const DOWNSCALE_ABOVE_BYTES = 2_000_000;
 const LONG_SIDE_PX = 1920;
 const JPEG_QUALITY = 0.85;
+
+// Expo's web types describe the module's class, where what it exports is an instance.
+const manipulator = ImageManipulator as unknown as {
+  manipulate(source: string | ImageRef): ImageManipulatorContext;
+};
 
 /** The capture is empty or cannot be decoded, as when the disk is full. */
 export class UnusablePhotoError extends Error {}
@@ -17,7 +27,7 @@ export class UnusablePhotoError extends Error {}
 export async function preparePhoto(uri: string): Promise<FileContent> {
   const images: ImageRef[] = [];
   const render = async (source: string | ImageRef, size?: { width: number; height: number }) => {
-    const context = ImageManipulator.manipulate(source);
+    const context = manipulator.manipulate(source);
     try {
       const image = await (size ? context.resize(size) : context).renderAsync();
       images.push(image);

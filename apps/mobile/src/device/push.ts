@@ -1,16 +1,8 @@
-import type { Device } from '@loadgate/shared';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
+import type { PushHandlers } from './push.types';
 
 const RETRY_MS = 30_000;
-
-interface PushHandlers {
-  /** What Android's settings call these notifications. */
-  channelName: string;
-  /** Gives the server this device's token. Left out while there is no network. */
-  register?: (device: Device) => Promise<unknown>;
-  onOpenReport: (inspectionId: string) => void;
-}
 
 let asked = false;
 let registering: Promise<unknown> | undefined;

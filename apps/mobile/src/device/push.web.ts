@@ -1,5 +1,7 @@
+import type { PushHandlers } from './push.types';
+
 // A browser has no APNs or FCM token: its alerts come over the socket.
 
-export const listenForPush = () => () => {};
+export const listenForPush = (_handlers: PushHandlers) => () => {};
 
 export async function stopPush() {}

@@ -1,12 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileContent } from './file-content';
-
-export interface TemporaryFile {
-  uri: string;
-  discard: () => void;
-}
+import type { FileContent, TemporaryFile } from './file-content';
 
 // Android throws on a bracket in a file's address, and neither system takes a name over 255 bytes.
 const safeName = (name: string) =>

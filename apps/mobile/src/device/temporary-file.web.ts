@@ -1,5 +1,4 @@
-import type { FileContent } from './file-content';
-import type { TemporaryFile } from './temporary-file';
+import type { FileContent, TemporaryFile } from './file-content';
 
 export function createTemporaryFile({ bytes, mimeType }: FileContent): TemporaryFile {
   const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }));

@@ -7,7 +7,8 @@ import { useUser } from '../stores';
 import { makeStyles, radius, space, useBreakpoint } from '../theme';
 import { keepAddress } from './keep-address';
 import { componentLoader } from './screen-table';
-import { tabsFor, testName } from './screens';
+import { testName } from './screens';
+import { tabsFor } from './tabs';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();

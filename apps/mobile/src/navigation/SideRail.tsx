@@ -8,7 +8,8 @@ import { CountBadge, Divider, Icon, Row, Stack, Text, Touchable, type IconName }
 import { useSession, useUser } from '../stores';
 import { makeStyles, radius, space, target } from '../theme';
 import { goToTab, navigationRef } from './navigation-ref';
-import { shortcutsFor, tabsFor, testName } from './screens';
+import { shortcutsFor, testName } from './screens';
+import { tabsFor } from './tabs';
 import type { RootParams, TabName } from './types';
 
 /** Earlier sections stay under it for the back button, each at most once, and the screens inside them close. */

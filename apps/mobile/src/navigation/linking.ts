@@ -1,6 +1,7 @@
 import type { Role } from '@loadgate/shared';
 import type { LinkingOptions } from '@react-navigation/native';
-import { stackScreensFor, tabsFor } from './screens';
+import { stackScreensFor } from './screens';
+import { tabsFor } from './tabs';
 import type { RootParams } from './types';
 
 const pathsOf = (screens: { name: string; path: string }[]) =>

@@ -18,3 +18,6 @@ export type ScreenTable = Partial<Record<keyof RootParams, ScreenEntry>>;
 
 // Each screen declares the props of its own route, which is what the navigator passes.
 export const componentLoader = (load: ScreenEntry['load']) => load as () => FunctionComponent;
+
+export const admits = ({ roles }: ScreenEntry, role: Role | undefined) =>
+  roles === 'anyone' || (!!role && roles.includes(role));

@@ -5,7 +5,8 @@ import { queryClient } from '../config/query-client';
 import { device } from '../stores';
 import { startTestDevice } from '../testing/test-device';
 import { navigationRef } from './navigation-ref';
-import { stackScreensFor, tabsFor } from './screens';
+import { stackScreensFor } from './screens';
+import { tabsFor } from './tabs';
 
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true] }));
 jest.mock('../components/alerts/AlertListener', () => ({ AlertListener: () => null }));

@@ -1,9 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LightStatusBar } from '../../device/LightStatusBar';
 import { ModalLayer } from '../../device/ModalLayer';
 import { BarText, space } from '../../theme';
 import { mediaColors } from '../../theme/media-colors';
@@ -24,7 +24,7 @@ export function StageModal({ title, onClose, actions, children, testID }: StageM
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={styles.stage}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View

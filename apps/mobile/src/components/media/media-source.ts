@@ -1,7 +1,7 @@
 import { sheetFilePath } from '@loadgate/offline';
 
-import type { FileContent } from '../../device/file-content';
-import { createTemporaryFile, type TemporaryFile } from '../../device/temporary-file';
+import type { FileContent, TemporaryFile } from '../../device/file-content';
+import { createTemporaryFile } from '../../device/temporary-file';
 import { openFileUri } from '../../storage/files';
 import { device } from '../../stores';
 

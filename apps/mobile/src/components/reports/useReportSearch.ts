@@ -1,7 +1,7 @@
 import { reportFiltersSchema } from '@loadgate/shared';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { ScreenProps } from '../../navigation/types';
 import { CHOICE_FILTERS, type ReportSearch } from './report-filters';
 
@@ -32,7 +32,7 @@ export function useReportSearch() {
   const { params } = useRoute<Props['route']>();
   const focused = useIsFocused();
   const [search, setSearch] = useState(() => searchOf(params));
-  const filters = { ...search.filters, plate: useSettled(search.filters.plate?.trim()) || undefined };
+  const filters = { ...search.filters, plate: useSearchText(search.filters.plate?.trim()) || undefined };
 
   const link = linkOf({ filters, names: search.names });
   useEffect(() => {

@@ -14,7 +14,7 @@ import {
   type Column,
 } from '../../components/common';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearchText } from '../../hooks/useSearchText';
 import { device, useSession } from '../../stores';
 
 export function UsersScreen() {
@@ -22,7 +22,7 @@ export function UsersScreen() {
   const branches = useSession((session) => session.branches);
   const [typed, setTyped] = useState('');
   const [editing, setEditing] = useState<{ user?: User }>();
-  const search = useSettled(typed.trim()) || undefined;
+  const search = useSearchText(typed.trim()) || undefined;
   const { query, paging } = usePagedList(['users', search], (cursor, signal) =>
     device().api().users.list({ query: { search, cursor }, signal }),
   );

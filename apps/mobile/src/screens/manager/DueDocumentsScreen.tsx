@@ -17,7 +17,7 @@ import { useRecordWording } from '../../components/master-data/useRecordWording'
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useReader } from '../../hooks/useReader';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { ScreenProps } from '../../navigation/types';
 import { device, useSession } from '../../stores';
 
@@ -30,7 +30,7 @@ export function DueDocumentsScreen({ route, navigation }: ScreenProps<'DueDocume
   const branchId = useSession((session) => session.activeBranch?.id);
   const state = DUE_STATES.find((known) => known === route.params?.state) ?? 'expired';
   const [text, setText] = useState('');
-  const search = useSettled(text.trim());
+  const search = useSearchText(text.trim());
   const due = usePagedList([RECORDS, 'due', branchId, state, search], (cursor, signal) =>
     device().api().records.dueDocuments({ query: { branchId, state, search, cursor }, signal }),
   );

@@ -1,6 +1,6 @@
 import type { RecordQuery } from '@loadgate/shared';
 import { useState } from 'react';
-import { useSettled } from '../../../hooks/useSettled';
+import { useSearchText } from '../../../hooks/useSearchText';
 
 export const STATUS_QUERIES = {
   inUse: { archived: false },
@@ -16,7 +16,7 @@ type Order = Pick<RecordQuery, 'sort' | 'descending'>;
 /** What a list is searched, filtered and sorted by. */
 export function useListQuery() {
   const [text, setText] = useState('');
-  const search = useSettled(text.trim());
+  const search = useSearchText(text.trim());
   const [status, setStatus] = useState<Status>('inUse');
   const [filters, setFilters] = useState<Filters>({});
   const [order, setOrder] = useState<Order>({ sort: 'name', descending: false });

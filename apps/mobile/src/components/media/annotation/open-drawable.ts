@@ -1,6 +1,7 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 
-import { loadLabelFonts, type LabelFonts } from '../../../device/label-fonts';
+import { loadLabelFonts } from '../../../device/label-fonts';
+import type { LabelFonts } from '../../../device/label-fonts.types';
 import type { Size } from '../geometry';
 
 export interface Drawable {

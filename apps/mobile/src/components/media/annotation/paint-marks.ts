@@ -11,7 +11,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { FileContent } from '../../../device/file-content';
-import type { LabelFonts } from '../../../device/label-fonts';
+import type { LabelFonts } from '../../../device/label-fonts.types';
 import { mediaColors } from '../../../theme/media-colors';
 import { clampInto, type Size } from '../geometry';
 import { lineWidthFor, svgPathOf, type LabelMark, type LineMark, type Mark } from './marks';

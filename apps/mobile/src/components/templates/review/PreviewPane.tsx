@@ -9,7 +9,7 @@ import {
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSettled } from '../../../hooks/useSettled';
+import { useDebounce } from 'use-debounce';
 import { useToday } from '../../../stores';
 import { makeStyles, space } from '../../../theme';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../common';
@@ -49,7 +49,7 @@ export const PreviewPane = memo(function PreviewPane() {
   const media = useScratchMedia();
   const today = useToday();
   const truck = useEditorState((state) => state.truck);
-  const sections = useSettled(
+  const [sections] = useDebounce(
     useEditorState(({ settled }) => settled.sections),
     AFTER_OUTLINE_MS,
   );
