@@ -10,6 +10,8 @@ export const templates = pgTable(
     latestVersion: integer().notNull(),
     publishedVersion: integer(),
     archived: boolean().notNull(),
+    /** The revision at which a draft was last discarded. */
+    discardedRevision: integer(),
   },
   (table) => [index('templates_changes').on(table.orgId, table.changeNumber, table.id)],
 );
