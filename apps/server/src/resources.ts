@@ -8,7 +8,7 @@ import { createLogger } from './logging';
 import { openDatabase } from './database/database';
 import { copyEmbedded } from './database/embedded-copy';
 import { FolderInUse } from './database/folder-lock';
-import { loadSigningSecret } from './services/accounts/tokens';
+import { loadSigningSecret } from './services/access/tokens';
 import { updateStoredKeys } from './services/master-data/stored-keys';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */

@@ -58,8 +58,9 @@ export async function startServer(env: Environment, options: StartOptions = {}):
   }
 
   try {
-    const ctx = { ...resources, jobs: await startJobs(resources) };
-    closers.push(() => ctx.jobs.stop());
+    const jobs = await startJobs(resources);
+    closers.push(() => jobs.stop());
+    const ctx = { ...resources, publish: jobs.publish, sendsMail: jobs.sendsMail, jobs };
     const app = await buildApp(ctx);
     closers.push(() => closeApp(app));
     await options.prepare?.(ctx);

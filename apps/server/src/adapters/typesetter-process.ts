@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { paths } from '../paths';
-import type { TypesetterTasks } from './typesetter.worker';
+import type { Task, TaskName, TaskResult } from './typesetter.worker';
 
 /** glibc otherwise keeps, for each thread, the memory of the largest pictures that it has handled. */
 const THRIFTY_ALLOCATOR = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '262144' };
@@ -8,13 +8,6 @@ const START_WITHIN_MS = 60_000;
 
 /** Each is shrunk on a thread of its own. */
 export const PICTURES_AT_ONCE = 8;
-
-export type TaskName = keyof TypesetterTasks;
-export interface Task<Name extends TaskName = TaskName> {
-  name: Name;
-  args: Parameters<TypesetterTasks[Name]>;
-}
-export type TaskResult<Name extends TaskName> = Awaited<ReturnType<TypesetterTasks[Name]>>;
 
 /** Past either, the process is killed. */
 export interface Allowance {

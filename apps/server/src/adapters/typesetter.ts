@@ -1,12 +1,7 @@
 import pLimit from 'p-limit';
 import { perServer, type Resources } from '../context';
-import {
-  type Allowance,
-  startTypesetterProcess,
-  type Task,
-  type TaskName,
-  type TypesetterProcess,
-} from './typesetter-process';
+import { type Allowance, startTypesetterProcess, type TypesetterProcess } from './typesetter-process';
+import type { Task, TaskName } from './typesetter.worker';
 
 const MB = 2 ** 20;
 /** A task that is expected to need more memory than this is large. */

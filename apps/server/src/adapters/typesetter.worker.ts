@@ -5,7 +5,6 @@ import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import sharp from 'sharp';
 import { paths } from '../paths';
 import { libraryImage } from './library-image';
-import type { Task } from './typesetter-process';
 
 // Whenever they compete for a core, intake and alerts come before PDFs.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
@@ -96,7 +95,13 @@ const tasks = {
   },
 };
 
-export type TypesetterTasks = typeof tasks;
+type Tasks = typeof tasks;
+export type TaskName = keyof Tasks;
+export interface Task<Name extends TaskName = TaskName> {
+  name: Name;
+  args: Parameters<Tasks[Name]>;
+}
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<Tasks[Name]>>;
 
 async function answer({ name, args }: Task) {
   const result: unknown = await Reflect.apply(tasks[name], undefined, args);

@@ -2,9 +2,9 @@ import { tmpdir } from 'node:os';
 import { typesetterOf } from '../adapters/typesetter';
 import { withResourcesOrCopy } from '../resources';
 import { hasOrganisation } from '../services/accounts/organisations';
-import { checkMedia, updateReports } from '../services/media/check-media';
+import { checkMedia, updateReports } from '../services/backup/check-media';
 import { describeFault } from '../services/media/cited-files';
-import { requestUpdates } from '../services/media/update-requests';
+import { requestUpdates } from '../services/backup/update-requests';
 import { StartupError } from '../startup-error';
 
 const showProgress = (step: string) => console.error(step);

@@ -2,7 +2,7 @@ import type { ServerContext } from '../context';
 import { startServer } from '../server';
 import { hasOrganisation } from '../services/accounts/organisations';
 import { countsOnStoredFiles } from '../services/media/inspection-files';
-import { watchForUpdateRequests } from '../services/media/update-requests';
+import { watchForUpdateRequests } from '../services/backup/update-requests';
 
 async function seedDemoIfEmpty(ctx: ServerContext) {
   if (await hasOrganisation(ctx.db)) return;

@@ -1,145 +1,67 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, type JobResult } from 'pg-boss';
+import { fromDrizzle, type Job } from 'pg-boss';
 import { mailSettingsSchema, openMailer } from '../adapters/mailer';
 import { openPushSenders, pushSettingsSchema } from '../adapters/push/push-settings';
 import { typesetterOf } from '../adapters/typesetter';
 import { readSettings } from '../config';
-import type { JobQueue, Resources } from '../context';
+import type { Resources } from '../context';
 import type { Db } from '../database/connection';
-import { refileLateReports } from '../services/master-data/move-reports';
-import { mailAlert, pushAlert, recipientsOf } from '../services/follow-up/notices/send-notices';
+import type { Publish, ServerEvent } from '../services/events/events';
+import type { JobSubscriber } from '../services/events/subscriber';
+import { subscribersOf } from '../services/events/subscribers';
 import { QUEUE_OPTIONS, startBoss } from './boss';
-import { createPdfJob } from './pdf-job';
-import { workApart } from './work-apart';
+import { startWorker } from './worker';
 
-interface Payloads {
-  pdf: { inspectionId: string };
-  /** Becomes one job for each recipient, so that one who cannot be reached makes nobody else hear twice. */
-  notify: { alertId: string };
-  mail: { alertId: string; to: string };
-  push: { alertId: string; token: string };
-  refile: object;
-}
+/** pg-boss stores an id only once, so a job that runs again does not queue its events again. */
+const idWithin = (parentJobId: string, event: ServerEvent) =>
+  createHash('sha256').update(parentJobId).update(JSON.stringify(event)).digest('hex').slice(0, 32);
 
-const STOP_TIMEOUT_MS = 5000;
-/** By then, every inspection that read a record just before its merge has been stored. */
-const REFILE_AFTER_SECONDS = 60;
-
-/** The same work gets the same id, which pg-boss stores only once. */
-const jobIdOf = (data: object) =>
-  createHash('sha256').update(JSON.stringify(data)).digest('hex').slice(0, 32);
-
-export async function startJobs(resources: Resources): Promise<JobQueue> {
+/** Connects the table of subscribers to the job queue, and starts a worker for each that runs as a job. */
+export async function startJobs(resources: Resources) {
   const { env, log, db } = resources;
   const mailer = await openMailer(readSettings(mailSettingsSchema, env));
   const pushSenders = await openPushSenders(readSettings(pushSettingsSchema, env));
-  const notifies = mailer !== undefined || Object.keys(pushSenders).length > 0;
-
+  const subscribers = Object.entries(subscribersOf(resources, { mailer, pushSenders }));
   const boss = await startBoss(resources);
 
-  const senders: ReturnType<typeof workApart>[] = [];
-  const stopping = new AbortController();
-
-  async function serve<Name extends keyof Payloads>(
-    queue: Name,
-    batchSize: number,
-    handle: (data: Payloads[Name]) => Promise<unknown>,
-  ) {
-    await boss.createQueue(queue, QUEUE_OPTIONS);
-    const settle = async ({ id, data }: { id: string; data: Payloads[Name] }): Promise<JobResult> => {
-      try {
-        await handle(data);
-        return { id, status: 'completed' };
-      } catch (err) {
-        log.warn({ err, queue, jobId: id }, 'job failed and will be tried again');
-        return { id, status: 'failed' };
+  /** One statement for each subscriber that is concerned, however many events there are. */
+  async function dispatch(tx: Db, allEvents: ServerEvent[], idOf: (event: ServerEvent) => string) {
+    for (const [queue, subscriber] of subscribers) {
+      const events = allEvents.filter(({ type }) => subscriber.on.includes(type));
+      if (events.length === 0) continue;
+      if ('inTransaction' in subscriber) {
+        await subscriber.inTransaction(tx, events);
+      } else {
+        const jobs = events.map((data) => ({ id: idOf(data), data, startAfter: subscriber.delaySeconds }));
+        await boss.insert(queue, jobs, { db: fromDrizzle(tx, sql) });
       }
-    };
-    const options = {
-      batchSize,
-      pollingIntervalSeconds: 1,
-      burstWhenBatchFull: true,
-      perJobResults: true,
-    } as const;
-    await boss.work<Payloads[Name], unknown, typeof options>(queue, options, (jobs) =>
-      Promise.all(jobs.map(settle)),
-    );
+    }
   }
 
-  async function serveSending<Name extends 'mail' | 'push'>(
-    queue: Name,
-    batchSize: number,
-    handle: (data: Payloads[Name]) => Promise<unknown>,
-  ) {
-    await boss.createQueue(queue, QUEUE_OPTIONS);
-    senders.push(workApart({ boss, log, queue, batchSize, handle }));
+  async function runJob(subscriber: JobSubscriber, { id, data }: Job<ServerEvent>) {
+    const events = await subscriber.job(data);
+    if (!events?.length) return;
+    await dispatch(db, events, (event) => idWithin(id, event));
+    for (const worker of workers) worker.wake();
   }
 
-  async function enqueue<Name extends keyof Payloads>(tx: Db, queue: Name, payloads: Payloads[Name][]) {
-    if (payloads.length === 0) return;
-    await boss.insert(
-      queue,
-      payloads.map((data) => ({ id: jobIdOf(data), data })),
-      { db: fromDrizzle(tx, sql) },
-    );
-  }
+  const queues = subscribers.flatMap(([queue, subscriber]) =>
+    'job' in subscriber ? { queue, subscriber } : [],
+  );
+  for (const { queue } of queues) await boss.createQueue(queue, QUEUE_OPTIONS);
+  const workers = queues.map(({ queue, subscriber }) =>
+    startWorker<ServerEvent>({ ...subscriber, boss, log, queue, run: (job) => runJob(subscriber, job) }),
+  );
 
-  await serve('pdf', 2, createPdfJob(resources, stopping.signal));
-  await serve('refile', 1, () => refileLateReports(db));
-  if (mailer) await serveSending('mail', 5, ({ alertId, to }) => mailAlert(resources, mailer, alertId, to));
-  if (notifies) {
-    await serveSending('push', 50, ({ alertId, token }) => pushAlert(resources, pushSenders, alertId, token));
-    await serve('notify', 10, async ({ alertId }) => {
-      const { addresses, devices } = await recipientsOf(db, alertId);
-      if (mailer)
-        await enqueue(
-          db,
-          'mail',
-          addresses.map((to) => ({ alertId, to })),
-        );
-      await enqueue(
-        db,
-        'push',
-        devices.filter(({ platform }) => pushSenders[platform]).map(({ token }) => ({ alertId, token })),
-      );
-      for (const sender of senders) sender.wake();
-    });
-  }
-
-  const reportsCompleted = (tx: Db, inspectionIds: string[]) =>
-    enqueue(
-      tx,
-      'pdf',
-      inspectionIds.map((inspectionId) => ({ inspectionId })),
-    );
-
+  const publish: Publish = (tx, events) => dispatch(tx, events, () => randomUUID());
   return {
+    publish,
+    recordsMerged: (tx: Db) => publish(tx, [{ type: 'recordsMerged', orgId: '' }]),
     sendsMail: mailer !== undefined,
-    reportsCompleted,
-    // Under a new id, since the queue may still hold its finished job.
-    pdfRetried: async (tx, inspectionId) =>
-      void (await boss.send('pdf', { inspectionId }, { db: fromDrizzle(tx, sql) })),
-    recordsMerged: async (tx) =>
-      void (await boss.send('refile', {}, { startAfter: REFILE_AFTER_SECONDS, db: fromDrizzle(tx, sql) })),
-    async inspectionsAccepted(tx, accepted) {
-      if (notifies)
-        await enqueue(
-          tx,
-          'notify',
-          accepted.flatMap(({ alertId }) => (alertId ? [{ alertId }] : [])),
-        );
-      await reportsCompleted(
-        tx,
-        accepted.filter(({ mediaComplete }) => mediaComplete).map(({ inspectionId }) => inspectionId),
-      );
-    },
     async stop() {
-      stopping.abort();
-      await Promise.all([
-        ...senders.map((sender) => sender.stop(STOP_TIMEOUT_MS)),
-        boss.stop({ timeout: STOP_TIMEOUT_MS }),
-      ]);
+      await Promise.all(workers.map((worker) => worker.stop()));
+      await boss.stop();
       await Promise.all([
         typesetterOf(resources).close(),
         ...Object.values(pushSenders).map((sender) => sender.close()),

@@ -1,11 +1,15 @@
 import http2 from 'node:http2';
+import { routes } from '@loadgate/shared';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { readSettings } from '../config';
 import { mailSettingsSchema, openMailer } from '../adapters/mailer';
 import { pushSettingsSchema } from '../adapters/push/push-settings';
 import { devices } from '../models/accounts.table';
+import { submitInspection } from '../services/intake/submit-inspection';
+import { closeReport } from '../services/reports/close-report';
 import { createTestDatabase, setUpGate, startTestServer, uploadFiles } from '../testing';
 import { startMailMock, startPushMocks } from '../testing/notice-mocks';
+import { startBoss } from './boss';
 
 let database, mail, push, server, trust;
 const start = async () =>
@@ -126,6 +130,31 @@ test('a mail counts as sent only once the mail server has taken it', async () =>
       { address: 'relayed@reach.example', state: 'unconfirmed' },
     ]),
   );
+});
+
+test('the jobs that 0.2.0 left waiting, which name no event, still run', async () => {
+  const org = await server.createOrg();
+  const gate = await setUpGate(org);
+  await org.manager.api.devices.register({ body: { platform: 'android', token: 'upgraded' } });
+  // Stored without its events, so that only the old jobs can send anything.
+  const unpublished = { ...server.ctx, db: Object.create(server.ctx.db), publish: async () => {} };
+  const body = routes.inspections.submit.body.parse(gate.fill({ nok: ['horn'] }).body);
+  await submitInspection(unpublished, org.inspector.caller, body);
+  await closeReport(unpublished, org.manager.caller, body.id);
+  const [{ id: alertId }] = (await org.manager.api.alerts.list()).items;
+
+  const boss = await startBoss(server.ctx);
+  await boss.send('notify', { alertId });
+  await boss.send('mail', { alertId, to: 'waiting@carrier.example' });
+  await boss.send('push', { alertId, token: 'upgraded' });
+  await boss.send('pdf', { inspectionId: body.id });
+  await boss.stop();
+
+  await eventually(async () => {
+    expect(mail.received.flatMap(({ to }) => to)).toContain('waiting@carrier.example');
+    expect(push.google.filter(({ token }) => token === 'upgraded')).toHaveLength(2);
+    expect((await org.manager.api.reports.get({ params: body })).pdfPath).not.toBeNull();
+  });
 });
 
 test('mails that hang hold up no other mail, push or PDF, and each is sent once when the mail server answers', async () => {

@@ -3,7 +3,7 @@ import type { Language, LoadgateApi, Role, Route, Tokens } from '@loadgate/share
 import type { ServerContext } from '../context';
 import { users } from '../models/accounts.table';
 import { authenticate } from '../services/access/authenticate';
-import type { Caller } from '../services/access/policy';
+import type { Person } from '../services/access/policy';
 import { createOrganisation } from '../services/accounts/organisations';
 import { openSession } from '../services/accounts/sessions';
 import { hashPassword } from '../services/accounts/passwords';
@@ -19,10 +19,10 @@ export interface TestUser extends Tokens {
   api: LoadgateApi;
   send(route: Pick<Route, 'method' | 'path'>, request?: RawRequest): Promise<Response>;
   /** For calling services directly. */
-  caller: Caller;
+  caller: Person;
 }
 
-type UserOptions = Partial<Pick<Caller, 'branchIds' | 'carrierId' | 'language' | 'displayName'>>;
+type UserOptions = Partial<Pick<Person, 'branchIds' | 'carrierId' | 'language' | 'displayName'>>;
 
 export interface TestOrganisation {
   id: string;

@@ -1,6 +1,6 @@
 import { statfsSync } from 'node:fs';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { userIdOf } from '../../services/accounts/tokens';
+import { userIdOf } from '../../services/access/tokens';
 import { RequestError } from '../../services/support/request-error';
 import { createBudget } from './budget';
 import { sendError } from './errors';

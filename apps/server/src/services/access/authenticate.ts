@@ -2,16 +2,16 @@ import { sql } from 'drizzle-orm';
 import { perServer, type Resources } from '../../context';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
-import { sessionIdOf } from '../accounts/tokens';
+import { sessionIdOf } from './tokens';
 import { createBatcher } from '../support/batcher';
 import { RequestError } from '../support/request-error';
-import type { Caller } from './policy';
+import type { Person } from './policy';
 
-type Account = Caller & { active: boolean };
+type Account = Person & { active: boolean };
 
 const selectAccounts = prepared<Account, { sessionIds: string[] }>(
   'accounts_of_sessions',
-  sql`select u.id, s.id as "sessionId", u.org_id as "orgId", u.role, u.email, u.display_name as "displayName",
+  sql`select 'person' as kind, u.id, s.id as "sessionId", u.org_id as "orgId", u.role, u.email, u.display_name as "displayName",
              u.branch_ids as "branchIds", u.carrier_id as "carrierId", u.language, u.active,
              o.default_language as "defaultLanguage"
       from sessions s join users u on u.id = s.user_id join organisations o on o.id = u.org_id
@@ -31,14 +31,14 @@ const accountReader = perServer(({ db }: Resources) =>
   createBatcher({ run: (sessionIds: string[]) => accountsOf(db, sessionIds), maxItems: 200, maxRunning: 2 }),
 );
 
-export function admit(account: Account | undefined): Caller {
+export function admit(account: Account | undefined): Person {
   if (!account) throw new RequestError(401, 'notSignedIn');
   if (!account.active) throw new RequestError(403, 'accountDisabled');
   return account;
 }
 
 /** The token only names a session. Role and branches are read now, so a change takes effect at once. */
-export async function authenticate(ctx: Resources, accessToken: string): Promise<Caller> {
+export async function authenticate(ctx: Resources, accessToken: string): Promise<Person> {
   const sessionId = sessionIdOf(ctx, accessToken);
   return admit(sessionId ? await accountReader(ctx)(sessionId) : undefined);
 }

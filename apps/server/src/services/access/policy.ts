@@ -3,27 +3,48 @@ import { and, arrayContains, eq, inArray, isNull, or, type SQL, sql } from 'driz
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { branches, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
-import { notFound } from '../support/request-error';
+import { notFound, RequestError } from '../support/request-error';
 
-/** The signed-in user, as their record stands at this request. */
-export interface Caller {
-  id: string;
-  sessionId: string;
+/** All that the policy decides by. It never asks whether the caller is a person. */
+interface Rights {
   orgId: string;
   role: Role;
-  email: string;
-  displayName: string;
   /** Ask the policy rather than this list: an admin works in every branch, whatever it holds. */
   branchIds: string[];
   carrierId: string | null;
+}
+
+interface Identity {
+  /** Recorded as the author of what the caller does. */
+  id: string;
+  displayName: string;
   language: Language;
   /** The organisation's. */
   defaultLanguage: Language;
 }
 
-type Rights = Pick<Caller, 'orgId' | 'role' | 'branchIds' | 'carrierId'>;
+/** A signed-in user, as their record stands at this request. */
+export interface Person extends Rights, Identity {
+  kind: 'person';
+  sessionId: string;
+  email: string;
+}
 
-/** Inspections, and all that follows from one. */
+/** Acts with a role and branches like a person, but has no account, password or session. */
+interface Program extends Rights, Identity {
+  kind: 'program';
+  sessionId?: undefined;
+}
+
+export type Caller = Person | Program;
+
+/** For what only a user has: a profile, a password, a device. */
+export function requirePerson(caller: Caller): Person {
+  if (caller.kind !== 'person') throw new RequestError(403, 'forbidden');
+  return caller;
+}
+
+/** Whom a row belongs to: an inspection, or its alert, action or file. */
 export interface Owned<Value = string> {
   orgId: Value;
   branchId: Value;
@@ -33,7 +54,7 @@ export interface Owned<Value = string> {
 const allOf = (...conditions: (SQL | undefined)[]) => and(...conditions) ?? sql`false`;
 
 /** For what belongs to a branch and is for staff only, such as depots. */
-export function inBranchesOf(caller: Caller, table: Omit<Owned<PgColumn>, 'carrierId'>): SQL {
+export function inBranchesOf(caller: Rights, table: Omit<Owned<PgColumn>, 'carrierId'>): SQL {
   if (caller.role === 'carrier') return sql`false`;
   return allOf(
     eq(table.orgId, caller.orgId),
@@ -47,7 +68,7 @@ export function worksIn(caller: Rights, { orgId, branchId }: Omit<Owned, 'carrie
 }
 
 /** Staff see their branches' rows, and a carrier user their carrier's. `canSee` says the same of a loaded row. */
-export function visibleTo(caller: Caller, table: Owned<PgColumn>): SQL {
+export function visibleTo(caller: Rights, table: Owned<PgColumn>): SQL {
   if (caller.role !== 'carrier') return inBranchesOf(caller, table);
   return caller.carrierId
     ? allOf(eq(table.orgId, caller.orgId), eq(table.carrierId, caller.carrierId))
@@ -60,7 +81,8 @@ export function canSee(caller: Rights, row: Owned): boolean {
 }
 
 /** Alerts are pushed to the branch's managers and to the carrier's users. `alertAudience` finds the same people. */
-export const hearsOf = (caller: Caller, alert: Owned) => caller.role !== 'inspector' && canSee(caller, alert);
+export const receivesAlert = (caller: Rights, alert: Owned) =>
+  caller.role !== 'inspector' && canSee(caller, alert);
 
 export const alertAudience = (alert: Owned): SQL =>
   allOf(
@@ -74,13 +96,13 @@ export const alertAudience = (alert: Owned): SQL =>
     ),
   );
 
-export const isManager = (caller: Caller) => MANAGERS.includes(caller.role);
+export const isManager = (caller: Rights) => MANAGERS.includes(caller.role);
 
-export const branchesOf = (caller: Caller): SQL =>
+export const branchesOf = (caller: Rights): SQL =>
   allOf(inBranchesOf(caller, { orgId: branches.orgId, branchId: branches.id }), isNull(branches.deletedAt));
 
 /** The branch, if the caller works in it; otherwise 404, naming the field that cited it. */
-export async function requireBranch(db: Db, caller: Caller, branchId: string, field = 'branchId') {
+export async function requireBranch(db: Db, caller: Rights, branchId: string, field = 'branchId') {
   const [branch] = await db
     .select()
     .from(branches)

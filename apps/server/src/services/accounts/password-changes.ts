@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Resources } from '../../context';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
-import type { Caller } from '../access/policy';
+import { type Caller, requirePerson } from '../access/policy';
 import { hashPassword } from './passwords';
 import { RequestError } from '../support/request-error';
 import { checkPassword, endSessions } from './sessions';
@@ -25,11 +25,12 @@ export async function changePassword(
   caller: Caller,
   change: { currentPassword: string; newPassword: string; address: string },
 ) {
-  if (!(await checkPassword(ctx, { email: caller.email, address: change.address }, change.currentPassword))) {
+  const person = requirePerson(caller);
+  if (!(await checkPassword(ctx, { email: person.email, address: change.address }, change.currentPassword))) {
     throw new RequestError(422, 'wrongPassword', { field: 'currentPassword' });
   }
   const passwordHash = await hashPassword(change.newPassword);
-  await ctx.db.transaction((tx) => storePassword(tx, caller, passwordHash, caller.sessionId));
+  await ctx.db.transaction((tx) => storePassword(tx, person, passwordHash, person.sessionId));
 }
 
 /** For the operator. Returns whether there is such an account. */

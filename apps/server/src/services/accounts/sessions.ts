@@ -5,7 +5,7 @@ import type { Resources } from '../../context';
 import { devices, sessions, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { accountsOf, admit, authenticate } from '../access/authenticate';
-import type { Caller } from '../access/policy';
+import { type Caller, requirePerson } from '../access/policy';
 import { announceAccessChange } from '../events/live-events';
 import { isRightPassword } from './passwords';
 import { RequestError } from '../support/request-error';
@@ -13,7 +13,7 @@ import type { BodyOf } from '../support/request-types';
 import { readProfile } from './profile';
 import { readRefreshToken, type RefreshToken, successorOf, writeRefreshToken } from './refresh-tokens';
 import { type Attempt, limitAttempts } from './sign-in-limits';
-import { hashToken, randomToken, signAccessToken } from './tokens';
+import { hashToken, randomToken, signAccessToken } from '../access/tokens';
 
 /** Apple's push tokens are hexadecimal; Google's are not. */
 const APNS_TOKEN = /^[\da-f]{64,}$/i;
@@ -102,7 +102,8 @@ export async function endSessions(tx: Db, userId: string, keptSessionId?: string
 }
 
 /** A session has one token, and a token one session: on a shared tablet it moves to whoever registered last. */
-export function registerDevice(db: Db, { sessionId }: Caller, device: BodyOf<Routes['devices']['register']>) {
+export function registerDevice(db: Db, caller: Caller, device: BodyOf<Routes['devices']['register']>) {
+  const { sessionId } = requirePerson(caller);
   const { token, platform = APNS_TOKEN.test(token) ? 'ios' : 'android' } = device;
   return db.transaction(async (tx) => {
     await tx.delete(devices).where(eq(devices.sessionId, sessionId));

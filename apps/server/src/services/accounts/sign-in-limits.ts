@@ -3,7 +3,7 @@ import { perServer, type Resources } from '../../context';
 import type { Db } from '../../database/connection';
 import { signInFailures } from '../../models/sign-in.table';
 import { RequestError } from '../support/request-error';
-import { hashToken } from './tokens';
+import { hashToken } from '../access/tokens';
 
 const WINDOW_MINUTES = 15;
 

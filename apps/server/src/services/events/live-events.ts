@@ -1,6 +1,7 @@
 import type { LiveChange } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
+import { prepared } from '../../database/prepared';
 
 export const LIVE_CHANNEL = 'loadgate_live';
 
@@ -10,12 +11,17 @@ export type LiveNotice =
 
 export const notifying = (notice: LiveNotice) => sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`;
 
-/** Makes every server check this user's open sockets again. */
-export async function announceAccessChange(tx: Db, userId: string) {
-  await tx.execute(sql`select ${notifying({ accessOf: userId })}`);
+const notifyAll = prepared<never, { payloads: string[] }>(
+  'live_notices',
+  sql`select pg_notify(${LIVE_CHANNEL}, payload) from unnest(${sql.placeholder('payloads')}::text[]) as payload`,
+);
+
+export async function announce(tx: Db, notices: LiveNotice[]) {
+  await notifyAll(tx, { payloads: notices.map((notice) => JSON.stringify(notice)) });
 }
 
+/** Makes every server check this user's open sockets again. */
+export const announceAccessChange = (tx: Db, userId: string) => announce(tx, [{ accessOf: userId }]);
+
 /** Devices hold their branches as part of the user's profile. */
-export async function announceBranchChange(tx: Db, orgId: string) {
-  await tx.execute(sql`select ${notifying({ changed: 'profile', orgId })}`);
-}
+export const announceBranchChange = (tx: Db, orgId: string) => announce(tx, [{ changed: 'profile', orgId }]);

@@ -1,11 +1,12 @@
 import { alertSchema, LIVE_CLOSE_CODES, STAFF, type LiveChange, type LiveEvent } from '@loadgate/shared';
+import { throttle, type ThrottledFunction } from 'es-toolkit';
+import pLimit from 'p-limit';
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
-import { type Caller, hearsOf } from '../access/policy';
+import { receivesAlert, type Person } from '../access/policy';
 import { LIVE_CHANNEL, type LiveNotice } from '../events/live-events';
 import { RequestError } from '../support/request-error';
 import { loadAlerts } from './alerts';
-import { throttleByKey } from './throttle';
 
 /** Every tablet fetches when it hears of a change, so a burst of them is told once a second. */
 const CHANGE_INTERVAL_MS = 1000;
@@ -17,7 +18,7 @@ export interface LiveSocket {
 
 interface Listener {
   socket: LiveSocket;
-  caller: Caller;
+  caller: Person;
   wantsChanges: boolean;
 }
 
@@ -29,7 +30,7 @@ function tellOfChange({ socket, wantsChanges }: Listener, what: LiveChange) {
 export async function startLiveHub(ctx: Resources) {
   const byOrganisation = new Map<string, Set<Listener>>();
   const socketsOfUser = new Map<string, number>();
-  const throttle = throttleByKey(CHANGE_INTERVAL_MS);
+  const throttledChanges = new Map<string, ThrottledFunction<() => void>>();
   const everyone = () => [...byOrganisation.values()].flatMap((listeners) => [...listeners]);
 
   function add(listener: Listener) {
@@ -50,13 +51,14 @@ export async function startLiveHub(ctx: Resources) {
     else socketsOfUser.delete(id);
   }
 
-  function dismiss(listener: Listener, code: number) {
+  function disconnect(listener: Listener, code: number) {
     remove(listener);
     listener.socket.close(code);
   }
 
   // Whatever may have been missed, the app gets by refetching when it reconnects.
-  const dismissAll = () => everyone().forEach((listener) => dismiss(listener, LIVE_CLOSE_CODES.reconnect));
+  const disconnectAll = () =>
+    everyone().forEach((listener) => disconnect(listener, LIVE_CLOSE_CODES.reconnect));
 
   async function recheck(listeners: Listener[]) {
     if (listeners.length === 0) return;
@@ -67,7 +69,7 @@ export async function startLiveHub(ctx: Resources) {
     listeners.forEach((listener, index) => {
       const account = accounts[index];
       if (!account?.active)
-        return dismiss(listener, account ? LIVE_CLOSE_CODES.disabled : LIVE_CLOSE_CODES.notSignedIn);
+        return disconnect(listener, account ? LIVE_CLOSE_CODES.disabled : LIVE_CLOSE_CODES.notSignedIn);
       listener.caller = account;
       tellOfChange(listener, 'profile');
     });
@@ -78,28 +80,34 @@ export async function startLiveHub(ctx: Resources) {
     for (const alert of await loadAlerts(ctx.db, alertIds)) {
       const message = JSON.stringify({ type: 'alert', alert: alertSchema.parse(alert) } satisfies LiveEvent);
       for (const { socket, caller } of byOrganisation.get(alert.orgId) ?? [])
-        if (hearsOf(caller, alert)) socket.send(message);
+        if (receivesAlert(caller, alert)) socket.send(message);
     }
   }
 
   function tellStaff(orgId: string, what: LiveChange) {
-    throttle.run(`${orgId} ${what}`, () => {
-      for (const listener of byOrganisation.get(orgId) ?? [])
-        if (STAFF.includes(listener.caller.role)) tellOfChange(listener, what);
-    });
+    for (const listener of byOrganisation.get(orgId) ?? [])
+      if (STAFF.includes(listener.caller.role)) tellOfChange(listener, what);
+  }
+
+  function tellStaffThrottled(orgId: string, what: LiveChange) {
+    const key = `${orgId} ${what}`;
+    const tell = throttledChanges.get(key) ?? throttle(() => tellStaff(orgId, what), CHANGE_INTERVAL_MS);
+    throttledChanges.set(key, tell);
+    tell();
   }
 
   // Notices come in commit order and are handled in turn, changes of access first. So no alert raised
   // after someone has lost access can reach them.
   const notices: LiveNotice[] = [];
-  let handled = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function handleWaiting() {
     const waiting = notices.splice(0, 1000);
     const changed = new Set(waiting.flatMap((notice) => ('accessOf' in notice ? notice.accessOf : [])));
     if (changed.size > 0) await recheck(everyone().filter(({ caller }) => changed.has(caller.id)));
     for (const notice of waiting)
-      if ('changed' in notice && byOrganisation.has(notice.orgId)) tellStaff(notice.orgId, notice.changed);
+      if ('changed' in notice && byOrganisation.has(notice.orgId))
+        tellStaffThrottled(notice.orgId, notice.changed);
     await deliver(
       waiting.flatMap((notice) =>
         'alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [],
@@ -110,13 +118,13 @@ export async function startLiveHub(ctx: Resources) {
   function onNotice(payload: string) {
     // Only our own servers write to the channel.
     notices.push(JSON.parse(payload) as LiveNotice);
-    handled = handled.then(handleWaiting).catch((err: unknown) => {
+    inTurn(handleWaiting).catch((err: unknown) => {
       ctx.log.warn({ err }, 'live alerts interrupted');
-      dismissAll();
+      disconnectAll();
     });
   }
 
-  await ctx.database.listen(LIVE_CHANNEL, onNotice, dismissAll);
+  await ctx.database.listen(LIVE_CHANNEL, onNotice, disconnectAll);
 
   return {
     /** Throws as a request with this token would. Returns how to leave. */
@@ -124,7 +132,7 @@ export async function startLiveHub(ctx: Resources) {
       const listener = { socket, wantsChanges, caller: await authenticate(ctx, accessToken) };
       add(listener);
       try {
-        // A change of access announced before the listener was added has passed it by.
+        // Again, in case their access changed just before the listener was added.
         listener.caller = await authenticate(ctx, accessToken);
       } catch (error) {
         remove(listener);
@@ -134,9 +142,8 @@ export async function startLiveHub(ctx: Resources) {
       return () => remove(listener);
     },
     async stop() {
-      dismissAll();
-      await handled;
-      throttle.stop();
+      disconnectAll();
+      await inTurn(() => throttledChanges.forEach((tell) => tell.cancel()));
     },
   };
 }

@@ -11,10 +11,13 @@ import type {
 import { plateValue, type ReportValue, reportValue } from '../reports/report-values';
 import type { Judged } from './judge';
 
+type ContentRow = typeof inspectionContents.$inferInsert;
+
 /** All that one inspection adds to the database. */
 export interface InspectionRows {
   inspection: typeof inspections.$inferInsert;
-  content: typeof inspectionContents.$inferInsert;
+  /** Its row of `inspectionContents`. This is by far the largest, so it is serialised once, to be measured and stored. */
+  contentJson: string;
   state: typeof reportStates.$inferInsert;
   files: (typeof inspectionFiles.$inferInsert)[];
   nokPoints: (typeof nokPoints.$inferInsert)[];
@@ -84,7 +87,7 @@ function contentOf({
   template: { isCopy, id, version, name, sections },
   judgement,
   recovered,
-}: Judged): InspectionRows['content']['content'] {
+}: Judged): ContentRow['content'] {
   const { startedAt, lat, lng, comment, inspectorSig, driverSig, follows, sheetRevisions } = submission;
   const { answers, findings, facts, evaluatedOn, deviceResult } = judgement;
   return {
@@ -143,7 +146,11 @@ export function rowsOf(judged: Judged): InspectionRows {
 
   return {
     inspection,
-    content: { inspectionId, requestHash, content: contentOf(judged) },
+    contentJson: JSON.stringify({
+      inspectionId,
+      requestHash,
+      content: contentOf(judged),
+    } satisfies ContentRow),
     state: { inspectionId, missingFiles: media.length },
     files: media.map((entry, position) => ({ ...entry, inspectionId, position })),
     nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),

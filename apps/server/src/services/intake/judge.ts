@@ -11,7 +11,7 @@ import {
 import type { Caller } from '../access/policy';
 import { RequestError } from '../support/request-error';
 import type { Cited } from './citations';
-import type { PublishedTemplate } from './published-templates';
+import type { PublishedTemplate } from '../templates/published-templates';
 import { acknowledgedResult, predatesRestore, templateUsed, type UsedTemplate } from './recovery';
 
 /** A submission, with what is known of it before any record is read. */

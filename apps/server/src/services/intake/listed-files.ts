@@ -68,16 +68,15 @@ const updateFiles = prepared<{ inspectionId: string }, { files: string; inspecti
       where inspection_id = any(array(select inspection_id from repaired)) and (missing_files = 0 or closed_by_name is not null)`,
 );
 
-export async function markReceived({ db, jobs }: ServerContext, files: ReceivedPaths[]) {
+export async function markReceived({ db, publish }: ServerContext, files: ReceivedPaths[]) {
   await db.transaction(async (tx) => {
     const rows = await updateFiles(tx, {
       files: JSON.stringify(files),
       inspectionIds: files.map(({ inspectionId }) => inspectionId),
     });
-    if (rows.length > 0)
-      await jobs.reportsCompleted(
-        tx,
-        rows.map(({ inspectionId }) => inspectionId),
-      );
+    await publish(
+      tx,
+      rows.map(({ inspectionId }) => ({ type: 'reportCompleted', inspectionId })),
+    );
   });
 }

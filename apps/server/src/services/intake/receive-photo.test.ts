@@ -13,7 +13,7 @@ import {
   type TestServer,
   uploadFiles,
 } from '../../testing';
-import { closeReport } from '../reports/read-report';
+import { closeReport } from '../reports/close-report';
 import { receivePhotos } from './receive-photo';
 
 let server: TestServer, org: TestOrganisation, gate: TestGate;
@@ -52,10 +52,10 @@ const converted = ({ id, original, annotated }, convert) => ({
 /** A context that notes which reports it is told are complete. */
 function watched() {
   const completed: string[] = [];
-  const reportsCompleted = async (_tx, ids: string[]) => void completed.push(...ids);
+  const publish = async (_tx, events) => void completed.push(...events.map((event) => event.inspectionId));
   return {
     completed,
-    ctx: { ...server.ctx, db: Object.create(server.ctx.db), jobs: { ...server.ctx.jobs, reportsCompleted } },
+    ctx: { ...server.ctx, db: Object.create(server.ctx.db), publish },
   };
 }
 

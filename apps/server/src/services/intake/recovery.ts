@@ -7,7 +7,7 @@ import {
   type TemplateSnapshot,
 } from '@loadgate/shared';
 import type { Cited } from './citations';
-import type { PublishedTemplate } from './published-templates';
+import type { PublishedTemplate } from '../templates/published-templates';
 
 /**
  * Whether the work rests on what the server held before its last restore. For a tablet that is so until it has synced

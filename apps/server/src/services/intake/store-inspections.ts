@@ -12,7 +12,7 @@ import {
 } from '../../models/inspections.table';
 import { insertFromJson } from '../../database/json-rows';
 import { prepared } from '../../database/prepared';
-import { LIVE_CHANNEL } from '../events/live-events';
+import type { ServerEvent } from '../events/events';
 import { rememberReportValues, saveReportValues } from '../reports/report-values';
 import type { InspectionRows } from './inspection-rows';
 
@@ -29,10 +29,17 @@ const insertAll = prepared<{ id: string }, Record<string, string>>(
     files as (${dependent(inspectionFiles, 'files')}),
     noks as (${dependent(nokPoints, 'nokPoints')}),
     opened as (${dependent(actions, 'actions')}),
-    raised as (${dependent(alerts, 'alerts')} returning id, org_id)
-  select id, (select count(pg_notify(${LIVE_CHANNEL}, json_build_object('alertId', id, 'orgId', org_id)::text)) from raised)
-  from added`,
+    raised as (${dependent(alerts, 'alerts')})
+  select id from added`,
 );
+
+function eventsOf({ inspection, alert, files }: InspectionRows): ServerEvent[] {
+  const { id: inspectionId, orgId, branchId, result } = inspection;
+  const events: ServerEvent[] = [{ type: 'inspectionReceived', inspectionId, orgId, branchId, result }];
+  if (alert) events.push({ type: 'alertRaised', alertId: alert.id, orgId });
+  if (files.length === 0) events.push({ type: 'reportCompleted', inspectionId });
+  return events;
+}
 
 async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): Promise<InspectionRows[]> {
   // Of copies in one batch, only one is written.
@@ -40,7 +47,7 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
   const json = (pick: (rows: InspectionRows) => object) => JSON.stringify(distinct.flatMap(pick));
   const inserted = await insertAll(tx, {
     inspections: json((rows) => rows.inspection),
-    contents: json((rows) => rows.content),
+    contents: `[${distinct.map((rows) => rows.contentJson).join(',')}]`,
     states: json((rows) => rows.state),
     files: json((rows) => rows.files),
     nokPoints: json((rows) => rows.nokPoints),
@@ -56,19 +63,12 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
     tx,
     added.flatMap(({ values }) => values),
   );
-  await ctx.jobs.inspectionsAccepted(
-    tx,
-    added.map(({ inspection, alert, files }) => ({
-      inspectionId: inspection.id,
-      alertId: alert?.id ?? null,
-      mediaComplete: files.length === 0,
-    })),
-  );
+  await ctx.publish(tx, added.flatMap(eventsOf));
   return added;
 }
 
 /**
- * Stores inspections with their alerts, actions and jobs in one transaction, in which `prepare` runs first.
+ * Stores inspections with their alerts, actions and events in one transaction, in which `prepare` runs first.
  * Says of each whether it was stored; one was not if its id was taken.
  */
 export async function storeInspections(

@@ -129,14 +129,14 @@ test('what could not have passed Submit is refused by point, in the sender’s l
 test('a failure while queueing jobs stores nothing, and spares the inspections written with it', async () => {
   const { org, gate } = await setUp();
   const bodies = [1, 2, 3].map(() => routes.inspections.submit.body.parse(gate.fill({ nok: ['horn'] }).body));
-  const inspectionsAccepted = async (_tx, accepted) => {
-    if (accepted.some(({ inspectionId }) => inspectionId === bodies[1].id)) throw new Error('No job');
+  const publish = async (_tx, events) => {
+    if (events.some(({ inspectionId }) => inspectionId === bodies[1].id)) throw new Error('No job');
   };
   // A database handle of its own gives this context its own batches.
   const ctx = {
     ...server.ctx,
     db: Object.create(server.ctx.db),
-    jobs: { ...server.ctx.jobs, inspectionsAccepted },
+    publish,
   };
   const outcomes = await Promise.allSettled(
     bodies.map((body) => submitInspection(ctx, org.inspector.caller, body)),

@@ -10,7 +10,7 @@ import { found, notFound, RequestError } from '../support/request-error';
 import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
-import { publishedTemplate } from './published-templates';
+import { publishedTemplate } from '../templates/published-templates';
 import { citesUnknownRecord, predatesRestore } from './recovery';
 import { isSameRequest, requestHashOf } from './request-hash';
 import { storeInspections } from './store-inspections';
@@ -37,7 +37,7 @@ const batchers = perServer((ctx: ServerContext) => ({
 
 async function store(ctx: ServerContext, rows: InspectionRows) {
   const { storeTogether, largeInTurn } = batchers(ctx);
-  if (JSON.stringify(rows.content).length <= MOST_CHARACTERS_IN_BATCH) return storeTogether(rows);
+  if (rows.contentJson.length <= MOST_CHARACTERS_IN_BATCH) return storeTogether(rows);
   const [stored] = await largeInTurn(async () => {
     await sleep(PAUSE_BEFORE_LARGE_MS);
     return storeInspections(ctx, () => [rows]);

@@ -5,8 +5,7 @@ import {
   type Report,
   type ReportSummary,
 } from '@loadgate/shared';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import {
   inspectionContents,
@@ -16,7 +15,7 @@ import {
 } from '../../models/inspections.table';
 import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
-import { loadPublishedTemplate } from '../intake/published-templates';
+import { loadPublishedTemplate } from '../templates/published-templates';
 import { found } from '../support/request-error';
 
 export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row) {
@@ -94,7 +93,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
   };
 }
 
-/** For jobs, which act for nobody in particular. */
+/** Without an access check, for jobs. */
 export const loadReport = (db: Db, id: string) => selectReport(db, id, undefined);
 
 export const readReport = async (db: Db, caller: Caller, id: string) =>
@@ -107,18 +106,4 @@ export async function findInspection(db: Db, caller: Caller, id: string) {
     .from(inspections)
     .where(and(eq(inspections.id, id), visibleTo(caller, inspections)));
   return inspection;
-}
-
-/** Gives up waiting for files, so that the PDF can be made. One that does arrive later is still kept. */
-export async function closeReport({ db, jobs }: ServerContext, caller: Caller, id: string): Promise<Report> {
-  found(await findInspection(db, caller, id));
-  await db.transaction(async (tx) => {
-    const closed = await tx
-      .update(reportStates)
-      .set({ closedByName: caller.displayName })
-      .where(and(eq(reportStates.inspectionId, id), sql`missing_files > 0 and closed_by_name is null`))
-      .returning();
-    if (closed.length > 0) await jobs.reportsCompleted(tx, [id]);
-  });
-  return readReport(db, caller, id);
 }

@@ -1,10 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+import DataLoader from 'dataloader';
+import pLimit from 'p-limit';
 import { isOutage } from '../../database/database-faults';
-
-interface Waiting<Item, Result> {
-  item: Item;
-  resolve(result: Result): void;
-  reject(error: unknown): void;
-}
 
 interface BatchOptions<Item, Result> {
   /** Handles all of the items or none, and returns one result an item, in order. */
@@ -14,38 +11,29 @@ interface BatchOptions<Item, Result> {
 }
 
 /**
- * Group commit: calls that arrive while earlier ones are being written share the next write. A lone call
- * waits for nobody, and under load a round trip and a disk sync serve many.
+ * Calls that arrive while earlier ones are running share the next query or commit. A lone call waits for nobody,
+ * and under load one round trip and one disk sync serve many.
  */
 export function createBatcher<Item, Result>(options: BatchOptions<Item, Result>) {
-  const queue: Waiting<Item, Result>[] = [];
-  let running = 0;
+  const limit = pLimit(options.maxRunning);
 
-  async function settle(batch: Waiting<Item, Result>[]) {
+  async function runBatch(items: readonly Item[]): Promise<(Result | Error)[]> {
     try {
-      const results = await options.run(batch.map(({ item }) => item));
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      return await options.run([...items]);
     } catch (error) {
+      if (items.length === 1 || isOutage(error)) throw error;
       // The fault may be one item's, which must not fail the others.
-      if (batch.length > 1 && !isOutage(error)) for (const one of batch) await settle([one]);
-      else for (const waiting of batch) waiting.reject(error);
+      const results: (Result | Error)[] = [];
+      for (const item of items) results.push(...(await runBatch([item]).catch((fault: Error) => [fault])));
+      return results;
     }
   }
 
-  async function drain() {
-    do {
-      // Lets the requests that have already arrived join in.
-      await new Promise(setImmediate);
-      if (queue.length > 0) await settle(queue.splice(0, options.maxItems));
-    } while (queue.length > 0);
-    running -= 1;
-  }
-
-  return (item: Item) =>
-    new Promise<Result>((resolve, reject) => {
-      queue.push({ item, resolve, reject });
-      if (running >= options.maxRunning) return;
-      running += 1;
-      void drain();
-    });
+  const loader = new DataLoader((items: readonly Item[]) => limit(runBatch, items), {
+    cache: false,
+    maxBatchSize: options.maxItems,
+    // A batch takes more items until there is room to run it and the requests already received have been read.
+    batchScheduleFn: (dispatch) => void limit(() => setImmediate()).then(dispatch),
+  });
+  return (item: Item) => loader.load(item);
 }

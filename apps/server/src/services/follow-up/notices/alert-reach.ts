@@ -7,7 +7,7 @@ import { alertAudience, type Caller, visibleTo } from '../../access/policy';
 import { found } from '../../support/request-error';
 
 export async function readAlertReach(
-  { db, jobs }: ServerContext,
+  { db, sendsMail }: ServerContext,
   caller: Caller,
   inspectionId: string,
 ): Promise<AlertReach> {
@@ -27,7 +27,7 @@ export async function readAlertReach(
     carrierUsers: audience.length - managers.length,
     mails: alert.recipients.map((address) => ({
       address,
-      state: alert.mailOutcomes[address] ?? (jobs.sendsMail ? 'unconfirmed' : 'notSetUp'),
+      state: alert.mailOutcomes[address] ?? (sendsMail ? 'unconfirmed' : 'notSetUp'),
     })),
   };
 }

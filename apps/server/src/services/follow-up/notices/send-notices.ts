@@ -36,7 +36,7 @@ const notices = new LRUCache<string, Awaited<ReturnType<typeof readNotice>>, Db>
   fetchMethod: (alertId, _stale, { context }) => readNotice(context, alertId),
 });
 
-const devicesHearingOf = (db: Db, alert: Owned, only?: SQL) =>
+const devicesToAlert = (db: Db, alert: Owned, only?: SQL) =>
   db
     .select({ token: devices.token, platform: devices.platform, language: users.language })
     .from(devices)
@@ -44,9 +44,21 @@ const devicesHearingOf = (db: Db, alert: Owned, only?: SQL) =>
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(alertAudience(alert), gt(sessions.expiresAt, sql`now()`), only));
 
-export async function recipientsOf(db: Db, alertId: string) {
+/** One event for each of the alert's recipients whom this server can reach. */
+export async function noticesDue(
+  db: Db,
+  alertId: string,
+  channels: { mail: boolean; pushSenders: PushSenders },
+) {
   const { alert } = await readAlert(db, alertId);
-  return { addresses: alert.recipients, devices: await devicesHearingOf(db, alert) };
+  const addresses = channels.mail ? [...new Set(alert.recipients)] : [];
+  const reachable = (await devicesToAlert(db, alert)).filter(
+    ({ platform }) => channels.pushSenders[platform],
+  );
+  return [
+    ...addresses.map((to) => ({ type: 'mailDue' as const, alertId, to })),
+    ...reachable.map(({ token }) => ({ type: 'pushDue' as const, alertId, token })),
+  ];
 }
 
 export async function mailAlert(
@@ -78,7 +90,7 @@ export async function pushAlert(
 ): Promise<void> {
   const { alert, defaultLanguage, report } = await notices.forceFetch(alertId, { context: db });
   // Asked again at each attempt: since the last, its user may have signed out or lost the branch.
-  const [device] = await devicesHearingOf(db, alert, eq(devices.token, token));
+  const [device] = await devicesToAlert(db, alert, eq(devices.token, token));
   if (!device) return;
   const text = pushText(alert.kind, report, readerFor(device.language, defaultLanguage));
   const outcome = await senders[device.platform]?.send(token, {

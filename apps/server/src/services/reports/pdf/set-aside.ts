@@ -51,11 +51,11 @@ export async function listSetAside(db: Db, caller: Caller): Promise<{ items: Rep
 }
 
 /** Does nothing to a report that is not set aside. */
-export async function retryPdf({ db, jobs }: ServerContext, caller: Caller, id: string) {
+export async function retryPdf({ db, publish }: ServerContext, caller: Caller, id: string) {
   found(await findInspection(db, caller, id));
   await db.transaction(async (tx) => {
     const released = await tx.delete(setAsidePdfs).where(eq(setAsidePdfs.inspectionId, id)).returning();
-    if (released.length > 0) await jobs.pdfRetried(tx, id);
+    if (released.length > 0) await publish(tx, [{ type: 'pdfRetried', inspectionId: id }]);
   });
   return readReport(db, caller, id);
 }

@@ -1,9 +1,9 @@
 import type { Resources } from '../../context';
-import { inSnapshot, tableLines } from '../backup/catalogue';
+import { inSnapshot, tableLines } from './catalogue';
 import { ignoreSetAside } from '../reports/pdf/set-aside';
 import { ensurePdf } from '../reports/pdf/stored-pdf';
-import { checkCitedFiles, type CheckedFile } from './cited-files';
-import { verifyInspectionFiles } from './inspection-files';
+import { checkCitedFiles, type CheckedFile } from '../media/cited-files';
+import { verifyInspectionFiles } from '../media/inspection-files';
 
 type Progress = (step: string) => void;
 

@@ -1,0 +1,68 @@
+import type { Mailer } from '../../adapters/mailer';
+import type { PushSenders } from '../../adapters/push/push-sender';
+import type { Resources } from '../../context';
+import { mailAlert, noticesDue, pushAlert } from '../follow-up/notices/send-notices';
+import { refileLateReports } from '../master-data/move-reports';
+import { ignoreSetAside } from '../reports/pdf/set-aside';
+import { ensurePdf } from '../reports/pdf/stored-pdf';
+import { announce } from './live-events';
+import { subscriber, type Subscriber } from './subscriber';
+
+/**
+ * Everything that reacts to an event. A job's name here is also its queue's, so a released one is never renamed.
+ * A subscriber that this installation has not set up is left out, and then nothing is queued for it.
+ */
+export function subscribersOf(
+  resources: Resources,
+  { mailer, pushSenders }: { mailer: Mailer | undefined; pushSenders: PushSenders },
+): Record<string, Subscriber> {
+  const { db } = resources;
+  const channels = { mail: mailer !== undefined, pushSenders };
+  const sendsNotices = channels.mail || Object.keys(pushSenders).length > 0;
+
+  return {
+    socket: subscriber({
+      on: ['alertRaised'],
+      inTransaction: (tx, events) =>
+        announce(
+          tx,
+          events.map(({ alertId, orgId }) => ({ alertId, orgId })),
+        ),
+    }),
+
+    ...(sendsNotices && {
+      notify: subscriber({ on: ['alertRaised'], job: ({ alertId }) => noticesDue(db, alertId, channels) }),
+      push: subscriber({
+        on: ['pushDue'],
+        job: ({ alertId, token }) => pushAlert(resources, pushSenders, alertId, token),
+        batchSize: 50,
+      }),
+    }),
+
+    ...(mailer && {
+      mail: subscriber({
+        on: ['mailDue'],
+        job: ({ alertId, to }) => mailAlert(resources, mailer, alertId, to),
+        batchSize: 5,
+      }),
+    }),
+
+    pdf: subscriber({
+      on: ['reportCompleted', 'pdfRetried'],
+      job: async ({ inspectionId }) => void (await ensurePdf(resources, inspectionId).catch(ignoreSetAside)),
+      batchSize: 2,
+      // Each holds its report in memory.
+      maxRunning: 6,
+      lowPriority: true,
+    }),
+
+    refile: subscriber({
+      on: ['recordsMerged'],
+      job: () => refileLateReports(db),
+      batchSize: 1,
+      maxRunning: 1,
+      // By then, every inspection that read a record just before its merge has been stored.
+      delaySeconds: 60,
+    }),
+  };
+}
