@@ -62,6 +62,7 @@ export * from './types/action.types';
 export * from './types/alert.types';
 export * from './types/common.types';
 export * from './types/facts.types';
+export * from './types/field.types';
 export * from './types/import.types';
 export * from './types/inspection.types';
 export * from './types/kpi.types';

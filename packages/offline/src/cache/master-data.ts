@@ -1,9 +1,12 @@
 import {
   canReadRecord,
+  searchedTexts,
   STAFF,
   syncEntitySchema,
+  type AnyFields,
   type LoadgateApi,
   type MasterRecords,
+  type RecordKind,
   type SyncEntity,
   type UnreadableRecord,
   type VehicleHistory,
@@ -33,13 +36,18 @@ export interface MasterData extends MasterTables {
 const UNREADABLE = 'unreadable';
 const MERGED = 'merged';
 
+const byFields = (kind: RecordKind) => (record: AnyFields) => {
+  const { codes, names } = searchedTexts(kind, record);
+  return searchText(codes, names);
+};
+
 const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => string } = {
-  vehicles: ({ plate, fleetNumber }) => searchText([plate, fleetNumber]),
-  drivers: ({ fullName, licenceNo }) => searchText([licenceNo], [fullName]),
-  carriers: ({ name }) => searchText([], [name]),
-  depots: ({ name }) => searchText([], [name]),
-  products: ({ name, unNumber }) => searchText([unNumber], [name]),
-  documentTypes: ({ name }) => searchText([], Object.values(name)),
+  vehicles: byFields('vehicles'),
+  drivers: byFields('drivers'),
+  carriers: byFields('carriers'),
+  depots: byFields('depots'),
+  products: byFields('products'),
+  documentTypes: byFields('documentTypes'),
   templates: ({ name }) => searchText([], [name]),
   sheets: ({ title, tags }) => searchText([], [...Object.values(title), ...tags]),
 };

@@ -1,5 +1,6 @@
 import {
   blockOnSamePerson,
+  defaultsOf,
   factGaps,
   factsFrom,
   fitsUnits,
@@ -23,13 +24,6 @@ type Records = Pick<
 type Gated = { blockedReason: string | null; provisional: boolean };
 
 const ADDED_AT_GATE = { blockedReason: null, provisional: true, documents: [] };
-const UNKNOWN_ATTRIBUTES = {
-  fleetNumber: '',
-  capacityLitres: null,
-  permittedMassKg: null,
-  axles: null,
-  compartments: null,
-};
 
 /** An archived record can only be chosen by typing it in, so it goes to a manager for approval like any other. */
 const atGate = <Stored extends { archived: boolean }>(record: Stored | undefined) =>
@@ -63,7 +57,7 @@ function unitOf(unit: Unit, fields: DraftFields, { vehicles }: Records): FactSou
   const entry =
     listed ??
     asSource(fields.facts?.[unit]) ??
-    (typed && { ...typed, ...UNKNOWN_ATTRIBUTES, ...ADDED_AT_GATE });
+    (typed && { ...typed, ...defaultsOf('vehicles'), ...ADDED_AT_GATE });
   if (!entry) return undefined;
   const key = plateKey(entry.plate);
   const twins = vehicles.withTerm(entry.plate).filter(({ plate }) => plateKey(plate) === key);

@@ -3,7 +3,7 @@ import {
   isTankerWithoutCompartments,
   parseDecimal,
   VEHICLE_ATTRIBUTES,
-  vehicleAttributesShape,
+  vehicleFieldsSchema,
   type FactGap,
   type Facts,
   type Unit,
@@ -24,7 +24,7 @@ function readAttribute(attribute: VehicleAttribute, typed = '', type?: VehicleTy
   if (value === null || !Number.isInteger(value)) return null;
   if (attribute === 'permittedMassKg' && value < LEAST_MASS_KG) return null;
   if (isTankerWithoutCompartments({ type, [attribute]: value })) return null;
-  return vehicleAttributesShape[attribute].safeParse(value).data ?? null;
+  return vehicleFieldsSchema.shape[attribute].safeParse(value).data ?? null;
 }
 
 export const attributeQuestions = (gaps: readonly FactGap[]) =>

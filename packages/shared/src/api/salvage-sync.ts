@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Translate } from '../i18n/translator';
 import { idSchema, localizedTextSchema } from '../types/common.types';
 import { findingSchema } from '../types/inspection.types';
-import { DOCUMENT_HOLDERS, heldDocumentSchema } from '../types/master-data.types';
+import { heldDocumentSchema } from '../types/field-schema';
+import { DOCUMENT_HOLDERS } from '../types/master-fields';
 import {
   masterRecordsSchema,
   syncEntitySchema,

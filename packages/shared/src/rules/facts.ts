@@ -5,11 +5,15 @@ import type {
   DocumentType,
   Driver,
   HeldDocument,
+  MasterKind,
   Product,
   Vehicle,
 } from '../types/master-data.types';
+import type { MASTER_FIELDS } from '../types/master-fields';
+import type { FieldsOf } from '../types/record.types';
 import type { Template } from '../types/template.types';
 import { compartmentsOf } from './counts';
+import { fieldsOf } from './records';
 
 type WithDocuments<Fact> = Omit<Fact, 'documents'> & { documents: HeldDocument[] };
 
@@ -20,7 +24,7 @@ export interface FactSources {
   carrier: Pick<Carrier, keyof Facts['carrier']>;
   driver: Pick<Driver, keyof Facts['driver']>;
   depot: Pick<Depot, keyof Facts['depot']>;
-  product: Pick<Product, 'name' | 'unNumber' | 'hazardClass'> | null;
+  product: Pick<Product, keyof NonNullable<Facts['product']>> | null;
   documentTypes: readonly DocumentRule[];
 }
 
@@ -47,6 +51,17 @@ export function requiredDocuments(
     });
 }
 
+type FactKey<Kind extends MasterKind> = Extract<
+  (typeof MASTER_FIELDS)[Kind][number],
+  { inFacts: true }
+>['key'] &
+  keyof FieldsOf<Kind>;
+
+function copyFacts<Kind extends MasterKind>(kind: Kind, record: Pick<FieldsOf<Kind>, FactKey<Kind>>) {
+  const copied = fieldsOf(kind).filter(({ inFacts }) => inFacts);
+  return Object.fromEntries(copied.map(({ key }) => [key, Reflect.get(record, key)])) as typeof record;
+}
+
 export function factsFrom({
   vehicle,
   trailer,
@@ -57,36 +72,23 @@ export function factsFrom({
   documentTypes,
 }: FactSources): Facts {
   const unitFacts = (unit: FactSources['vehicle']): VehicleFacts => ({
-    plate: unit.plate,
-    type: unit.type,
-    fleetNumber: unit.fleetNumber,
-    capacityLitres: unit.capacityLitres,
-    permittedMassKg: unit.permittedMassKg,
-    axles: unit.axles,
+    ...copyFacts('vehicles', unit),
     compartments: compartmentsOf(unit),
-    blockedReason: unit.blockedReason,
-    provisional: unit.provisional,
     documents: requiredDocuments(unit.type, unit.documents, documentTypes),
   });
   return {
     vehicle: unitFacts(vehicle),
     trailer: trailer && unitFacts(trailer),
     carrier: {
-      name: carrier.name,
-      ownFleet: carrier.ownFleet,
-      phone: carrier.phone,
+      ...copyFacts('carriers', carrier),
       documents: requiredDocuments('carrier', carrier.documents, documentTypes),
     },
     driver: {
-      fullName: driver.fullName,
-      licenceNo: driver.licenceNo,
-      licenceExpiry: driver.licenceExpiry,
-      blockedReason: driver.blockedReason,
-      provisional: driver.provisional,
+      ...copyFacts('drivers', driver),
       documents: requiredDocuments('driver', driver.documents, documentTypes),
     },
-    depot: { name: depot.name, lat: depot.lat, lng: depot.lng },
-    product: product && { name: product.name, unNumber: product.unNumber, hazardClass: product.hazardClass },
+    depot: copyFacts('depots', depot),
+    product: product && copyFacts('products', product),
   };
 }
 

@@ -23,7 +23,7 @@ describe('mergeRecords', () => {
   it('never loses a block or puts off a date by itself', () => {
     fc.assert(
       fc.property(driver('survivor'), driver('duplicate'), (survivor, duplicate) => {
-        const merged = mergeRecords(survivor, duplicate, []);
+        const merged = mergeRecords('drivers', survivor, duplicate, []);
         expect(merged).toMatchObject({
           id: 'survivor',
           fullName: 'survivor',

@@ -1,24 +1,25 @@
 import type { HeldDocument } from '../types/master-data.types';
-import type { AnyFields, MasterRecord } from '../types/record.types';
+import type { AnyFields, MasterField, MasterRecord, RecordKind } from '../types/record.types';
+import { fieldsOf } from './records';
 
-export const LICENCE_DATE = 'licenceExpiry';
-
-/** A date on which two records disagree. `key` is a document type's id, or `LICENCE_DATE`. */
+/** A date on which two records disagree. `key` is a document type's id, or a date field's key. */
 export interface DateDispute {
   key: string;
   earlier: string;
   later: string;
 }
 
-const datesOf = ({ documents = [], licenceExpiry }: AnyFields) =>
-  new Map([
-    ...(licenceExpiry ? [[LICENCE_DATE, licenceExpiry] as const] : []),
-    ...documents.map(({ typeId, expiresOn }) => [typeId, expiresOn] as const),
+const datesOf = (kind: RecordKind, record: AnyFields) =>
+  new Map<string, string>([
+    ...fieldsOf(kind)
+      .filter(({ type, key }) => type === 'date' && record[key])
+      .map(({ key }) => [key, String(record[key])] as const),
+    ...(record.documents ?? []).map(({ typeId, expiresOn }) => [typeId, expiresOn] as const),
   ]);
 
-export function dateDisputes(survivor: AnyFields, duplicate: AnyFields): DateDispute[] {
-  const others = datesOf(duplicate);
-  return [...datesOf(survivor)].flatMap(([key, date]) => {
+export function dateDisputes(kind: RecordKind, survivor: AnyFields, duplicate: AnyFields): DateDispute[] {
+  const others = datesOf(kind, duplicate);
+  return [...datesOf(kind, survivor)].flatMap(([key, date]) => {
     const other = others.get(key) ?? date;
     if (other === date) return [];
     return date < other ? { key, earlier: date, later: other } : { key, earlier: other, later: date };
@@ -46,32 +47,33 @@ export const isUnset = (value: unknown) => value === null || value === '';
  * either stays, and of two dates the earlier stays unless its key is among `laterDates`.
  */
 export function mergeRecords<Stored extends MasterRecord>(
+  kind: RecordKind,
   survivor: Stored,
   duplicate: Stored,
   laterDates: readonly string[],
 ): Stored {
-  const ours: AnyFields = survivor;
-  const theirs: AnyFields = duplicate;
   const dates = new Map(
-    dateDisputes(ours, theirs).map(({ key, earlier, later }) => [
+    dateDisputes(kind, survivor, duplicate).map(({ key, earlier, later }) => [
       key,
       laterDates.includes(key) ? later : earlier,
     ]),
   );
-  const known = Object.entries(survivor).filter(([, value]) => !isUnset(value));
-  const merged: Stored = { ...duplicate, ...Object.fromEntries(known) };
-  const fields: AnyFields = merged;
 
-  if (ours.documents)
-    fields.documents = mergeDocuments([...ours.documents, ...(theirs.documents ?? [])], dates);
-  if (ours.licenceExpiry) fields.licenceExpiry = dates.get(LICENCE_DATE) ?? ours.licenceExpiry;
-  if (ours.alertEmails)
-    fields.alertEmails = [...new Set([...ours.alertEmails, ...(theirs.alertEmails ?? [])])];
-  if (ours.blockedReason && theirs.blockedReason && !ours.blockedReason.includes(theirs.blockedReason))
-    fields.blockedReason = `${ours.blockedReason}\n${theirs.blockedReason}`;
-  if (ours.provisional) fields.provisional = theirs.provisional;
-  if (ours.archived) fields.archived = theirs.archived;
-  if (ours.active === false) fields.active = theirs.active;
-  if ([survivor.id, duplicate.id].includes(fields.usualTrailerId ?? '')) fields.usualTrailerId = null;
-  return merged;
+  function merge(field: MasterField, ours: AnyFields, theirs: AnyFields) {
+    const [our, their] = [ours[field.key], theirs[field.key]];
+    const kept = isUnset(our) ? their : our;
+    if (field.type === 'documents')
+      return mergeDocuments([...(ours.documents ?? []), ...(theirs.documents ?? [])], dates);
+    if (field.type === 'emails') return [...new Set([our, their].flat())];
+    if (field.type === 'date') return dates.get(field.key) ?? kept;
+    // A record cannot cite itself.
+    if (field.type === 'link' && field.to === kind)
+      return kept === survivor.id || kept === duplicate.id ? null : kept;
+    if (field.merge === 'defaultWins') return our === field.default ? our : their;
+    if (field.merge === 'joinLines' && typeof our === 'string' && typeof their === 'string')
+      return our.includes(their) ? our : `${our}\n${their}`;
+    return kept;
+  }
+  const merged = fieldsOf(kind).map((field) => [field.key, merge(field, survivor, duplicate)]);
+  return { ...survivor, ...Object.fromEntries(merged) };
 }

@@ -1,7 +1,10 @@
 import { dequal } from 'dequal';
 import type { VehicleType } from '../types/master-data.types';
+import { MASTER_FIELDS } from '../types/master-fields';
 import {
-  RECORD_FIELDS,
+  RECORD_KINDS,
+  type FieldsOf,
+  type MasterField,
   type AnyFields,
   type FieldChanges,
   type RecordField,
@@ -13,24 +16,55 @@ import { foldText, localize } from './text';
 export const TOWED_TYPES: readonly VehicleType[] = ['trailer', 'tanker'];
 export const LICENCE_WARNING_DAYS = 30;
 
-/** The fields by which one record cites another. */
-export const RECORD_LINKS = [
-  { field: 'carrierId', kind: 'carriers' },
-  { field: 'usualTrailerId', kind: 'vehicles' },
-  { field: 'usualDriverId', kind: 'drivers' },
-] as const;
+export const fieldsOf = (kind: RecordKind): readonly MasterField[] => MASTER_FIELDS[kind];
 
-// Object.keys forgets that the keys are the schema's.
-export const fieldNamesOf = (kind: RecordKind) => Object.keys(RECORD_FIELDS[kind].shape) as RecordField[];
+export const fieldNamesOf = (kind: RecordKind) => fieldsOf(kind).map(({ key }) => key);
 
-export const hasField = (kind: RecordKind, field: RecordField) => field in RECORD_FIELDS[kind].shape;
+export const hasField = (kind: RecordKind, field: RecordField) => fieldNamesOf(kind).includes(field);
 
-/** The plate or name that a record goes by. */
-export function recordName({ plate, fullName, name }: AnyFields, languages: readonly string[] = []): string {
-  return plate ?? fullName ?? (typeof name === 'string' ? name : localize(name, languages));
+/** The field that a kind's records are called by. */
+export const nameFieldOf = (kind: RecordKind): MasterField => MASTER_FIELDS[kind][0];
+
+type DefaultedKey<Kind extends RecordKind> = Extract<
+  (typeof MASTER_FIELDS)[Kind][number],
+  { default: unknown }
+>['key'];
+
+/** What a new record holds in the fields that nobody has set. */
+export function defaultsOf<Kind extends RecordKind>(kind: Kind) {
+  const defaults = fieldsOf(kind).flatMap((field) =>
+    field.default === undefined ? [] : [[field.key, Array.isArray(field.default) ? [] : field.default]],
+  );
+  return Object.fromEntries(defaults) as Pick<FieldsOf<Kind>, DefaultedKey<Kind> & keyof FieldsOf<Kind>>;
 }
 
-export const isArchived = (record: AnyFields) => record.archived ?? record.active === false;
+/** The fields by which one record cites another, each once. */
+export const RECORD_LINKS = RECORD_KINDS.flatMap((kind) => [...MASTER_FIELDS[kind]])
+  .flatMap((field) => (field.type === 'link' ? { field: field.key, kind: field.to } : []))
+  .filter(({ field }, index, links) => links.findIndex((link) => link.field === field) === index);
+
+/** The plate or name that a record goes by. */
+export function recordName(kind: RecordKind, record: AnyFields, languages: readonly string[] = []): string {
+  const name = record[MASTER_FIELDS[kind][0].key];
+  return typeof name === 'string' ? name : localize(name, languages);
+}
+
+/** What a search looks through. A code is one word, whatever its spaces and dashes. */
+export function searchedTexts(kind: RecordKind, record: AnyFields) {
+  const texts = { names: [] as string[], codes: [] as string[] };
+  for (const field of fieldsOf(kind)) {
+    const value = field.searched && record[field.key];
+    if (!value) continue;
+    const isCode = field.type === 'text' && field.format && field.format !== 'person';
+    texts[isCode ? 'codes' : 'names'].push(
+      ...(typeof value === 'object' ? Object.values(value) : [String(value)]),
+    );
+  }
+  return texts;
+}
+
+export const isArchived = (kind: RecordKind, record: AnyFields) =>
+  kind === 'carriers' ? record.active === false : record.archived === true;
 
 /** A carrier says the same thing the other way round. */
 export const archivedPatch = (kind: RecordKind, archived: boolean): AnyFields =>

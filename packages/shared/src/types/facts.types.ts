@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, localizedTextSchema } from './common.types';
-import {
-  carrierFieldsSchema,
-  depotFieldsSchema,
-  documentTypeFieldsSchema,
-  driverFieldsSchema,
-  productFieldsSchema,
-  vehicleFieldsSchema,
-} from './master-data.types';
+import { schemaOfFields } from './field-schema';
+import type { FieldDescriptor } from './field.types';
+import { documentTypeFieldsSchema } from './master-data.types';
+import { MASTER_FIELDS } from './master-fields';
 
 /** A document that its holder must have, with the organisation's rule for it. No date means missing. */
 export const documentFactSchema = documentTypeFieldsSchema
@@ -17,19 +13,20 @@ export type DocumentFact = z.infer<typeof documentFactSchema>;
 
 const documents = z.array(documentFactSchema).default([]);
 
-export const vehicleFactsSchema = vehicleFieldsSchema
-  .omit({ carrierId: true, usualTrailerId: true, usualDriverId: true, archived: true })
-  .extend({ documents });
+const factsOf = <Field extends FieldDescriptor>(fields: readonly Field[]) =>
+  schemaOfFields(fields.filter((field): field is Extract<Field, { inFacts: true }> => !!field.inFacts));
+
+export const vehicleFactsSchema = factsOf(MASTER_FIELDS.vehicles).extend({ documents });
 export type VehicleFacts = z.infer<typeof vehicleFactsSchema>;
 
 /** The inspection's own copy of what Step 1 showed. Later edits to master data never reach it. */
 export const factsSchema = z.object({
   vehicle: vehicleFactsSchema,
   trailer: vehicleFactsSchema.nullable().default(null),
-  carrier: carrierFieldsSchema.pick({ name: true, ownFleet: true, phone: true }).extend({ documents }),
-  driver: driverFieldsSchema.omit({ carrierId: true, archived: true }).extend({ documents }),
-  depot: depotFieldsSchema.pick({ name: true, lat: true, lng: true }),
-  product: productFieldsSchema.omit({ archived: true }).nullable().default(null),
+  carrier: factsOf(MASTER_FIELDS.carriers).extend({ documents }),
+  driver: factsOf(MASTER_FIELDS.drivers).extend({ documents }),
+  depot: factsOf(MASTER_FIELDS.depots),
+  product: factsOf(MASTER_FIELDS.products).nullable().default(null),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

@@ -9,6 +9,7 @@ import {
   queryFlagSchema,
   type storedShape,
 } from './common.types';
+import type { FieldDescriptor } from './field.types';
 import {
   carrierFieldsSchema,
   depotFieldsSchema,
@@ -44,7 +45,8 @@ type Fields = { [Kind in RecordKind]: Omit<RecordOf[Kind], keyof typeof storedSh
 /** What a manager can set on a record. */
 export type FieldsOf<Kind extends RecordKind> = Fields[Kind];
 export type RecordField = { [Kind in RecordKind]: keyof Fields[Kind] }[RecordKind];
-/** The fields of any kind, for code that treats a field alike wherever it is found. */
+export type MasterField = FieldDescriptor & { key: RecordField };
+/** Values by field, such as a patch or a form holds. It does not tell the kind, so pass that beside it. */
 export type AnyFields = { [Field in RecordField]?: Extract<MasterRecord, Record<Field, unknown>>[Field] };
 
 export const RECORD_FIELDS = {

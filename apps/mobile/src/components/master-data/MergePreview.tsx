@@ -1,8 +1,8 @@
 import {
   changedFields,
   dateDisputes,
+  fieldsOf,
   isUnset,
-  LICENCE_DATE,
   mergeRecords,
   type AnyFields,
   type MasterKind,
@@ -29,15 +29,14 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
   const format = useFormat();
   const wording = useRecordWording();
   const names = useRecordNames([duplicate, survivor]);
-  const merged: AnyFields = mergeRecords(survivor, duplicate, laterDates);
-  const disputes = dateDisputes(survivor, duplicate);
-  const gained = wording.changeLines(changedFields(kind, survivor, merged), names);
+  const merged: AnyFields = mergeRecords(kind, survivor, duplicate, laterDates);
+  const disputes = dateDisputes(kind, survivor, duplicate);
+  const gained = wording.changeLines(kind, changedFields(kind, survivor, merged), names);
   const differing = changedFields(kind, duplicate, merged);
   const dropped = KINDS[kind].groups
     .flatMap(({ rows }) => rows.flat())
     .filter(
-      (field) =>
-        field in differing && !isUnset(duplicate[field]) && field !== LICENCE_DATE && field !== 'alertEmails',
+      ({ key, type }) => key in differing && !isUnset(duplicate[key]) && type !== 'date' && type !== 'emails',
     );
 
   return (
@@ -47,7 +46,8 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
           <Card tone="warning">
             <Text>{t('records.merge.datesHint')}</Text>
             {disputes.map(({ key, earlier, later }) => {
-              const label = key === LICENCE_DATE ? t('records.document.licence') : wording.documentName(key);
+              const field = fieldsOf(kind).find((each) => each.key === key);
+              const label = field ? wording.label(field) : wording.documentName(key);
               const others = laterDates.filter((other) => other !== key);
               return (
                 <Field key={key} label={label}>
@@ -64,7 +64,7 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
           </Card>
         </Section>
       )}
-      <Section title={t('records.merge.gains', { name: wording.name(survivor) })} testID="merge-gains">
+      <Section title={t('records.merge.gains', { name: wording.name(kind, survivor) })} testID="merge-gains">
         <Card>
           {gained.length > 0 ? (
             <ChangeLines lines={gained} />
@@ -74,10 +74,14 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
         </Card>
       </Section>
       {dropped.length > 0 && (
-        <Section title={t('records.merge.drops', { name: wording.name(duplicate) })}>
+        <Section title={t('records.merge.drops', { name: wording.name(kind, duplicate) })}>
           <Card>
             {dropped.map((field) => (
-              <Fact key={field} label={wording.label(field)} value={wording.value(duplicate, field, names)} />
+              <Fact
+                key={field.key}
+                label={wording.label(field)}
+                value={wording.value(duplicate, field, names)}
+              />
             ))}
           </Card>
         </Section>

@@ -22,7 +22,7 @@ export function RecordBadges({ kind, record }: { kind: RecordKind; record: AnyFi
   const { t } = useTranslation();
   const today = useToday();
   const lines = documentLinesOf(kind, record, useDocumentTypes().data ?? [], today);
-  if (isArchived(record)) return <Badge label={t('records.state.archived')} icon="archive-outline" />;
+  if (isArchived(kind, record)) return <Badge label={t('records.state.archived')} icon="archive-outline" />;
 
   const licence =
     record.licenceExpiry &&

@@ -26,11 +26,11 @@ export function RecordPicker({ kind, only, exceptId, ...field }: RecordPickerPro
       .filter(({ id }) => id !== exceptId)
       .map((record) => ({
         value: record.id,
-        label: wording.name(record),
+        label: wording.name(kind, record),
         detail: wording.line(
           KINDS[kind].summary
-            .filter((name) => name !== 'licenceExpiry')
-            .map((name) => wording.value(record, name, names)),
+            .filter(({ type }) => type !== 'date')
+            .map((each) => wording.value(record, each, names)),
         ),
       }));
   }
@@ -40,7 +40,7 @@ export function RecordPicker({ kind, only, exceptId, ...field }: RecordPickerPro
       {...field}
       search={search}
       searchPlaceholder={t(`records.kind.${kind}.search`)}
-      valueLabel={chosen && wording.name(chosen)}
+      valueLabel={chosen && wording.name(kind, chosen)}
     />
   );
 }

@@ -1,87 +1,45 @@
-import type { RecordField, RecordKind, RecordQuery } from '@loadgate/shared';
+import {
+  FIELD_GROUPS,
+  fieldsOf,
+  nameFieldOf,
+  type RecordField,
+  type RecordKind,
+  type RecordQuery,
+} from '@loadgate/shared';
 import type { IconName } from '../common';
-
-export interface FieldGroup {
-  title: 'details' | 'build' | 'usual' | 'position' | 'atGate';
-  /** The fields of a row stand side by side where there is room. */
-  rows: RecordField[][];
-}
-
-interface KindLayout {
-  icon: IconName;
-  /** The field that names a record. */
-  heading: RecordField;
-  /** What a list shows beside the name. */
-  summary: RecordField[];
-  sorts: RecordQuery['sort'][];
-  groups: FieldGroup[];
-}
-
-/** All that sets one kind's list, form and page apart from another's. */
-export const KINDS: Record<RecordKind, KindLayout> = {
-  vehicles: {
-    icon: 'truck-outline',
-    heading: 'plate',
-    summary: ['type', 'fleetNumber', 'carrierId'],
-    sorts: ['name', 'type', 'carrier', 'updatedAt'],
-    groups: [
-      { title: 'details', rows: [['plate', 'fleetNumber'], ['type'], ['carrierId']] },
-      {
-        title: 'build',
-        rows: [
-          ['permittedMassKg', 'axles'],
-          ['capacityLitres', 'compartments'],
-        ],
-      },
-      { title: 'usual', rows: [['usualTrailerId', 'usualDriverId']] },
-    ],
-  },
-  drivers: {
-    icon: 'card-account-details-outline',
-    heading: 'fullName',
-    summary: ['carrierId', 'licenceNo', 'licenceExpiry'],
-    sorts: ['name', 'carrier', 'licenceExpiry', 'updatedAt'],
-    groups: [{ title: 'details', rows: [['fullName'], ['carrierId'], ['licenceNo', 'licenceExpiry']] }],
-  },
-  carriers: {
-    icon: 'domain',
-    heading: 'name',
-    summary: ['ownFleet', 'phone', 'alertEmails'],
-    sorts: ['name', 'updatedAt'],
-    groups: [{ title: 'details', rows: [['name'], ['ownFleet'], ['phone'], ['alertEmails']] }],
-  },
-  depots: {
-    icon: 'warehouse',
-    heading: 'name',
-    summary: ['branchId', 'lat', 'lng'],
-    sorts: ['name', 'updatedAt'],
-    groups: [
-      { title: 'details', rows: [['name'], ['branchId']] },
-      { title: 'position', rows: [['lat', 'lng']] },
-    ],
-  },
-  products: {
-    icon: 'barrel-outline',
-    heading: 'name',
-    summary: ['unNumber', 'hazardClass'],
-    sorts: ['name', 'updatedAt'],
-    groups: [{ title: 'details', rows: [['name'], ['unNumber', 'hazardClass']] }],
-  },
-  documentTypes: {
-    icon: 'file-certificate-outline',
-    heading: 'name',
-    summary: ['appliesTo', 'whenExpired', 'whenMissing'],
-    sorts: ['name', 'updatedAt'],
-    groups: [
-      { title: 'details', rows: [['name'], ['appliesTo']] },
-      { title: 'atGate', rows: [['whenExpired'], ['whenMissing'], ['warningDays']] },
-    ],
-  },
-};
 
 /** The field behind each order of a list. The name and the time of change are no field of their own. */
 export const SORT_OF: Partial<Record<RecordField, RecordQuery['sort']>> = {
   type: 'type',
   carrierId: 'carrier',
   licenceExpiry: 'licenceExpiry',
+};
+
+function layoutOf(kind: RecordKind, icon: IconName) {
+  const fields = fieldsOf(kind);
+  const summary = fields
+    .filter(({ listColumn }) => listColumn)
+    .sort((a, b) => Number(a.listColumn) - Number(b.listColumn));
+  const sorts: RecordQuery['sort'][] = [
+    'name',
+    ...summary.flatMap(({ key }) => SORT_OF[key] ?? []),
+    'updatedAt',
+  ];
+  const groups = FIELD_GROUPS.flatMap((title) => {
+    const members = fields.filter(({ form }) => form?.[0] === title);
+    const numbers = [...new Set(members.map(({ form }) => Number(form?.[1])))].sort((a, b) => a - b);
+    const rows = numbers.map((row) => members.filter(({ form }) => form?.[1] === row));
+    return rows.length > 0 ? { title, rows } : [];
+  });
+  return { icon, heading: nameFieldOf(kind).key, summary, sorts, groups };
+}
+
+/** How each kind's list, form and page are laid out. `summary` is what a list shows beside the name. */
+export const KINDS = {
+  vehicles: layoutOf('vehicles', 'truck-outline'),
+  drivers: layoutOf('drivers', 'card-account-details-outline'),
+  carriers: layoutOf('carriers', 'domain'),
+  depots: layoutOf('depots', 'warehouse'),
+  products: layoutOf('products', 'barrel-outline'),
+  documentTypes: layoutOf('documentTypes', 'file-certificate-outline'),
 };

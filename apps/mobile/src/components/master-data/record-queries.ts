@@ -75,10 +75,13 @@ export const useRecord = (kind: RecordKind, id: string | null | undefined) =>
 export function useRecordNames(records: AnyFields[]): Names {
   const branches = useSession((session) => session.branches);
   const cited = RECORD_LINKS.flatMap(({ field, kind }) =>
-    [...new Set(records.flatMap((record) => record[field] || []))].map((id) => recordOptions(kind, id)),
+    [...new Set(records.flatMap((record) => record[field] || []))].map((id) => ({ kind, id })),
   );
-  const found = useQueries({ queries: cited }).flatMap(({ data }) => data ?? []);
-  return Object.fromEntries([...found, ...branches].map((record) => [record.id, recordName(record)]));
+  const found = useQueries({ queries: cited.map(({ kind, id }) => recordOptions(kind, id)) });
+  return Object.fromEntries([
+    ...cited.map(({ kind, id }, index) => [id, recordName(kind, found[index]?.data ?? {})]),
+    ...branches.map(({ id, name }) => [id, name]),
+  ]);
 }
 
 export function useRecordLinks(kind: RecordKind, id: string | undefined) {

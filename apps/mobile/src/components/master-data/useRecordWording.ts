@@ -1,18 +1,21 @@
 import {
-  hazardClassText,
+  fieldLabel,
+  fieldsOf,
   inOwnDirection,
   isolateLeftToRight,
   isUnset,
+  labelledChoices,
   localize,
-  recordName,
+  nameFieldOf,
   sideOf,
   type AnyFields,
-  type DocumentType,
   type FieldChanges,
-  type HazardClass,
   type HeldDocument,
+  type LocalizedText,
+  type MasterField,
   type Names,
   type RecordField,
+  type RecordKind,
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,7 +32,11 @@ export interface ChangeLine {
   to: string;
 }
 
-const LEFT_TO_RIGHT: RecordField[] = ['plate', 'fleetNumber', 'licenceNo', 'phone', 'lat', 'lng'];
+const isLeftToRight = (field: MasterField) =>
+  field.type === 'number'
+    ? field.min < 0
+    : field.type === 'text' &&
+      (field.format === 'plate' || field.format === 'code' || field.format === 'phone');
 
 /** Records in words: the same in lists, pages, history, conflicts and merges. */
 export function useRecordWording() {
@@ -43,37 +50,45 @@ export function useRecordWording() {
   const line = (parts: (string | null | undefined)[]) =>
     parts.flatMap((part) => (part ? inOwnDirection(part, rtl) : [])).join(' · ');
 
-  const holder = (role: DocumentType['appliesTo'][number]) =>
-    t(role === 'driver' || role === 'carrier' ? `holder.${role}` : `vehicleType.${role}`);
-  const hazard = (number: HazardClass) => hazardClassText(number, { t });
   const documentName = (typeId: string) =>
     localize(documentTypes?.find(({ id }) => id === typeId)?.name, languages) || t('records.document.one');
 
-  function plainValue(record: AnyFields, field: RecordField, names: Names): string {
-    const value = record[field];
+  function plainValue(record: AnyFields, field: MasterField, names: Names): string {
+    const value = record[field.key];
     if (value === undefined || isUnset(value)) return '';
-    if (field.endsWith('Id')) return names[String(value)] ?? '';
-    if (field === 'name') return recordName({ name: record.name }, languages);
-    if (field === 'type' && record.type) return holder(record.type);
-    if (field === 'appliesTo' && record.appliesTo)
-      return record.appliesTo.map(holder).join(t('answer.separator'));
-    if (field === 'hazardClass' && record.hazardClass) return hazard(record.hazardClass);
-    if (field === 'licenceExpiry') return format.day(String(value));
-    if (field === 'ownFleet') return t(value ? 'records.field.ownFleet' : 'records.value.partner');
-    if (field === 'whenExpired' || field === 'whenMissing')
-      return t(`records.value.${record[field] ?? 'remark'}`);
-    if (typeof value === 'boolean') return t(value ? 'records.value.yes' : 'records.value.no');
-    if (typeof value === 'number') return format.number(value);
-    return Array.isArray(value) ? value.join(t('answer.separator')) : String(value);
+    switch (field.type) {
+      case 'link':
+      case 'branch':
+        return names[String(value)] ?? '';
+      case 'localizedText':
+        return localize(value as LocalizedText, languages);
+      case 'choice':
+      case 'choices': {
+        const choices = labelledChoices(field.choices, t);
+        const labelOf = (chosen: unknown) => choices.find((choice) => choice.value === chosen)?.label;
+        return [value].flat().map(labelOf).join(t('answer.separator'));
+      }
+      case 'date':
+        return format.day(String(value));
+      case 'yesNo':
+        return t(
+          value ? (field.shownAs?.yes ?? 'records.value.yes') : (field.shownAs?.no ?? 'records.value.no'),
+        );
+      case 'number':
+        return format.number(Number(value));
+      default:
+        return [value].flat().join(t('answer.separator'));
+    }
   }
 
   /** Empty where the field has no value. */
-  function value(record: AnyFields, field: RecordField, names: Names = {}): string {
+  function value(record: AnyFields, field: MasterField, names: Names = {}): string {
     const text = plainValue(record, field, names);
-    return text && rtl && LEFT_TO_RIGHT.includes(field) ? isolateLeftToRight(text) : text;
+    return text && rtl && isLeftToRight(field) ? isolateLeftToRight(text) : text;
   }
 
-  const label = (field: RecordField) => t(`records.field.${field === 'ownFleet' ? 'type' : field}`);
+  const label = (field: MasterField) =>
+    field.type === 'yesNo' && field.shownAs ? t(field.shownAs.label) : fieldLabel(field, t);
 
   const documentText = (held?: HeldDocument) =>
     [
@@ -98,27 +113,29 @@ export function useRecordWording() {
     });
   }
 
-  function changeLines(changes: FieldChanges, names: Names = {}): ChangeLine[] {
+  function changeLines(kind: RecordKind, changes: FieldChanges, names: Names = {}): ChangeLine[] {
     const [before, after] = [sideOf(changes, 'from'), sideOf(changes, 'to')];
-    const shown = (side: AnyFields, field: RecordField) => {
+    const shown = (side: AnyFields, field: MasterField) => {
       // A changed translation shows only among the others.
-      if (field === 'name' && typeof side.name === 'object')
-        return Object.values(side.name).filter(Boolean).join(' / ');
+      if (field.type === 'localizedText')
+        return Object.values(side[field.key] ?? {})
+          .filter(Boolean)
+          .join(' / ');
       return (
         value(side, field, names) ||
-        t(field === 'branchId' ? 'records.value.elsewhere' : 'records.value.none')
+        t(field.type === 'branch' ? 'records.value.elsewhere' : 'records.value.none')
       );
     };
-    // Changes are keyed by the fields of a record.
-    return (Object.keys(changes) as RecordField[]).flatMap((field) =>
-      field === 'documents'
-        ? documentLines(before.documents, after.documents)
-        : { key: field, field, label: label(field), from: shown(before, field), to: shown(after, field) },
-    );
+    return fieldsOf(kind).flatMap((field) => {
+      const { key } = field;
+      if (!(key in changes)) return [];
+      if (field.type === 'documents') return documentLines(before.documents, after.documents);
+      return { key, field: key, label: label(field), from: shown(before, field), to: shown(after, field) };
+    });
   }
 
-  const name = (record: AnyFields) => (record.plate ? value(record, 'plate') : recordName(record, languages));
-  const labelled = (record: AnyFields, field: RecordField) =>
+  const name = (kind: RecordKind, record: AnyFields) => value(record, nameFieldOf(kind));
+  const labelled = (record: AnyFields, field: MasterField) =>
     t('records.value.labelled', { label: label(field), value: value(record, field) });
-  return { name, line, label, value, labelled, holder, hazard, documentName, changeLines };
+  return { name, line, label, value, labelled, documentName, changeLines };
 }

@@ -1,4 +1,4 @@
-import { DUE_STATES, localize, type DueDocument } from '@loadgate/shared';
+import { DUE_STATES, localize, nameFieldOf, type DueDocument } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -36,7 +36,7 @@ export function DueDocumentsScreen({ route, navigation }: ScreenProps<'DueDocume
   );
 
   const holder = ({ kind, holderName }: DueDocument) =>
-    wording.name(kind === 'vehicles' ? { plate: holderName } : { name: holderName });
+    wording.name(kind, { [nameFieldOf(kind).key]: holderName });
   const title = ({ name }: DueDocument) => localize(name, languages);
   const lastDay = ({ expiresOn }: DueDocument) => (expiresOn ? format.day(expiresOn) : t('finding.missing'));
   const effect = ({ refuses }: DueDocument) => (

@@ -68,8 +68,8 @@ function Merge({ kind, duplicate, intoId, onChoose }: MergeProps) {
 
   async function merge(into: StoredRecord) {
     const title = t('records.merge.confirm', {
-      duplicate: wording.name(duplicate),
-      survivor: wording.name(into),
+      duplicate: wording.name(kind, duplicate),
+      survivor: wording.name(kind, into),
     });
     const question = { title, message: t('records.remove.message'), confirmLabel: t('records.action.merge') };
     if (!(await confirm({ ...question, destructive: true }))) return;
@@ -79,7 +79,7 @@ function Merge({ kind, duplicate, intoId, onChoose }: MergeProps) {
       await device()
         .api()
         .records.merge({ params: { kind, id: duplicate.id }, body });
-      toast(t('records.done.merged', { what: wording.name(into) }));
+      toast(t('records.done.merged', { what: wording.name(kind, into) }));
       // The duplicate's page, if that is where this began, becomes the survivor's.
       const cameFromPage = navigation.getState()?.routes.at(-2)?.name === 'Record';
       if (cameFromPage) navigation.dispatch(StackActions.popTo('Record', { kind, id: into.id }));

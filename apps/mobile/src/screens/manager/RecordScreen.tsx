@@ -34,7 +34,7 @@ function RecordPage({ kind, record }: { kind: RecordKind; record: StoredRecord }
   return (
     <Screen
       testID="record-page"
-      title={wording.name(record)}
+      title={wording.name(kind, record)}
       subtitle={t(`records.kind.${kind}.one`)}
       width="list"
       onRefresh={refresh}
@@ -54,7 +54,7 @@ function RecordPage({ kind, record }: { kind: RecordKind; record: StoredRecord }
           onPress: actions.merge,
           testID: 'merge-into',
         },
-        !isArchived(record) && {
+        !isArchived(kind, record) && {
           label: t('records.action.archive'),
           icon: 'archive-outline',
           onPress: () => actions.run('archive'),
@@ -69,7 +69,7 @@ function RecordPage({ kind, record }: { kind: RecordKind; record: StoredRecord }
         },
       ]}
     >
-      <RecordNotices record={record} actions={actions} />
+      <RecordNotices kind={kind} record={record} actions={actions} />
       {!!record.plate && <DuplicateNotice id={record.id} plate={record.plate} />}
       <Columns min={400} gap="lg">
         <Stack gap="lg">

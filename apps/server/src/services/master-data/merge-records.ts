@@ -47,12 +47,12 @@ export function mergeDuplicate(
     const branchOf = ({ branchId }: AnyFields) => branchId;
     if (branchOf(duplicate) !== branchOf(survivor))
       throw new RequestError(422, 'mergeAcrossBranches', { field: 'intoId' });
-    const merged = mergeRecords(survivor, duplicate, laterDates);
+    const merged = mergeRecords(kind, survivor, duplicate, laterDates);
     if (!RECORD_FIELDS[kind].safeParse(merged).success) throw new RequestError(422, 'mergeOverfull');
 
     const writes = [
       { ...rewrite(duplicate, {}), removal: { mergedIntoId: intoId } },
-      { ...rewrite(survivor, merged), mergedName: recordName(duplicate) },
+      { ...rewrite(survivor, merged), mergedName: recordName(kind, duplicate) },
     ];
     await writeRecords(change, kind, writes, 'merge');
     // Earlier duplicates follow, so that every tombstone is one hop from its record.
@@ -62,7 +62,7 @@ export function mergeDuplicate(
       .set({ mergedIntoId: intoId })
       .where(and(eq(table.orgId, orgId), eq(table.mergedIntoId, id)));
     await moveLinks(change, kind, id, intoId);
-    await moveReports(tx, { orgId, kind, fromId: id, toId: intoId, toName: recordName(survivor) });
+    await moveReports(tx, { orgId, kind, fromId: id, toId: intoId, toName: recordName(kind, survivor) });
     await jobs.recordsMerged(tx);
     return { id: intoId };
   });

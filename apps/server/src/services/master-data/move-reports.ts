@@ -81,7 +81,13 @@ export async function refileLateReports(db: Db) {
           sql`${table.id} = (select merged_into_id from ${table} where id = ${id})`,
         );
         if (survivor)
-          await moveReports(tx, { orgId, kind, fromId: id, toId: survivor.id, toName: recordName(survivor) });
+          await moveReports(tx, {
+            orgId,
+            kind,
+            fromId: id,
+            toId: survivor.id,
+            toName: recordName(kind, survivor),
+          });
       });
     }
   }

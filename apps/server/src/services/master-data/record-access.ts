@@ -29,7 +29,7 @@ async function whyMissing(db: Db, caller: Caller, kind: RecordKind, id: string) 
     .where(and(ownRecords(caller, kind), eq(table.id, id)));
   if (!tombstone) return notFound();
   const survivor = tombstone.mergedIntoId && (await findRecord(db, caller, kind, tombstone.mergedIntoId));
-  return removed(survivor ? { id: survivor.id, name: recordName(survivor) } : undefined);
+  return removed(survivor ? { id: survivor.id, name: recordName(kind, survivor) } : undefined);
 }
 
 export async function readRecord<Kind extends RecordKind>(

@@ -1,10 +1,19 @@
-import { fieldNamesOf, type RecordField, type RecordKind, type RecordOf } from '@loadgate/shared';
+import {
+  fieldNamesOf,
+  type FieldsOf,
+  type RecordField,
+  type RecordKind,
+  type RecordOf,
+} from '@loadgate/shared';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
 import { carriers, depots, documentTypes, drivers, products, vehicles } from '../../models/master-data.table';
 
-const TABLES = { vehicles, carriers, drivers, depots, products, documentTypes };
+/** A field whose column is missing, or of another type, is a compiler error here. */
+const TABLES = { vehicles, carriers, drivers, depots, products, documentTypes } satisfies {
+  [Kind in RecordKind]: { $inferSelect: FieldsOf<Kind> };
+};
 
 export const tableOf = (kind: RecordKind) => TABLES[kind];
 

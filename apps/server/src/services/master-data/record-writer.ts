@@ -3,6 +3,7 @@ import {
   fieldNamesOf,
   plateKey,
   recordName,
+  searchedTexts,
   searchKey,
   sortKey,
   type AnyFields,
@@ -48,20 +49,13 @@ export function rewrite<Kind extends RecordKind>(
 
 const ROWS_PER_STATEMENT = 2000;
 
-export function searchColumns(fields: AnyFields) {
-  const { plate, name, fleetNumber, licenceNo, unNumber } = fields;
-  const ownName = recordName(fields);
-  const texts = [
-    ownName,
-    fleetNumber,
-    licenceNo,
-    unNumber,
-    ...(typeof name === 'object' ? Object.values(name) : []),
-  ];
+export function searchColumns(kind: RecordKind, fields: AnyFields) {
+  const name = recordName(kind, fields);
+  const { names, codes } = searchedTexts(kind, fields);
   return {
-    plateKey: plate && plateKey(plate),
-    sortKey: sortKey(ownName),
-    searchText: texts.flatMap((text) => (text ? searchKey(text) : [])).join(' '),
+    plateKey: kind === 'vehicles' ? plateKey(name) : undefined,
+    sortKey: sortKey(name),
+    searchText: [...names, ...codes].map(searchKey).join(' '),
   };
 }
 
@@ -112,7 +106,7 @@ function toRow<Kind extends RecordKind>(kind: Kind, write: RecordWrite<Kind>) {
   // Object.assign, because a spread followed by more fields costs V8 a new hidden class for every row.
   // The new revision comes last, since `fields` may be a whole stored record.
   const stamp = { id, revision, event, changes, mergedName, mergedIntoId: removal?.mergedIntoId };
-  return [Object.assign({}, fields, searchColumns(fields), stamp)];
+  return [Object.assign({}, fields, searchColumns(kind, fields), stamp)];
 }
 
 /**

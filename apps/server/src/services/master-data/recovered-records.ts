@@ -1,5 +1,6 @@
 import {
   compartmentsOf,
+  defaultsOf,
   isSameDriver,
   plateKey,
   recordName,
@@ -35,7 +36,7 @@ async function recover<Kind extends RecordKind>(
   const [taken] = await tx.select({ mergedIntoId: table.mergedIntoId }).from(table).where(eq(table.id, id));
   if (taken) return taken.mergedIntoId ?? id;
 
-  const name = recordName(fields);
+  const name = recordName(kind, fields);
   const named =
     kind === 'vehicles' ? eq(vehicles.plateKey, plateKey(name)) : eq(table.sortKey, sortKey(name));
   const [twin, another] = (await selectRecords(tx, kind, and(liveIn(kind, orgId), named))).filter(isSame);
@@ -65,37 +66,41 @@ export async function recoverRecords(tx: Db, orgId: string, authorId: string, su
     );
 
   const carrierId = await recover(change, 'carriers', submission.carrierId, {
+    ...defaultsOf('carriers'),
     ...carrier,
     documents: documentsOf(carrier),
-    alertEmails: [],
     active: false,
   });
-  const awaitingApproval = { carrierId, provisional: true, archived: false };
+  const awaitingApproval = { carrierId, provisional: true };
   const recoverUnit = (id: string, unit: VehicleFacts) =>
     recover(change, 'vehicles', id, {
+      ...defaultsOf('vehicles'),
       ...unit,
       ...awaitingApproval,
       documents: documentsOf(unit),
       compartments: compartmentsOf(unit),
-      usualTrailerId: null,
-      usualDriverId: null,
     });
 
   // What was typed in at the gate is left to `adoptProvisionalRecords`.
   if (!vehicle.provisional) await recoverUnit(vehicleId, vehicle);
   if (trailerId && trailer && !trailer.provisional) await recoverUnit(trailerId, trailer);
   if (!driver.provisional) {
-    const fields = { ...driver, ...awaitingApproval, documents: documentsOf(driver) };
+    const fields = {
+      ...defaultsOf('drivers'),
+      ...driver,
+      ...awaitingApproval,
+      documents: documentsOf(driver),
+    };
     await recover(change, 'drivers', driverId, fields, (other) => isSameDriver(other, driver));
   }
-  const depotFields = { ...depot, branchId, archived: true };
+  const depotFields = { ...defaultsOf('depots'), ...depot, branchId, archived: true };
   await recover(change, 'depots', depotId, depotFields, (other) => other.branchId === branchId);
   if (productId && product)
     await recover(
       change,
       'products',
       productId,
-      { ...product, archived: true },
+      { ...defaultsOf('products'), ...product, archived: true },
       (other) => other.unNumber === product.unNumber && other.hazardClass === product.hazardClass,
     );
 }

@@ -22,7 +22,7 @@ async function updateRecordKeys(tx: Db, kind: RecordKind) {
   const table = tableOf(kind);
   const records = await selectRecords(tx, kind, isBeyondAscii(recordJson(kind)));
   if (records.length === 0) return;
-  const keys = records.map((record) => ({ id: record.id, ...searchColumns(record) }));
+  const keys = records.map((record) => ({ id: record.id, ...searchColumns(kind, record) }));
   const columns = sql.raw(`sort_key, search_text${kind === 'vehicles' ? ', plate_key' : ''}`);
   const values = sql.raw(`"sortKey", "searchText"${kind === 'vehicles' ? ', "plateKey"' : ''}`);
   await tx.execute(sql`

@@ -19,7 +19,7 @@ export function ConflictNotice({ kind, conflict, form }: ConflictNoticeProps) {
   const { changedBy, before, current, myWay, theirWay } = conflict;
   useWatch({ control: form.control });
   const names = useRecordNames([before, current, myWay]);
-  const between = (from: AnyFields, to: AnyFields) => changeLines(changedFields(kind, from, to), names);
+  const between = (from: AnyFields, to: AnyFields) => changeLines(kind, changedFields(kind, from, to), names);
 
   const disputed = new Set(between(myWay, theirWay).map(({ key }) => key));
   const takenIn = between(before, current).filter(({ key }) => !disputed.has(key));

@@ -1,4 +1,4 @@
-import type { AnyFields } from '@loadgate/shared';
+import type { AnyFields, RecordField } from '@loadgate/shared';
 import { useState, type ComponentProps } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { TextField } from '../../common';
 
 interface EmailsInputProps extends Omit<ComponentProps<typeof TextField>, 'value' | 'onChangeText'> {
   control: Control<AnyFields>;
-  name: 'alertEmails';
+  name: RecordField;
 }
 
 const splitAddresses = (text: string) => text.split(/[\s,;]+/).filter(Boolean);
@@ -14,9 +14,10 @@ const splitAddresses = (text: string) => text.split(/[\s,;]+/).filter(Boolean);
 export function EmailsInput({ control, name, ...props }: EmailsInputProps) {
   const { t } = useTranslation();
   const {
-    field: { ref, value = [], onChange, onBlur },
+    field: { ref, value: held, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const value = Array.isArray(held) ? held.map(String) : [];
   const [text, setText] = useState('');
   const stored = value.join('\n');
   const wrong = error && value.find((_, index) => index in error);

@@ -41,7 +41,7 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
   const { form, save, conflict, plateHolder, saved } = useRecordForm(kind, { record, awaited }, (stored) => {
     queries.setQueryData(recordOptions(kind, stored.id).queryKey, stored);
     refresh();
-    toast(t('records.done.saved', { what: wording.name(stored) }));
+    toast(t('records.done.saved', { what: wording.name(kind, stored) }));
     allowLeave();
     navigation.goBack();
   });
@@ -65,9 +65,15 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
           </Text>
         )}
         {rows.map((row) => (
-          <Columns key={row[0]} min={220}>
-            {row.map((name) => (
-              <RecordInput key={name} kind={kind} recordId={record?.id} control={form.control} name={name} />
+          <Columns key={row[0]?.key} min={220}>
+            {row.map((field) => (
+              <RecordInput
+                key={field.key}
+                kind={kind}
+                recordId={record?.id}
+                control={form.control}
+                descriptor={field}
+              />
             ))}
           </Columns>
         ))}
@@ -79,7 +85,7 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
   return (
     <Screen
       testID="record-form"
-      title={record ? wording.name(record) : t(`records.kind.${kind}.add`)}
+      title={record ? wording.name(kind, record) : t(`records.kind.${kind}.add`)}
       subtitle={record && t(`records.kind.${kind}.one`)}
       scrollRef={scroll}
       footer={
@@ -116,7 +122,7 @@ function PlateHolderNotice({ holder: { id, plate, archived } }: { holder: PlateH
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { apply } = useRecordChanges();
-  const name = useRecordWording().name({ plate });
+  const name = useRecordWording().name('vehicles', { plate });
   async function open() {
     if (archived && !(await apply('vehicles', { action: 'restore', ids: [id] }, name))) return;
     navigation.dispatch(StackActions.push('Record', { kind: 'vehicles', id }));

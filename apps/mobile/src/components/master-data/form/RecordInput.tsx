@@ -1,16 +1,14 @@
 import {
-  DOCUMENT_HOLDERS,
-  documentSeveritySchema,
-  HAZARD_CLASSES,
-  VEHICLE_TYPES,
+  fieldLabel,
+  labelledChoices,
   type AnyFields,
-  type RecordField,
+  type MasterField,
   type RecordKind,
 } from '@loadgate/shared';
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../stores';
@@ -26,110 +24,90 @@ import {
 import { KINDS } from '../record-kinds';
 import { recordOptions } from '../record-queries';
 import { RecordPicker } from '../RecordPicker';
-import { useRecordWording } from '../useRecordWording';
 import { EmailsInput } from './EmailsInput';
 
-interface RecordInputProps<Name = RecordField> {
+interface RecordInputProps<Field = MasterField> {
   kind: RecordKind;
   recordId: string | undefined;
   control: Control<AnyFields>;
-  name: Name;
+  descriptor: Field;
 }
 
 const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
+const TEXT_FORMATS = {
+  plate: CODE,
+  code: CODE,
+  digits: { keyboardType: 'number-pad' },
+  phone: { keyboardType: 'phone-pad', direction: 'ltr' },
+  person: { autoCapitalize: 'words' },
+} as const;
 const testIdOf = (name: string) => `field-${name.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
-/** The control for one field, the same in every kind's form. */
-export function RecordInput(props: RecordInputProps) {
-  const { kind, recordId, control, name } = props;
+/** The control for one field, chosen by its type. */
+export function RecordInput(props: RecordInputProps): ReactElement | null {
+  const { kind, recordId, control, descriptor } = props;
+  const { key: name } = descriptor;
   const { t } = useTranslation();
-  const wording = useRecordWording();
   const branches = useSession((session) => session.branches);
-  const field = { control, name, label: t(`records.field.${name}`), testID: testIdOf(name) };
-  const typed = { ...field, autoFocus: !recordId && name === KINDS[kind].heading };
-  const optionsOf = <Value extends string>(values: readonly Value[], label: (value: Value) => string) =>
-    values.map((value) => ({ value, label: label(value) }));
+  const hint = descriptor.hint && t(`records.hint.${descriptor.hint}`);
+  const field = { control, name, label: fieldLabel(descriptor, t), hint, testID: testIdOf(name) };
+  const optional = descriptor.default === null || descriptor.default === '';
+  const autoFocus = !recordId && name === KINDS[kind].heading;
 
-  switch (name) {
-    case 'name':
-      return kind === 'documentTypes' ? (
-        <FormLocalizedText {...field} autoFocus={typed.autoFocus} />
-      ) : (
-        <FormText {...typed} />
-      );
-    case 'plate':
-    case 'licenceNo':
-      return <FormText {...typed} {...CODE} />;
-    case 'fleetNumber':
-      return <FormText {...typed} {...CODE} optional />;
-    case 'unNumber':
-      return <FormText {...typed} optional keyboardType="number-pad" />;
-    case 'phone':
+  switch (descriptor.type) {
+    case 'text':
       return (
         <FormText
-          {...typed}
-          optional
-          direction="ltr"
-          keyboardType="phone-pad"
-          hint={t('records.hint.phone')}
-        />
-      );
-    case 'alertEmails':
-      return <EmailsInput {...field} name={name} optional hint={t('records.hint.alertEmails')} />;
-    case 'ownFleet':
-      return <FormSwitch {...field} hint={t('records.hint.ownFleet')} />;
-    case 'licenceExpiry':
-      return <FormDate {...field} />;
-    case 'type':
-      return <FormChips {...field} options={optionsOf(VEHICLE_TYPES, wording.holder)} />;
-    case 'appliesTo':
-      return <FormChips {...field} multiple options={optionsOf(DOCUMENT_HOLDERS, wording.holder)} />;
-    case 'whenExpired':
-    case 'whenMissing':
-      return (
-        <FormChips
           {...field}
-          hint={name === 'whenMissing' ? t('records.hint.whenMissing') : undefined}
-          options={optionsOf(documentSeveritySchema.options, (severity) => t(`records.value.${severity}`))}
+          {...(descriptor.format && TEXT_FORMATS[descriptor.format])}
+          optional={optional}
+          autoFocus={autoFocus}
         />
       );
-    case 'hazardClass':
-      return <FormSelect {...field} optional options={optionsOf(HAZARD_CLASSES, wording.hazard)} />;
-    case 'branchId':
+    case 'localizedText':
+      return <FormLocalizedText {...field} autoFocus={autoFocus} />;
+    case 'number': {
+      const keypad = descriptor.min < 0 ? 'signed' : descriptor.whole && 'whole';
+      const inDegrees = descriptor.unit === 'lat' || descriptor.unit === 'lng';
+      return <FormNumber {...field} optional={optional} keypad={keypad} noThousands={inDegrees} />;
+    }
+    case 'emails':
+      return <EmailsInput {...field} optional />;
+    case 'yesNo':
+      return <FormSwitch {...field} />;
+    case 'date':
+      return <FormDate {...field} optional={optional} />;
+    case 'choice': {
+      const options = labelledChoices(descriptor.choices, t);
+      return optional ? (
+        <FormSelect {...field} optional options={options} />
+      ) : (
+        <FormChips {...field} options={options} />
+      );
+    }
+    case 'choices':
+      return <FormChips {...field} multiple options={labelledChoices(descriptor.choices, t)} />;
+    case 'branch':
       return (
         <FormSelect
           {...field}
           options={branches.map((branch) => ({ value: branch.id, label: branch.name }))}
         />
       );
-    case 'carrierId':
-    case 'usualTrailerId':
-    case 'usualDriverId':
-      return <LinkInput {...props} name={name} />;
-    case 'warningDays':
-      return <FormNumber {...typed} keypad="whole" hint={t('records.hint.warningDays')} />;
-    case 'capacityLitres':
-    case 'permittedMassKg':
-      return <FormNumber {...typed} optional />;
-    case 'axles':
-    case 'compartments':
-      return <FormNumber {...typed} optional keypad="whole" />;
-    case 'lat':
-    case 'lng':
-      return <FormNumber {...typed} optional keypad="signed" noThousands />;
-    default:
-      return <FormText {...typed} autoCapitalize="words" />;
+    case 'link':
+      return <LinkInput {...props} descriptor={descriptor} />;
+    case 'documents':
+      // They have a section of their own.
+      return null;
   }
 }
 
-const LINKED = { carrierId: 'carriers', usualTrailerId: 'vehicles', usualDriverId: 'drivers' } as const;
-
-function LinkInput({ recordId, control, name }: RecordInputProps<keyof typeof LINKED>) {
+function LinkInput({ recordId, control, descriptor }: RecordInputProps<MasterField & { type: 'link' }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { key: name, to: kind, towedOnly } = descriptor;
   const { field, fieldState } = useController({ control, name });
-  const kind = LINKED[name];
-  const optional = name !== 'carrierId';
+  const optional = descriptor.default === null;
   const queries = useQueryClient();
   const awaitedId = useRef<string>(undefined);
   const { onChange } = field;
@@ -154,11 +132,11 @@ function LinkInput({ recordId, control, name }: RecordInputProps<keyof typeof LI
     <RecordPicker
       kind={kind}
       testID={testIdOf(name)}
-      label={t(`records.field.${name}`)}
+      label={fieldLabel(descriptor, t)}
       optional={optional}
-      only={name === 'usualTrailerId' ? { towed: true } : undefined}
+      only={towedOnly ? { towed: true } : undefined}
       exceptId={recordId}
-      value={field.value}
+      value={typeof field.value === 'string' ? field.value : null}
       error={fieldState.error?.message}
       onChange={(id) => field.onChange(id)}
       onClear={optional ? () => field.onChange(null) : undefined}

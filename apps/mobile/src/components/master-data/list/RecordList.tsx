@@ -1,4 +1,4 @@
-import { RECORD_SORTS, type MasterKind, type RecordKind } from '@loadgate/shared';
+import { RECORD_SORTS, type AnyFields, type MasterKind, type RecordKind } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,11 @@ export function RecordList({ kind, transfer }: RecordListProps) {
   // A table always has its checkboxes; cards get them on request.
   const [ticked, setTicked] = useState<ReadonlySet<string>>();
   const chosen = records.data?.items.filter(({ id }) => ticked?.has(id)) ?? [];
-  const selection = { keys: new Set(chosen.map(({ id }) => id)), onChange: setTicked, labelOf: wording.name };
+  const selection = {
+    keys: new Set(chosen.map(({ id }) => id)),
+    onChange: setTicked,
+    labelOf: (record: AnyFields) => wording.name(kind, record),
+  };
   const selecting = phone ? ticked !== undefined : chosen.length > 0;
 
   const add = { icon: 'plus', onPress: () => navigation.navigate('RecordForm', { kind }) } as const;

@@ -61,7 +61,7 @@ export function SelectionBar({ kind, chosen, onDone }: SelectionBarProps) {
           />
         )}
         {chosen.some(({ provisional }) => provisional) && button('approve')}
-        {button(chosen.some(isArchived) ? 'restore' : 'archive')}
+        {button(chosen.some((record) => isArchived(kind, record)) ? 'restore' : 'archive')}
       </Row>
     </Row>
   );

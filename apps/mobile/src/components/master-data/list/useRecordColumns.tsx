@@ -1,4 +1,4 @@
-import { hasField, type Names, type RecordKind } from '@loadgate/shared';
+import { hasField, nameFieldOf, type Names, type RecordKind } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useBreakpoint } from '../../../theme';
@@ -18,17 +18,17 @@ export function useRecordColumns(kind: RecordKind, names: Names | undefined): Co
   const columns: (Column<StoredRecord> | false)[] = [
     {
       key: 'name',
-      title: wording.label(heading),
-      render: wording.name,
+      title: wording.label(nameFieldOf(kind)),
+      render: (record) => wording.name(kind, record),
       flex: heading === 'plate' ? 1.3 : 2,
       sortable: true,
     },
     ...summary.map((field) => ({
-      key: SORT_OF[field] ?? field,
+      key: SORT_OF[field.key] ?? field.key,
       title: wording.label(field),
       render: (record: StoredRecord) => wording.value(record, field, names) || '—',
-      flex: ['carrierId', 'alertEmails', 'appliesTo'].includes(field) ? 1.6 : 1,
-      sortable: field in SORT_OF,
+      flex: ['link', 'emails', 'choices'].includes(field.type) ? 1.6 : 1,
+      sortable: field.key in SORT_OF,
     })),
     hasField(kind, 'documents') && {
       key: 'status',

@@ -16,7 +16,7 @@ interface BlockSheetProps {
 
 export function BlockSheet({ kind, record, onClose }: BlockSheetProps) {
   const { t } = useTranslation();
-  const name = useRecordWording().name(record);
+  const name = useRecordWording().name(kind, record);
   const { refresh } = useRecordChanges();
   const form = useZodForm(schema, { defaultValues: { blockedReason: '' } });
   const block = form.submit(async (values) => {

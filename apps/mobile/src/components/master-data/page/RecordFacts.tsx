@@ -18,15 +18,15 @@ export function RecordFacts({ kind, record }: { kind: RecordKind; record: Stored
   const fields = groups
     .filter(({ title }) => title !== 'position' || !position)
     .flatMap(({ rows }) => rows.flat())
-    .filter((field) => field !== heading)
+    .filter(({ key }) => key !== heading)
     // A vehicle has so many optional fields that their blanks would bury the rest.
-    .filter((field) => kind !== 'vehicles' || !isUnset(record[field]));
+    .filter((field) => kind !== 'vehicles' || !isUnset(record[field.key]));
   return (
     <Section title={t('records.form.details')} testID="record-facts">
       <Card>
         <View style={styles.grid}>
           {fields.map((field) => (
-            <View key={field} style={[styles.cell, Array.isArray(record[field]) && styles.wide]}>
+            <View key={field.key} style={[styles.cell, Array.isArray(record[field.key]) && styles.wide]}>
               <Fact label={wording.label(field)} value={wording.value(record, field, names)} />
             </View>
           ))}

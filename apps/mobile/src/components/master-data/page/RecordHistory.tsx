@@ -46,7 +46,7 @@ export function RecordHistory({ kind, id }: { kind: RecordKind; id: string }) {
                   tone="neutral"
                   subtitle={line([change.authorName, format.dateTime(change.at)])}
                 >
-                  <ChangeLines lines={changeLines(change.changes, names)} />
+                  <ChangeLines lines={changeLines(kind, change.changes, names)} />
                 </ListRow>
               )),
             )}

@@ -1,10 +1,18 @@
-import { isArchived, type AnyFields } from '@loadgate/shared';
+import { isArchived, type AnyFields, type RecordKind } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Row } from '../../common';
 import type { RecordActions } from './useRecordActions';
 
 /** What sets a record apart at the gate, each with its way out. */
-export function RecordNotices({ record, actions }: { record: AnyFields; actions: RecordActions }) {
+export function RecordNotices({
+  kind,
+  record,
+  actions,
+}: {
+  kind: RecordKind;
+  record: AnyFields;
+  actions: RecordActions;
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -18,12 +26,12 @@ export function RecordNotices({ record, actions }: { record: AnyFields; actions:
           action={{ label: t('records.action.unblock'), onPress: actions.unblock, testID: 'unblock' }}
         />
       )}
-      {record.provisional && !isArchived(record) && (
+      {record.provisional && !isArchived(kind, record) && (
         <Callout title={t('records.event.gate')} message={t('records.provisional.message')}>
           <ApprovalButtons actions={actions} />
         </Callout>
       )}
-      {isArchived(record) && (
+      {isArchived(kind, record) && (
         <Callout
           tone="neutral"
           icon="archive-outline"

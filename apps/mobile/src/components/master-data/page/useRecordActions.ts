@@ -10,14 +10,15 @@ export function useRecordActions(kind: RecordKind, record: StoredRecord) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { apply, attempt } = useRecordChanges();
-  const name = useRecordWording().name(record);
+  const name = useRecordWording().name(kind, record);
   const { id, revision } = record;
 
   const run = (action: BulkAction['action']) => apply(kind, { action, ids: [id] }, name);
 
   async function offerArchive({ message }: ApiError) {
     const question = { title: t('records.remove.refused', { name }), message };
-    if (isArchived(record)) await confirm({ ...question, confirmLabel: t('ui.close'), cancelLabel: null });
+    if (isArchived(kind, record))
+      await confirm({ ...question, confirmLabel: t('ui.close'), cancelLabel: null });
     else if (await confirm({ ...question, confirmLabel: t('records.action.archive') })) await run('archive');
   }
 

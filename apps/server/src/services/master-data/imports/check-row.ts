@@ -1,24 +1,18 @@
 import {
-  type AnyFields,
   fieldErrorMap,
   fieldMessages,
-  type FieldsOf,
+  fieldsOf,
   isPlaceholder,
-  type MasterKind,
   namesNothing,
   RECORD_FIELDS,
   recordProblems,
+  type AnyFields,
+  type FieldsOf,
+  type MasterKind,
   type Translate,
 } from '@loadgate/shared';
 import { quoted } from './import-field';
 import type { RowFault } from './read-rows';
-
-const IDENTIFYING = [
-  ['plate', isPlaceholder],
-  ['name', namesNothing],
-  ['fullName', namesNothing],
-  ['licenceNo', isPlaceholder],
-] as const;
 
 /** Holds a row to the rules of the form, and fills in what a new record leaves out. */
 export function checkRow(
@@ -28,7 +22,10 @@ export function checkRow(
   t: Translate,
 ): FieldsOf<MasterKind> | RowFault[] {
   const faults: RowFault[] = [];
-  for (const [field, meansNone] of IDENTIFYING) {
+  for (const descriptor of fieldsOf(kind)) {
+    if (descriptor.type !== 'text' || descriptor.default !== undefined) continue;
+    const { key: field, format } = descriptor;
+    const meansNone = format === 'plate' || format === 'code' ? isPlaceholder : namesNothing;
     const value = changed[field];
     if (typeof value === 'string' && meansNone(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });

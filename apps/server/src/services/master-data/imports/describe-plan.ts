@@ -30,9 +30,10 @@ export function previewIdOf({ writes, newCarriers, counts }: ImportPlan): string
 function describeChanges({ writes, fields, directory, newCarriers }: ImportPlan): ImportChange[] {
   const [language] = directory.languages;
   const creations = writes.filter(({ before }) => !before);
-  const newNames = new Map(
-    [...creations, ...newCarriers].map(({ id, fields: record }) => [id, recordName(record)]),
-  );
+  const newNames = new Map([
+    ...creations.map(({ id, fields: record }) => [id, recordName(directory.kind, record)] as const),
+    ...newCarriers.map(({ id, fields: carrier }) => [id, carrier.name] as const),
+  ]);
 
   function shown(field: ImportField, record: AnyFields): string {
     const cited =
@@ -46,7 +47,7 @@ function describeChanges({ writes, fields, directory, newCarriers }: ImportPlan)
 
   const describe = ({ row, fields: record, before }: PlannedWrite): ImportChange => ({
     row,
-    name: recordName(record),
+    name: recordName(directory.kind, record),
     outcome: before ? 'updated' : 'created',
     // The first field is the name itself, and a new record is in use unless it says otherwise.
     values: fields

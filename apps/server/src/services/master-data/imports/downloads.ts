@@ -27,7 +27,7 @@ async function writeDirectory(directory: Directory, { kind, format, t }: ExportR
   const rows: { sortKey: string; cells: OutputRow }[] = [];
   await forEachPaced<StoredRecord>(directory[kind].values(), (record) =>
     rows.push({
-      sortKey: sortKey(recordName(record)),
+      sortKey: sortKey(recordName(kind, record)),
       cells: fields.map((field) => field.write?.(record) ?? null),
     }),
   );

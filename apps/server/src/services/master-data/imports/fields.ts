@@ -1,20 +1,23 @@
 import {
-  type AnyFields,
-  type DocumentType,
-  HAZARD_CLASSES,
+  fieldLabel,
+  fieldsOf,
   inEveryLanguage,
+  labelledChoices,
+  LANGUAGES,
   localize,
   namesNothing,
-  type MasterKind,
-  recordName,
+  translatorFor,
+  type AnyFields,
+  type DocumentType,
+  type ImportChoice,
+  type MasterField,
+  type RecordField,
   type Translate,
-  VEHICLE_TYPES,
 } from '@loadgate/shared';
-import { readYesNo } from '../../spreadsheets/cell-words';
+import { readYesNo, vocabulary } from '../../spreadsheets/cell-words';
 import type { Cell } from '../../spreadsheets/table';
 import { type Directory, keyOfName } from './directory';
-import { type CellReader, type ImportField, type Interview, quoted, type RowValues } from './import-field';
-import { KNOWN_HEADINGS, NAME_HEADINGS } from './known-headings';
+import { type ImportField, type Interview, quoted, type RowValues } from './import-field';
 import { createReaders, type ValueReader } from './readers';
 import { splitPosition } from './values/numbers';
 import { MASS, VOLUME } from './values/units';
@@ -27,23 +30,7 @@ import {
   readVehicleType,
 } from './values/words';
 
-type FieldId = keyof typeof KNOWN_HEADINGS | 'name';
-type FieldRules = Omit<ImportField, 'id' | 'label' | 'headings'>;
-
-// prettier-ignore
-const FIELDS_OF: Record<MasterKind, FieldId[]> = {
-  vehicles: [
-    'plate', 'type', 'carrierId', 'fleetNumber', 'capacityLitres', 'permittedMassKg', 'axles', 'compartments',
-    'usualTrailerId', 'usualDriverId', 'blockedReason', 'archived',
-  ],
-  carriers: ['name', 'ownFleet', 'alertEmails', 'phone', 'active'],
-  drivers: ['fullName', 'firstName', 'carrierId', 'licenceNo', 'licenceExpiry', 'blockedReason', 'archived'],
-  depots: ['name', 'branchId', 'lat', 'lng', 'position', 'archived'],
-  products: ['name', 'unNumber', 'hazardClass', 'archived'],
-};
-
-const labelOf = (t: Translate, id: FieldId) =>
-  id === 'firstName' || id === 'position' ? t(`imports.field.${id}`) : t(`records.field.${id}`);
+type ColumnRules = Omit<ImportField, 'id' | 'label' | 'headings'>;
 
 /** Puts what a reader reads into a row's values. */
 function reading<Value extends string | number | boolean>(
@@ -59,137 +46,165 @@ function reading<Value extends string | number | boolean>(
   };
 }
 
-function fieldRules(directory: Directory, interview: Interview): Record<FieldId, FieldRules> {
+/** Choices that people have more words for than their labels. */
+const CHOICE_READERS: Partial<Record<RecordField, (cell: Cell) => string | undefined>> = {
+  type: readVehicleType,
+  hazardClass: readHazardClass,
+};
+
+const yesNoChoices = (t: Translate) => [
+  { value: 'yes', label: t('imports.yes') },
+  { value: 'no', label: t('imports.no') },
+];
+
+/** How a column is read and written, by the type of its field. */
+function rulesByType(field: MasterField, directory: Directory, interview: Interview): ColumnRules {
+  const { t } = interview;
+  const { key } = field;
+  const read = createReaders(interview, directory.languages[0]);
+  const required = field.default === undefined;
+  const plain = <Value extends string | number | boolean>(reader: ValueReader<Value>): ColumnRules => ({
+    required,
+    reader: reading(reader, (value) => ({ [key]: value })),
+    write: ({ [key]: value }) => (typeof value === 'string' || typeof value === 'number' ? value : undefined),
+  });
+  const chosen = (choices: ImportChoice[], known: (cell: Cell) => string | undefined): ColumnRules => ({
+    ...plain(read.word(key, choices, known)),
+    choices,
+    write: (record) => choices.find(({ value }) => value === record[key])?.label,
+  });
+
+  switch (field.type) {
+    case 'number': {
+      const { unit } = field;
+      if (unit === 'lat' || unit === 'lng') return { ...plain(read.degrees(unit)), type: 'number' };
+      const measure = [VOLUME, MASS].find(({ units }) => units[0] === unit);
+      return { ...plain(measure ? read.quantity(key, measure) : read.number(key)), type: 'number' };
+    }
+    case 'date':
+      return { ...plain(read.date), type: 'date' };
+    case 'yesNo': {
+      const choices = yesNoChoices(t);
+      return {
+        ...plain(read.word(key, choices, readYesNo)),
+        write: (record) => choices[record[key] ? 0 : 1]?.label,
+      };
+    }
+    case 'choice': {
+      const everyLabel = LANGUAGES.flatMap((language) =>
+        labelledChoices(field.choices, translatorFor(language)),
+      );
+      const known = vocabulary(everyLabel.map(({ value, label }) => [value, `${value},${label}`] as const));
+      return chosen(labelledChoices(field.choices, t), CHOICE_READERS[key] ?? known);
+    }
+    case 'emails':
+      return {
+        reader: () => (cell) => ({ [key]: readEmails(String(cell)) }),
+        write: (record) => [record[key] ?? []].flat().join(', '),
+      };
+    case 'branch': {
+      const { branches } = directory;
+      const choices = branches.map(({ id, name }) => ({ value: id, label: name }));
+      const rules = chosen(choices, (cell) => {
+        const found = branches.filter(
+          ({ id, name }) => id === cell || keyOfName(name) === keyOfName(String(cell)),
+        );
+        return found.length === 1 ? found[0]?.id : undefined;
+      });
+      return branches.length === 1 ? { ...rules, required: false, choices: undefined } : rules;
+    }
+    default:
+      // Whether "NONE" is a plate or a name depends on whether a record already has it.
+      return { ...plain(read.text), readsPlaceholders: required };
+  }
+}
+
+/** The few fields that people write in ways of their own. Links are read as names, and matched later. */
+function specialRules(
+  key: RecordField,
+  usual: ColumnRules,
+  directory: Directory,
+  interview: Interview,
+): Partial<ColumnRules> {
+  const { t } = interview;
+  const { carriers, drivers, vehicles } = directory;
+  const read = createReaders(interview, directory.languages[0]);
+  switch (key) {
+    case 'carrierId':
+      return {
+        choices: [...carriers.values()]
+          .filter(({ active }) => active)
+          .map(({ id, name }) => ({ value: id, label: name }))
+          .sort((a, b) => a.label.localeCompare(b.label)),
+        reader: reading(read.text, (carrierName) => (namesNothing(carrierName) ? {} : { carrierName })),
+        write: ({ carrierId }) => carriers.get(carrierId ?? '')?.name,
+      };
+    case 'usualTrailerId':
+      return {
+        reader: reading(read.text, (trailerPlate) => ({ trailerPlate })),
+        write: ({ usualTrailerId }) => vehicles.get(usualTrailerId ?? '')?.plate,
+      };
+    case 'usualDriverId':
+      return {
+        reader: reading(read.text, (driverName) => ({ driverName })),
+        write: ({ usualDriverId }) => drivers.get(usualDriverId ?? '')?.fullName,
+      };
+    case 'blockedReason':
+      return {
+        reader: reading(read.text, (reason) =>
+          readYesNo(reason) === false ? {} : { blockedReason: reason },
+        ),
+      };
+    case 'ownFleet': {
+      const choices = yesNoChoices(t);
+      return {
+        choices,
+        reader: reading(read.word(key, choices, readOwnFleet), (ownFleet) => ({ ownFleet })),
+      };
+    }
+    case 'unNumber':
+      return { reader: reading(read.text, (written) => ({ unNumber: readUnNumber(written) })) };
+    case 'hazardClass':
+      return {
+        readsPlaceholders: true,
+        reader: (column) => {
+          const readClass = usual.reader(column);
+          return (cell) => (cellSaysNothing(cell) && !readHazardClass(cell) ? {} : readClass(cell));
+        },
+        write: ({ hazardClass }) => (hazardClass === 'none' ? t('hazardClass.none') : hazardClass),
+      };
+    default:
+      return {};
+  }
+}
+
+const named = (id: string, label: (t: Translate) => string, others: string, t: Translate) => ({
+  id,
+  label: label(t),
+  headings: [id, ...Object.values(inEveryLanguage(label)), ...others.split(',')],
+});
+
+/** Columns that files have and records do not, each after the field that it completes. */
+function extraColumns(key: RecordField, directory: Directory, interview: Interview): ImportField[] {
   const { t } = interview;
   const read = createReaders(interview, directory.languages[0]);
-  const { branches, carriers, drivers, vehicles } = directory;
-
-  const text = (id: 'plate' | 'name' | 'fullName' | 'licenceNo' | 'fleetNumber' | 'phone'): FieldRules => ({
-    reader: reading(read.text, (value) => ({ [id]: value })),
-    write: (record) => (id === 'name' ? recordName(record) : record[id]),
-  });
-  // Whether "NONE" is a plate depends on whether a record already has it.
-  const identifying = { required: true, readsPlaceholders: true };
-  const number = (
-    id: 'capacityLitres' | 'permittedMassKg' | 'axles' | 'compartments' | 'lat' | 'lng',
-    reader = read.number(id),
-  ): FieldRules => ({
-    type: 'number',
-    reader: reading(reader, (value) => ({ [id]: value })),
-    write: (record) => record[id],
-  });
-  const yesNo = [
-    { value: 'yes', label: t('imports.yes') },
-    { value: 'no', label: t('imports.no') },
-  ];
-  const flag = (id: 'archived' | 'active' | 'ownFleet', known = readYesNo): FieldRules => ({
-    reader: reading(read.word(id, yesNo, known), (value) => ({ [id]: value })),
-    write: (record) => yesNo[record[id] ? 0 : 1]?.label,
-  });
-
-  const types = VEHICLE_TYPES.map((value) => ({ value, label: t(`vehicleType.${value}`) }));
-  const classes = HAZARD_CLASSES.map((value) => ({
-    value,
-    label: value === 'none' ? t('hazardClass.none') : t('hazardClass.numbered', { number: value }),
-  }));
-  const branchChoices = branches.map(({ id, name }) => ({ value: id, label: name }));
-  function branchNamed(cell: Cell) {
-    const named = branches.filter(
-      ({ id, name }) => id === cell || keyOfName(name) === keyOfName(String(cell)),
-    );
-    return named.length === 1 ? named[0]?.id : undefined;
-  }
-  const readPosition: ImportField['reader'] =
-    (column): CellReader =>
-    (cell) => {
+  const firstName: ImportField = {
+    ...named('firstName', (each) => each('imports.field.firstName'), 'given name, forename', t),
+    readsPlaceholders: true,
+    reader: reading(read.text, (name) => (namesNothing(name) ? {} : { firstName: name })),
+  };
+  const headings = 'coordinates, GPS, GPS position, lat lon, lat long, lat lng, coordonnées, coordonnées GPS';
+  const position: ImportField = {
+    ...named('position', (each) => each('imports.field.position'), headings, t),
+    reader: (column) => (cell) => {
       const parts = splitPosition(String(cell));
       if (!parts) return () => t('imports.problem.notAPosition', { value: quoted(cell) });
       const lat = read.degrees('lat')(column)(parts[0]);
       const lng = read.degrees('lng')(column)(parts[1]);
       return typeof lat === 'function' ? lat : typeof lng === 'function' ? lng : { lat, lng };
-    };
-
-  return {
-    plate: { ...text('plate'), ...identifying },
-    name: { ...text('name'), ...identifying },
-    fullName: { ...text('fullName'), ...identifying },
-    licenceNo: { ...text('licenceNo'), ...identifying },
-    fleetNumber: text('fleetNumber'),
-    phone: text('phone'),
-    firstName: {
-      readsPlaceholders: true,
-      reader: reading(read.text, (firstName) => (namesNothing(firstName) ? {} : { firstName })),
-    },
-    type: {
-      required: true,
-      choices: types,
-      reader: reading(read.word('type', types, readVehicleType), (type) => ({ type })),
-      write: ({ type }) => types.find(({ value }) => value === type)?.label,
-    },
-    carrierId: {
-      required: true,
-      choices: [...carriers.values()]
-        .filter(({ active }) => active)
-        .map(({ id, name }) => ({ value: id, label: name }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-      readsPlaceholders: true,
-      reader: reading(read.text, (carrierName) => (namesNothing(carrierName) ? {} : { carrierName })),
-      write: ({ carrierId }) => carriers.get(carrierId ?? '')?.name,
-    },
-    capacityLitres: number('capacityLitres', read.quantity('capacityLitres', VOLUME)),
-    permittedMassKg: number('permittedMassKg', read.quantity('permittedMassKg', MASS)),
-    axles: number('axles'),
-    compartments: number('compartments'),
-    usualTrailerId: {
-      reader: reading(read.text, (trailerPlate) => ({ trailerPlate })),
-      write: ({ usualTrailerId }) => vehicles.get(usualTrailerId ?? '')?.plate,
-    },
-    usualDriverId: {
-      reader: reading(read.text, (driverName) => ({ driverName })),
-      write: ({ usualDriverId }) => drivers.get(usualDriverId ?? '')?.fullName,
-    },
-    blockedReason: {
-      reader: reading(read.text, (reason) => (readYesNo(reason) === false ? {} : { blockedReason: reason })),
-      write: ({ blockedReason }) => blockedReason,
-    },
-    archived: flag('archived'),
-    active: flag('active'),
-    ownFleet: { ...flag('ownFleet', readOwnFleet), choices: yesNo },
-    alertEmails: {
-      reader: () => (cell) => ({ alertEmails: readEmails(String(cell)) }),
-      write: ({ alertEmails }) => alertEmails?.join(', '),
-    },
-    licenceExpiry: {
-      required: true,
-      type: 'date',
-      reader: reading(read.date, (licenceExpiry) => ({ licenceExpiry })),
-      write: ({ licenceExpiry }) => licenceExpiry,
-    },
-    branchId: {
-      required: branches.length !== 1,
-      choices: branches.length === 1 ? undefined : branchChoices,
-      reader: reading(read.word('branchId', branchChoices, branchNamed), (branchId) => ({ branchId })),
-      write: ({ branchId }) => branches.find(({ id }) => id === branchId)?.name,
-    },
-    lat: number('lat', read.degrees('lat')),
-    lng: number('lng', read.degrees('lng')),
-    position: { reader: readPosition },
-    unNumber: {
-      reader: reading(read.text, (written) => ({ unNumber: readUnNumber(written) })),
-      write: ({ unNumber }) => unNumber,
-    },
-    hazardClass: {
-      choices: classes,
-      readsPlaceholders: true,
-      reader: (column) => {
-        const readClass = reading(read.word('hazardClass', classes, readHazardClass), (hazardClass) => ({
-          hazardClass,
-        }))(column);
-        return (cell) => (cellSaysNothing(cell) && !readHazardClass(cell) ? {} : readClass(cell));
-      },
-      write: ({ hazardClass }) => (hazardClass === 'none' ? t('hazardClass.none') : hazardClass),
     },
   };
+  return key === 'fullName' ? [firstName] : key === 'lng' ? [position] : [];
 }
 
 function documentField({ id, name }: DocumentType, directory: Directory, interview: Interview): ImportField {
@@ -212,19 +227,17 @@ function documentField({ id, name }: DocumentType, directory: Directory, intervi
 
 /** The columns of one kind, in the order of an export: its own, then one for each type of document. */
 export function importFields(directory: Directory, interview: Interview): ImportField[] {
-  const { kind } = directory;
-  const rules = fieldRules(directory, interview);
-  const nameHeadings = kind === 'vehicles' || kind === 'drivers' ? '' : NAME_HEADINGS[kind];
-  const own = FIELDS_OF[kind].map((id) => ({
-    ...rules[id],
-    id,
-    label: labelOf(interview.t, id),
-    headings: [
-      id,
-      ...Object.values(inEveryLanguage((t) => labelOf(t, id))),
-      ...(id === 'name' ? nameHeadings : KNOWN_HEADINGS[id]).split(','),
-    ],
-  }));
+  const own = fieldsOf(directory.kind)
+    .filter(({ type, notInFiles }) => type !== 'documents' && !notInFiles)
+    .flatMap((field) => {
+      const usual = rulesByType(field, directory, interview);
+      const column = {
+        ...named(field.key, (t) => fieldLabel(field, t), field.headings ?? '', interview.t),
+        ...usual,
+        ...specialRules(field.key, usual, directory, interview),
+      };
+      return [column, ...extraColumns(field.key, directory, interview)];
+    });
   const documents = directory.documentTypes.map((type) => documentField(type, directory, interview));
   return [...own, ...documents.sort((a, b) => a.label.localeCompare(b.label))];
 }

@@ -61,7 +61,7 @@ async function byField(
   keyOf: (text: string) => string,
 ): Promise<Matcher> {
   const stored = await groupBy<StoredRecord>(directory[directory.kind].values(), (record) =>
-    keyOf(recordName(record)),
+    keyOf(recordName(directory.kind, record)),
   );
   const match = keyedMatcher(directory, interview, field);
   const meansNone = field === 'plate' ? isPlaceholder : namesNothing;
@@ -69,7 +69,8 @@ async function byField(
     const key = keyOf(values[field] ?? '');
     const alike = stored.get(key) ?? [];
     // An export lists each duplicate under its own spelling, so that one is compared first.
-    const isSpeltAlike = (record: StoredRecord) => Number(recordName(record) === values[field]);
+    const isSpeltAlike = (record: StoredRecord) =>
+      Number(recordName(directory.kind, record) === values[field]);
     const candidates = alike.slice(0, MOST_COMPARED).sort((a, b) => isSpeltAlike(b) - isSpeltAlike(a));
     return !key || (candidates.length === 0 && meansNone(values[field] ?? ''))
       ? {}
@@ -93,7 +94,7 @@ async function driverMatcher(directory: Directory, interview: Interview): Promis
     }
     const key = keyOfCode(licenceNo);
     const found = match(key, byLicence.get(key) ?? [], values, row);
-    const holder = found.record && recordName(found.record);
+    const holder = found.record && recordName('drivers', found.record);
     // A corrected name keeps a word of the old one. A name that keeps none is someone else's.
     if (holder && fullName && !wordsOfName(holder).some((word) => wordsOfName(fullName).includes(word))) {
       return {

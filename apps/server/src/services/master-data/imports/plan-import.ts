@@ -102,11 +102,11 @@ export async function planImport(
     if (carrier) values.carrierId = carrier;
     const changed = differences(kind, stored, values);
     const { trailerPlate, driverName } = values;
-    if (before && isArchived(before) && (read.archived ?? read.active) === undefined) {
+    if (before && isArchived(directory.kind, before) && (read.archived ?? read.active) === undefined) {
       warnings.push({
         row: row.number,
         field: '',
-        message: () => t('imports.warning.archived', { name: recordName(before) }),
+        message: () => t('imports.warning.archived', { name: recordName(directory.kind, before) }),
       });
     }
     if (before && isEmpty(changed) && !trailerPlate && !driverName) return [];
