@@ -8,7 +8,7 @@ import type {
   RuleSubject,
   VehicleAttribute,
 } from '../types/template.types';
-import type { Judgement } from './answers';
+import type { Judgement } from './points/point-rules';
 
 /** Something that the template needs and master data does not say. Step 1 asks for it. */
 export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}`;

@@ -1,10 +1,12 @@
 import type { Facts } from '../types/facts.types';
-import type { Answer, Finding, InspectionResult, Instance } from '../types/inspection.types';
+import type { Answer, Finding, InspectionResult, Instance, Verdict } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
-import type { Point, Section, Verdict } from '../types/template.types';
-import { answerKey, emptyAnswer, judgeValue, type Judgement, type ValueProblem } from './answers';
+import type { AnyPoint, Point, Section } from '../types/template.types';
+import { answerKey, emptyAnswer, judgeAnswer } from './answers';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
 import { passedLimits } from './inspection-size';
+import type { Judgement, PointProblem } from './points/point-rules';
+import { rulesOf } from './points/registry';
 import { recordFindings } from './record-findings';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
@@ -21,9 +23,6 @@ export interface InspectionInput {
   /** For an inspection that is over: a point that nobody asked then hides no other. */
   unansweredMayMeetRules?: boolean;
 }
-
-export type PointProblem =
-  ValueProblem | 'commentRequired' | 'photoRequired' | 'signerNameRequired' | 'mediaNotListed';
 
 /** A point that applies, in one pass through its section. */
 export interface Check {
@@ -76,20 +75,13 @@ interface Judged {
   judgement: Judgement;
 }
 
-function problemsOf(point: Point, answer: Answer, judgement: Judgement): PointProblem[] {
-  if (judgement.verdict === null) return [judgement.problem];
+function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judgement): PointProblem[] {
+  if (problem) return [problem];
+  if (verdict === 'ok') return rulesOf(point).missingParts?.(point, answer) ?? [];
   const problems: PointProblem[] = [];
-  if (judgement.verdict === 'nok') {
+  if (verdict === 'nok') {
     if (isBlank(answer.comment)) problems.push('commentRequired');
     if (point.critical && answer.photoIds.length === 0) problems.push('photoRequired');
-  }
-  if (
-    judgement.verdict === 'ok' &&
-    point.type === 'signature' &&
-    point.signerNameRequired &&
-    isBlank(answer.signerName)
-  ) {
-    problems.push('signerNameRequired');
   }
   return problems;
 }
@@ -110,20 +102,23 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   const { template, facts, answers, evaluatedOn, unansweredMayMeetRules = false } = input;
   const given = new Map(answers.map((answer) => [answerKey(answer.pointId, answer.instance), answer]));
   // Only points that apply are entered here, which is why a hidden answer can never show or hide another.
-  const earlier = new Map<string, { section: Section; judged: Judged[] }>();
+  const sources = new Map<string, { section: Section; judged: Judged[] }>();
   const groups: CheckGroup[] = [];
 
   for (const section of template.sections) {
     for (const instance of instancesOf(section, facts, answers)) {
-      const judgeAnswerRule = (rule: AnswerRule) => {
-        const source = earlier.get(rule.pointId);
-        return (source?.judged ?? []).some(
-          (judged) =>
-            concerns(judged.instance, instance, source?.section === section) &&
-            (meetsAnswerRule(rule, judged.judgement) ||
-              (unansweredMayMeetRules && judged.judgement.problem === 'unanswered')),
-        );
+      const earlier = (pointId: string) => {
+        const source = sources.get(pointId);
+        return (source?.judged ?? [])
+          .filter((judged) => concerns(judged.instance, instance, source?.section === section))
+          .map(({ judgement }) => judgement);
       };
+      const judgeAnswerRule = (rule: AnswerRule) =>
+        earlier(rule.pointId).some(
+          (judgement) =>
+            meetsAnswerRule(rule, judgement) ||
+            (unansweredMayMeetRules && judgement.problem === 'unanswered'),
+        );
       const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule };
       if (judgeCondition(section.condition, scope) === false) continue;
 
@@ -132,7 +127,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         if (judgeCondition(point.condition, scope) === false) continue;
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
-        const judgement = judgeValue(point, typed.value, evaluatedOn);
+        const judgement = judgeAnswer(point, typed, { today: evaluatedOn, facts, instance, earlier });
         const answer = judgement.value === typed.value ? typed : { ...typed, value: judgement.value };
         checks.push({
           key,
@@ -143,9 +138,9 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
           problems: problemsOf(point, answer, judgement),
         });
 
-        const source = earlier.get(point.id) ?? { section, judged: [] };
+        const source = sources.get(point.id) ?? { section, judged: [] };
         source.judged.push({ instance, judgement });
-        earlier.set(point.id, source);
+        sources.set(point.id, source);
       }
       if (checks.length > 0)
         groups.push({ key: answerKey(section.id, instance?.key), section, instance, checks });
@@ -200,7 +195,7 @@ export function evaluateInspection(input: InspectionInput): Evaluation {
 
 /** The id of the signature that answers a signature point. */
 export function signatureIdOf({ point, verdict, answer }: Check): string | null {
-  return point.type === 'signature' && verdict === 'ok' && typeof answer.value === 'string'
+  return rulesOf(point).valueMedia === 'signature' && verdict === 'ok' && typeof answer.value === 'string'
     ? answer.value
     : null;
 }

@@ -16,9 +16,10 @@ function lengthOf(text: LocalizedText | undefined): number {
 }
 
 function chosenLength(point: Point, value: unknown): number {
-  if (point.type !== 'choice' || value === null) return 0;
+  const options = value === null ? [] : optionsOf(point);
+  if (options.length === 0) return 0;
   const chosen = new Set([value].flat());
-  return optionsOf(point).reduce((sum, { id, label }) => sum + (chosen.has(id) ? lengthOf(label) : 0), 0);
+  return options.reduce((sum, { id, label }) => sum + (chosen.has(id) ? lengthOf(label) : 0), 0);
 }
 
 /**

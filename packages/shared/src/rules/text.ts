@@ -33,3 +33,5 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replaceAll('ς', 'σ');
 }
+
+export const hasNoText = (text: LocalizedText | undefined) => Object.values(text ?? {}).every(isBlank);

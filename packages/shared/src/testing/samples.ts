@@ -1,6 +1,7 @@
+import type { PointType } from '../rules/points/registry';
 import { factsSchema } from '../types/facts.types';
 import { answerSchema } from '../types/inspection.types';
-import { pointSchema } from '../types/template.types';
+import { type PointOfType, pointSchema } from '../types/template.types';
 
 /** A partner's three-axle tanker with a valid driver and no trailer. */
 export const sampleFacts = ({ vehicle = {}, driver = {}, carrier = {}, ...rest } = {}) =>
@@ -21,6 +22,39 @@ export const sampleFacts = ({ vehicle = {}, driver = {}, carrier = {}, ...rest }
 
 export const samplePoint = (id: string, settings = {}) =>
   pointSchema.parse({ id, label: { en: id }, type: 'okNokNa', ...settings });
+
+const common = (id: string) => ({ id, label: { en: id }, critical: false });
+
+/** A point of each type with every setting of its own, for tests that must hold for all types. */
+export const POINT_OF_EACH_TYPE: { [Type in PointType]: PointOfType<Type> } = {
+  okNokNa: { ...common('horn'), type: 'okNokNa' },
+  number: {
+    ...common('fill'),
+    type: 'number',
+    unit: '%',
+    decimals: 1,
+    min: 20,
+    max: 80,
+    outsideLimits: true,
+  },
+  choice: {
+    ...common('contents'),
+    type: 'choice',
+    multiple: true,
+    options: [
+      { id: 'empty', label: { en: 'Empty' } },
+      { id: 'residue', label: { en: 'Residue' }, nok: true },
+    ],
+  },
+  date: {
+    ...common('approval'),
+    type: 'date',
+    monthOnly: true,
+    dateRule: { kind: 'notExpired', graceMonths: 3 },
+  },
+  text: { ...common('remarks'), type: 'text', multiline: true },
+  signature: { ...common('loader'), type: 'signature', signerNameRequired: true },
+};
 
 export const sampleAnswer = (pointId: string, value: unknown, rest = {}) =>
   answerSchema.parse({ pointId, value, ...rest });

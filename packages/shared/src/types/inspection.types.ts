@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { answerSchema, instanceSchema } from './answer.types';
 import {
   calendarDateSchema,
   idSchema,
@@ -11,27 +12,14 @@ import {
 } from './common.types';
 import { factsSchema, HOLDERS } from './facts.types';
 import { LIMITS } from './limits';
-import { localIdSchema, REPEAT_KINDS, templateSnapshotSchema } from './template.types';
+import { templateSnapshotSchema } from './template.types';
+
+export * from './answer.types';
 
 /** From best to worst. */
 export const RESULTS = ['pass', 'passWithRemarks', 'fail'] as const;
 export const resultSchema = z.enum(RESULTS);
 export type InspectionResult = z.infer<typeof resultSchema>;
-
-/** "ok", "nok" or "na"; a number, or its text as typed; a text; one or several option ids; a date; a media id. */
-export const answerValueSchema = z.union([longTextSchema, z.number(), z.array(z.string()), z.null()]);
-export type AnswerValue = z.infer<typeof answerValueSchema>;
-
-export const answerSchema = z.object({
-  pointId: localIdSchema,
-  /** Empty unless the section repeats: `trailer`, `trailer.3` (axle or compartment), or `3` (added by hand). */
-  instance: z.string().max(20).default(''),
-  value: answerValueSchema.default(null),
-  comment: longTextSchema.default(''),
-  photoIds: z.array(idSchema).default([]),
-  signerName: shortTextSchema.optional(),
-});
-export type Answer = z.infer<typeof answerSchema>;
 
 const sha256Schema = z
   .string()
@@ -44,21 +32,6 @@ export const mediaEntrySchema = z.object({
   annotatedSha256: sha256Schema.nullish(),
 });
 export type MediaEntry = z.infer<typeof mediaEntrySchema>;
-
-export const unitSchema = z.enum(['vehicle', 'trailer']);
-export type Unit = z.infer<typeof unitSchema>;
-
-/** One pass through a repeated section. */
-export const instanceSchema = z.object({
-  key: z.string(),
-  kind: z.enum(REPEAT_KINDS),
-  unit: unitSchema.optional(),
-  number: z.int().optional(),
-  /** Whether the number alone would be ambiguous, because both vehicle and trailer have one. */
-  namesUnit: z.boolean().optional(),
-  itemLabel: localizedTextSchema.optional(),
-});
-export type Instance = z.infer<typeof instanceSchema>;
 
 /** A NOK: from an answer, or from master data under a reserved point id. */
 export const findingSchema = z.object({

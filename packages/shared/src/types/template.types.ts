@@ -1,5 +1,14 @@
 import { z } from 'zod';
 import {
+  POINT_RULES,
+  POINT_TYPES,
+  type PointType,
+  SETTING_SCHEMAS,
+  type SettingSchemas,
+} from '../rules/points/registry';
+import { optionIdSchema, unreadableSchema as unreadable } from '../rules/points/settings';
+import { localIdSchema, REPEAT_KINDS, verdictSchema } from './answer.types';
+import {
   idSchema,
   instantSchema,
   localizedTextSchema,
@@ -10,12 +19,6 @@ import {
 import { importChoiceSchema, importProblemSchema } from './import.types';
 import { LIMITS } from './limits';
 import { hazardClassSchema, vehicleTypeSchema } from './master-data.types';
-
-/** Chosen by the template's author, and the same in every version. Automatic findings own those with `@`. */
-export const localIdSchema = z.string().regex(/^[^@|\s][^|]{0,63}$/);
-
-export const verdictSchema = z.enum(['ok', 'nok', 'na']);
-export type Verdict = z.infer<typeof verdictSchema>;
 
 export const VEHICLE_ATTRIBUTES = ['permittedMassKg', 'axles', 'compartments'] as const;
 export type VehicleAttribute = (typeof VEHICLE_ATTRIBUTES)[number];
@@ -30,13 +33,9 @@ export type Comparison = (typeof COMPARISONS)[number];
 export const RULE_SUBJECTS = ['vehicle', 'trailer', 'combination', 'unit'] as const;
 export type RuleSubject = (typeof RULE_SUBJECTS)[number];
 
-/** Text that was typed in place of a number. A draft keeps it, and cannot be published until it is corrected. */
-const unreadable = shortTextSchema.optional();
-
 const subject = z.enum(RULE_SUBJECTS);
 const not = z.boolean().optional();
 const compared = { comparison: z.enum(COMPARISONS), value: z.number(), unreadable };
-const optionIdSchema = z.string().min(1).max(LIMITS.shortText);
 
 export const conditionRuleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('vehicleType'), subject, types: z.array(vehicleTypeSchema), not }),
@@ -56,25 +55,7 @@ export const conditionSchema = z.object({
 });
 export type Condition = z.infer<typeof conditionSchema>;
 
-export const choiceOptionSchema = z.object({
-  id: optionIdSchema,
-  label: localizedTextSchema,
-  nok: z.boolean().optional(),
-});
-export type ChoiceOption = z.infer<typeof choiceOptionSchema>;
-
-export const monthCountSchema = z.int().min(0).max(1200);
-export const dateRuleSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('notExpired'), graceMonths: monthCountSchema.optional(), unreadable }),
-  z.object({ kind: z.literal('maxAgeMonths'), months: monthCountSchema, unreadable }),
-]);
-export type DateRule = z.infer<typeof dateRuleSchema>;
-
-export const POINT_TYPES = ['okNokNa', 'number', 'text', 'choice', 'date', 'signature'] as const;
-export type PointType = (typeof POINT_TYPES)[number];
-
-/** Settings that belong to another type of point are ignored. */
-export const pointSchema = z.object({
+const commonPointSchema = z.object({
   id: localIdSchema,
   label: localizedTextSchema,
   type: z.enum(POINT_TYPES),
@@ -86,31 +67,32 @@ export const pointSchema = z.object({
   nokComments: z.array(localizedTextSchema).max(30).optional(),
   sheetId: idSchema.nullish(),
   condition: conditionSchema.optional(),
-
-  unit: z.string().trim().max(20).optional(),
-  decimals: z.int().min(0).max(6).nullish(),
-  min: z.number().nullish(),
-  max: z.number().nullish(),
-  unreadable: z.object({ decimals: unreadable, min: unreadable, max: unreadable }).optional(),
-  /** Turns the limits round: at most `min` or at least `max` passes, as for the fill level against surge. */
-  outsideLimits: z.boolean().optional(),
-
-  options: z
-    .array(z.union([optionIdSchema, choiceOptionSchema]))
-    .max(200)
-    .optional(),
-  multiple: z.boolean().optional(),
-
-  monthOnly: z.boolean().optional(),
-  dateRule: dateRuleSchema.optional(),
-
-  multiline: z.boolean().optional(),
-
-  signerNameRequired: z.boolean().optional(),
 });
-export type Point = z.infer<typeof pointSchema>;
 
-export const REPEAT_KINDS = ['unit', 'compartment', 'axle', 'manual'] as const;
+type SchemaOf<Type extends PointType> = z.ZodObject<
+  Omit<typeof commonPointSchema.shape, 'type'> & { type: z.ZodLiteral<Type> } & Extract<
+      SettingSchemas<Type>,
+      z.ZodRawShape
+    >
+>;
+type SchemaOfSomeType = { [Type in PointType]: SchemaOf<Type> }[PointType];
+
+/** A point with the settings of its own type alone, as it is published. */
+export const publishedPointSchema = z.discriminatedUnion(
+  'type',
+  POINT_TYPES.map((type): unknown =>
+    commonPointSchema.extend({ ...POINT_RULES[type].settings, type: z.literal(type) }),
+  ) as [SchemaOfSomeType, ...SchemaOfSomeType[]],
+);
+export type Point = z.infer<typeof publishedPointSchema>;
+export type PointOfType<Type extends PointType> = Extract<Point, { type: Type }>;
+
+/**
+ * A point as it is read. Another type's settings are kept and ignored: a draft holds them in case the manager switches
+ * back, and release 0.2 published them, so they are part of a version's identity.
+ */
+export const pointSchema = commonPointSchema.extend(SETTING_SCHEMAS);
+export type AnyPoint = z.infer<typeof pointSchema>;
 
 export const sectionSchema = z.object({
   id: localIdSchema,
@@ -118,7 +100,7 @@ export const sectionSchema = z.object({
   condition: conditionSchema.optional(),
   /** `itemLabel` names the items of a manual repeat: "Extinguisher" gives "Extinguisher 2". */
   repeat: z.object({ kind: z.enum(REPEAT_KINDS), itemLabel: localizedTextSchema.optional() }).optional(),
-  points: z.array(pointSchema).max(LIMITS.templatePoints),
+  points: z.array<z.ZodType<Point, z.input<typeof pointSchema>>>(pointSchema).max(LIMITS.templatePoints),
 });
 export type Section = z.infer<typeof sectionSchema>;
 

@@ -1,4 +1,4 @@
-import { optionsOf } from '../rules/answers';
+import { optionsOf, unitOf } from '../rules/answers';
 import { localize } from '../rules/text';
 import type { Condition, ConditionRule, Point } from '../types/template.types';
 import { formatNumber } from './formats';
@@ -47,7 +47,10 @@ function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
         answer: anyOf(rule.verdicts.map((verdict) => t(`verdict.${verdict}`))),
       });
     case 'number':
-      return t('templates.sentence.answer.is', { point, answer: `${amount} ${source?.unit ?? ''}`.trim() });
+      return t('templates.sentence.answer.is', {
+        point,
+        answer: `${amount} ${(source && unitOf(source)) ?? ''}`.trim(),
+      });
     case 'option': {
       const labels = new Map((source ? optionsOf(source) : []).map(({ id, label }) => [id, label]));
       const names = rule.optionIds.map((id) =>

@@ -1,21 +1,18 @@
-import { translatorFor, type Translate } from '../i18n/translator';
-import { optionsOf } from '../rules/answers';
-import type { Blocker, Check, PointProblem } from '../rules/evaluate';
+import { translatorFor } from '../i18n/translator';
+import type { Blocker, Check } from '../rules/evaluate';
+import type { PointProblem } from '../rules/points/point-rules';
+import { rulesOf } from '../rules/points/registry';
 import type { RefusedInspection } from '../rules/receipt/judge-submission';
 import { localize } from '../rules/text';
 import type { Language } from '../types/common.types';
 import type { Finding, Instance } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
 import type { HazardClass } from '../types/master-data.types';
-import type { Point } from '../types/template.types';
-import { formatDay, formatNumber } from './formats';
+import type { AnyPoint } from '../types/template.types';
+import { formatDay } from './formats';
+import type { Reader } from './reader';
 
-/** Who a text is for: their language, then those that content falls back to. */
-export interface Reader {
-  t: Translate;
-  language: Language;
-  languages: readonly Language[];
-}
+export type { Reader };
 
 export function readerFor(language: Language, ...fallbacks: Language[]): Reader {
   return { t: translatorFor(language), language, languages: [language, ...fallbacks] };
@@ -52,52 +49,16 @@ export function findingDetail({ comment, expiresOn, explanation }: Finding, { t,
     : t('finding.expiredOn', { date: formatDay(expiresOn, language) });
 }
 
-export const quantityText = (value: number, { unit }: Point, language: string) =>
-  [formatNumber(value, language), unit].filter(Boolean).join(' ');
+/** What a report shows beside the verdict: a quantity, a date, a signer's name. Empty where the verdict says it all. */
+export const answerText = ({ point, verdict, answer }: Check, reader: Reader) =>
+  verdict === null || verdict === 'na' ? '' : rulesOf(point).valueText(point, answer, reader);
 
-/** An answer as a report shows it. For a signature, the signer's name. */
-export function answerText(
-  { point, verdict, answer: { value, signerName } }: Check,
-  { t, language, languages }: Reader,
-): string {
-  if (verdict === null) return '';
-  if (verdict === 'na' || point.type === 'okNokNa') return t(`verdict.${verdict}`);
-  if (typeof value === 'number') return quantityText(value, point, language);
-  if (point.type === 'signature') return signerName ?? '';
-  if (point.type === 'date') return formatDay(String(value), language);
-  if (point.type === 'text') return String(value);
-  return optionsOf(point)
-    .filter(({ id }) => [value].flat().includes(id))
-    .map(({ label }) => localize(label, languages))
-    .join(t('answer.separator'));
-}
+/** What an answer must be to pass: "At least 1.6 mm". Empty where anything does. */
+export const requirementText = (point: AnyPoint, reader: Reader) =>
+  rulesOf(point).requirementText(point, reader);
 
-/** What a number or date must be to pass: "At least 1.6 mm". Empty where anything does. */
-export function requirementText(point: Point, { t, language }: Reader): string {
-  if (point.type === 'date' && point.dateRule) {
-    const rule = point.dateRule;
-    if (rule.kind === 'maxAgeMonths')
-      return rule.months > 12 && rule.months % 12 === 0
-        ? t('requirement.maxAgeYears', { count: rule.months / 12 })
-        : t('requirement.maxAge', { count: rule.months });
-    return rule.graceMonths
-      ? t('requirement.grace', { count: rule.graceMonths })
-      : t('requirement.notExpired');
-  }
-  if (point.type !== 'number') return '';
-  const [min, max] = [point.min, point.max].map((limit) =>
-    limit == null ? '' : quantityText(limit, point, language),
-  );
-  if (min && max) return t(point.outsideLimits ? 'requirement.outside' : 'requirement.between', { min, max });
-  if (min) return t('requirement.atLeast', { min });
-  return max ? t('requirement.atMost', { max }) : '';
-}
-
-export function problemText(problem: PointProblem, { decimals }: Point, { t }: Reader): string {
-  return problem === 'tooManyDecimals' && decimals === 0
-    ? t('blocker.wholeNumber')
-    : t(`blocker.${problem}`, { decimals });
-}
+export const problemText = (problem: PointProblem, point: AnyPoint, reader: Reader): string =>
+  rulesOf(point).problemText?.(point, problem, reader) ?? reader.t(`blocker.${problem}`);
 
 /** The reason alone; `checkTitle` names its point. */
 export function blockerText({ reason, check }: Blocker, reader: Reader): string {

@@ -1,17 +1,19 @@
 import type { FieldHolder, TemplateField } from '../rules/templates/differences';
-import { newPoint } from '../rules/templates/editing';
-import { optionsOf } from '../rules/answers';
+import { type PointSettings, SETTING_TEXTS } from '../rules/points/registry';
+import { yesNoText } from '../rules/points/settings';
 import { localize } from '../rules/text';
 import type { Point } from '../types/template.types';
 import { conditionSentence } from './condition-wording';
-import { formatNumber } from './formats';
-import { requirementText, type Reader } from './inspection-wording';
+import type { Reader } from './reader';
 
 export interface FieldNames {
   points: ReadonlyMap<string, Point>;
   /** The name of a branch or the title of a sheet. */
   nameOf: (id: string) => string | undefined;
 }
+
+const settingText = <Name extends keyof PointSettings>(point: PointSettings, name: Name, reader: Reader) =>
+  SETTING_TEXTS[name](point[name], reader);
 
 /** A field's value in the reader's first language that has one, for lists of changes. Empty where it has none. */
 export function templateFieldText(
@@ -20,7 +22,7 @@ export function templateFieldText(
   { points, nameOf }: FieldNames,
   reader: Reader,
 ): string {
-  const { t, language, languages } = reader;
+  const { t, languages } = reader;
   const list = (names: string[]) => names.join(t('answer.separator'));
   const named = (id: string) => nameOf(id) ?? t('templates.value.unknown');
   switch (field) {
@@ -30,18 +32,10 @@ export function templateFieldText(
       return localize(holder[field], languages);
     case 'nokComments':
       return list((holder.nokComments ?? []).map((comment) => localize(comment, languages)));
-    case 'options':
-      return list(
-        optionsOf(newPoint(holder)).map(
-          ({ label, nok }) => `${localize(label, languages)}${nok ? ` (${t('verdict.nok')})` : ''}`,
-        ),
-      );
     case 'type':
       return t(`templates.type.${holder.type ?? 'okNokNa'}`);
     case 'condition':
       return conditionSentence(holder.condition, points, reader);
-    case 'dateRule':
-      return requirementText(newPoint({ ...holder, type: 'date' }), reader);
     case 'repeat':
       return list(
         [
@@ -58,16 +52,13 @@ export function templateFieldText(
         list((holder.vehicleTypes ?? []).map((type) => t(`vehicleType.${type}`))) || t('templates.allTypes')
       );
     case 'name':
-    case 'unit':
     case 'legalReference':
       return holder[field] ?? '';
-    case 'min':
-    case 'max':
-    case 'decimals':
-      return holder[field] == null ? '' : formatNumber(holder[field], language);
-    case 'unreadable':
-      return Object.values(holder.unreadable ?? {}).join(' · ');
+    case 'critical':
+      return yesNoText(holder.critical, reader);
+    case 'naAllowed':
+      return yesNoText(holder.naAllowed ?? true, reader);
     default:
-      return t((holder[field] ?? field === 'naAllowed') ? 'templates.value.yes' : 'templates.value.no');
+      return settingText(holder, field, reader);
   }
 }

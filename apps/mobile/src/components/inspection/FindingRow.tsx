@@ -21,10 +21,7 @@ export function FindingRow({ finding, check, onPress }: FindingRowProps) {
   const { t } = reader;
   const tone = finding.critical ? 'nok' : 'warning';
   const detail = findingDetail(finding, reader);
-  const measured =
-    check && check.point.type !== 'okNokNa'
-      ? [answerText(check, reader), requirementText(check.point, reader)]
-      : [];
+  const measured = check ? [answerText(check, reader), requirementText(check.point, reader)] : [];
   return (
     <ListRow
       icon={finding.critical ? 'close-octagon' : 'alert'}

@@ -3,7 +3,6 @@ import {
   instanceText,
   localize,
   requirementText,
-  signatureIdOf,
   type Check,
   type CheckGroup,
 } from '@loadgate/shared';
@@ -13,8 +12,8 @@ import { useReader } from '../../hooks/useReader';
 import { makeStyles, space } from '../../theme';
 import { Badge, Card, Divider, Icon, IconButton, Row, Section, Stack, Text, Touchable } from '../common';
 import { verdictLook } from '../inspection/verdict-look';
+import { viewOf } from '../points/point-views';
 import { ReportPhotos } from './ReportPhotos';
-import { ReportSignature } from './ReportSignature';
 import type { ShownReport } from './useReport';
 
 interface AnswersProps {
@@ -66,7 +65,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
   const { point, verdict, answer } = check;
   const { sheetId } = point;
   const label = localize(point.label, reader.languages);
-  const value = verdict === 'na' || point.type === 'okNokNa' ? '' : answerText(check, reader);
+  const value = answerText(check, reader);
   const note = [
     point.critical && reader.t('finding.critical'),
     requirementText(point, reader),
@@ -74,7 +73,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
   ]
     .filter(Boolean)
     .join(' · ');
-  const signatureId = signatureIdOf(check);
+  const { ReportDetail } = viewOf(point);
   return (
     <>
       <Divider />
@@ -109,7 +108,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
             {answer.comment}
           </Text>
         )}
-        {!!signatureId && <ReportSignature id={signatureId} label={label} shown={shown} />}
+        {ReportDetail && <ReportDetail check={check} label={label} shown={shown} />}
         {verdict !== 'nok' && answer.photoIds.length > 0 && <ReportPhotos check={check} shown={shown} />}
       </Stack>
     </>

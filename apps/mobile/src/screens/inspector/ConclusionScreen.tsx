@@ -74,7 +74,9 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
 
   // A truck is never shown as cleared while a point could still fail it.
   const decided =
-    result === 'fail' || (stranded.length === 0 && checks.every(({ verdict }) => verdict !== null));
+    result === 'fail' ||
+    (stranded.length === 0 &&
+      checks.every(({ verdict, problems }) => verdict !== null || problems.length === 0));
   const footer = (
     <Stack grow gap="sm">
       {!!error && (

@@ -7,7 +7,7 @@ import {
   type TemplateContent,
   templatePoints,
   templateProblemFields,
-  withoutUnreadable,
+  withOwnSettingsOnly,
 } from '@loadgate/shared';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
@@ -138,7 +138,11 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
     await requireLinks(tx, caller, stored, 'published');
     await tx
       .update(templateVersions)
-      .set({ sections: withoutUnreadable(stored.sections), publishedAt: new Date(), publishedBy: caller.id })
+      .set({
+        sections: withOwnSettingsOnly(stored.sections),
+        publishedAt: new Date(),
+        publishedBy: caller.id,
+      })
       .where(versionRow(stored));
     return { publishedVersion: stored.version, changeNumber: await nextNumber() };
   });

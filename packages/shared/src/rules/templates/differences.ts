@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { pointSchema, type Point, type Section, type TemplateContent } from '../../types/template.types';
+import { type AnyPoint, pointSchema, type Section, type TemplateContent } from '../../types/template.types';
 import { templatePlaces, type TemplatePlace } from './outline';
 
 export const SETTING_FIELDS = ['name', 'vehicleTypes', 'branchIds'] as const;
@@ -9,7 +9,7 @@ export const POINT_FIELDS = pointSchema.omit({ id: true }).keyof().options;
 export type TemplateField = (typeof SETTING_FIELDS | typeof SECTION_FIELDS | typeof POINT_FIELDS)[number];
 
 /** Whatever holds fields: the template, a section or a point. */
-export type FieldHolder = Partial<Omit<TemplateContent, 'sections'> & Omit<Section, 'points'> & Point>;
+export type FieldHolder = Partial<Omit<TemplateContent, 'sections'> & Omit<Section, 'points'> & AnyPoint>;
 
 /** Without a place, it is about the template's own settings. */
 export interface TemplateChange extends Partial<TemplatePlace> {

@@ -1,4 +1,10 @@
-import type { Condition, Point, Section } from '../../types/template.types';
+import {
+  type AnyPoint,
+  type Condition,
+  type Point,
+  publishedPointSchema,
+  type Section,
+} from '../../types/template.types';
 import { templatePoints } from './outline';
 
 // Every edit returns new sections and leaves untouched points as the same objects, which undo and rendering rely on.
@@ -6,7 +12,7 @@ import { templatePoints } from './outline';
 /** Random, so that two managers never pick the same id and a new point never takes over a deleted one's history. */
 export const newLocalId = () => `p${Math.random().toString(36).slice(2, 11)}`;
 
-export const newPoint = (fields: Partial<Point> = {}): Point => ({
+export const newPoint = (fields: Partial<AnyPoint> = {}): Point => ({
   id: newLocalId(),
   label: {},
   type: 'okNokNa',
@@ -28,26 +34,11 @@ export function patched<Item extends object>(item: Item, patch: Partial<Item>): 
   return result;
 }
 
-/** A point's unreadable numbers, with this one set or, for undefined, corrected. */
-export function unreadableWith(
-  { unreadable = {} }: Pick<Point, 'unreadable'>,
-  field: 'min' | 'max' | 'decimals',
-  text: string | undefined,
-): Point['unreadable'] {
-  const texts = patched(unreadable, { [field]: text });
-  return Object.keys(texts).length > 0 ? texts : undefined;
-}
-
-/** For publishing. A point whose type was changed may still hold text that was typed for the old type. */
-export const withoutUnreadable = (sections: readonly Section[]): Section[] =>
+/** For publishing. A point whose type was changed may still hold settings of the old type. */
+export const withOwnSettingsOnly = (sections: readonly Section[]): Section[] =>
   sections.map((section) => ({
     ...section,
-    points: section.points.map((point) =>
-      patched(point, {
-        unreadable: undefined,
-        dateRule: point.dateRule?.unreadable === undefined ? point.dateRule : undefined,
-      }),
-    ),
+    points: section.points.map((point) => publishedPointSchema.parse(point)),
   }));
 
 export const sectionOfPoint = (sections: readonly Section[], pointId: string) =>
@@ -80,9 +71,9 @@ function changePointsAround(
   return sections.map((section) => (section === home ? { ...home, points: change(home.points) } : section));
 }
 
-export const changePoint = (sections: readonly Section[], pointId: string, patch: Partial<Point>) =>
+export const changePoint = (sections: readonly Section[], pointId: string, patch: Partial<AnyPoint>) =>
   changePointsAround(sections, pointId, (points) =>
-    points.map((point) => (point.id === pointId ? patched(point, patch) : point)),
+    points.map((point) => (point.id === pointId ? patched<AnyPoint>(point, patch) : point)),
   );
 
 export const removePoint = (sections: readonly Section[], pointId: string) =>

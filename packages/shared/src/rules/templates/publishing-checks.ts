@@ -1,83 +1,41 @@
-import type { LocalizedText } from '../../types/common.types';
-import type { ConditionRule, Point, Section, Verdict } from '../../types/template.types';
-import { optionsOf } from '../answers';
+import type { Verdict } from '../../types/answer.types';
+import type { AnyPoint, ConditionRule, Point, Section } from '../../types/template.types';
+import { allowsNotApplicable, optionsOf } from '../answers';
 import { mayPassLimits } from '../inspection-size';
-import { isBlank } from '../text';
+import type { TemplateProblemKind } from '../points/point-rules';
+import { rulesOf } from '../points/registry';
+import { hasNoText } from '../text';
 import { contradict } from './contradictions';
 import { pointsById, templatePlaces, type TemplatePlace } from './outline';
 
-/** These stop publishing. */
-type Fault =
-  | 'noPoints'
-  | 'emptyLabel'
-  | 'duplicateId'
-  | 'unreadableNumber'
-  | 'unreadableRule'
-  | 'minAboveMax'
-  | 'outsideNeedsRange'
-  | 'noOptions'
-  | 'emptyOption'
-  | 'duplicateOption'
-  | 'emptyRule'
-  | 'deletedPoint'
-  | 'laterPoint'
-  | 'wrongPointType'
-  | 'deletedOption'
-  | 'impossibleVerdict'
-  | 'neverApplies';
-
-/** These are legal but seldom meant, so the manager reads them before publishing. */
-const WARNINGS = [
+/** These are legal but seldom meant, so the manager reads them before publishing. All others stop it. */
+const WARNINGS: TemplateProblemKind[] = [
   'emptyTitle',
   'emptySection',
   'criticalNeverFails',
   'alwaysFails',
   'mayPassLimits',
-] as const;
-
-export type TemplateProblemKind = Fault | (typeof WARNINGS)[number];
+];
 
 export interface TemplateProblem extends Partial<TemplatePlace> {
   kind: TemplateProblemKind;
   blocking: boolean;
 }
 
-export const hasNoText = (text: LocalizedText | undefined) => Object.values(text ?? {}).every(isBlank);
-
-function canFail(point: Point): boolean {
-  if (point.type === 'number') return point.min != null || point.max != null;
-  if (point.type === 'choice') return optionsOf(point).some(({ nok }) => nok);
-  return point.type === 'date' ? point.dateRule !== undefined : point.type === 'okNokNa';
-}
+const canFail = (point: AnyPoint) => rulesOf(point).canFail(point);
 
 /** The verdicts that some answer to this point gives. */
 export function possibleVerdicts(point: Point): Verdict[] {
   return [
     'ok' as const,
     ...(canFail(point) ? ['nok' as const] : []),
-    ...(point.naAllowed === false ? [] : ['na' as const]),
+    ...(allowsNotApplicable(point) ? ['na' as const] : []),
   ];
 }
 
-function* numberProblems({ min, max, outsideLimits, unreadable }: Point): Generator<TemplateProblemKind> {
-  if (Object.keys(unreadable ?? {}).length > 0) yield 'unreadableNumber';
-  else if (min != null && max != null && min > max) yield 'minAboveMax';
-  else if (outsideLimits && (min == null || max == null || min === max)) yield 'outsideNeedsRange';
-}
-
-function* choiceProblems(point: Point): Generator<TemplateProblemKind> {
-  const options = optionsOf(point);
-  if (options.length === 0) yield 'noOptions';
-  else if (options.every(({ nok }) => nok)) yield 'alwaysFails';
-  if (options.some(({ label }) => hasNoText(label))) yield 'emptyOption';
-  if (new Set(options.map(({ id }) => id)).size < options.length) yield 'duplicateOption';
-}
-
-function* pointProblems(point: Point): Generator<TemplateProblemKind> {
+function* pointProblems(point: AnyPoint): Generator<TemplateProblemKind> {
   if (hasNoText(point.label)) yield 'emptyLabel';
-  if (point.type === 'number') yield* numberProblems(point);
-  if (point.type === 'date' && point.dateRule?.unreadable !== undefined) yield 'unreadableNumber';
-  if (point.type === 'choice') yield* choiceProblems(point);
+  yield* rulesOf(point).publishingProblems(point);
   if (point.critical && !canFail(point)) yield 'criticalNeverFails';
 }
 
@@ -90,22 +48,22 @@ function ruleProblem(
   rule: ConditionRule,
   points: ReadonlyMap<string, Point>,
   earlier: ReadonlySet<string>,
-): Fault | false {
+): TemplateProblemKind | false {
   if (Object.values(rule).some((value) => Array.isArray(value) && value.length === 0)) return 'emptyRule';
   if ('comparison' in rule && rule.unreadable !== undefined) return 'unreadableRule';
   if (!('pointId' in rule)) return false;
   const source = points.get(rule.pointId);
   if (!source) return 'deletedPoint';
   if (!earlier.has(source.id)) return 'laterPoint';
+  if (!rulesOf(source).readBy.includes(rule.kind)) return 'wrongPointType';
   switch (rule.kind) {
     case 'verdict':
       return (
         !possibleVerdicts(source).some((verdict) => rule.verdicts.includes(verdict)) && 'impossibleVerdict'
       );
     case 'number':
-      return source.type !== 'number' && 'wrongPointType';
+      return false;
     case 'option': {
-      if (source.type !== 'choice') return 'wrongPointType';
       const offered = new Set(optionsOf(source).map(({ id }) => id));
       return !rule.optionIds.every((id) => offered.has(id)) && 'deletedOption';
     }
@@ -141,8 +99,7 @@ export function checkTemplate(sections: readonly Section[]): TemplateProblem[] {
     if (earlier.has(id)) kinds.add('duplicateId');
     if (faults.length === 0 && neverApplies(place)) kinds.add('neverApplies');
     earlier.add(id);
-    for (const kind of kinds)
-      problems.push({ ...place, kind, blocking: !WARNINGS.some((warning) => warning === kind) });
+    for (const kind of kinds) problems.push({ ...place, kind, blocking: !WARNINGS.includes(kind) });
   }
   return problems;
 }

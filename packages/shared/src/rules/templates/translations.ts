@@ -1,11 +1,10 @@
 import type { LocalizedText } from '../../types/common.types';
-import type { Point, Section } from '../../types/template.types';
-import { isBlank } from '../text';
+import type { AnyPoint, Section } from '../../types/template.types';
+import type { TextList, TextRole } from '../points/point-rules';
+import { rulesOf } from '../points/registry';
+import { hasNoText, isBlank } from '../text';
 import { changePoint, changeSection, findPoint } from './editing';
 import { templatePlaces, type TemplatePlace } from './outline';
-import { hasNoText } from './publishing-checks';
-
-export type TextRole = 'title' | 'itemLabel' | 'label' | 'hint' | 'options' | 'nokComments';
 
 /** One translatable text of a template. `index` tells a point's options and comments apart. */
 export interface TemplateText extends TemplatePlace {
@@ -17,24 +16,27 @@ export interface TemplateText extends TemplatePlace {
 
 type Slot = [role: TextRole, text: LocalizedText | undefined, index?: number];
 
+const textListsOf = (point: AnyPoint): Partial<Record<TextRole, TextList<AnyPoint>>> => ({
+  label: { get: ({ label }) => [label], set: (_point, label) => ({ label }) },
+  hint: { get: ({ hint }) => [hint], set: (_point, hint) => ({ hint }) },
+  ...rulesOf(point).texts,
+  nokComments: {
+    get: ({ nokComments = [] }) => nokComments,
+    set: ({ nokComments }, text, index) => ({
+      nokComments: nokComments?.map((comment, at) => (at === index ? text : comment)),
+    }),
+  },
+});
+
 function slotsOf({ section, point }: TemplatePlace): Slot[] {
   if (!point)
     return [
       ['title', section.title],
       ['itemLabel', section.repeat?.kind === 'manual' ? section.repeat.itemLabel : undefined],
     ];
-  const options = point.type === 'choice' ? (point.options ?? []) : [];
-  return [
-    ['label', point.label],
-    ['hint', point.hint],
-    // A plain string reads the same in every language.
-    ...options.map((option, at): Slot => [
-      'options',
-      typeof option === 'string' ? undefined : option.label,
-      at,
-    ]),
-    ...(point.nokComments ?? []).map((comment, at): Slot => ['nokComments', comment, at]),
-  ];
+  return Object.entries(textListsOf(point)).flatMap(([role, list]) =>
+    list.get(point).map((text, index): Slot => [role as TextRole, text, index]),
+  );
 }
 
 export function templateTexts(sections: readonly Section[]): TemplateText[] {
@@ -72,18 +74,6 @@ export function withTranslation(text: LocalizedText | undefined, language: strin
   return result;
 }
 
-function pointPatch(point: Point, { role, index }: TemplateText, text: LocalizedText): Partial<Point> {
-  if (role === 'options')
-    return {
-      options: point.options?.map((option, at) =>
-        at === index && typeof option !== 'string' ? { ...option, label: text } : option,
-      ),
-    };
-  if (role === 'nokComments')
-    return { nokComments: point.nokComments?.map((comment, at) => (at === index ? text : comment)) };
-  return role === 'hint' ? { hint: text } : { label: text };
-}
-
 export function changeTemplateText(sections: readonly Section[], entry: TemplateText, text: LocalizedText) {
   const { section, point, role } = entry;
   if (!point)
@@ -93,5 +83,6 @@ export function changeTemplateText(sections: readonly Section[], entry: Template
       role === 'title' ? { title: text } : { repeat: { kind: 'manual', itemLabel: text } },
     );
   const current = findPoint(sections, point.id);
-  return changePoint(sections, point.id, current ? pointPatch(current, entry, text) : {});
+  const patch = current && textListsOf(current)[role]?.set(current, text, entry.index);
+  return changePoint(sections, point.id, patch ?? {});
 }

@@ -4,6 +4,7 @@ import type { FileContent } from '../../../device/file-content';
 import { AnnotatorModal } from '../../media/AnnotatorModal';
 import { CameraModal } from '../../media/CameraModal';
 import { SignatureModal } from '../../media/SignatureModal';
+import { viewOf } from '../../points/point-views';
 import { SheetPanel } from '../../sheets/SheetPanel';
 import { useChecklistTools, useInspectionMedia, type PointTask } from './checklist-context';
 
@@ -38,14 +39,14 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
   if (task.kind === 'sign')
     return <SignatureModal title={checkTitle(check, reader)} onSave={keepSignature} onClose={onEnd} />;
   if (task.kind !== 'annotate') {
-    const { sheetId = null, type } = check.point;
+    const { sheetId = null } = check.point;
     return (
       <SheetPanel
         sheetId={sheetId}
         revision={sheets.find(({ id }) => id === sheetId)?.revision}
         savedBy={sheets.find(({ id }) => id === sheetId)?.updatedAt}
         answer={
-          type === 'okNokNa'
+          viewOf(check.point).answeredByVerdict
             ? { value: check.verdict, onAnswer: (verdict) => answer(check, verdict) }
             : undefined
         }

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { afterPaint } from '../../../hooks/after-paint';
 import { useReader } from '../../../hooks/useReader';
+import { viewOf } from '../../points/point-views';
 import type { ChecklistTools } from './checklist-context';
 import { isMissing, missingAfter, type ChecklistState } from './checklist-state';
 import type { Checklist } from './useChecklist';
@@ -50,7 +51,7 @@ export function useLeadingTools(
         const before = store.getState();
         checklist.enter(check, { value });
         // These buttons show the tap themselves, so it paints as fast on a long checklist as on a short one.
-        if (check.point.type === 'okNokNa') afterPaint(() => leadOn(check, before));
+        if (viewOf(check.point).answeredByVerdict) afterPaint(() => leadOn(check, before));
         else leadOn(check, before);
       },
       leave: (check) => guide.leadOn(check.key, nextAfter(check), true),

@@ -1,5 +1,5 @@
 import { chosenAtGate, type DraftFields, type MasterData, type WrongEntry } from '@loadgate/offline';
-import { evaluateInspection, isBlank, SUBJECTS, type Subject } from '@loadgate/shared';
+import { evaluateInspection, isBlank, rulesOf, SUBJECTS, type Subject } from '@loadgate/shared';
 import type { DraftAnswer } from '../checklist/nok-evidence';
 
 export interface SubjectChange {
@@ -51,7 +51,7 @@ export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Par
   // A point does not say who signs it, so any of them may be the driver's.
   const signed = new Set(
     fields.template?.sections.flatMap(({ points }) =>
-      points.filter(({ type }) => type === 'signature').map(({ id }) => id),
+      points.filter((point) => rulesOf(point).valueMedia === 'signature').map(({ id }) => id),
     ),
   );
   return { wrongEntries, answers: fields.answers.filter(({ pointId }) => !signed.has(pointId)) };

@@ -1,15 +1,7 @@
-import {
-  parseDecimal,
-  problemText,
-  quantityText,
-  requirementText,
-  type AnswerValue,
-  type Check,
-  type PointProblem,
-} from '@loadgate/shared';
+import { problemText, requirementText, type Check, type PointProblem } from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text } from '../../common';
-import { useChecklistTools, useTyped } from '../checklist/checklist-context';
+import { Icon, type IconName, Row, Text } from '../../common';
+import { useChecklistTools } from '../checklist/checklist-context';
 import { verdictLook } from '../verdict-look';
 
 /** A gap is no mistake, the evidence of a NOK asks for itself, and a field says what it cannot read. */
@@ -22,29 +14,36 @@ const SHOWN_ELSEWHERE: PointProblem[] = [
   'invalidDate',
 ];
 
-const numberIn = (value: AnswerValue | undefined) =>
-  typeof value === 'number' ? value : parseDecimal(String(value ?? ''));
+interface AnswerFeedbackProps {
+  check: Check;
+  /** How what was typed is understood. */
+  asRead?: string;
+  /** Beside the requirement, until the answer is judged. */
+  icon?: IconName;
+}
 
-/** Under an input: the limits, a number as it was read, and what the value amounts to. */
-export function AnswerFeedback({ check: { key, point, verdict, problems } }: { check: Check }) {
+/** Under an input: what passes, and what the value amounts to. */
+export function AnswerFeedback({
+  check: { point, verdict, problems },
+  asRead,
+  icon = 'ruler',
+}: AnswerFeedbackProps) {
   const { reader } = useChecklistTools();
-  const number = useTyped(key, (typed) => (point.type === 'number' ? numberIn(typed?.value) : null));
-  const asRead = number !== null && quantityText(number, point, reader.language);
   const requirement = requirementText(point, reader);
   const mistake = problems.find((problem) => !SHOWN_ELSEWHERE.includes(problem));
   const judged = verdict === 'nok' || (verdict === 'ok' && (requirement || asRead)) ? verdict : undefined;
   if (!mistake && !requirement && !judged) return null;
 
-  const { tone, icon } = mistake
+  const look = mistake
     ? ({ tone: 'warning', icon: 'alert' } as const)
     : judged
       ? verdictLook[judged]
-      : ({ tone: 'muted', icon: point.type === 'date' ? 'calendar-clock' : 'ruler' } as const);
+      : ({ tone: 'muted', icon } as const);
   const outcome = mistake ? problemText(mistake, point, reader) : judged && reader.t(`verdict.${judged}`);
   return (
     <Row gap="xs" aria-live="polite">
-      <Icon name={icon} size={18} color={tone} />
-      <Text variant="label" color={tone} style={styles.words} testID="answer-feedback">
+      <Icon name={look.icon} size={18} color={look.tone} />
+      <Text variant="label" color={look.tone} style={styles.words} testID="answer-feedback">
         {[outcome, asRead, requirement].filter(Boolean).join(' · ')}
       </Text>
     </Row>

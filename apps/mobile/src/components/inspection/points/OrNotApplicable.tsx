@@ -1,10 +1,7 @@
-import { isNotApplicable, type Check } from '@loadgate/shared';
+import { allowsNotApplicable, type Check } from '@loadgate/shared';
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../../common';
 import { VerdictButton } from './AnswerButton';
-
-export const offersNotApplicable = ({ point }: Check) =>
-  point.naAllowed !== false && isNotApplicable(point, 'na');
 
 interface OrNotApplicableProps {
   check: Check;
@@ -17,7 +14,7 @@ export function OrNotApplicable({ check, onPress, children }: OrNotApplicablePro
   return (
     <Row align="flex-start">
       <Stack grow>{children}</Stack>
-      {offersNotApplicable(check) && (
+      {allowsNotApplicable(check.point) && (
         <VerdictButton narrow check={check} verdict="na" chosen={check.verdict === 'na'} onPress={onPress} />
       )}
     </Row>

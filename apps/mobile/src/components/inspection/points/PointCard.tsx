@@ -1,28 +1,13 @@
-import { checkTitle, instanceText, type Check, type PointType } from '@loadgate/shared';
-import { memo, useDeferredValue, type ComponentType } from 'react';
+import { checkTitle, instanceText, type Check } from '@loadgate/shared';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '../../../theme';
+import type { AnswerInputProps } from '../../points/point-view';
+import { viewOf } from '../../points/point-views';
 import { useChecklistState, useChecklistTools, useTyped } from '../checklist/checklist-context';
-import type { AnswerInputProps } from './answer-input';
-import { AnswerFeedback } from './AnswerFeedback';
-import { ChoiceAnswer } from './ChoiceAnswer';
-import { DateAnswer } from './DateAnswer';
-import { NumberAnswer } from './NumberAnswer';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
 import { SetAsideNote } from './SetAsideNote';
-import { SignatureAnswer } from './SignatureAnswer';
-import { TextAnswer } from './TextAnswer';
-import { VerdictAnswer } from './VerdictAnswer';
-
-const INPUTS: Record<PointType, ComponentType<AnswerInputProps>> = {
-  okNokNa: VerdictAnswer,
-  number: NumberAnswer,
-  text: TextAnswer,
-  choice: ChoiceAnswer,
-  date: DateAnswer,
-  signature: SignatureAnswer,
-};
 
 export const PointCard = memo(function PointCard({ answerKey }: { answerKey: string }) {
   const { reader } = useChecklistTools();
@@ -37,6 +22,7 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   if (!check) return null;
 
   const { point, instance, verdict } = check;
+  const { Feedback } = viewOf(point);
   return (
     <View
       testID={`point-${answerKey}`}
@@ -50,7 +36,7 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
         />
         <View style={styles.answer}>
           <Input check={check} title={checkTitle(check, reader)} />
-          {point.type !== 'okNokNa' && <AnswerFeedback check={check} />}
+          {Feedback && <Feedback check={check} />}
         </View>
       </View>
       {hasEvidence && evidenceReady && <Evidence check={check} />}
@@ -66,7 +52,7 @@ function useGiven(check: Check) {
 
 /** Apart from the card, so that a tap renders the buttons and nothing around them. */
 function Input({ check, title }: Omit<AnswerInputProps, 'given'>) {
-  const OfItsType = INPUTS[check.point.type];
+  const OfItsType = viewOf(check.point).Input;
   return <OfItsType check={check} given={useGiven(check)} title={title} />;
 }
 

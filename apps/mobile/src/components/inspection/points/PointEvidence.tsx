@@ -2,9 +2,9 @@ import { LIMITS, localize, problemText } from '@loadgate/shared';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Columns, confirm, Row, Stack, Text, TextField } from '../../common';
 import { ThumbnailStrip } from '../../media/ThumbnailStrip';
+import type { AnswerInputProps } from '../../points/point-view';
 import { useChecklistTools, useInspectionMedia } from '../checklist/checklist-context';
 import { shownSource } from '../inspection-media';
-import type { AnswerInputProps } from './answer-input';
 import { hasPhrase, togglePhrase } from './comment-phrases';
 
 type EvidenceProps = Omit<AnswerInputProps, 'title'>;

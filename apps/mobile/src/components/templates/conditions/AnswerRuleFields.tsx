@@ -1,8 +1,16 @@
-import { type AnswerRule, localize, optionsOf, type Point, possibleVerdicts } from '@loadgate/shared';
+import {
+  type AnswerRule,
+  localize,
+  optionsOf,
+  type Point,
+  possibleVerdicts,
+  rulesOf,
+  unitOf,
+} from '@loadgate/shared';
 import { z } from 'zod';
 import { useReader } from '../../../hooks/useReader';
 import { ChipGroup } from '../../common';
-import { answerKindsOf, answerRule } from './rule-starts';
+import { answerRule } from './rule-starts';
 import { Amount, type RuleProps, Sense } from './RuleParts';
 
 const valueSchema = z.number();
@@ -11,7 +19,7 @@ function Test({ rule, onChange, source }: RuleProps<AnswerRule> & { source: Poin
   const { t, languages } = useReader();
   const label = t(`templates.rule.${rule.kind}`);
   if (rule.kind === 'number')
-    return <Amount rule={rule} onChange={onChange} schema={valueSchema} unit={source.unit} />;
+    return <Amount rule={rule} onChange={onChange} schema={valueSchema} unit={unitOf(source)} />;
   if (rule.kind === 'verdict') {
     const offered = new Set([...possibleVerdicts(source), ...rule.verdicts]);
     return (
@@ -50,7 +58,7 @@ function Test({ rule, onChange, source }: RuleProps<AnswerRule> & { source: Poin
 
 export function AnswerRuleFields({ rule, onChange, source }: RuleProps<AnswerRule> & { source: Point }) {
   const { t } = useReader();
-  const kinds = answerKindsOf(source);
+  const kinds = rulesOf(source).readBy;
   const fits = kinds.includes(rule.kind);
   return (
     <>

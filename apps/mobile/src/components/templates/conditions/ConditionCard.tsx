@@ -3,6 +3,7 @@ import {
   conditionSentence,
   placeName,
   RULE_SUBJECTS,
+  rulesOf,
   sectionOfPoint,
   templatePlaces,
 } from '@loadgate/shared';
@@ -62,7 +63,7 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
       .slice(0, end)
       .reverse()
       .flatMap((place) =>
-        place.point
+        place.point && rulesOf(place.point).readBy.length > 0
           ? {
               value: place.point.id,
               label: placeName(place, reader),

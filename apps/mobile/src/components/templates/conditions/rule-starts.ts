@@ -3,6 +3,7 @@ import {
   type ConditionRule,
   type Point,
   possibleVerdicts,
+  rulesOf,
   type RuleSubject,
 } from '@loadgate/shared';
 
@@ -25,13 +26,7 @@ export function factRule(topic: FactTopic, subject: RuleSubject): ConditionRule 
   }
 }
 
-/** The ways that a condition can read this point, the usual one first. */
-export function answerKindsOf({ type }: Point): AnswerRule['kind'][] {
-  if (type === 'choice') return ['option', 'verdict'];
-  return type === 'number' ? ['number', 'verdict'] : ['verdict'];
-}
-
-export function answerRule(point: Point, kind = answerKindsOf(point)[0]): AnswerRule {
+export function answerRule(point: Point, kind = rulesOf(point).readBy[0]): AnswerRule {
   const pointId = point.id;
   if (kind === 'option') return { kind, pointId, optionIds: [] };
   if (kind === 'number') return { kind, pointId, comparison: 'over', value: 0 };

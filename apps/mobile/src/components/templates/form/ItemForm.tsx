@@ -19,7 +19,7 @@ const FIELDS = { point: ['id', ...POINT_FIELDS], section: ['id', ...SECTION_FIEL
 // A form reads undefined as "back to the default", so a field that the item lacks is null in it.
 const formValues = (kind: ItemSelection['kind'], item: FieldHolder | undefined) =>
   Object.fromEntries(FIELDS[kind].map((field) => [field, item?.[field] ?? null]));
-const itemFields = (values: object): FieldHolder =>
+export const itemFields = (values: object): FieldHolder =>
   Object.fromEntries(Object.entries(values).map(([field, value]) => [field, value ?? undefined]));
 
 /**

@@ -3,15 +3,14 @@ import { memo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup, Field } from '../../common';
+import { viewOf } from '../../points/point-views';
 import { SheetPicker } from '../../sheets/SheetPicker';
 import { ConditionCard } from '../conditions/ConditionCard';
 import { useItemActions } from '../editor/useItemActions';
-import { POINT_ICONS } from '../point-icons';
 import { FormCard } from './FormCard';
-import { ItemForm, useItemField, useItemId, useItemProblem } from './ItemForm';
+import { ItemForm, itemFields, useItemField, useItemId, useItemProblem } from './ItemForm';
 import { PointSwitch, PointText } from './PointInputs';
-import { CommentList, newOption } from './PointLists';
-import { TypeSettings } from './TypeSettings';
+import { CommentList } from './PointLists';
 import { WordingInput } from './WordingInput';
 
 function LabelInput() {
@@ -49,13 +48,14 @@ function HintInput() {
 
 function AnswerCard() {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext<Point>();
+  const { getValues, setValue } = useFormContext();
   const [type = 'okNokNa', change] = useItemField('type');
+  const { Settings } = viewOf({ type });
 
   /** The settings of the other types stay, ignored, in case the manager switches back. */
   function changeType(next: PointType) {
-    if (next === 'choice' && !getValues('options')?.length) setValue('options', [newOption(), newOption()]);
-    if (next === 'signature') setValue('signerNameRequired', getValues('signerNameRequired') ?? true);
+    const starting = viewOf({ type: next }).startingSettings?.(itemFields(getValues()));
+    for (const [name, value] of Object.entries(starting ?? {})) setValue(name, value);
     change(next);
   }
 
@@ -69,14 +69,14 @@ function AnswerCard() {
           options={POINT_TYPES.map((value) => ({
             value,
             label: t(`templates.type.${value}`),
-            icon: POINT_ICONS[value],
+            icon: viewOf({ type: value }).icon,
           }))}
           value={type}
           onChange={changeType}
           testID="point-type"
         />
       </Field>
-      <TypeSettings type={type} />
+      {Settings && <Settings />}
     </FormCard>
   );
 }

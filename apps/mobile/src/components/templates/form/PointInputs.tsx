@@ -1,4 +1,4 @@
-import { LIMITS, pointSchema, unreadableWith } from '@loadgate/shared';
+import { type AnyPoint, LIMITS, pointSchema, unreadableWith } from '@loadgate/shared';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField, TextField } from '../../common';
@@ -13,10 +13,11 @@ interface InputProps<Field> {
 
 const testIdOf = (field: string) => `point-${field.replace(/[A-Z]/g, '-$&').toLowerCase()}-field`;
 
-type Flag =
-  'critical' | 'naAllowed' | 'outsideLimits' | 'multiple' | 'monthOnly' | 'multiline' | 'signerNameRequired';
+type FieldHolding<Value> = {
+  [Name in keyof AnyPoint]-?: NonNullable<AnyPoint[Name]> extends Value ? Name : never;
+}[keyof AnyPoint];
 
-export function PointSwitch({ field, ...rest }: InputProps<Flag>) {
+export function PointSwitch({ field, ...rest }: InputProps<FieldHolding<boolean>>) {
   const { t } = useTranslation();
   const [value = field === 'naAllowed', change] = useItemField(field);
   return (
@@ -30,7 +31,10 @@ export function PointSwitch({ field, ...rest }: InputProps<Flag>) {
   );
 }
 
-export function PointText({ field, ...rest }: InputProps<'unit' | 'legalReference'>) {
+export function PointText({
+  field,
+  ...rest
+}: InputProps<Exclude<FieldHolding<string>, 'id' | 'type' | 'sheetId'>>) {
   const { t } = useTranslation();
   const [value = '', change] = useItemField(field);
   return (

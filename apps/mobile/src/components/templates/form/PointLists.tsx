@@ -1,4 +1,4 @@
-import { type ChoiceOption, movedItem, newLocalId, newPoint, optionsOf, patched } from '@loadgate/shared';
+import { type ChoiceOption, choiceOptions, movedItem, newLocalId, patched } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,7 +25,7 @@ export function OptionList() {
   const error = useItemProblem('noOptions', 'emptyOption', 'duplicateOption', 'alwaysFails');
   const [addedId, setAddedId] = useState<string>();
   // A plain option becomes a text in the language being edited, under the same id.
-  const options = optionsOf(newPoint({ options: stored })).map((option, index) =>
+  const options = choiceOptions({ options: stored }).map((option, index) =>
     typeof stored?.[index] === 'string' ? { ...option, label: { [language]: option.id } } : option,
   );
 

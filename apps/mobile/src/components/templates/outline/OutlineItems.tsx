@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
 import { makeStyles, space, target } from '../../../theme';
 import { Icon, type IconName, Menu, Row, Stack, Text, Touchable } from '../../common';
+import { viewOf } from '../../points/point-views';
 import { useEditor, useEditorState } from '../editor/editor-context';
 import type { Selection } from '../editor/editor-store';
 import { useItemActions } from '../editor/useItemActions';
-import { POINT_ICONS } from '../point-icons';
 
 interface SelectableProps {
   item: Selection;
@@ -104,11 +104,7 @@ export const PointItem = memo(function PointItem({ point, faulty }: { point: Poi
   const name = label || t('templates.unnamedPoint');
   return (
     <Selectable item={{ kind: 'point', id: point.id }} name={name}>
-      <Icon
-        name={faulty ? 'alert' : POINT_ICONS[point.type]}
-        size={20}
-        color={faulty ? 'warning' : 'muted'}
-      />
+      <Icon name={faulty ? 'alert' : viewOf(point).icon} size={20} color={faulty ? 'warning' : 'muted'} />
       <Stack grow gap="none">
         <Text color={label ? 'text' : 'muted'} numberOfLines={2}>
           {name}

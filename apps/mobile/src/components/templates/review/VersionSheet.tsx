@@ -14,9 +14,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
 import { Button, ChipGroup, Icon, PageSheet, QueryState, Row, Stack, Text, toast } from '../../common';
+import { viewOf } from '../../points/point-views';
 import { editableContent } from '../editor/draft-saver';
 import { useEditor } from '../editor/editor-context';
-import { POINT_ICONS } from '../point-icons';
 import { usePublishedVersion } from '../template-queries';
 import { ChangeList } from './ChangeList';
 import { LongList } from '../../common/LongList';
@@ -36,7 +36,7 @@ function Contents({ template }: { template: Template }) {
       ));
   const render = ({ section, point }: TemplatePlace) => (
     <Row align="flex-start" gap="md">
-      {point && <Icon name={POINT_ICONS[point.type]} size={20} color={point.critical ? 'nok' : 'muted'} />}
+      {point && <Icon name={viewOf(point).icon} size={20} color={point.critical ? 'nok' : 'muted'} />}
       <Stack grow gap="none">
         <Text variant={point ? 'label' : 'section'}>{placeName({ section, point }, reader)}</Text>
         {point ? settingsOf(point, POINT_FIELDS) : settingsOf(section, SECTION_FIELDS)}

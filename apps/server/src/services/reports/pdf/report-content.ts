@@ -51,21 +51,22 @@ export function reportContent(report: Report) {
     const reason = file && report.lostMedia?.includes(file.id) ? 'lost' : 'neverReceived';
     return { path, caption, absence: t(`reportText.${path ? 'unreadable' : reason}`) };
   };
-  const answerRow = (check: Check) => ({
-    label: set(localize(check.point.label, languages)),
-    requirement: line(
-      check.point.critical ? t('finding.critical') : '',
-      requirementText(check.point, reader),
-      check.point.legalReference,
-    ),
-    value:
-      check.point.type === 'okNokNa' || check.verdict === 'na'
-        ? set(check.answer.comment)
-        : set(answerText(check, reader)),
-    comment: check.point.type === 'okNokNa' || check.verdict === 'na' ? '' : set(check.answer.comment),
-    verdict: t(`verdict.${check.verdict ?? 'na'}`),
-    tone: check.verdict ?? 'na',
-  });
+  const answerRow = (check: Check) => {
+    const [value, comment] = [answerText(check, reader), check.answer.comment];
+    return {
+      label: set(localize(check.point.label, languages)),
+      requirement: line(
+        check.point.critical ? t('finding.critical') : '',
+        requirementText(check.point, reader),
+        check.point.legalReference,
+      ),
+      // The comment takes the value's place where the verdict says it all.
+      value: set(value || comment),
+      comment: value && set(comment),
+      verdict: check.verdict ? t(`verdict.${check.verdict}`) : '',
+      tone: check.verdict ?? 'na',
+    };
+  };
 
   return {
     language,

@@ -1,15 +1,36 @@
-import { LANGUAGES, type Translate, translatorFor } from '@loadgate/shared';
+import {
+  LANGUAGES,
+  POINT_TYPES,
+  type PointType,
+  rulesOf,
+  type SettingColumnName,
+  type Translate,
+  translatorFor,
+} from '@loadgate/shared';
 import { headingKey } from '../../spreadsheets/cell-words';
+
+export type Field = SettingColumnName;
+
+const SETTING_FIELDS = new Set(
+  POINT_TYPES.flatMap((type) => Object.keys(rulesOf({ type }).columns) as Field[]),
+);
+
+/** The types that have this column. None for a column that all points share. */
+export const typesWith = (field: Field) => POINT_TYPES.filter((type) => field in rulesOf({ type }).columns);
+
+/** How a column reads and writes a type's setting: as this type has it, or else as the first one that does. */
+export function settingColumn(field: Field, type?: PointType) {
+  const owner = type && field in rulesOf({ type }).columns ? type : typesWith(field)[0];
+  return owner && rulesOf({ type: owner }).columns[field];
+}
 
 /** In the order written. `shownWhen` words for people what `sectionRules` and `rules` say exactly. */
 // prettier-ignore
-export const FIELDS = [
+const FIELDS: Field[] = [
   'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments',
-  'unit', 'decimals', 'min', 'max', 'outsideLimits', 'options', 'failingOptions', 'multiple',
-  'monthOnly', 'notExpired', 'graceMonths', 'maxAgeMonths', 'multiline', 'signerNameRequired',
+  ...SETTING_FIELDS,
   'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules',
-] as const;
-export type Field = (typeof FIELDS)[number];
+];
 
 const TRANSLATED: readonly Field[] = ['title', 'label', 'hint', 'nokComments', 'options', 'itemLabel'];
 

@@ -10,10 +10,8 @@ import {
 } from '@loadgate/shared';
 import { type Cell, cleanText } from '../../spreadsheets/table';
 import { writeTable } from '../../spreadsheets/write-table';
-import { columnsFor, type Field, headingOf } from './columns';
+import { columnsFor, headingOf, settingColumn } from './columns';
 import { cellOf } from './write-cells';
-
-const NUMBERS: readonly Field[] = ['decimals', 'min', 'max', 'graceMonths', 'maxAgeMonths'];
 
 // As the reader would, so that each cell comes back just as it left.
 const tidy = (cell: Cell) => (typeof cell === 'string' ? cleanText(cell) : cell);
@@ -31,7 +29,7 @@ export function exportTemplateTable(
     title: name,
     columns: columns.map((column) => ({
       heading: headingOf(column, reader.t),
-      type: NUMBERS.includes(column.field) ? 'number' : undefined,
+      type: settingColumn(column.field)?.kind === 'number' ? 'number' : undefined,
     })),
     rows: templatePlaces(sections)
       .filter(({ section, point }) => point ?? section.points.length === 0)

@@ -1,16 +1,15 @@
 import {
+  type AnyPoint,
   patched,
-  type Point,
   POINT_TYPES,
-  type PointType,
   REPEAT_KINDS,
+  rulesOf,
   type Section,
-  unreadableWith,
   withTranslation,
 } from '@loadgate/shared';
 import { readNumber, rounded } from '../../master-data/imports/values/numbers';
 import { readYesNo } from '../../spreadsheets/cell-words';
-import { type Field, lookupOf } from './columns';
+import { type Field, lookupOf, settingColumn, typesWith } from './columns';
 import { readComments, readOptions } from './read-lists';
 import { CellError, type RowCell } from './row-cells';
 
@@ -19,23 +18,6 @@ const typeNamed = lookupOf(POINT_TYPES, (type, t) => [t(`templates.type.${type}`
   'pass/fail': 'okNokNa', 'yes/no': 'okNokNa', 'oui/non': 'okNokNa', numeric: 'number', numérique: 'number', list: 'choice', liste: 'choice',
 });
 const repeatNamed = lookupOf(['none', ...REPEAT_KINDS], (kind, t) => [t(`templates.repeat.${kind}`)]);
-
-// prettier-ignore
-const OWNING_TYPE: Partial<Record<Field, PointType>> = {
-  unit: 'number', decimals: 'number', min: 'number', max: 'number', outsideLimits: 'number',
-  options: 'choice', failingOptions: 'choice', multiple: 'choice',
-  monthOnly: 'date', notExpired: 'date', graceMonths: 'date', maxAgeMonths: 'date',
-  multiline: 'text', signerNameRequired: 'signature',
-};
-
-const FLAGS: readonly Field[] = [
-  'outsideLimits',
-  'multiple',
-  'monthOnly',
-  'notExpired',
-  'multiline',
-  'signerNameRequired',
-];
 
 function flagIn(cell: RowCell): boolean | undefined {
   if (cell.text === '') return undefined;
@@ -53,9 +35,15 @@ function numberIn(cell: RowCell): number | undefined {
   return rounded(number);
 }
 
-function pointPatch(point: Point, cell: RowCell): Partial<Point> {
+function settingPatch(point: AnyPoint, cell: RowCell): Partial<AnyPoint> {
+  const column = settingColumn(cell.field, point.type);
+  if (column?.kind === 'flag') return column.set(point, flagIn(cell) || undefined);
+  if (column?.kind === 'number') return column.set(point, numberIn(cell));
+  return column?.kind === 'text' ? column.set(point, cell.text || undefined) : {};
+}
+
+function pointPatch(point: AnyPoint, cell: RowCell): Partial<AnyPoint> {
   const { field, language, text } = cell;
-  const without = (kind: string) => (point.dateRule?.kind === kind ? undefined : point.dateRule);
   switch (field) {
     case 'label':
     case 'hint':
@@ -72,39 +60,15 @@ function pointPatch(point: Point, cell: RowCell): Partial<Point> {
       return { naAllowed: flagIn(cell) ?? point.naAllowed };
     case 'sheetId':
       return { sheetId: text || point.sheetId };
-    case 'outsideLimits':
-    case 'multiple':
-    case 'monthOnly':
-    case 'multiline':
-    case 'signerNameRequired':
-      return { [field]: flagIn(cell) || undefined };
     case 'legalReference':
-    case 'unit':
-      return { [field]: text || undefined };
-    case 'decimals':
-    case 'min':
-    case 'max':
-      return { [field]: numberIn(cell), unreadable: unreadableWith(point, field, undefined) };
-    case 'notExpired':
-      return {
-        dateRule: flagIn(cell) ? (without('maxAgeMonths') ?? { kind: 'notExpired' }) : without('notExpired'),
-      };
-    case 'graceMonths': {
-      const graceMonths = numberIn(cell);
-      if (graceMonths !== undefined) return { dateRule: { kind: 'notExpired', graceMonths } };
-      return point.dateRule?.kind === 'notExpired' ? { dateRule: { kind: 'notExpired' } } : {};
-    }
-    case 'maxAgeMonths': {
-      const months = numberIn(cell);
-      return { dateRule: months === undefined ? without('maxAgeMonths') : { kind: 'maxAgeMonths', months } };
-    }
+      return { legalReference: text || undefined };
     default:
-      return {};
+      return settingPatch(point, cell);
   }
 }
 
 /** The point as its row has it. A new point without a type gets the one that its settings belong to. */
-export function readPoint(old: Point, isNew: boolean, cells: RowCell[]): Point {
+export function readPoint(old: AnyPoint, isNew: boolean, cells: RowCell[]): AnyPoint {
   const changed = cells.filter((cell) => cell.changed);
   const cellsOf = (field: Field) => cells.filter((cell) => cell.field === field);
   const touches = (...fields: Field[]) => changed.some(({ field }) => fields.includes(field));
@@ -114,17 +78,21 @@ export function readPoint(old: Point, isNew: boolean, cells: RowCell[]): Point {
   if (touches('options', 'failingOptions'))
     point = { ...point, options: readOptions(point, cellsOf('options'), cellsOf('failingOptions')[0]) };
 
-  const isSet = ({ field, text }: RowCell) => text !== '' && !(FLAGS.includes(field) && !readYesNo(text));
-  const settings = changed.filter((cell) => OWNING_TYPE[cell.field] && isSet(cell));
-  const implied = settings[0] && OWNING_TYPE[settings[0].field];
+  const filled = cells.filter(({ field, text }) => {
+    const column = settingColumn(field);
+    return column && text !== '' && (column.kind !== 'flag' || readYesNo(text));
+  });
+  const settings = filled.filter((cell) => cell.changed);
+  const implied = settings[0] && typesWith(settings[0].field)[0];
   if (isNew && implied && !cellsOf('type')[0]?.text) point = { ...point, type: implied };
 
   // A limit on an OK/NOK point would be ignored, and nobody would know.
-  const misplaced = settings.find(({ field }) => OWNING_TYPE[field] !== point.type);
+  const rules = rulesOf(point);
+  const misplaced = settings.find(({ field }) => !(field in rules.columns));
   if (misplaced) throw new CellError(misplaced, 'otherType');
-  const age = cellsOf('maxAgeMonths').find(isSet);
-  if (age && [...cellsOf('notExpired'), ...cellsOf('graceMonths')].some(isSet))
-    throw new CellError(age, 'twoDateRules');
+  const [faulty, reason] = rules.columnProblem?.(filled.map(({ field }) => field)) ?? [];
+  const cell = filled.find(({ field }) => field === faulty);
+  if (cell && reason) throw new CellError(cell, reason);
   return point;
 }
 

@@ -1,11 +1,11 @@
 import {
+  type AnyPoint,
   type ChoiceOption,
+  choiceOptions,
   type LocalizedText,
   nameKey,
   newLocalId,
-  optionsOf,
   patched,
-  type Point,
   withTranslation,
 } from '@loadgate/shared';
 import { CellError, type RowCell } from './row-cells';
@@ -70,11 +70,11 @@ function readList<Old>(cells: RowCell[], olds: readonly Old[], textOf: (old: Old
   });
 }
 
-export const readComments = (point: Point, cells: RowCell[]) =>
+export const readComments = (point: AnyPoint, cells: RowCell[]) =>
   readList(cells, point.nokComments ?? [], (comment) => comment).map(({ text }) => text);
 
-export function readOptions(point: Point, cells: RowCell[], failing: RowCell | undefined): ChoiceOption[] {
-  const olds = optionsOf(point);
+export function readOptions(point: AnyPoint, cells: RowCell[], failing: RowCell | undefined): ChoiceOption[] {
+  const olds = choiceOptions(point);
   const read = cells.some(({ changed }) => changed)
     ? readList(cells, olds, ({ label }) => label)
     : olds.map((old) => ({ old, text: old.label }));

@@ -1,15 +1,16 @@
 import {
+  type AnyPoint,
+  choiceOptions,
   conditionSentence,
   localize,
   type LocalizedText,
-  optionsOf,
   type Point,
   type Reader,
   type TemplatePlace,
 } from '@loadgate/shared';
 import { rounded } from '../../master-data/imports/values/numbers';
 import type { Cell } from '../../spreadsheets/table';
-import type { Column } from './columns';
+import { type Column, settingColumn } from './columns';
 import { conditionCell } from './condition-cells';
 
 /** Holds the place of a list entry that is not translated yet. */
@@ -25,9 +26,32 @@ const listCell = (entries: string[]) =>
 /** A plain option reads the same in every language. */
 export const wordingIn = (text: LocalizedText, language: string) => text[language] ?? text.und ?? '';
 
-function pointCell(point: Point, { field, language }: Column, { t, languages }: Reader): Cell {
-  const yesNo = (flag: boolean | undefined) => t(flag ? 'templates.value.yes' : 'templates.value.no');
-  const { dateRule } = point;
+function settingCell(point: AnyPoint, { field, language }: Column, { t, languages }: Reader): Cell {
+  const column = settingColumn(field, point.type);
+  switch (column?.kind) {
+    case 'flag':
+      return column.get(point) ? t('templates.value.yes') : '';
+    case 'number': {
+      const number = column.get(point);
+      return number == null ? '' : rounded(number);
+    }
+    case 'text':
+      return column.get(point) ?? '';
+    case 'options':
+      return listCell(choiceOptions(point).map(({ label }) => wordingIn(label, language)));
+    case 'failingOptions':
+      return listCell(
+        choiceOptions(point).flatMap(({ label, nok }) => (nok ? localize(label, languages) : [])),
+      );
+    case undefined:
+      return '';
+  }
+}
+
+function pointCell(point: Point, column: Column, reader: Reader): Cell {
+  const { field, language } = column;
+  const { t } = reader;
+  const yesNo = (flag: boolean) => t(flag ? 'templates.value.yes' : 'templates.value.no');
   switch (field) {
     case 'label':
     case 'hint':
@@ -38,35 +62,14 @@ function pointCell(point: Point, { field, language }: Column, { t, languages }: 
       return yesNo(point.critical);
     case 'naAllowed':
       return yesNo(point.naAllowed !== false);
-    case 'outsideLimits':
-    case 'multiple':
-    case 'monthOnly':
-    case 'multiline':
-    case 'signerNameRequired':
-      return point[field] ? yesNo(true) : '';
     case 'nokComments':
       return listCell((point.nokComments ?? []).map((comment) => wordingIn(comment, language)));
-    case 'options':
-      return listCell(optionsOf(point).map(({ label }) => wordingIn(label, language)));
-    case 'failingOptions':
-      return listCell(optionsOf(point).flatMap(({ label, nok }) => (nok ? localize(label, languages) : [])));
-    case 'notExpired':
-      return dateRule?.kind === 'notExpired' ? yesNo(true) : '';
-    case 'graceMonths':
-      return dateRule?.kind === 'notExpired' ? (dateRule.graceMonths ?? '') : '';
-    case 'maxAgeMonths':
-      return dateRule?.kind === 'maxAgeMonths' ? dateRule.months : '';
     case 'id':
     case 'sheetId':
     case 'legalReference':
-    case 'unit':
       return point[field] ?? '';
-    case 'decimals':
-    case 'min':
-    case 'max':
-      return point[field] == null ? '' : rounded(point[field]);
     default:
-      return '';
+      return settingCell(point, column, reader);
   }
 }
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../theme';
-import { Row, Text } from '../../common';
-import { useChecklistTools } from '../checklist/checklist-context';
-import type { AnswerInputProps } from './answer-input';
-import { VerdictButton } from './AnswerButton';
+import { space } from '../../theme';
+import { Row, Text } from '../common';
+import { useChecklistTools } from '../inspection/checklist/checklist-context';
+import { VerdictButton } from '../inspection/points/AnswerButton';
+import type { AnswerInputProps, PointView } from './point-view';
 
 /** Three places even without NA, so that OK and NOK are under the same thumb on every card. */
-export function VerdictAnswer({ check, given, title }: AnswerInputProps) {
+function VerdictAnswer({ check, given, title }: AnswerInputProps<'okNokNa'>) {
   const { t } = useChecklistTools().reader;
   return (
     <Row role="radiogroup" aria-label={title} align="stretch">
@@ -24,6 +24,15 @@ export function VerdictAnswer({ check, given, title }: AnswerInputProps) {
     </Row>
   );
 }
+
+export const okNokNaView: PointView<'okNokNa'> = {
+  icon: 'check-circle-outline',
+  Input: VerdictAnswer,
+  Feedback: null,
+  answeredByVerdict: true,
+  Settings: null,
+  ReportDetail: null,
+};
 
 // Padded like a button and its border, to be as wide as one.
 const styles = StyleSheet.create({ place: { flex: 1, justifyContent: 'center', padding: space.sm + 1 } });

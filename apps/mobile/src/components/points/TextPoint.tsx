@@ -1,11 +1,13 @@
 import { isBlank, LIMITS } from '@loadgate/shared';
 import { useState } from 'react';
-import { confirm, TextField } from '../../common';
-import { useChecklistTools } from '../checklist/checklist-context';
-import type { AnswerInputProps } from './answer-input';
-import { OrNotApplicable } from './OrNotApplicable';
+import { confirm, TextField } from '../common';
+import { useChecklistTools } from '../inspection/checklist/checklist-context';
+import { OrNotApplicable } from '../inspection/points/OrNotApplicable';
+import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
+import { PointSwitch } from '../templates/form/PointInputs';
+import type { AnswerInputProps, PointView } from './point-view';
 
-export function TextAnswer({ check, given, title }: AnswerInputProps) {
+function TextAnswer({ check, given, title }: AnswerInputProps<'text'>) {
   const { reader, change, answer, leave, typeIn } = useChecklistTools();
   const { t } = reader;
   const { multiline } = check.point;
@@ -45,3 +47,12 @@ export function TextAnswer({ check, given, title }: AnswerInputProps) {
     </OrNotApplicable>
   );
 }
+
+export const textView: PointView<'text'> = {
+  icon: 'text',
+  Input: TextAnswer,
+  Feedback: AnswerFeedback,
+  answeredByVerdict: false,
+  Settings: () => <PointSwitch field="multiline" />,
+  ReportDetail: null,
+};

@@ -1,12 +1,15 @@
-import { localize, optionsOf } from '@loadgate/shared';
+import { allowsNotApplicable, localize, optionsOf } from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
-import { space } from '../../../theme';
-import { MultiSelectField, Row, SelectField, type IconName } from '../../common';
-import { toggled } from '../../common/Chip';
-import { useChecklistTools } from '../checklist/checklist-context';
-import type { AnswerInputProps } from './answer-input';
-import { AnswerButton, VerdictButton } from './AnswerButton';
-import { offersNotApplicable, OrNotApplicable } from './OrNotApplicable';
+import { space } from '../../theme';
+import { MultiSelectField, Row, SelectField, type IconName } from '../common';
+import { toggled } from '../common/Chip';
+import { useChecklistTools } from '../inspection/checklist/checklist-context';
+import { AnswerButton, VerdictButton } from '../inspection/points/AnswerButton';
+import { OrNotApplicable } from '../inspection/points/OrNotApplicable';
+import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
+import { PointSwitch } from '../templates/form/PointInputs';
+import { newOption, OptionList } from '../templates/form/PointLists';
+import type { AnswerInputProps, PointView } from './point-view';
 
 const MOST_BUTTONS = 8;
 
@@ -15,7 +18,7 @@ function markFor(multiple: boolean | undefined, chosen: boolean): IconName {
   return chosen ? 'radiobox-marked' : 'radiobox-blank';
 }
 
-export function ChoiceAnswer({ check, given, title }: AnswerInputProps) {
+function ChoiceAnswer({ check, given, title }: AnswerInputProps<'choice'>) {
   const { reader, change, answer } = useChecklistTools();
   const { multiple } = check.point;
   const options = optionsOf(check.point).map(({ id, label, nok }) => ({
@@ -56,12 +59,29 @@ export function ChoiceAnswer({ check, given, title }: AnswerInputProps) {
           />
         );
       })}
-      {offersNotApplicable(check) && (
+      {allowsNotApplicable(check.point) && (
         <VerdictButton narrow check={check} verdict="na" chosen={check.verdict === 'na'} />
       )}
     </Row>
   );
 }
+
+const ChoiceSettings = () => (
+  <>
+    <OptionList />
+    <PointSwitch field="multiple" />
+  </>
+);
+
+export const choiceView: PointView<'choice'> = {
+  icon: 'format-list-bulleted',
+  Input: ChoiceAnswer,
+  Feedback: AnswerFeedback,
+  answeredByVerdict: false,
+  Settings: ChoiceSettings,
+  startingSettings: ({ options }) => (options?.length ? {} : { options: [newOption(), newOption()] }),
+  ReportDetail: null,
+};
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1, maxWidth: '100%', gap: space.sm, paddingHorizontal: space.md },

@@ -1,0 +1,20 @@
+import type { PointType } from '@loadgate/shared';
+import { choiceView } from './ChoicePoint';
+import { dateView } from './DatePoint';
+import { numberView } from './NumberPoint';
+import { okNokNaView } from './OkNokNaPoint';
+import type { PointView } from './point-view';
+import { signatureView } from './SignaturePoint';
+import { textView } from './TextPoint';
+
+const POINT_VIEWS: { [Type in PointType]: PointView<Type> } = {
+  okNokNa: okNokNaView,
+  number: numberView,
+  choice: choiceView,
+  date: dateView,
+  text: textView,
+  signature: signatureView,
+};
+
+/** Give its components only a check of this same point. */
+export const viewOf = ({ type }: { type: PointType }) => POINT_VIEWS[type] as PointView;

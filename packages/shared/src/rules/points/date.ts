@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { formatDay } from '../../wording/formats';
+import type { Reader } from '../../wording/reader';
+import { addMonths, endOfMonth, isCalendarDate, isPast } from '../calendar';
+import { latinDigits } from '../numbers';
+import { accept, definePointType, refuse } from './point-rules';
+import { flagColumn, unreadableSchema as unreadable, yesNoText } from './settings';
+
+export const monthCountSchema = z.int().min(0).max(1200);
+const dateRuleSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('notExpired'), graceMonths: monthCountSchema.optional(), unreadable }),
+  z.object({ kind: z.literal('maxAgeMonths'), months: monthCountSchema, unreadable }),
+]);
+export type DateRule = z.infer<typeof dateRuleSchema>;
+
+const settings = { monthOnly: z.boolean().optional(), dateRule: dateRuleSchema.optional() };
+type Settings = z.infer<z.ZodObject<typeof settings>>;
+
+function lastValidDay(day: string, rule: DateRule, monthOnly: boolean): string {
+  const last = addMonths(day, rule.kind === 'maxAgeMonths' ? rule.months : (rule.graceMonths ?? 0));
+  return monthOnly ? endOfMonth(last) : last;
+}
+
+function ruleText(rule: DateRule | undefined, { t }: Reader): string {
+  if (!rule) return '';
+  if (rule.kind === 'notExpired')
+    return rule.graceMonths
+      ? t('requirement.grace', { count: rule.graceMonths })
+      : t('requirement.notExpired');
+  return rule.months > 12 && rule.months % 12 === 0
+    ? t('requirement.maxAgeYears', { count: rule.months / 12 })
+    : t('requirement.maxAge', { count: rule.months });
+}
+
+const unless = (kind: DateRule['kind'], rule: DateRule | undefined) =>
+  rule?.kind === kind ? undefined : rule;
+
+export const datePoint = definePointType(settings, {
+  needsValue: true,
+  judge({ monthOnly = false, dateRule }, answer, { today }) {
+    if (typeof answer.value !== 'string') return refuse('invalidValue');
+    const given = latinDigits(answer.value);
+    const day = monthOnly && given.length === 7 ? `${given}-01` : given;
+    if (!isCalendarDate(day)) return refuse('invalidDate');
+    const value = monthOnly ? day.slice(0, 7) : day;
+    // A last test dated in the future is a slip of the finger, and would pass any age limit.
+    if (dateRule?.kind === 'maxAgeMonths' && value > today) return refuse('futureDate');
+    return accept(value, !dateRule || !isPast(lastValidDay(day, dateRule, monthOnly), today));
+  },
+  valueMedia: null,
+
+  valueText: (_point, { value }, { language }) => formatDay(String(value), language),
+  requirementText: ({ dateRule }, reader) => ruleText(dateRule, reader),
+  settingTexts: { monthOnly: yesNoText, dateRule: ruleText },
+
+  canFail: ({ dateRule }) => dateRule !== undefined,
+  publishingProblems: ({ dateRule }) => (dateRule?.unreadable === undefined ? [] : ['unreadableNumber']),
+  readBy: ['verdict'],
+
+  texts: {},
+  columns: {
+    monthOnly: flagColumn('monthOnly'),
+    notExpired: {
+      kind: 'flag',
+      get: ({ dateRule }) => dateRule?.kind === 'notExpired',
+      set: ({ dateRule }, flag): Settings => ({
+        dateRule: flag
+          ? (unless('maxAgeMonths', dateRule) ?? { kind: 'notExpired' })
+          : unless('notExpired', dateRule),
+      }),
+    },
+    graceMonths: {
+      kind: 'number',
+      get: ({ dateRule }) => (dateRule?.kind === 'notExpired' ? dateRule.graceMonths : undefined),
+      set({ dateRule }, graceMonths): Settings {
+        if (graceMonths !== undefined) return { dateRule: { kind: 'notExpired', graceMonths } };
+        return dateRule?.kind === 'notExpired' ? { dateRule: { kind: 'notExpired' } } : {};
+      },
+    },
+    maxAgeMonths: {
+      kind: 'number',
+      get: ({ dateRule }) => (dateRule?.kind === 'maxAgeMonths' ? dateRule.months : undefined),
+      set: ({ dateRule }, months): Settings => ({
+        dateRule: months === undefined ? unless('maxAgeMonths', dateRule) : { kind: 'maxAgeMonths', months },
+      }),
+    },
+  },
+  columnProblem: (filled) =>
+    filled.includes('maxAgeMonths') && (filled.includes('notExpired') || filled.includes('graceMonths'))
+      ? ['maxAgeMonths', 'twoDateRules']
+      : undefined,
+});
