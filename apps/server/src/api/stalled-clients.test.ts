@@ -134,7 +134,7 @@ test('half-sent sign-ins shut out nobody, not even at their own address, and the
   const halfSend = (address) => stall('POST /auth/login', { ...from(address), ...json(99) }, ['{']);
   const neighbour = await halfSend(ELSEWHERE);
   const stalled = [];
-  for (let n = 0; n < WAITING_LIMITS.anAddress + 20; n++) stalled.push(await halfSend(DEPOT));
+  for (let n = 0; n < WAITING_LIMITS.perAddress + 20; n++) stalled.push(await halfSend(DEPOT));
   await eventually(() => expect(refused(stalled)).toBe(20));
 
   expect([await signIn(DEPOT), await signIn(ELSEWHERE)]).toEqual([200, 200]);
@@ -211,7 +211,7 @@ test("a user's sockets are capped, and a closed one frees its place", async () =
 test('sockets that never say hello give way to those that do', async () => {
   const codes = [];
   await Promise.all(
-    times(WAITING_LIMITS.anAddress + 5, () => {
+    times(WAITING_LIMITS.perAddress + 5, () => {
       const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
       onTestFinished(() => socket.terminate());
       socket.once('close', (code) => codes.push(code));

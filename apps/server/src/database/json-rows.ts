@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 /**
  * `insert … select` from a placeholder that holds any number of rows as JSON, so that the statement's text never
- * changes and can be prepared. Columns with a default, but for the key, are left to it. The rows are called `sent`.
+ * changes and can be prepared. Columns with a default are omitted, except the primary key. The rows are called `sent`.
  */
 export function insertFromJson(table: PgTable, placeholder: string): SQL {
   const columns = Object.entries(getTableColumns(table)).filter(

@@ -61,7 +61,7 @@ async function keepListening(
     await client.connect();
     await watch.add(client);
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-    // A lost connection looks like a quiet one until it is asked something. The watch then ends it.
+    // A lost connection looks idle until it runs a query. `watchConnections` ends it when the ping goes unanswered.
     ping = setTimeout(
       () => void client.query('select 1').then(() => ping?.refresh(), report),
       LISTENER_PING_MS,
@@ -78,7 +78,7 @@ async function keepListening(
 
 function openPool(settings: pg.PoolConfig, watch: ConnectionWatch, report: ReportFault) {
   async function onConnect(client: pg.ClientBase) {
-    // A pool makes whole clients.
+    // The pool's clients are always `pg.Client`s, though typed as their base class.
     await watch.add(client.on('error', report) as pg.Client);
     await client.query(SESSION_SETTINGS);
   }

@@ -7,12 +7,12 @@ import { faultCode } from './database-faults';
 // Silence is counted in ticks and not by the clock, so that a pause of this process is not blamed on the database.
 const TICK_MS = 1000;
 const SILENT_TICKS = 6;
-/** Once the whole database is silent, a query is only given the time to show that it is back. */
+/** Shorter once the whole database is silent, so that requests fail quickly during an outage. */
 const SILENT_TICKS_IN_OUTAGE = 2;
 const PROBE_TIMEOUT_MS = 2000;
 
 interface Watched {
-  /** Of its process in PostgreSQL; unknown until its first answer. */
+  /** The id of the connection's process in PostgreSQL; unknown until its first answer. */
   pid?: number;
   bytesRead: number;
   silentTicks: number;
@@ -24,14 +24,14 @@ const noAnswer = () => Object.assign(new Error('The database does not answer'), 
 const socketOf = (client: pg.Client) => client.connection.stream as Socket;
 const awaitsAnswer = (client: pg.Client) => Reflect.get(client, 'readyForQuery') === false;
 
-/** Closes a connection without waiting for the goodbye that a paused database would never send. */
+/** Closes a connection at once: a paused database would never confirm the close. */
 export function hangUp(client: pg.Client) {
   void client.end();
   socketOf(client).destroy();
 }
 
 /** PostgreSQL is running but takes no new connection, as when it has too many. */
-const isTurnedAway = (error: unknown) =>
+const isConnectionRefused = (error: unknown) =>
   error instanceof pg.DatabaseError && !/^(08|57)/.test(faultCode(error));
 
 /**
@@ -59,7 +59,7 @@ export function watchConnections(settings: pg.ClientConfig, report: ReportFault)
     }
   }
 
-  function excuse(isWorking: (state: Watched) => boolean) {
+  function resetSilence(isWorking: (state: Watched) => boolean) {
     ticksSinceAnyAnswer = 0;
     for (const state of watched.values()) if (isWorking(state)) state.silentTicks = 0;
   }
@@ -70,7 +70,7 @@ export function watchConnections(settings: pg.ClientConfig, report: ReportFault)
       `select pid from pg_stat_activity where pid = any($1) and state not like 'idle%'`,
       [pids],
     );
-    excuse((state) => rows.some(({ pid }) => pid === state.pid));
+    resetSilence((state) => rows.some(({ pid }) => pid === state.pid));
   }
 
   async function keepProbing({ signal } = stopping) {
@@ -82,7 +82,7 @@ export function watchConnections(settings: pg.ClientConfig, report: ReportFault)
         }
         await askWhoIsWorking(probe);
       } catch (error) {
-        if (isTurnedAway(error)) excuse(() => true);
+        if (isConnectionRefused(error)) resetSilence(() => true);
         if (probe) hangUp(probe);
         probe = undefined;
       }

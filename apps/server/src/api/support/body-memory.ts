@@ -35,9 +35,9 @@ const countingStream = (count: (bytes: number) => void) =>
     transform(chunk: Buffer, _encoding, done) {
       try {
         count(chunk.length);
-      } catch (refusal) {
+      } catch (error) {
         // Only `hold` throws here.
-        return done(refusal as RequestError);
+        return done(error as RequestError);
       }
       done(null, chunk);
     },
@@ -54,7 +54,7 @@ export function limitBodyMemory(app: FastifyInstance) {
     const memory = bodyMemoryOf(request, caller ? LIMITS.jsonBytes : BYTES_WITHOUT_SIGN_IN);
     memory.hold(declaredBytes);
     const counted = declaredBytes ? undefined : body.pipe(countingStream(memory.hold));
-    // The parser reports a refusal. If no parser reads this body, nothing is left to refuse.
+    // The body's parser reports the error. If no parser reads this body, the error does not matter.
     counted?.on('error', () => undefined);
     whenRequestEnds(reply, () => {
       // What is still to come is read and dropped, and no longer counted.

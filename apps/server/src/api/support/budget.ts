@@ -1,10 +1,10 @@
 import { RequestError } from '../../services/support/request-error';
 
 /**
- * Shares out something scarce, such as memory. A holder gets no more than it leaves free, so the first to be
- * greedy stops at half, the next at a quarter, and a modest one still finds room.
+ * Shares a limited amount, such as memory, between users. One holds no more than remains free, so the first heavy
+ * user stops at half, the next at a quarter, and a light user still finds room.
  */
-export function createBudget(total: () => number, mostEach = Infinity) {
+export function createBudget(total: () => number, maxPerHolder = Infinity) {
   const heldBy = new Map<string, number>();
   let used = 0;
 
@@ -19,7 +19,7 @@ export function createBudget(total: () => number, mostEach = Infinity) {
     /** Refuses with 503 when the holder has had its share. */
     take(holder: string, amount: number) {
       const wanted = (heldBy.get(holder) ?? 0) + amount;
-      if (wanted > Math.min(mostEach, total() - used)) throw new RequestError(503, 'overloaded');
+      if (wanted > Math.min(maxPerHolder, total() - used)) throw new RequestError(503, 'overloaded');
       change(holder, amount);
     },
     giveBack: (holder: string, amount: number) => change(holder, -amount),

@@ -36,7 +36,7 @@ function asRequestError(error: unknown): RequestError {
   return status < 500 ? new RequestError(400, 'malformedRequest') : new RequestError(500, 'internal');
 }
 
-/** Every error leaves by here, so none can show SQL or a stack. */
+/** Every error reply is written here, so none can show SQL or a stack. */
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, options } = asRequestError(error);
   if (status >= 500) request.log[status === 503 ? 'warn' : 'error']({ err: error }, 'request failed');

@@ -109,7 +109,7 @@ export function implement<R extends Route>(
     method: route.method,
     url: route.path,
     schema: describeRoute(route),
-    // Before the body is read, so that strangers cannot make the server hold one.
+    // Before the body is read, so that a caller who is not signed in cannot fill the server's memory.
     onRequest: (request) => admitCaller(route, request),
     async handler(request, reply) {
       const call = readCall(route, request);

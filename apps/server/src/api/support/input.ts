@@ -10,7 +10,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../services/support/request-error';
 
 // PostgreSQL can hold neither NUL nor half of a surrogate pair, as a cut-off emoji leaves. Both become U+FFFD:
-// a refusal would strand an inspection over one invisible character.
+// an error would block an inspection's upload over one invisible character.
 const JSON_ESCAPE = /\\ud[89ab][\da-f]{2}\\ud[c-f][\da-f]{2}|\\(u0000|ud[89a-f][\da-f]{2})|\\\\/gi;
 
 export const storableText = (text: string) => text.replaceAll('\0', '\ufffd');
@@ -54,7 +54,7 @@ export function givenParameters(parameters: unknown): Record<string, unknown> {
 const isContainer = (value: unknown): value is Record<PropertyKey, unknown> =>
   typeof value === 'object' && value !== null;
 
-/** Removes each null that a complaint is about, from `depth` levels down, and tells whether there was one. */
+/** Removes each null that failed validation, from `depth` levels down, and tells whether there was one. */
 function dropNulls(input: unknown, issues: z.core.$ZodIssue[], depth: number): boolean {
   let dropped = false;
   for (const issue of issues) {

@@ -10,14 +10,14 @@ import { createWaitingRoom } from './waiting-room';
 
 const DISK_CHECK_INTERVAL_MS = 500;
 /** For the small body of a request that has no valid token. */
-const STRANGER_BODY_MS = 30_000;
+const ANONYMOUS_BODY_MS = 30_000;
 
-/** Gives each user a share of the requests in progress. All strangers have one together, split by their address. */
+/** Gives each user a share of the requests in progress. Callers who are not signed in share one, split by address. */
 function shareRequests(app: FastifyInstance) {
   const { ctx } = app;
   const everyone = createBudget(() => ctx.config.MAX_CONCURRENT_REQUESTS);
-  const strangers = createBudget(() => Math.ceil(ctx.config.MAX_CONCURRENT_REQUESTS / 2));
-  const enterWaitingRoom = createWaitingRoom(STRANGER_BODY_MS);
+  const anonymous = createBudget(() => Math.ceil(ctx.config.MAX_CONCURRENT_REQUESTS / 2));
+  const enterWaitingRoom = createWaitingRoom(ANONYMOUS_BODY_MS);
   const leaveWaitingRoom = new WeakMap<FastifyRequest, () => void>();
 
   function count(reply: FastifyReply, budget: typeof everyone, holder: string) {
@@ -40,13 +40,13 @@ function shareRequests(app: FastifyInstance) {
     whenRequestEnds(reply, leave);
   });
 
-  // A stranger's request counts only once its body is in, so that half-sent ones shut nobody out.
+  // An anonymous request counts only once its body has arrived, so that stalled ones cannot block sign-ins.
   app.addHook('preValidation', async (request, reply) => {
     const leave = leaveWaitingRoom.get(request);
     if (!leave) return;
     leave();
-    count(reply, strangers, request.ip);
-    count(reply, everyone, 'strangers');
+    count(reply, anonymous, request.ip);
+    count(reply, everyone, 'anonymous');
   });
 }
 
@@ -56,7 +56,7 @@ export function shedLoad(app: FastifyInstance) {
   let closing = false;
   let disk = { freeBytes: 0, checkedAt: -Infinity };
 
-  // A database that cannot write its log stops dead, so writes end while there is still room.
+  // A database that cannot write its log crashes, so writes end while there is still room.
   function isDiskLow() {
     if (performance.now() - disk.checkedAt > DISK_CHECK_INTERVAL_MS) {
       const { bavail, bsize } = statfsSync(config.DATA_DIR);

@@ -1,8 +1,8 @@
-export const WAITING_LIMITS = { anAddress: 500, inAll: 5000 };
+export const WAITING_LIMITS = { perAddress: 500, total: 5000 };
 
 /**
- * For callers who are not signed in and have yet to say what they want. When it is full, the one who has waited
- * longest is sent away, never the newcomer: a whole depot may share its address with one stalled client.
+ * Limits the connections that are not signed in and have not yet sent their whole request. Past a limit the oldest
+ * is closed, never the newest: a whole depot may share its address with one stalled client.
  */
 export function createWaitingRoom(longestWaitMs: number) {
   type Dismiss = (why: 'crowded' | 'late') => void;
@@ -15,15 +15,15 @@ export function createWaitingRoom(longestWaitMs: number) {
     if (waiting.size > most) oldest?.('crowded');
   }
 
-  /** Returns how to leave. */
+  /** Returns the function that stops counting this connection. */
   return function enter(address: string, onDismissed: Dismiss): () => void {
-    const neighbours = byAddress.get(address) ?? new Set();
+    const sameAddress = byAddress.get(address) ?? new Set();
     const deadline = setTimeout(dismiss, longestWaitMs, 'late');
     function leave() {
       if (!everyone.delete(dismiss)) return;
       clearTimeout(deadline);
-      neighbours.delete(dismiss);
-      if (neighbours.size === 0) byAddress.delete(address);
+      sameAddress.delete(dismiss);
+      if (sameAddress.size === 0) byAddress.delete(address);
     }
     function dismiss(why: 'crowded' | 'late') {
       leave();
@@ -31,9 +31,9 @@ export function createWaitingRoom(longestWaitMs: number) {
     }
 
     everyone.add(dismiss);
-    byAddress.set(address, neighbours.add(dismiss));
-    makeRoom(neighbours, WAITING_LIMITS.anAddress);
-    makeRoom(everyone, WAITING_LIMITS.inAll);
+    byAddress.set(address, sameAddress.add(dismiss));
+    makeRoom(sameAddress, WAITING_LIMITS.perAddress);
+    makeRoom(everyone, WAITING_LIMITS.total);
     return leave;
   };
 }

@@ -53,7 +53,7 @@ export interface Owned<Value = string> {
 
 const allOf = (...conditions: (SQL | undefined)[]) => and(...conditions) ?? sql`false`;
 
-/** For what belongs to a branch and is for staff only, such as depots. */
+/** For rows that belong to a branch and are for staff only, such as depots. */
 export function inBranchesOf(caller: Rights, table: Omit<Owned<PgColumn>, 'carrierId'>): SQL {
   if (caller.role === 'carrier') return sql`false`;
   return allOf(

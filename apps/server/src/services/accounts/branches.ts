@@ -5,7 +5,7 @@ import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { depots } from '../../models/master-data.table';
 import { branchesOf, type Caller, inBranchesOf } from '../access/policy';
-import { announceBranchChange } from '../events/live-events';
+import { announceBranchChange } from '../support/live-notices';
 import { keyset } from '../support/paging';
 import { found, notFound, removed, RequestError, requireRevision } from '../support/request-error';
 import type { BodyOf, QueryOf } from '../support/request-types';

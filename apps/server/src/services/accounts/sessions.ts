@@ -6,7 +6,7 @@ import { devices, sessions, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { accountsOf, admit, authenticate } from '../access/authenticate';
 import { type Caller, requirePerson } from '../access/policy';
-import { announceAccessChange } from '../events/live-events';
+import { announceAccessChange } from '../support/live-notices';
 import { isRightPassword } from './passwords';
 import { RequestError } from '../support/request-error';
 import type { BodyOf } from '../support/request-types';

@@ -6,7 +6,7 @@ import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { carriers } from '../../models/master-data.table';
 import { branchesOf, type Caller } from '../access/policy';
-import { announceAccessChange } from '../events/live-events';
+import { announceAccessChange } from '../support/live-notices';
 import { keyset } from '../support/paging';
 import { hashPassword } from './passwords';
 import { found, removed, RequestError, requireRevision, unknownReference } from '../support/request-error';

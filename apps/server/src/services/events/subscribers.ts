@@ -5,7 +5,7 @@ import { mailAlert, noticesDue, pushAlert } from '../follow-up/notices/send-noti
 import { refileLateReports } from '../master-data/move-reports';
 import { ignoreSetAside } from '../reports/pdf/set-aside';
 import { ensurePdf } from '../reports/pdf/stored-pdf';
-import { announce } from './live-events';
+import { announce } from '../support/live-notices';
 import { subscriber, type Subscriber } from './subscriber';
 
 /**

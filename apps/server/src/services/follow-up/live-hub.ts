@@ -4,11 +4,11 @@ import pLimit from 'p-limit';
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
 import { receivesAlert, type Person } from '../access/policy';
-import { LIVE_CHANNEL, type LiveNotice } from '../events/live-events';
+import { LIVE_CHANNEL, type LiveNotice } from '../support/live-notices';
 import { RequestError } from '../support/request-error';
 import { loadAlerts } from './alerts';
 
-/** Every tablet fetches when it hears of a change, so a burst of them is told once a second. */
+/** Every tablet fetches when it hears of a change, so a burst of changes is announced once a second. */
 const CHANGE_INTERVAL_MS = 1000;
 
 export interface LiveSocket {
@@ -127,7 +127,7 @@ export async function startLiveHub(ctx: Resources) {
   await ctx.database.listen(LIVE_CHANNEL, onNotice, disconnectAll);
 
   return {
-    /** Throws as a request with this token would. Returns how to leave. */
+    /** Throws the same errors as an HTTP request with this token. Returns the function that removes the socket. */
     async join(socket: LiveSocket, accessToken: string, wantsChanges: boolean): Promise<() => void> {
       const listener = { socket, wantsChanges, caller: await authenticate(ctx, accessToken) };
       add(listener);

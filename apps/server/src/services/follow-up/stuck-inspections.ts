@@ -28,7 +28,7 @@ export async function noteStuckInspection(db: Db, { orgId }: Caller, fields: Stu
   return { done: true } as const;
 }
 
-/** Refusals first. One leaves the list when it arrives, or when its tablet has not spoken of it for 30 days. */
+/** Refused trucks first. One leaves the list when it arrives, or when its tablet has not reported it for 30 days. */
 export async function listStuckInspections(db: Db, caller: Caller) {
   const items = await db
     .select({ ...getTableColumns(stuckInspections), inspectorName: users.displayName })

@@ -32,7 +32,7 @@ export type Citation = Pick<Submission, (typeof CITED_IDS)[number] | 'templateVe
   orgId: string;
   authorId: string;
   followsId: string | null;
-  /** Of the plates that the tablet showed. */
+  /** `plateKey` of the plates that the tablet showed. */
   vehicleKey: string | undefined;
   trailerKey: string | undefined;
 };
@@ -50,7 +50,7 @@ export interface Cited {
   depot: RecordOf['depots'] | null;
   product: RecordOf['products'] | null;
   documentTypes: RecordOf['documentTypes'][];
-  /** Now or formerly: a tablet that was offline cannot know that a depot has moved. */
+  /** True for a former branch too: a tablet that was offline cannot know that a depot has moved. */
   depotIsInBranch: boolean;
   lookalikes: Lookalikes;
   /** The inspection that `follows` names, whoever it belongs to. */
@@ -61,7 +61,7 @@ export interface Cited {
   restoredAt: string | null;
   /** No organisation has a user with the author's id. */
   authorIsUnknown: boolean;
-  /** One of the records came back from an inspection's copy. */
+  /** One of the records was lost in a restore, and recreated from an inspection's copy of it. */
   citesRecovered: boolean;
 }
 
@@ -109,7 +109,8 @@ const samePlates = sql`array(
     where org_id = c."orgId" and deleted_at is null and plate_key = wanted.key))
   from (select distinct unnest(array[c."vehicleKey", c."trailerKey", ${plateKeyOf('vehicleId')}, ${plateKeyOf('trailerId')}]) as key) wanted)`;
 
-// All of them for a driver whom no manager has approved yet, else those with the licence number, which ends a search text.
+// The blocked drivers who may be the cited one: all of them if no manager has approved that driver yet, else those with
+// the same licence number, which is the second word of `search_text`.
 const blockedDrivers = sql`array(
   select json_build_object('fullName', full_name, 'licenceNo', licence_no, 'blockedReason', blocked_reason) from drivers
   where org_id = c."orgId" and deleted_at is null and blocked_reason is not null

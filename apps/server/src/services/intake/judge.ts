@@ -11,7 +11,7 @@ import {
 import type { Caller } from '../access/policy';
 import { RequestError } from '../support/request-error';
 import type { Cited } from './citations';
-import type { PublishedTemplate } from '../templates/published-templates';
+import type { PublishedTemplate } from '../reports/published-templates';
 import { acknowledgedResult, predatesRestore, templateUsed, type UsedTemplate } from './recovery';
 
 /** A submission, with what is known of it before any record is read. */
@@ -79,7 +79,7 @@ function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, t
   return { judgement: judgeSubmission(submission, { ...receiver, ...ownCopy }), byOwnCopy: true };
 }
 
-/** Refuses what cites another organisation's records, or could not have passed Submit. */
+/** Rejects an inspection that cites another organisation's records, or that the app would not have submitted. */
 export function judge(arrival: Arrival, cited: Cited, published: PublishedTemplate | undefined): Judged {
   const { submission, sender } = arrival;
   const records = requireRecords(arrival, cited);

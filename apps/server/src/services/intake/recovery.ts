@@ -7,11 +7,11 @@ import {
   type TemplateSnapshot,
 } from '@loadgate/shared';
 import type { Cited } from './citations';
-import type { PublishedTemplate } from '../templates/published-templates';
+import type { PublishedTemplate } from '../reports/published-templates';
 
 /**
- * Whether the work rests on what the server held before its last restore. For a tablet that is so until it has synced
- * again, and for the drafts that it began until then. A sender that does not say is judged by when the work began.
+ * Whether the inspection was made with data from before the server's last restore. That holds until a tablet has synced
+ * again, and for the drafts begun until then. Without an `origin`, the inspection's start time decides.
  */
 export function predatesRestore({ origin, startedAt }: Submission, { restoredAt }: Cited): boolean {
   if (restoredAt === null) return false;
@@ -19,7 +19,7 @@ export function predatesRestore({ origin, startedAt }: Submission, { restoredAt 
   return asOf === null || new Date(asOf) < new Date(restoredAt);
 }
 
-/** The result that the server gave this work before its last restore. Work that is dated later cannot have had one. */
+/** The result that the server gave this inspection before its last restore, if it was submitted by then. */
 export function acknowledgedResult(submission: Submission, cited: Cited): InspectionResult | undefined {
   const { restoredAt } = cited;
   const madeBefore = restoredAt !== null && new Date(submission.submittedAt) < new Date(restoredAt);
@@ -42,7 +42,7 @@ function hashOf(template: TemplateSnapshot): string {
 /** `isCopy`: the server has no such version, so the inspection keeps its own. */
 export type UsedTemplate = PublishedTemplate & { isCopy?: true };
 
-/** The version that the answers were given on. Nothing where the server lacks it and has no copy that it may take. */
+/** The version that the answers were given on. Undefined if the server lacks it and may not use the tablet's copy. */
 export function templateUsed(
   submission: Submission,
   cited: Cited,

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { submissionSchema, type Submission } from '@loadgate/shared';
 import { z } from 'zod';
-import { hashOfEarlyReleases } from './early-request-hash';
+import { legacyRequestHash } from './legacy-request-hash';
 
 /** Tells these hashes from those that releases 0.1 and 0.2 stored. */
 const PREFIX = '2:';
@@ -13,7 +13,7 @@ const fieldOf = (schema: z.core.$ZodType | undefined, name: string) => {
 };
 
 /**
- * What a parsed value says beyond its schema's defaults, with keys in alphabetical order. A release that adds a field
+ * The value without the fields that equal their default, with keys in alphabetical order. A release that adds a field
  * with a default therefore leaves it unchanged.
  */
 function withoutDefaults(schema: z.core.$ZodType | undefined, value: unknown): unknown {
@@ -54,4 +54,4 @@ export function requestHashOf(
 export const isSameRequest = (
   storedHash: string,
   { submission, authorId, requestHash }: { submission: Submission; authorId: string; requestHash: string },
-) => storedHash === (storedHash.startsWith(PREFIX) ? requestHash : hashOfEarlyReleases(submission, authorId));
+) => storedHash === (storedHash.startsWith(PREFIX) ? requestHash : legacyRequestHash(submission, authorId));

@@ -10,14 +10,14 @@ import { found, notFound, RequestError } from '../support/request-error';
 import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
-import { publishedTemplate } from '../templates/published-templates';
+import { publishedTemplate } from '../reports/published-templates';
 import { citesUnknownRecord, predatesRestore } from './recovery';
 import { isSameRequest, requestHashOf } from './request-hash';
 import { storeInspections } from './store-inspections';
 
-/** A longer one is stored on its own, or a batch of them could run to a gigabyte. */
+/** A longer inspection is stored on its own, or a batch could take a gigabyte. */
 const MOST_CHARACTERS_IN_BATCH = 200_000;
-/** Judging and storing a large one can each hold the process for a second. Other requests run in between. */
+/** Judging and storing a large one can each block the process for a second, so other requests get a turn in between. */
 const PAUSE_BEFORE_LARGE_MS = 50;
 
 // Inspections that arrive together share one read and one commit.
@@ -51,7 +51,7 @@ function repeatReceipt(arrival: Arrival, stored: NonNullable<Cited['stored']>): 
   return { id: arrival.submission.id, result: stored.result, missingMedia: stored.missingMedia };
 }
 
-const citesUnlisted = ({ facts }: Submission) =>
+const citesProvisionalRecord = ({ facts }: Submission) =>
   [facts?.vehicle, facts?.trailer, facts?.driver].some((cited) => cited?.provisional);
 
 /** Takes in an inspection. It is durable before this resolves, and the same one again gets the same answer. */
@@ -82,9 +82,9 @@ export async function submitInspection(
   const { templateId, templateVersion } = submission;
   const template = await publishedTemplate(ctx, templateId, templateVersion, cited.publishedAt);
   const recovers = predatesRestore(submission, cited) && citesUnknownRecord(submission, cited);
-  if (recovers || citesUnlisted(submission)) {
+  if (recovers || citesProvisionalRecord(submission)) {
     const addedBy = cited.author ? authorId : sender.id;
-    // On its own, since adding master data waits for other such writes. A refusal undoes the new records.
+    // Not batched, since adding master data waits for a lock. A rejected inspection undoes the new records.
     await storeInspections(ctx, async (tx) => {
       if (recovers) await recoverRecords(tx, orgId, addedBy, submission);
       await adoptProvisionalRecords(tx, orgId, addedBy, submission);

@@ -5,7 +5,7 @@ import { lookForLostFiles } from '../media/inspection-files';
 import { findIntactPdf, readReportState } from './pdf/intact-pdf';
 import { readReport } from './read-report';
 
-/** The report, after a look at whether any file that it has lost is back. */
+/** Reads the report. If it has lost files, first checks whether they are back in the media store. */
 export async function openReport(resources: Resources, caller: Caller, id: string): Promise<Report> {
   const { db, log } = resources;
   const report = await readReport(db, caller, id);

@@ -15,7 +15,7 @@ import {
 } from '../../models/inspections.table';
 import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
-import { loadPublishedTemplate } from '../templates/published-templates';
+import { loadPublishedTemplate } from './published-templates';
 import { found } from '../support/request-error';
 
 export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row) {

@@ -22,11 +22,11 @@ export function reportValue(
   return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
 }
 
-const NOBODY = '00000000-0000-0000-0000-000000000000';
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
-/** Plates are never offered, only searched, so one row serves the organisation however many branches see the truck. */
+/** Plates are searched but never listed as a filter's choices, so one row serves the organisation however many branches see the truck. */
 export const plateValue = (orgId: string, key: string) =>
-  reportValue({ orgId, branchId: NOBODY, carrierId: NOBODY }, 'plate', key, key);
+  reportValue({ orgId, branchId: NIL_ID, carrierId: NIL_ID }, 'plate', key, key);
 
 const keyOf = ({ orgId, kind, value, branchId, carrierId }: ReportValue) =>
   `${orgId} ${kind} ${branchId} ${carrierId} ${value}`;

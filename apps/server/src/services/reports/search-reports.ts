@@ -20,7 +20,7 @@ const EXACT_FILTERS = [
   'result',
 ] as const;
 const FEW_PLATES = 100;
-/** Numbers of reports, each of which takes about 10 ms to read. */
+/** How many reports each of the two searches may read. Either takes about 10 ms. */
 const SEARCH_BOUNDS = { recent: 10_000, rare: 5000 };
 
 const PLATE_COLUMNS = [inspections.plateKey, inspections.trailerPlateKey];
@@ -104,7 +104,7 @@ async function readInOrder(db: Db, caller: Caller, query: Query, onPlate: SQL | 
     .limit(paging.limit);
 }
 
-/** A little more than all that match, said so that the index of terms can answer it. */
+/** A condition that the index of search terms can answer. It may match too much, so `exactly` filters again. */
 function hasTerms({ role, carrierId, branchIds }: Caller, query: Query) {
   const terms = termsOf(query);
   const owners = role === 'carrier' ? [carrierId] : branchIds;

@@ -27,11 +27,11 @@ async function readNotice(db: Db, alertId: string) {
   return { alert, defaultLanguage, report: found(await loadReport(db, alert.inspectionId)) };
 }
 
-/** The jobs of one alert's recipients run together, and share one reading of its report. */
+/** The jobs of one alert's recipients run together, and share one query for its report. */
 const notices = new LRUCache<string, Awaited<ReturnType<typeof readNotice>>, Db>({
   max: 100,
   ttl: 2000,
-  // An evicted reading still has jobs waiting for it.
+  // Jobs may still be waiting for an entry that is evicted while it loads.
   ignoreFetchAbort: true,
   fetchMethod: (alertId, _stale, { context }) => readNotice(context, alertId),
 });

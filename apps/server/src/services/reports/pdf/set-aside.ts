@@ -17,7 +17,7 @@ class PdfSetAside extends RequestError {
   }
 }
 
-/** For `catch`, in work that nobody waits for: the managers are told instead. */
+/** For `catch`, in background work: managers see the report listed as set aside. */
 export function ignoreSetAside(error: unknown) {
   if (!(error instanceof PdfSetAside)) throw error;
 }

@@ -15,7 +15,7 @@ const unit = only(
   'plate type fleetNumber capacityLitres permittedMassKg axles compartments documents blockedReason provisional',
   { documents },
 );
-const earlyFacts = only('vehicle trailer carrier driver depot product', {
+const legacyFacts = only('vehicle trailer carrier driver depot product', {
   vehicle: unit,
   trailer: unit.nullable(),
   carrier: only('name ownFleet phone documents', { documents }),
@@ -23,7 +23,7 @@ const earlyFacts = only('vehicle trailer carrier driver depot product', {
   depot: only('name lat lng'),
   product: only('name unNumber hazardClass').nullable(),
 }).optional();
-const earlyRecord = only(
+const legacyRecord = only(
   'id branchId depotId vehicleId trailerId carrierId driverId productId templateId templateVersion startedAt ' +
     'submittedAt lat lng comment inspectorSig driverSig answers media result evaluatedOn follows',
   {
@@ -39,10 +39,10 @@ const withSortedKeys = (_key: string, value: unknown) =>
     : value;
 
 /** The hash that those releases stored for this submission. They dropped any field that they did not know. */
-export function hashOfEarlyReleases(submission: Submission, authorId: string): string {
-  const maps = [authorId, earlyFacts.parse(submission.facts), submission.sheetRevisions];
+export function legacyRequestHash(submission: Submission, authorId: string): string {
+  const maps = [authorId, legacyFacts.parse(submission.facts), submission.sheetRevisions];
   return createHash('sha256')
-    .update(JSON.stringify(earlyRecord.parse(submission)))
+    .update(JSON.stringify(legacyRecord.parse(submission)))
     .update(JSON.stringify(maps, withSortedKeys))
     .digest('hex');
 }
