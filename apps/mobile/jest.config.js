@@ -20,7 +20,7 @@ const onPlatform = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@bugsnag|standard-navigation))',
+    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@bugsnag|standard-navigation|p-limit|yocto-queue))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
     '/canvaskit-wasm/',

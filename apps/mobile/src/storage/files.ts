@@ -2,6 +2,7 @@ import type { FileStore } from '@loadgate/offline';
 
 import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
+import pLimit from 'p-limit';
 
 const MIME_TYPES: Record<string, string> = {
   '.jpg': 'image/jpeg',
@@ -42,7 +43,7 @@ async function createFolders(path: string) {
 /** The file is on the disk when this resolves, so a row written afterwards never cites one that a power cut has emptied. */
 async function writeDurably(path: string, bytes: Uint8Array) {
   const file = fileAt(path);
-  // One name will do, since writes take turns.
+  // One temporary name is enough, since writes run one at a time.
   const unfinished = () => fileAt('unfinished');
   try {
     unfinished().write(bytes);
@@ -55,14 +56,10 @@ async function writeDurably(path: string, bytes: Uint8Array) {
   }
 }
 
-let lastWrite = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 export const files: FileStore = {
-  write(path, { bytes }) {
-    const written = lastWrite.then(() => writeDurably(path, bytes));
-    lastWrite = written.catch(() => undefined);
-    return written;
-  },
+  write: (path, { bytes }) => oneAtATime(() => writeDurably(path, bytes)),
 
   async read(path) {
     const file = fileAt(path);

@@ -1,8 +1,9 @@
 import type { Draft, LocalInspection, QueueState } from '@loadgate/offline';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { device } from './device';
-import { pacedQueue } from './paced-queue';
 import { useSession } from './session';
 
 const useUserId = () => useSession(({ user }) => user?.id);
@@ -34,8 +35,19 @@ export function useDraft(id: string | undefined): Draft | undefined {
 export const useDraftSaveFailed = (id: string) =>
   useStore(device().drafts.stored.store, ({ unsaved }) => unsaved.includes(id));
 
+/** Sending a backlog changes the queue hundreds of times a second, so meanwhile a screen follows it four times a second. */
 export function useQueue<T>(select: (queue: QueueState) => T): T {
-  return useStore(pacedQueue(device()), select);
+  const { queue, uploads } = device();
+  const throttled = useThrottledCallback((render: () => void) => render(), 250, { leading: false });
+  const subscribe = useCallback(
+    (render: () => void) => {
+      const onChange = () => (uploads.store.getState().sending.size > 0 ? throttled(render) : render());
+      const unsubscribes = [queue.store.subscribe(onChange), uploads.store.subscribe(onChange)];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    [queue, uploads, throttled],
+  );
+  return useSyncExternalStore(subscribe, () => select(queue.store.getState()));
 }
 
 /** Everyone's unsent inspections on this device. */

@@ -1,4 +1,5 @@
 import { LIVE_CLOSE_CODES, liveEventSchema, type LiveEvent } from '@loadgate/shared';
+import ReconnectingWebSocket from 'partysocket/ws';
 
 interface LiveSocketOptions {
   serverAddress: string;
@@ -10,49 +11,29 @@ interface LiveSocketOptions {
 }
 
 const ACCESS_ENDED_CODES = [LIVE_CLOSE_CODES.notSignedIn, LIVE_CLOSE_CODES.disabled];
-const FIRST_DELAY_MS = 1000;
-const LONGEST_DELAY_MS = 30_000;
 
 /** Listens to `/live`, reconnecting with backoff, until the returned function is called. */
 export function openLiveSocket({ serverAddress, accessToken, onEvent, onRefused }: LiveSocketOptions) {
-  let socket: WebSocket | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
-  let stopped = false;
-
-  function reconnectLater() {
-    if (stopped) return;
-    // Spread out, so that a restarted server is not met by every device at once.
-    const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures++) * (0.5 + Math.random() / 2);
-    timer = setTimeout(connect, delay);
+  let token = '';
+  async function address() {
+    token = await accessToken();
+    return `${serverAddress.replace(/^http/, 'ws')}/live?changes=true`;
   }
 
-  function listen(token: string) {
-    if (stopped) return;
-    const opened = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/live?changes=true`);
-    opened.onopen = () => opened.send(JSON.stringify({ accessToken: token }));
-    opened.onclose = ({ code }) => {
-      if (!stopped && ACCESS_ENDED_CODES.includes(code)) onRefused();
-      reconnectLater();
-    };
-    opened.onmessage = ({ data }) => {
-      // A newer server may send events that this version does not know.
-      const event = liveEventSchema.safeParse(JSON.parse(String(data))).data;
-      if (!event || stopped) return;
-      failures = 0;
-      onEvent(event);
-    };
-    socket = opened;
-  }
-
-  function connect() {
-    accessToken().then(listen).catch(reconnectLater);
-  }
-
-  connect();
-  return () => {
-    stopped = true;
-    clearTimeout(timer);
-    socket?.close();
+  // Each device waits a different time, so that they do not all return to a restarted server at once.
+  const spread = 0.5 + Math.random() / 2;
+  const socket = new ReconnectingWebSocket(address, null, {
+    minReconnectionDelay: 1000 * spread,
+    maxReconnectionDelay: 30_000 * spread,
+    reconnectionDelayGrowFactor: 2,
+    connectionTimeout: 20_000,
+  });
+  socket.onopen = () => socket.send(JSON.stringify({ accessToken: token }));
+  socket.onclose = ({ code }) => ACCESS_ENDED_CODES.includes(code) && onRefused();
+  socket.onmessage = ({ data }) => {
+    // A newer server may send events that this version does not know.
+    const event = liveEventSchema.safeParse(JSON.parse(String(data))).data;
+    if (event) onEvent(event);
   };
+  return () => socket.close();
 }
