@@ -2,6 +2,7 @@ import { sampleAnswer, sampleFacts, samplePoint } from '@loadgate/shared/testing
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
+import { useChecklist } from './checklist/useChecklist';
 import { ControlPoints } from './ControlPoints';
 import { useScratchMedia } from './useScratchMedia';
 
@@ -14,21 +15,14 @@ afterEach(() => jest.useRealTimers());
 
 function show(points, { repeat = undefined, facts = sampleFacts(), answers = [] } = {}) {
   const template = { sections: [{ id: 'main', title: { en: 'Main' }, points, repeat }] };
-  const changes = { answers };
+  let form;
   function Preview() {
-    return (
-      <ControlPoints
-        template={template}
-        facts={facts}
-        evaluatedOn="2027-01-06"
-        defaultAnswers={answers}
-        media={useScratchMedia()}
-        onChange={(given) => (changes.answers = given)}
-      />
-    );
+    const checklist = useChecklist({ template, facts, evaluatedOn: '2027-01-06', defaultAnswers: answers });
+    form = checklist.form;
+    return <ControlPoints checklist={checklist} media={useScratchMedia()} />;
   }
   renderInApp(<Preview />);
-  return changes;
+  return form;
 }
 
 const card = (key) => within(screen.getByTestId(`point-${key}`));
@@ -60,29 +54,29 @@ test('a critical NOK refuses at once, leaves with its point, and returns with it
 });
 
 test('a tap is shown and saved at once, and counted in the next frame', () => {
-  const changes = show([samplePoint('a'), samplePoint('b', { critical: true })]);
+  const form = show([samplePoint('a'), samplePoint('b', { critical: true })]);
   fireEvent.press(card('a').getByTestId('answer-ok'));
   fireEvent.press(card('b').getByTestId('answer-nok'));
   expect(card('a').getByTestId('answer-ok')).toBeChecked();
-  expect(changes.answers).toMatchObject([{ value: 'ok' }, { value: 'nok' }]);
+  expect(form.all()).toMatchObject([{ value: 'ok' }, { value: 'nok' }]);
   nextFrame();
   expect(progress()).toHaveTextContent('1 of 2');
   expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
 });
 
 test('a number back in range sets its defect comment aside, which retyping or "Keep them" brings back', () => {
-  const changes = show([samplePoint('tread', { type: 'number', min: 1.6 })]);
+  const form = show([samplePoint('tread', { type: 'number', min: 1.6 })]);
   type('tread', '1');
   type('tread', 'Worn', 'nok-comment');
   for (const typed of ['', '12', '1.2']) type('tread', typed);
   expect(card('tread').getByTestId('nok-comment')).toHaveDisplayValue('Worn');
 
   type('tread', '8');
-  expect(changes.answers).toMatchObject([{ comment: '' }]);
+  expect(form.all()).toMatchObject([{ comment: '' }]);
   press('tread', 'keep-set-aside');
   type('tread', 'Tyre changed', 'nok-comment');
   for (const typed of ['', '1', '12']) type('tread', typed);
-  expect(changes.answers).toMatchObject([{ comment: 'Tyre changed' }]);
+  expect(form.all()).toMatchObject([{ comment: 'Tyre changed' }]);
 });
 
 test('a blocked truck is refused before any answer', () => {
@@ -105,7 +99,7 @@ test('a number is judged as it is typed, and stays as typed', () => {
 });
 
 test('a number that reads two ways is no answer until the one that is meant is tapped', () => {
-  const changes = show([samplePoint('mass', { type: 'number', max: 44_000, unit: 'kg', critical: true })]);
+  const form = show([samplePoint('mass', { type: 'number', max: 44_000, unit: 'kg', critical: true })]);
   type('mass', '44,500');
   expect(progress()).toHaveTextContent('0 of 1');
   expect(card('mass').getByTestId('answer-input-error')).toHaveTextContent(/reads two ways/);
@@ -116,12 +110,12 @@ test('a number that reads two ways is no answer until the one that is meant is t
     'NOK · 44,500 kg · At most 44,000 kg',
   );
   expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
-  expect(changes.answers).toMatchObject([{ value: 44_500 }]);
+  expect(form.all()).toMatchObject([{ value: 44_500 }]);
 
   type('mass', '١٫٢٣٤');
   press('mass', 'reading-1.2340');
   expect(card('mass').getByTestId('answer-feedback')).toHaveTextContent(/^OK · 1.234 kg/);
-  expect(changes.answers).toMatchObject([{ value: 1.234 }]);
+  expect(form.all()).toMatchObject([{ value: 1.234 }]);
 });
 
 test('a reopened draft keeps its numbers, and asks about a text that reads two ways', () => {
@@ -139,18 +133,18 @@ test('a reopened draft keeps its numbers, and asks about a text that reads two w
 });
 
 test('a text that begins with "na" can be typed, and NA asks before replacing it', async () => {
-  const changes = show([samplePoint('load', { type: 'text' })]);
+  const form = show([samplePoint('load', { type: 'text' })]);
   type('load', 'na');
   expect(card('load').getByTestId('answer-input')).toHaveDisplayValue('na');
   type('load', 'naphtha');
   press('load', 'answer-na');
   await act(async () => fireEvent.press(screen.getByTestId('confirm-cancel')));
-  expect(changes.answers).toMatchObject([{ value: 'naphtha' }]);
+  expect(form.all()).toMatchObject([{ value: 'naphtha' }]);
 });
 
 test('a failing option among several makes a NOK, whose ready-made comments leave typed text alone', () => {
   const options = ['Dry', { id: 'residue', label: { en: 'Residue' }, nok: true }];
-  const changes = show([
+  const form = show([
     samplePoint('state', {
       type: 'choice',
       multiple: true,
@@ -165,7 +159,7 @@ test('a failing option among several makes a NOK, whose ready-made comments leav
 
   type('state', 'At the valve', 'nok-comment');
   for (const chip of [0, 1, 0]) press('state', `ready-comment-${chip}`);
-  expect(changes.answers).toMatchObject([{ value: ['Dry', 'residue'], comment: 'At the valve\nWater' }]);
+  expect(form.all()).toMatchObject([{ value: ['Dry', 'residue'], comment: 'At the valve\nWater' }]);
 });
 
 test('a month is valid to its end', () => {
@@ -179,7 +173,7 @@ test('a month is valid to its end', () => {
 });
 
 test('removing a repeat moves the later answers up', async () => {
-  const changes = show([samplePoint('serial', { type: 'text' })], {
+  const form = show([samplePoint('serial', { type: 'text' })], {
     repeat: { kind: 'manual', itemLabel: { en: 'Extinguisher' } },
   });
   expect(screen.queryByTestId('remove-repeat')).toBeNull();
@@ -191,7 +185,7 @@ test('removing a repeat moves the later answers up', async () => {
 
   expect(card('serial|1').getByTestId('answer-input')).toHaveDisplayValue('B2');
   expect(screen.queryByTestId('point-serial|2')).toBeNull();
-  expect(changes.answers).toMatchObject([{ instance: '1', value: 'B2' }]);
+  expect(form.all()).toMatchObject([{ instance: '1', value: 'B2' }]);
 });
 
 test('a filtered list keeps a card once it is answered', () => {
@@ -218,4 +212,23 @@ test('a long list draws few cards, and holds taps off only while it moves', () =
   expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(1000));
   expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
+
+test('replacing every answer redraws the cards and the progress', () => {
+  const form = show([samplePoint('a'), samplePoint('tread', { type: 'number', min: 1.6 })]);
+  press('a', 'answer-ok');
+  type('tread', '4');
+  act(() => form.replaceAll([]));
+  expect(card('a').getByTestId('answer-ok')).not.toBeChecked();
+  expect(card('tread').getByTestId('answer-input')).toHaveDisplayValue('');
+  expect(progress()).toHaveTextContent('0 of 2');
+});
+
+test('a tap renders its own card and no other', () => {
+  show([samplePoint('a'), samplePoint('b')]);
+  const drawn = () => [screen.getByTestId('point-b').props, card('b').getByTestId('answer-ok').props];
+  const before = drawn();
+  press('a', 'answer-nok');
+  type('a', 'Cracked', 'nok-comment');
+  drawn().forEach((props, index) => expect(props).toBe(before[index]));
 });

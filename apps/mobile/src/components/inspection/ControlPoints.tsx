@@ -8,12 +8,13 @@ import { ChecklistFooter } from './checklist/ChecklistFooter';
 import { ChecklistToolbar } from './checklist/ChecklistToolbar';
 import { PointList } from './checklist/PointList';
 import { PointTasks } from './checklist/PointTasks';
-import { useChecklist, type ChecklistInput } from './checklist/useChecklist';
+import type { Checklist } from './checklist/useChecklist';
 import { useGuidedScroll } from './checklist/useGuidedScroll';
-import { useLeadingTools } from './checklist/useLeadingTools';
+import { useChecklistActions } from './checklist/useChecklistActions';
 import type { InspectionMedia } from './inspection-media';
 
-interface ControlPointsProps extends ChecklistInput {
+interface ControlPointsProps {
+  checklist: Checklist;
   media: InspectionMedia;
   /** The sheets that a draft began with. Without them, the newest are shown. */
   sheets?: readonly Sheet[];
@@ -28,23 +29,22 @@ const UNFILTERED: { filter: PointFilter; hidden: ReadonlySet<string> } = { filte
 
 /** Step 2 of an inspection, and the template editor's preview. It fills its parent. */
 export function ControlPoints({
+  checklist,
   media,
   sheets = [],
   showResult = false,
   focus,
   onFinish,
-  ...input
 }: ControlPointsProps) {
-  const checklist = useChecklist(input);
   const { store } = checklist;
   const { listRef, guide } = useGuidedScroll();
   // In a store, so that opening a sheet or the camera renders nothing of the list and its bars.
   const [tasks] = useState(() => createStore<{ task?: PointTask }>(() => ({})));
   const begin = useCallback((task: PointTask) => tasks.setState({ task }), [tasks]);
-  const tools = useLeadingTools(checklist, guide, begin);
+  const tools = useChecklistActions(checklist, guide, begin);
   const [view, setView] = useState(UNFILTERED);
 
-  // A filter is applied once. A card that vanished when answered would pull the next one under the thumb.
+  // A filter is applied only when chosen: hiding a card as it is answered would move the next one under the finger.
   const applyFilter = (filter: PointFilter) => {
     const left = store.getState().evaluation.checks.filter((check) => !FILTERS[filter](check));
     setView({ filter, hidden: new Set(left.map(({ key }) => key)) });

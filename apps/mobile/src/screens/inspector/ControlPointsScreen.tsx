@@ -1,10 +1,11 @@
 import { memo, useMemo, type ComponentProps } from 'react';
+import { useChecklist } from '../../components/inspection/checklist/useChecklist';
 import { ControlPoints } from '../../components/inspection/ControlPoints';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
-import { useDraftAnswers } from '../../components/inspection/steps/useDraftAnswers';
 import { useDraftMedia } from '../../components/inspection/steps/useDraftMedia';
 import { usePosition } from '../../components/inspection/steps/usePosition';
+import { useSaveAnswers } from '../../components/inspection/steps/useSaveAnswers';
 import { hasDetails, useStepDraft, type DetailedDraft } from '../../components/inspection/steps/useStepDraft';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../stores';
@@ -23,38 +24,35 @@ export function ControlPointsScreen(props: Props) {
 
 /** The draft changes with every tap. Only what seldom changes is passed on, so that a tap renders only its card. */
 function OpenDraft({ draft, ...screen }: Props & { draft: DetailedDraft }) {
-  const { generation, ...answers } = useDraftAnswers(draft);
+  const { id, template, facts, sheets, answers } = draft;
+  const checklist = useChecklist({ template, facts, evaluatedOn: useToday(), defaultAnswers: answers });
+  useSaveAnswers(id, checklist.form);
   const media = useDraftMedia(draft);
   usePosition(draft, { ask: false });
   return (
-    <PointsStep
-      key={generation}
-      {...screen}
-      template={draft.template}
-      facts={draft.facts}
-      sheets={draft.sheets}
-      {...answers}
-      media={media}
-    />
+    <PointsStep {...screen} plate={facts.vehicle.plate} checklist={checklist} sheets={sheets} media={media} />
   );
 }
 
-type PointsStepProps = Props &
-  Pick<
+type PointsStepProps = Props & { plate: string } & Pick<
     ComponentProps<typeof ControlPoints>,
-    'template' | 'facts' | 'sheets' | 'defaultAnswers' | 'onChange' | 'media'
+    'checklist' | 'sheets' | 'media'
   >;
 
-const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...points }: PointsStepProps) {
+const PointsStep = memo(function PointsStep({
+  route: { params },
+  navigation,
+  plate,
+  ...points
+}: PointsStepProps) {
   const { draftId } = params;
-  const today = useToday();
   const focus = useMemo(() => (params.point ? { key: params.point } : undefined), [params]);
   // No sync banner here: coming and going with the signal, it would push the cards about.
   return (
     <StepScreen
       step="points"
       draftId={draftId}
-      plate={points.facts.vehicle.plate}
+      plate={plate}
       scroll={false}
       width="full"
       banner={false}
@@ -62,9 +60,7 @@ const PointsStep = memo(function PointsStep({ route: { params }, navigation, ...
     >
       <ControlPoints
         {...points}
-        evaluatedOn={today}
         focus={focus}
-
         onFinish={() => navigation.navigate('Conclusion', { draftId })}
       />
     </StepScreen>

@@ -21,7 +21,7 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   return (
     <View style={styles.footer}>
       <BarText>
-        <PassedLimit />
+        <SizeWarning />
         <View style={[column, styles.halves]}>
           <View style={styles.half}>{(refused || (showResult && !incomplete)) && <RunningResult />}</View>
           <Row gap="md" align="stretch" style={[styles.half, styles.buttons]}>
@@ -53,8 +53,8 @@ export function ChecklistFooter({ showResult, onNextMissing, onFinish }: Checkli
   );
 }
 
-/** Said at once, not after thousands of answers. */
-function PassedLimit() {
+/** Warns that the checklist is too large to submit, before the inspector answers it all. */
+function SizeWarning() {
   const { reader } = useChecklistTools();
   const styles = useStyles();
   const message = useChecklistState(({ evaluation: { blockers } }) => {

@@ -36,7 +36,7 @@ export function GroupHeading({ group, removable }: { group: CheckGroup; removabl
 }
 
 function RemoveRepeatButton({ group: { key, section, instance } }: { group: CheckGroup }) {
-  const { reader, store, answerTo, rearrange } = useChecklistTools();
+  const { reader, store, answerTo, form } = useChecklistTools();
   const media = useInspectionMedia();
   if (!instance?.number) return null;
   const { number } = instance;
@@ -51,7 +51,7 @@ function RemoveRepeatButton({ group: { key, section, instance } }: { group: Chec
     if (!(await confirm({ ...question, confirmLabel: t('checklist.remove'), destructive: true }))) return;
     const checks = store.getState().evaluation.groups.find((group) => group.key === key)?.checks ?? [];
     const mediaIds = checks.flatMap((check) => [signatureIdOf(check) ?? [], answerTo(check).photoIds].flat());
-    rearrange((answers) => removeRepeat(section, answers, number));
+    form.replaceAll(removeRepeat(section, form.all(), number));
     mediaIds.forEach((id) => media.discard(id));
   };
   return (
@@ -65,7 +65,7 @@ function RemoveRepeatButton({ group: { key, section, instance } }: { group: Chec
 }
 
 export function AddRepeatButton({ section, count }: { section: Section; count: number }) {
-  const { reader, rearrange } = useChecklistTools();
+  const { reader, form } = useChecklistTools();
   const next = count + 1;
   const name = instanceText(
     { key: String(next), kind: 'manual', number: next, itemLabel: section.repeat?.itemLabel },
@@ -83,7 +83,7 @@ export function AddRepeatButton({ section, count }: { section: Section; count: n
           : reader.t('checklist.repeat.add', { name })
       }
       disabled={full}
-      onPress={() => rearrange((answers) => addRepeat(section, answers))}
+      onPress={() => form.replaceAll(addRepeat(section, form.all()))}
       testID={`add-repeat-${section.id}`}
     />
   );

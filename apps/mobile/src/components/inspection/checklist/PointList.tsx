@@ -60,7 +60,7 @@ export const PointList = memo(function PointList({ filter, hidden, guide, listRe
 
 function TapShield({ guide }: { guide: Guide }) {
   return (
-    useStore(guide.holding) && (
+    useStore(guide.tapsBlocked) && (
       <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} />
     )
   );

@@ -1,21 +1,21 @@
 import type { AnswerValue, Check, Reader } from '@loadgate/shared';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { InspectionMedia } from '../inspection-media';
 import type { ChecklistState } from './checklist-state';
 import type { DraftAnswer } from './nok-evidence';
 import type { Checklist } from './useChecklist';
 
-/** Work that covers the list. It lives above the cards, which come and go as the list scrolls. */
+/** A modal opened for a point. It is mounted above the list, since cards unmount as they scroll away. */
 export type PointTask = { check: Check } & (
   { kind: 'photo' | 'sign' | 'sheet' } | { kind: 'annotate'; photoId: string }
 );
 
 export interface ChecklistTools extends Checklist {
   reader: Reader;
-  /** Answers with one tap, then leads on. */
+  /** Sets the value, then scrolls to the next unanswered point. */
   answer: (check: Check, value: AnswerValue) => void;
-  /** Leads on from a point whose answer was typed. */
+  /** Scrolls on from a point whose answer was typed. */
   leave: (check: Check) => void;
   /** Keeps the point in view while the keyboard is open. */
   typeIn: (check: Check) => void;
@@ -33,10 +33,10 @@ function provided<Value>(value: Value | null): Value {
 export const useChecklistTools = () => provided(useContext(ChecklistContext));
 export const useInspectionMedia = () => provided(useContext(MediaContext));
 
-/** Picks from what has been typed for a point, which is undefined until something is. */
+/** Selects from a point's answer in the form, and renders again only when the selection changes. */
 export function useTyped<Slice>(key: string, select: (typed: DraftAnswer | undefined) => Slice): Slice {
-  const { edits, typedAt } = useChecklistTools();
-  return useStore(edits, () => select(typedAt(key)));
+  const { form } = useChecklistTools();
+  return useSyncExternalStore(form.subscribe, () => select(form.get(key)));
 }
 
 export const useChecklistState = <Slice>(select: (state: ChecklistState) => Slice) =>

@@ -15,9 +15,9 @@ export interface ChecklistState {
   evaluation: Evaluation;
   /** By answer key. A check keeps its identity until its card has something new to show. */
   checks: ReadonlyMap<string, Check>;
-  /** Keeps its identity until a point appears or disappears. Its verdicts may be old. */
+  /** For the list's rows: it changes only when a point appears or disappears, so its verdicts may be old. */
   outline: Evaluation;
-  /** The point that the inspector was last led to, or worked on. */
+  /** The key of the point that was last scrolled to or worked on. */
   current?: string;
   /** Whether that point is outlined, because the list jumped to it. */
   spotlit?: boolean;

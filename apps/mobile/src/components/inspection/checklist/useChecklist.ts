@@ -1,83 +1,63 @@
 import { emptyAnswer, judgeValue, type Answer, type Check, type InspectionInput } from '@loadgate/shared';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
-import { fieldName, toAnswers, toFields, type AnswerFields } from './answer-fields';
 import { judgeChecklist } from './checklist-state';
 import { withEvidenceFor, type DraftAnswer } from './nok-evidence';
+import { useAnswerForm } from './useAnswerForm';
 
-export interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'evaluatedOn'> {
+interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'evaluatedOn'> {
   defaultAnswers: readonly Answer[];
-  /** Gets every answer as typed, hidden ones included. */
-  onChange?: (answers: Answer[]) => void;
 }
 
-/** The form holds what was typed and the store what it amounts to, so that a tap renders only its own card. */
-export function useChecklist({ template, facts, evaluatedOn, defaultAnswers, onChange }: ChecklistInput) {
-  const [defaultValues] = useState(() => toFields(defaultAnswers));
-  const { getValues, setValue, reset } = useForm<AnswerFields>({ defaultValues });
+/**
+ * A checklist being filled in. Answers are edited in `form` only; `store` holds the verdicts computed from them.
+ * The returned object never changes: each card subscribes to its own point, so a tap renders only that card.
+ */
+export function useChecklist({ template, facts, evaluatedOn, defaultAnswers }: ChecklistInput) {
+  const form = useAnswerForm(defaultAnswers);
   const [store] = useState(() =>
     createStore(() => judgeChecklist({ template, facts, evaluatedOn, answers: defaultAnswers })),
   );
 
-  // The form's own watchers would have it copy every answer at each tap.
-  const [edits] = useState(() => createStore(() => 0));
-
-  const latest = useRef({ template, facts, evaluatedOn, onChange });
+  const latest = useRef({ template, facts, evaluatedOn });
   useLayoutEffect(() => {
     const before = latest.current;
-    latest.current = { template, facts, evaluatedOn, onChange };
+    latest.current = { template, facts, evaluatedOn };
     if (before.template === template && before.facts === facts && before.evaluatedOn === evaluatedOn) return;
-    // Other facts can rename a repeat, so only a changed template keeps the cards that it did not touch.
+    // New facts can rename a repeat, so every card is drawn again. Otherwise unchanged cards are kept.
     const previous = before.facts === facts ? store.getState() : undefined;
-    store.setState(
-      judgeChecklist({ template, facts, evaluatedOn, answers: toAnswers(getValues()) }, previous),
-    );
-  }, [template, facts, evaluatedOn, onChange, store, getValues]);
+    store.setState(judgeChecklist({ ...latest.current, answers: form.all() }, previous));
+  }, [template, facts, evaluatedOn, store, form]);
 
-  return useMemo(() => {
-    const judge = (current?: string) =>
-      store.setState((state) => ({
-        ...judgeChecklist({ ...latest.current, answers: toAnswers(getValues()) }, state),
-        current,
-        spotlit: false,
-      }));
-    const typedAt = (key: string) => getValues(fieldName(key));
-    const answerTo = ({ key, point, instance }: Check) =>
-      typedAt(key) ?? emptyAnswer(point.id, instance?.key);
-    const publish = (answers: Answer[]) => {
-      edits.setState((count) => count + 1);
-      latest.current.onChange?.(answers);
-    };
-    /** Shows and saves an answer. What it amounts to waits for `judge`. */
-    const enter = (check: Check, changes: Partial<DraftAnswer>) => {
+  const checklist = useMemo(() => {
+    const answerTo = ({ key, point, instance }: Check): DraftAnswer =>
+      form.get(key) ?? emptyAnswer(point.id, instance?.key);
+
+    /** Changes an answer without computing the verdicts again. Call `judge` afterwards. */
+    function enter(check: Check, changes: Partial<DraftAnswer>) {
       const verdictOf = ({ value }: Answer) =>
         judgeValue(check.point, value, latest.current.evaluatedOn).verdict;
       const before = answerTo(check);
       const now = { ...before, ...changes };
-      setValue(fieldName(check.key), withEvidenceFor(now, verdictOf(before), verdictOf(now)));
-      publish(toAnswers(getValues()));
-    };
-    return {
-      edits,
-      typedAt,
-      enter,
-      judge,
-      store,
-      answerTo,
-      change(check: Check, changes: Partial<DraftAnswer>) {
-        enter(check, changes);
-        judge(check.key);
-      },
-      /** For adding and removing repeats, which renumbers answers. */
-      rearrange(transform: (answers: Answer[]) => Answer[]) {
-        const answers = transform(toAnswers(getValues()));
-        reset(toFields(answers));
-        publish(answers);
-        judge();
-      },
-    };
-  }, [edits, store, getValues, setValue, reset]);
+      form.set(withEvidenceFor(now, verdictOf(before), verdictOf(now)));
+    }
+
+    /** Computes the verdicts from the form. `current` is the key of the point being worked on. */
+    function judge(current?: string) {
+      const judged = judgeChecklist({ ...latest.current, answers: form.all() }, store.getState());
+      store.setState({ ...judged, current, spotlit: false });
+    }
+
+    function change(check: Check, changes: Partial<DraftAnswer>) {
+      enter(check, changes);
+      judge(check.key);
+    }
+
+    return { form, store, answerTo, enter, judge, change };
+  }, [form, store]);
+
+  useEffect(() => form.subscribe((changed) => changed === 'all' && checklist.judge()), [form, checklist]);
+  return checklist;
 }
 
 export type Checklist = ReturnType<typeof useChecklist>;

@@ -3,21 +3,21 @@ import { useEffect, useMemo, useRef } from 'react';
 import { createStore } from 'zustand';
 import type { ListRow } from './list-rows';
 
-/** Long enough to see the answer take, and for a card that grew to be measured. */
+/** Long enough to see the answer, and for a card that grew to be measured. */
 const PAUSE_MS = 140;
 /** Longer than a bounce of the thumb or a double tap. */
 const HOLD_MS = 400;
 const AT_REST_MS = 80;
 
 function createGuide(currentList: () => FlashListRef<ListRow> | null) {
-  const holding = createStore(() => false);
+  const tapsBlocked = createStore(() => false);
   let move: ReturnType<typeof setTimeout> | undefined;
   let release: ReturnType<typeof setTimeout> | undefined;
   let moving: ReturnType<typeof setTimeout> | undefined;
 
-  const releaseAtRest = () => !release && !moving && holding.setState(false);
+  const releaseAtRest = () => !release && !moving && tapsBlocked.setState(false);
 
-  function place(key: string | undefined) {
+  function locate(key: string | undefined) {
     const list = currentList();
     const rows = list?.props.data ?? [];
     const index = rows.findIndex((row) => row.key === key);
@@ -39,11 +39,11 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
     };
   }
 
-  /** While cards move by themselves, taps are held off: a second tap must never answer another point. */
-  function hold(thenMove: () => void) {
+  /** Blocks taps while the list scrolls itself, so that a double tap never answers another point. */
+  function blockTapsAnd(thenMove: () => void) {
     clearTimeout(move);
     clearTimeout(release);
-    holding.setState(true);
+    tapsBlocked.setState(true);
     move = setTimeout(thenMove, PAUSE_MS);
     release = setTimeout(() => {
       release = undefined;
@@ -52,13 +52,13 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
   }
 
   function showEnd(key: string) {
-    const card = place(key);
+    const card = locate(key);
     if (card && !card.inView)
       card.list.scrollToOffset({ offset: Math.max(0, card.bottom - card.room), animated: true });
   }
 
   function showWhole(key: string) {
-    const card = place(key);
+    const card = locate(key);
     if (card && !card.inView)
       card.list.scrollToOffset({
         offset: Math.max(0, Math.min(card.top, card.bottom - card.room)),
@@ -66,9 +66,9 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
       });
   }
 
-  /** Turns a page rather than creeping, so that most taps move nothing. */
+  /** Scrolls a whole screen at a time, so that most taps move nothing. */
   function showNext(key: string, nextKey: string) {
-    const [card, next] = [place(key), place(nextKey)];
+    const [card, next] = [locate(key), locate(nextKey)];
     if (!next || next.inView) return;
     if (card && next.bottom - card.top <= next.room)
       next.list.scrollToOffset({ offset: card.top, animated: true });
@@ -76,20 +76,20 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
   }
 
   return {
-    holding,
+    tapsBlocked,
     showEnd,
     /** After an answer. `reshaped` says that cards have grown, shrunk, come or gone. */
-    leadOn(key: string, nextKey: string | undefined, reshaped: boolean) {
-      if (reshaped || place(nextKey)?.inView === false)
-        hold(() => (nextKey ? showNext(key, nextKey) : showWhole(key)));
+    scrollAfterAnswer(key: string, nextKey: string | undefined, reshaped: boolean) {
+      if (reshaped || locate(nextKey)?.inView === false)
+        blockTapsAnd(() => (nextKey ? showNext(key, nextKey) : showWhole(key)));
     },
     jumpTo: (key: string) =>
-      hold(() => {
-        const card = place(key);
+      blockTapsAnd(() => {
+        const card = locate(key);
         if (card && !card.inView) void card.list.scrollToIndex({ index: card.leadIndex, animated: false });
       }),
     onScroll() {
-      if (!holding.getState()) return;
+      if (!tapsBlocked.getState()) return;
       clearTimeout(moving);
       moving = setTimeout(() => {
         moving = undefined;
@@ -102,7 +102,7 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
 
 export type Guide = ReturnType<typeof createGuide>;
 
-/** Moves the list on the inspector's behalf. */
+/** Scrolls the list to the point that comes next. */
 export function useGuidedScroll() {
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const guide = useMemo(() => createGuide(() => listRef.current), []);

@@ -1,36 +1,30 @@
-import {
-  type Answer,
-  evaluateInspection,
-  findPoint,
-  hazardClassText,
-  type InspectionInput,
-  truckFacts,
-} from '@loadgate/shared';
+import { findPoint, hazardClassText, truckFacts } from '@loadgate/shared';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
 import { useToday } from '../../../stores';
 import { makeStyles, space } from '../../../theme';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../common';
+import { useChecklist, type Checklist } from '../../inspection/checklist/useChecklist';
 import { ControlPoints } from '../../inspection/ControlPoints';
 import { useScratchMedia } from '../../inspection/useScratchMedia';
 import { useEditor, useEditorState } from '../editor/editor-context';
 import { SampleTruckSheet } from './SampleTruckSheet';
 
 const StepTwo = memo(ControlPoints);
-/** Drawn in a turn of its own, so that a keystroke never waits for outline and preview together. */
+/** The preview follows the outline a moment later, so that a keystroke never waits for both. */
 const AFTER_OUTLINE_MS = 150;
-const NO_ANSWERS = [] as const;
 
 /** Without it, a point that is missing from the preview looks like a fault. */
-const NotShownNotice = memo(function NotShownNotice({
-  pointId,
-  ...input
-}: InspectionInput & { pointId?: string }) {
+function NotShownNotice({ pointId, checklist }: { pointId: string; checklist: Checklist }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!pointId || evaluateInspection(input).checks.some(({ point }) => point.id === pointId)) return null;
+  const shown = useStore(checklist.store, ({ evaluation }) =>
+    evaluation.checks.some(({ point }) => point.id === pointId),
+  );
+  if (shown) return null;
   return (
     <Row style={styles.notice} testID="not-in-preview">
       <Icon name="eye-off-outline" size={20} color="warning" />
@@ -39,7 +33,7 @@ const NotShownNotice = memo(function NotShownNotice({
       </Stack>
     </Row>
   );
-});
+}
 
 /** The inspector's own Step 2, for a sample truck. Its answers go nowhere. */
 export const PreviewPane = memo(function PreviewPane() {
@@ -54,12 +48,11 @@ export const PreviewPane = memo(function PreviewPane() {
     AFTER_OUTLINE_MS,
   );
   const selection = useDeferredValue(useEditorState((state) => state.selection));
-  const [round, setRound] = useState(0);
-  const [answers, setAnswers] = useState<readonly Answer[]>(NO_ANSWERS);
   const [choosing, setChoosing] = useState(false);
 
   const template = useMemo(() => ({ sections }), [sections]);
   const facts = useMemo(() => truckFacts(truck), [truck]);
+  const checklist = useChecklist({ template, facts, evaluatedOn: today, defaultAnswers: [] });
   const focusId =
     selection?.kind === 'section'
       ? sections.find(({ id }) => id === selection.id)?.points[0]?.id
@@ -84,25 +77,12 @@ export const PreviewPane = memo(function PreviewPane() {
         <IconButton
           icon="restore"
           label={t('templates.preview.clear')}
-          onPress={() => {
-            setRound(round + 1);
-            setAnswers(NO_ANSWERS);
-          }}
+          onPress={() => checklist.form.replaceAll([])}
           testID="clear-preview"
         />
       </Row>
-      <NotShownNotice pointId={focusId || undefined} {...{ template, facts, answers }} evaluatedOn={today} />
-      <StepTwo
-        key={round}
-        showResult
-        template={template}
-        facts={facts}
-        evaluatedOn={today}
-        defaultAnswers={NO_ANSWERS}
-        media={media}
-        onChange={setAnswers}
-        focus={focus}
-      />
+      {!!focusId && <NotShownNotice pointId={focusId} checklist={checklist} />}
+      <StepTwo showResult checklist={checklist} media={media} focus={focus} />
       {choosing && (
         <SampleTruckSheet
           truck={truck}

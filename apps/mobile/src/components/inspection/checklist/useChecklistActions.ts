@@ -9,8 +9,8 @@ import { isMissing, missingAfter, type ChecklistState } from './checklist-state'
 import type { Checklist } from './useChecklist';
 import type { Guide } from './useGuidedScroll';
 
-/** Joins answering to scrolling: a finished point leads to the next, and a NOK stays for its evidence. */
-export function useLeadingTools(
+/** What the cards can do. Finishing a point scrolls to the next; a NOK stays in view for its comment and photo. */
+export function useChecklistActions(
   checklist: Checklist,
   guide: Guide,
   begin: ChecklistTools['begin'],
@@ -34,14 +34,14 @@ export function useLeadingTools(
         ? missingAfter(evaluation, key)?.key
         : undefined;
     };
-    const leadOn = (check: Check, before: ChecklistState) => {
+    const judgeAndScroll = (check: Check, before: ChecklistState) => {
       checklist.judge(check.key);
       const after = store.getState();
       const was = before.checks.get(check.key);
       const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
       // Correcting an earlier answer keeps the place.
       const next = was && isMissing(was) ? nextAfter(check) : undefined;
-      guide.leadOn(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
+      guide.scrollAfterAnswer(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
     };
     return {
       ...checklist,
@@ -50,11 +50,11 @@ export function useLeadingTools(
       answer(check, value) {
         const before = store.getState();
         checklist.enter(check, { value });
-        // These buttons show the tap themselves, so it paints as fast on a long checklist as on a short one.
-        if (viewOf(check.point).answeredByVerdict) afterPaint(() => leadOn(check, before));
-        else leadOn(check, before);
+        // These buttons need no verdict to show the tap, so they paint before a long checklist is judged.
+        if (viewOf(check.point).answeredByVerdict) afterPaint(() => judgeAndScroll(check, before));
+        else judgeAndScroll(check, before);
       },
-      leave: (check) => guide.leadOn(check.key, nextAfter(check), true),
+      leave: (check) => guide.scrollAfterAnswer(check.key, nextAfter(check), true),
       typeIn: ({ key }) => store.setState({ current: key, spotlit: false }),
     };
   }, [checklist, store, guide, reader, begin]);
