@@ -1,7 +1,7 @@
 import { NetworkError } from '@loadgate/shared';
 import { QueryClient } from '@tanstack/react-query';
 
-// The device's idea of being online is only a hint, so every request is tried, and fails plainly.
+// The system can be wrong about being offline, so requests are always sent and never paused.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-/** A device that cannot vibrate stays still: the screen says it too. */
+/** A failure to vibrate is ignored, since the screen shows the result too. */
 export function signalRefusal() {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(() => undefined);
 }

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useInsertionEffect, useRef, useState } from 'react';
 import type { TextInputProps, View } from 'react-native';
 
-// What a browser gives its own forms, radios and dialogs, and react-native-web's lack.
+// Keyboard behaviour that HTML forms, radios and dialogs have, and react-native-web's components lack.
 
 const GROUP = '[role=radiogroup], [role=menu], [role=tablist], [role=dialog]';
 const CHOICE = '[role=radio], [role=checkbox], [role=switch], [role=tab], [role=menuitem]';
@@ -79,7 +79,7 @@ export function useReturnFocus() {
 
 let openModals = 0;
 
-/** What a device does for a modal: the one under it is out of reach, and Back closes it, not the screen. */
+/** Makes a modal behave as on a device: the modal under it takes no input, and Back closes the modal, not the screen. */
 export function useBrowserModal(onClose: () => void) {
   const navigation = useContext(NavigationContext);
   const close = useEffectEvent(onClose);
@@ -98,7 +98,7 @@ export function useBrowserModal(onClose: () => void) {
       event.preventDefault();
       close();
     });
-    // A tab is never removed, only left.
+    // Leaving a tab does not remove it, so it needs its own listener.
     const stopLeaving = navigation?.addListener(
       'blur',
       () => navigation.getState().type === 'tab' && close(),

@@ -84,7 +84,7 @@ export async function stopPush() {
   Notifications.clearLastNotificationResponse();
   stopping = Promise.allSettled([
     stopping,
-    // Arriving after the next user's, it would take the device back.
+    // If this registration arrived after the next user's, the device would get the previous user's alerts.
     registering,
     Notifications.unregisterForNotificationsAsync(),
     Notifications.dismissAllNotificationsAsync(),

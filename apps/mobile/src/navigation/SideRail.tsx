@@ -12,7 +12,7 @@ import { shortcutsFor, testName } from './screens';
 import { tabsFor } from './tabs';
 import type { RootParams, TabName } from './types';
 
-/** Earlier sections stay under it for the back button, each at most once, and the screens inside them close. */
+/** Opens a section. Sections visited before stay in the stack once each, for the back button; their inner screens close. */
 function openSection(name: string, sections: { name: string }[]) {
   const state = navigationRef.getRootState();
   if (!state) return;
@@ -30,7 +30,7 @@ function openSection(name: string, sections: { name: string }[]) {
 
 const onNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
 
-/** The section of a screen that a link or a reload opened with none under it. */
+/** The section to highlight for a screen that was opened directly, by a link or a reload. */
 const parents: Partial<Record<string, keyof RootParams | TabName>> = {
   Report: 'Reports',
   ReportSearch: 'Reports',

@@ -11,7 +11,7 @@ export const keepAddress = {
   beforeRemove(event: { defaultPrevented: boolean }) {
     const entry = leftEntry;
     if (!entry || window.event?.type !== 'popstate') return;
-    // Once the screen has had its say.
+    // Wait until the screen's own listener has had the chance to prevent it.
     queueMicrotask(() => {
       if (!event.defaultPrevented) return;
       // Fails when React Navigation's own return, or another press of Back, overtakes it.

@@ -11,8 +11,8 @@ const countThisTab = () =>
     void navigator.locks.request(OPEN_TAB, { mode: 'shared' }, () => new Promise(() => granted()));
   });
 
-/** A new version removes the old one's files, which another open tab may yet need, for the annotator for one. */
-async function takeOver({ waiting }: ServiceWorkerRegistration) {
+/** Activates a new version, unless another tab is open: that tab may still need the old version's files. */
+async function activateUpdate({ waiting }: ServiceWorkerRegistration) {
   if (!waiting || !navigator.serviceWorker.controller) return;
   const { held = [] } = await navigator.locks.query();
   if (held.filter(({ name }) => name === OPEN_TAB).length > 1) return;
@@ -38,30 +38,30 @@ async function watchForReleases() {
     addEventListener(type, () => (touched = true), { capture: true });
 
   let { controller } = serviceWorker;
-  let atRest = true;
+  let idle = true;
   let outdated = false;
   serviceWorker.addEventListener('controllerchange', () => {
     outdated = controller !== null;
     controller = serviceWorker.controller;
     // A browser may take minutes over the change, and by then someone may be at work.
-    if (outdated && atRest && !touched) location.reload();
+    if (outdated && idle && !touched) location.reload();
   });
 
   const registration = await serviceWorker.register('/app/service-worker.js');
   // Until this tab is counted, one other open tab would be taken for it.
   await counted;
-  await takeOver(registration);
+  await activateUpdate(registration);
   setInterval(() => {
-    atRest = !touched && hasNothingToLose();
+    idle = !touched && hasNothingToLose();
     touched = false;
-    if (atRest && outdated) location.reload();
+    if (idle && outdated) location.reload();
     // With no network the check fails, and is made again.
     else if (!registration.waiting) registration.update().catch(() => undefined);
-    else if (atRest) void takeOver(registration);
+    else if (idle) void activateUpdate(registration);
   }, CHECK_EVERY_MS);
 }
 
-/** Stores the app for offline use. A new version takes over as the page opens or rests on Home, never during work. */
+/** Stores the app for offline use. A new version is activated as the page opens or is idle on Home, never during work. */
 export function keepAppCurrent(): void {
   // Browsers have service workers only on HTTPS and localhost. A failed registration is tried again at the next load.
   if (!__DEV__ && 'serviceWorker' in navigator) watchForReleases().catch(console.warn);

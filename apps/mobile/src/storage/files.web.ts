@@ -2,7 +2,7 @@ import type { FileStore } from '@loadgate/offline';
 import { createStore, delMany, get, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
 const store = createStore('loadgate-files', 'values');
-/** `0` is the character after `/`. */
+/** The keys under a folder. The range ends at `0`, the character that sorts after `/`. */
 const within = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}0`, false, true);
 
 /**

@@ -1,9 +1,15 @@
 import type { LocalizedText } from '../types/common.types';
-import type { Finding } from '../types/inspection.types';
+import type { Answer, Finding } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
 import type { Point, Section } from '../types/template.types';
 import { optionsOf } from './answers';
-import type { CheckGroup } from './evaluate';
+
+/** The parts of an evaluated section that count towards the limits. */
+interface SizedGroup {
+  section: Section;
+  instance?: { itemLabel?: LocalizedText } | null;
+  checks: readonly { point: Point; answer: Answer }[];
+}
 
 // Asked at every tap, of texts that never change.
 const lengths = new WeakMap<LocalizedText, number>();
@@ -26,7 +32,7 @@ function chosenLength(point: Point, value: unknown): number {
  * How much of the template's text an inspection repeats, in all its languages. Findings and the PDF spell it out for
  * each answer, so a small request could otherwise become gigabytes.
  */
-function wordingLength(groups: readonly CheckGroup[]): number {
+function wordingLength(groups: readonly SizedGroup[]): number {
   let length = 0;
   for (const { section, instance, checks } of groups) {
     length += lengthOf(section.title);
@@ -37,7 +43,7 @@ function wordingLength(groups: readonly CheckGroup[]): number {
 }
 
 /** The limits that an inspection passes by its checklist alone, so that it can be told before anything is answered. */
-export function passedLimits(groups: readonly CheckGroup[]): ('tooManyAnswers' | 'tooMuchText')[] {
+export function passedLimits(groups: readonly SizedGroup[]): ('tooManyAnswers' | 'tooMuchText')[] {
   const answerCount = groups.reduce((sum, { checks }) => sum + checks.length, 0);
   if (wordingLength(groups) > LIMITS.inspectionWording) return ['tooMuchText'];
   return answerCount > LIMITS.inspectionAnswers ? ['tooManyAnswers'] : [];

@@ -2,7 +2,7 @@ import { translatorFor } from '../i18n/translator';
 import type { Blocker, Check } from '../rules/evaluate';
 import type { PointProblem } from '../rules/points/point-rules';
 import { rulesOf } from '../rules/points/registry';
-import type { RefusedInspection } from '../rules/receipt/judge-submission';
+import type { Irregularity } from '../rules/receipt/irregularities';
 import { localize } from '../rules/text';
 import type { Language } from '../types/common.types';
 import type { Finding, Instance } from '../types/inspection.types';
@@ -84,7 +84,7 @@ const FIELD_OF_LIMIT: Partial<Record<Blocker['reason'], string>> = {
 
 /** The `fields` of the 422 for an inspection that could not have passed Submit. */
 export function refusalFields(
-  { blockers, irregularities }: RefusedInspection,
+  { blockers, irregularities }: { blockers: Blocker[]; irregularities: Irregularity[] },
   reader: Reader,
 ): Record<string, string> {
   const messages = new Map<string, Set<string>>();

@@ -10,7 +10,7 @@ import { useLiveUpdates } from '../sync/useLiveUpdates';
 
 const openReport = (id: string) => navigationRef.navigate('Report', { id });
 
-/** In front, the socket tells of an alert and its push shows no banner. Put away, the app has only the push. */
+/** In the foreground, alerts come over the socket and a push shows no banner. In the background, only push arrives. */
 function useLiveAlerts() {
   const { t } = useTranslation();
   const client = useQueryClient();

@@ -38,7 +38,7 @@ function ClockWarning() {
   );
 }
 
-/** How fit the device is to go on working with no network. */
+/** Shows whether the device has what it needs to work offline. */
 export function SyncOverview() {
   const { t, i18n } = useTranslation();
   const online = useOnline();

@@ -52,7 +52,7 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
   const problem = problemText(t, item);
   const isStuck = state === 'failed' || state === 'rejected';
 
-  /** One answer covers all that this author left, however long the backlog. */
+  /** Asked once for all of this author's unsent inspections. */
   async function sendOnBehalf() {
     const { queue } = device();
     const left = queue.store

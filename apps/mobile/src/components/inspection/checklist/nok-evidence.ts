@@ -4,7 +4,7 @@ type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
 
 /** An answer as a draft keeps it. Submit drops the two extra fields, and any photo that only they cite. */
 export interface DraftAnswer extends Answer {
-  /** While it is NOK: what it held before, and so goes back to afterwards. */
+  /** While it is NOK: the comment and photos from before, which are restored when it stops being NOK. */
   beforeNok?: Evidence & { answered: boolean };
   /** While it is not NOK: what was added while it was, which comes back if it is NOK again. */
   setAside?: Evidence;

@@ -10,7 +10,7 @@ import type { DetailsProps } from './resolve-details';
 
 type Props = DetailsProps & { unit: Unit };
 
-/** Offers what the unit's last report says of its gaps, so that they are not typed at every visit. */
+/** Offers the values that the last report gave for fields missing from master data, so they need not be typed again. */
 export function AsLastTime(props: Props) {
   const { unit, fields, details } = props;
   const { history, inspectedHere } = useVehicleHistory(fields[`${unit}Id`] ?? '', details[unit]?.plate ?? '');

@@ -1,2 +1,2 @@
-/** A list to scroll through at first; then a screenful, which keeps up with typing. */
+/** How many matches to list: many before anything is typed, then few, so that typing stays fast. */
 export const matchLimit = (query: string) => (query.trim() ? 8 : 30);

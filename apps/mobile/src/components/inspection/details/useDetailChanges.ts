@@ -14,8 +14,8 @@ const differing = (changes: Changes, fields: DraftFields): Changes =>
   );
 
 /**
- * Writes Step 1's choices. The draft begins with the choice of a truck, so that looking in leaves nothing behind.
- * A choice that would change what the answers are about waits for the inspector's word.
+ * Writes Step 1's choices. The draft begins with the choice of a truck, so that merely opening the step creates none.
+ * Once points are answered, changing the truck, trailer, driver or product needs confirmation.
  */
 export function useDetailChanges(draft: Draft | undefined, master: MasterData) {
   const navigation = useNavigation<ScreenProps<'InspectionDetails'>['navigation']>();

@@ -6,7 +6,7 @@ import { goHome } from '../../../navigation/navigation-ref';
 import { useLocalInspection } from '../../../stores';
 import { EmptyState, LoadingState, Screen, toast } from '../../common';
 
-/** Stands in for a step that cannot open, and leads on: the inspection is submitted, lacks its details, or is gone. */
+/** Shown in place of a step when the inspection is submitted, lacks its details, or is gone. */
 export function ClosedStep({ draftId, draft }: { draftId: string; draft: Draft | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

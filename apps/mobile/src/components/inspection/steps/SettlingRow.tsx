@@ -4,7 +4,7 @@ import { Row } from '../../common';
 
 const DOUBLE_TAP_MS = 500;
 
-/** Buttons that come up where the last screen had its own. The second half of a double tap must not press them. */
+/** Ignores taps for a moment after it appears, so that a double tap on the previous screen does not press its buttons. */
 export function SettlingRow({ children }: { children: ReactNode }) {
   const [settled, setSettled] = useState(false);
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDraft } from '../../../stores';
 
-/** A step that another covers keeps the draft that it last showed, so that it adds nothing to the cost of a tap. */
+/** The draft, followed only while this step is focused, so that steps lower in the stack do not render at each tap. */
 export function useStepDraft(draftId: string | undefined): Draft | undefined {
   const focused = useIsFocused();
   const [shown, setShown] = useState<Draft>();
