@@ -1,24 +1,26 @@
 import { ApiError } from '@loadgate/shared';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Platform, Tabs } from './platform';
 
 /** Runs `work` one at a time. Calls made meanwhile share one further run, so none reads stale state. */
 export function oneAtATime(work: () => Promise<void>): () => Promise<void> {
-  let last = Promise.resolve();
+  const limit = pLimit(1);
   let waiting: Promise<void> | undefined;
-  const start = () => {
-    waiting = undefined;
-    return work();
-  };
-  return () => (last = waiting ??= last.then(start, start));
+  return () =>
+    (waiting ??= limit(() => {
+      waiting = undefined;
+      return work();
+    }));
 }
 
+/** `Tabs` for a phone, where there are no other tabs to tell. */
 export function singleTab(): Tabs {
-  const holders = new Map<string, Promise<unknown>>();
+  const locks = new Map<string, LimitFunction>();
   return {
     exclusively(name, work) {
-      const turn = (holders.get(name) ?? Promise.resolve()).then(work, work);
-      holders.set(name, turn);
-      return turn;
+      const lock = locks.get(name) ?? pLimit(1);
+      locks.set(name, lock);
+      return lock(work);
     },
     announce: () => undefined,
     listen: () => () => undefined,

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { fillDraft } from '../testing/sample-inspection';
 import { openTestSite } from '../testing/test-site';
 import { driverMatches, plateMatches } from './gate-matches';
+import { VERSION_KEY } from '../upgrades/versioned-store';
 import { gateDrivers, gateVehicles } from './gate-records';
 import { localVisits } from './local-visits';
 import { latestHistory } from './vehicle-history';
@@ -39,6 +40,7 @@ test('what an earlier release queued is found by search after the upgrade', asyn
   await tablet.settle();
   const { subject: _subject, ...earlier } = JSON.parse(tablet.disk.records.get(`outbox/${id}`));
   tablet.disk.records.set(`outbox/${id}`, JSON.stringify(earlier));
+  tablet.disk.records.delete(VERSION_KEY);
   await tablet.restart();
 
   expect(atGate(tablet).vehicles.search('new77')).toMatchObject([

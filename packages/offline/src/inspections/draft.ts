@@ -15,7 +15,7 @@ import type {
 export type UnlistedUnit = Pick<Vehicle, 'plate' | 'type'>;
 export type UnlistedDriver = Pick<Driver, 'fullName' | 'licenceNo' | 'licenceExpiry'>;
 
-/** An entry that was wrong while points were answered. */
+/** A truck, trailer, driver or product that was chosen by mistake, and corrected after points were answered. */
 export interface WrongEntry {
   subject: Subject;
   id: string | null;
@@ -26,7 +26,7 @@ export interface WrongEntry {
 
 /** What the inspection's screens may change. */
 export interface DraftFields {
-  /** What lists call it. */
+  /** The draft's title in lists. */
   plate: string;
   depotId: string | null;
   vehicleId: string | null;
@@ -36,7 +36,7 @@ export interface DraftFields {
   productId: string | null;
   /** What was typed in at the gate, for an id that master data does not have. */
   unlisted: { vehicle?: UnlistedUnit; trailer?: UnlistedUnit; driver?: UnlistedDriver };
-  /** What the inspector chose, as against what came with the truck. Another truck leaves these as they are. */
+  /** The fields that the inspector chose, rather than the truck filled in. Choosing another truck keeps them. */
   byHand: ('trailer' | 'driver' | 'carrier')[];
   wrongEntries: WrongEntry[];
   /** The inspector's answers to gaps in master data, as typed. */
@@ -103,11 +103,11 @@ export interface Draft extends DraftFields {
   id: string;
   authorId: string;
   branchId: string;
-  /** As it was at the start, for when the author is taken out of it. */
-  branch?: { name: string; timezone: string };
+  /** A copy from when the draft began, in case the author is later removed from the branch. */
+  branch: { name: string; timezone: string };
   startedAt: string;
   updatedAt: string;
-  /** When master data had last been synced as it began. That tells a restored server whether it is older work. */
+  /** The last sync of master data before the draft began. It tells a restored server whether the draft predates the restore. */
   recordsAsOf?: string;
   /** The template's sheets, as they were when it was chosen. */
   sheets: Sheet[];

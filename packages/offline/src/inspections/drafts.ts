@@ -13,7 +13,7 @@ import { rebaseDraft } from './rebase-draft';
 import { SIGNERS, withSignaturesTied } from './signatures';
 import { inspectionKey, mediaFolder } from './stored-inspection';
 
-type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null };
+export type StoredDraft = Omit<Draft, 'template' | 'sheets'> & { kitId: string | null };
 type Changes = Partial<DraftFields> | ((draft: Draft) => Partial<DraftFields>);
 
 export const DRAFTS = 'draft';
@@ -49,37 +49,37 @@ interface Parts {
 
 export function createDrafts(context: Context, { settings, accounts, pinnedTemplates, master }: Parts) {
   const { records, files, background } = context;
-  /** The pinned template last stored for each draft. Upkeep spares a pinned template while a stored draft cites it. */
-  const kept = new Map<string, string>();
+  /** The pinned template last stored for each draft. It need not be saved again: upkeep never removes one that a stored draft uses. */
+  const savedTemplateIds = new Map<string, string>();
 
   const stored = createStoredMap<Draft>(context, DRAFTS, {
     async encode({ template, sheets, ...draft }) {
       const kitId = template && (await pinnedTemplates.idOf({ template, sheets }));
-      const isSafe = kept.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
-      if (template && kitId && !isSafe) await pinnedTemplates.keep(kitId, { template, sheets });
-      kept.set(draft.id, kitId ?? '');
+      const isSaved = savedTemplateIds.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
+      if (template && kitId && !isSaved) await pinnedTemplates.save(kitId, { template, sheets });
+      savedTemplateIds.set(draft.id, kitId ?? '');
       return JSON.stringify({ ...draft, kitId } satisfies StoredDraft);
     },
     async decode(text) {
       const { kitId, ...draft } = parseStored<StoredDraft>(text);
-      kept.delete(draft.id);
+      savedTemplateIds.delete(draft.id);
       const pinned = kitId ? await pinnedTemplates.open(kitId) : { template: null, sheets: [] };
-      return withSignaturesTied({ ...EMPTY_FIELDS, ...draft, ...pinned }, draft.updatedAt.slice(0, 10));
+      return { ...EMPTY_FIELDS, ...draft, ...pinned };
     },
     rebase: rebaseDraft,
   });
 
   const stamp = () => new Date(settings.now()).toISOString();
 
-  /** Never after the last contact, which is by the server's own clock. */
+  /** When master data was last synced. Capped at the last contact, whose time came from the server's clock. */
   function recordsAsOf(): string | undefined {
     const { syncedAt } = master.store.getState();
     if (syncedAt === null) return undefined;
     return new Date(Math.min(syncedAt, settings.get().contact?.serverTime ?? syncedAt)).toISOString();
   }
 
-  // A branch taken away since must not strand the work: a manager can still send it.
-  const branchOf = ({ authorId, branchId, branch = { name: '', timezone: 'UTC' } }: Draft) =>
+  // If the author has since left the branch, the draft's own copy is used, so that a manager can still send it.
+  const branchOf = ({ authorId, branchId, branch }: Draft) =>
     accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? branch;
 
   function withTemplate(draft: Draft, fields: Partial<DraftFields>): Draft {
@@ -92,8 +92,8 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
       template: { id, version, name, sections },
       sheets: sheetIdsOf(template).flatMap((sheetId) => master.store.getState().sheets.get(sheetId) ?? []),
     };
-    pinnedTemplates.show(pinned);
-    // After a restore, a number can be published again with other content. A signature names only the number.
+    pinnedTemplates.exposeSheets(pinned);
+    // A restored server can reuse a version number for other content. Signatures record only the number, so drop them.
     const sameNumber = id === draft.template?.id && version === draft.template.version;
     const unsigned = sameNumber && { inspectorSig: null, driverSig: null };
     return { ...draft, ...fields, ...pinned, ...unsigned };

@@ -20,8 +20,7 @@ import type { CurrentRecords } from './current-records';
 import type { Drafts } from './drafts';
 import { sheetRevisionsOf, type PinnedTemplates } from './pinned-templates';
 import { localReport } from './local-report';
-import { addMissingSubjects } from './missing-subjects';
-import { statementOf, validSignatures } from './signatures';
+import { statementOn, validSignatures } from './signatures';
 import {
   entryFor,
   inspectionKey,
@@ -29,6 +28,10 @@ import {
   type OutboxEntry,
   type StoredInspection,
 } from './stored-inspection';
+import { strandedDefects } from './stranded-defects';
+
+/** `strandedDefect`: a NOK on a point that no longer applies, which the inspector has yet to deal with. */
+type SubmitBlocker = Blocker | { reason: 'strandedDefect' };
 
 export async function isIntact(files: FileStore, { original, annotated }: LocalMedia): Promise<boolean> {
   for (const file of [original, annotated])
@@ -66,7 +69,7 @@ export function createOutbox(context: Context, parts: Parts) {
 
   const read = (id: string) => readJson<StoredInspection>(records, inspectionKey(id));
 
-  /** What follows the one write that counts. `recover` does it again if it is cut short. */
+  /** Queues a stored inspection and removes its draft. If the app is killed halfway, `recover` runs it again. */
   async function enqueue(id: string, inspection: StoredInspection | null) {
     const added = inspection && entries.add(id, entryFor(inspection));
     if (drafts.get(id)) await background.attempt(drafts.stored.erase(id));
@@ -74,7 +77,7 @@ export function createOutbox(context: Context, parts: Parts) {
     await added;
   }
 
-  async function build(draft: Draft): Promise<StoredInspection | Blocker[]> {
+  async function build(draft: Draft): Promise<StoredInspection | SubmitBlocker[]> {
     const { template, facts, sheets } = draft;
     const author = accounts.stored.get(draft.authorId);
     if (!template || !facts || !author) throw new Error('The details of the inspection are incomplete');
@@ -87,11 +90,11 @@ export function createOutbox(context: Context, parts: Parts) {
     // The server's own schema, so that whatever is queued is also accepted.
     const parsed = submissionSchema.parse({
       ...draft,
-      ...validSignatures(draft, statementOf(draft, evaluatedOn)),
+      ...validSignatures(draft, statementOn(draft, evaluatedOn)),
       corrections: correctionsOf(draft),
       templateId: template.id,
       templateVersion: template.version,
-      // A clock that was turned back stands still at the last contact, and `queuedAt` then keeps the order.
+      // If the device's clock was turned back, `now` stays at the last contact. `queuedAt` still gives the right order.
       submittedAt: new Date(queuedAt - now < CLOCK_TOLERANCE_MS ? queuedAt : now).toISOString(),
       wrongDeviceTime: settings.isClockWrong() ? new Date(context.now()).toISOString() : undefined,
       sheetRevisions: sheetRevisionsOf(sheets),
@@ -105,6 +108,7 @@ export function createOutbox(context: Context, parts: Parts) {
     const filled: FilledInspection = { ...parsed, facts, evaluatedOn };
     const { submission, evaluation, blockers } = prepareSubmission(filled, template);
     if (blockers.length > 0) return blockers;
+    if (strandedDefects({ template, facts, answers: draft.answers, evaluatedOn }).length > 0) return [{ reason: 'strandedDefect' }];
     const used = new Set(submission.media.map(({ id }) => id));
     return {
       submission,
@@ -127,16 +131,16 @@ export function createOutbox(context: Context, parts: Parts) {
 
   async function commit(id: string, inspection: StoredInspection, { template, sheets }: Draft) {
     try {
-      // Without its author on record, no one could send it.
+      // The author's account is stored first: without it, nobody could send the inspection.
       await accounts.stored.save(inspection.authorId);
-      if (template) await pinnedTemplates.keep(inspection.kitId, { template, sheets });
+      if (template) await pinnedTemplates.save(inspection.kitId, { template, sheets });
       await records.set(inspectionKey(id), JSON.stringify(inspection));
     } catch (cause) {
       if (!(await read(id).catch(() => null))) throw new SaveError('storage', cause);
     }
   }
 
-  async function submit(id: string): Promise<Blocker[]> {
+  async function submit(id: string): Promise<SubmitBlocker[]> {
     let inspection = await read(id);
     if (!inspection) {
       await drafts.stored.catchUp(id);
@@ -174,7 +178,6 @@ export function createOutbox(context: Context, parts: Parts) {
         }
       }
       unreadable.setState({ count });
-      background.run(addMissingSubjects(context, entries));
     },
 
     /** One of the current user's own inspections, with no network. */

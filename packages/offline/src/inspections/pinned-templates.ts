@@ -1,5 +1,6 @@
 import { templateIdentity, type Sheet, type TemplateSnapshot } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
+import type { RecordStore } from '../platform';
 import { idsIn, readJson } from '../storage/json';
 import type { Context } from '../tasks';
 
@@ -15,8 +16,9 @@ export interface PinnedTemplate {
 /** Devices already hold them under this name, which is also why records refer to one as `kitId`. */
 const FOLDER = 'kit';
 const keyOf = (id: string) => `${FOLDER}/${id}`;
+export const readPinnedTemplate = (records: RecordStore, id: string) => readJson<PinnedTemplate>(records, keyOf(id));
 
-/** After a restore, a revision's number can be used again. */
+/** Includes the time, because a server restored from a backup can use a revision number again. */
 const revisionKey = ({ id, revision, updatedAt }: Sheet) => `${id}@${revision}@${updatedAt}`;
 export const sheetsSavedBy = (sheets: readonly Sheet[]) =>
   sheets
@@ -37,7 +39,7 @@ export function createPinnedTemplates({ records, sha256 }: Context) {
   const sheetRevisions = createStore<Record<string, Sheet>>(() => ({}));
   const opened = new Map<string, PinnedTemplate>();
 
-  function show({ sheets }: PinnedTemplate) {
+  function exposeSheets({ sheets }: PinnedTemplate) {
     const added = sheets.filter((sheet) => !sheetRevisions.getState()[revisionKey(sheet)]);
     if (added.length > 0)
       sheetRevisions.setState(Object.fromEntries(added.map((sheet) => [revisionKey(sheet), sheet])));
@@ -54,32 +56,32 @@ export function createPinnedTemplates({ records, sha256 }: Context) {
 
   const storedIds = async () => idsIn(FOLDER, await records.keys());
 
-  // `idOf` and `keep` are apart so that a draft whose pinned template is stored already need not read or write it.
+  // `idOf` and `save` are separate so that a draft whose pinned template is stored already need not read or write it.
   return {
     sheetRevisions,
-    show,
+    exposeSheets,
 
     hashOf,
 
     idOf: async ({ template, sheets }: PinnedTemplate) =>
       hashOfText(JSON.stringify([await hashOf(template), sheets.map(revisionKey)])),
 
-    async keep(id: string, pinned: PinnedTemplate) {
+    async save(id: string, pinned: PinnedTemplate) {
       if ((await records.get(keyOf(id))) === null) await records.set(keyOf(id), JSON.stringify(pinned));
     },
 
     async open(id: string): Promise<PinnedTemplate> {
-      const pinned = opened.get(id) ?? (await readJson<PinnedTemplate>(records, keyOf(id)));
+      const pinned = opened.get(id) ?? (await readPinnedTemplate(records, id));
       if (!pinned) throw new Error('A stored template is missing');
       opened.set(id, pinned);
-      show(pinned);
+      exposeSheets(pinned);
       return pinned;
     },
 
     async mediaPaths(): Promise<string[]> {
       const paths: string[] = [];
       for (const id of await storedIds()) {
-        const pinned = await readJson<PinnedTemplate>(records, keyOf(id));
+        const pinned = await readPinnedTemplate(records, id);
         paths.push(...(pinned?.sheets.flatMap(({ mediaPaths }) => mediaPaths) ?? []));
       }
       return paths;

@@ -1,13 +1,14 @@
-import { MISSING_WORK_IDS, STAFF, type MissingWork } from '@loadgate/shared';
+import { MISSING_WORK_IDS, type MissingWork } from '@loadgate/shared';
 import type { Account, Accounts } from '../accounts/accounts';
 import type { Connection } from '../accounts/connection';
 import { oneAtATime, type Context } from '../tasks';
 import { isIntact, type Outbox } from './outbox';
+import { signedInColleague } from './senders';
 import { isPending, type OutboxEntry } from './stored-inspection';
 
-/** A database that is put back loses its newest work first, so these few tell whether to ask about the rest. */
+/** A restored database lacks its newest inspections first, so checking this many shows whether to check the rest. */
 const NEWEST = 20;
-/** How the server refuses work that cites what it has forgotten. */
+/** The errors for an inspection that refers to something that a restore removed. */
 const REJECTIONS_AFTER_RESTORE = [
   'unknownReference',
   'unpublishedTemplate',
@@ -30,22 +31,10 @@ export function createResends(
   { accounts, connection, outbox, onQueued }: Parts,
 ) {
   const { entries } = outbox;
-  /** Sent whole, and found so since. An entry that changes is a new object, and is therefore asked about again. */
+  /** Fully sent, and since confirmed by the server. An entry that changes is a new object, and is therefore asked about again. */
   let confirmed = new WeakSet<OutboxEntry>();
-  /** The server's last restore as it was last heard, by organisation. */
+  /** The time of the last restore that the server reported, by organisation. */
   const restores = new Map<string, string | null>();
-
-  /** Anyone on the author's organisation's staff may ask: the restore may have signed the author out. */
-  function askerFor(authorId: string): Account | undefined {
-    const author = accounts.stored.get(authorId);
-    return [accounts.active(), ...accounts.stored.all()].find(
-      (account) =>
-        account?.signedIn &&
-        STAFF.includes(account.user.role) &&
-        account.serverAddress === author?.serverAddress &&
-        account.organisation.id === author.organisation.id,
-    );
-  }
 
   const queueRecord = ({ id }: OutboxEntry) =>
     entries.change(id, (now) => ({
@@ -73,7 +62,7 @@ export function createResends(
   }
 
   /** Resolves with whether the server had lost anything of it that this device can send. */
-  async function settle(entry: OutboxEntry, missing: MissingWork): Promise<boolean> {
+  async function requeueIfLost(entry: OutboxEntry, missing: MissingWork): Promise<boolean> {
     if (missing.inspections.includes(entry.id)) return queueRecord(entry).then(() => true);
     const lost = (missing.files[entry.id] ?? []).filter((id) => !entry.missing?.includes(id));
     if (lost.length > 0 && (await queueFiles(entry, lost))) return true;
@@ -81,8 +70,8 @@ export function createResends(
     return false;
   }
 
-  /** Each restore earns one more try for what was refused, whichever release of the app it was refused to. */
-  async function retryRefused(work: OutboxEntry[], restoredAt: string) {
+  /** Tries each rejected inspection once more after every restore. */
+  async function retryRejected(work: OutboxEntry[], restoredAt: string) {
     for (const { id, rejections, retriedAfter } of work)
       if (retriedAfter !== restoredAt && REJECTIONS_AFTER_RESTORE.includes(rejections[id]?.code ?? ''))
         await entries.change(id, (now) => ({ ...now, rejections: {}, retriedAfter: restoredAt }));
@@ -90,22 +79,22 @@ export function createResends(
 
   async function ask(asker: Account, about: OutboxEntry[]) {
     let [anyLost, restoredAt]: [boolean, string | null] = [false, null];
-    // Once even about nothing, since the reply also says when the last restore was.
+    // Asks at least once, even with no ids, because the reply also says when the last restore was.
     for (let start = 0; start === 0 || start < about.length; start += MISSING_WORK_IDS) {
       const batch = about.slice(start, start + MISSING_WORK_IDS);
       const missing = await accounts
         .apiOf(asker)
         .inspections.missing({ body: { ids: batch.map(({ id }) => id) } });
       ({ restoredAt } = missing);
-      for (const entry of batch) if (await settle(entry, missing)) anyLost = true;
+      for (const entry of batch) if (await requeueIfLost(entry, missing)) anyLost = true;
     }
     return { anyLost, restoredAt };
   }
 
   async function checkWith(asker: Account, work: OutboxEntry[]) {
     const acknowledged = work.filter(({ missing }) => missing !== null);
-    const isRefused = ({ id, rejections }: OutboxEntry) => id in rejections;
-    if (acknowledged.length === 0 && !work.some(isRefused)) return;
+    const isRejected = ({ id, rejections }: OutboxEntry) => id in rejections;
+    if (acknowledged.length === 0 && !work.some(isRejected)) return;
     const known = acknowledged
       .filter((entry) => confirmed.has(entry))
       .sort((a, b) => (b.syncedAt ?? 0) - (a.syncedAt ?? 0));
@@ -115,10 +104,10 @@ export function createResends(
     const { anyLost, restoredAt } = await ask(asker, [...known.slice(0, NEWEST), ...unconfirmed]);
     const orgId = asker.organisation.id;
     const inDoubt = anyLost || restoredAt !== (restores.get(orgId) ?? null);
-    // In this order, so that a broken link leaves them to the next check.
+    // Unconfirm them before noting the restore, so that the next check asks again if this one fails.
     if (inDoubt) for (const entry of older) confirmed.delete(entry);
     restores.set(orgId, restoredAt);
-    if (restoredAt !== null) await retryRefused(work, restoredAt);
+    if (restoredAt !== null) await retryRejected(work, restoredAt);
     if (inDoubt && older.length > 0) await ask(asker, older);
   }
 
@@ -127,7 +116,8 @@ export function createResends(
     const byAsker = new Map<Account, OutboxEntry[]>();
     const all = entries.all();
     for (const authorId of new Set(all.map((entry) => entry.authorId))) {
-      const asker = askerFor(authorId);
+      // Not only the author may ask: a restore may have signed them out.
+      const asker = signedInColleague(accounts, authorId);
       if (!asker || !connection.isReachable(asker.serverAddress)) continue;
       const authored = all.filter((entry) => entry.authorId === authorId);
       byAsker.set(asker, [...(byAsker.get(asker) ?? []), ...authored]);

@@ -1,4 +1,4 @@
-import { answerKey, evaluateInspection } from '@loadgate/shared';
+import { answerKey, evaluateInspection, type Evaluation } from '@loadgate/shared';
 import type { DraftFields } from './draft';
 
 export const SIGNERS = ['inspectorSig', 'driverSig'] as const;
@@ -8,9 +8,8 @@ export type Signer = (typeof SIGNERS)[number];
  * What a signature agrees to: who and what was inspected, on which checklist, with which findings and verdict, and
  * which critical points were left unchecked.
  */
-export function statementOf(draft: DraftFields, evaluatedOn: string): string {
-  const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template, facts, answers } = draft;
-  const evaluation = template && facts && evaluateInspection({ template, facts, answers, evaluatedOn });
+export function statementOf(draft: DraftFields, evaluation: Evaluation | null): string {
+  const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template } = draft;
   return JSON.stringify([
     [vehicleId, trailerId, carrierId, driverId, productId, depotId],
     [template?.id, template?.version],
@@ -22,7 +21,13 @@ export function statementOf(draft: DraftFields, evaluatedOn: string): string {
   ]);
 }
 
-/** A signature counts only for the statement that it was given under. It counts again if a slip is undone. */
+/** `statementOf`, for a caller that has not evaluated the draft. */
+export function statementOn(draft: DraftFields, evaluatedOn: string): string {
+  const { template, facts, answers } = draft;
+  return statementOf(draft, template && facts && evaluateInspection({ template, facts, answers, evaluatedOn }));
+}
+
+/** A signature counts only for the statement that it was given under. It counts again if the change is undone. */
 export function validSignatures(draft: DraftFields, statement: string): Record<Signer, string | null> {
   const valid = (signer: Signer) => (draft.signedFor[signer] === statement ? draft[signer] : null);
   return { inspectorSig: valid('inspectorSig'), driverSig: valid('driverSig') };
@@ -32,7 +37,7 @@ export function validSignatures(draft: DraftFields, statement: string): Record<S
 export function withSignaturesTied<Draft extends DraftFields>(draft: Draft, evaluatedOn: string): Draft {
   const loose = SIGNERS.filter((signer) => draft[signer] && !draft.signedFor[signer]);
   if (loose.length === 0) return draft;
-  const statement = statementOf(draft, evaluatedOn);
+  const statement = statementOn(draft, evaluatedOn);
   const tied = Object.fromEntries(loose.map((signer) => [signer, statement]));
   return { ...draft, signedFor: { ...draft.signedFor, ...tied } };
 }

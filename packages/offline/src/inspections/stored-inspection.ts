@@ -24,12 +24,12 @@ export interface StoredInspection {
   findings: Finding[];
   /** Rises with each submission, whatever the clock does. */
   queuedAt: number;
-  /** The draft's. */
+  /** See `Draft.recordsAsOf`. */
   recordsAsOf?: string;
   heading: Pick<Report, 'orgId' | 'branchName' | 'timezone' | 'inspectorName' | 'languages'>;
 }
 
-/** Why sending stopped: the server's refusal in its own words, or `fileLost`. */
+/** Why sending stopped: the server's error code and message, or `fileLost`. */
 export interface Rejection {
   code: string;
   message: string;
@@ -53,7 +53,7 @@ export interface OutboxEntry extends Pick<
   vehicleId: string;
   trailerId: string | null;
   plate: string;
-  /** Absent from an entry that an earlier release stored, until `addMissingSubjects` has run. */
+  /** Absent only if the inspection could not be read when the store was upgraded. */
   subject?: InspectionSubject;
   carrierName: string;
   depotName: string;
@@ -73,7 +73,7 @@ export interface OutboxEntry extends Pick<
   lateVerdict?: LateVerdict;
   /** What the server had acknowledged and has since lost, until it has all of it again. */
   resending?: 'record' | 'files';
-  /** The time of the server's restore after which a refused record was last tried again. */
+  /** The time of the server's restore after which a rejected record was last tried again. */
   retriedAfter?: string;
 }
 

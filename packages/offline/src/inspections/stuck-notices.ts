@@ -1,10 +1,9 @@
-import { STAFF } from '@loadgate/shared';
 import type { Accounts } from '../accounts/accounts';
 import { oneAtATime, type Context } from '../tasks';
 import type { Outbox } from './outbox';
-import { senderFor } from './senders';
+import { senderFor, signedInColleague } from './senders';
 
-/** The server forgets one after 30 days of silence. */
+/** The server drops a notice that has not been repeated for 30 days. */
 const REPEAT_AFTER_MS = 86_400_000;
 
 /** Tells the server of inspections that nobody here can send, so that their branch's managers come for them. */
@@ -15,13 +14,7 @@ export function createStuckNotices({ now, background }: Context, accounts: Accou
       const { id, branchId, authorId, plate, result, submittedAt, missing } = entry;
       const isDue = Math.abs(now() - (toldAt.get(id) ?? -Infinity)) > REPEAT_AFTER_MS;
       if (missing || !isDue || senderFor(accounts, entry)) continue;
-      const organisationId = accounts.stored.get(authorId)?.organisation.id;
-      const colleague = accounts.stored
-        .all()
-        .find(
-          ({ signedIn, organisation, user }) =>
-            signedIn && organisation.id === organisationId && STAFF.includes(user.role),
-        );
+      const colleague = signedInColleague(accounts, authorId);
       if (!colleague) continue;
       const body = { id, branchId, inspectorId: authorId, plate, result, submittedAt };
       const told = accounts.apiOf(colleague).stuckInspections.note({ body });

@@ -2,14 +2,20 @@ import { syncEntitySchema, type MasterRecords } from '@loadgate/shared';
 import type { Account } from '../accounts/accounts';
 import { CACHE, type Head, type Row } from '../cache/feed';
 import { cacheNamesOf, rowsOf } from '../cache/master-data';
+import { EMPTY_FIELDS } from '../inspections/draft';
+import type { StoredDraft } from '../inspections/drafts';
+import { readPinnedTemplate } from '../inspections/pinned-templates';
+import { withSignaturesTied } from '../inspections/signatures';
+import { inspectionKey, type OutboxEntry, type StoredInspection } from '../inspections/stored-inspection';
+import { subjectOf } from '../inspections/subject';
 import type { RecordStore } from '../platform';
 import { idsIn, readJson } from '../storage/json';
 import type { Context } from '../tasks';
 
-/** Brings the store from one version to the next. A kill repeats it, so it must leave what it has done as it is. */
+/** Brings the store from one version to the next. It runs again if the app is killed, so it must be safe to repeat. */
 export interface UpgradeStep {
-  /** The new value of each record whose key matches. `never` lets each say what it expects to find. */
-  rewrites: { keys: RegExp; rewrite: (stored: never) => unknown }[];
+  /** The new value of each record whose key matches. It may read other records. `never` lets each declare its own input type. */
+  rewrites: { keys: RegExp; rewrite: (stored: never, records: RecordStore) => unknown }[];
   /** Runs after the rewrites, for records that change their key. */
   move?: (records: RecordStore, tabs: Context['tabs']) => Promise<void>;
 }
@@ -21,10 +27,29 @@ const rebuildSearchTexts = {
     rows.flatMap((row) => {
       const [table, , value] = row;
       const entity = syncEntitySchema.safeParse(table).data;
-      // Each row was stored under the name of the list that it arrived in.
+      // The cast is safe: a row's table is named after the sync list that its record came from.
       return entity && value ? rowsOf(entity, [value as MasterRecords[typeof entity][number]]) : [row];
     }),
 };
+
+/** A draft of 0.2.0 has no copy of its branch, and does not say what was signed. Its signatures count for it as last saved. */
+async function completeDraft(draft: Omit<StoredDraft, 'branch'>, records: RecordStore) {
+  if ('branch' in draft) return draft;
+  const author = await readJson<Account>(records, `account/${draft.authorId}`).catch(skipIfDamaged);
+  const { name = '', timezone = 'UTC' } = author?.branches.find(({ id }) => id === draft.branchId) ?? {};
+  const pinned = draft.kitId ? await readPinnedTemplate(records, draft.kitId) : null;
+  const fields = { ...EMPTY_FIELDS, ...draft, ...pinned };
+  const { signedFor } = withSignaturesTied(fields, draft.updatedAt.slice(0, 10));
+  return { ...draft, branch: { name, timezone }, signedFor };
+}
+
+/** A queue entry of 0.2.0 has no subject. It can be sent without one, so an unreadable inspection is skipped. */
+async function completeEntry(entry: OutboxEntry, records: RecordStore): Promise<OutboxEntry> {
+  if (entry.subject) return entry;
+  const inspection = await readJson<StoredInspection>(records, inspectionKey(entry.id)).catch(() => null);
+  if (!inspection) return entry;
+  return { ...entry, subject: subjectOf(inspection.submission), branchName: inspection.heading.branchName };
+}
 
 /** 0.1.0 kept master data for each person. The newest whole copy becomes the branch's, and upkeep removes the rest. */
 async function shareMasterData(records: RecordStore) {
@@ -65,6 +90,8 @@ export const UPGRADE_STEPS: UpgradeStep[] = [
         }),
       },
       { keys: /^settings\//, rewrite: (settings: object) => ({ languageForNext: false, ...settings }) },
+      { keys: /^draft\//, rewrite: completeDraft },
+      { keys: /^outbox\//, rewrite: completeEntry },
       rebuildSearchTexts,
     ],
     move: (records, tabs) => tabs.exclusively(CACHE, () => shareMasterData(records)),

@@ -4,7 +4,7 @@ import { skipIfDamaged, UPGRADE_STEPS, type UpgradeStep } from './steps';
 
 export const VERSION_KEY = 'store-version';
 
-/** Counted in steps. */
+/** Both numbers count upgrade steps. */
 interface Version {
   /** Every record is at least this new. */
   done: number;
@@ -12,26 +12,26 @@ interface Version {
   begun: number;
 }
 
-/** A newer version of the app has written to the store, which this one could only damage. */
+/** A newer version of the app has written to the store, so this older one must not write to it. */
 export class NewerStoreError extends Error {
   override readonly name = 'NewerStoreError';
 }
 
-function upgraded(steps: UpgradeStep[], key: string, text: string): string {
+async function upgraded(steps: UpgradeStep[], key: string, text: string, records: RecordStore) {
   const due = steps.flatMap(({ rewrites }) => rewrites).filter(({ keys }) => keys.test(key));
   if (due.length === 0) return text;
   try {
-    return JSON.stringify(
-      due.reduce<unknown>((value, { rewrite }) => rewrite(value as never), parseStored(text)),
-    );
+    let value = parseStored<unknown>(text);
+    for (const { rewrite } of due) value = await rewrite(value as never, records);
+    return JSON.stringify(value);
   } catch (error) {
     return skipIfDamaged(error) ?? text;
   }
 }
 
 /**
- * The device's records as this version of the app expects them. Until `upgrade` has stored them so, each is upgraded
- * as it is read. The app therefore opens on a full disk too, and can send the work that empties it.
+ * The device's records in the current format. Until `upgrade` has rewritten them, each is converted as it is read.
+ * So the app also opens on a full disk, and can upload the work that frees space.
  */
 export function createVersionedStore(stored: RecordStore, tabs: Platform['tabs'], steps = UPGRADE_STEPS) {
   const current = steps.length;
@@ -61,7 +61,7 @@ export function createVersionedStore(stored: RecordStore, tabs: Platform['tabs']
     async get(key) {
       const due = steps.slice(version.done);
       const text = await stored.get(key);
-      return text === null ? null : upgraded(due, key, text);
+      return text === null ? null : upgraded(due, key, text, records);
     },
     async set(key, value) {
       refuseIfNewer();
@@ -80,7 +80,7 @@ export function createVersionedStore(stored: RecordStore, tabs: Platform['tabs']
       // Whoever writes to a folder holds the lock of that name.
       await tabs.exclusively(key.replace(/\/.*/, ''), async () => {
         const text = await stored.get(key);
-        const next = text && upgraded([step], key, text);
+        const next = text && (await upgraded([step], key, text, records));
         if (next && next !== text) await records.set(key, next);
       });
     }

@@ -34,16 +34,16 @@ export function ConclusionScreen({ route, navigation }: Props) {
 
 function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { draft: DetailedDraft }) {
   const { t } = useTranslation();
-  const { id, template, facts, answers } = draft;
+  const { id, template, facts, answers, inspectorSig, driverSig } = draft;
   const evaluatedOn = useToday();
-  const statement = statementOf(draft, evaluatedOn);
-  const signatures = validSignatures(draft, statement);
-  const { inspectorSig, driverSig } = signatures;
   const evaluation = useMemo(
     () => evaluateInspection({ template, facts, answers, inspectorSig, driverSig, evaluatedOn }),
     [template, facts, answers, inspectorSig, driverSig, evaluatedOn],
   );
   const { result, findings, checks } = evaluation;
+  const statement = statementOf(draft, evaluation);
+  const signatures = validSignatures(draft, statement);
+  const mustSignAgain = SIGNERS.filter((signer) => draft[signer] && !signatures[signer]);
   const stranded = useMemo(
     () => strandedDefects({ template, facts, answers, evaluatedOn }),
     [template, facts, answers, evaluatedOn],
@@ -56,7 +56,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
   const { busy, error, run } = useAttempt();
   // Submit checks the files and the size too. What it finds holds until the draft changes.
   const [refused, setRefused] = useState<{ draft: DetailedDraft; blockers: Blocker[] }>();
-  const blockers = refused?.draft === draft ? refused.blockers : evaluation.blockers;
+  const blockers = refused?.draft === draft ? refused.blockers : [...evaluation.blockers, ...mustSignAgain.map((reason): Blocker => ({ reason }))];
   const remaining = blockers.length + stranded.length;
 
   useEffect(() => {
@@ -68,7 +68,9 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
     reason === 'inspectorSig' || reason === 'driverSig' ? setSigning(reason) : showPoints(check);
   const submit = () =>
     run(async () => {
-      const { blockers: found } = await device().outbox.submit(id);
+      const submitted = await device().outbox.submit(id);
+      // Stranded defects have a list of their own.
+      const found = submitted.blockers.filter((blocker) => blocker.reason !== 'strandedDefect');
       if (found.length > 0) setRefused({ draft, blockers: found });
     });
 
@@ -122,7 +124,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
         <Stack gap="lg">
           <VerdictBanner result={decided ? result : null} detail={truckName(facts)} />
           <StrandedDefects draftId={id} defects={stranded} />
-          {SIGNERS.some((signer) => draft[signer] && !signatures[signer]) && (
+          {mustSignAgain.length > 0 && (
             <Callout
               tone="warning"
               title={t('inspection.conclusion.signAgain')}

@@ -57,15 +57,15 @@ export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Par
   return { wrongEntries, answers: fields.answers.filter(({ pointId }) => !signed.has(pointId)) };
 }
 
-/** It is another one: Step 1 as it now stands, and nothing that was entered after it. */
-export function asNewInspection(fields: DraftFields): Partial<DraftFields> {
-  const { plate, depotId, vehicleId, trailerId, carrierId, driverId, productId } = fields;
-  const { unlisted, byHand, supplied, template, follows, refusedPlates } = fields;
-  return {
-    ...{ plate, depotId, vehicleId, trailerId, carrierId, driverId, productId },
-    ...{ unlisted, byHand, supplied, template, follows, refusedPlates },
-  };
-}
+// prettier-ignore
+const STEP_1_FIELDS = [
+  'plate', 'depotId', 'vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId',
+  'unlisted', 'byHand', 'supplied', 'template', 'follows', 'refusedPlates',
+] as const satisfies (keyof DraftFields)[];
+
+/** The start of a separate inspection: Step 1 as it now stands, and nothing that was entered after it. */
+export const asNewInspection = (fields: DraftFields): Partial<DraftFields> =>
+  Object.fromEntries(STEP_1_FIELDS.map((name) => [name, fields[name]]));
 
 /** Whether starting afresh would throw away a defect, or the evidence of one. */
 export function holdsDefects({ template, facts, answers }: DraftFields, evaluatedOn: string): boolean {
