@@ -23,7 +23,7 @@ import { createUpkeep } from './upkeep';
 
 const SYNC_EVERY_MS = 60_000;
 const PROBE_EVERY_MS = 5000;
-/** One failure may be the network going, which the next question to the server shows. */
+/** A single failure may only mean that the network has just gone, so it is not shown. */
 const FAILURES_TO_SHOW = 2;
 const TIDY_EVERY_MS = 3_600_000;
 /** Late enough not to compete with the first screen. */
@@ -91,12 +91,12 @@ export function createDevice(platform: Platform) {
     currentRecords,
     onQueued() {
       uploader.wake();
-      background.run(tellOfStuck());
+      background.run(sendStuckNotices());
     },
   });
   const uploader = createUploader(context, { settings, accounts, connection, pinnedTemplates, outbox });
   const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
-  const tellOfStuck = createStuckNotices(context, accounts, outbox);
+  const sendStuckNotices = createStuckNotices(context, accounts, outbox);
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, pinnedTemplates, uploader });
   const upkeep = createUpkeep(context, {
@@ -121,7 +121,7 @@ export function createDevice(platform: Platform) {
     };
   });
 
-  async function restore() {
+  async function loadStored() {
     const keys = await context.records.keys();
     await Promise.all(storedMaps.map((map) => map.load(keys)));
     await outbox.recover(keys);
@@ -151,12 +151,12 @@ export function createDevice(platform: Platform) {
     const anyUnreadable =
       outbox.unreadable.getState().count > 0 ||
       storedMaps.some(({ store }) => store.getState().unreadable.length > 0);
-    if (anyUnreadable) await background.attempt(restore());
+    if (anyUnreadable) await background.attempt(loadStored());
     await connection.probe();
     uploader.countOutage();
     uploader.wake();
     if (!network.getState().online && master.store.getState().ready) return;
-    background.run(checkEveryone().then(tellOfStuck));
+    background.run(checkEveryone().then(sendStuckNotices));
     background.run(resends.check());
     await master.refresh();
   }
@@ -173,13 +173,13 @@ export function createDevice(platform: Platform) {
 
   function tidyIn(delayMs: number) {
     schedule(() => {
-      background.run(pins.noteTime().then(restore).then(finishUpgrade).then(upkeep.tidy));
+      background.run(pins.noteTime().then(loadStored).then(finishUpgrade).then(upkeep.tidy));
       tidyIn(TIDY_EVERY_MS);
     }, delayMs);
   }
 
   const stopListening = platform.tabs.listen((key) => {
-    if (key === VERSION_KEY) background.run(versioned.check().catch(giveWayIfNewer));
+    if (key === VERSION_KEY) background.run(versioned.check().catch(stopIfStoreIsNewer));
     for (const part of [...storedMaps, master, sheetFiles]) background.run(part.onAnnounced(key));
   });
 
@@ -190,7 +190,7 @@ export function createDevice(platform: Platform) {
   }
 
   /** Stops for good once a newer version of the app has written to the store, as it may in another tab. */
-  function giveWayIfNewer(error: unknown) {
+  function stopIfStoreIsNewer(error: unknown) {
     background.note(error);
     if (!(error instanceof NewerStoreError)) return;
     stop();
@@ -201,9 +201,9 @@ export function createDevice(platform: Platform) {
     try {
       await background.attempt(versioned.upgrade());
       await versioned.check();
-      await restore();
+      await loadStored();
     } catch (error) {
-      giveWayIfNewer(error);
+      stopIfStoreIsNewer(error);
       session.startUp.setState({ failed: true });
       schedule(() => background.run(start()), PROBE_EVERY_MS);
       return;
@@ -263,7 +263,7 @@ export function createDevice(platform: Platform) {
     },
 
     async clearCache() {
-      await restore();
+      await loadStored();
       if (queue.store.getState().pending > 0) throw new Error('Uploads are pending');
       await upkeep.clear();
       master.follow(true);

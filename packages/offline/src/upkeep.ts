@@ -32,7 +32,7 @@ interface Parts {
   isUpgraded: () => boolean;
 }
 
-/** All that the app deletes unasked. None of it is unsent. */
+/** Everything that the app deletes by itself is deleted here. Unsent work never is. */
 export function createUpkeep(
   context: Context,
   { settings, accounts, drafts, pinnedTemplates, outbox, resends, sheetFiles, isUpgraded }: Parts,
@@ -40,7 +40,7 @@ export function createUpkeep(
   const { records, files, tabs, background } = context;
   const { entries } = outbox;
 
-  /** Only what the server has just said that it still holds. The entry goes last, or what is left would pass for unsent. */
+  /** Removes only what the server has just confirmed. The queue entry goes last: an inspection without one is queued again. */
   async function removeSynced(isDue: (syncedAt: number) => boolean) {
     const isOnServer = await resends.confirmAll();
     const due = (entry: OutboxEntry | undefined) =>
@@ -50,7 +50,7 @@ export function createUpkeep(
       isOnServer(entry) &&
       !isUnreadRefusal(entry);
     for (const { id } of entries.all().filter(due)) {
-      // Sent on a full disk, it is still stored as unsent, and a restart would report its files as lost.
+      // If the disk was full, the entry may still be stored as unsent. A restart would then report its files as lost.
       await background.attempt(entries.save(id));
       if (entries.store.getState().unsaved.includes(id)) continue;
       await entries.exclusively(async () => {
@@ -97,7 +97,7 @@ export function createUpkeep(
     ];
   }
 
-  /** Someone who has left the device, has no PIN to come back with and nothing to send, has no use for tokens. */
+  /** Signs out users who have been away for a day, have no PIN and have nothing left to send. */
   async function signOutIdle() {
     const senders = new Set(
       entries

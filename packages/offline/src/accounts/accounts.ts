@@ -40,7 +40,7 @@ export function createAccounts(
   const { secrets, background } = context;
   const stored = createStoredMap<Account>(context, 'account');
   const apis = new Map<string, LoadgateApi>();
-  /** Tokens that could not be stored, and the stored text that they stand in for. */
+  /** Tokens that could not be stored, with the stored text that they replace. */
   const unwrittenTokens = new Map<string, { tokens: Tokens; over: string | null }>();
 
   const update = (id: string, changes: Partial<Account>) =>
@@ -54,7 +54,7 @@ export function createAccounts(
     return text === null ? null : parseStored<Tokens>(text);
   }
 
-  /** A full disk must not stop uploads, which are how it empties: `fallback` then serves until a restart. */
+  /** If the tokens cannot be stored, `fallback` is kept in memory, so that uploads can still free a full disk. */
   async function keepTokens(id: string, tokens: Tokens, fallback = tokens) {
     try {
       await secrets.set(tokensKey(id), JSON.stringify(tokens));
@@ -77,7 +77,7 @@ export function createAccounts(
       background.attempt(secrets.remove(pinKey(id))),
     ]);
     if (settings.get().activeUserId === id) await settings.set({ activeUserId: null, endedBecause });
-    // Unrecorded, the sign-out would be undone by a restart.
+    // If the sign-out could not be stored, a restart would undo it, so the tokens are dropped now.
     if (endedBecause || stored.store.getState().unsaved.includes(id)) await dropTokens(id);
   }
 
@@ -98,7 +98,7 @@ export function createAccounts(
       return tokens;
     },
     async write(tokens) {
-      // The stored refresh token holds only until its successor is used, so an unstored one never is.
+      // Using a new refresh token revokes the old one. So if the new one cannot be stored, the old one stays in use.
       const { refreshToken } = (await heldTokens(id)) ?? tokens;
       await keepTokens(id, tokens, { ...tokens, refreshToken });
     },

@@ -15,7 +15,7 @@ export function trustedTime(deviceNow: number, contact: Contact | null): number 
   if (!contact) return deviceNow;
   // The device's clock may be as wrong as it was then, or may have been put right since.
   const corrected = contact.serverTime + (deviceNow - contact.deviceTime);
-  // A tablet often lies offline for longer than a small error, which is then no sign that it was put right.
+  // A small error is soon overtaken by time spent offline, so that alone does not show that the clock was corrected.
   const slowBy = contact.serverTime - contact.deviceTime;
   if (slowBy > 0 && slowBy < LONGEST_PAUSE_MS) return Math.max(corrected, contact.serverTime);
   const possible = [deviceNow, corrected].filter((time) => time >= contact.serverTime);

@@ -4,10 +4,10 @@ import type { Context } from '../tasks';
 import { activeBranchOf, type Account, type Accounts } from './accounts';
 import type { Settings } from './settings';
 
-/** `ailing`: the server answers, but with errors of its own. `unreachable`: it does not, though there is a network. */
-type Health = 'up' | 'ailing' | 'unreachable' | 'offline';
+/** `failing`: the server answers, but with errors of its own. `unreachable`: it does not, though there is a network. */
+type Health = 'up' | 'failing' | 'unreachable' | 'offline';
 
-const answers = (health: Health = 'up') => health === 'up' || health === 'ailing';
+const answers = (health: Health = 'up') => health === 'up' || health === 'failing';
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -62,7 +62,7 @@ export function createConnection(
     } catch (error) {
       if (wentUnanswered(error)) return context.hasNetwork() ? 'unreachable' : 'offline';
       context.background.note(error);
-      return error instanceof ApiError && error.status >= 500 ? 'ailing' : 'up';
+      return error instanceof ApiError && error.status >= 500 ? 'failing' : 'up';
     }
   }
 
@@ -72,7 +72,7 @@ export function createConnection(
     const turn = ++asked;
     inFlight++;
     const health = await ask(account).finally(() => inFlight--);
-    // A question that hung on a dead link says nothing about the link that has answered since.
+    // A slow, older check must not overwrite the result of a newer one.
     if (turn > (newestAnswered.get(address) ?? 0)) {
       newestAnswered.set(address, turn);
       const before = store.getState()[address] ?? 'up';
@@ -85,14 +85,14 @@ export function createConnection(
   }
 
   /** One signed-in person for each server, the current user first. */
-  function spokespeople(): Account[] {
+  function oneAccountPerServer(): Account[] {
     const active = accounts.active();
     const signedIn = accounts.stored.all().filter((account) => account.signedIn);
     const inOrder = active ? [...signedIn, active] : signedIn;
     return [...new Map(inOrder.map((account) => [account.serverAddress, account])).values()];
   }
 
-  const probe = async () => void (await Promise.all(spokespeople().map(checkIn)));
+  const probe = async () => void (await Promise.all(oneAccountPerServer().map(checkIn)));
 
   return {
     store,
@@ -100,9 +100,9 @@ export function createConnection(
     isDown: (address: string) => store.getState()[address] === 'unreachable',
     checkIn,
     probe,
-    allReachable: () => spokespeople().every(({ serverAddress }) => isReachable(serverAddress)),
+    allReachable: () => oneAccountPerServer().every(({ serverAddress }) => isReachable(serverAddress)),
 
-    /** Any call that goes against what we believe is a reason to ask. */
+    /** Checks the server again when a call's outcome contradicts its known state. */
     noteCall(address: string, answered: boolean) {
       if (inFlight === 0 && answered !== isReachable(address)) context.background.run(probe());
     },

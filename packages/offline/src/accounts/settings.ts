@@ -43,7 +43,7 @@ export function createSettings(context: Context) {
     stored,
     get,
     set,
-    /** Whoever the screen shows is who a restart shows. */
+    /** Stores the new user before showing them, so that a restart never brings back the previous one. */
     handTo(activeUserId: string | null): Promise<void> {
       void stored.add(ID, UNSET);
       return stored.changeOnceStored(ID, (settings) => ({

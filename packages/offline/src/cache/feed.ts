@@ -18,7 +18,7 @@ export interface FeedPage {
   reset: boolean;
 }
 
-/** Chunks never change, so writing the head is the one step that moves the cache on. */
+/** Chunks never change, so an update takes effect only when this list of them is written. */
 export interface Head {
   /** Applied in order, they give the copy of `syncedAt`. */
   chunks: string[];

@@ -26,7 +26,7 @@ const aheadOf = ({ syncedAt }: MasterData, inspections: readonly LocalInspection
     .filter(({ receivedAt }) => receivedAt === null || receivedAt + SYNC_OVERLAP_MS > (syncedAt ?? 0))
     .flatMap(({ subject }) => subject ?? []);
 
-/** Ranks the best of both lists again, which spares indexing the long one anew. */
+/** Adds a few records to a table. Searches merge both results, so the large table is not indexed again. */
 function extended<T extends { id: string }>(
   listed: GateTable<T>,
   added: T[],
@@ -65,7 +65,7 @@ export function gateVehicles(
   return extended(master.vehicles, [...added.values()], textOf, false);
 }
 
-/** Likewise for drivers. */
+/** The same as `gateVehicles`, for drivers. */
 export function gateDrivers(
   master: MasterData,
   inspections: readonly LocalInspection[],

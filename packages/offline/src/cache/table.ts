@@ -44,7 +44,7 @@ export function searchText(codes: string[], names: string[] = []): string {
 
 const FEW = 200;
 
-/** Leaves the rest to be read. */
+/** The next `count` items. The iterator stays open. */
 function take<T>(items: Iterator<T, void>, count: number): T[] {
   const taken: T[] = [];
   while (taken.length < count) {
@@ -60,7 +60,7 @@ export function tableOf<T>(rows: ReadonlyMap<string, Indexed<T>>, anyOrder: bool
   const sorted = [...rows.values()].sort((a, b) => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0));
   let index: ReturnType<typeof indexTexts<Indexed<T>>> | undefined;
 
-  /** The best first. A row comes again under each lesser rank that it meets. */
+  /** Best matches first. A row may be yielded more than once. */
   function* matches(query: string) {
     const rowsWith = (index ??= indexTexts(sorted));
     const key = searchKey(query);

@@ -1,7 +1,7 @@
 import { answerKey, isDefectOf, type Finding, type VehicleHistory } from '@loadgate/shared';
 import type { LocalVisit } from './local-visits';
 
-/** The server's word on a vehicle, with the inspections made here that it does not cover. `visits` are newest first. */
+/** The server's history of a vehicle, updated with inspections made here that it does not include yet. `visits` are newest first. */
 export function latestHistory(
   vehicleId: string,
   known: VehicleHistory | undefined,

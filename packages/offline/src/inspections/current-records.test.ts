@@ -1,4 +1,4 @@
-import { sampleId, samplePoint } from '@loadgate/shared/testing';
+import { sampleId, sampleImage, samplePoint } from '@loadgate/shared/testing';
 import { expect, test } from 'vitest';
 import { fillDraft, openTestSite, submitInspection } from '../testing';
 import { DAY_MS } from '../accounts/clock';
@@ -91,6 +91,19 @@ test('a point that a changed record makes apply must be answered', async () => {
   expect((await tablet.device.outbox.submit(id)).blockers).toMatchObject([
     { reason: 'unanswered', check: { key: 'lift' } },
   ]);
+});
+
+test('a NOK on a point that a changed record takes away blocks Submit, even with new signatures', async () => {
+  const heavy = { kind: 'attribute', subject: 'vehicle', attribute: 'axles', comparison: 'over', value: 2 };
+  const points = [samplePoint('tyres'), samplePoint('lift', { condition: { match: 'all', rules: [heavy] } })];
+  const { fleet, tablet, change } = await openSignedDraft({ points });
+  const { drafts, outbox } = tablet.device;
+  const id = await fillDraft(tablet.device, fleet, { nok: 'lift' });
+  await change('vehicles', fleet.vehicle, { axles: 2 });
+  for (const signer of ['inspectorSig', 'driverSig'])
+    drafts.update(id, { [signer]: await drafts.addMedia(id, 'signature', sampleImage(signer)) });
+  expect(await outbox.submit(id)).toEqual({ blockers: [{ reason: 'strandedDefect' }] });
+  expect(outbox.entries.all()).toEqual([]);
 });
 
 test('a truck that was typed in takes the block of a record that arrives later', async () => {

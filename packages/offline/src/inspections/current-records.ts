@@ -16,7 +16,7 @@ interface Parts {
 
 const CITED_IDS = ['vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId'] as const;
 
-/** A record that was merged gives way to the one that was kept, with its block and documents. */
+/** Replaces the id of each merged record with that of the record that was kept. */
 function withMergesFollowed(draft: Draft, mergedInto: MasterData['mergedInto']): Draft {
   return CITED_IDS.reduce((followed, field) => {
     // A set's loop also visits what is added to it, and each id only once.

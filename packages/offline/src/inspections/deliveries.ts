@@ -40,7 +40,7 @@ export function createDeliveries(
     resending: missing.length === 0 ? undefined : entry.resending,
   });
 
-  /** A receipt gives only the result. Whatever goes wrong here holds up neither that nor the files. */
+  /** Fetches the findings behind a worse result, which the receipt does not carry. A failure here delays no upload. */
   async function fetchReasons(id: string, reader: Account) {
     const entry = entries.get(id);
     if (!entry || !lacksReasons(entry)) return;
@@ -49,7 +49,7 @@ export function createDeliveries(
   }
 
   /** The template is large, so it goes only to a server that turns out not to have it. */
-  async function handIn({ entry, sender }: Task, inspection: StoredInspection) {
+  async function postRecord({ entry, sender }: Task, inspection: StoredInspection) {
     const { submission, authorId } = inspection;
     const body = sender.id === authorId ? submission : { ...submission, onBehalfOf: authorId };
     const { template, ...origin } = await originOf(pinnedTemplates, inspection, entry);
@@ -64,7 +64,7 @@ export function createDeliveries(
 
   const sendRecord: Deliver = async (task, inspection) => {
     const { id } = task.entry;
-    const receipt = await handIn(task, inspection);
+    const receipt = await postRecord(task, inspection);
     if (receipt.id !== id) throw new NetworkError('The receipt is for another inspection');
     const missing = inspection.media
       .map((file) => file.id)

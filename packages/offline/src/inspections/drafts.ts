@@ -55,7 +55,8 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
   const stored = createStoredMap<Draft>(context, DRAFTS, {
     async encode({ template, sheets, ...draft }) {
       const kitId = template && (await pinnedTemplates.idOf({ template, sheets }));
-      const isSaved = savedTemplateIds.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
+      const isSaved =
+        savedTemplateIds.get(draft.id) === kitId && !stored.store.getState().unsaved.includes(draft.id);
       if (template && kitId && !isSaved) await pinnedTemplates.save(kitId, { template, sheets });
       savedTemplateIds.set(draft.id, kitId ?? '');
       return JSON.stringify({ ...draft, kitId } satisfies StoredDraft);

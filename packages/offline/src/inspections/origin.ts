@@ -18,7 +18,8 @@ export async function originOf(
   const pinned = await pinnedTemplates.open(kitId).catch(() => null);
   if (!pinned) return origin;
 
-  // Release 0.2.0 kept one pinned template for each version number, so it may hold another version than the one that was used.
+  // 0.2.0 stored one copy for each version number, which a restored server can reuse. Such a copy has no hash for its
+  // id, and is sent only if the answers fit it.
   if (kitId !== (await pinnedTemplates.idOf(pinned))) {
     const { blockers, evaluation } = prepareSubmission(submission, pinned.template);
     const answersAll = evaluation.checks.length === submission.answers.length;

@@ -108,7 +108,8 @@ export function createOutbox(context: Context, parts: Parts) {
     const filled: FilledInspection = { ...parsed, facts, evaluatedOn };
     const { submission, evaluation, blockers } = prepareSubmission(filled, template);
     if (blockers.length > 0) return blockers;
-    if (strandedDefects({ template, facts, answers: draft.answers, evaluatedOn }).length > 0) return [{ reason: 'strandedDefect' }];
+    if (strandedDefects({ template, facts, answers: draft.answers, evaluatedOn }).length > 0)
+      return [{ reason: 'strandedDefect' }];
     const used = new Set(submission.media.map(({ id }) => id));
     return {
       submission,

@@ -16,7 +16,8 @@ export interface PinnedTemplate {
 /** Devices already hold them under this name, which is also why records refer to one as `kitId`. */
 const FOLDER = 'kit';
 const keyOf = (id: string) => `${FOLDER}/${id}`;
-export const readPinnedTemplate = (records: RecordStore, id: string) => readJson<PinnedTemplate>(records, keyOf(id));
+export const readPinnedTemplate = (records: RecordStore, id: string) =>
+  readJson<PinnedTemplate>(records, keyOf(id));
 
 /** Includes the time, because a server restored from a backup can use a revision number again. */
 const revisionKey = ({ id, revision, updatedAt }: Sheet) => `${id}@${revision}@${updatedAt}`;

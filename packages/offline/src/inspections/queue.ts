@@ -5,7 +5,7 @@ import { derive } from '../derive';
 import type { Outbox } from './outbox';
 import { whyNoSender } from './senders';
 import { isPending, isUnreadRefusal, oldestFirst, type OutboxEntry } from './stored-inspection';
-import { MAX_ATTEMPTS, type Trial, type Uploader } from './uploader';
+import { MAX_ATTEMPTS, type Attempts, type Uploader } from './uploader';
 
 /** `failed`: five attempts are used up. `rejected`: retrying unchanged would not help. `otherBranch`: its author has left its branch. */
 export type UploadState =
@@ -16,8 +16,8 @@ export interface LocalInspection extends OutboxEntry {
   /** The server has the record, so any alert is out. */
   received: boolean;
   authorName: string;
-  /** What went wrong last, unless it was refused. */
-  cause: Trial['cause'] | null;
+  /** What went wrong last, unless it was rejected. */
+  cause: Attempts['cause'] | null;
   canSendOnBehalf: boolean;
 }
 
@@ -33,7 +33,7 @@ export interface QueueState {
   /** Those whose result the server made worse, where the current user has yet to read that. Oldest first. */
   lateVerdicts: LocalInspection[];
   unreadable: number;
-  /** Everyone's. */
+  /** How many are unsent, whoever made them. */
   pending: number;
   /** Those of `waiting` that will not go without help. */
   stuck: number;
@@ -61,7 +61,7 @@ const inBranchAs =
 const manages = inBranchAs(MANAGERS);
 const worksWith = inBranchAs(STAFF);
 
-/** Its author always hears of it. So do the branch's staff of a refusal, until someone has read it. */
+/** Whether to show `viewer` a late verdict: always to its author, and a refusal to the branch's staff until one has read it. */
 function mustHear(viewer: Account | undefined, author: Account | undefined, entry: OutboxEntry): boolean {
   if (!viewer || !entry.lateVerdict) return false;
   const { dismissedBy } = entry.lateVerdict;
@@ -78,12 +78,12 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
   let last: QueueState | undefined;
 
   function stateOf(entry: OutboxEntry, unsent: string[]): UploadState {
-    const { trials, sending } = uploader.store.getState();
+    const { attempts, sending } = uploader.store.getState();
     if (!isPending(entry)) return 'synced';
     if (!uploader.senderOf(entry)) return whyNoSender(accounts, entry);
     if (unsent.some((id) => sending.has(id))) return 'sending';
     if (unsent.some((id) => entry.rejections[id])) return 'rejected';
-    return unsent.some((id) => (trials.get(id)?.failures ?? 0) >= MAX_ATTEMPTS) ? 'failed' : 'waiting';
+    return unsent.some((id) => (attempts.get(id)?.failures ?? 0) >= MAX_ATTEMPTS) ? 'failed' : 'waiting';
   }
 
   /** An item keeps its identity while nothing in it changes, so its row does not render again. */
@@ -96,7 +96,7 @@ export function createQueue({ settings, accounts, outbox, uploader }: Parts) {
       state,
       received: entry.receivedAt !== null,
       authorName: author?.user.displayName ?? '',
-      cause: unsent.map((id) => uploader.store.getState().trials.get(id)?.cause).find(Boolean) ?? null,
+      cause: unsent.map((id) => uploader.store.getState().attempts.get(id)?.cause).find(Boolean) ?? null,
       canSendOnBehalf: isStranded && author !== viewer && manages(viewer, author, entry),
     };
     const known = described.get(entry);

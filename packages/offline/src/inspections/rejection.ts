@@ -8,7 +8,7 @@ export class LostFileError extends Error {
 /** Null where trying again might help. */
 export function rejectionOf(error: unknown): Rejection | null {
   if (error instanceof LostFileError) return { code: 'fileLost', message: '' };
-  // These three say nothing against the inspection itself.
+  // An expired session, a timeout and a rate limit are not faults of the inspection.
   const isFinal = error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
   return isFinal
     ? { code: error.code, message: [...new Set([error.message, ...Object.values(error.fields)])].join('\n') }

@@ -24,7 +24,10 @@ export function statementOf(draft: DraftFields, evaluation: Evaluation | null): 
 /** `statementOf`, for a caller that has not evaluated the draft. */
 export function statementOn(draft: DraftFields, evaluatedOn: string): string {
   const { template, facts, answers } = draft;
-  return statementOf(draft, template && facts && evaluateInspection({ template, facts, answers, evaluatedOn }));
+  return statementOf(
+    draft,
+    template && facts && evaluateInspection({ template, facts, answers, evaluatedOn }),
+  );
 }
 
 /** A signature counts only for the statement that it was given under. It counts again if the change is undone. */

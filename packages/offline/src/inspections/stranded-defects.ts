@@ -24,7 +24,7 @@ function formerInstance({ repeat }: Section, { instance: key }: Answer): Instanc
     : { key, kind: repeat.kind, unit, number: Number(number), namesUnit: true };
 }
 
-/** Rules on answers are left undecided: a follow-up that the inspector closed is not the facts' doing. */
+/** Rules on answers are left undecided: a follow-up point hidden by the inspector's own answer is not stranded. */
 function factsAllow(section: Section, point: Point, instance: Instance | undefined, facts: Facts) {
   const scope = { facts, unit: instance?.unit, judgeAnswerRule: () => [] };
   return [section, point].every(({ condition }) => judgeCondition(condition, scope) !== false);

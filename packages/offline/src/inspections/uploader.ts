@@ -15,13 +15,13 @@ import { isPending, lacksReasons, oldestFirst, type OutboxEntry } from './stored
 export const MAX_ATTEMPTS = 5;
 const FIRST_BACKOFF_MS = 2000;
 const RECORDS_AT_ONCE = 6;
-/** A browser opens six connections to a server, and a new refusal must find one free. */
+/** A browser opens six connections to a server, and some must stay free for records. */
 const UPLOADS_AT_ONCE = 4;
 
-/** How a record or file has fared in this round. A restart begins a new one, so this is never stored. */
-export interface Trial {
+/** The failed attempts at one record or file. `newRound` and a restart clear them, so they are never stored. */
+export interface Attempts {
   failures: number;
-  resting: boolean;
+  paused: boolean;
   cause: 'network' | 'unreachable' | 'server' | 'storage';
 }
 
@@ -42,7 +42,7 @@ export function createUploader(
 ) {
   const { background, tabs } = context;
   const { entries } = outbox;
-  const store = createStore(() => ({ trials: new Map<string, Trial>(), sending: new Set<string>() }));
+  const store = createStore(() => ({ attempts: new Map<string, Attempts>(), sending: new Set<string>() }));
   const { progress, sendRecord, sendFiles, fetchReasons } = createDeliveries(context, {
     settings,
     accounts,
@@ -53,13 +53,13 @@ export function createUploader(
   const sentSingly = new Set<string>();
   let round = 0;
 
-  const trialOf = (id: string) => store.getState().trials.get(id);
-  function setTrial(id: string, trial: Trial | undefined) {
-    if (trial === trialOf(id)) return;
-    const trials = new Map(store.getState().trials);
-    if (trial) trials.set(id, trial);
-    else trials.delete(id);
-    store.setState({ trials });
+  const attemptsOf = (id: string) => store.getState().attempts.get(id);
+  function setAttempts(id: string, tried: Attempts | undefined) {
+    if (tried === attemptsOf(id)) return;
+    const attempts = new Map(store.getState().attempts);
+    if (tried) attempts.set(id, tried);
+    else attempts.delete(id);
+    store.setState({ attempts });
   }
 
   function setSending(ids: string[], isSending: boolean) {
@@ -72,25 +72,25 @@ export function createUploader(
 
   const senderOf = (entry: OutboxEntry) => senderFor(accounts, entry);
 
-  /** While a server is down, each sync counts as an attempt at all that waits for it, and spares a backlog its timeouts. */
+  /** While a server is down, each sync counts as one failed attempt for every waiting inspection. No request is made. */
   function countOutage() {
     const tried = entries
       .all()
       .filter((entry) => isPending(entry) && connection.isDown(senderOf(entry)?.serverAddress ?? ''))
       .map(({ id, missing }) => missing?.[0] ?? id)
-      .map((id): [string, Trial] => [
+      .map((id): [string, Attempts] => [
         id,
-        { failures: (trialOf(id)?.failures ?? 0) + 1, resting: true, cause: 'unreachable' },
+        { failures: (attemptsOf(id)?.failures ?? 0) + 1, paused: true, cause: 'unreachable' },
       ])
       .filter(([, { failures }]) => failures <= MAX_ATTEMPTS);
-    if (tried.length > 0) store.setState(({ trials }) => ({ trials: new Map([...trials, ...tried]) }));
+    if (tried.length > 0) store.setState(({ attempts }) => ({ attempts: new Map([...attempts, ...tried]) }));
   }
 
   function nextTask(unsentIds: (entry: OutboxEntry) => string[]): Task | undefined {
     const { sending } = store.getState();
     for (const entry of entries.all().filter(isPending).sort(oldestFirst)) {
       const ids = unsentIds(entry).filter(
-        (unsent) => !sending.has(unsent) && !entry.rejections[unsent] && !trialOf(unsent)?.resting,
+        (unsent) => !sending.has(unsent) && !entry.rejections[unsent] && !attemptsOf(unsent)?.paused,
       );
       const sender = ids.length > 0 && senderOf(entry);
       if (sender && connection.isReachable(sender.serverAddress)) return { ids, entry, sender };
@@ -99,11 +99,11 @@ export function createUploader(
   }
 
   async function noteFailure(id: string, { entry, sender }: Task, error: unknown, sentInRound: number) {
-    // The work is not at fault: it waits for its author, or for a manager.
+    // The sender was signed out. That uses no attempt: the inspection waits for its author, or for a manager.
     if (!accounts.stored.get(sender.id)?.signedIn) return;
     const rejection = rejectionOf(error);
     if (rejection)
-      // A restored server refuses a file for want of its record, which may have been queued again meanwhile.
+      // Ignored if the record was queued again meanwhile: a restored server rejects files until it has their record.
       return entries.change(entry.id, (now) =>
         now.receivedAt === entry.receivedAt
           ? { ...now, rejections: { ...now.rejections, [id]: rejection } }
@@ -114,18 +114,18 @@ export function createUploader(
       error instanceof NetworkError ? 'network' : error instanceof ApiError ? 'server' : 'storage';
     // Time offline uses no attempt, and `countOutage` counts a server that is down.
     if (cause !== 'storage' && !(await connection.checkIn(sender))) return;
-    // Nor does a send that the link lost before it came back.
+    // A request from before the network came back uses none either.
     if (cause === 'network' && sentInRound !== round) return;
-    const trial: Trial = { failures: (trialOf(id)?.failures ?? 0) + 1, resting: true, cause };
-    setTrial(id, trial);
-    if (trial.failures >= MAX_ATTEMPTS) return;
+    const tried: Attempts = { failures: (attemptsOf(id)?.failures ?? 0) + 1, paused: true, cause };
+    setAttempts(id, tried);
+    if (tried.failures >= MAX_ATTEMPTS) return;
     context.schedule(
       () => {
-        if (trialOf(id) !== trial) return;
-        setTrial(id, { ...trial, resting: false });
+        if (attemptsOf(id) !== tried) return;
+        setAttempts(id, { ...tried, paused: false });
         wake();
       },
-      FIRST_BACKOFF_MS * 2 ** (trial.failures - 1),
+      FIRST_BACKOFF_MS * 2 ** (tried.failures - 1),
     );
   }
 
@@ -137,7 +137,7 @@ export function createUploader(
       const inspection = await outbox.read(entry.id);
       if (!inspection) throw new LostFileError();
       await deliver(task, inspection);
-      for (const id of ids) setTrial(id, undefined);
+      for (const id of ids) setAttempts(id, undefined);
       return true;
     } catch (error) {
       background.note(error);
@@ -149,10 +149,10 @@ export function createUploader(
     }
   }
 
-  /** What has failed goes alone, so that it never loses a second attempt to a crowded link. */
+  /** After a failure it is sent alone, so that parallel transfers cannot make it time out again. */
   const transferOf = (task: Task, deliver: Deliver, size: number): Transfer => ({
     size,
-    alone: task.ids.some(trialOf),
+    alone: task.ids.some(attemptsOf),
     send: () => attempt(task, deliver),
   });
 
@@ -160,7 +160,7 @@ export function createUploader(
     const task = nextTask(({ id, missing }) => (missing ? [] : [id]));
     if (!task) return undefined;
     const transfer = transferOf(task, sendRecord, 1);
-    // Made under a wrong clock, it will be dated by its arrival, which must then keep the order.
+    // The server dates a record made under a wrong clock by its arrival. Sending it alone keeps the order.
     const made = new Date(task.entry.submittedAt);
     return effectiveTime(made, new Date(settings.now())) === made ? transfer : { ...transfer, alone: true };
   }
@@ -203,9 +203,9 @@ export function createUploader(
     background.run(fetchMissingReasons());
   }
 
-  /** The record goes again after a refusal, since its receipt says afresh which files are still wanted. */
+  /** After a rejection the record is sent again, because its receipt says which files are still wanted. */
   async function retry(id: string, changes: Partial<OutboxEntry> = {}) {
-    for (const file of [{ id }, ...(entries.get(id)?.files ?? [])]) setTrial(file.id, undefined);
+    for (const file of [{ id }, ...(entries.get(id)?.files ?? [])]) setAttempts(file.id, undefined);
     await entries.change(id, (entry) => {
       const wasRejected = isPending(entry) && Object.keys(entry.rejections).length > 0;
       return { ...entry, ...changes, rejections: {}, missing: wasRejected ? null : entry.missing };
@@ -225,7 +225,7 @@ export function createUploader(
     /** Gives five new attempts to all that has failed. Rejected ones stay until someone retries them. */
     newRound() {
       round++;
-      if (store.getState().trials.size > 0) store.setState({ trials: new Map() });
+      if (store.getState().attempts.size > 0) store.setState({ attempts: new Map() });
       wake();
     },
   };

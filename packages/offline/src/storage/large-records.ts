@@ -3,7 +3,7 @@ import { writeWholeFile } from './whole-file';
 
 /** Android cannot read back a row over 2 MB, and a character takes up to three bytes. */
 const LONGEST_ROW = 600_000;
-/** No JSON text starts with it. */
+/** Marks a row that holds a file's path. No JSON text starts with it. */
 const IN_FILE = '@';
 
 const folderOf = (key: string) => `records/${key}`;
@@ -21,7 +21,7 @@ export function withLargeRecords({ records, files, newId }: Platform): RecordSto
 
     async set(key, value) {
       if (value.length <= LONGEST_ROW) return records.set(key, value);
-      // A power cut can undo the write of the row, so the copy that it cites now stays until the next write.
+      // A power cut can undo the write of the row, so the file that it points to now is kept until the next write.
       const row = await records.get(key);
       const stale = (await files.list(folderOf(key))).filter((path) => IN_FILE + path !== row);
       const path = `${folderOf(key)}/${newId()}.json`;

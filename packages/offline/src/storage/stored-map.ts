@@ -7,7 +7,7 @@ import { SaveError } from './save-error';
 export interface Codec<T> {
   encode(value: T): Promise<string> | string;
   decode(text: string): Promise<T> | T;
-  /** Stands in for the replay of changes that failed to save, which are older than what another tab has stored since. */
+  /** Joins changes that failed to save with what another tab has stored since. A plain replay would overwrite that newer work. */
   rebase?: (versions: Versions<T>) => T;
 }
 
@@ -31,7 +31,7 @@ export function createStoredMap<T>(
   const store = createStore<State<T>>(() => ({ items: {}, unsaved: [], unreadable: [] }));
   const unwritten = new Map<string, ((value: T) => T)[]>();
   const lastStored = new Map<string, { text: string; value: T }>();
-  // A write that throws may have landed all the same.
+  // A write that throws may still have been stored, and must not be taken for another tab's.
   const lastTried = new Map<string, string>();
 
   const keyOf = (id: string) => `${folder}/${id}`;
@@ -127,7 +127,7 @@ export function createStoredMap<T>(
     await records.set(keyOf(id), text);
   }
 
-  /** Reads those that it does not hold yet, all in one step for whoever is watching. */
+  /** Reads the records that are not in memory yet, and notifies subscribers once. */
   async function load(keys: readonly string[]) {
     const read: Record<string, T> = {};
     const unreadable: string[] = [];
@@ -172,7 +172,7 @@ export function createStoredMap<T>(
 
     change,
 
-    /** For a change that must outlast a restart from the moment that it shows. `edit` runs more than once. */
+    /** Like `change`, but stores the change before showing it. `edit` runs more than once. */
     async changeOnceStored(id: string, edit: (value: T) => T): Promise<void> {
       let saved: Promise<void> | undefined;
       await exclusively(async () => {

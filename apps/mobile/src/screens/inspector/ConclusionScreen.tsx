@@ -56,7 +56,10 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
   const { busy, error, run } = useAttempt();
   // Submit checks the files and the size too. What it finds holds until the draft changes.
   const [refused, setRefused] = useState<{ draft: DetailedDraft; blockers: Blocker[] }>();
-  const blockers = refused?.draft === draft ? refused.blockers : [...evaluation.blockers, ...mustSignAgain.map((reason): Blocker => ({ reason }))];
+  const blockers =
+    refused?.draft === draft
+      ? refused.blockers
+      : [...evaluation.blockers, ...mustSignAgain.map((reason): Blocker => ({ reason }))];
   const remaining = blockers.length + stranded.length;
 
   useEffect(() => {
