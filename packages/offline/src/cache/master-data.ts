@@ -29,7 +29,7 @@ export interface MasterData extends MasterTables {
   syncedAt: number | null;
   /** The id of the record that one was merged into, by the id that is gone. */
   mergedInto: Table<string>;
-  /** What needs a newer app. Each is missing from its table, or there as a stand-in that clears no truck. */
+  /** Records that need a newer app. Each is left out of its table, or replaced by a strict version that clears no truck. */
   unreadable: readonly UnreadableRecord[];
 }
 
@@ -56,7 +56,7 @@ export function rowsOf<Entity extends SyncEntity>(entity: Entity, records: Recor
   return records.map((record) => [entity, record.id, record, SEARCH_TEXTS[entity](record)]);
 }
 
-/** `marked` holds the ids noted as unreadable so far. Any later word on such a record ends its note. */
+/** `marked` holds the ids noted as unreadable so far. A later version or removal of such a record clears its note. */
 async function masterPage(
   api: LoadgateApi,
   query: { branchId: string; since: string | undefined },
@@ -92,7 +92,7 @@ function masterTables(tables: Tables): MasterTables & Pick<MasterData, 'mergedIn
     return table;
   }
   const entries = syncEntitySchema.options.map((entity) => [entity, tableNamed(entity)]);
-  // Each row was stored under the name of the list that it arrived in.
+  // The casts are safe: each table is named after the sync list that its records came from.
   return {
     ...(Object.fromEntries(entries) as MasterTables),
     mergedInto: tableNamed(MERGED) as Table<string>,
@@ -158,7 +158,7 @@ export function createMasterCache(
       async fetchPage(since) {
         const { unreadable } = store.getState();
         for (const { id } of unreadable) marked.add(id);
-        // The cursor has moved past what an earlier version of the app could not read.
+        // After an app update, fetch everything again if records that were skipped as unreadable can now be read.
         const startOver =
           !startedOver && unreadable.some(({ entity, record }) => canReadRecord(entity, record));
         const page = await masterPage(api, { branchId, since: startOver ? undefined : since }, marked);

@@ -42,7 +42,7 @@ const asSource = <Seen extends { documents: DocumentFact[] }>(seen: Seen | null 
 
 /**
  * `twins` are the records with the same plate, or the same name and licence. One that arrives after the entry was
- * typed in speaks for it, and a block on any of them holds.
+ * typed in is used in its place, and a block on any of them holds.
  */
 function withTwins<Source extends Gated>(listed: Source | undefined, entry: Source, twins: Source[]): Source {
   const [twin] = twins;

@@ -3,7 +3,7 @@ import { ApiError } from './api-error';
 import type { Route, RouteGroups } from './route';
 import { routes, type CallOptions, type LoadgateApi, type UploadFile } from './routes';
 
-/** Any endpoint's argument, once its route's own types are forgotten. */
+/** The argument of any endpoint, without its route's specific types. */
 export interface AnyRequest extends CallOptions {
   params?: Record<string, string | number>;
   query?: Record<string, unknown>;
@@ -31,7 +31,7 @@ export function memoryTokenStore(initial: Tokens | null = null): TokenStore {
   return { read: () => Promise.resolve(held), write: keep, refused: () => keep(null) };
 }
 
-const doubtsTokens = (error: unknown) =>
+const shouldRenewTokens = (error: unknown) =>
   error instanceof ApiError && (error.status === 401 || error.code === 'accountDisabled');
 
 export const isRefusedSession = (error: unknown): error is ApiError =>
@@ -65,7 +65,7 @@ export function createApi(transport: Transport, store: TokenStore = memoryTokenS
     try {
       return await transport(route, request, tokens?.accessToken);
     } catch (error) {
-      if (!tokens || !doubtsTokens(error)) throw error;
+      if (!tokens || !shouldRenewTokens(error)) throw error;
       renewal ??= renew(tokens).finally(() => (renewal = undefined));
       const renewed = await renewal;
       if (!renewed) throw error;

@@ -97,7 +97,7 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
     const { signal, onProgress, timeoutMs = REQUEST_TIMEOUT_MS } = request;
     const controller = new AbortController();
     const abort = () => controller.abort();
-    // The time runs from the last byte that moved, so a large file gets through a slow link.
+    // The timeout restarts whenever bytes move, so a large file gets through a slow link.
     let timer = setTimeout(abort, timeoutMs);
     const moved =
       (isFile: boolean) =>
@@ -119,7 +119,7 @@ export function httpTransport({ baseUrl, language, adapter }: HttpOptions): Tran
         params: request.query,
         data,
         headers: {
-          // Left unsaid, axios labels an empty POST as a form.
+          // Without this, axios labels an empty POST as a form.
           'Content-Type': data ? undefined : false,
           'Accept-Language': language?.(),
           [TEMPLATE_FORMAT_HEADER]: TEMPLATE_FORMAT,

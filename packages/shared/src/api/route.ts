@@ -3,13 +3,13 @@ import type { Translate } from '../i18n/translator';
 import type { Role } from '../types/account.types';
 import { idParamsSchema, idSchema, pageOf, patchOf } from '../types/common.types';
 
-/** One entry of the route table, from which the client, the server's checks and OpenAPI all follow. */
+/** One entry of the route table, which the client, the server's checks and OpenAPI are all built from. */
 export interface Route {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   /** `:name` takes a parameter, and a closing `*` the rest of the path. */
   path: string;
   summary: string;
-  /** The roles that may call it. Which records they then see is the access policy's to say. */
+  /** The roles that may call it. The server's access policy decides which records they see. */
   access: 'public' | readonly Role[];
   params?: z.ZodType;
   query?: z.ZodType;
@@ -17,7 +17,7 @@ export interface Route {
   /** Multipart: the text fields, then the named files, of which the first is required. */
   form?: { fields: z.ZodType; files: readonly string[] };
   reply: z.ZodType | 'file';
-  /** Mends a reply that does not fit `reply`, where the rest of it must get through all the same. */
+  /** Repairs a reply that fails the `reply` schema, so that one bad record does not block the rest. */
   salvage?: (reply: unknown, t: Translate) => unknown;
   /** 200 unless given. */
   status?: number;

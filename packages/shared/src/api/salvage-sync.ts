@@ -79,13 +79,13 @@ function strictestReading({ entity, id }: UnreadableRecord, record: unknown, t: 
     whenMissing: 'refusal',
   });
   if ('blockedReason' in reading) reading.blockedReason ??= t('sync.update.blockedReason');
-  // It is asked only of holders that this build does not know, and those are blocked.
+  // The document applies only to vehicle types that this app does not know. Such vehicles are blocked anyway.
   if (entity === 'documentTypes' && holders.length === 0 && textsOf(fields.appliesTo).length > 0)
     reading.archived = true;
   return reading;
 }
 
-/** A template cannot be judged in part, and no verdict rests on the other two. */
+/** Dropped when unreadable: a partly read template could clear a truck, and no verdict depends on sheets or depots. */
 const LEFT_OUT: readonly SyncEntity[] = ['templates', 'sheets', 'depots'];
 
 export function salvageMasterPage(reply: unknown, t: Translate): unknown {
@@ -109,7 +109,7 @@ export function salvageMasterPage(reply: unknown, t: Translate): unknown {
   return salvaged;
 }
 
-/** A result that cannot be read shows as a refusal, and a defect keeps its words. */
+/** An unknown result is shown as "Do not load", and an unreadable defect keeps its label and comment. */
 export function salvageHistoryPage(reply: unknown): unknown {
   const page = fieldsOf(reply);
   const defectFallbacks = {

@@ -1,4 +1,4 @@
-import { SIGNERS, statementOf } from '@loadgate/offline';
+import { SIGNERS, statementOn } from '@loadgate/offline';
 import { detailsOf } from '@loadgate/offline/testing';
 import { sampleAnswer, sampleImage, sha256Of } from '@loadgate/shared/testing';
 import type { World } from './world';
@@ -66,7 +66,7 @@ const resultByCache = (device, draft) =>
 async function sign(world: World, device, id: string, signer: string) {
   const shown = device.drafts.get(id);
   if (!shown) return;
-  const signedFor = { [signer]: statementOf(shown, device.today()) };
+  const signedFor = { [signer]: statementOn(shown, device.today()) };
   const signature = await device.drafts.addMedia(id, 'signature', await newImage(world));
   world.signed.set(signature, { vehicleId: shown.vehicleId, result: resultOf(shown) });
   device.drafts.update(id, { [signer]: signature, signedFor });
