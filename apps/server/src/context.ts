@@ -19,7 +19,6 @@ export interface Resources {
 export interface ServerContext extends Resources {
   publish: Publish;
   sendsMail: boolean;
-  jobs: { recordsMerged(tx: Db): Promise<void> };
 }
 
 /** State such as a cache, made on first use and kept apart for each server in the process. */

@@ -60,7 +60,7 @@ export async function startServer(env: Environment, options: StartOptions = {}):
   try {
     const jobs = await startJobs(resources);
     closers.push(() => jobs.stop());
-    const ctx = { ...resources, publish: jobs.publish, sendsMail: jobs.sendsMail, jobs };
+    const ctx = { ...resources, publish: jobs.publish, sendsMail: jobs.sendsMail };
     const app = await buildApp(ctx);
     closers.push(() => closeApp(app));
     await options.prepare?.(ctx);

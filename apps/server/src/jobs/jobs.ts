@@ -57,7 +57,6 @@ export async function startJobs(resources: Resources) {
   const publish: Publish = (tx, events) => dispatch(tx, events, () => randomUUID());
   return {
     publish,
-    recordsMerged: (tx: Db) => publish(tx, [{ type: 'recordsMerged', orgId: '' }]),
     sendsMail: mailer !== undefined,
     async stop() {
       await Promise.all(workers.map((worker) => worker.stop()));

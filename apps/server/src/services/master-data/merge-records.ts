@@ -32,7 +32,7 @@ async function moveLinks(change: Change, kind: MasterKind, fromId: string, toId:
 
 /** The duplicate becomes a tombstone that points to the survivor, for tablets that still cite it. */
 export function mergeDuplicate(
-  { db, jobs }: ServerContext,
+  { db, publish }: ServerContext,
   caller: Caller,
   { kind, id }: { kind: MasterKind; id: string },
   { intoId, revision, intoRevision, laterDates }: MergeRequest,
@@ -63,7 +63,7 @@ export function mergeDuplicate(
       .where(and(eq(table.orgId, orgId), eq(table.mergedIntoId, id)));
     await moveLinks(change, kind, id, intoId);
     await moveReports(tx, { orgId, kind, fromId: id, toId: intoId, toName: recordName(kind, survivor) });
-    await jobs.recordsMerged(tx);
+    await publish(tx, [{ type: 'recordsMerged', orgId }]);
     return { id: intoId };
   });
 }
