@@ -49,6 +49,8 @@ test('a manager imports a messy fleet list, then its export changes nothing', as
   await expect(shown(page, 'import-error')).toContainText('old .xls workbook');
 
   await pick(page, 'import-other-file', 'parc.csv', Buffer.from(FLEET, 'latin1'));
+  await expect(shown(page, 'import-preview')).toBeDisabled();
+  await choose(page, 'import-answer-encoding', 'windows-1252');
   await expect(shown(page, 'import-column-plate')).toContainText('Immatriculation');
   await expect(shown(page, 'import-ignored')).toContainText('Couleur');
   await expect(shown(page, 'import-preview')).toBeDisabled();

@@ -39,9 +39,10 @@ describe('field cases', () => {
       'Plate,Carrier,Type,Capacity\nM-1,München,tanker,"32000,5"\n',
       'Plate;Carrier;Type;Capacity\r\nM-1;München;tanker;32000,5\r\n',
     ];
+    const western = { answers: { encoding: 'windows-1252' } };
     const files = texts.flatMap((text) => [text, `\ufeff${text}`, iconv.encode(text, 'windows-1252')]);
-    expect(tally(await commit('vehicles', files.pop()))).toEqual([1, 0, 0, 0]);
-    for (const file of files) expect(tally(await commit('vehicles', file))).toEqual([0, 0, 1, 0]);
+    expect(tally(await commit('vehicles', files.pop(), western))).toEqual([1, 0, 0, 0]);
+    for (const file of files) expect(tally(await commit('vehicles', file, western))).toEqual([0, 0, 1, 0]);
     const [vehicle] = await stored('vehicles');
     expect(vehicle.capacityLitres).toBe(32000.5);
     expect((await api.carriers.get({ params: { id: vehicle.carrierId } })).name).toBe('München');
@@ -83,18 +84,28 @@ describe('field cases', () => {
     expect((await stored('vehicles')).map(({ compartments }) => compartments)).toEqual([4, 5, 0]);
   });
 
-  it('asks which spelling is right where a code page reads two ways', async () => {
-    const file = iconv.encode('Name\nAcme Two\nDvořák\n', 'windows-1250');
-    const asked = await commit('carriers', file);
-    expect(asked.questions).toMatchObject([{ id: 'encoding', answer: null }]);
-    expect(asked.problems).toMatchObject([{ row: 3, message: expect.stringContaining('letters') }]);
-    const encoding = asked.questions[0].choices.find(({ label }) => label === 'Dvořák').value;
-    expect(tally(await commit('carriers', file, { answers: { encoding } }))).toEqual([1, 0, 1, 0]);
-    expect((await stored('carriers')).map(({ name }) => name)).toContain('Dvořák');
+  it('writes nothing from a file in a code page until its encoding is given', async () => {
+    const file = iconv.encode('Name\nAcme Two\nKovač\n', 'windows-1250');
+    const choices = expect.arrayContaining([
+      { value: 'windows-1252', label: 'Kovaè (windows-1252)' },
+      { value: 'windows-1250', label: 'Kovač (windows-1250)' },
+    ]);
+    const message = expect.stringMatching(/not in UTF-8.*Kovač \(windows-1250\)/);
+    expect(await preview('carriers', file)).toMatchObject({
+      questions: [{ id: 'encoding', answer: null, choices }],
+      problems: [{ message }],
+    });
+    await expect(commit('carriers', file)).rejects.toMatchObject({
+      status: 422,
+      code: 'encodingNeeded',
+      message,
+      details: { choices },
+    });
+    expect(await stored('carriers')).toHaveLength(1);
 
-    const french = iconv.encode('Name\nHélène\n', 'windows-1252');
-    expect(tally(await commit('carriers', french, { answers: { encoding: 'skip' } }))).toEqual([0, 0, 0, 1]);
-    expect((await commit('carriers', french)).changes).toMatchObject([{ name: 'Hélène' }]);
+    const saved = await commit('carriers', file, { answers: { encoding: 'windows-1250' } });
+    expect(saved.questions).toMatchObject([{ id: 'encoding', answer: 'windows-1250' }]);
+    expect((await stored('carriers')).map(({ name }) => name)).toContain('Kovač');
   });
 
   it('an ambiguous date is asked, an impossible one refused, and zeros are kept', async () => {

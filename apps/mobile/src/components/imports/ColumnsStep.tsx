@@ -36,13 +36,19 @@ export function ColumnsStep({ outcome, choices, onChoose }: ColumnsStepProps) {
     label: t('imports.row', { rows: index + 1 }),
   }));
 
+  const questions = (
+    <ImportQuestions
+      questions={outcome.questions}
+      answers={answers}
+      onAnswer={(id, value) => onChoose({ answers: { ...answers, [id]: value } })}
+    />
+  );
+  // The file has not been read yet: its encoding must be chosen first.
+  if (columns.length === 0) return questions;
+
   return (
     <>
-      <ImportQuestions
-        questions={outcome.questions}
-        answers={answers}
-        onAnswer={(id, value) => onChoose({ answers: { ...answers, [id]: value } })}
-      />
+      {questions}
       <Section title={t('imports.columns.title')}>
         <RowGroup>
           {fields.map((field) => (

@@ -100,7 +100,8 @@ export function FileImport({ kind, file, onPick }: FileImportProps) {
   }
 
   if (step === 'columns') {
-    const unanswered = outcome.questions.some(({ id }) => !choices.answers?.[id]);
+    const unanswered =
+      outcome.columns.length === 0 || outcome.questions.some(({ id }) => !choices.answers?.[id]);
     return screen(
       <ColumnsStep outcome={outcome} choices={choices} onChoose={choose} />,
       <>

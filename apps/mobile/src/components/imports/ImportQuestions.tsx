@@ -17,7 +17,9 @@ export function ImportQuestions({ questions, answers, onAnswer }: ImportQuestion
     <Section title={t('imports.questions.title')} testID="import-questions">
       <Text color="muted">{t('imports.questions.about')}</Text>
       {questions.map(({ id, text, choices }) => {
-        const options = [...choices, { value: 'skip', label: t('imports.questions.skip') }];
+        // No row can be read without the encoding, so that question cannot be skipped.
+        const options =
+          id === 'encoding' ? choices : [...choices, { value: 'skip', label: t('imports.questions.skip') }];
         const input = {
           label: text,
           options,

@@ -1,16 +1,18 @@
-import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { getBOMEncoding, legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
+import { decodeText } from './decode-text';
 import { findHeader } from './find-header';
 import { unguardFormulas } from './formula-guard';
 import { cleanText, HEADER_SEARCH_ROWS, type IsHeading, MAX_COLUMNS, RowCollector } from './table';
-import { spellingOf } from './spellings';
 import { TableError } from './table-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 128 * 1024;
+// eslint-disable-next-line no-control-regex -- control characters are what marks a binary file
+const BINARY_START = /^%PDF|^.?\0|[\u0001-\b\u000e-\u0019]/;
+const MARKUP_OR_JSON_START = /^\s*(<[!?a-z]|[{[]\s*["{])/i;
 
 function readCell(raw: string): string {
   // Quotes after a space, which the parser keeps, and ="001230", which exporters write to keep zeros.
@@ -18,7 +20,7 @@ function readCell(raw: string): string {
   return unguardFormulas(cleanText(quoted?.[1] ?? raw));
 }
 
-/** The one under which the headings read best. Papa's own guess is misled by titles and decimal commas. */
+/** The delimiter that gives the most known headings. Papa's own guess is misled by titles and decimal commas. */
 function chooseDelimiter(text: string, isHeading: IsHeading): string {
   const sample = text.slice(0, SLICE_LENGTH);
   const trials = DELIMITERS.map((delimiter) => {
@@ -45,22 +47,13 @@ async function* slicesOf(text: string) {
   }
 }
 
-const holdsUtf8Row = (bytes: Buffer) =>
-  bytes
-    .toString('latin1')
-    .match(/[\x80-\xff].*/g)
-    ?.some((row) => isUtf8(Buffer.from(row, 'latin1')));
-
 export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encoding: string | undefined) {
-  const marked = getBOMEncoding(bytes);
-  const spelling = marked || isUtf8(bytes) ? undefined : spellingOf(bytes, encoding);
-  const text = decode(bytes, spelling?.codePage).replace(/\r\n?/g, '\n');
-  // eslint-disable-next-line no-control-regex -- no table starts with these
-  if (/^\s*(<[!?a-z]|[{[]\s*["{]|%PDF)|[\u0001-\b\u000e-\u0019]/i.test(text.slice(0, 1024)))
+  // Checked first, so that nobody is asked for the encoding of a picture.
+  if (!getBOMEncoding(bytes) && BINARY_START.test(bytes.toString('latin1', 0, 1024)))
     throw new TableError('tableUnknownFormat');
-  // Two exports pasted together, UTF-8 cut short, or several bytes a letter with no byte order mark.
-  const isMixed = marked === 'utf-8' ? !isUtf8(bytes) : spelling && holdsUtf8Row(bytes);
-  if (isMixed || text.slice(0, 4).includes('\0')) throw new TableError('tableEncoding');
+  const { text: decoded, encodingChoices } = decodeText(bytes, encoding);
+  const text = decoded.replace(/\r\n?/g, '\n');
+  if (MARKUP_OR_JSON_START.test(text.slice(0, 1024))) throw new TableError('tableUnknownFormat');
 
   const collector = new RowCollector();
   const slices = Readable.from(slicesOf(text));
@@ -79,5 +72,5 @@ export async function readDelimited(bytes: Buffer, isHeading: IsHeading, encodin
       error,
     });
   }).finally(() => slices.destroy());
-  return { rows: collector.rows, spelling, sheets: [], sheet: null };
+  return { rows: collector.rows, encodingChoices, sheets: [], sheet: null };
 }

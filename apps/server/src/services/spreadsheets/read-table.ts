@@ -6,7 +6,7 @@ import { type IsHeading, type Table, tooManyRows } from './table';
 import { TableError } from './table-error';
 
 const ZIP_SIGNATURE = '504b0304';
-// Both an .xls workbook and a password-protected .xlsx start so.
+// The first bytes of an .xls workbook, and of a password-protected .xlsx.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
 export interface ReadOptions {
@@ -14,11 +14,11 @@ export interface ReadOptions {
   isHeading: IsHeading;
   sheet?: string;
   headerRow?: number;
-  /** One of the table's `spelling.choices`. */
+  /** The code page that the user chose. A Unicode file ignores it. */
   encoding?: string;
 }
 
-/** Reads CSV, TSV or XLSX, judged by content. Throws a `TableError` that says why a file cannot be read. */
+/** Reads CSV, TSV or XLSX, judged by content. Throws `EncodingNeeded`, or a `TableError` that says what is wrong. */
 export async function readTable(
   bytes: Buffer,
   { isHeading, sheet, headerRow, encoding }: ReadOptions,
@@ -45,7 +45,7 @@ export async function readTable(
   let width = header.cells.length;
   for (const row of rows) {
     width = Math.max(width, row.cells.length);
-    // A workbook's cells cannot slip sideways.
+    // Only in text can an unquoted delimiter push values into the next column.
     if (format === 'csv' && row.cells.length > header.length) row.overflows = true;
   }
   return {

@@ -1,5 +1,4 @@
-import { LIMITS, type TableFormat } from '@loadgate/shared';
-import type { Spelling } from './spellings';
+import { type ImportChoice, LIMITS, type TableFormat } from '@loadgate/shared';
 import { TableError } from './table-error';
 
 /** Trimmed text, empty when blank. Only a workbook has numbers; its dates arrive as `YYYY-MM-DD`. */
@@ -28,7 +27,8 @@ export interface Table {
   /** The workbook's visible sheets, and the one that was read. */
   sheets: string[];
   sheet: string | null;
-  spelling?: Spelling;
+  /** The code pages on offer, where the file was read in one that the user chose. */
+  encodingChoices?: ImportChoice[];
 }
 
 export type IsHeading = (text: string) => boolean;

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Callout,
-  ChipGroup,
-  Field,
   ListRow,
   LoadingState,
   PageSheet,
+  SelectField,
   SwitchField,
   Text,
   toast,
@@ -27,7 +26,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
   const [spreadsheetExport] = useTemplateExports();
   const [removeUnlisted, setRemoveUnlisted] = useState(false);
 
-  const unspelled = !!preview?.spellings && !preview.encoding;
+  const needsEncoding = !!preview?.encodingChoices && !preview.encoding;
 
   function apply() {
     if (!preview?.after) return;
@@ -56,7 +55,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
             <Button
               grow
               label={t('templates.import.apply')}
-              disabled={unspelled || preview.changes.length === 0}
+              disabled={preview.changes.length === 0}
               onPress={apply}
               testID="apply-import"
             />
@@ -91,18 +90,16 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
         </>
       )}
       {preview && <Text variant="cardTitle">{preview.file.name}</Text>}
-      {preview?.spellings && (
-        <Field label={t('imports.question.encoding')}>
-          <ChipGroup
-            label={t('imports.question.encoding')}
-            options={preview.spellings}
-            value={preview.encoding}
-            onChange={(encoding) => read({ file: preview.file, removeUnlisted, encoding })}
-            testID="import-spelling"
-          />
-        </Field>
+      {preview?.encodingChoices && (
+        <SelectField
+          label={t('imports.question.encoding')}
+          options={preview.encodingChoices}
+          value={preview.encoding}
+          onChange={(encoding) => read({ file: preview.file, removeUnlisted, encoding })}
+          testID="import-encoding"
+        />
       )}
-      {!unspelled && !!preview?.problems.length && (
+      {!needsEncoding && !!preview?.problems.length && (
         <>
           <Callout tone="nok" title={t('templates.import.refused')} message={t('templates.import.fix')} />
           <ImportProblems problems={preview.problems} />

@@ -22,7 +22,7 @@ interface Reading {
   after: TemplateContent | null;
   problems: ImportProblem[];
   notice?: string;
-  spellings?: ImportChoice[];
+  encodingChoices?: ImportChoice[];
 }
 
 interface TableChoices {
@@ -43,7 +43,7 @@ export function useImportPreview() {
   const { editor, saver } = useEditorSession();
   const current = () => editor.store.getState().content;
 
-  /** Its name, and where it is offered, are this template's own. */
+  /** Only the sections are taken from the file. The template keeps its name, branches and vehicle types. */
   async function accepted(read: readonly Section[], notices: string[] = []): Promise<Reading> {
     const { sections, unlinked } = await withOwnSheets(read);
     const notice = [...notices, unlinked && t('templates.import.unlinked')].filter(Boolean).join('\n');
@@ -56,7 +56,7 @@ export function useImportPreview() {
   }
 
   async function readTable(file: NamedFile, query: TableChoices): Promise<Reading> {
-    // The server lays the table over its own copy, which must therefore be ours.
+    // The server applies the table to the saved template, so unsaved edits go there first.
     if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
     const params = { id: saver.store.getState().base.id };
     const { sections, problems, ignoredColumns, spellings } = await withUploadFile(file, (upload) =>
@@ -71,7 +71,7 @@ export function useImportPreview() {
     const notice = columns && t('templates.import.ignored', { columns });
     return {
       ...(sections ? await accepted(sections, [notice]) : { after: null, problems, notice }),
-      spellings,
+      encodingChoices: spellings,
     };
   }
 

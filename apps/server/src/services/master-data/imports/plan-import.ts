@@ -50,8 +50,8 @@ export async function planImport(
 ) {
   const { kind, branches } = directory;
   const interview = new Interview(t, options.answers, options.dateOrder);
-  const { choices: spellings = [], settled = true } = table.spelling ?? {};
-  if (spellings.length > 1) interview.ask('encoding', spellings, () => t('imports.question.encoding'));
+  if (table.encodingChoices)
+    interview.ask('encoding', table.encodingChoices, () => t('imports.question.encoding'));
   const fields = importFields(directory, interview);
   const mapping = headingMatcher(fields).guess(
     table.columns,
@@ -79,8 +79,6 @@ export async function planImport(
 
   function planRow(row: TableRow): RowFault[] {
     if (!hasKeyColumn) return [{ field: keyField, message: () => t('imports.problem.noKeyColumn') }];
-    if (!settled && /\P{ASCII}/u.test(row.cells.join('')))
-      return [{ field: '', message: () => t('imports.problem.encoding') }];
     const { values: read, faults } = readRow(row);
     const { record: before, fault, warning, isOneOfSeveral } = match(read, row.number);
     if (isOneOfSeveral) rowsOfDuplicates.set(row.number, row);

@@ -13,8 +13,10 @@ import type { Caller } from '../../access/policy';
 import { withChange } from '../../sync/change-number';
 import { type Change, type RecordWrite, writeRecords } from '../record-writer';
 import { RequestError } from '../../support/request-error';
+import { EncodingNeeded } from '../../spreadsheets/decode-text';
 import { readTable } from '../../spreadsheets/read-table';
 import type { Table } from '../../spreadsheets/table';
+import { askEncoding } from './ask-encoding';
 import { describePlan, previewIdOf } from './describe-plan';
 import { type Directory, isOutdated, loadDirectory } from './directory';
 import { importFields } from './fields';
@@ -97,5 +99,9 @@ export function runImport(ctx: Resources, request: ImportRequest): Promise<Impor
       return current;
     });
     return describePlan(saved, table, t);
+  }).catch((error: unknown) => {
+    // A preview asks. A commit fails, so that a script cannot take it for a success.
+    if (error instanceof EncodingNeeded && !options.commit) return askEncoding(error, t);
+    throw error;
   });
 }

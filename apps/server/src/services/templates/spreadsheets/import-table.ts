@@ -11,6 +11,7 @@ import {
   type TemplateTablePreview,
 } from '@loadgate/shared';
 import { createPacer } from '../../support/pacing';
+import { EncodingNeeded } from '../../spreadsheets/decode-text';
 import { readTable } from '../../spreadsheets/read-table';
 import type { TableRow } from '../../spreadsheets/table';
 import { type Column, columnOf, type Field } from './columns';
@@ -73,9 +74,19 @@ export async function previewTemplateTable(
   const table = await readTable(bytes, {
     encoding,
     isHeading: (text) => columnOf(text, defaultLanguage) !== undefined,
+  }).catch((error: unknown) => {
+    if (error instanceof EncodingNeeded) return error;
+    throw error;
   });
-  const { choices = [], settled = true } = table.spelling ?? {};
-  const spellings = choices.length > 1 ? choices : undefined;
+  if (table instanceof EncodingNeeded) {
+    const message = t('errors.encodingNeeded', { replace: table.options.values });
+    return {
+      sections: null,
+      ignoredColumns: [],
+      spellings: table.choices,
+      problems: [{ row: 0, field: '', message }],
+    };
+  }
   const columns = table.columns.flatMap((heading, index): FileColumn | [] => {
     const column = columnOf(heading, defaultLanguage);
     return column ? { ...column, heading, index } : [];
@@ -83,14 +94,13 @@ export async function previewTemplateTable(
   const refuse = (message: string, field = '', row = table.headerRow) => ({
     sections: null,
     ignoredColumns: [],
-    spellings,
+    spellings: table.encodingChoices,
     problems: [{ row, field, message }],
   });
   const repeated = columns.find(
     ({ field, language }, at) =>
       columns.findIndex((other) => other.field === field && other.language === language) < at,
   );
-  if (!settled) return refuse(t('imports.problem.encoding'));
   if (repeated) return refuse(t('templates.table.repeatedColumn'), repeated.heading);
   if (!columns.some(({ field }) => field === 'label' || field === 'id'))
     return refuse(t('templates.table.noLabelColumn'));
@@ -154,6 +164,6 @@ export async function previewTemplateTable(
     sections: problems.length > 0 ? null : result,
     problems,
     ignoredColumns: [...unknown, ...rowReader.ignored],
-    spellings,
+    spellings: table.encodingChoices,
   };
 }

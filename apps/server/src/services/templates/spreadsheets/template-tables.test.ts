@@ -239,11 +239,11 @@ test('the routes export and preview for managers, and write nothing', async () =
   expect((await errorOf(inspector.api.templateLibrary.exportTable({ params }))).status).toBe(403);
 });
 
-test('a code page that reads two ways waits for the right spelling', async () => {
+test('a table in a code page waits for its encoding to be chosen', async () => {
   const file = iconv.encode('Label\nOvěřit brzdy', 'windows-1250');
   const { sections, spellings } = await lay(file);
   expect(sections).toBeNull();
-  const encoding = spellings!.find(({ label }) => label === 'Ověřit')!.value;
+  const encoding = spellings!.find(({ label }) => label.startsWith('Ověřit'))!.value;
   const read = await previewTemplateTable(
     [],
     file,
