@@ -1,8 +1,8 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
-import ar from '../../packages/shared/src/i18n/ar.json';
 import en from '../../packages/shared/src/i18n/en.json';
-import fr from '../../packages/shared/src/i18n/fr.json';
 
 const { env } = process;
 const BRAND = '#1565C0';
@@ -17,6 +17,19 @@ const promptsIn = ({ permissions }: Pick<typeof en, 'permissions'>) => ({
   // Never asked for. The App Store refuses a build without it, since expo-location links the motion API.
   NSMotionUsageDescription: permissions.motion,
 });
+
+// Expo cannot load the TypeScript table of languages from here, so this reads the text files beside it.
+const TEXTS_FOLDER = join(__dirname, '../../packages/shared/src/i18n');
+const locales = Object.fromEntries(
+  readdirSync(TEXTS_FOLDER)
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => {
+      const texts = JSON.parse(readFileSync(join(TEXTS_FOLDER, name), 'utf8')) as typeof en;
+      return [basename(name, '.json'), { ios: promptsIn(texts) }];
+    }),
+);
+// A device set to none of them gets the first.
+const supportedLocales = [...new Set(['en', ...Object.keys(locales)])];
 
 // Android's default of 6 MB holds neither a large fleet nor a week without signal.
 const withRoomyStorage: ConfigPlugin = (base) =>
@@ -34,7 +47,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: promptsIn(en) },
-  locales: { en: { ios: promptsIn(en) }, fr: { ios: promptsIn(fr) }, ar: { ios: promptsIn(ar) } },
+  locales,
   android: {
     package: appId,
     // A restored copy of the queue would be sent from two tablets.
@@ -64,7 +77,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
     // The layout follows the user's language, not the device's: see LayoutDirection.
-    ['expo-localization', { supportedLocales: ['en', 'fr', 'ar'], supportsRTL: false }],
+    ['expo-localization', { supportedLocales, supportsRTL: false }],
     [
       'expo-notifications',
       { icon: './assets/icon-notification.png', color: BRAND, defaultChannel: 'alerts' },

@@ -9,7 +9,7 @@
 
 #set document(title: report.documentTitle)
 #set text(font: ("Noto Sans", "Noto Sans Arabic"), size: 9.5pt, fill: ink, lang: report.language)
-#set par(leading: if report.language == "ar" { 0.95em } else { 0.65em })
+#set par(leading: report.lineGap * 1em)
 #set page(
   paper: "a4",
   margin: (x: 16mm, top: 16mm, bottom: 20mm),

@@ -1,4 +1,4 @@
-import { translatorFor } from '@loadgate/shared';
+import { LANGUAGES, translatorFor } from '@loadgate/shared';
 import { program } from 'commander';
 import { version } from '../package.json';
 import { createOrgCommand, resetPasswordCommand } from './commands/accounts';
@@ -24,7 +24,7 @@ program
   )
   .requiredOption('--name <name>', "the organisation's name")
   .requiredOption('--admin-email <email>', "the admin's e-mail address")
-  .option('--language <code>', 'en, fr or ar', 'en')
+  .option('--language <code>', LANGUAGES.join(', '), 'en')
   .option('--timezone <zone>', "the first branch's time zone", 'UTC')
   .action(createOrgCommand);
 

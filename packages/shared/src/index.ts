@@ -12,7 +12,7 @@ export * from './api/routes';
 export { canReadRecord, describeUnreadable } from './api/salvage-sync';
 export * from './api/sheets.api';
 export * from './api/templates.api';
-export * from './i18n/resources';
+export * from './i18n/languages';
 export * from './i18n/translator';
 export * from './rules/answers';
 export * from './rules/calendar';

@@ -1,4 +1,4 @@
-import type { Texts } from '../i18n/resources';
+import type { Texts } from '../i18n/languages';
 import type { ErrorBody } from '../types/common.types';
 
 /** Stable for programs; each is also the key of its message under `errors`. */

@@ -1,6 +1,6 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { LANGUAGES, type Language, type LocalizedText } from '../types/common.types';
-import { resources, type Texts } from './resources';
+import { LANGUAGE_TABLE, type Texts } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,10 +10,9 @@ declare module 'i18next' {
 
 export type Translate = TFunction;
 
-/** Each language under its own name, as language menus show it. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', ar: 'العربية' };
-
-export const isRightToLeft = (language: string) => /^(ar|fa|he|ur)\b/.test(language);
+const resources = Object.fromEntries(
+  LANGUAGES.map((language) => [language, { translation: LANGUAGE_TABLE[language].texts }]),
+);
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
@@ -28,12 +27,12 @@ export function createI18n(language: Language): i18n {
   return instance;
 }
 
-let everyLanguage: i18n | undefined;
+let sharedInstance: i18n | undefined;
 
 /** For text outside the app's own screens: server messages, notifications, the PDF. */
 export function translatorFor(language: Language): Translate {
-  everyLanguage ??= createI18n('en');
-  return everyLanguage.getFixedT(language);
+  sharedInstance ??= createI18n('en');
+  return sharedInstance.getFixedT(language);
 }
 
 export function inEveryLanguage(write: (t: Translate) => string): LocalizedText {

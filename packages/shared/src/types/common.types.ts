@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { LANGUAGE_TABLE } from '../i18n/languages';
 import { LIMITS } from './limits';
 
-export const LANGUAGES = ['en', 'fr', 'ar'] as const;
+export type Language = keyof typeof LANGUAGE_TABLE;
+export const LANGUAGES = Object.keys(LANGUAGE_TABLE) as [Language, ...Language[]];
 export const languageSchema = z.enum(LANGUAGES);
-export type Language = z.infer<typeof languageSchema>;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Texts } from '../i18n/resources';
+import type { Texts } from '../i18n/languages';
 import type { Translate } from '../i18n/translator';
 
 type Issue = z.core.$ZodRawIssue;

@@ -1,9 +1,7 @@
+import { languageSettings } from '../i18n/languages';
 import { dateFormat, UNREADABLE_DATE } from '../rules/calendar';
 import { latinDigits } from '../rules/numbers';
 
-/** Latin digits in every language, as plates and gauges have them. */
-const LOCALES: Record<string, string> = { en: 'en-GB', ar: 'ar-u-nu-latn' };
-const localeOf = (language: string) => LOCALES[language] ?? language;
 /** On iOS, Hermes ignores the numbering system that a locale asks for. */
 const inLatin = (text: string) => latinDigits(text).replace('٫', '.').replaceAll('٬', ',');
 
@@ -11,7 +9,7 @@ const inLatin = (text: string) => latinDigits(text).replace('٫', '.').replaceAl
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 const formatDate = (date: Date, language: string, options: Intl.DateTimeFormatOptions) =>
-  inLatin(dateFormat(localeOf(language), options).format(date));
+  inLatin(dateFormat(languageSettings(language).locale, options).format(date));
 
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
@@ -39,7 +37,7 @@ export function formatNumber(value: number, language: string, maxDecimals = 10):
   const key = `${language} ${maxDecimals}`;
   const format =
     numberFormats.get(key) ??
-    new Intl.NumberFormat(localeOf(language), { maximumFractionDigits: maxDecimals });
+    new Intl.NumberFormat(languageSettings(language).locale, { maximumFractionDigits: maxDecimals });
   numberFormats.set(key, format);
   return inLatin(format.format(value));
 }

@@ -1,3 +1,4 @@
+import { languageSettings } from '@loadgate/shared';
 import { Columns } from './Columns';
 import { Field, type FieldProps } from './Field';
 import { languageOptions } from './languages';
@@ -42,7 +43,7 @@ export function LocalizedTextField(props: LocalizedTextFieldProps) {
               hideLabel
               label={`${field.label} (${label})`}
               autoFocus={autoFocus && index === 0}
-              direction={language === 'ar' ? 'rtl' : 'ltr'}
+              direction={languageSettings(language).direction}
               disabled={field.disabled}
               value={value[language] ?? ''}
               onChangeText={(text) => change(language, text)}

@@ -1,3 +1,3 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@loadgate/shared';
+import { languageName, LANGUAGES } from '@loadgate/shared';
 
-export const languageOptions = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+export const languageOptions = LANGUAGES.map((value) => ({ value, label: languageName(value) }));

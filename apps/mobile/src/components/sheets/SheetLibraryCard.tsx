@@ -1,9 +1,8 @@
-import { localize, type Sheet } from '@loadgate/shared';
+import { languageName, localize, type Sheet } from '@loadgate/shared';
 import { memo } from 'react';
 
 import { useReader } from '../../hooks/useReader';
 import { Badge, Row, Text } from '../common';
-import { languageName } from './language-names';
 import { useSheetChange } from './useSheetChange';
 
 interface SheetLibraryCardProps {

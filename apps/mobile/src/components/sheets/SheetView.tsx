@@ -1,4 +1,4 @@
-import { arrangeSheetFiles, type SheetContent } from '@loadgate/shared';
+import { arrangeSheetFiles, languageName, type SheetContent } from '@loadgate/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { ImageViewerModal, type ViewerItem } from '../media/ImageViewerModal';
 import type { MediaSource } from '../media/media-source';
 import { PdfViewerModal } from '../media/PdfViewerModal';
 import { FormattedText } from './FormattedText';
-import { languageName } from './language-names';
 import { ReadingDirection } from './ReadingDirection';
 import { SheetFigure } from './SheetFigure';
 import { useSheetReader } from './useSheetReader';

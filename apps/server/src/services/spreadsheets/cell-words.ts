@@ -1,4 +1,4 @@
-import { searchKey } from '@loadgate/shared';
+import { LANGUAGES, searchKey, translatorFor } from '@loadgate/shared';
 import type { Cell } from './table';
 
 /** A heading or word without its case, accents, spaces or punctuation. */
@@ -13,8 +13,15 @@ export function vocabulary<Value>(entries: Iterable<readonly [Value, string]>) {
 }
 
 const yesOrNo = vocabulary([
-  [true, 'yes, y, true, 1, x, oui, o, vrai, ja, si, نعم'],
-  [false, 'no, n, false, 0, non, faux, nein, لا'],
+  ...LANGUAGES.map(translatorFor).flatMap(
+    (t) =>
+      [
+        [true, t('imports.yes')],
+        [false, t('imports.no')],
+      ] as const,
+  ),
+  [true, 'y, true, 1, x, o, vrai, ja, si'],
+  [false, 'n, false, 0, faux, nein'],
 ]);
 
 /** Undefined for a blank or unknown word. */

@@ -1,10 +1,9 @@
-import { isRightToLeft, SHEET_LIMITS, type LocalizedText } from '@loadgate/shared';
+import { isRightToLeft, languageName, type LocalizedText, SHEET_LIMITS } from '@loadgate/shared';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInput } from 'react-native';
 
 import { Columns, Field, IconButton, Row, Stack, Text, TextField, type IconName } from '../../common';
-import { languageName } from '../language-names';
 import { applyFormat, type Format, type Selection } from './apply-format';
 
 const FORMATS: { format: Format; icon: IconName }[] = [

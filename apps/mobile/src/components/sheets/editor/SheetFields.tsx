@@ -1,9 +1,10 @@
 import {
+  languageName,
   LANGUAGES,
   SHEET_LIMITS,
+  type SheetContent,
   sheetLanguages,
   untranslatedParts,
-  type SheetContent,
 } from '@loadgate/shared';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -21,7 +22,6 @@ import {
   Section,
   Text,
 } from '../../common';
-import { languageName } from '../language-names';
 import { BodyField } from './BodyField';
 import { CriteriaField } from './CriteriaField';
 import { FilesField } from './FilesField';

@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES, placeName, type TemplateChange, type TemplateContent } from '@loadgate/shared';
+import { languageName, placeName, type TemplateChange, type TemplateContent } from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { Badge, Icon, Row, Stack, Text } from '../../common';
@@ -49,7 +49,7 @@ export function ChangeList({ changes, before: older, after: newer }: ChangeListP
         </Text>
         {fields.map((field) => {
           const { first, second, language } = compare(before, after, field);
-          const name = t(`templates.field.${field}`) + (language ? ` (${LANGUAGE_NAMES[language]})` : '');
+          const name = t(`templates.field.${field}`) + (language ? ` (${languageName(language)})` : '');
           return (
             <Text key={field} variant="meta">
               {t('templates.change.field', { name })}

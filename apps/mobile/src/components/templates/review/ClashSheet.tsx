@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES, type MergeClash, type MergeSide, mergeTemplates, placePath } from '@loadgate/shared';
+import { languageName, type MergeClash, type MergeSide, mergeTemplates, placePath } from '@loadgate/shared';
 import { useMemo, useState } from 'react';
 import { useReader } from '../../../hooks/useReader';
 import { makeStyles, radius, space } from '../../../theme';
@@ -24,7 +24,7 @@ export function ClashSheet({ onClose }: { onClose: () => void }) {
 
   const render = ({ key, field, section, point, ...sides }: MergeClash) => {
     const { first, second, language } = compare(sides.mine, sides.theirs, field);
-    const name = t(`templates.field.${field}`) + (language ? ` (${LANGUAGE_NAMES[language]})` : '');
+    const name = t(`templates.field.${field}`) + (language ? ` (${languageName(language)})` : '');
     return (
       <Stack gap="sm" role="radiogroup" aria-label={name} testID="clash">
         <Text variant="label">{section ? `${placePath({ section, point }, reader)} · ${name}` : name}</Text>

@@ -3,7 +3,7 @@ import {
   checkTemplate,
   diffTemplates,
   lacksTranslation,
-  LANGUAGE_NAMES,
+  languageName,
   LANGUAGES,
   languagesUsed,
   placePath,
@@ -63,7 +63,7 @@ function TranslationGaps({ content }: { content: TemplateContent }) {
   const gaps = LANGUAGES.flatMap((language) => {
     const count = texts.filter(({ text }) => lacksTranslation(text, language)).length;
     return used.includes(language) && count > 0
-      ? t('templates.translations.gaps', { name: LANGUAGE_NAMES[language], count })
+      ? t('templates.translations.gaps', { name: languageName(language), count })
       : [];
   });
   if (gaps.length === 0) return null;

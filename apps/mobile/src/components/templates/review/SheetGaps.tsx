@@ -1,4 +1,4 @@
-import { lacksTranslation, type Language, LANGUAGE_NAMES, localize, sheetIdsOf } from '@loadgate/shared';
+import { lacksTranslation, type Language, languageName, localize, sheetIdsOf } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ export function SheetGaps({ languages }: { languages: readonly Language[] }) {
     const missing = languages.filter((language) =>
       [sheet.title, sheet.body].some((text) => lacksTranslation(text, language)),
     );
-    const detail = missing.map((language) => LANGUAGE_NAMES[language]).join(t('answer.separator'));
+    const detail = missing.map((language) => languageName(language)).join(t('answer.separator'));
     return missing.length > 0 ? { value: id, label: localize(sheet.title, reader.languages), detail } : [];
   });
   if (gaps.length === 0) return null;

@@ -3,7 +3,7 @@ import {
   currentTemplateText,
   lacksTranslation,
   type Language,
-  LANGUAGE_NAMES,
+  languageName,
   LANGUAGES,
   languagesUsed,
   placeName,
@@ -45,8 +45,8 @@ const TranslationRow = memo(function TranslationRow({ entry, languages }: RowPro
               key={language}
               label={
                 text && lacksTranslation(text, language)
-                  ? `${LANGUAGE_NAMES[language]} · ${t('templates.translations.missing')}`
-                  : LANGUAGE_NAMES[language]
+                  ? `${languageName(language)} · ${t('templates.translations.missing')}`
+                  : languageName(language)
               }
               language={language}
               value={text}
@@ -95,7 +95,7 @@ export const TranslationsPane = memo(function TranslationsPane() {
 
   const options = LANGUAGES.map((value) => {
     const count = texts.filter(({ text }) => lacksTranslation(text, value)).length;
-    const name = LANGUAGE_NAMES[value];
+    const name = languageName(value);
     return { value, label: count > 0 ? t('templates.translations.gaps', { name, count }) : name };
   });
 

@@ -1,5 +1,6 @@
 import {
   answerText,
+  type Check,
   checkTitle,
   evaluateInspection,
   findingDetail,
@@ -8,16 +9,16 @@ import {
   inOwnDirection,
   instanceText,
   isRightToLeft,
+  languageSettings,
   localize,
   positionText,
   readerFor,
+  type Report,
   reportDetails,
+  type ReportFile,
   reportNotes,
   requirementText,
   signatureIdOf,
-  type Check,
-  type Report,
-  type ReportFile,
 } from '@loadgate/shared';
 import { withBoundedLines } from './text-lines';
 
@@ -70,6 +71,7 @@ export function reportContent(report: Report) {
 
   return {
     language,
+    lineGap: languageSettings(language).lineGap,
     documentTitle: `${t('reportText.title')} ${report.plate}`,
     title: t('reportText.title'),
     footer: line(report.plate, report.id),

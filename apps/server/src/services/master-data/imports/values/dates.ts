@@ -1,4 +1,4 @@
-import { type DateOrder, foldText, latinDigits } from '@loadgate/shared';
+import { type DateOrder, foldText, LANGUAGES, latinDigits } from '@loadgate/shared';
 import type { Cell } from '../../../spreadsheets/table';
 
 /** The day that a cell means under each order. It is unambiguous when they agree, or only one is a real day. */
@@ -12,7 +12,8 @@ const LONGEST_DATE = 60;
 const TIME_OF_DAY =
   /(?:t|,? +(?:at |a )?)\d{1,2}[:h]\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|gmt)?(?:[+-]\d\d:?\d\d)?$/;
 
-const MONTHS = ['en', 'fr', 'ar', 'ar-SY'].flatMap((language) => {
+// The Levant has its own Arabic names for the months.
+const MONTHS = [...LANGUAGES, 'ar-SY'].flatMap((language) => {
   const format = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
   return Array.from({ length: 12 }, (_, index) => ({
     name: foldText(format.format(Date.UTC(2000, index))),

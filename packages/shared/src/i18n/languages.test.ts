@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../types/common.types';
-import { resources } from './resources';
+import { LANGUAGE_TABLE } from './languages';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
-const textsOf = (language) => new Map(flatten(resources[language].translation));
+const textsOf = (language) => new Map(flatten(LANGUAGE_TABLE[language].texts));
 // "One" and "two" may be spelt out, so the count is not compared.
 const placeholders = (text) =>
   [...new Set(text.match(/(?<=\{\{)\w+/g))].filter((name) => name !== 'count').sort();
