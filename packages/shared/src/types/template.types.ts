@@ -169,7 +169,7 @@ export const templateTablePreviewSchema = z.object({
   problems: z.array(importProblemSchema),
   /** The headings of filled columns that were not read. */
   ignoredColumns: z.array(z.string()),
-  /** Where the file's letters can be read in several ways: the values that `encoding` can take. */
+  /** For a file that is not Unicode, the values that `encoding` can take. */
   spellings: z.array(importChoiceSchema).optional(),
 });
 export type TemplateTablePreview = z.infer<typeof templateTablePreviewSchema>;

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Texts } from '../../i18n/resources';
+import type { Texts } from '../../i18n/languages';
 import type { Answer, AnswerValue, Instance, Verdict } from '../../types/answer.types';
 import type { LocalizedText } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
