@@ -1,5 +1,6 @@
 import {
   compartmentsOf,
+  defaultsOf,
   isSameDriver,
   plateKey,
   searchKey,
@@ -52,22 +53,21 @@ async function adoptUnit(change: Change, id: string, facts: VehicleFacts, carrie
   );
   const twin = twins.find(({ plate }) => plate === facts.plate) ?? twins[0];
   const fields = {
+    ...defaultsOf('vehicles'),
     ...facts,
     ...UNVERIFIED,
     compartments: compartmentsOf(facts),
     carrierId,
-    usualTrailerId: null,
-    usualDriverId: null,
   };
   await adopt(change, 'vehicles', id, fields, twin?.id);
 }
 
 async function adoptDriver(change: Change, id: string, fields: FieldsOf<'drivers'>) {
-  // A driver's search text ends with the licence number.
+  // A driver's search text has the licence number after the name.
   const holders = await selectRecords(
     change.tx,
     'drivers',
-    and(liveIn('drivers', change.orgId), like(drivers.searchText, `% ${searchKey(fields.licenceNo)}`)),
+    and(liveIn('drivers', change.orgId), like(drivers.searchText, `% ${searchKey(fields.licenceNo)}%`)),
   );
   const twins = holders.filter((holder) => isSameDriver(holder, fields));
   const twin = twins.find(({ blockedReason }) => blockedReason !== null) ?? twins[0];
@@ -93,5 +93,11 @@ export async function adoptProvisionalRecords(tx: Db, orgId: string, inspectorId
 
   if (vehicle.provisional) await adoptUnit(change, cited.vehicleId, vehicle, carrierId);
   if (trailer?.provisional && cited.trailerId) await adoptUnit(change, cited.trailerId, trailer, carrierId);
-  if (driver.provisional) await adoptDriver(change, cited.driverId, { ...driver, ...UNVERIFIED, carrierId });
+  if (driver.provisional)
+    await adoptDriver(change, cited.driverId, {
+      ...defaultsOf('drivers'),
+      ...driver,
+      ...UNVERIFIED,
+      carrierId,
+    });
 }

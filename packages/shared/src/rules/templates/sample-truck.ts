@@ -35,12 +35,13 @@ export function truckFacts({ vehicle, trailer, hazardClass, ownFleet }: SampleTr
     carrier: { name: '-' },
     driver: { fullName: '-', licenceNo: '0', licenceExpiry: '9999-12-31' },
     depot: { name: '-', lat: 0, lng: 0 },
+    product: { name: '-' },
   }));
   return {
     ...blank,
     vehicle: { ...blank.vehicle, ...vehicle },
     trailer: trailer && { ...blank.vehicle, ...trailer },
     carrier: { ...blank.carrier, ownFleet },
-    product: { name: '-', unNumber: '', hazardClass },
+    product: blank.product && { ...blank.product, hazardClass },
   };
 }
