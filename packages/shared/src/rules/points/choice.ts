@@ -70,4 +70,5 @@ export const choicePoint = definePointType(settings, {
     failingOptions: { kind: 'failingOptions' },
     multiple: flagColumn('multiple'),
   },
+  columnAtFault: { noOptions: 'options', emptyOption: 'options' },
 });

@@ -85,6 +85,7 @@ export const datePoint = definePointType(settings, {
       }),
     },
   },
+  columnAtFault: { 'dateRule.months': 'maxAgeMonths', 'dateRule.graceMonths': 'graceMonths' },
   columnProblem: (filled) =>
     filled.includes('maxAgeMonths') && (filled.includes('notExpired') || filled.includes('graceMonths'))
       ? ['maxAgeMonths', 'twoDateRules']

@@ -98,4 +98,5 @@ export const numberPoint = definePointType(settings, {
     max: numberColumn('max'),
     outsideLimits: flagColumn('outsideLimits'),
   },
+  columnAtFault: { minAboveMax: 'min', outsideNeedsRange: 'outsideLimits' },
 });

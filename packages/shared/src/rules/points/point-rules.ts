@@ -75,6 +75,8 @@ export interface PointRules<Settings> {
   texts: { [Role in TextRole]?: TextList<Settings> };
   /** Its columns in a template's spreadsheet, in the order written. */
   columns: { [Name in SettingColumnName]?: SettingColumn<Settings> };
+  /** The column that a row's fault is shown in: by publishing problem, or by the path of a setting's refused part. */
+  columnAtFault?: Record<string, SettingColumnName>;
   /** Checks a spreadsheet row's filled columns against each other. */
   columnProblem?(filled: string[]): [SettingColumnName, keyof Texts['templates']['cell']] | undefined;
 }

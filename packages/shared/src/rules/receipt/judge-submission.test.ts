@@ -7,6 +7,7 @@ import { answerKey } from '../answers';
 import { evaluateInspection } from '../evaluate';
 import { factGaps } from '../fact-gaps';
 import { factsFrom } from '../facts';
+import { POINT_TYPES } from '../points/registry';
 import { isWorse } from '../results';
 import { prepareSubmission } from '../submission';
 import { checkTemplate } from '../templates/publishing-checks';
@@ -317,16 +318,16 @@ const condition = fc.option(
   fc.record({ match: fc.constantFrom('all', 'any'), rules: fc.array(rule, { maxLength: 2 }) }),
   { nil: undefined, freq: 2 },
 );
-const KINDS = [
-  [{ type: 'okNokNa' }, ['ok', 'nok', 'na']],
-  [{ type: 'number', min: 1.6 }, ['1,5', 2, '٣']],
-  [
-    { type: 'choice', multiple: true, options: ['x', { id: 'y', label: {}, nok: true }] },
-    [['x'], ['y', 'x']],
-  ],
-  [{ type: 'date', monthOnly: true, dateRule: { kind: 'notExpired' } }, ['2026-12', '2027-01-02']],
-  [{ type: 'signature' }, [SIGNATURE, 'na']],
-];
+/** Settings and answers for every type of point. */
+const SAMPLES = {
+  okNokNa: [{}, ['ok', 'nok', 'na']],
+  number: [{ min: 1.6 }, ['1,5', 2, '٣']],
+  choice: [{ multiple: true, options: ['x', { id: 'y', label: {}, nok: true }] }, [['x'], ['y', 'x']]],
+  date: [{ monthOnly: true, dateRule: { kind: 'notExpired' } }, ['2026-12', '2027-01-02']],
+  text: [{}, ['Seal 42', 'na']],
+  signature: [{}, [SIGNATURE, 'na']],
+};
+const KINDS = POINT_TYPES.map((type) => [{ type, ...SAMPLES[type][0] }, SAMPLES[type][1]]);
 const INSTANCES = {
   none: [''],
   unit: ['vehicle', 'trailer'],

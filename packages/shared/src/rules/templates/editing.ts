@@ -34,11 +34,13 @@ export function patched<Item extends object>(item: Item, patch: Partial<Item>): 
   return result;
 }
 
-/** For publishing. A point whose type was changed may still hold settings of the old type. */
+/** For publishing. A point whose type was changed may still hold settings, or unreadable text, of the old type. */
 export const withOwnSettingsOnly = (sections: readonly Section[]): Section[] =>
   sections.map((section) => ({
     ...section,
-    points: section.points.map((point) => publishedPointSchema.parse(point)),
+    points: section.points.map((point) =>
+      publishedPointSchema.parse(patched<AnyPoint>(point, { unreadable: undefined })),
+    ),
   }));
 
 export const sectionOfPoint = (sections: readonly Section[], pointId: string) =>

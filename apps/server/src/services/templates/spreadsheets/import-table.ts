@@ -6,6 +6,7 @@ import {
   pointSchema,
   pointsById,
   type Reader,
+  rulesOf,
   type Section,
   sectionSchema,
   type TemplateTablePreview,
@@ -17,15 +18,6 @@ import type { TableRow } from '../../spreadsheets/table';
 import { type Column, columnOf, type Field } from './columns';
 import { CellError } from './row-cells';
 import { type FileCell, RowReader, textsOf } from './row-reader';
-
-/** The publishing checks that a row alone can break. */
-const FIELD_AT_FAULT: Record<string, Field | undefined> = {
-  emptyLabel: 'label',
-  minAboveMax: 'min',
-  outsideNeedsRange: 'outsideLimits',
-  noOptions: 'options',
-  emptyOption: 'options',
-};
 
 type FileColumn = Column & { heading: string; index: number };
 
@@ -39,6 +31,11 @@ function problemsOf(
     condition: undefined,
     points: edited ? [{ ...edited, condition: undefined }] : [],
   };
+  // Of the publishing checks, these are the ones that a row alone can break.
+  const atFault: Record<string, Field> = {
+    emptyLabel: 'label',
+    ...(edited && rulesOf(edited).columnAtFault),
+  };
   const sectionIssues = sectionSchema.safeParse({ ...alone, points: [] }, { error }).error?.issues ?? [];
   const pointIssues = (edited && pointSchema.safeParse(edited, { error }).error?.issues) ?? [];
   return [
@@ -46,12 +43,12 @@ function problemsOf(
       field === 'id' ? 'sectionId' : String(field),
       message,
     ]),
-    ...pointIssues.map(({ path: [field, part], message }): [string, string] => [
-      part === 'months' ? 'maxAgeMonths' : String(field === 'dateRule' ? part : field),
+    ...pointIssues.map(({ path, message }): [string, string] => [
+      atFault[path.join('.')] ?? String(path[0]),
       message,
     ]),
     ...checkTemplate([alone]).flatMap(({ kind }): [string, string][] => {
-      const field = FIELD_AT_FAULT[kind];
+      const field = atFault[kind];
       return field ? [[field, t(`templates.problem.${kind}`)]] : [];
     }),
   ];
