@@ -5,6 +5,7 @@ import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { EncodingNeeded } from './decode-text';
 import { readTable } from './read-table';
 import { cleanText } from './table';
 import { TableError } from './table-error';
@@ -235,7 +236,9 @@ describe('any input', () => {
           const bytes = Buffer.from(sample);
           for (const [at, value] of edits) bytes[at % bytes.length] = value;
           const outcome = await read(bytes).catch((error) => error);
-          expect(outcome instanceof TableError || Array.isArray(outcome.rows)).toBe(true);
+          expect(
+            outcome instanceof TableError || outcome instanceof EncodingNeeded || Array.isArray(outcome.rows),
+          ).toBe(true);
         },
       ),
       { seed: 5, numRuns: 150 },
