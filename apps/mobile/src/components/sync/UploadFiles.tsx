@@ -16,7 +16,7 @@ function FileProgress({ id, label }: { id: string; label: string }) {
 
 export function UploadFiles({ item }: { item: LocalInspection }) {
   const { t, i18n } = useTranslation();
-  const { sending, trials } = useStore(device().uploads.store);
+  const { sending, attempts } = useStore(device().uploads.store);
   const counts = { photo: 0, signature: 0 };
   const named = item.files.map((file) => ({
     ...file,
@@ -26,7 +26,7 @@ export function UploadFiles({ item }: { item: LocalInspection }) {
     <Stack gap="sm">
       {named.map(({ id, name, size }) => {
         const sent = item.missing !== null && !item.missing.includes(id);
-        const troubled = !sent && !sending.has(id) && (id in item.rejections || trials.has(id));
+        const troubled = !sent && !sending.has(id) && (id in item.rejections || attempts.has(id));
         const state = sending.has(id)
           ? 'sending'
           : id in item.rejections
