@@ -14,7 +14,7 @@ jest.mock('expo-notifications', () => require('./testing/push-service').notifica
 jest.mock('./screens/shared/ReportScreen', () => ({ ReportScreen: () => null }));
 
 queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity } });
-globalThis.WebSocket = jest.fn(() => ({ close() {} }));
+globalThis.WebSocket = jest.fn(() => ({ close() {}, addEventListener() {}, removeEventListener() {} }));
 beforeEach(() => pushService.reset());
 afterEach(() => device().stop());
 
