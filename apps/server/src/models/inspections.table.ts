@@ -66,6 +66,8 @@ export const inspections = pgTable(
     driverName: text().notNull(),
     depotName: text().notNull(),
     nokPointIds: text().array().notNull(),
+    /** A voided report stays readable, and counts nowhere. */
+    voidedAt: instant(),
   },
   (table) => [
     index('inspections_newest').on(table.orgId, table.effectiveAt, table.id),

@@ -5,14 +5,11 @@ import { addDays, dayIn, daysBetween, effectiveTime, isCalendarDate, isTimeZone 
 
 afterEach(() => vi.unstubAllEnvs());
 
-test.each(['America/Bogota', 'Pacific/Tongatapu'])(
-  'T4: 31 March stays 31 March on a device in %s',
-  (zone) => {
-    vi.stubEnv('TZ', zone);
-    expect(formatDay('2027-03-31', 'en')).toBe('31 Mar 2027');
-    expect(addDays('2027-03-30', 1)).toBe('2027-03-31');
-  },
-);
+test.each(['America/Bogota', 'Pacific/Tongatapu'])('31 March stays 31 March on a device in %s', (zone) => {
+  vi.stubEnv('TZ', zone);
+  expect(formatDay('2027-03-31', 'en')).toBe('31 Mar 2027');
+  expect(addDays('2027-03-30', 1)).toBe('2027-03-31');
+});
 
 test("the day is the branch's", () => {
   expect(dayIn('Pacific/Tongatapu', '2027-03-31T11:00:00Z')).toBe('2027-04-01');

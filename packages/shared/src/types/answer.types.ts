@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, localizedTextSchema, longTextSchema, shortTextSchema } from './common.types';
+import {
+  idSchema,
+  instantSchema,
+  localizedTextSchema,
+  longTextSchema,
+  shortTextSchema,
+} from './common.types';
 
 /** Chosen by the template's author, and the same in every version. Automatic findings own those with `@`. */
 export const localIdSchema = z.string().regex(/^[^@|\s][^|]{0,63}$/);
@@ -11,14 +17,31 @@ export type Verdict = z.infer<typeof verdictSchema>;
 export const answerValueSchema = z.union([longTextSchema, z.number(), z.array(z.string()), z.null()]);
 export type AnswerValue = z.infer<typeof answerValueSchema>;
 
+/** What a NOK is about. One about this load alone leaves no defect. */
+export const FAULT_SUBJECTS = ['vehicle', 'trailer', 'driver', 'load'] as const;
+export const faultSubjectSchema = z.enum(FAULT_SUBJECTS);
+export type FaultSubject = z.infer<typeof faultSubjectSchema>;
+
+const evidenceShape = {
+  value: answerValueSchema.default(null),
+  comment: longTextSchema.default(''),
+  photoIds: z.array(idSchema).default([]),
+};
+
 export const answerSchema = z.object({
   pointId: localIdSchema,
   /** Empty unless the section repeats: `trailer`, `trailer.3` (axle or compartment), or `3` (added by hand). */
   instance: z.string().max(20).default(''),
-  value: answerValueSchema.default(null),
-  comment: longTextSchema.default(''),
-  photoIds: z.array(idSchema).default([]),
+  ...evidenceShape,
   signerName: shortTextSchema.optional(),
+  /** The inspector's word, where neither the point nor its repeat says. */
+  about: faultSubjectSchema.optional(),
+  /** The NOK that was put right during the inspection. The answer itself is the one given afterwards. */
+  beforeRepair: z.object(evidenceShape).optional(),
+  /** Where and when the answer was first given, if it was not asked again. */
+  carriedFrom: z
+    .object({ inspectionId: idSchema, answeredAt: instantSchema, inspectorName: shortTextSchema })
+    .optional(),
 });
 export type Answer = z.infer<typeof answerSchema>;
 

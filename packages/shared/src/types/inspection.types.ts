@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { answerSchema, instanceSchema } from './answer.types';
+import { answerSchema, faultSubjectSchema, instanceSchema } from './answer.types';
 import {
   calendarDateSchema,
   idSchema,
@@ -33,6 +33,26 @@ export const mediaEntrySchema = z.object({
 });
 export type MediaEntry = z.infer<typeof mediaEntrySchema>;
 
+/** Names a defect by a finding that saw it. */
+export const defectReferenceSchema = z.object({
+  inspectionId: idSchema,
+  pointId: z.string().max(100),
+  instance: z.string().max(20).default(''),
+});
+
+/** The answer about an open defect that the checklist does not cover. */
+export const recheckSchema = defectReferenceSchema.extend({
+  repaired: z.boolean(),
+  comment: longTextSchema.default(''),
+  photoIds: z.array(idSchema).default([]),
+});
+export type Recheck = z.infer<typeof recheckSchema>;
+
+/** Why a truck was turned away before its inspection was complete. */
+export const STOP_REASONS = ['defect', 'driverRefused', 'other'] as const;
+export const stopSchema = z.object({ reason: z.enum(STOP_REASONS), note: longTextSchema.default('') });
+export type Stop = z.infer<typeof stopSchema>;
+
 /** A NOK: from an answer, or from master data under a reserved point id. */
 export const findingSchema = z.object({
   kind: z.enum(['answer', 'licence', 'document', 'block']),
@@ -52,6 +72,15 @@ export const findingSchema = z.object({
   notAsked: z.boolean().optional(),
   /** Why the server found it. `comment` repeats it in the inspector's language. */
   explanation: localizedTextSchema.optional(),
+  /** The same for every point that checks the same thing, in any template. */
+  checkId: z.string().optional(),
+  /** Absent where nobody said: the defect then stays with both vehicle and trailer. */
+  about: faultSubjectSchema.optional(),
+  /** Put right during the inspection, which makes it a remark. */
+  repaired: z.boolean().optional(),
+  /** The earlier defect that is still there, or was not rechecked. */
+  earlierDefect: defectReferenceSchema.extend({ foundAt: instantSchema }).optional(),
+  notRechecked: z.boolean().optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 
@@ -109,6 +138,13 @@ export const submissionSchema = z.object({
   /** The day that the device judged dates by. */
   evaluatedOn: calendarDateSchema.optional(),
   facts: factsSchema.optional(),
+  /** The truck was turned away, so answers and the driver's signature may be missing. */
+  stopped: stopSchema.optional(),
+  rechecks: z.array(recheckSchema).max(LIMITS.templatePoints).optional(),
+  /** The customer's own reference for the load, shown on the pass. */
+  orderNumber: shortTextSchema.optional(),
+  /** The signed text of the pass's QR code, where the device cleared the truck. */
+  passCode: z.string().max(1000).optional(),
   /** The refusal that this inspection answers. */
   follows: followUpSchema.nullable().default(null),
   corrections: z.array(correctionSchema).max(SUBJECTS.length).optional(),

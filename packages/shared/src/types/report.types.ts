@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, languageSchema, pageQuerySchema } from './common.types';
 import { factsSchema } from './facts.types';
 import { findingSchema, resultSchema, submissionSchema } from './inspection.types';
+import { passSchema } from './pass.types';
 import { templateSnapshotSchema } from './template.types';
 
 export const reportFiltersSchema = z.object({
@@ -93,6 +94,9 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
       result: resultSchema,
     }),
   ),
+  /** Where the truck was cleared. It may have ended since. */
+  pass: passSchema.optional(),
+  voided: z.object({ at: instantSchema, byName: z.string(), reason: z.string() }).optional(),
   pdfPath: z.string().nullable(),
   /** The PDF kept failing, and is not tried again until a manager asks. */
   pdfSetAside: z.boolean().optional(),

@@ -1,0 +1,1 @@
+ALTER TABLE "inspections" ADD COLUMN "voided_at" timestamp (3) with time zone;
