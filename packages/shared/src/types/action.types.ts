@@ -15,6 +15,7 @@ export const actionFieldsSchema = z.object({
   status: actionStatusSchema.default('open'),
   note: longTextSchema.default(''),
 });
+export type ActionFields = z.infer<typeof actionFieldsSchema>;
 
 export const newActionSchema = actionFieldsSchema.extend({
   inspectionId: idSchema,

@@ -1,10 +1,17 @@
-import { ACTION_KINDS, ACTION_STATUSES, actionFieldsSchema, type CorrectiveAction } from '@loadgate/shared';
+import {
+  ACTION_KINDS,
+  ACTION_STATUSES,
+  actionFieldsSchema,
+  byField,
+  type ActionFields,
+  type CorrectiveAction,
+} from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { goToTab } from '../../navigation/navigation-ref';
-import { device } from '../../stores';
+import { useApi } from '../../stores';
 import {
   Card,
   Columns,
@@ -17,8 +24,10 @@ import {
   Screen,
   toast,
   useUnsavedGuard,
-  useZodForm,
 } from '../common';
+import { GoneNotice } from '../saving/GoneNotice';
+import { useStoredForm } from '../saving/useStoredForm';
+import { ActionClashDialog } from './ActionClashDialog';
 import { ActionSubject } from './ActionSubject';
 
 interface ActionEditorProps {
@@ -31,50 +40,46 @@ export function ActionEditor({ inspectionId, action }: ActionEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useQueryClient();
-  // Someone else's change flows into the fields that this user has not touched.
-  const { control, submit, formState } = useZodForm(actionFieldsSchema, {
-    values: actionFieldsSchema.parse(action ?? {}),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  const api = useApi();
+  const { form, save, dirty, base, question, gone } = useStoredForm({
+    schema: actionFieldsSchema,
+    rule: byField<ActionFields>(),
+    opened: action,
+    blank: actionFieldsSchema.parse({}),
+    contentOf: (stored) => actionFieldsSchema.parse(stored),
+    api: {
+      ...api.actions,
+      create: ({ body }) => api.actions.create({ body: { ...body, inspectionId, pointId: action?.pointId } }),
+    },
+    queryKey: ['actions'],
+    onSaved(stored, joined) {
+      client.setQueryData(['actions', 'one', stored.id], stored);
+      void client.invalidateQueries({ queryKey: ['kpis'] });
+      toast(t(joined ? 'saving.savedJoined' : 'ui.saved'));
+      allowLeave();
+      if (navigation.canGoBack()) navigation.goBack();
+      else goToTab('Actions');
+    },
   });
+  const { control, formState } = form;
   const ownerId = useWatch({ control, name: 'ownerId' });
-  const allowLeave = useUnsavedGuard(formState.isDirty);
+  const allowLeave = useUnsavedGuard(dirty);
 
   const findOwners = async (search: string) => {
-    const { items } = await device()
-      .api()
-      .users.list({ query: { search, limit: 200 } });
+    const { items } = await api.users.list({ query: { search, limit: 200 } });
     return items
       .filter((user) => user.active && (user.role !== 'carrier' || user.carrierId === action?.carrierId))
       .map((user) => ({ value: user.id, label: user.displayName, detail: t(`roles.${user.role}.name`) }));
   };
-
-  const save = submit(async (fields) => {
-    try {
-      if (action)
-        await device()
-          .api()
-          .actions.update({ params: { id: action.id }, body: { ...fields, revision: action.revision } });
-      else
-        await device()
-          .api()
-          .actions.create({ body: { ...fields, inspectionId } });
-    } finally {
-      void client.invalidateQueries({ queryKey: ['actions'] });
-    }
-    void client.invalidateQueries({ queryKey: ['kpis'] });
-    toast(t('ui.saved'));
-    allowLeave();
-    if (navigation.canGoBack()) navigation.goBack();
-    else goToTab('Actions');
-  });
 
   return (
     <Screen
       testID="action-screen"
       title={t(action ? 'actions.action' : 'actions.new')}
       footer={<SaveButton control={control} onSave={save} saveTestID="save-action" />}
-      toolbar={formState.errors.root && <FormError control={control} />}
+      toolbar={formState.errors.root ? <FormError control={control} /> : gone && <GoneNotice {...gone} />}
     >
+      {question && <ActionClashDialog question={question} />}
       {action && <ActionSubject action={action} />}
       <Card>
         <FormChips
@@ -97,7 +102,7 @@ export function ActionEditor({ inspectionId, action }: ActionEditorProps) {
             label={t('actions.owner')}
             placeholder={t('actions.noOwner')}
             search={findOwners}
-            valueLabel={(ownerId === action?.ownerId && action?.ownerName) || undefined}
+            valueLabel={(ownerId === base?.ownerId && base?.ownerName) || undefined}
           />
           <FormDate control={control} name="dueDate" optional label={t('actions.dueDate')} />
         </Columns>

@@ -1,9 +1,15 @@
-import { branchFieldsSchema, foldText, isTimeZone, type Branch } from '@loadgate/shared';
+import { branchFieldsSchema, byField, foldText, isTimeZone, type Branch } from '@loadgate/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { device } from '../../stores';
-import { Button, confirm, errorMessage, FormSelect, FormSheet, FormText, toast, useZodForm } from '../common';
+import { device, useApi } from '../../stores';
+import { Button, confirm, errorMessage, FormSelect, FormSheet, FormText, toast } from '../common';
+import { ClashDialog } from '../saving/ClashDialog';
+import { describeField } from '../saving/describe-field';
+import { GoneNotice } from '../saving/GoneNotice';
+import { useStoredForm } from '../saving/useStoredForm';
+
+type BranchFields = Pick<Branch, 'name' | 'timezone'>;
 
 const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const zoneLabel = (zone: string) => zone.replaceAll('_', ' ');
@@ -23,24 +29,31 @@ function findZones(query: string) {
 export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }) {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const { control, submit, setError } = useZodForm(branchFieldsSchema, {
-    defaultValues: { name: branch?.name ?? '', timezone: branch?.timezone ?? deviceZone() },
-  });
-  const timezone = useWatch({ control, name: 'timezone' });
-
+  const api = useApi();
   const finish = async () => {
-    await Promise.all([client.invalidateQueries({ queryKey: ['branches'] }), device().checkIn()]);
+    await device().checkIn();
     onClose();
   };
-  const save = submit(async (fields) => {
-    if (branch)
-      await device()
-        .api()
-        .branches.update({ params: { id: branch.id }, body: { ...fields, revision: branch.revision } });
-    else await device().api().branches.create({ body: fields });
-    toast(t('ui.saved'));
-    await finish();
+  const { form, save, question, gone } = useStoredForm({
+    schema: branchFieldsSchema,
+    rule: byField<BranchFields>(),
+    opened: branch,
+    blank: { name: '', timezone: deviceZone() },
+    contentOf: ({ name, timezone }) => ({ name, timezone }),
+    api: api.branches,
+    queryKey: ['branches'],
+    async onSaved(_, joined) {
+      await finish();
+      toast(t(joined ? 'saving.savedJoined' : 'ui.saved'));
+    },
   });
+  const { control, setError } = form;
+  const timezone = useWatch({ control, name: 'timezone' });
+  const describe = describeField((fields: BranchFields) => ({
+    name: [t('admin.name'), fields.name],
+    timezone: [t('admin.branch.timezone'), zoneLabel(fields.timezone)],
+  }));
+
   const remove = async ({ id, name }: Branch) => {
     if (
       !(await confirm({
@@ -50,9 +63,9 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       }))
     )
       return;
-    await device()
-      .api()
-      .branches.remove({ params: { id } })
+    await api.branches
+      .remove({ params: { id } })
+      .then(() => client.invalidateQueries({ queryKey: ['branches'] }))
       .then(finish, (error: unknown) => setError('root', { message: errorMessage(t, error) }));
   };
 
@@ -62,8 +75,10 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       control={control}
       onSave={save}
       onClose={onClose}
+      notice={gone && <GoneNotice {...gone} />}
       saveTestID="save-branch"
     >
+      {question && <ClashDialog question={question} describe={describe} />}
       <FormText control={control} name="name" autoFocus={!branch} label={t('admin.name')} />
       <FormSelect
         control={control}

@@ -1,9 +1,8 @@
-import { passwordSchema, ROLES, userFieldsSchema, type User } from '@loadgate/shared';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { ROLES, userFieldsSchema, type User } from '@loadgate/shared';
+import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { device, useSession, useUser } from '../../stores';
+import { device, useApi, useSession, useUser } from '../../stores';
 import {
   FormChips,
   FormMultiSelect,
@@ -13,25 +12,11 @@ import {
   FormText,
   languageOptions,
   toast,
-  useZodForm,
 } from '../common';
-
-const userFormSchema = (isNew: boolean) =>
-  userFieldsSchema
-    .extend({
-      password: z
-        .string()
-        .transform((typed) => (typed || isNew ? typed : undefined))
-        .pipe(passwordSchema.optional()),
-    })
-    .refine(({ role, carrierId }) => role !== 'carrier' || carrierId, {
-      path: ['carrierId'],
-      params: { key: 'chooseCarrier' },
-    })
-    .refine(({ role, branchIds }) => role === 'carrier' || role === 'admin' || branchIds.length > 0, {
-      path: ['branchIds'],
-      params: { key: 'chooseBranch' },
-    });
+import { GoneNotice } from '../saving/GoneNotice';
+import { useStoredForm } from '../saving/useStoredForm';
+import { joinUser, userFormSchema } from './user-form';
+import { UserClashDialog } from './UserClashDialog';
 
 async function findCarriers(search: string) {
   const { items } = await device().api().carriers.list({ query: { search } });
@@ -41,50 +26,41 @@ async function findCarriers(search: string) {
 /** Adds a user, or edits `user`. */
 export function UserSheet({ user, onClose }: { user?: User; onClose: () => void }) {
   const { t } = useTranslation();
-  const client = useQueryClient();
+  const api = useApi();
   const me = useUser();
   const branches = useSession((session) => session.branches);
   const language = useSession((session) => session.organisation?.defaultLanguage);
-  const blank = {
-    email: '',
-    displayName: '',
-    role: 'inspector',
-    carrierId: null,
-    active: true,
-    language,
-  } as const;
-  const { control, submit } = useZodForm(userFormSchema(!user), {
-    defaultValues: {
-      ...blank,
+  const { form, save, base, question, gone } = useStoredForm({
+    schema: userFormSchema(!user),
+    rule: joinUser,
+    opened: user,
+    blank: {
+      email: '',
+      displayName: '',
+      role: 'inspector',
       branchIds: branches.length === 1 ? branches.map(({ id }) => id) : [],
-      ...user,
-      password: '',
+      carrierId: null,
+      active: true,
+      language,
+    },
+    contentOf: (stored) => userFieldsSchema.parse(stored),
+    api: {
+      ...api.users,
+      create: ({ body }) => api.users.create({ body: { ...body, password: body.password ?? '' } }),
+    },
+    queryKey: ['users'],
+    onSaved({ id }, joined) {
+      if (id === me.id) void device().checkIn();
+      toast(t(joined ? 'saving.savedJoined' : 'ui.saved'));
+      onClose();
     },
   });
+  const { control } = form;
   const [role, carrierId] = useWatch({ control, name: ['role', 'carrierId'] });
   const carrier = useQuery({
     queryKey: ['carriers', 'name', carrierId],
-    queryFn: () =>
-      device()
-        .api()
-        .carriers.get({ params: { id: carrierId ?? '' } }),
+    queryFn: () => api.carriers.get({ params: { id: carrierId ?? '' } }),
     enabled: !!carrierId,
-  });
-
-  const save = submit(async ({ password, ...fields }) => {
-    const body = fields.role === 'carrier' ? { ...fields, branchIds: [] } : { ...fields, carrierId: null };
-    if (user)
-      await device()
-        .api()
-        .users.update({ params: { id: user.id }, body: { ...body, password, revision: user.revision } });
-    else
-      await device()
-        .api()
-        .users.create({ body: { ...body, password: password ?? '' } });
-    await client.invalidateQueries({ queryKey: ['users'] });
-    if (user?.id === me.id) void device().checkIn();
-    toast(t('ui.saved'));
-    onClose();
   });
 
   return (
@@ -93,8 +69,10 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
       control={control}
       onSave={save}
       onClose={onClose}
+      notice={gone && <GoneNotice {...gone} />}
       saveTestID="save-user"
     >
+      {question && <UserClashDialog question={question} />}
       <FormText
         control={control}
         name="displayName"
@@ -142,9 +120,9 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
       <FormText
         control={control}
         name="password"
-        label={t(user ? 'settings.password.new' : 'signIn.password')}
-        optional={!!user}
-        hint={t(user ? 'admin.user.resetHint' : 'admin.user.passwordHint')}
+        label={t(base ? 'settings.password.new' : 'signIn.password')}
+        optional={!!base}
+        hint={t(base ? 'admin.user.resetHint' : 'admin.user.passwordHint')}
         secureTextEntry
         autoCapitalize="none"
         autoComplete="new-password"

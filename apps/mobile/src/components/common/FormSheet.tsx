@@ -14,6 +14,8 @@ interface SaveButtonProps<Values extends FieldValues, Output> {
 interface FormSheetProps<Values extends FieldValues, Output> extends SaveButtonProps<Values, Output> {
   title: string;
   onClose: () => void;
+  /** Stays in view above Save. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function SaveButton<Values extends FieldValues, Output>({
 export function FormSheet<Values extends FieldValues, Output>({
   title,
   onClose,
+  notice,
   children,
   ...save
 }: FormSheetProps<Values, Output>) {
@@ -43,7 +46,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       title={title}
       onClose={onClose}
       dirty={isDirty}
-      notice={errors.root && <FormError control={save.control} />}
+      notice={errors.root ? <FormError control={save.control} /> : notice}
       footer={<SaveButton {...save} />}
     >
       {children}
