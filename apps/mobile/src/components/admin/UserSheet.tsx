@@ -15,7 +15,7 @@ import {
 } from '../common';
 import { GoneNotice } from '../saving/GoneNotice';
 import { useStoredForm } from '../saving/useStoredForm';
-import { joinUser, userFormSchema } from './user-form';
+import { joinUser, userFormSchema, type UserContent } from './user-form';
 import { UserClashDialog } from './UserClashDialog';
 
 async function findCarriers(search: string) {
@@ -43,7 +43,7 @@ export function UserSheet({ user, onClose }: { user?: User; onClose: () => void 
       active: true,
       language,
     },
-    contentOf: (stored) => userFieldsSchema.parse(stored),
+    contentOf: (stored): UserContent => userFieldsSchema.parse(stored),
     api: {
       ...api.users,
       create: ({ body }) => api.users.create({ body: { ...body, password: body.password ?? '' } }),
