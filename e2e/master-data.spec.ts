@@ -138,14 +138,13 @@ test('a document is renewed with its scan while another manager edits too, and n
   await shown(page, 'save-record').click();
 
   await expect(shown(page, 'clash')).toHaveText([
-    /Axles.*Theirs: 4.*Yours: 3/,
-    /Compartments.*Theirs: 6.*Yours: 5/,
+    /Axles.*Yours.*3.*colleague’s.*4/,
+    /Compartments.*Yours.*5.*colleague’s.*6/,
   ]);
-  await expect(shown(page, 'field-fleet-number')).toHaveValue('F-7');
   await screenshots(page, 'conflict');
-  await shown(page, 'take-theirs').first().click();
-  await expect(shown(page, 'field-axles')).toHaveValue('4');
-  await shown(page, 'save-record').click();
+  await shown(page, 'keep-theirs').first().click();
+  await shown(page, 'keep-mine').last().click();
+  await shown(page, 'settle-clashes').click();
   await expect(shown(page, 'record-documents')).toContainText('Valid until 31 May 2090');
   expect(await api.vehicles.get({ params: fleet.vehicle })).toMatchObject({
     axles: 4,

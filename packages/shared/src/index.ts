@@ -24,6 +24,7 @@ export * from './rules/facts';
 export * from './rules/follow-ups';
 export * from './rules/geography';
 export * from './rules/joining/join-edits';
+export * from './rules/joining/join-record';
 export * from './rules/joining/save-edits';
 export * from './rules/joining/versions';
 export * from './rules/near-matches';

@@ -125,6 +125,16 @@ describe.each([
     expect(await failureOf(inspector.api.carriers.create({ body: { name: 'No' } }))).toBe('403 forbidden');
   });
 
+  test('applies a retried creation or change of a record once', async () => {
+    const { carriers } = (await gate()).manager.api;
+    const params = { id: crypto.randomUUID() };
+    const create = (name) => carriers.create({ body: { ...params, name } });
+    expect(await create('Twice')).toEqual(await create('Twice'));
+    expect(await failureOf(create('Other'))).toBe('409 alreadyExists');
+    const rename = () => carriers.update({ params, body: { name: 'Once', revision: 1 } });
+    expect(await rename()).toEqual(await rename());
+  });
+
   test('rejects a stale revision, a record in use, an unknown carrier and an empty template', async () => {
     const { manager, inspector, fleet, body, addUser } = await gate();
     const { carriers, depots, vehicles, templates } = manager.api;

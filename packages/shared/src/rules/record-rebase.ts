@@ -1,7 +1,6 @@
 import { dequal } from 'dequal';
-import type { AnyFields, RecordField, RecordKind } from '../types/record.types';
+
 import type { Versions } from './joining/versions';
-import { fieldNamesOf } from './records';
 
 /** Whichever side changed it; where both did, `winner`. */
 export function settleEdit<Value>({ base, mine, theirs }: Versions<Value>, winner: 'mine' | 'theirs'): Value {
@@ -20,21 +19,4 @@ export function settleItems<Item>(
   return [...new Set([...theirs.keys(), ...mine.keys()])].flatMap(
     (key) => settleEdit({ base: base.get(key), mine: mine.get(key), theirs: theirs.get(key) }, winner) ?? [],
   );
-}
-
-/** Carries unsaved edits over to a record that someone else has saved meanwhile. */
-export function rebaseEdits(
-  kind: RecordKind,
-  { base, mine, theirs }: Versions<AnyFields>,
-  winner: 'mine' | 'theirs',
-): AnyFields {
-  const settled = (field: RecordField) =>
-    field === 'documents'
-      ? settleItems(
-          { base: base.documents, mine: mine.documents, theirs: theirs.documents },
-          ({ typeId }) => typeId,
-          winner,
-        )
-      : settleEdit({ base: base[field], mine: mine[field], theirs: theirs[field] }, winner);
-  return Object.fromEntries(fieldNamesOf(kind).map((field) => [field, settled(field)]));
 }

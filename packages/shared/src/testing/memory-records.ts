@@ -9,7 +9,7 @@ import {
 } from '../types/sync.types';
 import { templateSchema } from '../types/template.types';
 import { serve } from './memory-route';
-import { apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
+import { alreadyHas, apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
 import type { MemoryState, RecordRow, SyncedRecord } from './memory-state';
 
 const EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
@@ -44,7 +44,11 @@ export function recordHandlers(state: MemoryState) {
   }
 
   const crud = (entity: Exclude<SyncEntity, 'templates'>) => [
-    serve(routes[entity].create, ({ body }) => save(entity, { ...body, ...state.stamp(body.id) })),
+    serve(routes[entity].create, ({ body }) => {
+      const earlier = state.liveRecords(entity).find(({ id }) => id === body.id);
+      if (earlier && !alreadyHas(earlier, body)) throw apiError(409, 'alreadyExists');
+      return earlier ?? save(entity, { ...body, ...state.stamp(body.id) });
+    }),
     serve(routes[entity].update, ({ params, body }) =>
       save(entity, state.patched(live(entity, params.id), body)),
     ),

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { ApiError, type ErrorCode } from '../api/api-error';
 import type { FileReply } from '../api/routes';
 import { translatorFor } from '../i18n/translator';
@@ -39,6 +40,11 @@ export function found<T>(value: T | undefined | null | false): T {
 export function requireRevision(stored: { revision: number }, sent = stored.revision) {
   if (sent !== stored.revision) throw apiError(409, 'staleRevision');
 }
+
+export const alreadyHas = (stored: object, sent: object) =>
+  Object.entries(sent).every(
+    ([field, value]) => value === undefined || dequal(Reflect.get(stored, field), value),
+  );
 
 export const worksIn = (user: User, branchId: string) =>
   user.role === 'admin' || user.branchIds.includes(branchId);
@@ -96,6 +102,7 @@ export function createMemoryState() {
     }),
 
     patched(stored: { id: string; revision: number }, patch: { revision?: number }): object {
+      if (alreadyHas(stored, { ...patch, revision: undefined })) return stored;
       requireRevision(stored, patch.revision);
       return { ...stored, ...patch, ...state.stamp(stored.id, stored.revision + 1) };
     },

@@ -1,7 +1,7 @@
 import { ApiError, GoneError, sameValue, type JoinRule, type SaveTarget } from '@loadgate/shared';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -85,11 +85,20 @@ export function useStoredForm<
         : api.create({ body: { ...content, id: idOf() } }),
   };
 
+  const [failure, setFailure] = useState<unknown>();
   const save = form.submit(async (content) => {
-    const saved = await flow
-      .save(target, content, (joined) => form.reset(joined, { keepDefaultValues: true }))
-      .finally(() => void queries.invalidateQueries({ queryKey }));
-    if (saved) await onSaved(saved.stored, saved.joined);
+    setFailure(undefined);
+    try {
+      const saved = await flow.save(target, content, (joined) =>
+        form.reset(joined, { keepDefaultValues: true }),
+      );
+      if (saved) await onSaved(saved.stored, saved.joined);
+    } catch (error) {
+      setFailure(error);
+      throw error;
+    } finally {
+      void queries.invalidateQueries({ queryKey });
+    }
   });
 
   const into = flow.gone?.into;
@@ -102,5 +111,5 @@ export function useStoredForm<
   const label = into ? t('saving.gone.applyTo', { name: into.name }) : t('saving.gone.saveAsNew');
   const gone = flow.gone && { gone: flow.gone, keep: { label, onPress: keepWork } };
 
-  return { form, save, dirty, base: flow.base, question: flow.question, gone };
+  return { form, save, dirty, failure, base: flow.base, question: flow.question, gone };
 }

@@ -1,10 +1,10 @@
-import { changedFields, hasField, type AnyFields, type RecordKind } from '@loadgate/shared';
+import { hasField, type RecordKind } from '@loadgate/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { device } from '../../../stores';
 import {
   Button,
   Callout,
@@ -18,13 +18,14 @@ import {
   toast,
   useUnsavedGuard,
 } from '../../common';
+import { GoneNotice } from '../../saving/GoneNotice';
 import { KINDS } from '../record-kinds';
 import { recordOptions } from '../record-queries';
 import { useRecordChanges } from '../useRecordChanges';
 import { useRecordWording } from '../useRecordWording';
-import { ConflictNotice } from './ConflictNotice';
 import { DepotPosition } from './DepotPosition';
 import { DocumentInputs } from './DocumentInputs';
+import { RecordClashDialog } from './RecordClashDialog';
 import { RecordInput } from './RecordInput';
 import { useRecordForm, type PlateHolder, type RecordFormStart } from './useRecordForm';
 
@@ -34,26 +35,22 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
   const navigation = useNavigation();
   const queries = useQueryClient();
   const wording = useRecordWording();
-  const { refresh } = useRecordChanges();
   const [uploads, setUploads] = useState(0);
   const scroll = useRef<ScrollView>(null);
 
-  const { form, save, conflict, plateHolder, saved } = useRecordForm(kind, { record, awaited }, (stored) => {
+  const editor = useRecordForm(kind, { record, awaited }, (stored, joined) => {
     queries.setQueryData(recordOptions(kind, stored.id).queryKey, stored);
-    refresh();
-    toast(t('records.done.saved', { what: wording.name(kind, stored) }));
+    void device().master.refresh();
+    toast(joined ? t('saving.savedJoined') : t('records.done.saved', { what: wording.name(kind, stored) }));
     allowLeave();
     navigation.goBack();
   });
-  const dirty = useWatch({
-    control: form.control,
-    compute: (values: AnyFields) => Object.keys(changedFields(kind, saved, values)).length > 0,
-  });
+  const { form, save, dirty, question, gone, plateHolder } = editor;
   const allowLeave = useUnsavedGuard(dirty);
 
   useEffect(() => {
-    if (conflict || plateHolder) scroll.current?.scrollTo({ y: 0 });
-  }, [conflict, plateHolder]);
+    if (plateHolder?.id) scroll.current?.scrollTo({ y: 0 });
+  }, [plateHolder?.id]);
 
   // Documents are what changes most, so they come straight after the details.
   const [details, ...otherGroups] = KINDS[kind].groups.map(({ title, rows }) => (
@@ -90,6 +87,7 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
       scrollRef={scroll}
       footer={
         <Stack grow gap="sm">
+          {gone && <GoneNotice {...gone} />}
           {!plateHolder && <FormError control={form.control} />}
           <Button
             submits
@@ -102,7 +100,7 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
         </Stack>
       }
     >
-      {conflict && <ConflictNotice kind={kind} conflict={conflict} form={form} />}
+      {question && <RecordClashDialog kind={kind} question={question} />}
       {plateHolder && <PlateHolderNotice holder={plateHolder} />}
       {details}
       {hasField(kind, 'documents') && (

@@ -1,22 +1,19 @@
 import {
   ApiError,
-  changedFields,
   fieldNamesOf,
-  rebaseEdits,
   RECORD_FIELDS,
   recordProblems,
-  sideOf,
+  recordJoinRule,
   type AnyFields,
   type RecordField,
   type RecordKind,
 } from '@loadgate/shared';
-import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { z } from 'zod';
 import { useSession } from '../../../stores';
-import { useZodForm } from '../../common';
+import { useStoredForm } from '../../saving/useStoredForm';
 import { KINDS } from '../record-kinds';
-import { recordApi, type StoredRecord } from '../record-queries';
+import { recordApi, RECORDS, type StoredRecord } from '../record-queries';
 
 function formSchema(kind: RecordKind) {
   // The form holds a whole record of this kind, defaults included.
@@ -39,17 +36,6 @@ function blankFields(kind: RecordKind): AnyFields {
 const plateHolderSchema = z.object({ id: z.string(), plate: z.string(), archived: z.boolean() });
 export type PlateHolder = z.infer<typeof plateHolderSchema>;
 
-export interface Conflict {
-  changedBy: string[];
-  /** The record as the form last knew it, and as it is now. */
-  before: AnyFields;
-  current: AnyFields;
-  /** The form's values if the other person won wherever both made a change. */
-  theirWay: AnyFields;
-  /** The same, if this user did. */
-  myWay: AnyFields;
-}
-
 export interface RecordFormStart {
   record?: StoredRecord;
   /** A new record that another form's picker waits for. */
@@ -59,7 +45,7 @@ export interface RecordFormStart {
 export function useRecordForm(
   kind: RecordKind,
   { record: opened, awaited }: RecordFormStart,
-  onSaved: (record: StoredRecord) => void,
+  onSaved: (record: StoredRecord, joined: boolean) => void,
 ) {
   const branchId = useSession((session) => session.activeBranch?.id);
   const [blank] = useState(() => ({
@@ -67,52 +53,25 @@ export function useRecordForm(
     ...(kind === 'depots' && { branchId }),
     ...(awaited?.name && { [KINDS[kind].heading]: awaited.name }),
   }));
-  // Chosen once, so that saving again after a lost reply cannot add the record twice.
-  const [newId] = useState(() => awaited?.newId ?? randomUUID());
-  const [base, setBase] = useState(opened);
-  const [conflict, setConflict] = useState<Conflict>();
-  const [plateHolder, setPlateHolder] = useState<PlateHolder>();
   const schema = useMemo(() => formSchema(kind), [kind]);
-  const form = useZodForm(schema, { defaultValues: opened ?? blank });
-  const api = recordApi(kind);
-
-  function update(from: StoredRecord, values: AnyFields) {
-    const edits = sideOf(changedFields(kind, from, values), 'to');
-    return api.update({ params: { id: from.id }, body: { ...edits, revision: from.revision } });
-  }
-
-  async function create(values: AnyFields) {
-    try {
-      return await api.create({ body: { ...values, id: newId } });
-    } catch (error) {
-      if (!(error instanceof ApiError && error.is('alreadyExists'))) throw error;
-      return update(await api.get({ params: { id: newId } }), values);
-    }
-  }
-
-  async function takeInChanges(from: StoredRecord, { details }: ApiError) {
-    const current = await api.get({ params: { id: from.id } });
-    const versions = { base: from, mine: form.getValues(), theirs: current };
-    const myWay = rebaseEdits(kind, versions, 'mine');
-    const changedBy = z.array(z.string()).catch([]).parse(details.changedBy);
-    setBase(current);
-    setConflict({ changedBy, before: from, current, myWay, theirWay: rebaseEdits(kind, versions, 'theirs') });
-    form.reset(myWay);
-  }
-
-  const save = form.submit(async (values) => {
-    setPlateHolder(undefined);
-    try {
-      onSaved(await (base ? update(base, values) : create(values)));
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      if (base && error.is('staleRevision')) return takeInChanges(base, error);
-      if (error.is('plateExists')) setPlateHolder(plateHolderSchema.safeParse(error.details).data);
-      throw error;
-    }
+  const editor = useStoredForm({
+    schema,
+    rule: recordJoinRule(kind),
+    opened,
+    blank,
+    newId: awaited?.newId,
+    contentOf: (stored): AnyFields =>
+      Object.fromEntries(fieldNamesOf(kind).map((field) => [field, stored[field]])),
+    api: recordApi(kind),
+    queryKey: [RECORDS],
+    onSaved,
   });
-
-  return { form, save, conflict, plateHolder, saved: base ?? blank };
+  const { failure } = editor;
+  const plateTaken = failure instanceof ApiError && failure.is('plateExists');
+  return {
+    ...editor,
+    plateHolder: plateTaken ? plateHolderSchema.safeParse(failure.details).data : undefined,
+  };
 }
 
 export type RecordFormState = ReturnType<typeof useRecordForm>['form'];

@@ -1,0 +1,17 @@
+import type { FieldDescriptor } from '../../types/field.types';
+import type { HeldDocument } from '../../types/master-data.types';
+import type { AnyFields, RecordKind } from '../../types/record.types';
+import { fieldsOf } from '../records';
+import { byField, byItem, byLanguage, type JoinRule } from './join-edits';
+
+/** Any other type of field is joined as a whole. So is one document, whose date and scan belong together. */
+const RULES: { [Type in FieldDescriptor['type']]?: unknown } = {
+  localizedText: byLanguage,
+  documents: byItem<HeldDocument>(({ typeId }) => typeId),
+  emails: byItem<string>(String),
+  choices: byItem<string>(String),
+};
+
+/** How two people's edits of a master-data record are joined. */
+export const recordJoinRule = (kind: RecordKind): JoinRule<AnyFields> =>
+  byField<AnyFields>(Object.fromEntries(fieldsOf(kind).map(({ key, type }) => [key, RULES[type]])));
