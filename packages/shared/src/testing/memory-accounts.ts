@@ -1,7 +1,7 @@
 import { routes } from '../api/routes';
 import type { Profile } from '../types/account.types';
 import { serve } from './memory-route';
-import { apiError, found, worksIn, type MemoryState, type MemoryUser } from './memory-state';
+import { alreadyHas, apiError, found, worksIn, type MemoryState, type MemoryUser } from './memory-state';
 
 function ownerOf(state: MemoryState, refreshToken = '') {
   const user = state.users.get(state.refreshTokens.get(refreshToken) ?? '');
@@ -47,7 +47,7 @@ export function accountHandlers(state: MemoryState) {
     serve(routes.devices.register, () => ({ done: true as const })),
     serve(routes.users.update, ({ params, body }) => {
       const user = found(state.users.get(params.id));
-      return Object.assign(user, state.patched(user, body));
+      return alreadyHas(user, body) ? user : Object.assign(user, state.patched(user, body));
     }),
   ];
 }

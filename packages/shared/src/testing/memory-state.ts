@@ -41,9 +41,11 @@ export function requireRevision(stored: { revision: number }, sent = stored.revi
   if (sent !== stored.revision) throw apiError(409, 'staleRevision');
 }
 
+/** Whether a request repeats one that was already applied. */
 export const alreadyHas = (stored: object, sent: object) =>
   Object.entries(sent).every(
-    ([field, value]) => value === undefined || dequal(Reflect.get(stored, field), value),
+    ([field, value]) =>
+      field === 'revision' || value === undefined || dequal(Reflect.get(stored, field), value),
   );
 
 export const worksIn = (user: User, branchId: string) =>
@@ -102,7 +104,6 @@ export function createMemoryState() {
     }),
 
     patched(stored: { id: string; revision: number }, patch: { revision?: number }): object {
-      if (alreadyHas(stored, { ...patch, revision: undefined })) return stored;
       requireRevision(stored, patch.revision);
       return { ...stored, ...patch, ...state.stamp(stored.id, stored.revision + 1) };
     },
