@@ -10,6 +10,7 @@ import { renderInApp, renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
 import { UserSheet } from '../admin/UserSheet';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('../master-data/form/ScanInput', () => ({}));
 

@@ -6,6 +6,7 @@ import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
 import { RecordFormScreen } from './RecordFormScreen';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('../../components/master-data/form/ScanInput', () => ({}));
 
