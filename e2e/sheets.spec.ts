@@ -224,8 +224,9 @@ test('a sheet is written from a point, survives a reload, takes a report’s pho
       body: { title: { en: 'Wear', fr: 'Usure' }, tags: ['tyres'] },
     });
     await shown(page, 'sheet-save').click();
-    await expect(page.getByTestId('confirm-dialog')).toContainText('You both changed: Title.');
-    await page.getByTestId('confirm-accept').click();
+    await expect(page.getByTestId('clash')).toContainText(/Title.*Tread depth.*Wear/);
+    await page.getByTestId('keep-mine').click();
+    await page.getByTestId('settle-clashes').click();
     await expect(shown(page, 'sheet-list-item')).toContainText('Tread depth');
     expect(await stored()).toMatchObject({
       title: { en: 'Tread depth', fr: 'Usure' },

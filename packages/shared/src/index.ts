@@ -47,7 +47,7 @@ export * from './rules/records';
 export * from './rules/repeats';
 export * from './rules/results';
 export * from './rules/same-driver';
-export * from './rules/sheet-rebase';
+export * from './rules/sheet-saving';
 export * from './rules/sheets';
 export * from './rules/submission';
 export * from './rules/templates/contradictions';

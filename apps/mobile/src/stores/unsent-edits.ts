@@ -2,8 +2,8 @@ import { device } from './device';
 
 type Edited = 'template' | 'sheet';
 
-/** Where one user's edits of one thing wait on this device until the server has them. */
-export interface UnsentShelf<Edits> {
+/** Keeps one user's edits of one thing on this device until the server has them. */
+export interface UnsentEditsStore<Edits> {
   read(): Promise<Edits | null>;
   keep(edits: Edits): Promise<void>;
   clear(): Promise<void>;
@@ -11,7 +11,7 @@ export interface UnsentShelf<Edits> {
 
 const prefixOf = (edited: Edited, userId: string) => `${edited}-edits/${userId}/`;
 
-export function unsentShelf<Edits>(edited: Edited, userId: string, id: string): UnsentShelf<Edits> {
+export function unsentEditsStore<Edits>(edited: Edited, userId: string, id: string): UnsentEditsStore<Edits> {
   const { records } = device();
   const key = prefixOf(edited, userId) + id;
   return {

@@ -29,7 +29,9 @@ export function addSheetRoutes(app: FastifyInstance) {
     listRevisions(ctx.db, caller, params.id, query),
   );
   implement(app, library.revision, ({ ctx, caller, params }) => readRevision(ctx.db, caller, params));
-  implement(app, library.restore, ({ ctx, caller, params }) => restoreRevision(ctx, caller, params));
+  implement(app, library.restore, ({ ctx, caller, params, query }) =>
+    restoreRevision(ctx, caller, params, query.seenRevision),
+  );
   implement(app, library.reportSheet, ({ ctx, caller, params }) => readReportSheet(ctx.db, caller, params));
   implement(app, library.reportSheetFile, ({ ctx, caller, params }) =>
     openReportSheetFile(ctx, caller, params, params['*']),

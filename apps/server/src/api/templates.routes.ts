@@ -53,10 +53,10 @@ export function addTemplateRoutes(app: FastifyInstance) {
     discardTemplateDraft(db, caller, { ...params, ...query, templateFormat }),
   );
   implement(app, library.duplicate, ({ caller, params, body, templateFormat }) =>
-    duplicateTemplate(db, caller, { ...params, templateFormat }, body.name),
+    duplicateTemplate(db, caller, { ...params, templateFormat }, body),
   );
-  implement(app, library.installStarter, ({ ctx, caller, params }) =>
-    installStarterTemplate(ctx, caller, params.starter),
+  implement(app, library.installStarter, ({ ctx, caller, params, query }) =>
+    installStarterTemplate(ctx, caller, params.starter, query.id),
   );
 
   implement(app, library.exportTable, async ({ caller, params, query: { format } }) => {

@@ -1,9 +1,8 @@
-import { answerKey, settleEdit, settleItems, type Versions } from '@loadgate/shared';
+import { answerKey, byField, byItem, joinEdits, mapVersions, type Versions } from '@loadgate/shared';
 import type { Draft } from './draft';
-import type { Signer } from './signatures';
 
-/** Step 1 is settled whole, so that the facts always describe the truck that is chosen. */
-const detailsIn = ({
+/** A draft in the parts that are each joined whole. Step 1 is one, so that the facts always describe the chosen truck. */
+const partsOf = ({
   answers,
   media,
   comment,
@@ -14,36 +13,32 @@ const detailsIn = ({
   signedFor,
   updatedAt,
   ...details
-}: Draft) => details;
+}: Draft) => ({
+  details,
+  position: { lat, lng },
+  inspector: { id: inspectorSig, statement: signedFor.inspectorSig },
+  driver: { id: driverSig, statement: signedFor.driverSig },
+  answers,
+  media,
+  comment,
+  updatedAt,
+});
+
+const partsRule = byField<ReturnType<typeof partsOf>>({
+  answers: byItem(({ pointId, instance }) => answerKey(pointId, instance)),
+  media: byItem(({ id }) => id),
+});
 
 /** Carries edits that failed to save over to what another tab has saved since. Where both changed a part, theirs is the newer. */
-export function rebaseDraft({ base, mine, theirs }: Versions<Draft>): Draft {
-  const versionsOf = <Part>(read: (draft: Draft) => Part) => ({
-    base: read(base),
-    mine: read(mine),
-    theirs: read(theirs),
-  });
-  const settle = <Part>(read: (draft: Draft) => Part) => settleEdit(versionsOf(read), 'theirs');
-  const signature = (signer: Signer) =>
-    settle((draft) => ({ id: draft[signer], statement: draft.signedFor[signer] }));
-  const [inspector, driver] = [signature('inspectorSig'), signature('driverSig')];
+export function rebaseDraft(drafts: Versions<Draft>): Draft {
+  const { joined } = joinEdits(partsRule, mapVersions(drafts, partsOf), {}, 'theirs');
+  const { details, position, inspector, driver, ...rest } = joined;
   return {
-    ...settle(detailsIn),
-    ...settle(({ lat, lng }) => ({ lat, lng })),
-    comment: settle(({ comment }) => comment),
+    ...details,
+    ...position,
+    ...rest,
     inspectorSig: inspector.id,
     driverSig: driver.id,
     signedFor: { inspectorSig: inspector.statement, driverSig: driver.statement },
-    updatedAt: settle(({ updatedAt }) => updatedAt),
-    answers: settleItems(
-      versionsOf(({ answers }) => answers),
-      ({ pointId, instance }) => answerKey(pointId, instance),
-      'theirs',
-    ),
-    media: settleItems(
-      versionsOf(({ media }) => media),
-      ({ id }) => id,
-      'theirs',
-    ),
   };
 }

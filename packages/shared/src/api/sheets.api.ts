@@ -11,9 +11,8 @@ import {
 import { crudRoutes, type RouteGroups } from './route';
 
 const storedFileSchema = z.object({ path: mediaPathSchema });
-const revisionParamsSchema = idParamsSchema.extend({
-  revision: z.coerce.number<number>().int().min(1).max(1_000_000),
-});
+const revisionSchema = z.coerce.number<number>().int().min(1).max(1_000_000);
+const revisionParamsSchema = idParamsSchema.extend({ revision: revisionSchema });
 const reportSheetParamsSchema = idParamsSchema.extend({ sheetId: idSchema });
 
 export const sheetRoutes = {
@@ -75,6 +74,8 @@ export const sheetRoutes = {
       summary: 'Save an earlier revision as the newest',
       access: MANAGERS,
       params: revisionParamsSchema,
+      /** With the newest revision that the user has seen, a colleague's later save is not replaced. */
+      query: z.object({ seenRevision: revisionSchema.optional() }),
       reply: sheetSchema,
     },
     reportSheet: {

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../types/account.types';
-import { idParamsSchema, nameSchema, pageOf, pageQuerySchema, queryFlagSchema } from '../types/common.types';
+import {
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+  pageOf,
+  pageQuerySchema,
+  queryFlagSchema,
+} from '../types/common.types';
 import { tableFormatSchema } from '../types/import.types';
 import {
   STARTER_TEMPLATES,
@@ -17,17 +24,27 @@ const counterSchema = z.coerce.number<number>().pipe(z.int32().min(1));
 /** With the revision that the user last saw, nobody publishes or discards a colleague's edits unseen. */
 const seenRevisionSchema = z.object({ revision: counterSchema.optional() });
 
+/** Chosen by the sender, so that a retry answers `alreadyExists` and makes no second template. */
+const newIdSchema = z.object({ id: idSchema.optional() });
+
+const crud = crudRoutes({
+  path: '/templates',
+  noun: 'a template',
+  fields: templateFieldsSchema,
+  record: templateSchema,
+  query: pageQuerySchema,
+  read: STAFF,
+  write: MANAGERS,
+});
+
 export const templateRoutes = {
   templates: {
-    ...crudRoutes({
-      path: '/templates',
-      noun: 'a template',
-      fields: templateFieldsSchema,
-      record: templateSchema,
-      query: pageQuerySchema,
-      read: STAFF,
-      write: MANAGERS,
-    }),
+    ...crud,
+    get: {
+      ...crud.get,
+      /** With the revision at which a draft was last discarded, so that an open editor can tell. */
+      reply: templateSchema.extend({ discardedRevision: z.int().optional() }),
+    },
     publish: {
       method: 'POST',
       path: '/templates/:id/publish',
@@ -78,7 +95,7 @@ export const templateRoutes = {
       summary: 'Copy a template into a new draft',
       access: MANAGERS,
       params: idParamsSchema,
-      body: z.object({ name: nameSchema }),
+      body: newIdSchema.extend({ name: nameSchema }),
       reply: templateSchema,
       status: 201,
     },
@@ -110,6 +127,7 @@ export const templateRoutes = {
       summary: 'Add a starter template as a draft, with its explanatory sheets',
       access: MANAGERS,
       params: z.object({ starter: z.enum(STARTER_TEMPLATES) }),
+      query: newIdSchema,
       reply: templateSchema,
       status: 201,
     },

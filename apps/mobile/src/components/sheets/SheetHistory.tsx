@@ -1,4 +1,4 @@
-import type { Sheet, SheetRevisionSummary } from '@loadgate/shared';
+import { ApiError, type Sheet, type SheetRevisionSummary } from '@loadgate/shared';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import {
   Badge,
   Button,
   Callout,
+  confirm,
   confirmDiscard,
   errorMessage,
   ListRow,
@@ -46,9 +47,31 @@ export function SheetHistory({
         .api()
         .library.revisions({ params: { id }, query: { cursor: pageParam } }),
   });
+  const newest = revisions.data?.pages[0]?.items[0]?.revision ?? current;
+
+  /** Asks first if a colleague has saved since the editor opened. Undefined if the user declines. */
+  async function restoreOver(revision: number, seenRevision: number): Promise<Sheet | undefined> {
+    try {
+      return await device().api().library.restore({ params: { id, revision }, query: { seenRevision } });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.is('staleRevision'))) throw error;
+    }
+    const latest = (await revisions.refetch({ throwOnError: true })).data?.pages[0]?.items[0];
+    if (!latest) return undefined;
+    const replace = await confirm({
+      title: t('sheets.history.newerTitle', { name: latest.authorName, number: latest.revision }),
+      message: t('sheets.history.newerMessage'),
+      confirmLabel: t('sheets.history.restore'),
+      cancelLabel: t('sheets.history.showNewer'),
+    });
+    if (replace) return restoreOver(revision, latest.revision);
+    setViewed(latest);
+    return undefined;
+  }
+
   const restore = useMutation({
-    mutationFn: (revision: number) => device().api().library.restore({ params: { id, revision } }),
-    onSuccess: (restored) => onRestored(restored),
+    mutationFn: (revision: number) => restoreOver(revision, current),
+    onSuccess: (restored) => restored && onRestored(restored),
   });
   const byline = ({ authorName, savedAt }: SheetRevisionSummary) =>
     `${format.dateTime(savedAt)} · ${authorName}`;
@@ -56,7 +79,7 @@ export function SheetHistory({
   const footer = viewed && (
     <>
       <Button variant="text" label={t('ui.back')} onPress={() => setViewed(undefined)} />
-      {viewed.revision !== current && (
+      {viewed.revision !== newest && (
         <Button
           icon="restore"
           label={t('sheets.history.restore')}
@@ -99,7 +122,7 @@ export function SheetHistory({
                       title={t('sheets.history.revision', { number: summary.revision })}
                       subtitle={byline(summary)}
                       trailing={
-                        summary.revision === current ? (
+                        summary.revision === newest ? (
                           <Badge tone="ok" label={t('sheets.history.current')} />
                         ) : undefined
                       }

@@ -1,3 +1,4 @@
+import { changePoint } from '@loadgate/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
@@ -44,4 +45,24 @@ test('a point becomes a number with a limit, a mistyped limit is not kept, and t
   expect(screen.getByTestId('point-max-field')).toHaveDisplayValue('1500');
   fireEvent.press(screen.getByTestId('undo'));
   expect(screen.getByTestId('point-max-field')).toHaveDisplayValue('1,500');
+});
+
+test('a clash with a colleague shows both labels, and the chosen one is saved', async () => {
+  const { fleet, tablet } = await startTestDevice({ role: 'manager' });
+  const { templates } = tablet.device.api();
+  const params = { id: fleet.template.id };
+  renderScreens({ TemplateEditor: TemplateEditorScreen }, { ...params, pointId: 'tyres' });
+  const label = await screen.findByTestId('point-label-field');
+  const { sections } = await templates.get({ params });
+  await templates.update({
+    params,
+    body: { sections: changePoint(sections, 'tyres', { label: { en: 'Walls' } }) },
+  });
+
+  fireEvent.changeText(label, 'Tread');
+  expect(await screen.findByTestId('clash', {}, { timeout: 10_000 })).toHaveTextContent(/Tread.*Walls/);
+  fireEvent.press(screen.getByTestId('keep-mine'));
+  fireEvent.press(screen.getByTestId('settle-clashes'));
+  await screen.findByText('Draft of version 2 · Saved');
+  expect((await templates.get({ params })).sections[0].points[0].label.en).toBe('Tread');
 });

@@ -8,7 +8,7 @@ import { TemplateEditor } from '../../components/templates/editor/TemplateEditor
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { useApi, useSession, useUser } from '../../stores';
-import { unsentShelf } from '../../stores/unsent-edits';
+import { unsentEditsStore } from '../../stores/unsent-edits';
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { id, pointId } = route.params;
@@ -18,14 +18,15 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { language } = useReader();
   const defaultLanguage = useSession(({ organisation }) => organisation?.defaultLanguage) ?? language;
   const visit = useId();
-  // Opened once a visit, and never again behind the user's back: from then on the saver keeps it up to date.
+  // Fetched once a visit, since a refetch would replace the edits. The saver keeps it up to date.
   const {
     data: session,
     error,
     refetch,
   } = useQuery({
     queryKey: ['template-editor', id, visit],
-    queryFn: () => openEditor(api, unsentShelf('template', user.id, id), id, { language, defaultLanguage }),
+    queryFn: () =>
+      openEditor(api, unsentEditsStore('template', user.id, id), id, { language, defaultLanguage }),
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,

@@ -63,9 +63,14 @@ export function readRevision(
   return newestRevision(db, orgId, id, eq(sheetRevisions.revision, revision));
 }
 
-export async function restoreRevision(ctx: ServerContext, caller: Caller, key: RevisionKey): Promise<Sheet> {
+export async function restoreRevision(
+  ctx: ServerContext,
+  caller: Caller,
+  key: RevisionKey,
+  seenRevision: number | undefined,
+): Promise<Sheet> {
   const earlier = await readRevision(ctx.db, caller, key);
-  return updateSheet(ctx, caller, key.id, { ...earlier, revision: undefined });
+  return updateSheet(ctx, caller, key.id, { ...earlier, revision: seenRevision });
 }
 
 /** For whoever may read the report, carriers included; and only the sheets that its template's points cite. */

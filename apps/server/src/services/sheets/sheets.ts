@@ -1,14 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  foldText,
-  isBlank,
-  sheetContentSchema,
-  type LocalizedText,
-  type Page,
-  type Routes,
-  type Sheet,
-  type SheetContent,
-} from '@loadgate/shared';
+import { sheetContentSchema, tidySheet, type Page, type Routes, type Sheet } from '@loadgate/shared';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../database/connection';
@@ -83,7 +74,7 @@ export async function insertSheet(
 ): Promise<Sheet> {
   const [row] = await tx
     .insert(sheets)
-    .values({ ...values, content: tidy(values.content), orgId: author.orgId, changeNumber })
+    .values({ ...values, content: tidySheet(values.content), orgId: author.orgId, changeNumber })
     .onConflictDoNothing()
     .returning();
   if (!row) throw new RequestError(409, 'alreadyExists', { field: 'id' });
@@ -101,7 +92,7 @@ export async function updateSheet(
   await requireFiles(ctx, caller, changes.mediaPaths ?? []);
   return withChange(ctx.db, caller.orgId, async (tx, changeNumber) => {
     const stored = await readSheet(tx, caller, id);
-    const content = tidy(sheetContentSchema.parse({ ...stored, ...changes }));
+    const content = tidySheet(sheetContentSchema.parse({ ...stored, ...changes }));
     const revised = !isDeepStrictEqual(content, sheetContentSchema.parse(stored));
     if (revised) requireRevision(stored, revision);
     else if (archived === undefined || archived === stored.archived) return stored;
@@ -134,33 +125,4 @@ async function requireFiles({ media }: ServerContext, { orgId }: Caller, paths: 
     if (!(await isLibraryFile(media, orgId, path)))
       throw new RequestError(422, 'sheetFileUnknown', { field: `mediaPaths.${index}` });
   }
-}
-
-const withoutBlanks = (text: LocalizedText): LocalizedText =>
-  Object.fromEntries(Object.entries(text).filter(([, value]) => !isBlank(value)));
-
-/** Drops blank translations and criteria, repeated tags and files, and the notes of files that have gone. */
-function tidy({
-  title,
-  body,
-  refuseWhen,
-  regulation,
-  tags,
-  mediaPaths,
-  mediaNotes,
-}: SheetContent): SheetContent {
-  const paths = [...new Set(mediaPaths)];
-  const noteOf = (path: string) => ({
-    caption: withoutBlanks(mediaNotes[path]?.caption ?? {}),
-    example: mediaNotes[path]?.example ?? null,
-  });
-  return {
-    title: withoutBlanks(title),
-    body: withoutBlanks(body),
-    refuseWhen: refuseWhen.map(withoutBlanks).filter((criterion) => Object.keys(criterion).length > 0),
-    regulation,
-    tags: tags.filter((tag, index) => tags.findIndex((other) => foldText(other) === foldText(tag)) === index),
-    mediaPaths: paths,
-    mediaNotes: Object.fromEntries(paths.map((path) => [path, noteOf(path)])),
-  };
 }

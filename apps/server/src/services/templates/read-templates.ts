@@ -24,8 +24,14 @@ const versionNumbered = (version: number | (typeof templates)['latestVersion' | 
 const currentVersion = (caller: Caller) =>
   versionNumbered(isManager(caller) ? templates.latestVersion : templates.publishedVersion);
 
-const asVersion = <Row extends { updatedAt: Date; publishedAt: Date | null }>(row: Row) => ({
+const asVersion = <
+  Row extends { updatedAt: Date; publishedAt: Date | null; discardedRevision: number | null },
+>({
+  discardedRevision,
+  ...row
+}: Row) => ({
   ...asStored(row),
+  discardedRevision: discardedRevision ?? undefined,
   published: row.publishedAt !== null,
   publishedAt: row.publishedAt?.toISOString() ?? null,
 });

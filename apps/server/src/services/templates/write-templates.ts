@@ -57,8 +57,8 @@ async function writeDraft(
 }
 
 /**
- * Runs one change at a time, and stores the columns that it returns. Only a change that tablets must hear of
- * takes a change number, so that they download nothing while a draft is being typed.
+ * Locks out other changes, runs `change`, and stores the columns that it returns. `change` calls `nextNumber` only
+ * if tablets must download the result, so that typing in a draft causes no sync.
  */
 function changeTemplate(
   db: Db,
@@ -153,11 +153,11 @@ export function discardTemplateDraft(db: Db, caller: Caller, target: Target) {
     if (stored.publishedVersion === null) throw new RequestError(409, 'templateNeverPublished');
     if (stored.published) return null;
     await tx.delete(templateVersions).where(versionRow(stored));
-    return { latestVersion: stored.publishedVersion };
+    return { latestVersion: stored.publishedVersion, discardedRevision: stored.revision + 1 };
   });
 }
 
-/** Its versions stay behind the tombstone: a tablet that is offline may be using one now. */
+/** The template is only marked as deleted, and its versions stay: an offline tablet may be using one. */
 export function removeTemplate(db: Db, caller: Caller, target: Target) {
   return changeTemplate(db, caller, target, async (tx, _stored, nextNumber) => {
     const [used] = await tx
@@ -175,8 +175,8 @@ export async function duplicateTemplate(
   db: Db,
   caller: Caller,
   { id, templateFormat }: Target,
-  name: string,
+  copy: BodyOf<Routes['templateLibrary']['duplicate']>,
 ) {
   const original = requireFormat(await readTemplate(db, caller, id), templateFormat);
-  return createTemplate(db, caller, { ...contentOf(original), name, archived: false });
+  return createTemplate(db, caller, { ...contentOf(original), ...copy, archived: false });
 }

@@ -56,7 +56,7 @@ export const asWhole = <Value>(versions: Parameters<JoinRule<Value>>[0], place: 
 
 /** Joins an object field by field. A field that `rules` does not name is joined as a whole. */
 export function byField<Item extends object>(
-  rules: { [Field in keyof Item]?: JoinRule<NonNullable<Item[Field]>> } = {},
+  rules: NoInfer<{ [Field in keyof Item]?: JoinRule<NonNullable<Item[Field]>> }> = {},
 ): JoinRule<Item> {
   return (versions, place) => {
     const fields = Object.keys({ ...versions.theirs, ...versions.mine }) as (keyof Item & string)[];

@@ -24,7 +24,7 @@ export function movedKeys(before: readonly string[], after: readonly string[]): 
 
 /**
  * Every key that either side has, with both sides' moves. Keys that nobody moved stay in order, and each other key
- * goes between the same two of them as the side that moved or added it chose. `winner` places one that both moved.
+ * goes between the same two of them as the side that moved or added it chose. `winner` places one that both moved apart.
  */
 export function joinOrder(lists: Versions<readonly string[]>, winner: Side): string[] {
   const inBase = new Set(lists.base);
@@ -34,31 +34,39 @@ export function joinOrder(lists: Versions<readonly string[]>, winner: Side): str
   });
   const [mine, theirs] = [read(lists.mine), read(lists.theirs)];
 
-  function placedBy(key: string): Side | undefined {
+  const unmoved = lists.mine.filter(
+    (key) => inBase.has(key) && theirs.positions.has(key) && !mine.moved.has(key) && !theirs.moved.has(key),
+  );
+  const anchors = new Set(unmoved);
+
+  /** For each key, how many unmoved keys come before it. */
+  function gapNumbers(keys: readonly string[]) {
+    let gap = 0;
+    return new Map(keys.map((key) => [key, anchors.has(key) ? gap++ : gap]));
+  }
+  const gaps = { mine: gapNumbers(lists.mine), theirs: gapNumbers(lists.theirs) };
+
+  function placedBy(key: string): Side {
     if (!theirs.positions.has(key)) return 'mine';
-    if (!mine.positions.has(key) || !inBase.has(key)) return 'theirs';
-    if (mine.moved.has(key)) return theirs.moved.has(key) ? winner : 'mine';
-    return theirs.moved.has(key) ? 'theirs' : undefined;
+    if (!mine.moved.has(key)) return 'theirs';
+    if (!theirs.moved.has(key)) return 'mine';
+    return gaps.mine.get(key) === gaps.theirs.get(key) ? 'theirs' : winner;
   }
 
   /** What a side placed before the first unmoved key, after it, after the second, and so on. */
-  function gapsOf(side: Side) {
-    const gaps: string[][] = [[]];
-    for (const key of lists[side]) {
-      const placer = placedBy(key);
-      if (!placer) gaps.push([]);
-      else if (placer === side) gaps.at(-1)?.push(key);
-    }
-    return gaps;
+  function runsOf(side: Side) {
+    const runs: string[][] = [[], ...unmoved.map(() => [])];
+    for (const [key, gap] of gaps[side])
+      if (!anchors.has(key) && placedBy(key) === side) runs[gap]?.push(key);
+    return runs;
   }
 
   const bothPutFirst = (one = '', other = '') =>
     [mine, theirs].every(({ positions }) => (positions.get(one) ?? Infinity) < (positions.get(other) ?? -1));
 
-  const unmoved = lists.mine.filter((key) => !placedBy(key));
-  const theirGaps = gapsOf('theirs');
-  return gapsOf('mine').flatMap((own, index) => {
-    const other = theirGaps[index] ?? [];
+  const theirRuns = runsOf('theirs');
+  return runsOf('mine').flatMap((own, index) => {
+    const other = theirRuns[index] ?? [];
     const placed = bothPutFirst(own[0], other[0]) ? [...own, ...other] : [...other, ...own];
     return [...placed, ...unmoved.slice(index, index + 1)];
   });

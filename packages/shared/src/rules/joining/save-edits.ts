@@ -120,8 +120,9 @@ export async function saveEdits<Stored extends { revision: number }, Content>(
     } catch (error) {
       if (isRefusedRequest(error) || error instanceof GoneError) state.unanswered = earlier;
       const newer = isOutdated(error) || isNotFound(error) ? await fetchChanged() : undefined;
-      if (!newer) throw error;
-      return newer;
+      if (newer) return newer;
+      // An earlier try created it, and it has been deleted since.
+      throw earlier && !state.base && isOutdated(error) ? new GoneError('deleted') : error;
     }
   }
 

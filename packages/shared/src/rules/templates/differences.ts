@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { type AnyPoint, pointSchema, type Section, type TemplateContent } from '../../types/template.types';
+import { movedKeys } from '../joining/join-order';
 import { templatePlaces, type TemplatePlace } from './outline';
 
 export const SETTING_FIELDS = ['name', 'vehicleTypes', 'branchIds'] as const;
@@ -31,27 +32,11 @@ function meaningOf(holder: FieldHolder, field: TemplateField): unknown {
 export const sameField = (one: FieldHolder, other: FieldHolder, field: TemplateField) =>
   one[field] === other[field] || dequal(meaningOf(one, field), meaningOf(other, field));
 
-/** The fewest items to move: all but the longest run that is still in its old order. */
-function outOfOrder(before: readonly { id: string }[], after: readonly { id: string }[]): Set<string> {
-  interface Run {
-    id: string;
-    position: number;
-    previous: Run | undefined;
-  }
-  const positions = new Map(before.map(({ id }, position) => [id, position]));
-  const moved = new Set<string>();
-  const runs: Run[] = [];
-  for (const { id } of after) {
-    const position = positions.get(id);
-    if (position === undefined) continue;
-    moved.add(id);
-    let length = runs.length;
-    while ((runs[length - 1]?.position ?? -1) > position) length -= 1;
-    runs[length] = { id, position, previous: runs[length - 1] };
-  }
-  for (let run = runs.at(-1); run; run = run.previous) moved.delete(run.id);
-  return moved;
-}
+const outOfOrder = (before: readonly { id: string }[], after: readonly { id: string }[]) =>
+  movedKeys(
+    before.map(({ id }) => id),
+    after.map(({ id }) => id),
+  );
 
 const keyOf = ({ section, point }: TemplatePlace) => (point ? `point|${point.id}` : `section|${section.id}`);
 const placesByKey = (sections: readonly Section[]) =>

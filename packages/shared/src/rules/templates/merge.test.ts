@@ -2,13 +2,16 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { contentWith, editedTemplate, THREE_SECTIONS as base } from '../../testing/template-arbitraries';
 import type { Point, Section, TemplateContent } from '../../types/template.types';
+import { joinEdits, type Choices } from '../joining/join-edits';
 import { diffTemplates } from './differences';
 import { changePoint, findPoint, placePoint, removeSection, stepSection } from './editing';
-import { mergeTemplates } from './merge';
+import { templateRule } from './merge';
 import { pointsById, templatePoints } from './outline';
 
 const RUNS = { seed: 3, numRuns: 500 };
 const changed = (id: string, patch: Partial<Point>) => contentWith(changePoint(base.sections, id, patch));
+const join = (mine: TemplateContent, theirs: TemplateContent, choices?: Choices) =>
+  joinEdits(templateRule, { base, mine, theirs }, choices);
 const changesTo = (sections: Section[]) =>
   diffTemplates(base, contentWith(sections)).map(({ kind, section, point, fields, moved }) =>
     [moved ? 'moved' : kind, (point ?? section)?.id, ...fields].join(' '),
@@ -46,22 +49,18 @@ test('there are differences exactly when the templates differ', () => {
 
 test('two translators of one label do not clash; two authors do, and the choice is kept', () => {
   const french = changed('a1', { label: { en: 'a1', fr: 'Pneus' } });
-  const joined = mergeTemplates(base, french, changed('a1', { label: { en: 'Tyres' } }));
-  expect([joined.clashes, findPoint(joined.merged.sections, 'a1')?.label]).toEqual([
-    [],
-    { en: 'Tyres', fr: 'Pneus' },
-  ]);
+  const { joined, clashes: none } = join(french, changed('a1', { label: { en: 'Tyres' } }));
+  expect([none, findPoint(joined.sections, 'a1')?.label]).toEqual([[], { en: 'Tyres', fr: 'Pneus' }]);
 
   const [mine, theirs] = [changed('a1', { min: 1, unit: 'mm' }), changed('a1', { min: 2, critical: true })];
-  const { clashes } = mergeTemplates(base, mine, theirs);
-  expect(clashes).toMatchObject([{ field: 'min', mine: { min: 1 }, theirs: { min: 2 } }]);
-  const { merged } = mergeTemplates(base, mine, theirs, { [clashes[0]!.key]: 'theirs' });
+  const { clashes } = join(mine, theirs);
+  expect(clashes).toMatchObject([{ path: ['points', 'a1', 'min'], mine: 1, theirs: 2 }]);
+  const { joined: merged } = join(mine, theirs, { [clashes[0]!.key]: 'theirs' });
   expect(findPoint(merged.sections, 'a1')).toMatchObject({ min: 2, unit: 'mm', critical: true });
 });
 
 test('a point that one edited stays, in its section, when the other deleted the section', () => {
-  const { merged } = mergeTemplates(
-    base,
+  const { joined: merged } = join(
     contentWith(removeSection(base.sections, 'b')),
     changed('b2', { critical: true }),
   );
@@ -76,7 +75,7 @@ test('merging with someone who did nothing, or the same, changes nothing', () =>
         [base, edited],
         [edited, edited],
       ] as const)
-        expect(mergeTemplates(base, mine, theirs)).toEqual({ merged: edited, clashes: [] });
+        expect(join(mine, theirs)).toEqual({ joined: edited, clashes: [] });
     }),
     RUNS,
   );
@@ -86,7 +85,7 @@ test("a merge loses nobody's point or wording without a clash, and repeats no po
   const before = pointsById(base.sections);
   fc.assert(
     fc.property(editedTemplate, editedTemplate, (mine: TemplateContent, theirs: TemplateContent) => {
-      const { merged, clashes } = mergeTemplates(base, mine, theirs);
+      const { joined: merged, clashes } = join(mine, theirs);
       const after = pointsById(merged.sections);
       expect(after.size).toBe(templatePoints(merged.sections).length);
       for (const { id, label, critical } of [mine, theirs].flatMap(({ sections }) =>
@@ -94,7 +93,7 @@ test("a merge loses nobody's point or wording without a clash, and repeats no po
       )) {
         if (findPoint(mine.sections, id) && findPoint(theirs.sections, id)) expect(after.has(id)).toBe(true);
         if (critical) expect(after.get(id)?.critical).toBe(true);
-        if (clashes.some(({ point }) => point?.id === id)) continue;
+        if (clashes.some(({ path }) => path[1] === id)) continue;
         for (const [language, wording] of Object.entries(label))
           if (wording !== before.get(id)?.label[language])
             expect(after.get(id)?.label[language]).toBe(wording);

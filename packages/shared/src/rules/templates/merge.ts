@@ -1,129 +1,138 @@
-import { dequal } from 'dequal';
-import type { LocalizedText } from '../../types/common.types';
-import type { Section, TemplateContent } from '../../types/template.types';
+import type { LoadgateApi } from '../../api/routes';
+import type { ChoiceOption } from '../points/settings';
+import type { AnyPoint, Section, Template, TemplateContent } from '../../types/template.types';
 import {
-  POINT_FIELDS,
-  sameField,
-  SECTION_FIELDS,
-  SETTING_FIELDS,
-  type FieldHolder,
-  type TemplateField,
-} from './differences';
-import { patched } from './editing';
-import { templatePlaces, type TemplatePlace } from './outline';
-import { withTranslation } from './translations';
+  asWhole,
+  byField,
+  byItem,
+  byLanguage,
+  byText,
+  joinItems,
+  joinKeys,
+  type JoinRule,
+  within,
+} from '../joining/join-edits';
+import { GoneError, type SaveTarget } from '../joining/save-edits';
+import { mapVersions } from '../joining/versions';
+import { contentOf } from './differences';
+import { withUniqueIds } from './editing';
 
-export type MergeSide = 'mine' | 'theirs';
+type Option = string | ChoiceOption;
 
-/** One field that both sides changed, each in its own way. Only a person can settle it. */
-export interface MergeClash extends Partial<TemplatePlace>, Record<MergeSide, FieldHolder> {
-  key: string;
-  field: TemplateField;
-}
+const optionFields = byField<ChoiceOption>({ label: byLanguage });
 
-/** `order`, with each id that only `others` has placed after its predecessor there. */
-export function weaveIds(order: readonly string[], others: readonly string[]): string[] {
-  const known = new Set(order);
-  const followers = new Map<string | null, string[]>([[null, []]]);
-  let anchor: string | null = null;
-  for (const id of others) {
-    if (known.has(id)) followers.set((anchor = id), []);
-    else followers.get(anchor)?.push(id);
-  }
-  return [...(followers.get(null) ?? []), ...order.flatMap((id) => [id, ...(followers.get(id) ?? [])])];
-}
+/** An option may be a bare id, until someone gives it a label or marks it. */
+const optionRule: JoinRule<Option> = ({ base, mine, theirs }, place) =>
+  typeof mine === 'string' || typeof theirs === 'string'
+    ? asWhole({ base, mine, theirs }, place)
+    : optionFields(
+        { base: typeof base === 'string' ? { id: base, label: { und: base } } : base, mine, theirs },
+        place,
+      );
 
-const idsOf = (items: readonly { id: string }[] = []) => items.map(({ id }) => id);
+/** Points are joined across the whole template, each with the id of its section, since either side may move one. */
+type PlacedPoint = AnyPoint & { sectionId: string };
 
-function mergeOrder(base: string[], mine: string[], theirs: string[]): string[] {
-  const [inBase, inMine] = [new Set(base), new Set(mine)];
-  const keptOrder = dequal(
-    mine.filter((id) => inBase.has(id)),
-    base.filter((id) => inMine.has(id)),
-  );
-  return keptOrder ? weaveIds(theirs, mine) : weaveIds(mine, theirs);
-}
+const pointRule = byField<PlacedPoint>({
+  label: byLanguage,
+  hint: byLanguage,
+  nokComments: byText,
+  options: byItem((option) => (typeof option === 'string' ? option : option.id), optionRule),
+});
 
-const isText = (field: TemplateField) => field === 'label' || field === 'title' || field === 'hint';
+const sectionRule = byField<Omit<Section, 'points'>>({
+  title: byLanguage,
+  repeat: byField<NonNullable<Section['repeat']>>({ itemLabel: byLanguage }),
+});
 
-/** Two translators at work on one label do not clash. Where they do, `winner` has the word. */
-function mergeText(base: LocalizedText = {}, winner: LocalizedText = {}, loser: LocalizedText = {}) {
-  return Object.keys({ ...base, ...loser })
-    .filter((language) => winner[language] === base[language])
-    .reduce((text, language) => withTranslation(text, language, loser[language] ?? ''), winner);
-}
+// The lists of types and branches are joined whole: item by item they could end up empty, which means "all".
+const settingsRule = byField<Omit<TemplateContent, 'sections'>>();
 
-function indexOf({ sections }: TemplateContent) {
+function partsOf({ sections, ...settings }: TemplateContent) {
+  const placed = sections.flatMap(({ id, points }) => points.map((point) => ({ ...point, sectionId: id })));
   return {
-    sections: new Map(sections.map((section) => [section.id, section])),
-    points: new Map(
-      templatePlaces(sections).flatMap(({ section, point }) =>
-        point ? [[point.id, { section, point }]] : [],
-      ),
-    ),
+    settings,
+    sections: new Map(sections.map(({ points, ...section }) => [section.id, section])),
+    points: new Map<string, PlacedPoint>(placed.map((point) => [point.id, point])),
+    pointIds: new Map(sections.map(({ id, points }) => [id, points.map((point) => point.id)])),
   };
 }
 
 /**
- * Joins two managers' edits of the same `base`, field by field. What one deleted and the other edited stays.
- * A clash takes the side that `choices` names for its key, and mine until it does.
+ * A section or point that one side deleted and the other edited stays. A clash's path is a setting's name, or
+ * `sections` or `points` followed by an id and a field. One that ends at `sections` or `points` is about their order.
  */
-export function mergeTemplates(
-  base: TemplateContent,
-  mine: TemplateContent,
-  theirs: TemplateContent,
-  choices: Readonly<Record<string, MergeSide>> = {},
-): { merged: TemplateContent; clashes: MergeClash[] } {
-  const clashes: MergeClash[] = [];
+export const templateRule: JoinRule<TemplateContent> = ({ base, mine, theirs }, place) => {
+  const parts = mapVersions({ base: base ?? { ...mine, sections: [] }, mine, theirs }, partsOf);
+  const pick = <Part>(read: (version: typeof parts.base) => Part) => mapVersions(parts, read);
+  const settings = settingsRule(
+    pick((version) => version.settings),
+    place,
+  );
+  const sections = joinItems(
+    pick((version) => version.sections),
+    sectionRule,
+    within(place, 'sections'),
+    true,
+  );
+  const points = joinItems(
+    pick((version) => version.points),
+    pointRule,
+    within(place, 'points'),
+    true,
+  );
+  const homes = new Set([...points.values()].map(({ sectionId }) => sectionId));
 
-  function mergeFields<Item extends FieldHolder>(
-    [old, own, other]: [FieldHolder, Item, Item],
-    fields: readonly TemplateField[],
-    place: Partial<TemplatePlace>,
-  ): Item {
-    return fields.reduce((item, field) => {
-      if (sameField(old, other, field) || sameField(own, other, field)) return item;
-      const values = isText(field)
-        ? {
-            mine: mergeText(old[field], own[field], other[field]),
-            theirs: mergeText(old[field], other[field], own[field]),
-          }
-        : { mine: own[field], theirs: other[field] };
-      const take = (side: MergeSide) => patched<FieldHolder>(item, { [field]: values[side] }) as Item; // Same field, same type.
-      if (sameField(old, own, field) || dequal(values.mine, values.theirs)) return take('theirs');
-      const key = [place.point ? 'point' : 'section', (place.point ?? place.section)?.id, field].join('|');
-      clashes.push({ ...place, key, field, mine: take('mine'), theirs: take('theirs') });
-      return take(choices[key] ?? 'mine');
-    }, own);
-  }
+  const pointsOf = (id: string) =>
+    joinKeys(
+      pick((version) => version.pointIds.get(id) ?? []),
+      within(place, 'sections', id, 'points'),
+      (pointId) => points.get(pointId)?.sectionId === id,
+    )
+      .flatMap((pointId) => points.get(pointId) ?? [])
+      .map(({ sectionId, ...point }) => point);
 
-  /** Of an item that only one side has: it is new there, or was edited there while the other deleted it. */
-  const survives = (old: FieldHolder | undefined, kept: FieldHolder, fields: readonly TemplateField[]) =>
-    !old || fields.some((field) => !sameField(old, kept, field));
+  const sectionIds = joinKeys(
+    pick((version) => [...version.sections.keys()]),
+    within(place, 'sections'),
+    (id) => sections.has(id) || homes.has(id),
+  );
+  return {
+    ...settings,
+    sections: sectionIds
+      .flatMap((id) => sections.get(id) ?? parts.base.sections.get(id) ?? [])
+      .map((section) => ({ ...section, points: pointsOf(section.id) })),
+  };
+};
 
-  const settings = mergeFields([base, mine, theirs], SETTING_FIELDS, {});
-  const [old, own, other] = [indexOf(base), indexOf(mine), indexOf(theirs)];
+export const editableContent = (template: TemplateContent): TemplateContent => ({
+  ...contentOf(template),
+  sections: withUniqueIds(template.sections),
+});
 
-  function mergePoint(id: string, sectionId: string) {
-    const [was, a, b] = [old.points.get(id), own.points.get(id), other.points.get(id)];
-    const home = a && (!b || a.section.id !== was?.section.id) ? a : b;
-    if (home?.section.id !== sectionId) return [];
-    if (a && b) return mergeFields([was?.point ?? {}, a.point, b.point], POINT_FIELDS, a);
-    return survives(was?.point, home.point, POINT_FIELDS) || was?.section.id !== sectionId ? home.point : [];
-  }
+export const templateSaveTarget = (
+  { templates }: Pick<LoadgateApi, 'templates'>,
+  id: string,
+): SaveTarget<Template, TemplateContent> => ({
+  rule: templateRule,
+  contentOf: editableContent,
+  async fetch(base) {
+    const stored = await templates.get({ params: { id } });
+    if (base && !base.published && (stored.discardedRevision ?? 0) > base.revision)
+      throw new GoneError('discarded');
+    return stored;
+  },
+  send: (content, base) =>
+    base
+      ? templates.update({ params: { id }, body: { ...content, revision: base.revision } })
+      : templates.create({ body: { ...content, id } }),
+});
 
-  function mergeSection(id: string): Section | [] {
-    const [was, a, b] = [old.sections.get(id), own.sections.get(id), other.sections.get(id)];
-    const section = a ?? b;
-    if (!section) return [];
-    const fields = a && b ? mergeFields([was ?? {}, a, b], SECTION_FIELDS, { section }) : section;
-    const order = mergeOrder(idsOf(was?.points), idsOf(a?.points), idsOf(b?.points));
-    const points = order.flatMap((pointId) => mergePoint(pointId, id));
-    return (a && b) || points.length > 0 || survives(was, section, SECTION_FIELDS)
-      ? { ...fields, points }
-      : [];
-  }
-
-  const order = mergeOrder(idsOf(base.sections), idsOf(mine.sections), idsOf(theirs.sections));
-  return { merged: { ...settings, sections: order.flatMap(mergeSection) }, clashes };
+/** What the edits of a discarded draft start from if they are saved after all: the version that the draft was made from. */
+export async function baseAfterDiscard(
+  { templateLibrary }: Pick<LoadgateApi, 'templateLibrary'>,
+  { id, version, revision }: Template,
+): Promise<Template> {
+  // The old revision makes the next save join in any draft that was begun since.
+  return { ...(await templateLibrary.version({ params: { id, version: version - 1 } })), revision };
 }

@@ -1,4 +1,4 @@
-import { isPdfPath, SHEET_LIMITS, sheetExampleSchema } from '@loadgate/shared';
+import { isPdfPath, SHEET_LIMITS, sheetExampleSchema, type SheetFile } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,6 @@ import { radius } from '../../../theme';
 import { Card, Chip, IconButton, IconDisc, LocalizedTextField, Menu, Row, Stack } from '../../common';
 import { MediaImage } from '../../media/MediaImage';
 import { EXAMPLE_LOOKS } from '../SheetFigure';
-import type { SheetFile } from './sheet-form';
 
 interface FileCardProps {
   file: SheetFile;

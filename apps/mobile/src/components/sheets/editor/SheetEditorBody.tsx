@@ -6,8 +6,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, space } from '../../../theme';
 import { Card, ChipGroup, FormError, FormScroll, Text } from '../../common';
+import { GoneNotice } from '../../saving/GoneNotice';
 import { SheetView } from '../SheetView';
 import { contentOf } from './sheet-form';
+import { SheetClashes } from './SheetClashes';
 import { SheetFields } from './SheetFields';
 import { SheetNotices } from './SheetNotices';
 import type { SheetEditing } from './useSheetForm';
@@ -75,6 +77,15 @@ export function SheetEditorBody({ editing, children }: SheetEditorBodyProps) {
           </ScrollView>
         )}
       </View>
+      {editing.question && <SheetClashes question={editing.question} />}
+      {editing.gone && (
+        <View style={styles.error}>
+          <GoneNotice
+            gone={editing.gone}
+            keep={{ label: t('saving.gone.saveAsNew'), onPress: () => void editing.saveAsNew() }}
+          />
+        </View>
+      )}
       {editing.form.formState.errors.root && (
         <View style={styles.error}>
           <FormError control={control} />

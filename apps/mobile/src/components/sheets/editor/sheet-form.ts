@@ -1,14 +1,15 @@
 import {
+  fromFileList,
   mediaPathSchema,
   SHEET_LIMITS,
   sheetContentSchema,
   sheetMediaNoteSchema,
+  withFileList,
   type SheetContent,
 } from '@loadgate/shared';
 import { z } from 'zod';
 
 const fileSchema = sheetMediaNoteSchema.extend({ path: mediaPathSchema });
-export type SheetFile = z.infer<typeof fileSchema>;
 
 const splitTags = (text: string) =>
   text
@@ -36,24 +37,10 @@ export const BLANK_SHEET: SheetForm = {
   files: [],
 };
 
-export function formOf({
-  title,
-  body,
-  refuseWhen,
-  regulation,
-  tags,
-  mediaPaths,
-  mediaNotes,
-}: SheetContent): SheetForm {
-  const files = mediaPaths.map((path) => ({ path, caption: {}, example: null, ...mediaNotes[path] }));
-  return { title, body, refuseWhen, regulation, tags: tags.join(', '), files };
-}
+export const formOf = (sheet: SheetContent): SheetForm => ({
+  ...withFileList(sheet),
+  tags: sheet.tags.join(', '),
+});
 
-export function contentOf({ files, tags, ...texts }: SheetForm): SheetContent {
-  return {
-    ...texts,
-    tags: splitTags(tags),
-    mediaPaths: files.map(({ path }) => path),
-    mediaNotes: Object.fromEntries(files.map(({ path, ...note }) => [path, note])),
-  };
-}
+export const contentOf = (form: SheetForm): SheetContent =>
+  fromFileList({ ...form, tags: splitTags(form.tags) });

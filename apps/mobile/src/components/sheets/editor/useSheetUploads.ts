@@ -1,4 +1,4 @@
-import { ApiError, isPdfPath, SHEET_LIMITS, type Translate } from '@loadgate/shared';
+import { ApiError, isPdfPath, SHEET_LIMITS, type Translate, type SheetFile } from '@loadgate/shared';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { NamedFile } from '../../../device/file-content';
 import { device } from '../../../stores';
 import { uploadErrorMessage, uploadToLibrary } from '../upload-to-library';
-import type { SheetFile, SheetForm } from './sheet-form';
+import type { SheetForm } from './sheet-form';
 
 class RefusedFileError extends Error {}
 

@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import { Callout, useUnsavedGuard } from '../../common';
 import { useEditorSession, useSaverState } from './editor-context';
+import { TemplateGone } from './TemplateGone';
 
 function Reason() {
   const { t } = useTranslation();
-  const { editor, saver } = useEditorSession();
+  const { saver } = useEditorSession();
   const status = useSaverState((state) => state.status);
-  const refusal = useSaverState((state) => state.refusal);
+  const error = useSaverState((state) => state.error);
+  const gone = useSaverState((state) => state.gone);
   const unkept = useSaverState((state) => state.unkept);
 
+  if (gone) return <TemplateGone gone={gone} />;
   if (status === 'clashing') {
-    const action = { label: t('templates.clash.review'), onPress: () => editor.open('clashes') };
+    const action = { label: t('templates.clash.review'), onPress: () => void saver.save({ askAgain: true }) };
     return (
       <Callout tone="warning" message={t('templates.clash.notice')} action={action} testID="save-notice" />
     );
   }
   const reason =
-    refusal && status === 'refused' ? (Object.values(refusal.fields)[0] ?? refusal.message) : undefined;
+    error && status === 'refused' ? (Object.values(error.fields)[0] ?? error.message) : undefined;
   return (
     <Callout
       tone={reason || unkept ? 'nok' : 'neutral'}
@@ -34,7 +37,7 @@ function Reason() {
 /** Says why edits are not on the server, and where they are. */
 export function SaveNotice() {
   const stuck = useSaverState(({ status }) => status !== 'saved' && status !== 'saving');
-  useUnsavedGuard(useSaverState(({ unkept }) => unkept));
+  useUnsavedGuard(useSaverState(({ unkept, gone }) => unkept && gone?.reason !== 'deleted'));
   return (
     stuck && (
       <View style={styles.notice}>

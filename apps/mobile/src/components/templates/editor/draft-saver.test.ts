@@ -1,7 +1,7 @@
 import { ApiError, changePoint, findPoint, NetworkError } from '@loadgate/shared';
 import { startTestDevice } from '../../../testing/test-device';
 import { openEditor } from './open-editor';
-import { unsentIds, unsentShelf } from '../../../stores/unsent-edits';
+import { unsentIds, unsentEditsStore } from '../../../stores/unsent-edits';
 
 async function setUp() {
   const { api, fleet, user, tablet } = await startTestDevice({ role: 'manager' });
@@ -17,10 +17,15 @@ async function setUp() {
   const templates = { ...api.templates, get: over(api.templates.get), update: over(api.templates.update) };
 
   async function open() {
-    const session = await openEditor({ templates }, unsentShelf('template', user.id, params.id), params.id, {
-      language: 'en',
-      defaultLanguage: 'en',
-    });
+    const session = await openEditor(
+      { ...api, templates },
+      unsentEditsStore('template', user.id, params.id),
+      params.id,
+      {
+        language: 'en',
+        defaultLanguage: 'en',
+      },
+    );
     return {
       ...session,
       change: (id, patch) => session.editor.editSections((sections) => changePoint(sections, id, patch)),
@@ -28,7 +33,7 @@ async function setUp() {
     };
   }
   const stored = async (id) => findPoint((await api.templates.get({ params })).sections, id);
-  return { api, params, line, open, stored, tablet, unsent: () => unsentIds('template', user.id) };
+  return { api, params, line, open, stored, tablet, user, unsent: () => unsentIds('template', user.id) };
 }
 
 test('two managers who change different things both keep their work, and undo cannot take back the other’s', async () => {
@@ -52,8 +57,9 @@ test('a clash holds the save until it is settled', async () => {
   expect([await second.saver.save(), second.state().status]).toEqual([false, 'clashing']);
   expect([(await stored('tyres')).unit, await unsent()]).toEqual(['mm', [expect.any(String)]]);
 
-  second.saver.settleClashes({ 'point|tyres|unit': 'theirs' });
-  expect(await second.saver.save()).toBe(true);
+  second.saver.follow(() => undefined);
+  second.saver.store.subscribe(({ question }) => question?.answer({ 'points|tyres|unit': 'theirs' }));
+  expect(await second.saver.save({ askAgain: true })).toBe(true);
   expect([(await stored('tyres')).unit, (await stored('lights')).critical]).toEqual(['mm', true]);
 });
 
@@ -81,7 +87,7 @@ test('a save whose reply was lost is not taken for a colleague’s, even if it w
   await saver.save();
   editor.undo();
   line.state = 'up';
-  expect([await saver.save(), state().merges, (await stored('tyres')).unit]).toEqual([true, 0, undefined]);
+  expect([await saver.save(), state().joins, (await stored('tyres')).unit]).toEqual([true, 0, undefined]);
 });
 
 test('says so when neither the server nor a full disk has the edits', async () => {
@@ -98,4 +104,32 @@ test('opening a published template makes no draft', async () => {
   const { api, params, open } = await setUp();
   await (await open()).saver.refresh();
   expect(await api.templates.get({ params })).toMatchObject({ version: 1, published: true });
+});
+
+test('edits of a deleted template stay on the device until the user lets them go', async () => {
+  const { open, line, unsent } = await setUp();
+  const { saver, change, state } = await open();
+  line.state = 'refuses';
+  change('tyres', { unit: 'mm' });
+  await saver.save();
+  expect([state().gone?.reason, await unsent()]).toEqual(['deleted', [expect.any(String)]]);
+  await saver.forget();
+  expect(await unsent()).toEqual([]);
+});
+
+test('edits that release 0.2.0 kept on the device open and are saved', async () => {
+  const { api, params, open, stored, tablet, user } = await setUp();
+  const base = await api.templates.get({ params });
+  const { name, vehicleTypes, branchIds } = base;
+  const content = {
+    name,
+    vehicleTypes,
+    branchIds,
+    sections: changePoint(base.sections, 'tyres', { unit: 'mm' }),
+  };
+  await tablet.device.records.set(
+    `template-edits/${user.id}/${params.id}`,
+    JSON.stringify({ base, content, unanswered: null }),
+  );
+  expect([await (await open()).saver.save(), (await stored('tyres')).unit]).toEqual([true, 'mm']);
 });

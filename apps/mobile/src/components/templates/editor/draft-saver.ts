@@ -1,23 +1,28 @@
 import {
-  ApiError,
-  contentOf,
-  diffTemplates,
+  type ApiError,
+  baseAfterDiscard,
+  type Choices,
+  editableContent,
+  type EditsHolder,
+  type GoneError,
+  isRefusedRequest,
   type LoadgateApi,
-  type MergeSide,
-  mergeTemplates,
+  saveEdits,
   type Template,
   type TemplateContent,
-  withUniqueIds,
+  templateSaveTarget,
 } from '@loadgate/shared';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand';
-import type { UnsentShelf } from '../../../stores/unsent-edits';
+import type { UnsentEditsStore } from '../../../stores/unsent-edits';
+import type { ClashQuestion } from '../../saving/ClashDialog';
 import type { Editor } from './editor-store';
 
 /** Edits that the server does not have yet, with the copy that they started from. */
 export interface UnsentEdits {
   base: Template;
   content: TemplateContent;
-  /** Sent without an answer: the server may or may not hold it. */
+  /** Sent without an answer: the server may or may not have it. */
   unanswered: TemplateContent | null;
 }
 
@@ -29,182 +34,164 @@ export interface SaverState {
   safe: boolean;
   /** The device failed to store edits that the server lacks. */
   unkept: boolean;
-  refusal: ApiError | null;
-  /** A colleague's save that waits for its clashes to be settled. */
-  theirs: Template | null;
+  /** Why the status is `refused`: the server's error, or that the template or its draft is gone. */
+  error?: ApiError;
+  gone?: GoneError;
+  question?: ClashQuestion<TemplateContent>;
   /** How many saves of colleagues were joined in. */
-  merges: number;
+  joins: number;
 }
 
-const SAVE_AFTER_MS = 1500;
 const SLOW_SAVE_MS = 1000;
-const RETRY_AFTER_MS = 5000;
-
-export const editableContent = (template: TemplateContent): TemplateContent => ({
-  ...contentOf(template),
-  sections: withUniqueIds(template.sections),
-});
-
-const same = (one: TemplateContent, other: TemplateContent) => diffTemplates(one, other).length === 0;
-
-const isRefusal = (error: unknown): error is ApiError => error instanceof ApiError && error.status < 500;
 
 export type DraftSaver = ReturnType<typeof createDraftSaver>;
 
-/** Saves the editor's content: to the server or, failing that, the device, and joins in what colleagues saved. */
+/** Saves the editor's content to the server or, failing that, to the device. */
 export function createDraftSaver(
   editor: Editor,
-  { templates }: Pick<LoadgateApi, 'templates'>,
-  shelf: UnsentShelf<UnsentEdits>,
+  api: Pick<LoadgateApi, 'templates' | 'templateLibrary'>,
+  unsent: UnsentEditsStore<UnsentEdits>,
   start: Template | UnsentEdits,
 ) {
   const resumed = 'base' in start;
+  const sending = resumed
+    ? { base: start.base, unanswered: start.unanswered }
+    : { base: start, unanswered: null };
   const store = createStore<SaverState>(() => ({
-    base: resumed ? start.base : start,
+    base: sending.base,
     status: resumed ? 'saving' : 'saved',
     safe: true,
     unkept: false,
-    refusal: null,
-    theirs: null,
-    merges: 0,
+    joins: 0,
   }));
   const { getState, setState } = store;
-  const params = { id: getState().base.id };
+  const target = templateSaveTarget(api, sending.base.id);
   const current = () => editor.store.getState().content;
 
-  let saved = resumed ? null : current();
-  let kept = current();
-  let shelved = resumed;
-  let unanswered = resumed ? start.unanswered : null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let running = false;
-  let saving = Promise.resolve();
-  let shelving = Promise.resolve();
+  let onServer = resumed ? null : current();
+  let onDevice = resumed ? current() : null;
+  let following = false;
+  // Two queues, so that a request that hangs never keeps edits off the device.
+  const [serverQueue, deviceQueue] = [pLimit(1), pLimit(1)];
 
-  function saveIn(delayMs: number) {
-    clearTimeout(timer);
-    if (running) timer = setTimeout(() => void save({ unhurried: getState().status === 'saving' }), delayMs);
+  const keepOnDevice = () =>
+    deviceQueue(async () => {
+      const content = current() === onServer ? null : current();
+      let unkept = false;
+      try {
+        if (content) await unsent.keep({ ...sending, content });
+        else if (onDevice) await unsent.clear();
+        onDevice = content;
+      } catch {
+        unkept = current() !== onServer;
+      }
+      setState({ unkept, safe: [onDevice, onServer].includes(current()) });
+    });
+
+  const ask: EditsHolder<TemplateContent>['ask'] = async (clashes, ways) => {
+    if (!following) return undefined;
+    void keepOnDevice();
+    const choices = await new Promise<Choices | undefined>((answer) =>
+      setState({ status: 'clashing', question: { clashes, ways, answer } }),
+    );
+    setState({ question: undefined, ...(choices && { status: 'saving' }) });
+    return choices;
+  };
+
+  async function saveOnce(fetchFirst: boolean) {
+    let lastRead = current();
+    const send: typeof target.send = (content, base) => {
+      onServer = null;
+      return target.send(content, base);
+    };
+    const write = (joined: TemplateContent) => {
+      onServer = null;
+      editor.restart(joined);
+      setState({ joins: getState().joins + 1 });
+    };
+    const read = () => (lastRead = current());
+    const outcome = await saveEdits({ ...target, send }, sending, { read, write, ask }, { fetchFirst });
+    if (outcome.status === 'undecided') setState({ status: 'clashing' });
+    if (outcome.status === 'gone') setState({ status: 'refused', gone: outcome.gone });
+    onServer = outcome.status === 'saved' ? lastRead : null;
+    return outcome.status === 'saved';
   }
 
-  /** Has a queue of its own, so that a request that hangs never keeps edits off the device. */
-  function shelve() {
-    shelving = shelving
-      .then(async () => {
-        const content = current();
-        const unsent = content !== saved;
-        if (unsent) await shelf.keep({ base: getState().base, content, unanswered });
-        else if (shelved) await shelf.clear();
-        shelved = unsent;
-        kept = content;
-      })
-      .then(
-        () => false,
-        () => current() !== saved,
-      )
-      .then((unkept) => setState({ unkept, safe: [kept, saved].includes(current()) }));
-    return shelving;
-  }
-
-  /** Takes the server's copy as it is, after this user published or discarded the draft. */
-  function restartFrom(base: Template) {
-    saved = editableContent(base);
-    unanswered = null;
-    setState({ base, theirs: null, refusal: null, status: 'saved' });
-    editor.restart(saved);
-    void shelve();
-  }
-
-  function join(theirs: Template, choices?: Record<string, MergeSide>) {
-    const { base, merges } = getState();
-    // The save whose reply was lost, or a change of nothing that is edited here, such as publishing.
-    if (same(base, theirs) || (unanswered && same(unanswered, theirs))) return setState({ base: theirs });
-    const { merged, clashes } = mergeTemplates(base, current(), editableContent(theirs), choices);
-    if (clashes.length > 0 && !choices) return setState({ theirs, status: 'clashing' });
-    setState({ base: theirs, theirs: null, merges: merges + 1 });
-    if (same(merged, theirs)) restartFrom(theirs);
-    else editor.restart(merged);
-  }
-
-  async function sendOnce() {
-    const content = current();
-    [saved, unanswered] = [null, content];
+  async function saveToServer(fetchFirst: boolean, askAgain: boolean) {
+    const { status, gone } = getState();
+    if (gone || (status === 'clashing' && !askAgain)) return;
     try {
-      const base = await templates.update({
-        params,
-        body: { ...content, revision: getState().base.revision },
-      });
-      [saved, unanswered] = [content, null];
-      setState({ base });
+      if (fetchFirst && !(await saveOnce(true))) return;
+      while (current() !== onServer) if (!(await saveOnce(false))) return;
+      setState({ status: 'saved', error: undefined });
     } catch (error) {
-      if (!isRefusal(error)) throw error;
-      unanswered = null;
-      if (!error.is('staleRevision')) throw error;
-      await catchUp();
+      setState(isRefusedRequest(error) ? { status: 'refused', error } : { status: 'offline' });
+    } finally {
+      setState({ base: sending.base });
     }
   }
 
-  async function send() {
-    // Whether that save arrived decides what the edits start from, even if they have since been undone.
-    if (unanswered) await catchUp();
-    while (current() !== saved && !getState().theirs) await sendOnce();
-    if (!getState().theirs) setState({ status: 'saved', refusal: null });
-  }
-
-  async function catchUp() {
-    const theirs = await templates.get({ params });
-    if (theirs.revision !== getState().base.revision) join(theirs);
-    unanswered = null;
-  }
-
-  function fail(error: unknown) {
-    if (isRefusal(error)) return setState({ status: 'refused', refusal: error });
-    setState({ status: 'offline' });
-    saveIn(RETRY_AFTER_MS);
-  }
-
-  /** Resolves to whether the server now has everything. Never throws. */
-  async function save({ unhurried = false, catchingUp = false } = {}): Promise<boolean> {
-    clearTimeout(timer);
-    // Storing a long template is felt while typing, so a routine save does it only if the server is slow.
-    const slow = unhurried ? setTimeout(() => void shelve(), SLOW_SAVE_MS) : void shelve();
-    saving = saving
-      .then(catchingUp ? catchUp : undefined)
-      .then(send)
-      .catch(fail)
-      .then(shelve);
-    await saving;
+  /**
+   * Resolves to whether the server now has everything, and never throws. A clash that the user put off is asked
+   * only with `askAgain`. Storing a long template is felt while typing, so `whileTyping` does it only if the server is slow.
+   */
+  async function save({ fetchFirst = false, askAgain = false, whileTyping = false } = {}): Promise<boolean> {
+    const slow = whileTyping ? setTimeout(() => void keepOnDevice(), SLOW_SAVE_MS) : void keepOnDevice();
+    await serverQueue(() => saveToServer(fetchFirst, askAgain));
     clearTimeout(slow);
+    await keepOnDevice();
     return getState().status === 'saved';
+  }
+
+  function startFrom(base: Template) {
+    Object.assign(sending, { base, unanswered: null });
+    setState({ base, gone: undefined, error: undefined });
   }
 
   return {
     store,
-    save: () => save(),
+    save,
+    isIdle: () => serverQueue.activeCount === 0,
     /** Saves, having first fetched what colleagues did. */
-    refresh: () => save({ catchingUp: true }),
-    restartFrom,
-    notePublished: (base: Template) => setState({ base }),
+    refresh: () => save({ fetchFirst: true }),
+    notePublished: startFrom,
 
-    settleClashes(choices: Record<string, MergeSide>) {
-      const { theirs } = getState();
-      setState({ theirs: null, status: 'saving' });
-      if (theirs) join(theirs, choices);
-      void save();
+    /** Drops the edits and takes the server's copy as it is. */
+    restartFrom(base: Template) {
+      startFrom(base);
+      onServer = editableContent(base);
+      setState({ status: 'saved' });
+      editor.restart(onServer);
+      void keepOnDevice();
     },
 
-    /** Follows the editor until the function that it returns is called, which saves one last time. */
-    follow() {
-      running = true;
-      if (current() !== saved) void save();
+    /** Makes the edits the draft again, after a colleague discarded it. */
+    async restoreDraft() {
+      startFrom(await baseAfterDiscard(api, sending.base));
+      setState({ status: 'saving' });
+      await save();
+    },
+
+    /** Removes the edits from the device, after the template was deleted. */
+    forget() {
+      onServer = current();
+      return keepOnDevice();
+    },
+
+    /** Calls `onEdit` for each unsaved change, until the function that it returns is called, which saves one last time. */
+    follow(onEdit: () => void) {
+      following = true;
+      if (current() !== onServer) void save();
       const unsubscribe = editor.store.subscribe(({ content }, before) => {
-        if (content === before.content || (content === saved && getState().status === 'saved')) return;
         const { status, safe } = getState();
+        if (content === before.content || (content === onServer && status === 'saved')) return;
         if (safe || status === 'saved')
           setState({ safe: false, status: status === 'saved' ? 'saving' : status });
-        saveIn(SAVE_AFTER_MS);
+        onEdit();
       });
       return () => {
-        running = false;
+        following = false;
+        getState().question?.answer();
         unsubscribe();
         return save();
       };

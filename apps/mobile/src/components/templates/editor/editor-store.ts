@@ -13,7 +13,7 @@ import { createStore } from 'zustand';
 export type ItemSelection = { kind: 'section' | 'point'; id: string };
 export type Selection = { kind: 'settings' } | ItemSelection;
 export type EditorTab = 'points' | 'translations' | 'preview';
-export type EditorDialog = 'publish' | 'versions' | 'paste' | 'import' | 'clashes' | 'move';
+export type EditorDialog = 'publish' | 'versions' | 'paste' | 'import' | 'move';
 
 export interface EditorState {
   content: TemplateContent;
@@ -36,7 +36,6 @@ export interface EditorState {
 }
 
 const UNDO_STEPS = 200;
-const TYPING_PAUSE_MS = 450;
 const TYPING_RUN_MS = 2000;
 
 export const findItem = ({ sections }: TemplateContent, { kind, id }: ItemSelection) =>
@@ -66,7 +65,6 @@ export function createEditor(content: TemplateContent, language: string) {
     dialog: null,
   }));
   const { getState, setState } = store;
-  let pause: ReturnType<typeof setTimeout> | undefined;
   let typing: { field: string; at: number } | undefined;
 
   function replace(next: TemplateContent, history: Pick<EditorState, 'past' | 'future'>) {
@@ -80,8 +78,6 @@ export function createEditor(content: TemplateContent, language: string) {
     const next = { ...before, ...patch };
     const continues = typing && typing.field === field && Date.now() - typing.at < TYPING_RUN_MS;
     typing = field === undefined ? undefined : { field, at: Date.now() };
-    clearTimeout(pause);
-    if (typing) pause = setTimeout(() => setState(settle(getState().content)), TYPING_PAUSE_MS);
     setState({
       content: next,
       past: continues ? past : [...past.slice(1 - UNDO_STEPS), before],
@@ -93,14 +89,18 @@ export function createEditor(content: TemplateContent, language: string) {
   return {
     store,
     edit,
+    noteTypingPaused() {
+      const { content: now, settled } = getState();
+      if (now !== settled) setState(settle(now));
+    },
     editSections: (change: (sections: Section[]) => Section[], field?: string) =>
       edit({ sections: change(getState().content.sections) }, field),
 
-    /** Takes other content whole, as one step of undo. */
+    /** Replaces the content, as one step of undo. */
     adopt: (next: TemplateContent) =>
       replace(next, { past: [...getState().past, getState().content], future: [] }),
 
-    /** Undo starts afresh, or it would also take back a colleague's work. */
+    /** Replaces the content and empties the undo history, which would otherwise take back a colleague's work. */
     restart: (next: TemplateContent) => replace(next, { past: [], future: [] }),
 
     undo() {

@@ -1,9 +1,11 @@
-import { readTemplateFile, type StarterTemplate, type TemplateSummary } from '@loadgate/shared';
+import { ApiError, readTemplateFile, type StarterTemplate, type TemplateSummary } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { useReader } from '../../../hooks/useReader';
 import { device, useApi, useUser } from '../../../stores';
-import { unsentShelf } from '../../../stores/unsent-edits';
+import { unsentEditsStore } from '../../../stores/unsent-edits';
 import { confirm, toast } from '../../common';
 import { pickTable, tableErrorMessage } from '../../imports/pick-table';
 import { TEMPLATES_KEY } from '../template-queries';
@@ -12,7 +14,7 @@ import { withOwnLinks } from '../transfer/own-links';
 
 export type TemplateCommands = ReturnType<typeof useTemplateCommands>;
 
-/** What the list does to whole templates. Whatever makes one ends in its editor. */
+/** The template list's commands. Those that create a template then open its editor. */
 export function useTemplateCommands(beforeOpening: () => void) {
   const reader = useReader();
   const { t } = reader;
@@ -24,6 +26,23 @@ export function useTemplateCommands(beforeOpening: () => void) {
   function open({ id }: { id: string }) {
     beforeOpening();
     navigation.navigate('TemplateEditor', { id });
+  }
+
+  const pendingIds = useRef(new Map<string, string>());
+
+  /** Every try at the same `purpose` sends the same id, so that a retry after a lost reply makes no second template. */
+  async function createOnce(purpose: string, create: (id: string) => Promise<unknown>, name?: string) {
+    const id = pendingIds.current.get(purpose) ?? randomUUID();
+    pendingIds.current.set(purpose, id);
+    try {
+      await create(id);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.is('alreadyExists'))) throw error;
+      // The name may have been changed between the tries.
+      if (name) await api.templates.update({ params: { id }, body: { name } });
+    }
+    pendingIds.current.delete(purpose);
+    open({ id });
   }
 
   const tell = (title: string, message: string) =>
@@ -41,8 +60,8 @@ export function useTemplateCommands(beforeOpening: () => void) {
   });
   const installation = useMutation({
     ...shared,
-    mutationFn: (starter: StarterTemplate) => api.templateLibrary.installStarter({ params: { starter } }),
-    onSuccess: open,
+    mutationFn: (starter: StarterTemplate) =>
+      createOnce(starter, (id) => api.templateLibrary.installStarter({ params: { starter }, query: { id } })),
   });
 
   async function importFile() {
@@ -51,7 +70,7 @@ export function useTemplateCommands(beforeOpening: () => void) {
     const read = readTemplateFile(textOf(file.bytes), reader);
     if (read.errors) return tell(t('templates.import.refused'), read.errors.slice(0, 5).join('\n\n'));
     const { content, unlinked } = await withOwnLinks(read.content);
-    open(await api.templates.create({ body: content }));
+    await createOnce(textOf(file.bytes), (id) => api.templates.create({ body: { ...content, id } }));
     if (unlinked) toast(t('templates.import.unlinked'));
   }
 
@@ -74,14 +93,18 @@ export function useTemplateCommands(beforeOpening: () => void) {
     };
     if (!(await confirm(question))) return;
     await api.templates.remove({ params: { id } });
-    await unsentShelf('template', user.id, id).clear();
+    await unsentEditsStore('template', user.id, id).clear();
   }
 
   return {
     open,
-    create: (name: string) => api.templates.create({ body: { name } }).then(open),
-    duplicate: (id: string, name: string) =>
-      api.templateLibrary.duplicate({ params: { id }, body: { name } }).then(open),
+    create: (name: string) => createOnce('blank', (id) => api.templates.create({ body: { id, name } }), name),
+    duplicate: (original: string, name: string) =>
+      createOnce(
+        original,
+        (id) => api.templateLibrary.duplicate({ params: { id: original }, body: { id, name } }),
+        name,
+      ),
     install: (starter: StarterTemplate) => installation.mutate(starter),
     installing: installation.isPending ? installation.variables : undefined,
     importFile: () => run(importFile),

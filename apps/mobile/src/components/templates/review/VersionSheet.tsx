@@ -1,4 +1,5 @@
 import {
+  editableContent,
   diffTemplates,
   type FieldHolder,
   placeName,
@@ -15,7 +16,6 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
 import { Button, ChipGroup, Icon, PageSheet, QueryState, Row, Stack, Text, toast } from '../../common';
 import { viewOf } from '../../points/point-views';
-import { editableContent } from '../editor/draft-saver';
 import { useEditor } from '../editor/editor-context';
 import { usePublishedVersion } from '../template-queries';
 import { ChangeList } from './ChangeList';

@@ -1,4 +1,4 @@
-import { mergeTemplates } from '@loadgate/shared';
+import { joinEdits, templateRule } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,7 +31,8 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
   function apply() {
     if (!preview?.after) return;
     // A colleague's save may have been joined in while the preview was open.
-    editor.adopt(mergeTemplates(preview.before, preview.after, editor.store.getState().content).merged);
+    const versions = { base: preview.before, mine: preview.after, theirs: editor.store.getState().content };
+    editor.adopt(joinEdits(templateRule, versions).joined);
     onClose();
     toast(t('templates.import.done'));
   }

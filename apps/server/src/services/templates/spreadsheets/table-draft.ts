@@ -7,7 +7,6 @@ import {
   type Section,
   type TemplatePlace,
   templatePlaces,
-  weaveIds,
 } from '@loadgate/shared';
 
 const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
@@ -93,4 +92,16 @@ export class TableDraft {
       return section ? { ...section, points } : [];
     });
   }
+}
+
+/** `order`, with each id that only `others` has placed after its predecessor there. */
+function weaveIds(order: readonly string[], others: readonly string[]): string[] {
+  const known = new Set(order);
+  const followers = new Map<string | null, string[]>([[null, []]]);
+  let anchor: string | null = null;
+  for (const id of others) {
+    if (known.has(id)) followers.set((anchor = id), []);
+    else followers.get(anchor)?.push(id);
+  }
+  return [...(followers.get(null) ?? []), ...order.flatMap((id) => [id, ...(followers.get(id) ?? [])])];
 }

@@ -20,11 +20,13 @@ export async function installStarterTemplate(
   ctx: ServerContext,
   caller: Caller,
   starter: StarterTemplate,
+  id?: string,
 ): Promise<Template> {
   const { sections, vehicleTypes } = STARTERS[starter];
   const topics = new Set(sections.flatMap(({ points }) => points.flatMap(({ sheet }) => sheet ?? [])));
   const sheetIds = await installStarterSheets(ctx, caller, [...topics]);
   return createTemplate(ctx.db, caller, {
+    id,
     name: translatorFor(caller.defaultLanguage)(`templates.starter.${starter}.name`),
     vehicleTypes,
     branchIds: [],
