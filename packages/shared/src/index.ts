@@ -42,7 +42,6 @@ export type { Lookalikes } from './rules/receipt/identity-findings';
 export * from './rules/receipt/judge-submission';
 export * from './rules/record-findings';
 export * from './rules/record-merge';
-export * from './rules/record-rebase';
 export * from './rules/records';
 export * from './rules/repeats';
 export * from './rules/results';
