@@ -5,7 +5,7 @@ import { users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
-import { withChange } from '../sync/change-number';
+import { withChange } from '../support/change-number';
 import { nextRevision } from '../support/stored';
 import { INSPECTION_LINKS } from './record-links';
 import { selectRecords, tableOf } from './record-store';

@@ -11,7 +11,7 @@ import {
 import { and, eq, like } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
-import { takeChangeNumber } from '../sync/change-number';
+import { takeChangeNumber } from '../support/change-number';
 import { archivedIn } from './list-records';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { rewrite, writeRecords, type Change } from './record-writer';

@@ -3,7 +3,7 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { depots } from '../../models/master-data.table';
 import { inBranchesOf, type Caller } from '../access/policy';
-import { withChange } from '../sync/change-number';
+import { withChange } from '../support/change-number';
 import { notFound, removed } from '../support/request-error';
 import { selectRecords, tableOf } from './record-store';
 import type { Change } from './record-writer';

@@ -16,7 +16,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { vehicles } from '../../models/master-data.table';
 import { recoveredRecords } from '../../models/restores.table';
-import { takeChangeNumber } from '../sync/change-number';
+import { takeChangeNumber } from '../support/change-number';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { writeRecords, type Change } from './record-writer';
 

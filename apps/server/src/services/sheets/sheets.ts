@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import type { Db } from '../../database/connection';
 import { sheetRevisions, sheets } from '../../models/sheets.table';
 import type { Caller } from '../access/policy';
-import { withChange } from '../sync/change-number';
+import { withChange } from '../support/change-number';
 import { jsonBytes, withinPageBytes } from '../support/page-bytes';
 import { keyset } from '../support/paging';
 import { found, RequestError, requireRevision } from '../support/request-error';

@@ -14,7 +14,7 @@ import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { templates, templateVersions } from '../../models/templates.table';
 import type { Caller } from '../access/policy';
-import { holdChanges, takeChangeNumber, withChange } from '../sync/change-number';
+import { holdChanges, takeChangeNumber, withChange } from '../support/change-number';
 import { found, RequestError, requireRevision } from '../support/request-error';
 import type { BodyOf } from '../support/request-types';
 import { nextRevision } from '../support/stored';

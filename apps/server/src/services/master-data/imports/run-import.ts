@@ -10,7 +10,7 @@ import type {
 import type { Resources } from '../../../context';
 import type { Db } from '../../../database/connection';
 import type { Caller } from '../../access/policy';
-import { withChange } from '../../sync/change-number';
+import { withChange } from '../../support/change-number';
 import { type Change, type RecordWrite, writeRecords } from '../record-writer';
 import { RequestError } from '../../support/request-error';
 import { EncodingNeeded } from '../../spreadsheets/decode-text';

@@ -8,7 +8,7 @@ import type { Db } from '../../../database/connection';
 import { sheets } from '../../../models/sheets.table';
 import type { Caller } from '../../access/policy';
 import { starterSheetTexts, starterText } from '../../support/starter-texts';
-import { withChange } from '../../sync/change-number';
+import { withChange } from '../../support/change-number';
 import { storeLibraryFile } from '../library-files';
 import { insertSheet, liveSheetsOf } from '../sheets';
 import { DIAGRAMS } from './diagrams';

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { organisations } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
-import { notifying } from '../support/live-notices';
+import { notifying } from './live-notices';
 
 /**
  * Numbers a transaction that writes what tablets cache. It holds the organisation's row until it commits, so the
