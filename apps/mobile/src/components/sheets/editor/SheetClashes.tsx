@@ -1,5 +1,6 @@
 import {
   type Clash,
+  languageName,
   isPdfPath,
   type LocalizedText,
   type SheetContent,
@@ -9,7 +10,6 @@ import {
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { ClashDialog, type ClashQuestion, type WordedClash } from '../../saving/ClashDialog';
-import { languageName } from '../language-names';
 
 const FIELD_NAMES = {
   title: 'sheets.parts.title',

@@ -1,5 +1,6 @@
 import {
   type Clash,
+  languageName,
   type FieldHolder,
   findPoint,
   LANGUAGES,
@@ -13,7 +14,6 @@ import {
 } from '@loadgate/shared';
 import { useReader } from '../../../hooks/useReader';
 import { ClashDialog, type ClashQuestion, type WordedClash } from '../../saving/ClashDialog';
-import { languageName } from '../../sheets/language-names';
 import { useFieldText } from '../review/useFieldText';
 
 /** The section or point that a clash's path names. */
