@@ -85,9 +85,9 @@ export const inspections = pgTable(
     index('inspections_template').on(table.templateId, table.effectiveAt),
     index('inspections_inspector').on(table.inspectorId, table.effectiveAt),
     index('inspections_result').on(table.orgId, table.result, table.effectiveAt),
-    index('inspections_plate').on(table.plateKey),
+    index('inspections_plate').on(table.plateKey, table.effectiveAt),
     index('inspections_trailer_plate')
-      .on(table.trailerPlateKey)
+      .on(table.trailerPlateKey, table.effectiveAt)
       .where(sql`trailer_plate_key is not null`),
     index('inspections_follows')
       .on(table.followsId)
