@@ -16,6 +16,7 @@ export * from './i18n/languages';
 export * from './i18n/translator';
 export * from './rules/answers';
 export * from './rules/calendar';
+export * from './rules/checks';
 export * from './rules/conditions';
 export * from './rules/counts';
 export * from './rules/evaluate';

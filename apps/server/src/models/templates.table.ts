@@ -1,4 +1,4 @@
-import type { Section, VehicleType } from '@loadgate/shared';
+import type { HazardClass, Section, VehicleType } from '@loadgate/shared';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, syncedColumns } from './columns';
 
@@ -28,6 +28,11 @@ export const templateVersions = pgTable(
     sections: jsonb().$type<Section[]>().notNull(),
     vehicleTypes: text().array().$type<VehicleType[]>().notNull(),
     branchIds: uuid().array().notNull(),
+    hazardClasses: text().array().$type<HazardClass[]>().notNull().default([]),
+    productIds: uuid().array().notNull().default([]),
+    validMinutes: integer(),
+    /** Each point's check, by point id. Null in a draft. */
+    checkIds: jsonb().$type<Record<string, string>>(),
     publishedAt: instant(),
     publishedBy: uuid(),
     /** Kept beside the sections, so that lists need not read them. */

@@ -1,4 +1,4 @@
-import { dayIn, isSameVersion, LIMITS, type FileReply } from '@loadgate/shared';
+import { dayIn, isSameVersion, LIMITS, snapshotOf, type FileReply } from '@loadgate/shared';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { MasterCache } from '../cache/master-data';
@@ -88,9 +88,9 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
     if (!template) return { ...draft, ...fields, sheets: [] };
     if (draft.template && isSameVersion(template, draft.template))
       return { ...draft, ...fields, template: draft.template };
-    const { id, version, name, sections } = template;
+    const { id, version } = template;
     const pinned = {
-      template: { id, version, name, sections },
+      template: snapshotOf(template),
       sheets: sheetIdsOf(template).flatMap((sheetId) => master.store.getState().sheets.get(sheetId) ?? []),
     };
     pinnedTemplates.exposeSheets(pinned);

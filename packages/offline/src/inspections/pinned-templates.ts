@@ -65,7 +65,13 @@ export function createPinnedTemplates({ records, sha256 }: Context) {
     hashOf,
 
     idOf: async ({ template, sheets }: PinnedTemplate) =>
-      hashOfText(JSON.stringify([await hashOf(template), sheets.map(revisionKey)])),
+      hashOfText(
+        JSON.stringify([
+          await hashOf(template),
+          sheets.map(revisionKey),
+          ...(template.checkIds ? [template.checkIds] : []),
+        ]),
+      ),
 
     async save(id: string, pinned: PinnedTemplate) {
       if ((await records.get(keyOf(id))) === null) await records.set(keyOf(id), JSON.stringify(pinned));

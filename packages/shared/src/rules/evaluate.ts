@@ -3,6 +3,7 @@ import type { Answer, Finding, InspectionResult, Instance, Verdict } from '../ty
 import { LIMITS } from '../types/limits';
 import type { AnyPoint, Point, Section } from '../types/template.types';
 import { answerKey, emptyAnswer, judgeAnswer } from './answers';
+import { checkIdOf, type CheckedTemplate } from './checks';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
 import { passedLimits } from './inspection-size';
 import type { Judgement, PointProblem } from './points/point-rules';
@@ -13,7 +14,7 @@ import { criticalFirst, resultOf } from './results';
 import { isBlank } from './text';
 
 export interface InspectionInput {
-  template: { sections: readonly Section[] };
+  template: CheckedTemplate;
   facts: Facts;
   answers: readonly Answer[];
   /** The day that dates are judged by. */
@@ -29,6 +30,8 @@ export interface Check {
   /** The answer key. */
   key: string;
   point: Point;
+  /** See `checkIdOf`. */
+  checkId: string;
   instance: Instance | undefined;
   /** With the value in its stored form, or null where it is missing or unreadable. */
   answer: Answer;
@@ -132,6 +135,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         checks.push({
           key,
           point,
+          checkId: checkIdOf(template, point),
           instance,
           answer,
           verdict: judgement.verdict,
@@ -149,10 +153,11 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   return groups;
 }
 
-export function findingOf({ point, instance, answer }: Check): Finding {
+export function findingOf({ point, checkId, instance, answer }: Check): Finding {
   return {
     kind: 'answer',
     pointId: point.id,
+    checkId,
     instance: answer.instance,
     critical: point.critical,
     label: point.label,

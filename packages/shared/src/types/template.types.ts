@@ -7,7 +7,7 @@ import {
   type SettingSchemas,
 } from '../rules/points/registry';
 import { optionIdSchema, unreadableSchema as unreadable } from '../rules/points/settings';
-import { localIdSchema, REPEAT_KINDS, verdictSchema } from './answer.types';
+import { faultSubjectSchema, localIdSchema, REPEAT_KINDS, verdictSchema } from './answer.types';
 import {
   idSchema,
   instantSchema,
@@ -55,6 +55,8 @@ export const conditionSchema = z.object({
 });
 export type Condition = z.infer<typeof conditionSchema>;
 
+const checkIdSchema = z.string().regex(/^check-[0-9a-f-]{1,40}$/);
+
 const commonPointSchema = z.object({
   id: localIdSchema,
   label: localizedTextSchema,
@@ -67,6 +69,13 @@ const commonPointSchema = z.object({
   nokComments: z.array(localizedTextSchema).max(30).optional(),
   sheetId: idSchema.nullish(),
   condition: conditionSchema.optional(),
+  /** Whom a NOK stays with. Where it is absent, a repeat says, or the inspector. */
+  about: faultSubjectSchema.optional(),
+  /**
+   * In a draft, the manager's word on which check this is: a known one, or with null one of its own. Publishing moves
+   * it to `checkIds`. The label is that of the known check, for the editor to show.
+   */
+  sameAs: z.object({ checkId: checkIdSchema.nullable(), label: localizedTextSchema.optional() }).optional(),
 });
 
 type SchemaOf<Type extends PointType> = z.ZodObject<
@@ -114,12 +123,24 @@ export const sectionsSchema = z
     },
   );
 
+/** How long a pass is good where its template does not say. */
+export const DEFAULT_VALID_MINUTES = 240;
+export const validMinutesSchema = z
+  .int()
+  .min(1)
+  .max(7 * 24 * 60);
+
 export const templateFieldsSchema = z.object({
   name: nameSchema,
   sections: sectionsSchema.default([]),
   /** Empty means every type, and every branch. */
   vehicleTypes: z.array(vehicleTypeSchema).default([]),
   branchIds: z.array(idSchema).default([]),
+  /** It is for the listed products, and for any of the listed classes. With neither, it is for every load. */
+  hazardClasses: z.array(hazardClassSchema).optional(),
+  productIds: z.array(idSchema).max(1000).optional(),
+  /** How long its passes are good. */
+  validMinutes: validMinutesSchema.nullish(),
   /** A retired template is offered for no new inspection. */
   archived: z.boolean().default(false),
 });
@@ -130,6 +151,8 @@ export const templateSchema = templateFieldsSchema.extend({
   version: z.int(),
   published: z.boolean(),
   publishedAt: instantSchema.nullable(),
+  /** Each point's check, by point id, given at publishing. Read it with `checkIdOf`. */
+  checkIds: z.record(localIdSchema, checkIdSchema).nullish(),
 });
 export type Template = z.infer<typeof templateSchema>;
 
@@ -139,6 +162,8 @@ export const templateSnapshotSchema = templateSchema.pick({
   version: true,
   name: true,
   sections: true,
+  validMinutes: true,
+  checkIds: true,
 });
 export type TemplateSnapshot = z.infer<typeof templateSnapshotSchema>;
 
@@ -147,7 +172,7 @@ export const templateContentSchema = templateFieldsSchema.omit({ archived: true 
 export type TemplateContent = z.infer<typeof templateContentSchema>;
 
 /** A template without its sections, for lists. It describes the newest version that the user may see. */
-export const templateSummarySchema = templateSchema.omit({ sections: true }).extend({
+export const templateSummarySchema = templateSchema.omit({ sections: true, checkIds: true }).extend({
   publishedVersion: z.int().nullable(),
   pointCount: z.int(),
   criticalCount: z.int(),

@@ -2,13 +2,14 @@ import type { FieldHolder, TemplateField } from '../rules/templates/differences'
 import { type PointSettings, SETTING_TEXTS } from '../rules/points/registry';
 import { yesNoText } from '../rules/points/settings';
 import { localize } from '../rules/text';
-import type { Point } from '../types/template.types';
+import { DEFAULT_VALID_MINUTES, type Point } from '../types/template.types';
 import { conditionSentence } from './condition-wording';
+import { hazardClassText } from './inspection-wording';
 import type { Reader } from './reader';
 
 export interface FieldNames {
   points: ReadonlyMap<string, Point>;
-  /** The name of a branch or the title of a sheet. */
+  /** The name of a branch or product, or the title of a sheet. */
   nameOf: (id: string) => string | undefined;
 }
 
@@ -51,6 +52,17 @@ export function templateFieldText(
       return (
         list((holder.vehicleTypes ?? []).map((type) => t(`vehicleType.${type}`))) || t('templates.allTypes')
       );
+    case 'hazardClasses':
+      return list((holder.hazardClasses ?? []).map((hazardClass) => hazardClassText(hazardClass, reader)));
+    case 'productIds':
+      return list((holder.productIds ?? []).map(named));
+    case 'validMinutes':
+      return t('templates.value.minutes', { minutes: holder.validMinutes ?? DEFAULT_VALID_MINUTES });
+    case 'about':
+      return t(`templates.about.${holder.about ?? 'unsaid'}`);
+    case 'sameAs':
+      if (holder.sameAs?.checkId === null) return t('templates.checks.own');
+      return localize(holder.sameAs?.label, languages);
     case 'name':
     case 'legalReference':
       return holder[field] ?? '';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { plateKey } from '@loadgate/shared';
+import { plateKey, snapshotOf } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
   inspectionContents,
@@ -84,7 +84,7 @@ function contentOf({
   sender,
   authorId,
   records,
-  template: { isCopy, id, version, name, sections },
+  template,
   judgement,
   recovered,
 }: Judged): ContentRow['content'] {
@@ -101,7 +101,7 @@ function contentOf({
     sheetRevisions,
     sheetsSavedBy: submission.origin?.sheetsSavedBy,
     recovered: recovered || undefined,
-    template: isCopy && { id, version, name, sections },
+    template: template.isCopy && snapshotOf(template),
     corrections: submission.corrections,
     wrongDeviceTime: submission.wrongDeviceTime,
     answers,

@@ -6,7 +6,9 @@ import type { Db } from '../../database/connection';
 import { templates, templateVersions } from '../../models/templates.table';
 
 export type PublishedTemplate = TemplateSnapshot &
-  Pick<Template, 'orgId' | 'branchIds' | 'vehicleTypes'> & { predatesLimits?: boolean };
+  Pick<Template, 'orgId' | 'branchIds' | 'vehicleTypes' | 'hazardClasses' | 'productIds'> & {
+    predatesLimits?: boolean;
+  };
 
 /** Also of a template that has since been retired or deleted. */
 export async function loadPublishedTemplate(
@@ -21,6 +23,10 @@ export async function loadPublishedTemplate(
       sections: templateVersions.sections,
       branchIds: templateVersions.branchIds,
       vehicleTypes: templateVersions.vehicleTypes,
+      hazardClasses: templateVersions.hazardClasses,
+      productIds: templateVersions.productIds,
+      validMinutes: templateVersions.validMinutes,
+      checkIds: templateVersions.checkIds,
       predatesLimits: templateVersions.predatesLimits,
     })
     .from(templateVersions)

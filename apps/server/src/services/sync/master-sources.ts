@@ -53,6 +53,8 @@ export const MASTER_SOURCES: MasterSource[] = [
       select json_build_object(${storedJson(templates)}, 'archived', ${templates.archived},
         'name', ${version.name}, 'sections', ${version.sections}, 'vehicleTypes', ${version.vehicleTypes},
         'branchIds', ${version.branchIds}, 'version', ${version.version}, 'published', true,
+        'hazardClasses', ${version.hazardClasses}, 'productIds', ${version.productIds},
+        'validMinutes', ${version.validMinutes}, 'checkIds', ${version.checkIds},
         'publishedAt', ${isoInstant(version.publishedAt)})
       from ${version}
       where ${version.templateId} = ${templates.id} and ${version.version} = ${templates.publishedVersion})`,

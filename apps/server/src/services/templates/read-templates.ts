@@ -12,7 +12,7 @@ import { asStored } from '../support/stored';
 
 type PageQuery = QueryOf<Routes['templates']['list']>;
 
-const { sections, ...versionColumns } = getTableColumns(templateVersions);
+const { sections, checkIds, ...versionColumns } = getTableColumns(templateVersions);
 const summaryColumns = { ...getTableColumns(templates), ...versionColumns };
 
 const ownedBy = ({ orgId }: Caller) => and(eq(templates.orgId, orgId), isNull(templates.deletedAt));
@@ -38,7 +38,7 @@ const asVersion = <
 
 const selectVersions = (db: Db, version: SQL | undefined) =>
   db
-    .select({ ...summaryColumns, sections })
+    .select({ ...summaryColumns, sections, checkIds })
     .from(templates)
     .innerJoin(templateVersions, version);
 

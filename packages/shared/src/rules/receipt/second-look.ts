@@ -13,7 +13,9 @@ import { unaskedFindings } from './unasked-points';
 
 export interface ServerRecords {
   /** The version that was used, with the branches and types that it was published for. */
-  template: Pick<Template, 'sections' | 'branchIds' | 'vehicleTypes'> & { predatesLimits?: boolean };
+  template: Pick<Template, 'sections' | 'checkIds' | 'branchIds' | 'vehicleTypes'> & {
+    predatesLimits?: boolean;
+  };
   /** The facts as the server's records give them now. */
   currentFacts: Facts;
   lookalikes: Lookalikes;

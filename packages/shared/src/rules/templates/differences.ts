@@ -3,7 +3,14 @@ import { type AnyPoint, pointSchema, type Section, type TemplateContent } from '
 import { movedKeys } from '../joining/join-order';
 import { templatePlaces, type TemplatePlace } from './outline';
 
-export const SETTING_FIELDS = ['name', 'vehicleTypes', 'branchIds'] as const;
+export const SETTING_FIELDS = [
+  'name',
+  'vehicleTypes',
+  'branchIds',
+  'hazardClasses',
+  'productIds',
+  'validMinutes',
+] as const;
 export const SECTION_FIELDS = ['title', 'repeat', 'condition'] as const;
 export const POINT_FIELDS = pointSchema.omit({ id: true }).keyof().options;
 
@@ -81,9 +88,12 @@ export function diffTemplates(before: TemplateContent, after: TemplateContent): 
   return changes;
 }
 
-export const contentOf = ({ name, sections, vehicleTypes, branchIds }: TemplateContent): TemplateContent => ({
-  name,
-  sections,
-  vehicleTypes,
-  branchIds,
+export const contentOf = (template: TemplateContent): TemplateContent => ({
+  name: template.name,
+  sections: template.sections,
+  vehicleTypes: template.vehicleTypes,
+  branchIds: template.branchIds,
+  hazardClasses: template.hazardClasses,
+  productIds: template.productIds,
+  validMinutes: template.validMinutes,
 });

@@ -39,7 +39,7 @@ export const withOwnSettingsOnly = (sections: readonly Section[]): Section[] =>
   sections.map((section) => ({
     ...section,
     points: section.points.map((point) =>
-      publishedPointSchema.parse(patched<AnyPoint>(point, { unreadable: undefined })),
+      publishedPointSchema.parse(patched<AnyPoint>(point, { unreadable: undefined, sameAs: undefined })),
     ),
   }));
 

@@ -17,7 +17,18 @@ let checks: z.ZodType[] | undefined;
 /** The oldest format that holds all of this template. Infinity if it comes from a newer build than this one. */
 export function formatNeededBy(template: Partial<Content> & Pick<Content, 'name' | 'sections'>): number {
   checks ??= FORMAT_SCHEMAS.map((schema) => z.fromJSONSchema(schema as z.core.JSONSchema.JSONSchema));
-  const content = contentOf({ vehicleTypes: [], branchIds: [], ...template });
+  const { hazardClasses, productIds, validMinutes, ...first } = contentOf({
+    vehicleTypes: [],
+    branchIds: [],
+    ...template,
+  });
+  // A later setting that is left empty keeps no app from the template.
+  const content = {
+    ...first,
+    ...(hazardClasses?.length && { hazardClasses }),
+    ...(productIds?.length && { productIds }),
+    ...(validMinutes && { validMinutes }),
+  };
   const index = checks.findIndex((check) => check.safeParse(content).success);
   return index < 0 ? Infinity : index + FIRST_TEMPLATE_FORMAT;
 }

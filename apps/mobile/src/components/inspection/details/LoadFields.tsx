@@ -1,10 +1,10 @@
 import { withoutSupplied } from '@loadgate/offline';
-import { hazardClassText, type Product } from '@loadgate/shared';
+import { snapshotOf, hazardClassText, type Product } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button, confirm, SelectField, Stack } from '../../common';
 import { RecordNotes } from './RecordNotes';
-import { snapshotOf, type DetailsProps } from './resolve-details';
+import type { DetailsProps } from './resolve-details';
 import { hasAnswers } from './subject-changes';
 
 export function ProductField({ fields, details, master, onChange }: DetailsProps) {

@@ -10,13 +10,13 @@ import {
   factsFrom,
   fitsUnits,
   isSameVersion,
+  snapshotOf,
   metresBetween,
   positionOf,
   templateFits,
   type Depot,
   type Position,
   type Template,
-  type TemplateSnapshot,
 } from '@loadgate/shared';
 import { followUpOf } from './follow-up';
 import { hasAnswers } from './subject-changes';
@@ -27,13 +27,6 @@ export interface GateContext {
   position: Position | null | undefined;
   remembered: { depotId: string | undefined; templateId: string | undefined };
 }
-
-export const snapshotOf = ({ id, version, name, sections }: Template): TemplateSnapshot => ({
-  id,
-  version,
-  name,
-  sections,
-});
 
 function nearestOf(depots: Depot[], here: GateContext['position']) {
   const placed = depots.flatMap((depot) => {

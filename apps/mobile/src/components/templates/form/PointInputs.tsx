@@ -34,7 +34,7 @@ export function PointSwitch({ field, ...rest }: InputProps<FieldHolding<boolean>
 export function PointText({
   field,
   ...rest
-}: InputProps<Exclude<FieldHolding<string>, 'id' | 'type' | 'sheetId'>>) {
+}: InputProps<Exclude<FieldHolding<string>, 'id' | 'type' | 'sheetId' | 'about'>>) {
   const { t } = useTranslation();
   const [value = '', change] = useItemField(field);
   return (
