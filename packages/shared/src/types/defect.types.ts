@@ -16,6 +16,10 @@ export const openDefectSchema = z.object({
   carrierId: idSchema,
   lastSeenAt: instantSchema,
   finding: findingSchema,
+  photoIds: z.array(idSchema),
+  /** Of those photos that the server has. */
   photoPaths: z.array(z.string()),
+  /** When a manager reopened its action. No earlier OK closes it. */
+  reopenedAt: instantSchema.optional(),
 });
 export type OpenDefect = z.infer<typeof openDefectSchema>;
