@@ -1,7 +1,7 @@
 // These need nothing of Expo's Babel preset, and SWC compiles them many times faster.
 const PLAIN_LIBRARIES = [
   'react-native-(reanimated|paper|svg|zoom-toolkit|gesture-handler|screens)',
-  '@(shopify|gorhom|react-navigation)',
+  '@(shopify|gorhom|react-navigation|noble|scure)',
 ];
 
 const onPlatform = (platform) => ({
@@ -20,7 +20,7 @@ const onPlatform = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@bugsnag|standard-navigation|p-limit|yocto-queue))',
+    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@bugsnag|standard-navigation|p-limit|yocto-queue|@noble|@scure))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
     '/canvaskit-wasm/',
