@@ -44,6 +44,7 @@ export { POINT_TYPES, type PointSettings, type PointType, rulesOf } from './rule
 export type { ChoiceOption, SettingColumn } from './rules/points/settings';
 export type { Lookalikes } from './rules/receipt/identity-findings';
 export * from './rules/receipt/judge-submission';
+export * from './rules/rechecks';
 export * from './rules/record-findings';
 export * from './rules/record-merge';
 export * from './rules/records';
@@ -80,6 +81,7 @@ export * from './types/kpi.types';
 export * from './types/limits';
 export * from './types/master-data.types';
 export * from './types/pass.types';
+export * from './types/recheck.types';
 export * from './types/record.types';
 export * from './types/report.types';
 export * from './types/sheet.types';

@@ -108,6 +108,7 @@ export type InspectionContent = Pick<
   | 'inspectorSig'
   | 'driverSig'
   | 'answers'
+  | 'rechecks'
   | 'findings'
   | 'facts'
   | 'evaluatedOn'

@@ -1,19 +1,23 @@
 import type { Facts } from '../types/facts.types';
-import type { Answer, Finding, InspectionResult, Instance, Verdict } from '../types/inspection.types';
+import type { Answer, Finding, InspectionResult, Instance } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
-import type { AnyPoint, Point, Section } from '../types/template.types';
+import type { AnyPoint, Section } from '../types/template.types';
 import { answerKey, emptyAnswer, judgeAnswer } from './answers';
+import type { Check, CheckGroup } from './check.types';
 import { checkIdOf, type CheckedTemplate } from './checks';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
 import { passedLimits } from './inspection-size';
 import type { Judgement, PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
+import { foundAgain, withRechecks, type RecheckInput } from './rechecks';
 import { recordFindings } from './record-findings';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
 import { isBlank } from './text';
 
-export interface InspectionInput {
+export type { Check, CheckGroup };
+
+export interface InspectionInput extends RecheckInput {
   template: CheckedTemplate;
   facts: Facts;
   answers: readonly Answer[];
@@ -23,29 +27,6 @@ export interface InspectionInput {
   driverSig?: string | null;
   /** For an inspection that is over: a point that nobody asked then hides no other. */
   unansweredMayMeetRules?: boolean;
-}
-
-/** A point that applies, in one pass through its section. */
-export interface Check {
-  /** The answer key. */
-  key: string;
-  point: Point;
-  /** See `checkIdOf`. */
-  checkId: string;
-  instance: Instance | undefined;
-  /** With the value in its stored form, or null where it is missing or unreadable. */
-  answer: Answer;
-  verdict: Verdict | null;
-  /** Empty once nothing more is needed for this point. */
-  problems: PointProblem[];
-}
-
-/** One pass through a section that applies. Never empty. */
-export interface CheckGroup {
-  key: string;
-  section: Section;
-  instance: Instance | undefined;
-  checks: Check[];
 }
 
 export type Blocker =
@@ -153,7 +134,9 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   return groups;
 }
 
-export function findingOf({ point, checkId, instance, answer }: Check): Finding {
+export function findingOf(check: Check): Finding {
+  const { point, checkId, instance, answer } = check;
+  const about = instance?.unit ? undefined : (point.about ?? answer.about);
   return {
     kind: 'answer',
     pointId: point.id,
@@ -163,12 +146,14 @@ export function findingOf({ point, checkId, instance, answer }: Check): Finding 
     label: point.label,
     comment: answer.comment,
     ...(instance && { repeat: instance }),
+    ...(about && { about }),
+    ...foundAgain(check),
   };
 }
 
 /** The one judge of an inspection, for the app, the server, the PDF and the editor's preview. */
 export function evaluateInspection(input: InspectionInput): Evaluation {
-  const groups = applicableGroups(input);
+  const groups = withRechecks(applicableGroups(input), input);
   const checks = groups.flatMap((group) => group.checks);
   const findings = [
     ...recordFindings(input.facts, input.evaluatedOn),

@@ -1,11 +1,11 @@
 import type { Facts } from '../types/facts.types';
 import type { MediaEntry, Submission } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
-import type { Section } from '../types/template.types';
+import type { KnownDefect } from '../types/recheck.types';
+import type { CheckedTemplate as Template } from './checks';
 import { unknownCounts, withZeroAsUnknown } from './counts';
 import { evaluateInspection, signatureIdOf, type Blocker, type Check, type Evaluation } from './evaluate';
-
-type Template = { sections: readonly Section[] };
+import { checklistAnswers, rechecksOf } from './rechecks';
 
 /** An inspection as the device holds it at Submit: with typed text, hidden answers and discarded media. */
 export type FilledInspection = Submission & { facts: Facts; evaluatedOn: string };
@@ -28,12 +28,14 @@ function lacksCount(filled: FilledInspection, template: Template): boolean {
 export function prepareSubmission(
   filled: FilledInspection,
   template: Template,
+  defects?: readonly KnownDefect[],
 ): { submission: FilledInspection; evaluation: Evaluation; blockers: Blocker[] } {
-  const evaluation = evaluateInspection({ ...filled, template });
+  const evaluation = evaluateInspection({ ...filled, template, defects });
   const submission = {
     ...filled,
     result: evaluation.result,
-    answers: evaluation.checks.map(({ answer }) => answer),
+    answers: checklistAnswers(evaluation.checks),
+    rechecks: rechecksOf(evaluation.checks),
     media: usedMedia(filled, evaluation.checks),
   };
   const blockers = [...evaluation.blockers, ...mediaBlockers(submission, evaluation.checks)];

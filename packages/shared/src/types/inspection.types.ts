@@ -40,11 +40,28 @@ export const defectReferenceSchema = z.object({
   instance: z.string().max(20).default(''),
 });
 
+/** What a recheck is about. It holds no comment or photo, since these may be another carrier's. */
+const recheckedDefectSchema = z.object({
+  checkId: z.string().max(200),
+  position: z.string().max(20),
+  holders: z
+    .array(faultSubjectSchema.exclude(['load']))
+    .min(1)
+    .max(3),
+  label: localizedTextSchema,
+  critical: z.boolean(),
+  repeat: instanceSchema.optional(),
+  foundAt: instantSchema,
+});
+export type RecheckedDefect = z.infer<typeof recheckedDefectSchema>;
+
 /** The answer about an open defect that the checklist does not cover. */
 export const recheckSchema = defectReferenceSchema.extend({
   repaired: z.boolean(),
   comment: longTextSchema.default(''),
   photoIds: z.array(idSchema).default([]),
+  /** The device's own copy: the server may not have the earlier inspection yet. It fills this in where absent. */
+  defect: recheckedDefectSchema.optional(),
 });
 export type Recheck = z.infer<typeof recheckSchema>;
 
@@ -140,7 +157,7 @@ export const submissionSchema = z.object({
   facts: factsSchema.optional(),
   /** The truck was turned away, so answers and the driver's signature may be missing. */
   stopped: stopSchema.optional(),
-  rechecks: z.array(recheckSchema).max(LIMITS.templatePoints).optional(),
+  rechecks: z.array(recheckSchema).max(LIMITS.inspectionAnswers).optional(),
   /** The customer's own reference for the load, shown on the pass. */
   orderNumber: shortTextSchema.optional(),
   /** The signed text of the pass's QR code, where the device cleared the truck. */

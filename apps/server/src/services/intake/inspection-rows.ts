@@ -105,6 +105,7 @@ function contentOf({
     corrections: submission.corrections,
     wrongDeviceTime: submission.wrongDeviceTime,
     answers,
+    rechecks: judgement.rechecks,
     ignoredMedia: ignoredMedia(submission, judgement),
     findings,
     facts,

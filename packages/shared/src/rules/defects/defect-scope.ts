@@ -1,5 +1,5 @@
 import type { FaultSubject, Instance, Submission } from '../../types/inspection.types';
-import type { Check } from '../evaluate';
+import type { Check } from '../check.types';
 
 export type DefectHolder = Exclude<FaultSubject, 'load'>;
 export type Combination = Pick<Submission, 'vehicleId' | 'trailerId' | 'driverId'>;

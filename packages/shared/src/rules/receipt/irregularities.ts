@@ -3,12 +3,19 @@ import type { Submission } from '../../types/inspection.types';
 import { LIMITS } from '../../types/limits';
 import type { Section } from '../../types/template.types';
 import { answerKey, judgeValue } from '../answers';
+import { recheckKey } from '../rechecks';
 import { instancesOf } from '../repeats';
 
-/** Something that no release of the app sends. `key` is an answer key, a media id or the path of a fact. */
+/** Something that no release of the app sends. `key` is an answer key, a media id, or the path of a fact or recheck. */
 export interface Irregularity {
   reason:
-    'unknownPoint' | 'unknownInstance' | 'noSuchPart' | 'answeredTwice' | 'listedTwice' | 'countUnknown';
+    | 'unknownPoint'
+    | 'unknownInstance'
+    | 'noSuchPart'
+    | 'answeredTwice'
+    | 'listedTwice'
+    | 'countUnknown'
+    | 'unknownDefect';
   key: string;
 }
 
@@ -20,7 +27,7 @@ function isInstanceKey({ repeat }: Section, key: string): boolean {
 
 /** A misspelt point, or compartment 7 of 6, must not pass for a hidden one: it may hold a NOK. */
 export function irregularities(
-  { answers, media }: Submission,
+  { answers, media, rechecks = [] }: Submission,
   sections: readonly Section[],
   facts: Facts,
   evaluatedOn: string,
@@ -45,6 +52,12 @@ export function irregularities(
       if (!harmless) found.push({ reason: 'noSuchPart', key });
     }
     answered.add(key);
+  }
+  for (const [index, { defect, ...reference }] of rechecks.entries()) {
+    const card = recheckKey({ ...reference, ...defect });
+    if (!defect || answered.has(card))
+      found.push({ reason: defect ? 'answeredTwice' : 'unknownDefect', key: `rechecks.${index}` });
+    answered.add(card);
   }
   const listed = new Set<string>();
   for (const { id } of media) {

@@ -1,11 +1,21 @@
 import type { AlertKind } from '../../types/alert.types';
 import type { Language } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
-import type { Answer, Finding, InspectionResult, MediaEntry, Submission } from '../../types/inspection.types';
+import type {
+  Answer,
+  Finding,
+  InspectionResult,
+  MediaEntry,
+  Recheck,
+  RecheckedDefect,
+  Submission,
+} from '../../types/inspection.types';
+import type { DefectReference } from '../../types/recheck.types';
 import { gateResultWording } from '../../wording/receipt-wording';
 import { answerKey } from '../answers';
 import { dayIn, effectiveTime } from '../calendar';
 import { evaluateInspection, type Blocker } from '../evaluate';
+import { checklistAnswers, rechecksOf, withCitedDefects } from '../rechecks';
 import { reservedFinding } from '../record-findings';
 import { alertKindFor, criticalFirst, isWorse, resultOf } from '../results';
 import { mediaBlockers, usedMedia } from '../submission';
@@ -17,6 +27,8 @@ export interface Receiver extends ServerRecords {
   /** The inspector's. */
   language: Language;
   receivedAt: Date;
+  /** The defect that a recheck names, for one that comes without its own copy. */
+  citedDefect?: (reference: DefectReference) => RecheckedDefect | undefined;
 }
 
 export interface AcceptedInspection {
@@ -25,6 +37,8 @@ export interface AcceptedInspection {
   evaluatedOn: string;
   /** Those that apply, in their stored form. */
   answers: Answer[];
+  /** Each with its `defect`. */
+  rechecks: Recheck[] | undefined;
   /** Those that the answers and signatures cite. No other is waited for. */
   media: MediaEntry[];
   findings: Finding[];
@@ -82,17 +96,18 @@ export function judgeSubmission(
   const { template, currentFacts, timezone, language, receivedAt } = receiver;
   const facts = submission.facts ?? currentFacts;
   const evaluatedOn = submission.evaluatedOn ?? dayIn(timezone, submission.submittedAt);
-  const atGate = evaluateInspection({ ...submission, template, facts, evaluatedOn });
+  const rechecks = withCitedDefects(submission.rechecks, receiver.citedDefect);
+  const atGate = evaluateInspection({ ...submission, rechecks, template, facts, evaluatedOn });
 
   const excused = template.predatesLimits && mayComeFromApp(submission) ? NEWER_LIMITS : [];
   const blockers = [...atGate.blockers, ...mediaBlockers(submission, atGate.checks)].filter(
     ({ reason }) => !excused.includes(reason),
   );
-  const irregular = irregularities(submission, template.sections, facts, evaluatedOn);
+  const irregular = irregularities({ ...submission, rechecks }, template.sections, facts, evaluatedOn);
   if (blockers.length > 0 || irregular.length > 0)
     return { accepted: false, blockers, irregularities: irregular };
 
-  const answers = atGate.checks.map(({ answer }) => answer);
+  const answers = checklistAnswers(atGate.checks);
   const effectiveAt = effectiveTime(new Date(submission.submittedAt), receivedAt);
   const day = dayIn(timezone, effectiveAt);
   const recheck = secondLook({ branchId: submission.branchId, facts, answers, day }, receiver);
@@ -117,6 +132,7 @@ export function judgeSubmission(
     facts,
     evaluatedOn,
     answers,
+    rechecks: rechecksOf(atGate.checks),
     media: usedMedia(submission, atGate.checks),
     findings,
     result,
