@@ -1,4 +1,11 @@
-import type { ActionStatus, AlertKind, CorrectiveAction, Finding, InspectionResult } from '@loadgate/shared';
+import type {
+  ActionStatus,
+  AlertKind,
+  CorrectiveAction,
+  Finding,
+  InspectionResult,
+  Stop,
+} from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
@@ -13,6 +20,8 @@ export const alerts = pgTable(
     kind: text().$type<AlertKind>().notNull(),
     createdAt: instant().notNull(),
     recipients: text().array().notNull(),
+    /** Why the truck was turned away, if it was. */
+    stopped: jsonb().$type<Stop>(),
     /** What the mail server answered, by address. One that is absent has had no answer. */
     mailOutcomes: jsonb().$type<Record<string, 'sent' | 'noSuchAddress'>>().notNull().default({}),
     acknowledgedBy: uuid(),

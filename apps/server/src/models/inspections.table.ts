@@ -116,6 +116,7 @@ export type InspectionContent = Pick<
   | 'follows'
   | 'sheetRevisions'
   | 'corrections'
+  | 'stopped'
   | 'wrongDeviceTime'
   | 'branchName'
   | 'timezone'

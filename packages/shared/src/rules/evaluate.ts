@@ -1,5 +1,5 @@
 import type { Facts } from '../types/facts.types';
-import type { Answer, Finding, InspectionResult, Instance } from '../types/inspection.types';
+import type { Answer, Finding, InspectionResult, Instance, Stop } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
 import type { AnyPoint, Section } from '../types/template.types';
 import { answerKey, emptyAnswer, judgeAnswer } from './answers';
@@ -11,9 +11,10 @@ import type { Judgement, PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
 import { foundAgain, withRechecks, type RecheckInput } from './rechecks';
 import { recordFindings } from './record-findings';
+import { beforeRepairOf, isRepaired, judgeRepair, missingEvidence, photoIdsOf } from './repairs';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
-import { isBlank } from './text';
+import { isExcused, lacksDefect, turnedAwayFinding } from './turning-away';
 
 export type { Check, CheckGroup };
 
@@ -25,6 +26,8 @@ export interface InspectionInput extends RecheckInput {
   evaluatedOn: string;
   inspectorSig?: string | null;
   driverSig?: string | null;
+  /** The truck is turned away, so most of what is missing blocks nothing. */
+  stopped?: Stop;
   /** For an inspection that is over: a point that nobody asked then hides no other. */
   unansweredMayMeetRules?: boolean;
 }
@@ -40,6 +43,7 @@ export type Blocker =
         | 'tooManyAnswers'
         | 'tooMuchText'
         | 'tooLarge'
+        | 'noCriticalDefect'
         | 'countMissing';
       check?: undefined;
     };
@@ -57,17 +61,13 @@ export interface Evaluation {
 interface Judged {
   instance: Instance | undefined;
   judgement: Judgement;
+  beforeRepair: Judgement | undefined;
 }
 
 function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judgement): PointProblem[] {
   if (problem) return [problem];
   if (verdict === 'ok') return rulesOf(point).missingParts?.(point, answer) ?? [];
-  const problems: PointProblem[] = [];
-  if (verdict === 'nok') {
-    if (isBlank(answer.comment)) problems.push('commentRequired');
-    if (point.critical && answer.photoIds.length === 0) problems.push('photoRequired');
-  }
-  return problems;
+  return verdict === 'nok' ? missingEvidence(point, answer) : [];
 }
 
 /** Whether an earlier answer speaks for this pass: the same item, compartment, axle or unit where both have one. */
@@ -91,16 +91,19 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
 
   for (const section of template.sections) {
     for (const instance of instancesOf(section, facts, answers)) {
-      const earlier = (pointId: string) => {
+      const concerning = (pointId: string) => {
         const source = sources.get(pointId);
-        return (source?.judged ?? [])
-          .filter((judged) => concerns(judged.instance, instance, source?.section === section))
-          .map(({ judgement }) => judgement);
+        return (source?.judged ?? []).filter((judged) =>
+          concerns(judged.instance, instance, source?.section === section),
+        );
       };
+      const earlier = (pointId: string) => concerning(pointId).map(({ judgement }) => judgement);
       const judgeAnswerRule = (rule: AnswerRule) =>
-        earlier(rule.pointId).some(
-          (judgement) =>
+        concerning(rule.pointId).some(
+          ({ judgement, beforeRepair }) =>
             meetsAnswerRule(rule, judgement) ||
+            // What a NOK led to still applies after its repair.
+            (beforeRepair !== undefined && meetsAnswerRule(rule, beforeRepair)) ||
             (unansweredMayMeetRules && judgement.problem === 'unanswered'),
         );
       const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule };
@@ -111,8 +114,10 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         if (judgeCondition(point.condition, scope) === false) continue;
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
-        const judgement = judgeAnswer(point, typed, { today: evaluatedOn, facts, instance, earlier });
+        const judgeScope = { today: evaluatedOn, facts, instance, earlier };
+        const judgement = judgeAnswer(point, typed, judgeScope);
         const answer = judgement.value === typed.value ? typed : { ...typed, value: judgement.value };
+        const repair = judgeRepair(point, answer, judgement, judgeScope);
         checks.push({
           key,
           point,
@@ -121,10 +126,11 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
           answer,
           verdict: judgement.verdict,
           problems: problemsOf(point, answer, judgement),
+          ...repair?.outcome,
         });
 
         const source = sources.get(point.id) ?? { section, judged: [] };
-        source.judged.push({ instance, judgement });
+        source.judged.push({ instance, judgement, beforeRepair: repair?.before });
         sources.set(point.id, source);
       }
       if (checks.length > 0)
@@ -144,27 +150,32 @@ export function findingOf(check: Check): Finding {
     instance: answer.instance,
     critical: point.critical,
     label: point.label,
-    comment: answer.comment,
+    comment: beforeRepairOf(answer).comment,
     ...(instance && { repeat: instance }),
     ...(about && { about }),
     ...foundAgain(check),
   };
 }
 
+const repairFindingOf = (check: Check): Finding => ({ ...findingOf(check), critical: false, repaired: true });
+
 /** The one judge of an inspection, for the app, the server, the PDF and the editor's preview. */
 export function evaluateInspection(input: InspectionInput): Evaluation {
   const groups = withRechecks(applicableGroups(input), input);
   const checks = groups.flatMap((group) => group.checks);
+  const { stopped } = input;
   const findings = [
+    ...(stopped ? [turnedAwayFinding(stopped)] : []),
     ...recordFindings(input.facts, input.evaluatedOn),
     ...checks.filter(({ verdict }) => verdict === 'nok').map(findingOf),
+    ...checks.filter(isRepaired).map(repairFindingOf),
   ];
 
   const blockers: Blocker[] = passedLimits(groups).map((reason) => ({ reason }));
   let photoCount = 0;
   for (const check of checks) {
     for (const reason of check.problems) blockers.push({ reason, check });
-    photoCount += check.answer.photoIds.length;
+    photoCount += photoIdsOf(check.answer).length;
   }
   if (photoCount > LIMITS.inspectionPhotos) blockers.push({ reason: 'tooManyPhotos' });
   const signatures = new Set(
@@ -173,13 +184,14 @@ export function evaluateInspection(input: InspectionInput): Evaluation {
   if (signatures.size > LIMITS.inspectionSignatures) blockers.push({ reason: 'tooManySignatures' });
   if (!input.inspectorSig) blockers.push({ reason: 'inspectorSig' });
   if (!input.driverSig) blockers.push({ reason: 'driverSig' });
+  if (stopped && lacksDefect(stopped, findings)) blockers.push({ reason: 'noCriticalDefect' });
 
   return {
     groups,
     checks,
     findings: criticalFirst(findings),
     result: resultOf(findings),
-    blockers,
+    blockers: stopped ? blockers.filter((blocker) => !isExcused(blocker, stopped)) : blockers,
   };
 }
 

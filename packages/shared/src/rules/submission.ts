@@ -6,11 +6,12 @@ import type { CheckedTemplate as Template } from './checks';
 import { unknownCounts, withZeroAsUnknown } from './counts';
 import { evaluateInspection, signatureIdOf, type Blocker, type Check, type Evaluation } from './evaluate';
 import { checklistAnswers, rechecksOf } from './rechecks';
+import { photoIdsOf } from './repairs';
 
 /** An inspection as the device holds it at Submit: with typed text, hidden answers and discarded media. */
 export type FilledInspection = Submission & { facts: Facts; evaluatedOn: string };
 
-const mediaIdsOf = (check: Check) => [signatureIdOf(check), ...check.answer.photoIds];
+const mediaIdsOf = (check: Check) => [signatureIdOf(check), ...photoIdsOf(check.answer)];
 
 /** The entries that a signature or an answer that applies cites. The limits on those bound this list. */
 export function usedMedia({ media, inspectorSig, driverSig }: Submission, checks: Check[]): MediaEntry[] {
@@ -39,7 +40,7 @@ export function prepareSubmission(
     media: usedMedia(filled, evaluation.checks),
   };
   const blockers = [...evaluation.blockers, ...mediaBlockers(submission, evaluation.checks)];
-  if (lacksCount(submission, template)) blockers.push({ reason: 'countMissing' });
+  if (!filled.stopped && lacksCount(submission, template)) blockers.push({ reason: 'countMissing' });
   // Leaves room for what a manager adds when sending it on the author's behalf.
   if (new TextEncoder().encode(JSON.stringify(submission)).length > LIMITS.jsonBytes - 100)
     blockers.push({ reason: 'tooLarge' });
@@ -53,7 +54,7 @@ export function mediaBlockers({ media, inspectorSig, driverSig }: Submission, ch
     .filter(
       (check) =>
         unlisted(signatureIdOf(check), 'signature') ||
-        check.answer.photoIds.some((id) => unlisted(id, 'photo')),
+        photoIdsOf(check.answer).some((id) => unlisted(id, 'photo')),
     )
     .map((check) => ({ reason: 'mediaNotListed', check }));
   if (unlisted(inspectorSig, 'signature')) blockers.push({ reason: 'inspectorSig' });

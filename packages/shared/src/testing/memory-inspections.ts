@@ -2,6 +2,7 @@ import { unpackPhotos, type PhotoUpload } from '../api/photo-batch';
 import { routes } from '../api/routes';
 import { factsFrom } from '../rules/facts';
 import { judgeSubmission } from '../rules/receipt/judge-submission';
+import { hasNoDriver, hasNoTemplate, NO_DRIVER, NO_TEMPLATE } from '../rules/turning-away';
 import { MANAGERS } from '../types/account.types';
 import type { Receipt, Submission } from '../types/inspection.types';
 import { serve } from './memory-route';
@@ -40,7 +41,9 @@ export function inspectionHandlers(state: MemoryState) {
     factsFrom({
       vehicle: known(recordOf('vehicles', ids.vehicleId) ?? typedIn(facts?.vehicle)),
       trailer: trailerId ? known(recordOf('vehicles', trailerId) ?? typedIn(facts?.trailer)) : null,
-      driver: known(recordOf('drivers', ids.driverId) ?? typedIn(facts?.driver)),
+      driver: hasNoDriver(ids)
+        ? NO_DRIVER
+        : known(recordOf('drivers', ids.driverId) ?? typedIn(facts?.driver)),
       carrier: known(recordOf('carriers', ids.carrierId)),
       depot: known(recordOf('depots', ids.depotId)),
       product: productId ? known(recordOf('products', productId)) : null,
@@ -56,7 +59,9 @@ export function inspectionHandlers(state: MemoryState) {
     if (earlier && earlier.content !== content) throw apiError(409, 'inspectionConflict');
     if (earlier) return earlier;
 
-    const template = state.templateVersions.get(`${submission.templateId} ${submission.templateVersion}`);
+    const template = hasNoTemplate(submission)
+      ? { ...NO_TEMPLATE, branchIds: [], vehicleTypes: [] }
+      : state.templateVersions.get(`${submission.templateId} ${submission.templateVersion}`);
     if (!template) throw apiError(422, 'unpublishedTemplate');
     const receivedAt = state.now();
     const judged = judgeSubmission(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, queryFlagSchema } from './common.types';
+import { stopSchema } from './inspection.types';
 
 export const alertKindSchema = z.enum(['nonConformity', 'refused']);
 export type AlertKind = z.infer<typeof alertKindSchema>;
@@ -20,6 +21,8 @@ export const alertSchema = z.object({
   carrierName: z.string(),
   depotName: z.string(),
   findingCount: z.int(),
+  /** Why the truck was turned away, if it was. */
+  stopped: stopSchema.nullish(),
 });
 export type Alert = z.infer<typeof alertSchema>;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { plateKey, snapshotOf } from '@loadgate/shared';
+import { isTurnedAway, NO_DRIVER, NO_TEMPLATE, plateKey, snapshotOf } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
   inspectionContents,
@@ -39,7 +39,8 @@ const ownerOf = ({ sender, submission, records }: Judged) => ({
 });
 
 /** A point that nobody asked has not failed, so filters and the top 10 leave it out. */
-const noksOf = ({ judgement }: Judged) => judgement.findings.filter(({ notAsked }) => !notAsked);
+const noksOf = ({ judgement }: Judged) =>
+  judgement.findings.filter((finding) => !finding.notAsked && !isTurnedAway(finding));
 
 function summaryOf(judged: Judged): InspectionRows['inspection'] {
   const { submission, records, template, judgement, authorId, receivedAt } = judged;
@@ -103,6 +104,7 @@ function contentOf({
     recovered: recovered || undefined,
     template: template.isCopy && snapshotOf(template),
     corrections: submission.corrections,
+    stopped: submission.stopped,
     wrongDeviceTime: submission.wrongDeviceTime,
     answers,
     rechecks: judgement.rechecks,
@@ -129,8 +131,10 @@ function valuesOf(
     reportValue(owner, 'branchId', owner.branchId, records.branch.name),
     reportValue(owner, 'depotId', records.depot.id, records.depot.name),
     reportValue(owner, 'carrierId', owner.carrierId, records.carrier.name),
-    reportValue(owner, 'driverId', records.driver.id, records.driver.fullName),
-    reportValue(owner, 'templateId', template.id, template.name),
+    ...(records.driver.id === NO_DRIVER.id
+      ? []
+      : [reportValue(owner, 'driverId', records.driver.id, records.driver.fullName)]),
+    ...(template.id === NO_TEMPLATE.id ? [] : [reportValue(owner, 'templateId', template.id, template.name)]),
     ...[plateKey, trailerPlateKey].flatMap((key) => (key ? plateValue(owner.orgId, key) : [])),
     ...noksOf(judged).map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
   ];
@@ -162,19 +166,22 @@ export function rowsOf(judged: Judged): InspectionRows {
           kind: alertKind,
           createdAt,
           recipients: records.carrier.alertEmails,
+          stopped: submission.stopped,
         }
       : undefined,
-    actions: findings.map((finding) => ({
-      ...about,
-      id: timeOrderedId(createdAt),
-      pointId: finding.pointId,
-      finding,
-      automatic: true,
-      kind: 'corrective',
-      status: 'open',
-      note: '',
-      createdAt,
-    })),
+    actions: findings
+      .filter((finding) => !finding.repaired && !isTurnedAway(finding))
+      .map((finding) => ({
+        ...about,
+        id: timeOrderedId(createdAt),
+        pointId: finding.pointId,
+        finding,
+        automatic: true,
+        kind: 'corrective',
+        status: 'open',
+        note: '',
+        createdAt,
+      })),
     values: valuesOf(judged, inspection),
   };
 }

@@ -1,6 +1,8 @@
 import {
   type AcceptedInspection,
   factsFrom,
+  hasNoDriver,
+  NO_DRIVER,
   isWorse,
   judgeSubmission,
   readerFor,
@@ -23,8 +25,10 @@ export interface Arrival {
   receivedAt: Date;
 }
 
-type Required = 'branch' | 'author' | 'vehicle' | 'carrier' | 'driver' | 'depot';
-type Records = Omit<Cited, Required> & { [Name in Required]: NonNullable<Cited[Name]> };
+type Required = 'branch' | 'author' | 'vehicle' | 'carrier' | 'depot';
+type Records = Omit<Cited, Required | 'driver'> & { [Name in Required]: NonNullable<Cited[Name]> } & {
+  driver: typeof NO_DRIVER;
+};
 
 export interface Judged extends Arrival {
   records: Records;
@@ -35,7 +39,8 @@ export interface Judged extends Arrival {
 }
 
 function requireRecords({ submission, sender }: Arrival, cited: Cited): Records {
-  const { branch, vehicle, carrier, driver, depot } = cited;
+  const { branch, vehicle, carrier, depot } = cited;
+  const driver = hasNoDriver(submission) ? NO_DRIVER : cited.driver;
   const mayRecover = predatesRestore(submission, cited);
   const displayName = mayRecover && cited.authorIsUnknown && submission.origin?.inspectorName;
   const author = displayName ? { displayName, language: sender.language } : cited.author;

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 import {
+  hasNoDriver,
+  hasNoTemplate,
+  NO_TEMPLATE,
   templateIdentity,
   templateSnapshotSchema,
   type InspectionResult,
@@ -13,14 +16,20 @@ import type { PublishedTemplate } from '../reports/published-templates';
  * Whether the inspection was made with data from before the server's last restore. That holds until a tablet has synced
  * again, and for the drafts begun until then. Without an `origin`, the inspection's start time decides.
  */
-export function predatesRestore({ origin, startedAt }: Submission, { restoredAt }: Cited): boolean {
+export function predatesRestore(
+  { origin, startedAt }: Submission,
+  { restoredAt }: Pick<Cited, 'restoredAt'>,
+): boolean {
   if (restoredAt === null) return false;
   const asOf = origin ? origin.recordsAsOf : startedAt;
   return asOf === null || new Date(asOf) < new Date(restoredAt);
 }
 
 /** The result that the server gave this inspection before its last restore, if it was submitted by then. */
-export function acknowledgedResult(submission: Submission, cited: Cited): InspectionResult | undefined {
+export function acknowledgedResult(
+  submission: Submission,
+  cited: Pick<Cited, 'restoredAt'>,
+): InspectionResult | undefined {
   const { restoredAt } = cited;
   const madeBefore = restoredAt !== null && new Date(submission.submittedAt) < new Date(restoredAt);
   return madeBefore && predatesRestore(submission, cited) ? submission.origin?.earlierResult : undefined;
@@ -49,6 +58,8 @@ export function templateUsed(
   published: PublishedTemplate | undefined,
   orgId: string,
 ): UsedTemplate | undefined {
+  if (hasNoTemplate(submission))
+    return { ...NO_TEMPLATE, orgId, branchIds: [], vehicleTypes: [], isCopy: true };
   if ((cited.templateOrgId ?? orgId) !== orgId) return undefined;
   const { origin, templateId, templateVersion } = submission;
   if (!origin || !predatesRestore(submission, cited)) return published;
@@ -61,12 +72,12 @@ export function templateUsed(
   return { ...copy, orgId, branchIds: [], vehicleTypes: [], isCopy: true };
 }
 
-export const citesUnknownRecord = ({ trailerId, productId }: Submission, cited: Cited): boolean =>
+export const citesUnknownRecord = (submission: Submission, cited: Cited): boolean =>
   [
     cited.vehicle,
     cited.carrier,
-    cited.driver,
+    cited.driver ?? hasNoDriver(submission),
     cited.depot,
-    cited.trailer ?? !trailerId,
-    cited.product ?? !productId,
+    cited.trailer ?? !submission.trailerId,
+    cited.product ?? !submission.productId,
   ].some((known) => !known);

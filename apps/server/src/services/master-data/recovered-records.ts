@@ -1,6 +1,7 @@
 import {
   compartmentsOf,
   defaultsOf,
+  hasNoDriver,
   isSameDriver,
   plateKey,
   recordName,
@@ -84,7 +85,7 @@ export async function recoverRecords(tx: Db, orgId: string, authorId: string, su
   // What was typed in at the gate is left to `adoptProvisionalRecords`.
   if (!vehicle.provisional) await recoverUnit(vehicleId, vehicle);
   if (trailerId && trailer && !trailer.provisional) await recoverUnit(trailerId, trailer);
-  if (!driver.provisional) {
+  if (!driver.provisional && !hasNoDriver(submission)) {
     const fields = {
       ...defaultsOf('drivers'),
       ...driver,

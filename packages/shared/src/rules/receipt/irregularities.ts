@@ -40,7 +40,7 @@ export function irregularities(
   );
   const found: Irregularity[] = [];
   const answered = new Set<string>();
-  for (const { pointId, instance, value } of answers) {
+  for (const { pointId, instance, value, beforeRepair } of answers) {
     const key = answerKey(pointId, instance);
     const place = places.get(pointId);
     if (!place) found.push({ reason: 'unknownPoint', key });
@@ -49,7 +49,7 @@ export function irregularities(
     else if (!place.passes.has(instance)) {
       const { verdict, problem } = judgeValue(place.point, value, evaluatedOn);
       const harmless = verdict === 'ok' || verdict === 'na' || problem === 'unanswered';
-      if (!harmless) found.push({ reason: 'noSuchPart', key });
+      if (!harmless || beforeRepair) found.push({ reason: 'noSuchPart', key });
     }
     answered.add(key);
   }

@@ -99,7 +99,10 @@ export function judgeSubmission(
   const rechecks = withCitedDefects(submission.rechecks, receiver.citedDefect);
   const atGate = evaluateInspection({ ...submission, rechecks, template, facts, evaluatedOn });
 
-  const excused = template.predatesLimits && mayComeFromApp(submission) ? NEWER_LIMITS : [];
+  // An open defect that the tablet knew of can make a NOK critical, so its word is taken for that.
+  const excused = mayComeFromApp(submission)
+    ? ['noCriticalDefect', ...(template.predatesLimits ? NEWER_LIMITS : [])]
+    : [];
   const blockers = [...atGate.blockers, ...mediaBlockers(submission, atGate.checks)].filter(
     ({ reason }) => !excused.includes(reason),
   );
@@ -110,7 +113,8 @@ export function judgeSubmission(
   const answers = checklistAnswers(atGate.checks);
   const effectiveAt = effectiveTime(new Date(submission.submittedAt), receivedAt);
   const day = dayIn(timezone, effectiveAt);
-  const recheck = secondLook({ branchId: submission.branchId, facts, answers, day }, receiver);
+  const { branchId, stopped } = submission;
+  const recheck = secondLook({ branchId, facts, answers, day, stopped }, receiver);
   if (recheck.uncounted.length > 0 && !mayComeFromApp(submission)) {
     const keys = recheck.uncounted.map(({ unit, attribute }) => `facts.${unit}.${attribute}`);
     return {

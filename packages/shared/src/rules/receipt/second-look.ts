@@ -1,5 +1,5 @@
 import type { Facts } from '../../types/facts.types';
-import type { Answer, Finding } from '../../types/inspection.types';
+import type { Answer, Finding, Stop } from '../../types/inspection.types';
 import type { Template } from '../../types/template.types';
 import { futureDateText, unknownCountWording, wrongTemplateWording } from '../../wording/receipt-wording';
 import { unitsOf } from '../conditions';
@@ -26,6 +26,7 @@ interface Seen {
   facts: Facts;
   answers: Answer[];
   day: string;
+  stopped: Stop | undefined;
 }
 
 function templateFindings(template: ServerRecords['template'], branchId: string, recorded: Facts): Finding[] {
@@ -43,12 +44,15 @@ const futureDateFindings = (checks: readonly Check[]): Finding[] =>
 
 /** Judges the answers again, by the server's own records and date. */
 export function secondLook(
-  { branchId, facts: shown, answers, day }: Seen,
+  { branchId, facts: shown, answers, day, stopped }: Seen,
   { template, currentFacts, lookalikes }: ServerRecords,
 ): { findings: Finding[]; uncounted: Count[] } {
   const recorded = recordedFacts(shown, currentFacts);
   const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
   const { groups, checks, findings } = evaluateInspection(byRecords);
+  // Nobody claims that the checklist of a truck that was turned away is complete, or the right one.
+  if (stopped)
+    return { uncounted: [], findings: [...findings, ...identityFindings(shown, recorded, lookalikes)] };
   const uncounted = unknownCounts(groups, recorded);
   return {
     uncounted,

@@ -3,6 +3,7 @@ import {
   findingTitle,
   inOwnDirection,
   isRightToLeft,
+  isTurnedAway,
   reportDetails,
   reportNotes,
   type AlertKind,
@@ -18,7 +19,9 @@ const headline = (kind: AlertKind, { plate }: Report, { t }: Reader) =>
 
 export function pushText(kind: AlertKind, report: Report, reader: Reader) {
   const findings = report.findings
-    .map((finding) => findingTitle(finding, reader))
+    .map((finding) =>
+      [findingTitle(finding, reader), isTurnedAway(finding) && finding.comment].filter(Boolean).join(' · '),
+    )
     .join(reader.t('answer.separator'));
   const body = `${report.depotName} · ${report.carrierName}\n${findings}`.trim();
   return { title: headline(kind, report, reader), body: [...body].slice(0, PUSH_BODY_LETTERS).join('') };

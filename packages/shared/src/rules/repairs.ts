@@ -1,0 +1,47 @@
+import type { Answer, Verdict } from '../types/answer.types';
+import type { AnyPoint } from '../types/template.types';
+import { judgeAnswer } from './answers';
+import type { Judgement, JudgeScope, PointProblem } from './points/point-rules';
+import { isBlank } from './text';
+
+type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
+
+/** What a NOK still lacks. */
+export function missingEvidence({ critical }: AnyPoint, { comment, photoIds }: Evidence): PointProblem[] {
+  const problems: PointProblem[] = [];
+  if (isBlank(comment)) problems.push('commentRequired');
+  if (critical && photoIds.length === 0) problems.push('photoRequired');
+  return problems;
+}
+
+/** The answer as it was before its repair, if it has one. */
+export const beforeRepairOf = <Given extends Answer>(answer: Given): Given =>
+  answer.beforeRepair ? { ...answer, ...answer.beforeRepair, beforeRepair: undefined } : answer;
+
+export const photoIdsOf = ({ photoIds, beforeRepair }: Answer) =>
+  beforeRepair ? [...beforeRepair.photoIds, ...photoIds] : photoIds;
+
+export const isRepaired = ({ verdict, answer }: { verdict: Verdict | null; answer: Answer }) =>
+  verdict === 'ok' && answer.beforeRepair !== undefined;
+
+/**
+ * Judges an answer that was given again after a repair on the spot. The point stays NOK until it passes and has a new
+ * photo. `now` is the judgement of the new value. Undefined where there was no repair.
+ */
+export function judgeRepair(point: AnyPoint, answer: Answer, now: Judgement, scope: JudgeScope) {
+  const { beforeRepair } = answer;
+  if (!beforeRepair) return undefined;
+  const before = judgeAnswer(point, beforeRepairOf(answer), scope);
+  if (before.verdict !== 'nok') {
+    const problems: PointProblem[] = ['repairNotNok'];
+    return { before, outcome: { problems } };
+  }
+
+  const problems = missingEvidence(point, beforeRepair);
+  if (now.problem && now.problem !== 'unanswered') problems.push(now.problem);
+  else if (now.verdict !== 'ok') problems.push('repairMustPass');
+  if (answer.photoIds.every((id) => beforeRepair.photoIds.includes(id))) problems.push('repairPhotoRequired');
+  const verdict: Verdict = problems.length > 0 ? 'nok' : 'ok';
+  const stored = { ...answer, beforeRepair: { ...beforeRepair, value: before.value } };
+  return { before, outcome: { answer: stored, verdict, problems } };
+}
