@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { syncDefects } from '../services/sync/sync-defects';
 import { syncHistory } from '../services/sync/sync-history';
 import { syncMaster } from '../services/sync/sync-master';
 import { implement } from './support/implement';
@@ -14,5 +15,6 @@ export function addSyncRoutes(app: FastifyInstance) {
       syncMaster(db, caller, query, templateFormat),
     );
     implement(scope, routes.sync.history, ({ caller, query }) => syncHistory(db, caller, query));
+    implement(scope, routes.sync.defects, ({ caller, query }) => syncDefects(db, caller, query));
   });
 }

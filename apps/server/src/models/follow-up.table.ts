@@ -37,6 +37,15 @@ export const alerts = pgTable(
   ],
 );
 
+/** The OK that closed a defect. */
+export interface StoredRepair {
+  inspectionId: string;
+  at: string;
+  byName: string;
+  comment: string;
+  photoIds: string[];
+}
+
 export const actions = pgTable(
   'actions',
   {
@@ -53,12 +62,17 @@ export const actions = pgTable(
     dueDate: date(),
     note: text().notNull(),
     createdAt: instant().notNull(),
+    repair: jsonb().$type<StoredRepair>(),
+    /** Set when its report is voided. It is then neither listed nor counted. */
+    withdrawnAt: instant(),
   },
   (table) => [
     index('actions_newest').on(table.orgId, table.createdAt, table.id),
     index('actions_carrier').on(table.carrierId, table.createdAt),
     index('actions_inspection').on(table.inspectionId),
-    index('actions_counts').on(table.orgId, table.status, table.kind, table.branchId, table.dueDate),
+    index('actions_counts')
+      .on(table.orgId, table.status, table.kind, table.branchId, table.dueDate)
+      .where(sql`withdrawn_at is null`),
   ],
 );
 

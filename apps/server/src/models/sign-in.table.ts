@@ -10,6 +10,8 @@ export const installation = pgTable(
     signingSecret: text().notNull(),
     /** Which rules made the stored plate, search and sort keys. See `updateStoredKeys`. */
     keyFormat: integer().notNull().default(0),
+    /** Whether the reports of releases up to 0.2.0 have been read for defects. See `upgradeDefects`. */
+    defectsBuilt: boolean().notNull().default(false),
     /**
      * Releases up to 0.2.0 do not check whether a database is newer than they are. At start they offer a row without
      * this column, so the constraint below stops them, and its name tells the operator why.

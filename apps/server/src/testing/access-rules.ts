@@ -180,6 +180,7 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'records.changes': ofBranch('ma', ofDepot),
   'sync.master': ofBranch('ima', ({ ids }) => ({ query: { branchId: ids.branch } })),
   'sync.history': own('ima'),
+  'sync.defects': ofBranch('ima', ({ ids }) => ({ query: { branchId: ids.branch } })),
 
   'templates.list': own('ima'),
   'templates.create': ofOrg('ma', (world) => ({ body: newTemplate(world) })),

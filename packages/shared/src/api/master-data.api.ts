@@ -30,7 +30,7 @@ import {
   recordQuerySchema,
   recordUsesSchema,
 } from '../types/record.types';
-import { historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
+import { defectsPageSchema, historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
 import { crudRoutes, type RouteGroups } from './route';
 import { salvageHistoryPage, salvageMasterPage } from './salvage-sync';
 
@@ -137,6 +137,14 @@ export const masterDataRoutes = {
       query: syncQuerySchema.omit({ branchId: true }),
       reply: historyPageSchema,
       salvage: salvageHistoryPage,
+    },
+    defects: {
+      method: 'GET',
+      path: '/sync/defects',
+      summary: "Fetch the open defects of a branch's vehicles and drivers",
+      access: STAFF,
+      query: syncQuerySchema,
+      reply: defectsPageSchema,
     },
   },
 } as const satisfies RouteGroups;

@@ -1,11 +1,11 @@
 import { routes } from '../api/routes';
 import { settledFollowUp } from '../rules/follow-ups';
-import { isDefectOf } from '../rules/open-defects';
 import { plateKey } from '../rules/plates';
 import { MANAGERS } from '../types/account.types';
 import type { Alert } from '../types/alert.types';
 import type { MediaEntry } from '../types/inspection.types';
 import type { VehicleHistory } from '../types/sync.types';
+import { memoryDefects } from './memory-defects';
 import { filePath, missingMediaOf, readableInspection } from './memory-inspections';
 import { serve } from './memory-route';
 import { canSee, found, type MemoryInspection, type MemoryState, type MemoryUser } from './memory-state';
@@ -88,16 +88,28 @@ export function reportHandlers(state: MemoryState) {
 
     serve(routes.sync.history, ({ caller, query }) => {
       const changed = new Map<string, VehicleHistory>();
-      for (const inspection of visible(caller, inspections)) {
-        const { id: inspectionId, submittedAt, result, findings, change } = inspection;
-        for (const unit of ['vehicle', 'trailer'] as const) {
-          const id = inspection[`${unit}Id`];
-          if (id && !changed.has(id) && change > Number(query.since ?? 0))
-            changed.set(id, { id, inspectionId, submittedAt, result, openDefects: [] });
-          changed.get(id ?? '')?.openDefects.push(...findings.filter((finding) => isDefectOf(unit, finding)));
+      const seen = visible(caller, inspections);
+      const defects = memoryDefects(state, seen);
+      for (const { id: inspectionId, submittedAt, result, change, vehicleId, trailerId } of seen)
+        for (const id of [vehicleId, trailerId]) {
+          if (!id || changed.has(id) || change <= Number(query.since ?? 0)) continue;
+          const openDefects = defects.filter(({ holderId }) => holderId === id).map(({ finding }) => finding);
+          changed.set(id, { id, inspectionId, submittedAt, result, openDefects });
         }
-      }
       return { items: [...changed.values()], cursor: String(state.changes), hasMore: false, reset: false };
+    }),
+
+    serve(routes.sync.defects, ({ caller, query }) => {
+      const seen = visible(caller, inspections).filter(({ branchId }) => branchId === query.branchId);
+      const defects = memoryDefects(state, seen);
+      const holderIds = new Set(
+        seen.flatMap(({ vehicleId, trailerId, driverId }) => [vehicleId, trailerId ?? [], driverId].flat()),
+      );
+      const items = [...holderIds].map((id) => ({
+        id,
+        defects: defects.filter(({ holderId }) => holderId === id),
+      }));
+      return { items, cursor: String(state.changes), hasMore: false, reset: false };
     }),
   ];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common.types';
+import { openDefectSchema } from './defect.types';
 import { findingSchema, resultSchema } from './inspection.types';
 import {
   carrierSchema,
@@ -76,3 +77,10 @@ export type VehicleHistory = z.infer<typeof vehicleHistorySchema>;
 
 export const historyPageSchema = z.object({ items: z.array(vehicleHistorySchema), ...progressShape });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
+
+/** Each item replaces all that was known of one vehicle's or driver's open defects in the branch. `id` is theirs. */
+export const defectsPageSchema = z.object({
+  items: z.array(z.object({ id: idSchema, defects: z.array(openDefectSchema) })),
+  ...progressShape,
+});
+export type DefectsPage = z.infer<typeof defectsPageSchema>;
