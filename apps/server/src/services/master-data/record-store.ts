@@ -33,7 +33,7 @@ export function liveIn(kind: RecordKind, orgId: string): SQL {
 export const isOneOf = (column: PgColumn | SQL, ids: readonly string[]) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
-export const isoInstant = (column: PgColumn) =>
+export const isoInstant = (column: PgColumn | SQL) =>
   sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The arguments of `json_build_object` for what the server adds to every record. */
