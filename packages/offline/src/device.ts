@@ -14,6 +14,7 @@ import { createOutbox } from './inspections/outbox';
 import { createQueue } from './inspections/queue';
 import { createResends } from './inspections/resends';
 import { createStuckNotices } from './inspections/stuck-notices';
+import { createTurnAway } from './inspections/turn-away';
 import { createUploader } from './inspections/uploader';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
@@ -236,6 +237,7 @@ export function createDevice(platform: Platform) {
     master,
     drafts,
     outbox,
+    turnAway: createTurnAway(context, { settings, accounts, master, drafts, outbox }),
     queue,
     uploads: { store: uploader.store, progress: uploader.progress },
     sheetFiles: sheetFiles.store,

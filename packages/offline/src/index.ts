@@ -11,6 +11,7 @@ export type { Table } from './cache/table';
 export { withheldTemplates } from './cache/unreadable';
 export { latestHistory } from './cache/vehicle-history';
 export { createDevice, type Device } from './device';
+export { holdsCriticalNok } from './inspections/critical-nok';
 export { EMPTY_FIELDS } from './inspections/draft';
 export type {
   Draft,
@@ -32,6 +33,7 @@ export {
   withoutSupplied,
   withSupplied,
 } from './inspections/supplied-facts';
+export { asTurnedAway } from './inspections/turned-away-draft';
 export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
 export { SaveError } from './storage/save-error';
 export { singleTab } from './tasks';

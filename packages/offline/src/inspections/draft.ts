@@ -6,6 +6,7 @@ import type {
   FollowUp,
   MediaEntry,
   Sheet,
+  Stop,
   Subject,
   TemplateSnapshot,
   Vehicle,
@@ -57,6 +58,8 @@ export interface DraftFields {
   follows: FollowUp | null;
   /** The plates of the refusal that it follows, which tell a replacement from a repeat. */
   refusedPlates: string[];
+  /** What has been entered so far for turning the truck away. */
+  turningAway?: Partial<Stop> & { driverUnnamed?: boolean };
 }
 
 export const EMPTY_FIELDS: DraftFields = {

@@ -100,6 +100,7 @@ test('annotating keeps the original; removing a photo and discarding a draft fre
   await drafts.removeMedia(id, photo.id);
   expect(drafts.get(id).answers[0].photoIds).toEqual([]);
   expect(tablet.disk.files.size).toBe(2);
+  drafts.update(id, { answers: [] });
   await drafts.discard(id);
   expect(tablet.disk.files.size).toBe(0);
   expect((await tablet.restart()).drafts.get(id)).toBeUndefined();

@@ -1,4 +1,4 @@
-import { dayIn, isSameVersion, LIMITS, snapshotOf, type FileReply } from '@loadgate/shared';
+import { dayIn, isSameVersion, LIMITS, photoIdsOf, snapshotOf, type FileReply } from '@loadgate/shared';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { MasterCache } from '../cache/master-data';
@@ -7,6 +7,7 @@ import { SaveError } from '../storage/save-error';
 import { createStoredMap } from '../storage/stored-map';
 import { writeWholeFile } from '../storage/whole-file';
 import type { Context } from '../tasks';
+import { holdsCriticalNok } from './critical-nok';
 import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
 import { sheetIdsOf, type PinnedTemplates } from './pinned-templates';
 import { rebaseDraft } from './rebase-draft';
@@ -25,16 +26,24 @@ const EXTENSIONS: Record<string, string> = {
 
 function withoutMedia(draft: Draft, mediaId: string): Draft {
   const unless = <T>(value: T) => (value === mediaId ? null : value);
+  const without = <T extends { photoIds: string[] }>(evidence: T) => ({
+    ...evidence,
+    photoIds: evidence.photoIds.filter((id) => id !== mediaId),
+  });
   return {
     ...draft,
     media: draft.media.filter(({ id }) => id !== mediaId),
     inspectorSig: unless(draft.inspectorSig),
     driverSig: unless(draft.driverSig),
-    answers: draft.answers.map((answer) =>
-      answer.value === mediaId || answer.photoIds.includes(mediaId)
-        ? { ...answer, value: unless(answer.value), photoIds: answer.photoIds.filter((id) => id !== mediaId) }
-        : answer,
-    ),
+    answers: draft.answers.map((answer) => {
+      if (answer.value !== mediaId && !photoIdsOf(answer).includes(mediaId)) return answer;
+      const { beforeRepair } = answer;
+      return {
+        ...without(answer),
+        value: unless(answer.value),
+        ...(beforeRepair && { beforeRepair: without(beforeRepair) }),
+      };
+    }),
   };
 }
 
@@ -139,6 +148,11 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
   const mediaOf = (id: string, mediaId: string) =>
     stored.get(id)?.media.find((media) => media.id === mediaId);
 
+  function canDiscard(id: string): boolean {
+    const draft = stored.get(id);
+    return !draft || !holdsCriticalNok(draft, dayIn(branchOf(draft).timezone, settings.now()));
+  }
+
   return {
     stored,
     get: stored.get,
@@ -172,9 +186,14 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
       void change(id, (draft) => withFields(draft, typeof changes === 'function' ? changes(draft) : changes));
     },
 
+    canDiscard,
+
+    /** Rejects for a draft that holds a critical NOK: that truck is refused or turned away. */
     discard: (id: string) =>
       stored.exclusively(async () => {
         const submitted = await isSubmitted(id);
+        await background.attempt(stored.catchUp(id));
+        if (!submitted && !canDiscard(id)) throw new Error('A draft with a critical NOK cannot be discarded');
         await stored.erase(id);
         if (!submitted) await background.attempt(files.removeFolder(mediaFolder(id)));
       }),

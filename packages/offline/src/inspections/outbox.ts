@@ -141,13 +141,14 @@ export function createOutbox(context: Context, parts: Parts) {
     }
   }
 
-  async function submit(id: string): Promise<SubmitBlocker[]> {
+  async function submit(id: string, asFiled: (draft: Draft) => Draft): Promise<SubmitBlocker[]> {
     let inspection = await read(id);
     if (!inspection) {
       await drafts.stored.catchUp(id);
       await currentRecords.applyStored(id);
-      const draft = drafts.get(id);
-      if (!draft) throw new Error('There is no such draft');
+      const stored = drafts.get(id);
+      if (!stored) throw new Error('There is no such draft');
+      const draft = asFiled(stored);
       const built = await build(draft);
       if (Array.isArray(built)) return built;
       await commit(id, built, draft);
@@ -163,8 +164,10 @@ export function createOutbox(context: Context, parts: Parts) {
     unreadable,
     read,
 
-    /** Locks a draft and queues it, unless there are blockers. Safe to repeat. */
-    submit: async (id: string) => ({ blockers: await drafts.stored.exclusively(() => submit(id)) }),
+    /** Locks a draft and queues it, unless there are blockers. Safe to repeat. `asFiled` is for turning a truck away. */
+    submit: async (id: string, asFiled = (draft: Draft) => draft) => ({
+      blockers: await drafts.stored.exclusively(() => submit(id, asFiled)),
+    }),
 
     /** Makes queue and drafts agree with the stored inspections. */
     async recover(keys: readonly string[]) {

@@ -1,32 +1,37 @@
-import { answerKey, evaluateInspection, type Evaluation } from '@loadgate/shared';
+import { answerKey, evaluateInspection, type Evaluation, type Stop } from '@loadgate/shared';
 import type { DraftFields } from './draft';
 
 export const SIGNERS = ['inspectorSig', 'driverSig'] as const;
 export type Signer = (typeof SIGNERS)[number];
 
+type Stated = DraftFields & { stopped?: Stop };
+
 /**
  * What a signature agrees to: who and what was inspected, on which checklist, with which findings and verdict, and
  * which critical points were left unchecked.
  */
-export function statementOf(draft: DraftFields, evaluation: Evaluation | null): string {
+export function statementOf(draft: Stated, evaluation: Evaluation | null): string {
   const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template } = draft;
   return JSON.stringify([
     [vehicleId, trailerId, carrierId, driverId, productId, depotId],
     [template?.id, template?.version],
     evaluation?.result,
-    evaluation?.findings.map(({ pointId, instance }) => answerKey(pointId, instance)).sort(),
+    evaluation?.findings
+      .map(({ pointId, instance, repaired }) => answerKey(pointId, instance) + (repaired ? '|repaired' : ''))
+      .sort(),
     evaluation?.checks
       .filter(({ point, verdict }) => point.critical && verdict === 'na')
       .map(({ key }) => key),
+    ...(draft.stopped ? [draft.stopped.reason] : []),
   ]);
 }
 
 /** `statementOf`, for a caller that has not evaluated the draft. */
-export function statementOn(draft: DraftFields, evaluatedOn: string): string {
-  const { template, facts, answers } = draft;
+export function statementOn(draft: Stated, evaluatedOn: string): string {
+  const { template, facts } = draft;
   return statementOf(
     draft,
-    template && facts && evaluateInspection({ template, facts, answers, evaluatedOn }),
+    template && facts && evaluateInspection({ ...draft, template, facts, evaluatedOn }),
   );
 }
 

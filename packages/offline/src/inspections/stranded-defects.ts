@@ -1,5 +1,6 @@
 import {
   answerKey,
+  beforeRepairOf,
   instancesOf,
   judgeCondition,
   judgeValue,
@@ -24,6 +25,35 @@ function formerInstance({ repeat }: Section, { instance: key }: Answer): Instanc
     : { key, kind: repeat.kind, unit, number: Number(number), namesUnit: true };
 }
 
+const wasNok = (point: Point, answer: Answer, evaluatedOn: string) =>
+  judgeValue(point, beforeRepairOf(answer).value, evaluatedOn).verdict === 'nok';
+
+/** Every NOK that was entered, whether or not its point applies now. */
+export function typedNoks(
+  template: InspectionInput['template'],
+  answers: readonly Answer[],
+  evaluatedOn: string,
+) {
+  const places = new Map(
+    template.sections.flatMap((section) =>
+      section.points.map((point) => [point.id, { section, point }] as const),
+    ),
+  );
+  return answers.flatMap((answer): StrandedDefect[] => {
+    const place = places.get(answer.pointId);
+    if (!place || !wasNok(place.point, answer, evaluatedOn)) return [];
+    const key = answerKey(answer.pointId, answer.instance);
+    return [
+      {
+        key,
+        point: place.point,
+        instance: formerInstance(place.section, answer),
+        answer: beforeRepairOf(answer),
+      },
+    ];
+  });
+}
+
 /** Rules on answers are left undecided: a follow-up point hidden by the inspector's own answer is not stranded. */
 function factsAllow(section: Section, point: Point, instance: Instance | undefined, facts: Facts) {
   const scope = { facts, unit: instance?.unit, judgeAnswerRule: () => [] };
@@ -43,11 +73,11 @@ export function strandedDefects({ template, facts, answers, evaluatedOn }: Inspe
   );
   return answers.flatMap((answer): StrandedDefect[] => {
     const asked = points.get(answer.pointId);
-    if (!asked || judgeValue(asked.point, answer.value, evaluatedOn).verdict !== 'nok') return [];
+    if (!asked || !wasNok(asked.point, answer, evaluatedOn)) return [];
     const { section, point, instances } = asked;
     const present = instances.filter((instance) => (instance?.key ?? '') === answer.instance);
     if (present.some((instance) => factsAllow(section, point, instance, facts))) return [];
     const instance = present[0] ?? formerInstance(section, answer);
-    return [{ key: answerKey(point.id, answer.instance), point, instance, answer }];
+    return [{ key: answerKey(point.id, answer.instance), point, instance, answer: beforeRepairOf(answer) }];
   });
 }

@@ -161,7 +161,7 @@ export const tabletSteps = {
 
   async discard(world: World, site, device) {
     const id = someDraft(world, site, device);
-    if (world.entered.get(id)?.fate !== 'draft') return;
+    if (world.entered.get(id)?.fate !== 'draft' || !device.drafts.canDiscard(id)) return;
     world.entered.get(id).fate = 'discarded';
     await device.drafts.discard(id);
   },
