@@ -68,6 +68,8 @@ export const inspections = pgTable(
     nokPointIds: text().array().notNull(),
     /** A voided report stays readable, and counts nowhere. */
     voidedAt: instant(),
+    voidedByName: text(),
+    voidReason: text(),
   },
   (table) => [
     index('inspections_newest').on(table.orgId, table.effectiveAt, table.id),
@@ -95,7 +97,12 @@ export const inspections = pgTable(
     // The short list of pending entries keeps brief the one commit that has to file them.
     index('inspections_terms').using('gin', searchTerms).with({ gin_pending_list_limit: 256 }),
     index('inspections_written').on(table.orgId, table.writtenIn),
-    index('inspections_kpis').on(table.orgId, table.day, table.branchId, table.carrierId, table.result),
+    index('inspections_kpis')
+      .on(table.orgId, table.day, table.branchId, table.carrierId, table.result)
+      .where(sql`voided_at is null`),
+    index('inspections_voided')
+      .on(table.orgId, table.writtenIn)
+      .where(sql`voided_at is not null`),
   ],
 );
 

@@ -1,5 +1,5 @@
 import { type InspectionResult, type Kpis, type Routes, UNFINISHED_STATUSES } from '@loadgate/shared';
-import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
@@ -79,6 +79,8 @@ export async function computeKpis(
     and(inBranchesOf(caller, table), matching(table.branchId, branchId));
   const { carrierId, result, day } = inspections;
   const { kind, status } = actions;
+  // The index that answers these queries by itself leaves voided reports out too.
+  const counted = and(scopeOf(inspections), isNull(inspections.voidedAt));
   const inPeriod = within(day, query);
   const daysBack = sql`least(${to}::date - ${from}::date + 1, ${from}::date - date '0001-01-01')`;
   const inPreviousPeriod =
@@ -89,12 +91,12 @@ export async function computeKpis(
     db
       .select({ carrierId, result, count: count() })
       .from(inspections)
-      .where(and(scopeOf(inspections), inPeriod))
+      .where(and(counted, inPeriod))
       .groupBy(carrierId, result),
     db
       .select({ result, count: count() })
       .from(inspections)
-      .where(and(scopeOf(inspections), inPreviousPeriod))
+      .where(and(counted, inPreviousPeriod))
       .groupBy(result),
     topNonConformities(db, caller, and(scopeOf(nokPoints), within(nokPoints.day, query))),
     db
