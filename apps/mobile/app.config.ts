@@ -73,7 +73,7 @@ const config: ExpoConfig = {
   plugins: [
     // iOS 27 stops an app at launch unless it uses scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
     // The layout follows the user's language, not the device's: see LayoutDirection.

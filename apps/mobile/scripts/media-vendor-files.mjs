@@ -13,6 +13,7 @@ const VENDOR_FILES = {
   'label-arabic.ttf': fromApp.resolve(
     '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf',
   ),
+  'code-reader.wasm': fromApp.resolve('zxing-wasm/reader/zxing_reader.wasm'),
   'pdf/pdf.js': join(pdfJs, 'legacy/build/pdf.min.mjs'),
   'pdf/pdf.worker.js': join(pdfJs, 'legacy/build/pdf.worker.min.mjs'),
   'pdf/fonts': join(pdfJs, 'standard_fonts'),

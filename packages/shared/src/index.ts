@@ -96,6 +96,7 @@ export * from './wording/condition-wording';
 export * from './wording/field-errors';
 export * from './wording/formats';
 export * from './wording/inspection-wording';
+export * from './wording/qr-code';
 export * from './wording/record-wording';
 export * from './wording/report-wording';
 export * from './wording/template-field-wording';
