@@ -98,6 +98,7 @@ export * from './wording/formats';
 export * from './wording/inspection-wording';
 export * from './wording/qr-code';
 export * from './wording/record-wording';
+export * from './wording/repair-wording';
 export * from './wording/report-wording';
 export * from './wording/template-field-wording';
 export * from './wording/template-wording';

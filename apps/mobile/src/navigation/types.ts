@@ -29,6 +29,7 @@ export type RootParams = {
   /** `point` is the answer key of the point to bring into view. */
   ControlPoints: { draftId: string; point?: string };
   Conclusion: { draftId: string };
+  TurnAway: { draftId: string };
   Refusal: { id: string };
   Report: { id: string };
 

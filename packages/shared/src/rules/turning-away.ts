@@ -43,6 +43,9 @@ export const turnedAwayFinding = ({ reason, note }: Stop): Finding => ({
 
 export const isTurnedAway = ({ pointId }: Finding) => pointId === TURNED_AWAY_POINT_ID;
 
+/** A point that applies and was never answered, which only the report of a truck that was turned away can have. */
+export const isUnchecked = ({ problems }: { problems: readonly string[] }) => problems.includes('unanswered');
+
 interface Lack {
   reason: string;
   check?: { point: { critical: boolean }; answer: Answer };

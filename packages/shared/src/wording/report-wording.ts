@@ -1,5 +1,6 @@
 import { effectiveTime } from '../rules/calendar';
 import { positionOf } from '../rules/geography';
+import { hasNoDriver, hasNoTemplate } from '../rules/turning-away';
 import type { VehicleFacts } from '../types/facts.types';
 import type { Subject } from '../types/inspection.types';
 import type { Report } from '../types/report.types';
@@ -32,13 +33,20 @@ export function reportDetails(report: Report, reader: Reader): DetailRow[] {
     [t('holder.vehicle'), unit(vehicle)],
     [t('holder.trailer'), trailer && unit(trailer)],
     [t('holder.carrier'), carrier.name],
-    [t('holder.driver'), join(driver.fullName, driver.provisional && t('reportText.unlisted'))],
+    [
+      t('holder.driver'),
+      hasNoDriver(report)
+        ? t('turnAway.noDriver')
+        : join(driver.fullName, driver.provisional && t('reportText.unlisted')),
+    ],
     [
       t('reportText.licence'),
-      t('reportText.licenceValue', {
-        number: driver.licenceNo,
-        date: formatDay(driver.licenceExpiry, language),
-      }),
+      hasNoDriver(report)
+        ? null
+        : t('reportText.licenceValue', {
+            number: driver.licenceNo,
+            date: formatDay(driver.licenceExpiry, language),
+          }),
     ],
     [
       t('reportText.product'),
@@ -54,7 +62,9 @@ export function reportDetails(report: Report, reader: Reader): DetailRow[] {
     [t('reportText.inspector'), report.inspectorName],
     [
       t('reportText.template'),
-      t('reportText.templateValue', { name: report.template.name, version: report.templateVersion }),
+      hasNoTemplate(report)
+        ? null
+        : t('reportText.templateValue', { name: report.template.name, version: report.templateVersion }),
     ],
     [t('reportText.started'), time(report.startedAt)],
     [t('reportText.submitted'), time(report.submittedAt)],
@@ -71,6 +81,7 @@ export function reportNotes(report: Report, { t, language }: Reader): string[] {
   const deviceTime = new Date(submittedAt);
   const time = (instant: string) => formatInstant(instant, language, report.timezone);
   return [
+    report.stopped && t('turnAway.reportNote'),
     result !== deviceResult &&
       t('reportText.note.resultDiffers', {
         device: t(`result.${deviceResult}`),

@@ -17,13 +17,18 @@ export function AlertList({ alerts, paging }: AlertListProps) {
   const branchTime = useBranchTime();
   const navigation = useNavigation();
   const manages = MANAGERS.includes(useUser().role);
-  const findings = (alert: Alert) => t('alerts.findings', { count: alert.findingCount });
+  const findings = ({ stopped, findingCount }: Alert) =>
+    stopped
+      ? [t('turnAway.finding', { reason: t(`turnAway.reason.${stopped.reason}`) }), stopped.note]
+          .filter(Boolean)
+          .join(' · ')
+      : t('alerts.findings', { count: findingCount });
   const acknowledgement = ({ acknowledgedAt, acknowledgedByName: name }: Alert) =>
     acknowledgedAt ? t('alerts.acknowledgedBy', { name }) : t('alerts.waiting');
   const lines = (first: string, second: string) => (
     <>
       <Text numberOfLines={2}>{first}</Text>
-      <Text variant="meta" color="muted">
+      <Text variant="meta" color="muted" numberOfLines={3}>
         {second}
       </Text>
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import { device, useDrafts } from '../../stores';
 import { confirm, errorMessage, IconButton, ListRow, RowGroup, Section, toast } from '../common';
+import { offerTurningAway } from '../inspection/turn-away/open-turn-away';
 
 export function Drafts() {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ function DraftRow({ id }: { id: string }) {
   const { plate, startedAt, branchId, answered } = summary;
 
   const discard = async () => {
+    if (!device().drafts.canDiscard(id)) return offerTurningAway(t, id);
     const question = {
       title: t('home.discard.question'),
       message: t('home.discard.message'),

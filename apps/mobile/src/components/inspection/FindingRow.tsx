@@ -1,7 +1,9 @@
 import {
   answerText,
+  checkBeforeRepair,
   findingDetail,
   findingTitle,
+  repairText,
   requirementText,
   type Check,
   type Finding,
@@ -21,7 +23,11 @@ export function FindingRow({ finding, check, onPress }: FindingRowProps) {
   const { t } = reader;
   const tone = finding.critical ? 'nok' : 'warning';
   const detail = findingDetail(finding, reader);
-  const measured = check ? [answerText(check, reader), requirementText(check.point, reader)] : [];
+  const valueOf = (given: Check) =>
+    finding.repaired
+      ? repairText(given, reader)
+      : answerText(given.answer.beforeRepair ? checkBeforeRepair(given) : given, reader);
+  const measured = check ? [valueOf(check), requirementText(check.point, reader)] : [];
   return (
     <ListRow
       icon={finding.critical ? 'close-octagon' : 'alert'}
@@ -32,8 +38,12 @@ export function FindingRow({ finding, check, onPress }: FindingRowProps) {
       testID="finding"
     >
       {!!detail && <Text>{detail}</Text>}
+      {finding.repaired && !!check?.answer.comment && (
+        <Text>{`${t('repair.comment')}: ${check.answer.comment}`}</Text>
+      )}
       <Row wrap gap="xs">
         <Badge tone={tone} label={t(finding.critical ? 'finding.critical' : 'finding.remark')} />
+        {finding.repaired && <Badge tone="ok" icon="wrench-outline" label={t('repair.title')} />}
         {finding.foundOnReceipt && <Badge icon="server" label={t('finding.foundOnReceipt')} />}
       </Row>
     </ListRow>

@@ -1,7 +1,10 @@
 import {
   answerText,
   instanceText,
+  isRepaired,
+  isUnchecked,
   localize,
+  repairText,
   requirementText,
   type Check,
   type CheckGroup,
@@ -65,7 +68,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
   const { point, verdict, answer } = check;
   const { sheetId } = point;
   const label = localize(point.label, reader.languages);
-  const value = answerText(check, reader);
+  const value = isRepaired(check) ? repairText(check, reader) : answerText(check, reader);
   const note = [
     point.critical && reader.t('finding.critical'),
     requirementText(point, reader),
@@ -101,6 +104,10 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
               testID="open-sheet"
             />
           )}
+          {isRepaired(check) && (
+            <Badge tone="warning" icon="wrench-outline" label={reader.t('repair.title')} />
+          )}
+          {isUnchecked(check) && <Badge label={reader.t('turnAway.notChecked')} />}
           {verdict && <Badge {...verdictLook[verdict]} label={reader.t(`verdict.${verdict}`)} />}
         </Row>
         {!!answer.comment && (
@@ -109,7 +116,9 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
           </Text>
         )}
         {ReportDetail && <ReportDetail check={check} label={label} shown={shown} />}
-        {verdict !== 'nok' && answer.photoIds.length > 0 && <ReportPhotos check={check} shown={shown} />}
+        {verdict !== 'nok' && !isRepaired(check) && answer.photoIds.length > 0 && (
+          <ReportPhotos check={check} shown={shown} />
+        )}
       </Stack>
     </>
   );

@@ -39,6 +39,7 @@ export function ReportPhotos({ check, shown }: { check: Check; shown: ShownRepor
 }
 
 function reasonOfAbsence(id: string | null, { report, complete }: ShownReport) {
+  if (!id && report.stopped) return 'turnAway.notSigned';
   if (id && report.lostMedia?.includes(id)) return 'reportText.lost';
   if (report.closedByName) return 'reportText.neverReceived';
   return complete ? 'report.fileOnServer' : 'report.fileOutstanding';

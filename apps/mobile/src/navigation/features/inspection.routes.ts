@@ -26,6 +26,14 @@ export const inspectionRoutes: ScreenTable = {
         require('../../screens/inspector/ConclusionScreen') as typeof import('../../screens/inspector/ConclusionScreen')
       ).ConclusionScreen,
   },
+  TurnAway: {
+    path: 'inspection/:draftId/turn-away',
+    roles: STAFF,
+    load: () =>
+      (
+        require('../../screens/inspector/TurnAwayScreen') as typeof import('../../screens/inspector/TurnAwayScreen')
+      ).TurnAwayScreen,
+  },
   Refusal: {
     path: 'inspection/:id/refusal',
     roles: STAFF,

@@ -4,15 +4,17 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, Columns, Section, Stack, Text, TextField } from '../../components/common';
 import { BlockerList } from '../../components/inspection/conclusion/BlockerList';
+import { DraftFindings } from '../../components/inspection/conclusion/DraftFindings';
 import { Signatures } from '../../components/inspection/conclusion/Signatures';
 import { SkippedCriticalPoints } from '../../components/inspection/conclusion/SkippedCriticalPoints';
 import { StrandedDefects } from '../../components/inspection/conclusion/StrandedDefects';
-import { FindingList } from '../../components/inspection/FindingList';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
 import { hasDetails, useStepDraft, type DetailedDraft } from '../../components/inspection/steps/useStepDraft';
 import { truckName } from '../../components/inspection/truck-name';
+import { openTurnAway } from '../../components/inspection/turn-away/open-turn-away';
+import { TurnAwayButton } from '../../components/inspection/turn-away/TurnAwayButton';
 import { VerdictBanner } from '../../components/inspection/VerdictBanner';
 import { useAttempt } from '../../components/media/useAttempt';
 import { signalRefusal } from '../../device/haptics';
@@ -126,6 +128,9 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
       <Columns min={340} gap="lg">
         <Stack gap="lg">
           <VerdictBanner result={decided ? result : null} detail={truckName(facts)} />
+          {result === 'fail' && blockers.some(({ check }) => check) && (
+            <TurnAwayButton onPress={() => openTurnAway(id, 'defect')} />
+          )}
           <StrandedDefects draftId={id} defects={stranded} />
           {mustSignAgain.length > 0 && (
             <Callout
@@ -136,7 +141,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
             />
           )}
           <BlockerList blockers={blockers} onOpen={openBlocker} />
-          <FindingList findings={findings} checks={checks} onOpen={showPoints} />
+          <DraftFindings draft={draft} findings={findings} checks={checks} onOpen={showPoints} />
           <SkippedCriticalPoints checks={checks} onOpen={showPoints} />
         </Stack>
         <Stack gap="lg">
@@ -153,7 +158,19 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
           </Card>
           <Section title={t('reportText.signatures')}>
             <Card>
-              <Signatures draft={draft} statement={statement} signing={signing} onSigning={setSigning} />
+              <Signatures
+                draft={draft}
+                statement={statement}
+                result={decided ? result : null}
+                signing={signing}
+                onSigning={setSigning}
+              />
+              {!signatures.driverSig && (
+                <TurnAwayButton
+                  label={t('inspection.conclusion.driverWontSign')}
+                  onPress={() => openTurnAway(id, 'driverRefused')}
+                />
+              )}
             </Card>
           </Section>
         </Stack>

@@ -15,6 +15,7 @@ import { useDetails } from '../../components/inspection/details/useDetails';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
 import { useStepDraft } from '../../components/inspection/steps/useStepDraft';
+import { TurnAwayButton } from '../../components/inspection/turn-away/TurnAwayButton';
 import { VerdictBanner } from '../../components/inspection/VerdictBanner';
 import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import { useReader } from '../../hooks/useReader';
@@ -45,7 +46,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
       : undefined,
   );
   const today = useToday();
-  const { form, question, position, unanswered, incomplete, goOn } = useDetails(draft);
+  const { form, question, position, unanswered, incomplete, goOn, turnAway } = useDetails(draft);
   const { fields, details, master } = form;
   const refused = useLocalInspection(fields.follows?.inspectionId);
   const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
@@ -98,7 +99,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   };
   const footer = <DetailsFooter {...form} incomplete={incomplete} onShowQuestions={showEnd} onNext={next} />;
   return (
-    <StepScreen {...frame} footer={footer} scrollRef={scroll}>
+    <StepScreen {...frame} footer={footer} scrollRef={scroll} onTurnAway={turnAway}>
       {question && <SubjectChangeSheet {...question} />}
       {details.follows && (
         <Callout
@@ -115,6 +116,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           detail={refusals.map((finding) => findingTitle(finding, reader)).join('\n')}
         />
       )}
+      {draft && refusals.length > 0 && <TurnAwayButton onPress={turnAway} />}
       <Columns min={340} gap="lg">
         <Card>
           <UnitField unit="vehicle" {...form} />
@@ -133,6 +135,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           <TimeAndPlace startedAt={draft?.startedAt} position={position} />
         </Stack>
       </Columns>
+      {draft && refusals.length === 0 && <TurnAwayButton onPress={turnAway} />}
     </StepScreen>
   );
 });

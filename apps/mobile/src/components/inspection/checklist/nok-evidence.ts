@@ -47,7 +47,7 @@ export function withEvidenceFor(
   return now === 'nok' ? becomeNok(answer, before !== null) : leaveNok(answer);
 }
 
-/** The changes that put what was set aside on the report after all, as for a repair on the spot. */
+/** The changes that put what was set aside on the report after all. */
 export const keepingSetAside = ({ comment, photoIds, setAside }: DraftAnswer): Partial<DraftAnswer> => ({
   comment: [comment, setAside?.comment].filter(Boolean).join('\n').slice(0, LIMITS.longText),
   photoIds: [...photoIds, ...(setAside?.photoIds ?? [])],

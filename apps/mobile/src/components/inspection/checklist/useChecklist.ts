@@ -1,4 +1,11 @@
-import { emptyAnswer, judgeValue, type Answer, type Check, type InspectionInput } from '@loadgate/shared';
+import {
+  emptyAnswer,
+  evaluateInspection,
+  judgeValue,
+  type Answer,
+  type Check,
+  type InspectionInput,
+} from '@loadgate/shared';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { judgeChecklist } from './checklist-state';
@@ -39,7 +46,9 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers }: C
         judgeValue(check.point, value, latest.current.evaluatedOn).verdict;
       const before = answerTo(check);
       const now = { ...before, ...changes };
-      form.set(withEvidenceFor(now, verdictOf(before), verdictOf(now)));
+      // A repair keeps the evidence of before and after apart itself.
+      const isRepair = before.beforeRepair ?? now.beforeRepair;
+      form.set(isRepair ? now : withEvidenceFor(now, verdictOf(before), verdictOf(now)));
     }
 
     /** Computes the verdicts from the form. `current` is the key of the point being worked on. */
@@ -53,7 +62,11 @@ export function useChecklist({ template, facts, evaluatedOn, defaultAnswers }: C
       judge(check.key);
     }
 
-    return { form, store, answerTo, enter, judge, change };
+    /** The points that would apply with this answer. */
+    const checksWith = (answer: Answer) =>
+      evaluateInspection({ ...latest.current, answers: [...form.all(), answer] }).checks;
+
+    return { form, store, checksWith, answerTo, enter, judge, change };
   }, [form, store]);
 
   useEffect(() => form.subscribe((changed) => changed === 'all' && checklist.judge()), [form, checklist]);

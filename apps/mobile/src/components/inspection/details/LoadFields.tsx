@@ -1,7 +1,8 @@
-import { withoutSupplied } from '@loadgate/offline';
+import { holdsCriticalNok, withoutSupplied } from '@loadgate/offline';
 import { snapshotOf, hazardClassText, type Product } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
+import { device } from '../../../stores';
 import { Button, confirm, SelectField, Stack } from '../../common';
 import { RecordNotes } from './RecordNotes';
 import type { DetailsProps } from './resolve-details';
@@ -91,6 +92,13 @@ export function TemplateField({
   const choose = async (id: string) => {
     const chosen = templates.find((offered) => offered.id === id);
     if (!chosen || id === template?.id) return;
+    if (holdsCriticalNok(fields, device().today())) {
+      const notice = {
+        title: t('turnAway.cannotDiscard.title'),
+        message: t('turnAway.cannotDiscard.message'),
+      };
+      return void confirm({ ...notice, confirmLabel: t('ui.done'), cancelLabel: null });
+    }
     const question = {
       title: t('inspection.details.changeTemplate'),
       message: t('inspection.details.answersLost'),

@@ -1,5 +1,13 @@
 import type { DraftFields } from '@loadgate/offline';
-import { plateKey, unitsOf, type FollowUp, type Report, type VehicleFacts } from '@loadgate/shared';
+import {
+  hasNoDriver,
+  hasNoTemplate,
+  plateKey,
+  unitsOf,
+  type FollowUp,
+  type Report,
+  type VehicleFacts,
+} from '@loadgate/shared';
 
 const typedUnit = (unit: VehicleFacts | null) =>
   unit?.provisional ? { plate: unit.plate, type: unit.type } : undefined;
@@ -15,8 +23,8 @@ export function followUpFields(report: Report, kind: FollowUp['kind']): Partial<
     depotId,
     productId,
     carrierId,
-    driverId,
-    template,
+    driverId: hasNoDriver(report) ? null : driverId,
+    template: hasNoTemplate(report) ? null : template,
     unlisted: { driver },
   };
   if (kind === 'replacement') return sameLoad;

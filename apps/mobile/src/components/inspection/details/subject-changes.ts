@@ -1,4 +1,10 @@
-import { chosenAtGate, type DraftFields, type MasterData, type WrongEntry } from '@loadgate/offline';
+import {
+  chosenAtGate,
+  holdsCriticalNok,
+  type DraftFields,
+  type MasterData,
+  type WrongEntry,
+} from '@loadgate/offline';
 import { evaluateInspection, isBlank, rulesOf, SUBJECTS, type Subject } from '@loadgate/shared';
 import type { DraftAnswer } from '../checklist/nok-evidence';
 
@@ -8,8 +14,12 @@ export interface SubjectChange {
   after: WrongEntry;
 }
 
-const isGiven = ({ value, comment, photoIds, setAside }: DraftAnswer) =>
-  (value !== null && value !== '') || !isBlank(comment) || photoIds.length > 0 || !!setAside;
+const isGiven = ({ value, comment, photoIds, setAside, beforeRepair }: DraftAnswer) =>
+  (value !== null && value !== '') ||
+  !isBlank(comment) ||
+  photoIds.length > 0 ||
+  !!setAside ||
+  !!beforeRepair;
 
 export const hasAnswers = ({ answers }: DraftFields) => answers.some(isGiven);
 
@@ -68,8 +78,15 @@ export const asNewInspection = (fields: DraftFields): Partial<DraftFields> =>
   Object.fromEntries(STEP_1_FIELDS.map((name) => [name, fields[name]]));
 
 /** Whether starting afresh would throw away a defect, or the evidence of one. */
-export function holdsDefects({ template, facts, answers }: DraftFields, evaluatedOn: string): boolean {
-  if (answers.some(({ value, photoIds }) => value === 'nok' || photoIds.length > 0)) return true;
+export function holdsDefects(fields: DraftFields, evaluatedOn: string): boolean {
+  const { template, facts, answers } = fields;
+  if (
+    answers.some(
+      ({ value, photoIds, beforeRepair }) => value === 'nok' || photoIds.length > 0 || beforeRepair,
+    )
+  )
+    return true;
+  if (holdsCriticalNok(fields, evaluatedOn)) return true;
   // Without confirmed facts a number or date cannot be judged, but a NOK has asked for a comment.
   if (!template || !facts) return answers.some(({ comment }) => !isBlank(comment));
   return evaluateInspection({ template, facts, answers, evaluatedOn }).checks.some(

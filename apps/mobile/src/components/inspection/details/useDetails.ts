@@ -1,15 +1,19 @@
 import { hasUnansweredGap, type Draft } from '@loadgate/offline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/types';
 import { device, useMasterData, usePreference, useSession } from '../../../stores';
+import { toast } from '../../common';
 import { usePosition } from '../steps/usePosition';
+import { openTurnAway } from '../turn-away/open-turn-away';
 import { resolveDetails } from './resolve-details';
 import { useDetailChanges } from './useDetailChanges';
 
 /** Step 1's state. */
 export function useDetails(draft: Draft | undefined) {
   const navigation = useNavigation<ScreenProps<'InspectionDetails'>['navigation']>();
+  const { t } = useTranslation();
   const master = useMasterData();
   const activeBranchId = useSession((session) => session.activeBranch?.id ?? '');
   const branchId = draft?.branchId ?? activeBranchId;
@@ -41,6 +45,28 @@ export function useDetails(draft: Draft | undefined) {
     navigation.navigate('ControlPoints', { draftId: draft.id });
   };
 
+  /** Every report is filed under a truck, a carrier and a depot. Nothing else is asked for. */
+  const turnAway = () => {
+    if (!draft || !details.vehicle || !details.carrier || !depot) {
+      const unchosen = [
+        !details.vehicle && t('holder.vehicle'),
+        !details.carrier && t('holder.carrier'),
+        !depot && t('reportText.depot'),
+      ];
+      return toast(
+        t('turnAway.needsRecord', { fields: unchosen.filter(Boolean).join(t('answer.separator')) }),
+      );
+    }
+    if (!draft.facts)
+      device().drafts.update(draft.id, {
+        template: template ?? null,
+        templateVehicleTypes,
+        follows,
+        depotId: depot.id,
+      });
+    openTurnAway(draft.id);
+  };
+
   return {
     form: { fields, details, master, checked, onChange },
     question,
@@ -48,5 +74,6 @@ export function useDetails(draft: Draft | undefined) {
     unanswered,
     incomplete: checked && !ready,
     goOn,
+    turnAway,
   };
 }

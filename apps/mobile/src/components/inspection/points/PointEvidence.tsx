@@ -6,6 +6,7 @@ import type { AnswerInputProps } from '../../points/point-view';
 import { useChecklistTools, useInspectionMedia } from '../checklist/checklist-context';
 import { shownSource } from '../inspection-media';
 import { hasPhrase, togglePhrase } from './comment-phrases';
+import { BeginRepairButton, RepairPanel } from './RepairOnTheSpot';
 
 type EvidenceProps = Omit<AnswerInputProps, 'title'>;
 
@@ -15,7 +16,8 @@ export function PointEvidence({ check, given }: EvidenceProps) {
   const { t } = reader;
   const media = useInspectionMedia();
   const { point, problems } = check;
-  const isNok = check.verdict === 'nok';
+  const isRepair = given.beforeRepair !== undefined;
+  const isNok = check.verdict === 'nok' || isRepair;
   const needsPhoto = problems.includes('photoRequired');
 
   const photos = given.photoIds.flatMap((id, index) => {
@@ -54,8 +56,14 @@ export function PointEvidence({ check, given }: EvidenceProps) {
           <Button
             size="glove"
             icon="camera-plus-outline"
-            variant={needsPhoto ? 'solid' : 'tint'}
-            label={t(photos.length > 0 ? 'checklist.anotherPhoto' : 'checklist.takePhoto')}
+            variant={needsPhoto || (isRepair && photos.length === 0) ? 'solid' : 'tint'}
+            label={t(
+              photos.length > 0
+                ? 'checklist.anotherPhoto'
+                : isRepair
+                  ? 'repair.takePhoto'
+                  : 'checklist.takePhoto',
+            )}
             onPress={() => begin({ kind: 'photo', check })}
             testID="take-photo"
           />
@@ -69,21 +77,25 @@ export function PointEvidence({ check, given }: EvidenceProps) {
     </Row>
   );
   return (
-    <Columns min={300}>
-      {photoPart}
-      {(isNok || given.comment !== '') && <PointComment check={check} given={given} />}
-    </Columns>
+    <>
+      {isRepair && <RepairPanel check={check} given={given} />}
+      <Columns min={300}>
+        {photoPart}
+        {(isNok || given.comment !== '') && <PointComment check={check} given={given} />}
+      </Columns>
+      {isNok && !isRepair && !check.recheck && <BeginRepairButton check={check} given={given} />}
+    </>
   );
 }
 
-function PointComment({ check, given: { comment } }: EvidenceProps) {
+function PointComment({ check, given: { comment, beforeRepair } }: EvidenceProps) {
   const { reader, change, typeIn } = useChecklistTools();
   const { t, languages } = reader;
   const { point, verdict, problems } = check;
   const phrases = new Set(point.nokComments?.map((phrase) => localize(phrase, languages)).filter(Boolean));
   return (
     <Stack gap="sm">
-      {verdict === 'nok' && phrases.size > 0 && (
+      {verdict === 'nok' && !beforeRepair && phrases.size > 0 && (
         <Row wrap role="group" aria-label={t('checklist.readyComments')}>
           {[...phrases].map((phrase, index) => (
             <Chip
@@ -102,7 +114,8 @@ function PointComment({ check, given: { comment } }: EvidenceProps) {
       <TextField
         multiline
         lines={2}
-        label={t('checklist.comment')}
+        optional={!!beforeRepair}
+        label={t(beforeRepair ? 'repair.comment' : 'checklist.comment')}
         hint={
           problems.includes('commentRequired') ? problemText('commentRequired', point, reader) : undefined
         }

@@ -6,6 +6,7 @@ import { device, useDraftSaveFailed } from '../../../stores';
 import { makeStyles, space } from '../../../theme';
 import { Callout, confirm, Row, Screen, toast } from '../../common';
 import { ScreenHeader } from '../../common/ScreenHeader';
+import { offerTurningAway, openTurnAway } from '../turn-away/open-turn-away';
 import { FormerBranchNotice, useFormerBranch } from './FormerBranchNotice';
 
 const STEPS = ['details', 'points', 'conclusion'] as const;
@@ -18,10 +19,12 @@ interface StepScreenProps extends Pick<
   /** None until a truck is chosen. */
   draftId: string | undefined;
   plate: string;
+  /** For a step that has something to put in the draft first. */
+  onTurnAway?: () => void;
 }
 
 /** The frame of the three steps. */
-export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScreenProps) {
+export function StepScreen({ step, draftId, plate, onBack, onTurnAway, ...screen }: StepScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const saveFailed = useDraftSaveFailed(draftId ?? '');
@@ -30,6 +33,7 @@ export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScre
   const title = t(`inspection.steps.${step}`);
 
   const discard = async (id: string) => {
+    if (!device().drafts.canDiscard(id)) return offerTurningAway(t, id);
     const question = { title: t('inspection.discard.question'), message: t('inspection.discard.warning') };
     if (!(await confirm({ ...question, confirmLabel: t('inspection.discard.confirm'), destructive: true })))
       return;
@@ -59,6 +63,12 @@ export function StepScreen({ step, draftId, plate, onBack, ...screen }: StepScre
                   icon: 'content-save-outline',
                   onPress: goHome,
                   testID: 'finish-later',
+                },
+                {
+                  label: t('turnAway.action'),
+                  icon: 'truck-remove-outline',
+                  onPress: onTurnAway ?? (() => openTurnAway(draftId)),
+                  testID: 'turn-away',
                 },
                 {
                   label: t('inspection.discard.action'),

@@ -6,6 +6,7 @@ import {
   isTurnedAway,
   reportDetails,
   reportNotes,
+  severityText,
   type AlertKind,
   type Reader,
   type Report,
@@ -20,7 +21,13 @@ const headline = (kind: AlertKind, { plate }: Report, { t }: Reader) =>
 export function pushText(kind: AlertKind, report: Report, reader: Reader) {
   const findings = report.findings
     .map((finding) =>
-      [findingTitle(finding, reader), isTurnedAway(finding) && finding.comment].filter(Boolean).join(' · '),
+      [
+        findingTitle(finding, reader),
+        isTurnedAway(finding) && finding.comment,
+        finding.repaired && severityText(finding, reader),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     )
     .join(reader.t('answer.separator'));
   const body = `${report.depotName} · ${report.carrierName}\n${findings}`.trim();
@@ -31,7 +38,7 @@ export function mailText(kind: AlertKind, report: Report, reader: Reader, public
   const { t, language } = reader;
   const set = (text: string) => inOwnDirection(text, isRightToLeft(language));
   const findings = report.findings.map((finding) => {
-    const severity = t(finding.critical ? 'finding.critical' : 'finding.remark');
+    const severity = severityText(finding, reader);
     return `- ${[severity, findingTitle(finding, reader), findingDetail(finding, reader)].filter(Boolean).map(set).join(' · ')}`;
   });
   const paragraphs = [

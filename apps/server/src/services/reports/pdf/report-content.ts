@@ -1,6 +1,8 @@
 import {
+  answerKey,
   answerText,
   type Check,
+  checkBeforeRepair,
   checkTitle,
   evaluateInspection,
   findingDetail,
@@ -8,11 +10,14 @@ import {
   formatInstant,
   inOwnDirection,
   instanceText,
+  isRepaired,
   isRightToLeft,
+  isUnchecked,
   languageSettings,
   localize,
   positionText,
   readerFor,
+  repairText,
   type Report,
   reportDetails,
   type ReportFile,
@@ -52,8 +57,24 @@ export function reportContent(report: Report) {
     const reason = file && report.lostMedia?.includes(file.id) ? 'lost' : 'neverReceived';
     return { path, caption, absence: t(`reportText.${path ? 'unreadable' : reason}`) };
   };
+  const repairs = new Map(checks.filter(isRepaired).map((check) => [check.key, check]));
+  const repairLines = (check: Check | undefined) =>
+    check ? [line(t('repair.title'), repairText(check, reader)), set(check.answer.comment)] : [];
+  const photosOf = (check: Check, when?: string) =>
+    [...new Set(check.answer.photoIds)].map((id) =>
+      picture(report.photos, id, line(checkTitle(check, reader), when)),
+    );
+  const driverSignature = picture(
+    report.signatures,
+    report.driverSig,
+    line(t('holder.driver'), report.driverName),
+  );
   const answerRow = (check: Check) => {
-    const [value, comment] = [answerText(check, reader), check.answer.comment];
+    const [value, comment] = [
+      isRepaired(check) ? repairText(check, reader) : answerText(check, reader),
+      check.answer.comment,
+    ];
+    const noVerdict = isUnchecked(check) ? t('turnAway.notChecked') : '';
     return {
       label: set(localize(check.point.label, languages)),
       requirement: line(
@@ -64,7 +85,7 @@ export function reportContent(report: Report) {
       // The comment takes the value's place where the verdict says it all.
       value: set(value || comment),
       comment: value && set(comment),
-      verdict: check.verdict ? t(`verdict.${check.verdict}`) : '',
+      verdict: check.verdict ? t(`verdict.${check.verdict}`) : noVerdict,
       tone: check.verdict ?? 'na',
     };
   };
@@ -94,7 +115,11 @@ export function reportContent(report: Report) {
       tone: finding.critical ? 'nok' : 'remark',
       severity: t(finding.critical ? 'finding.critical' : 'finding.remark'),
       title: set(findingTitle(finding, reader)),
-      lines: [set(findingDetail(finding, reader)), finding.foundOnReceipt ? t('finding.foundOnReceipt') : ''],
+      lines: [
+        set(findingDetail(finding, reader)),
+        finding.foundOnReceipt ? t('finding.foundOnReceipt') : '',
+        ...repairLines(repairs.get(answerKey(finding.pointId, finding.instance))),
+      ],
     })),
     details: [
       ...reportDetails(report, reader),
@@ -106,13 +131,13 @@ export function reportContent(report: Report) {
       rows: rows.map(answerRow),
     })),
     photos: checks.flatMap((check) =>
-      [...new Set(check.answer.photoIds)].map((id) =>
-        picture(report.photos, id, set(checkTitle(check, reader))),
-      ),
+      isRepaired(check)
+        ? [...photosOf(checkBeforeRepair(check), t('repair.before')), ...photosOf(check, t('repair.after'))]
+        : photosOf(check),
     ),
     signatures: [
       picture(report.signatures, report.inspectorSig, line(t('reportText.inspector'), report.inspectorName)),
-      picture(report.signatures, report.driverSig, line(t('holder.driver'), report.driverName)),
+      report.driverSig ? driverSignature : { ...driverSignature, absence: t('turnAway.notSigned') },
       ...checks
         .filter(signatureIdOf)
         .map((check) =>
