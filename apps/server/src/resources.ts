@@ -9,6 +9,7 @@ import { openDatabase } from './database/database';
 import { copyEmbedded } from './database/embedded-copy';
 import { FolderInUse } from './database/folder-lock';
 import { loadSigningSecret } from './services/access/tokens';
+import { upgradeChecks } from './services/checks/upgrade-checks';
 import { updateStoredKeys } from './services/master-data/stored-keys';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
@@ -35,7 +36,11 @@ export async function openResources(
     const media = await openMediaStore(config, env);
     const { db } = database;
     const signingSecret = await loadSigningSecret(db);
-    await db.transaction((tx) => updateStoredKeys(tx, (step) => log.info(step)));
+    const progress = (step: string) => log.info(step);
+    await db.transaction(async (tx) => {
+      await updateStoredKeys(tx, progress);
+      await upgradeChecks(tx, progress);
+    });
     return { config, env, log, database, db, media, signingSecret };
   } catch (error) {
     await database.close();

@@ -1,5 +1,6 @@
 import { fitsFormat, readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { listCheckLinks, listChecks } from '../services/checks/known-checks';
 import { takeTurn } from '../services/master-data/imports/import-turns';
 import { installStarterTemplate } from '../services/templates/starters/install-starter-template';
 import { exportTemplateTable } from '../services/templates/spreadsheets/export-table';
@@ -49,6 +50,8 @@ export function addTemplateRoutes(app: FastifyInstance) {
   implement(app, library.version, async ({ caller, params, templateFormat }) =>
     requireFormat(await readTemplateVersion(db, caller, params.id, params.version), templateFormat),
   );
+  implement(app, library.checks, ({ caller, query }) => listChecks(db, caller, query));
+  implement(app, library.checkLinks, ({ caller, params }) => listCheckLinks(db, caller, params.id));
   implement(app, library.discardDraft, ({ caller, params, query, templateFormat }) =>
     discardTemplateDraft(db, caller, { ...params, ...query, templateFormat }),
   );

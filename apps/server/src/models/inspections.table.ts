@@ -190,6 +190,8 @@ export const nokPoints = pgTable(
   {
     inspectionId: uuid().notNull(),
     pointId: text().notNull(),
+    /** See `countedCheckOf`. Null only until `upgradeChecks` has run. */
+    checkId: text(),
     orgId: uuid().notNull(),
     branchId: uuid().notNull(),
     ...timeColumns(),
@@ -197,12 +199,22 @@ export const nokPoints = pgTable(
   },
   (table) => [
     index('nok_points_newest').on(table.orgId, table.pointId, table.effectiveAt, table.inspectionId),
-    index('nok_points_kpis').on(table.orgId, table.day, table.branchId, table.pointId, table.count),
+    index('nok_points_check').on(table.orgId, table.checkId, table.effectiveAt, table.inspectionId),
+    index('nok_points_kpis').on(
+      table.orgId,
+      table.day,
+      table.branchId,
+      table.checkId,
+      table.pointId,
+      table.count,
+      table.inspectionId,
+    ),
   ],
 );
 
+/** The values of `pointId` are checks, which that filter takes too. */
 export type ReportValueKind =
-  'branchId' | 'depotId' | 'carrierId' | 'driverId' | 'templateId' | 'pointId' | 'plate';
+  'branchId' | 'depotId' | 'carrierId' | 'driverId' | 'templateId' | 'pointId' | 'plate' | 'failedPoint';
 
 /** Each value that reports hold, once for every branch and carrier, so that a filter offers only what the user may see. */
 export const reportValues = pgTable(

@@ -1,4 +1,4 @@
-import type { HazardClass, Section, VehicleType } from '@loadgate/shared';
+import type { HazardClass, LocalizedText, Section, VehicleType } from '@loadgate/shared';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, syncedColumns } from './columns';
 
@@ -42,4 +42,20 @@ export const templateVersions = pgTable(
     predatesLimits: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.templateId, table.version] })],
+);
+
+/** Each wording that a point was published with, and the check that it was given. A point that stays as it was adds no row. */
+export const checkedPoints = pgTable(
+  'checked_points',
+  {
+    orgId: uuid().notNull(),
+    templateId: uuid().notNull(),
+    version: integer().notNull(),
+    pointId: text().notNull(),
+    position: integer().notNull(),
+    publishedAt: instant().notNull(),
+    label: jsonb().$type<LocalizedText>().notNull(),
+    checkId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.templateId, table.version, table.pointId] })],
 );

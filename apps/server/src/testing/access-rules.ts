@@ -194,6 +194,8 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'templateLibrary.summaries': own('ima'),
   'templateLibrary.versions': ofOrg('ima', byId('template')),
   'templateLibrary.version': ofOrg('ima', ({ ids }) => ({ params: { id: ids.template, version: 1 } })),
+  'templateLibrary.checks': own('ma'),
+  'templateLibrary.checkLinks': ofOrg('ma', byId('template')),
   'templateLibrary.discardDraft': ofOrg('ma', ({ api, ids }) =>
     made(api.templates.update({ params: { id: ids.template }, body: { name: unique() } })),
   ),

@@ -1,4 +1,12 @@
-import { dayIn, isSameVersion, LIMITS, photoIdsOf, snapshotOf, type FileReply } from '@loadgate/shared';
+import {
+  dayIn,
+  isSameVersion,
+  LIMITS,
+  photoIdsOf,
+  snapshotOf,
+  type FileReply,
+  type TemplateSnapshot,
+} from '@loadgate/shared';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { MasterCache } from '../cache/master-data';
@@ -92,11 +100,17 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
   const branchOf = ({ authorId, branchId, branch }: Draft) =>
     accounts.stored.get(authorId)?.branches.find(({ id }) => id === branchId) ?? branch;
 
+  /** A draft that was begun before checks had ids takes them from the cache, once that has the same version with them. */
+  function withChecks(template: TemplateSnapshot): TemplateSnapshot {
+    const cached = template.checkIds ? undefined : master.store.getState().templates.get(template.id);
+    return cached?.checkIds && isSameVersion(cached, template) ? snapshotOf(cached) : template;
+  }
+
   function withTemplate(draft: Draft, fields: Partial<DraftFields>): Draft {
     const { template = draft.template } = fields;
     if (!template) return { ...draft, ...fields, sheets: [] };
     if (draft.template && isSameVersion(template, draft.template))
-      return { ...draft, ...fields, template: draft.template };
+      return { ...draft, ...fields, template: withChecks(draft.template) };
     const { id, version } = template;
     const pinned = {
       template: snapshotOf(template),

@@ -10,6 +10,8 @@ import {
 } from '../types/common.types';
 import { tableFormatSchema } from '../types/import.types';
 import {
+  checkLinkSchema,
+  knownCheckSchema,
   STARTER_TEMPLATES,
   templateFieldsSchema,
   templateSchema,
@@ -79,6 +81,22 @@ export const templateRoutes = {
       access: STAFF,
       params: idParamsSchema.extend({ version: counterSchema }),
       reply: templateSchema,
+    },
+    checks: {
+      method: 'GET',
+      path: '/checks',
+      summary: "Find the checks that a point's `sameAs` can name: the first 100 by name",
+      access: MANAGERS,
+      query: z.object({ search: z.string().max(100).default('') }),
+      reply: z.object({ items: z.array(knownCheckSchema) }),
+    },
+    checkLinks: {
+      method: 'GET',
+      path: '/templates/:id/check-links',
+      summary: 'List the points that publishing would take, or might take, for a check known by other words',
+      access: MANAGERS,
+      params: idParamsSchema,
+      reply: z.object({ items: z.array(checkLinkSchema) }),
     },
     discardDraft: {
       method: 'DELETE',

@@ -74,3 +74,9 @@ export const withCheckIds = (template: CheckedTemplate, findings: readonly Findi
       ? finding
       : { ...finding, checkId: checkIdOf(template, { id: finding.pointId, label: finding.label }) },
   );
+
+/**
+ * What the top 10 and the filter count a finding under. A template's two points for one check count together. A finding
+ * from records has no check, and counts under its reserved point id.
+ */
+export const countedCheckOf = ({ checkId, pointId }: Finding): string => checkId?.split('|')[0] ?? pointId;

@@ -20,7 +20,15 @@ export const kpisSchema = ratesSchema.extend({
   /** The period of the same length that ends the day before `from`. Empty where an end is open. */
   previous: ratesSchema,
   carriers: z.array(ratesSchema.extend({ carrierId: idSchema, name: z.string() })),
-  topNonConformities: z.array(z.object({ pointId: z.string(), label: localizedTextSchema, count: z.int() })),
+  /** By check. As the filter `pointId` of reports, either id finds the check in every template. */
+  topNonConformities: z.array(
+    z.object({
+      pointId: z.string(),
+      checkId: z.string().optional(),
+      label: localizedTextSchema,
+      count: z.int(),
+    }),
+  ),
   openActions: z.int(),
   overdueActions: z.int(),
   actionCounts: z.array(z.object({ kind: actionKindSchema, status: actionStatusSchema, count: z.int() })),

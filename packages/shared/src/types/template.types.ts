@@ -199,6 +199,16 @@ export const templateTablePreviewSchema = z.object({
 });
 export type TemplateTablePreview = z.infer<typeof templateTablePreviewSchema>;
 
+export const knownCheckSchema = z.object({ checkId: checkIdSchema, label: localizedTextSchema });
+
+/** A known check that a point is (`same`), or might have been. A `doubtful` one is put to the manager at publishing. */
+export const checkLinkSchema = knownCheckSchema.extend({
+  pointId: localIdSchema,
+  same: z.boolean(),
+  doubtful: z.boolean(),
+});
+export type CheckLink = z.infer<typeof checkLinkSchema>;
+
 export const STARTER_TEMPLATES = ['tanker', 'truck', 'site'] as const;
 export type StarterTemplate = (typeof STARTER_TEMPLATES)[number];
 

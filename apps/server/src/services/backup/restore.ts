@@ -10,6 +10,7 @@ import type { Db } from '../../database/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
+import { upgradeChecks } from '../checks/upgrade-checks';
 import { updateStoredKeys } from '../master-data/stored-keys';
 import { verifyInspectionFiles } from '../media/inspection-files';
 import {
@@ -103,6 +104,7 @@ export async function restoreBackup(
     }
     await apply(tx, migrations.slice(manifest.migrations));
     await updateStoredKeys(tx, progress);
+    await upgradeChecks(tx, progress);
     await recordRestore(tx);
   });
   await db.execute(sql`analyze`);

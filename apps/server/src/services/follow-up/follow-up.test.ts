@@ -164,8 +164,13 @@ test('acceptance 11: KPIs give the rates, the ranking, the top 10 across version
       { carrierId: gate.carrier.id, name: gate.carrier.name, submitted: 4, passRate: 25, conditionScore: 0 },
     ],
     topNonConformities: [
-      { pointId: 'tyres', label: { en: 'Tyres', fr: 'Pneus' }, count: 3 },
-      { pointId: 'horn', label: { en: 'Horn' }, count: 2 },
+      {
+        pointId: 'tyres',
+        checkId: gate.template.checkIds.tyres,
+        label: { en: 'Tyres', fr: 'Pneus' },
+        count: 3,
+      },
+      { pointId: 'horn', checkId: gate.template.checkIds.horn, label: { en: 'Horn' }, count: 2 },
     ],
     openActions: 5,
     overdueActions: 1,

@@ -1,13 +1,13 @@
 import { type InspectionResult, type Kpis, type Routes, UNFINISHED_STATUSES } from '@loadgate/shared';
-import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections, nokPoints } from '../../models/inspections.table';
 import { carriers } from '../../models/master-data.table';
 import { type Caller, inBranchesOf, requireBranch } from '../access/policy';
+import { topChecks } from '../checks/top-checks';
 import { matching, within } from '../support/filters';
-import { labelsOf } from '../reports/report-values';
 import type { QueryOf } from '../support/request-types';
 import { overdueIn } from './overdue';
 
@@ -49,24 +49,6 @@ async function rankCarriers(
     );
 }
 
-async function topNonConformities(db: Db, caller: Caller, scope: SQL | undefined) {
-  const noks = sql`sum(${nokPoints.count})`.mapWith(Number);
-  const top = await db
-    .select({ pointId: nokPoints.pointId, count: noks })
-    .from(nokPoints)
-    .where(scope)
-    .groupBy(nokPoints.pointId)
-    .orderBy(desc(noks), nokPoints.pointId)
-    .limit(10);
-  const labels = await labelsOf(
-    db,
-    caller,
-    'pointId',
-    top.map(({ pointId }) => pointId),
-  );
-  return top.map((point) => ({ ...point, label: labels.get(point.pointId) ?? {} }));
-}
-
 /** Rates and the top 10 are the period's. Actions are counted as they stand today, whenever they were raised. */
 export async function computeKpis(
   db: Db,
@@ -98,7 +80,7 @@ export async function computeKpis(
       .from(inspections)
       .where(and(counted, inPreviousPeriod))
       .groupBy(result),
-    topNonConformities(db, caller, and(scopeOf(nokPoints), within(nokPoints.day, query))),
+    topChecks(db, caller, scopeOf(nokPoints), query),
     db
       .select({ kind, status, count: count() })
       .from(actions)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isTurnedAway, NO_DRIVER, NO_TEMPLATE, plateKey, snapshotOf } from '@loadgate/shared';
+import { countedCheckOf, isTurnedAway, NO_DRIVER, NO_TEMPLATE, plateKey, snapshotOf } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
   inspectionContents,
@@ -8,6 +8,7 @@ import type {
   nokPoints,
   reportStates,
 } from '../../models/inspections.table';
+import { failedPointValue } from '../checks/failed-points';
 import { plateValue, type ReportValue, reportValue } from '../reports/report-values';
 import type { Judged } from './judge';
 
@@ -40,7 +41,19 @@ const ownerOf = ({ sender, submission, records }: Judged) => ({
 
 /** A point that nobody asked has not failed, so filters and the top 10 leave it out. */
 const noksOf = ({ judgement }: Judged) =>
-  judgement.findings.filter((finding) => !finding.notAsked && !isTurnedAway(finding));
+  judgement.findings.filter(
+    (finding) => !finding.notAsked && !finding.notRechecked && !isTurnedAway(finding),
+  );
+
+function nokCounts(judged: Judged) {
+  const counts = new Map<string, { pointId: string; checkId: string; count: number }>();
+  for (const finding of noksOf(judged)) {
+    const [pointId, checkId] = [finding.pointId, countedCheckOf(finding)];
+    const key = `${pointId}|${checkId}`;
+    counts.set(key, { pointId, checkId, count: (counts.get(key)?.count ?? 0) + 1 });
+  }
+  return [...counts.values()];
+}
 
 function summaryOf(judged: Judged): InspectionRows['inspection'] {
   const { submission, records, template, judgement, authorId, receivedAt } = judged;
@@ -136,7 +149,10 @@ function valuesOf(
       : [reportValue(owner, 'driverId', records.driver.id, records.driver.fullName)]),
     ...(template.id === NO_TEMPLATE.id ? [] : [reportValue(owner, 'templateId', template.id, template.name)]),
     ...[plateKey, trailerPlateKey].flatMap((key) => (key ? plateValue(owner.orgId, key) : [])),
-    ...noksOf(judged).map(({ pointId, label }) => reportValue(owner, 'pointId', pointId, label)),
+    ...noksOf(judged).flatMap((finding) => [
+      reportValue(owner, 'pointId', countedCheckOf(finding), finding.label),
+      failedPointValue(owner.orgId, finding.pointId, countedCheckOf(finding)),
+    ]),
   ];
 }
 
@@ -146,8 +162,6 @@ export function rowsOf(judged: Judged): InspectionRows {
   const inspectionId = submission.id;
   const about = { ...ownerOf(judged), inspectionId };
   const inspection = summaryOf(judged);
-  const counts = new Map<string, number>();
-  for (const { pointId } of noksOf(judged)) counts.set(pointId, (counts.get(pointId) ?? 0) + 1);
 
   return {
     inspection,
@@ -158,7 +172,7 @@ export function rowsOf(judged: Judged): InspectionRows {
     } satisfies ContentRow),
     state: { inspectionId, missingFiles: media.length },
     files: media.map((entry, position) => ({ ...entry, inspectionId, position })),
-    nokPoints: [...counts].map(([pointId, count]) => ({ ...about, pointId, count, effectiveAt, day })),
+    nokPoints: nokCounts(judged).map((counted) => ({ ...about, ...counted, effectiveAt, day })),
     alert: alertKind
       ? {
           ...about,

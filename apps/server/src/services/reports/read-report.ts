@@ -1,6 +1,7 @@
 import {
   followUpKind,
   settledFollowUp,
+  withCheckIds,
   type MediaEntry,
   type Report,
   type ReportSummary,
@@ -79,6 +80,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     ...summaryOf(inspection),
     ...content,
     template: found(template),
+    findings: withCheckIds(found(template), content.findings),
     photos: filesOf('photo'),
     signatures: filesOf('signature'),
     missingMedia: files.filter((file) => !file.originalPath || lost.includes(file.id)).map((file) => file.id),

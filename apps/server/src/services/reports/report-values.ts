@@ -22,11 +22,13 @@ export function reportValue(
   return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
 }
 
-const NIL_ID = '00000000-0000-0000-0000-000000000000';
+export const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
-/** Plates are searched but never listed as a filter's choices, so one row serves the organisation however many branches see the truck. */
-export const plateValue = (orgId: string, key: string) =>
-  reportValue({ orgId, branchId: NIL_ID, carrierId: NIL_ID }, 'plate', key, key);
+/** For what is searched but never listed as a filter's choices: one row serves the organisation, however many branches see it. */
+export const organisationValue = (orgId: string, kind: ReportValueKind, value: string) =>
+  reportValue({ orgId, branchId: NIL_ID, carrierId: NIL_ID }, kind, value, value);
+
+export const plateValue = (orgId: string, key: string) => organisationValue(orgId, 'plate', key);
 
 const keyOf = ({ orgId, kind, value, branchId, carrierId }: ReportValue) =>
   `${orgId} ${kind} ${branchId} ${carrierId} ${value}`;

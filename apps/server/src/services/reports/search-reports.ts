@@ -1,10 +1,11 @@
-import { type Page, plateKey, type ReportFilters, type ReportSummary, type Routes } from '@loadgate/shared';
-import { and, arrayContains, desc, eq, getTableColumns, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { type Page, plateKey, type ReportSummary, type Routes } from '@loadgate/shared';
+import { and, arrayOverlaps, desc, eq, getTableColumns, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
 import { inspections, nokPoints, reportValues, searchTerms } from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
-import { matching, within } from '../support/filters';
+import { readFailedPoints, type WantedNoks } from '../checks/failed-points';
+import { matching, nearPeriod, within } from '../support/filters';
 import { keyset } from '../support/paging';
 import type { QueryOf } from '../support/request-types';
 import { summaryOf } from './read-report';
@@ -52,14 +53,17 @@ async function withPlate(db: Db, caller: Caller, typed = ''): Promise<SQL | unde
   return or(...PLATE_COLUMNS.map((column) => inArray(column, keys)));
 }
 
-/** Days are the branch's own. These wider bounds on the instant let the index that gives the order skip to the period. */
-const nearPeriod = (effectiveAt: PgColumn, { from, to }: ReportFilters) =>
-  and(
-    from ? sql`${effectiveAt} >= ${`${from} 00:00+14`}::timestamptz` : undefined,
-    to ? sql`${effectiveAt} <= ${`${to} 24:00-12`}::timestamptz` : undefined,
-  );
+type Request = QueryOf<Routes['reports']['list']>;
+/** `noks` is what `pointId` stands for. */
+type Query = Request & { noks?: WantedNoks };
 
-type Query = QueryOf<Routes['reports']['list']>;
+const isWantedNok = ({ orgId }: Caller, { checkId, pointIds }: WantedNoks) =>
+  and(
+    eq(nokPoints.orgId, orgId),
+    checkId ? eq(nokPoints.checkId, checkId) : inArray(nokPoints.pointId, pointIds),
+    // By id alone: with the instant as well, the planner expects one match and so reads and sorts them all.
+    eq(nokPoints.inspectionId, inspections.id),
+  );
 
 const withValues = (caller: Caller, query: Query) =>
   and(
@@ -69,7 +73,7 @@ const withValues = (caller: Caller, query: Query) =>
   );
 
 const termsOf = (query: Query) =>
-  ([...EXACT_FILTERS, 'vehicleId', 'pointId'] as const).flatMap((name) => query[name] || []);
+  ([...EXACT_FILTERS, 'vehicleId'] as const).flatMap((name) => query[name] || []);
 
 const newestFirst = (query: Query, effectiveAt: PgColumn, id: PgColumn) =>
   keyset(query, {
@@ -80,24 +84,21 @@ const newestFirst = (query: Query, effectiveAt: PgColumn, id: PgColumn) =>
     descending: true,
   });
 
-/** Reads from the newest report until the page is full. With a point, its own index drives the search. */
+/** Reads from the newest report until the page is full. With a check, its own index drives the search. */
 async function readInOrder(db: Db, caller: Caller, query: Query, onPlate: SQL | undefined) {
-  const { pointId } = query;
-  const [ordered, id] = pointId ? [nokPoints, nokPoints.inspectionId] : [inspections, inspections.id];
+  const { noks } = query;
+  const [ordered, id] = noks ? [nokPoints, nokPoints.inspectionId] : [inspections, inspections.id];
   const paging = newestFirst(query, ordered.effectiveAt, id);
   const period = and(within(ordered.day, query), nearPeriod(ordered.effectiveAt, query));
-  const all = db.select(getTableColumns(inspections)).from(inspections).$dynamic();
-  const source = pointId
-    ? all.innerJoin(
-        nokPoints,
-        and(
-          eq(nokPoints.orgId, caller.orgId),
-          eq(nokPoints.pointId, pointId),
-          // By id alone: with the instant as well, the planner expects one match and so reads and sorts them all.
-          eq(nokPoints.inspectionId, inspections.id),
-        ),
-      )
-    : all;
+  const columns = getTableColumns(inspections);
+  // Once each, though a report may fail one check at two points.
+  const source = noks
+    ? db
+        .selectDistinctOn([ordered.effectiveAt, id], columns)
+        .from(inspections)
+        .innerJoin(nokPoints, isWantedNok(caller, noks))
+        .$dynamic()
+    : db.select(columns).from(inspections).$dynamic();
   return source
     .where(and(withValues(caller, query), onPlate, period, paging.where))
     .orderBy(...paging.orderBy)
@@ -110,6 +111,7 @@ function hasTerms({ role, carrierId, branchIds }: Caller, query: Query) {
   const owners = role === 'carrier' ? [carrierId] : branchIds;
   return and(
     terms.length > 0 ? sql`${searchTerms} @> ${sql.param(terms)}::text[]` : undefined,
+    query.noks && sql`${searchTerms} && ${sql.param(query.noks.pointIds)}::text[]`,
     role === 'admin' ? undefined : sql`${searchTerms} && ${sql.param(owners)}::text[]`,
   );
 }
@@ -126,11 +128,15 @@ async function readRecentOrRare(
   { recent, rare }: typeof SEARCH_BOUNDS,
 ) {
   const { effectiveAt, id, orgId, nokPointIds } = inspections;
+  const { noks } = query;
   const paging = newestFirst(query, effectiveAt, id);
   const range = and(eq(orgId, caller.orgId), nearPeriod(effectiveAt, query), paging.where);
   const exactly = and(
     withValues(caller, query),
-    query.pointId ? arrayContains(nokPointIds, [query.pointId]) : undefined,
+    noks && arrayOverlaps(nokPointIds, noks.pointIds),
+    // One of the check's points may have been another check at the time. `offset 0` keeps this a lookup for each report.
+    noks &&
+      sql`exists (select from ${nokPoints} where ${and(isWantedNok(caller, noks), eq(nokPoints.effectiveAt, effectiveAt))} offset 0)`,
     within(inspections.day, query),
   );
   const read = (where: SQL | undefined) =>
@@ -165,12 +171,17 @@ async function readRecentOrRare(
 export async function searchReports(
   db: Db,
   caller: Caller,
-  query: Query,
+  request: Request,
   bounds = SEARCH_BOUNDS,
 ): Promise<Page<ReportSummary>> {
+  const noks = request.pointId
+    ? (await readFailedPoints(db, caller.orgId)).wantedBy(request.pointId)
+    : undefined;
+  const query = { ...request, noks };
   const onPlate = await withPlate(db, caller, query.plate);
   // A lone condition on one column has an index that holds just its reports, in order. Access counts as a condition.
-  const isCombined = onPlate || query.vehicleId || termsOf(query).length > (caller.role === 'admin' ? 1 : 0);
+  const isCombined =
+    onPlate || query.vehicleId || termsOf(query).length + (noks ? 1 : 0) > (caller.role === 'admin' ? 1 : 0);
   const rows =
     (isCombined && (await readRecentOrRare(db, caller, query, onPlate, bounds))) ||
     (await readInOrder(db, caller, query, onPlate));

@@ -14,6 +14,7 @@ import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
 import { templates, templateVersions } from '../../models/templates.table';
 import type { Caller } from '../access/policy';
+import { loadCheckRegister, recordChecks } from '../checks/known-checks';
 import { holdChanges, takeChangeNumber, withChange } from '../support/change-number';
 import { found, RequestError, requireRevision } from '../support/request-error';
 import type { BodyOf } from '../support/request-types';
@@ -136,11 +137,21 @@ export function publishTemplate(db: Db, caller: Caller, target: Target) {
       throw new RequestError(422, 'templateInvalid', { fields });
     }
     await requireLinks(tx, caller, stored, 'published');
+    const { id: templateId, version, sections } = stored;
+    const publishedAt = new Date();
+    const checkIds = await recordChecks(tx, await loadCheckRegister(tx, caller), {
+      orgId: caller.orgId,
+      templateId,
+      version,
+      sections,
+      publishedAt,
+    });
     await tx
       .update(templateVersions)
       .set({
-        sections: withOwnSettingsOnly(stored.sections),
-        publishedAt: new Date(),
+        sections: withOwnSettingsOnly(sections),
+        checkIds,
+        publishedAt,
         publishedBy: caller.id,
       })
       .where(versionRow(stored));
@@ -170,7 +181,7 @@ export function removeTemplate(db: Db, caller: Caller, target: Target) {
   });
 }
 
-/** The copy keeps its point ids, so the top 10 counts the same check as one across both templates. */
+/** The copy keeps its point ids, which is how publishing knows what a reworded point was in the original. */
 export async function duplicateTemplate(
   db: Db,
   caller: Caller,
