@@ -6,6 +6,7 @@ import { FollowUpButtons } from '../../components/inspection/FollowUpButtons';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { RefusalHeader } from '../../components/inspection/RefusalHeader';
 import { truckName } from '../../components/inspection/truck-name';
+import { SlipButtons } from '../../components/pass/SlipButtons';
 import { ReportFindings } from '../../components/report/ReportFindings';
 import { ReportLinks } from '../../components/report/ReportLinks';
 import { useReport } from '../../components/report/useReport';
@@ -70,6 +71,7 @@ export function RefusalScreen({ route, navigation }: ScreenProps<'Refusal'>) {
                 report={shown.report}
                 onOpen={(draftId) => navigation.replace('InspectionDetails', { draftId })}
               />
+              <SlipButtons report={shown.report} />
               <ReportLinks report={shown.report} />
             </Stack>
             <ReportFindings shown={shown} />
