@@ -6,6 +6,9 @@ import { createSession } from './accounts/session';
 import { createSettings } from './accounts/settings';
 import { createMasterCache } from './cache/master-data';
 import { createSheetFiles } from './cache/sheet-files';
+import { createDefectPhotos } from './defects/defect-photos';
+import { followOpenDefects, type OpenDefects } from './defects/open-defects';
+import { createServerDefects } from './defects/server-defects';
 import { derive } from './derive';
 import { followRecords } from './inspections/current-records';
 import { createDrafts } from './inspections/drafts';
@@ -80,7 +83,11 @@ export function createDevice(platform: Platform) {
   });
   const session = createSession(context, settings, accounts, () => background.run(connection.probe()));
   const pins = createPins(context, settings, accounts);
-  const master = createMasterCache(context, settings, accounts, () => background.run(sheetFiles.update()));
+  const master = createMasterCache(context, settings, accounts, () => {
+    background.run(sheetFiles.update());
+    background.run(serverDefects.refresh().then(defectPhotos.update));
+  });
+  const serverDefects = createServerDefects(context, settings, accounts);
   const pinnedTemplates = createPinnedTemplates(context);
   const drafts = createDrafts(context, { settings, accounts, pinnedTemplates, master });
   const currentRecords = followRecords({ settings, accounts, master, drafts });
@@ -89,7 +96,9 @@ export function createDevice(platform: Platform) {
     accounts,
     drafts,
     pinnedTemplates,
-    currentRecords,
+    currentRecords: {
+      applyStored: (id) => currentRecords.applyStored(id).then(() => openDefects.applyStored(id)),
+    },
     onQueued() {
       uploader.wake();
       background.run(sendStuckNotices());
@@ -100,6 +109,15 @@ export function createDevice(platform: Platform) {
   const sendStuckNotices = createStuckNotices(context, accounts, outbox);
   const queue = createQueue({ settings, accounts, outbox, uploader });
   const sheetFiles = createSheetFiles(context, { accounts, connection, master, pinnedTemplates, uploader });
+  const openDefects: OpenDefects = followOpenDefects(context, {
+    accounts,
+    master,
+    serverDefects,
+    drafts,
+    pinnedTemplates,
+    outbox,
+  });
+  const defectPhotos = createDefectPhotos(context, { accounts, connection, serverDefects, drafts, uploader });
   const upkeep = createUpkeep(context, {
     settings,
     accounts,
@@ -181,7 +199,8 @@ export function createDevice(platform: Platform) {
 
   const stopListening = platform.tabs.listen((key) => {
     if (key === VERSION_KEY) background.run(versioned.check().catch(stopIfStoreIsNewer));
-    for (const part of [...storedMaps, master, sheetFiles]) background.run(part.onAnnounced(key));
+    for (const part of [...storedMaps, master, serverDefects, sheetFiles])
+      background.run(part.onAnnounced(key));
   });
 
   function stop() {
@@ -236,6 +255,7 @@ export function createDevice(platform: Platform) {
     network,
     master,
     drafts,
+    defects: { applyStored: openDefects.applyStored, photo: defectPhotos.read },
     outbox,
     turnAway: createTurnAway(context, { settings, accounts, master, drafts, outbox }),
     queue,

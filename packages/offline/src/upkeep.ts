@@ -4,6 +4,7 @@ import type { Settings } from './accounts/settings';
 import { CACHE } from './cache/feed';
 import { cacheNamesOf } from './cache/master-data';
 import { SHEET_LIST, type SheetFiles } from './cache/sheet-files';
+import { DEFECT_PHOTOS } from './defects/defect-photos';
 import { DRAFTS, type Drafts } from './inspections/drafts';
 import type { PinnedTemplates } from './inspections/pinned-templates';
 import type { Outbox } from './inspections/outbox';
@@ -93,7 +94,7 @@ export function createUpkeep(
     return [
       names.history,
       `${account.id}/${SHEET_LIST}`,
-      ...account.branches.map(({ id }) => names.master(id)),
+      ...account.branches.flatMap(({ id }) => [names.master(id), names.defects(id)]),
     ];
   }
 
@@ -128,6 +129,7 @@ export function createUpkeep(
     /** Removes all that the server can give back. Drafts stay, with their photos and sheets. */
     async clear() {
       await removeCaches([]);
+      await files.removeFolder(DEFECT_PHOTOS);
       await removeSynced(() => true);
       await removeUnusedTemplates();
       await sheetFiles.prune();

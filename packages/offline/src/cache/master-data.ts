@@ -119,6 +119,7 @@ export function cacheNamesOf({
   );
   return {
     master: (branchId: string) => `${server}/master-${branchId}`,
+    defects: (branchId: string) => `${server}/defects-${branchId}`,
     history: `${id}/history-${fingerprint}`,
   };
 }

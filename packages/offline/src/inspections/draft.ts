@@ -4,6 +4,7 @@ import type {
   FactGap,
   Facts,
   FollowUp,
+  KnownDefect,
   MediaEntry,
   Sheet,
   Stop,
@@ -48,6 +49,8 @@ export interface DraftFields {
   /** The types that this version of the template is limited to. */
   templateVehicleTypes: VehicleType[];
   answers: Answer[];
+  /** The open defects of its truck, trailer and driver. The device keeps them up to date. */
+  defects: DraftDefect[];
   comment: string;
   lat: number | null;
   lng: number | null;
@@ -78,6 +81,7 @@ export const EMPTY_FIELDS: DraftFields = {
   template: null,
   templateVehicleTypes: [],
   answers: [],
+  defects: [],
   comment: '',
   lat: null,
   lng: null,
@@ -100,6 +104,11 @@ export interface LocalMedia extends Pick<MediaEntry, 'id' | 'kind'> {
   annotated: LocalFile | null;
   /** What `annotated` was drawn from, so that it can be corrected. It is never sent. */
   marks?: LocalFile;
+}
+
+export interface DraftDefect extends KnownDefect {
+  /** The ids of its `holders`. */
+  holderIds: string[];
 }
 
 export interface Draft extends DraftFields {

@@ -1,6 +1,7 @@
 import {
   CLOCK_TOLERANCE_MS,
   dayIn,
+  isRecheckAnswer,
   prepareSubmission,
   submissionSchema,
   type Blocker,
@@ -91,6 +92,7 @@ export function createOutbox(context: Context, parts: Parts) {
     const parsed = submissionSchema.parse({
       ...draft,
       ...validSignatures(draft, statementOn(draft, evaluatedOn)),
+      answers: draft.answers.filter((answer) => !isRecheckAnswer(answer)),
       corrections: correctionsOf(draft),
       templateId: template.id,
       templateVersion: template.version,
@@ -105,8 +107,9 @@ export function createOutbox(context: Context, parts: Parts) {
         annotatedSha256: annotated?.sha256,
       })),
     });
-    const filled: FilledInspection = { ...parsed, facts, evaluatedOn };
-    const { submission, evaluation, blockers } = prepareSubmission(filled, template);
+    const answers = [...parsed.answers, ...draft.answers.filter(isRecheckAnswer)];
+    const filled: FilledInspection = { ...parsed, answers, facts, evaluatedOn };
+    const { submission, evaluation, blockers } = prepareSubmission(filled, template, draft.defects);
     if (blockers.length > 0) return blockers;
     if (strandedDefects({ template, facts, answers: draft.answers, evaluatedOn }).length > 0)
       return [{ reason: 'strandedDefect' }];

@@ -4,6 +4,7 @@ import type { Draft } from './draft';
 /** A draft in the parts that are each joined whole. Step 1 is one, so that the facts always describe the chosen truck. */
 const partsOf = ({
   answers,
+  defects,
   media,
   comment,
   lat,
@@ -19,6 +20,7 @@ const partsOf = ({
   inspector: { id: inspectorSig, statement: signedFor.inspectorSig },
   driver: { id: driverSig, statement: signedFor.driverSig },
   answers,
+  defects,
   media,
   comment,
   updatedAt,

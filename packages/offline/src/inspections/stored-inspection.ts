@@ -52,6 +52,8 @@ export interface OutboxEntry extends Pick<
   branchName?: string;
   vehicleId: string;
   trailerId: string | null;
+  /** Absent from entries of release 0.2.0. */
+  driverId?: string;
   plate: string;
   /** Absent only if the inspection could not be read when the store was upgraded. */
   subject?: InspectionSubject;
@@ -95,6 +97,7 @@ export function entryFor({
     branchName: heading.branchName,
     vehicleId,
     trailerId,
+    driverId: submission.driverId,
     kitId,
     result,
     findings,

@@ -1,4 +1,4 @@
-import { factsFrom } from '@loadgate/shared';
+import { evaluateInspection, factsFrom, isRecheckAnswer } from '@loadgate/shared';
 import { sampleAnswer, sampleImage, type SampleFleet } from '@loadgate/shared/testing';
 import type { Device } from '../device';
 
@@ -15,13 +15,31 @@ export function detailsOf({ vehicle, carrier, driver, depot, template }: SampleF
   };
 }
 
+/** Finds repaired every open defect that the answers leave, with a photo where one is asked for. */
+async function recheckAll({ drafts, today }: Device, id: string) {
+  const draft = drafts.get(id);
+  if (!draft?.template || !draft.facts || draft.defects.length === 0) return;
+  const input = { ...draft, template: draft.template, facts: draft.facts, evaluatedOn: today() };
+  const answers = evaluateInspection(input).checks.map(({ answer }) =>
+    isRecheckAnswer(answer) ? { ...answer, value: 'ok' } : answer,
+  );
+  for (const [index, { problems }] of evaluateInspection({ ...input, answers }).checks.entries())
+    if (problems.includes('repairPhotoRequired')) {
+      const photoId = await drafts.addMedia(id, 'photo', sampleImage(`repair ${id} ${index}`));
+      answers[index] = { ...answers[index], photoIds: [photoId] };
+    }
+  drafts.update(id, { answers });
+}
+
 /** A draft that is ready to submit. With `nok`, that point is NOK and carries the photos. */
 export async function fillDraft(
-  { drafts }: Device,
+  device: Device,
   fleet: SampleFleet,
   { nok = '', photos = nok ? 1 : 0, photoPadding = 0 } = {},
 ) {
+  const { drafts } = device;
   const { id } = drafts.create(detailsOf(fleet));
+  await device.defects.applyStored(id);
   const photoIds: string[] = [];
   for (let number = 1; number <= photos; number++)
     photoIds.push(await drafts.addMedia(id, 'photo', sampleImage(id + number, photoPadding)));
@@ -33,6 +51,9 @@ export async function fillDraft(
           ? sampleAnswer(nok, 'nok', { comment: 'Cord showing', photoIds })
           : sampleAnswer(point.id, 'ok'),
       ),
+  });
+  await recheckAll(device, id);
+  drafts.update(id, {
     inspectorSig: await drafts.addMedia(id, 'signature', sampleImage('inspector')),
     driverSig: await drafts.addMedia(id, 'signature', sampleImage('driver')),
   });
