@@ -60,7 +60,7 @@ test('a draft killed while a comment is typed reopens whole, on the version that
   });
 
   await shown(reopened, 'inspect-again').click();
-  await expect(shown(reopened, 'history-vehicle')).toContainText('Tyres · Cord show');
+  await expect(shown(reopened, 'open-defects')).toContainText('Tyres · Cord show');
   await goToPoints(reopened);
   await expect(point(reopened, 'mirrors')).toBeVisible();
 });

@@ -54,7 +54,8 @@ test('an unlisted truck refused offline is found again with its history, and syn
   await shown(page, 'new-inspection').click();
   await fillDetails(page, { plate: 'NEW-77', driver: 'Zoe New' });
   await expect(shown(page, 'field-carrier')).toContainText('North Haulage');
-  await expect(shown(page, 'history-vehicle')).toContainText(/Do not load.*Tyres.*Cord showing/);
+  await expect(shown(page, 'history-vehicle')).toContainText('Do not load');
+  await expect(shown(page, 'open-defects')).toContainText(/Tyres.*Cord showing/);
   await screenshots(page, 'unsent-history');
   await shown(page, 'as-last-time-vehicle').click();
   await goToPoints(page);

@@ -98,6 +98,7 @@ export * from './wording/field-errors';
 export * from './wording/formats';
 export * from './wording/inspection-wording';
 export * from './wording/qr-code';
+export { defectHoldersText, foundOnText, recheckText, verdictText } from './wording/recheck-wording';
 export * from './wording/record-wording';
 export * from './wording/repair-wording';
 export * from './wording/report-wording';

@@ -87,12 +87,12 @@ test('a received truck is offered until master data has caught up, and not after
   expect(atGate(tablet).vehicles.get(vehicle.id)).toBeUndefined();
 });
 
-test('a plate typed twice is one truck, whose earlier defects stay open after a pass', async () => {
+test('a plate typed twice is one truck, with one history', async () => {
   const { tablet, fleet, api } = await openTestSite();
   await tablet.setOnline(false);
   await submitUnlisted(tablet.device, fleet);
   const again = await submitUnlisted(tablet.device, fleet, { plate: 'new 77', nok: '' });
-  const history = { inspectionId: again.id, result: 'pass', openDefects: [{ pointId: 'tyres' }] };
+  const history = { inspectionId: again.id, result: 'pass' };
   expect(atGate(tablet).vehicles.search('77')).toMatchObject([{ id: again.vehicle.id }]);
   expect(atGate(tablet).drivers.search('zoe')).toHaveLength(1);
   expect(atGate(tablet).historyOf(again.vehicle)).toMatchObject(history);

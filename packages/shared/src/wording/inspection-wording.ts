@@ -11,6 +11,7 @@ import type { HazardClass } from '../types/master-data.types';
 import type { AnyPoint } from '../types/template.types';
 import { formatDay } from './formats';
 import type { Reader } from './reader';
+import { earlierDefectText } from './recheck-wording';
 
 export type { Reader };
 
@@ -31,7 +32,10 @@ export function instanceText(
 
 const withPlace = (label: string, place: string | undefined) => (place ? `${label} (${place})` : label);
 
-export function checkTitle({ point, instance }: Pick<Check, 'point' | 'instance'>, reader: Reader): string {
+export function checkTitle(
+  { point, instance }: { point: Pick<AnyPoint, 'label'>; instance?: Instance },
+  reader: Reader,
+): string {
   return withPlace(localize(point.label, reader.languages), instance && instanceText(instance, reader));
 }
 
@@ -41,8 +45,12 @@ export function findingTitle({ kind, label, repeat, holder }: Finding, reader: R
 }
 
 /** The inspector's comment, a block's reason, what is wrong with a document, or why the server found it. */
-export function findingDetail({ comment, expiresOn, explanation }: Finding, { t, language }: Reader): string {
+export function findingDetail(finding: Finding, reader: Reader, timeZone?: string): string {
+  const { comment, expiresOn, explanation, earlierDefect } = finding;
+  const { t, language } = reader;
   if (explanation) return localize(explanation, [language]);
+  if (earlierDefect)
+    return [earlierDefectText(finding, reader, timeZone), comment].filter(Boolean).join(' · ');
   if (expiresOn === undefined) return comment;
   return expiresOn === null
     ? t('finding.missing')

@@ -1,4 +1,4 @@
-import { answerKey, type Check, type Finding } from '@loadgate/shared';
+import { answerKey, checkOfFinding, type Check, type Finding } from '@loadgate/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,9 +17,11 @@ interface FindingListProps {
 export function FindingList({ findings, checks = [], onOpen, renderEvidence }: FindingListProps) {
   const { t } = useTranslation();
   if (findings.length === 0) return null;
+  const byKey = new Map(checks.map((check) => [check.key, check]));
   const renderRow = (finding: Finding) => {
-    const key = answerKey(finding.pointId, finding.instance);
-    const check = checks.find((candidate) => candidate.key === key);
+    const check = checkOfFinding(finding, byKey);
+    const key =
+      check?.key ?? `${answerKey(finding.pointId, finding.instance)} ${finding.checkId} ${finding.about}`;
     return (
       <View key={key}>
         <FindingRow finding={finding} check={check} onPress={check && onOpen && (() => onOpen(check))} />

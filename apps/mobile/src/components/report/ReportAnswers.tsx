@@ -1,11 +1,14 @@
 import {
   answerText,
+  checkTitle,
   instanceText,
   isRepaired,
   isUnchecked,
   localize,
+  recheckText,
   repairText,
   requirementText,
+  verdictText,
   type Check,
   type CheckGroup,
 } from '@loadgate/shared';
@@ -67,10 +70,11 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
   const themed = useStyles();
   const { point, verdict, answer } = check;
   const { sheetId } = point;
-  const label = localize(point.label, reader.languages);
+  const label = check.recheck ? checkTitle(check, reader) : localize(point.label, reader.languages);
   const value = isRepaired(check) ? repairText(check, reader) : answerText(check, reader);
   const note = [
     point.critical && reader.t('finding.critical'),
+    recheckText(check, reader, shown.report.timezone),
     requirementText(point, reader),
     point.legalReference,
   ]
@@ -108,7 +112,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
             <Badge tone="warning" icon="wrench-outline" label={reader.t('repair.title')} />
           )}
           {isUnchecked(check) && <Badge label={reader.t('turnAway.notChecked')} />}
-          {verdict && <Badge {...verdictLook[verdict]} label={reader.t(`verdict.${verdict}`)} />}
+          {verdict && <Badge {...verdictLook[verdict]} label={verdictText(check, reader)} />}
         </Row>
         {!!answer.comment && (
           <Text color="muted" selectable>

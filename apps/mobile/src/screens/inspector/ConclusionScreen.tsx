@@ -36,11 +36,11 @@ export function ConclusionScreen({ route, navigation }: Props) {
 
 function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { draft: DetailedDraft }) {
   const { t } = useTranslation();
-  const { id, template, facts, answers, inspectorSig, driverSig } = draft;
+  const { id, template, facts, answers, defects, inspectorSig, driverSig } = draft;
   const evaluatedOn = useToday();
   const evaluation = useMemo(
-    () => evaluateInspection({ template, facts, answers, inspectorSig, driverSig, evaluatedOn }),
-    [template, facts, answers, inspectorSig, driverSig, evaluatedOn],
+    () => evaluateInspection({ template, facts, answers, defects, inspectorSig, driverSig, evaluatedOn }),
+    [template, facts, answers, defects, inspectorSig, driverSig, evaluatedOn],
   );
   const { result, findings, checks } = evaluation;
   const statement = statementOf(draft, evaluation);

@@ -24,8 +24,14 @@ export function ControlPointsScreen(props: Props) {
 
 /** The draft changes with every tap. Only what seldom changes is passed on, so that a tap renders only its card. */
 function OpenDraft({ draft, ...screen }: Props & { draft: DetailedDraft }) {
-  const { id, template, facts, sheets, answers } = draft;
-  const checklist = useChecklist({ template, facts, evaluatedOn: useToday(), defaultAnswers: answers });
+  const { id, template, facts, sheets, answers, defects } = draft;
+  const checklist = useChecklist({
+    template,
+    facts,
+    defects,
+    evaluatedOn: useToday(),
+    defaultAnswers: answers,
+  });
   useSaveAnswers(id, checklist.form);
   const media = useDraftMedia(draft);
   usePosition(draft, { ask: false });

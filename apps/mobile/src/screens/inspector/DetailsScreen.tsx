@@ -3,6 +3,7 @@ import { findingTitle, recordFindings } from '@loadgate/shared';
 import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Callout, Card, Columns, EmptyState, LoadingState, Stack } from '../../components/common';
+import { OpenDefects } from '../../components/inspection/defects/OpenDefects';
 import { CarrierField } from '../../components/inspection/details/CarrierField';
 import { DetailsFooter } from '../../components/inspection/details/DetailsFooter';
 import { DriverField } from '../../components/inspection/details/DriverField';
@@ -131,6 +132,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
             <UpdateNotice unitTypes={form.details.unitTypes} />
             <DepotField {...form} />
           </Card>
+          <OpenDefects defects={fields.defects} />
           <GapFields {...form} />
           <TimeAndPlace startedAt={draft?.startedAt} position={position} />
         </Stack>

@@ -1,15 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, type Ref } from 'react';
+import { memo, useCallback, useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '../../../theme';
 import { EmptyState } from '../../common';
+import { askedBelow, DefectsAskedBelow } from '../defects/DefectsAskedBelow';
 import { PointCard } from '../points/PointCard';
 import { useChecklistState, useChecklistTools } from './checklist-context';
 import type { PointFilter } from './checklist-state';
 import { column } from './column';
 import { AddRepeatButton, GroupHeading } from './GroupRows';
-import { listRows, type ListRow } from './list-rows';
+import { listRows, withDefectsRow, type ListRow } from './list-rows';
 import type { Guide } from './useGuidedScroll';
 
 interface PointListProps {
@@ -23,10 +24,11 @@ const keyOf = ({ key }: ListRow) => key;
 const kindOf = ({ kind }: ListRow) => kind;
 
 // The list recycles its cells. A card is keyed so that no open keyboard or picker passes to another point.
-function renderRow({ item }: ListRenderItemInfo<ListRow>) {
+function renderRow(item: ListRow, guide: Guide) {
   return (
     <View style={styles.row}>
       {item.kind === 'point' && <PointCard key={item.key} answerKey={item.key} />}
+      {item.kind === 'defects' && <DefectsAskedBelow guide={guide} />}
       {item.kind === 'heading' && <GroupHeading group={item.group} removable={item.removable} />}
       {item.kind === 'add' && <AddRepeatButton section={item.section} count={item.count} />}
     </View>
@@ -36,7 +38,12 @@ function renderRow({ item }: ListRenderItemInfo<ListRow>) {
 export const PointList = memo(function PointList({ filter, hidden, guide, listRef }: PointListProps) {
   const { t } = useChecklistTools().reader;
   const { groups } = useChecklistState((state) => state.outline);
-  const rows = useMemo(() => listRows(groups, hidden), [groups, hidden]);
+  const listsDefects = useChecklistState((state) => filter === 'all' && askedBelow(state).size > 0);
+  const rows = useMemo(() => {
+    const listed = listRows(groups, hidden);
+    return listsDefects ? withDefectsRow(listed) : listed;
+  }, [groups, hidden, listsDefects]);
+  const renderItem = useCallback(({ item }: ListRenderItemInfo<ListRow>) => renderRow(item, guide), [guide]);
   if (rows.length === 0)
     return <EmptyState icon="clipboard-check-outline" title={t(`checklist.empty.${filter}`)} />;
   return (
@@ -45,7 +52,7 @@ export const PointList = memo(function PointList({ filter, hidden, guide, listRe
         key={filter}
         ref={listRef}
         data={rows}
-        renderItem={renderRow}
+        renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
         onScroll={guide.onScroll}

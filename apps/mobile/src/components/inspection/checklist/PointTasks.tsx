@@ -6,7 +6,12 @@ import { CameraModal } from '../../media/CameraModal';
 import { SignatureModal } from '../../media/SignatureModal';
 import { viewOf } from '../../points/point-views';
 import { SheetPanel } from '../../sheets/SheetPanel';
-import { useChecklistTools, useInspectionMedia, type PointTask } from './checklist-context';
+import {
+  useChecklistState,
+  useChecklistTools,
+  useInspectionMedia,
+  type PointTask,
+} from './checklist-context';
 
 interface PointTasksProps {
   tasks: StoreApi<{ task?: PointTask }>;
@@ -18,6 +23,8 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
   const { reader, answerTo, change, answer, begin } = useChecklistTools();
   const media = useInspectionMedia();
   const { task } = useStore(tasks);
+  // An open defect is closed only on the card that shows it.
+  const answersDefect = useChecklistState(({ checks }) => !!task && !!checks.get(task.check.key)?.defects);
   if (!task) return null;
   const onEnd = () => tasks.setState({ task: undefined });
   const { check } = task;
@@ -46,7 +53,7 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
         revision={sheets.find(({ id }) => id === sheetId)?.revision}
         savedBy={sheets.find(({ id }) => id === sheetId)?.updatedAt}
         answer={
-          viewOf(check.point).answeredByVerdict
+          viewOf(check.point).answeredByVerdict && !answersDefect
             ? { value: check.verdict, onAnswer: (verdict) => answer(check, verdict) }
             : undefined
         }

@@ -1,4 +1,5 @@
 import { evaluateInspection, type Check, type Evaluation, type InspectionInput } from '@loadgate/shared';
+import { shallow } from 'zustand/shallow';
 
 export type PointFilter = 'all' | 'missing' | 'nok';
 
@@ -12,6 +13,7 @@ export const FILTERS: Record<PointFilter, (check: Check) => boolean> = {
 
 export interface ChecklistState {
   template: InspectionInput['template'];
+  hasTrailer: boolean;
   evaluation: Evaluation;
   /** By answer key. A check keeps its identity until its card has something new to show. */
   checks: ReadonlyMap<string, Check>;
@@ -26,6 +28,8 @@ export interface ChecklistState {
 const showsTheSame = (before: Check, after: Check) =>
   before.point === after.point &&
   before.verdict === after.verdict &&
+  before.answer.about === after.answer.about &&
+  shallow(before.defects, after.defects) &&
   before.problems.length === after.problems.length &&
   before.problems.every((problem, index) => problem === after.problems[index]);
 
@@ -40,6 +44,7 @@ export function judgeChecklist(input: InspectionInput, previous?: ChecklistState
   }
   return {
     template: input.template,
+    hasTrailer: input.facts.trailer !== null,
     evaluation,
     checks,
     outline: previous && samePoints ? previous.outline : evaluation,

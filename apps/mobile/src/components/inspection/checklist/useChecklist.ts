@@ -8,11 +8,12 @@ import {
 } from '@loadgate/shared';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { judgeChecklist } from './checklist-state';
 import { withEvidenceFor, type DraftAnswer } from './nok-evidence';
 import { useAnswerForm } from './useAnswerForm';
 
-interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'evaluatedOn'> {
+interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'defects' | 'evaluatedOn'> {
   defaultAnswers: readonly Answer[];
 }
 
@@ -20,21 +21,21 @@ interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'e
  * A checklist being filled in. Answers are edited in `form` only; `store` holds the verdicts computed from them.
  * The returned object never changes: each card subscribes to its own point, so a tap renders only that card.
  */
-export function useChecklist({ template, facts, evaluatedOn, defaultAnswers }: ChecklistInput) {
+export function useChecklist({ template, facts, defects, evaluatedOn, defaultAnswers }: ChecklistInput) {
   const form = useAnswerForm(defaultAnswers);
   const [store] = useState(() =>
-    createStore(() => judgeChecklist({ template, facts, evaluatedOn, answers: defaultAnswers })),
+    createStore(() => judgeChecklist({ template, facts, defects, evaluatedOn, answers: defaultAnswers })),
   );
 
-  const latest = useRef({ template, facts, evaluatedOn });
+  const latest = useRef({ template, facts, defects, evaluatedOn });
   useLayoutEffect(() => {
     const before = latest.current;
-    latest.current = { template, facts, evaluatedOn };
-    if (before.template === template && before.facts === facts && before.evaluatedOn === evaluatedOn) return;
+    latest.current = { template, facts, defects, evaluatedOn };
+    if (shallow(before, latest.current)) return;
     // New facts can rename a repeat, so every card is drawn again. Otherwise unchanged cards are kept.
     const previous = before.facts === facts ? store.getState() : undefined;
     store.setState(judgeChecklist({ ...latest.current, answers: form.all() }, previous));
-  }, [template, facts, evaluatedOn, store, form]);
+  }, [template, facts, defects, evaluatedOn, store, form]);
 
   const checklist = useMemo(() => {
     const answerTo = ({ key, point, instance }: Check): DraftAnswer =>

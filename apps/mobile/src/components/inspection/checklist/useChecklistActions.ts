@@ -41,7 +41,8 @@ export function useChecklistActions(
       const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
       // Correcting an earlier answer keeps the place.
       const next = was && isMissing(was) ? nextAfter(check) : undefined;
-      guide.scrollAfterAnswer(check.key, next, after.outline !== before.outline || verdicts.includes('nok'));
+      const reshaped = after.outline !== before.outline || verdicts.includes('nok') || !!check.defects;
+      guide.scrollAfterAnswer(check.key, next, reshaped);
     };
     return {
       ...checklist,

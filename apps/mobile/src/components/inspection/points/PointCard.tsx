@@ -5,6 +5,9 @@ import { makeStyles, radius, shadow, space } from '../../../theme';
 import type { AnswerInputProps } from '../../points/point-view';
 import { viewOf } from '../../points/point-views';
 import { useChecklistState, useChecklistTools, useTyped } from '../checklist/checklist-context';
+import { AboutChoice } from '../defects/AboutChoice';
+import { CardDefects } from '../defects/CardDefects';
+import { RecheckAnswer } from '../defects/RecheckAnswer';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
 import { SetAsideNote } from './SetAsideNote';
@@ -16,7 +19,8 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   const spotlit = useChecklistState((state) => state.spotlit === true && state.current === answerKey);
   const annotated = useTyped(answerKey, (typed) => !!typed?.photoIds.length || !!typed?.comment);
   const hasSetAside = useTyped(answerKey, (typed) => !!typed?.setAside);
-  const hasEvidence = check?.verdict === 'nok' || annotated;
+  const hasEvidence =
+    check?.verdict === 'nok' || annotated || !!check?.problems.includes('repairPhotoRequired');
   // The answer paints first, and the camera and comment a frame later.
   const evidenceReady = useDeferredValue(hasEvidence);
   if (!check) return null;
@@ -39,6 +43,8 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
           {Feedback && <Feedback check={check} />}
         </View>
       </View>
+      {check.defects && <CardDefects check={check} />}
+      {verdict === 'nok' && evidenceReady && <AboutChoice check={check} />}
       {hasEvidence && evidenceReady && <Evidence check={check} />}
       {hasSetAside && verdict !== 'nok' && <SetAsideNote check={check} />}
     </View>
@@ -52,7 +58,7 @@ function useGiven(check: Check) {
 
 /** Apart from the card, so that a tap renders the buttons and nothing around them. */
 function Input({ check, title }: Omit<AnswerInputProps, 'given'>) {
-  const OfItsType = viewOf(check.point).Input;
+  const OfItsType = check.recheck ? RecheckAnswer : viewOf(check.point).Input;
   return <OfItsType check={check} given={useGiven(check)} title={title} />;
 }
 

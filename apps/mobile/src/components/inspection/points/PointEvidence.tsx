@@ -18,7 +18,9 @@ export function PointEvidence({ check, given }: EvidenceProps) {
   const { point, problems } = check;
   const isRepair = given.beforeRepair !== undefined;
   const isNok = check.verdict === 'nok' || isRepair;
-  const needsPhoto = problems.includes('photoRequired');
+  const closesDefect = !isRepair && problems.includes('repairPhotoRequired');
+  const photoProblem = closesDefect ? 'repairPhotoRequired' : problems.find((one) => one === 'photoRequired');
+  const offersCamera = isNok || closesDefect;
 
   const photos = given.photoIds.flatMap((id, index) => {
     const file = media.files[id];
@@ -40,7 +42,7 @@ export function PointEvidence({ check, given }: EvidenceProps) {
     media.discard(photoId);
   };
 
-  const photoPart = (isNok || photos.length > 0) && (
+  const photoPart = (offersCamera || photos.length > 0) && (
     <Row wrap align="flex-start">
       {photos.length > 0 && (
         <View style={styles.photos}>
@@ -51,25 +53,25 @@ export function PointEvidence({ check, given }: EvidenceProps) {
           />
         </View>
       )}
-      {isNok && (
+      {offersCamera && (
         <Stack gap="xs" style={styles.camera}>
           <Button
             size="glove"
             icon="camera-plus-outline"
-            variant={needsPhoto || (isRepair && photos.length === 0) ? 'solid' : 'tint'}
+            variant={photoProblem || (isRepair && photos.length === 0) ? 'solid' : 'tint'}
             label={t(
               photos.length > 0
                 ? 'checklist.anotherPhoto'
-                : isRepair
+                : isRepair || closesDefect
                   ? 'repair.takePhoto'
                   : 'checklist.takePhoto',
             )}
             onPress={() => begin({ kind: 'photo', check })}
             testID="take-photo"
           />
-          {needsPhoto && (
+          {photoProblem && (
             <Text variant="meta" color="nok">
-              {problemText('photoRequired', point, reader)}
+              {problemText(photoProblem, point, reader)}
             </Text>
           )}
         </Stack>
@@ -81,7 +83,7 @@ export function PointEvidence({ check, given }: EvidenceProps) {
       {isRepair && <RepairPanel check={check} given={given} />}
       <Columns min={300}>
         {photoPart}
-        {(isNok || given.comment !== '') && <PointComment check={check} given={given} />}
+        {(isNok || !!check.defects || given.comment !== '') && <PointComment check={check} given={given} />}
       </Columns>
       {isNok && !isRepair && !check.recheck && <BeginRepairButton check={check} given={given} />}
     </>

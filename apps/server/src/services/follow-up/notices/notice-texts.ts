@@ -39,7 +39,7 @@ export function mailText(kind: AlertKind, report: Report, reader: Reader, public
   const set = (text: string) => inOwnDirection(text, isRightToLeft(language));
   const findings = report.findings.map((finding) => {
     const severity = severityText(finding, reader);
-    return `- ${[severity, findingTitle(finding, reader), findingDetail(finding, reader)].filter(Boolean).map(set).join(' · ')}`;
+    return `- ${[severity, findingTitle(finding, reader), findingDetail(finding, reader, report.timezone)].filter(Boolean).map(set).join(' · ')}`;
   });
   const paragraphs = [
     t(`result.${report.result}`),

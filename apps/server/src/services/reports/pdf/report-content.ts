@@ -17,6 +17,7 @@ import {
   localize,
   positionText,
   readerFor,
+  recheckText,
   repairText,
   type Report,
   reportDetails,
@@ -24,6 +25,7 @@ import {
   reportNotes,
   requirementText,
   signatureIdOf,
+  verdictText,
 } from '@loadgate/shared';
 import { withBoundedLines } from './text-lines';
 
@@ -76,16 +78,17 @@ export function reportContent(report: Report) {
     ];
     const noVerdict = isUnchecked(check) ? t('turnAway.notChecked') : '';
     return {
-      label: set(localize(check.point.label, languages)),
+      label: set(check.recheck ? checkTitle(check, reader) : localize(check.point.label, languages)),
       requirement: line(
         check.point.critical ? t('finding.critical') : '',
+        recheckText(check, reader, report.timezone),
         requirementText(check.point, reader),
         check.point.legalReference,
       ),
       // The comment takes the value's place where the verdict says it all.
       value: set(value || comment),
       comment: value && set(comment),
-      verdict: check.verdict ? t(`verdict.${check.verdict}`) : noVerdict,
+      verdict: verdictText(check, reader) || noVerdict,
       tone: check.verdict ?? 'na',
     };
   };
@@ -116,7 +119,7 @@ export function reportContent(report: Report) {
       severity: t(finding.critical ? 'finding.critical' : 'finding.remark'),
       title: set(findingTitle(finding, reader)),
       lines: [
-        set(findingDetail(finding, reader)),
+        set(findingDetail(finding, reader, report.timezone)),
         finding.foundOnReceipt ? t('finding.foundOnReceipt') : '',
         ...repairLines(repairs.get(answerKey(finding.pointId, finding.instance))),
       ],
