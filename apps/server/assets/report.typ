@@ -45,6 +45,19 @@
   text(size: 8.5pt, entry.caption)
 })
 
+#let pass-block(pass) = block(width: 100%, stroke: rule, radius: 6pt, inset: 10pt, above: 9pt, breakable: false, grid(
+  columns: (1fr, auto),
+  gutter: 10pt,
+  align: horizon,
+  {
+    text(fill: muted, pass.title)
+    block(above: 9pt, below: 12pt, text(size: 20pt, weight: "bold", pass.number))
+    grid(columns: (auto, 1fr), gutter: 8pt, ..pass.rows.map(row => (text(fill: muted, row.label), row.value)).flatten())
+    text(size: 8.5pt, fill: muted, pass.note)
+  },
+  if pass.code != none { image(bytes(pass.code.svg), format: "svg", width: 44mm, alt: pass.code.alt) },
+))
+
 // A very long report comes in parts, each with some of the rows. A heading is repeated where its rows go on.
 #if report.part == 1 {
   text(fill: muted, report.title)
@@ -53,6 +66,7 @@
     text(size: 12pt, report.subject)
   }))
   for note in report.notes { block(width: 100%, inset: 8pt, radius: 4pt, above: 6pt, fill: tint.remark, note) }
+  if report.pass != none { pass-block(report.pass) }
   if not report.hasFindings [
     = #report.headings.findings
     #report.noFindings

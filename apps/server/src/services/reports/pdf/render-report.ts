@@ -1,6 +1,7 @@
 import type { Report } from '@loadgate/shared';
 import type { MediaStore } from '../../../adapters/media-store';
 import type { Typesetter } from '../../../adapters/typesetter';
+import { passContent } from './pass-content';
 import { reportContent, type Picture } from './report-content';
 import { splitIntoParts } from './report-parts';
 import { shrinkPictures } from './shrink-pictures';
@@ -42,6 +43,7 @@ export async function renderReport(
       ...content,
       part: index + 1,
       partCount: parts.length,
+      pass: index === 0 ? passContent(report) : null,
       hasFindings: whole.findings.length > 0,
       photos: content.photos.map(placed),
       signatures: content.signatures.map(placed),
