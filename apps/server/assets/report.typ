@@ -66,7 +66,7 @@
     text(size: 12pt, report.subject)
   }))
   for note in report.notes { block(width: 100%, inset: 8pt, radius: 4pt, above: 6pt, fill: tint.remark, note) }
-  if report.pass != none { pass-block(report.pass) }
+  if report.at("pass", default: none) != none { pass-block(report.pass) }
   if not report.hasFindings [
     = #report.headings.findings
     #report.noFindings
