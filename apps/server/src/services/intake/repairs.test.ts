@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, test } from 'vitest';
+import { errorOf, plainImage, setUpGate, sha256, sharedTestServer, uploadFiles } from '../../testing';
+import { pdfContents } from '../../testing/pdf-contents';
+
+let org, gate, original;
+beforeAll(async () => {
+  org = await (await sharedTestServer()).createOrg();
+  gate = await setUpGate(org);
+  original = await plainImage('jpeg', 'blue');
+});
+
+/** The tyres were NOK, and are OK now. */
+function repaired() {
+  const filled = gate.fill({ nok: ['tyres'] });
+  const id = randomUUID();
+  const { pointId, ...beforeRepair } = filled.body.answers[0];
+  filled.body.answers[0] = { pointId, value: 'ok', comment: 'Spare fitted', photoIds: [id], beforeRepair };
+  filled.body.media.push({ id, kind: 'photo', sha256: sha256(original) });
+  filled.files.push({ id, original });
+  return filled;
+}
+const send = ({ body }) => org.inspector.api.inspections.submit({ body });
+
+test('a repair on the spot clears the truck with a remark, counts in the top 10 and leaves nothing open', async () => {
+  const { api } = org.admin;
+  const filled = repaired();
+  const receipt = await send(filled);
+  expect(receipt.result).toBe('passWithRemarks');
+  expect(receipt.missingMedia).toHaveLength(4);
+  await uploadFiles(org.inspector, filled);
+  const { text } = await pdfContents((await api.reports.pdf({ params: receipt })).bytes);
+  expect(text).toMatch(
+    /Remark Tyres Faulty tyres Fixed on the spot.*Spare fitted.*Before the repair.*After the repair/,
+  );
+
+  expect((await api.kpis.get({})).topNonConformities).toMatchObject([{ count: 1 }]);
+  expect((await api.actions.list()).items).toEqual([]);
+  const next = await gate.submit({
+    answers: ['tyres', 'lights', 'horn'].map((pointId) => ({ pointId, value: 'na' })),
+  });
+  expect(next.result).toBe('pass');
+});
+
+test.each([
+  ['was no NOK', ({ answers }) => (answers[0].beforeRepair.value = 'ok')],
+  ['does not pass', ({ answers }) => (answers[0].value = 'na')],
+  ['has no photo after', ({ answers }) => (answers[0].photoIds = [])],
+  ['cites a photo that is not listed', ({ answers }) => (answers[0].beforeRepair.photoIds = [randomUUID()])],
+])('a repair that %s is refused, naming its point', async (_, spoil) => {
+  const filled = repaired();
+  spoil(filled.body);
+  expect(await errorOf(send(filled))).toMatchObject({ status: 422, fields: { tyres: expect.any(String) } });
+});
