@@ -12,6 +12,7 @@ import { addImportRoutes } from './imports.routes';
 import { addInspectionRoutes } from './inspections.routes';
 import { addLiveRoute } from './live.routes';
 import { addMasterDataRoutes } from './master-data.routes';
+import { addPassRoutes } from './passes.routes';
 import { addPdfRoutes } from './pdf.routes';
 import { addSheetRoutes } from './sheets.routes';
 import { limitBodyMemory } from './support/body-memory';
@@ -94,6 +95,7 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
   addImportRoutes(app);
   addInspectionRoutes(app);
   addPdfRoutes(app);
+  addPassRoutes(app);
   addFollowUpRoutes(app);
   await addLiveRoute(app);
   return app;

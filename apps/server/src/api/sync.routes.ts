@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
+import { syncPasses } from '../services/passes/sync-passes';
 import { syncDefects } from '../services/sync/sync-defects';
 import { syncHistory } from '../services/sync/sync-history';
 import { syncMaster } from '../services/sync/sync-master';
@@ -14,6 +15,7 @@ export function addSyncRoutes(app: FastifyInstance) {
     implement(scope, routes.sync.master, ({ caller, query, templateFormat }) =>
       syncMaster(db, caller, query, templateFormat),
     );
+    implement(scope, routes.passes.sync, ({ caller, query }) => syncPasses(db, caller, query));
     implement(scope, routes.sync.history, ({ caller, query }) => syncHistory(db, caller, query));
     implement(scope, routes.sync.defects, ({ caller, query }) => syncDefects(db, caller, query));
   });

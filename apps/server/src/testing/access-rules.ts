@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { RECORD_KINDS, type RecordKind } from '@loadgate/shared';
 import type { RawRequest } from './test-client';
-import { plainImage, setUpGate, uploadFiles } from './test-gate';
+import { plainImage, setUpGate, sha256, uploadFiles } from './test-gate';
 import type { TestServer } from './test-server';
 
 /** An organisation that has one of everything. */
@@ -127,6 +127,16 @@ const newUser = (ids: Ids) => ({
 const newTemplate = ({ ids, sections }: World) => ({ name: unique(), sections, branchIds: [ids.branch] });
 const newSheet = (ids: Ids) => ({ title: { en: unique() }, mediaPaths: [ids.libraryPath] });
 const newAction = (ids: Ids) => ({ inspectionId: ids.report, ownerId: ids.user });
+const newTablet = (ids: Ids) => ({
+  id: randomUUID(),
+  branchId: ids.branch,
+  publicKey: sha256(randomBytes(8)),
+});
+const clearAnotherTruck = async (world: World) =>
+  world.gate.submit({
+    vehicleId: (await newRecord(world, 'vehicles')).id,
+    driverId: (await newRecord(world, 'drivers')).id,
+  });
 const ofDepot = ({ ids }: World) => ({ params: { kind: 'depots', id: ids.depots } });
 const sheetRevision = ({ ids }: World) => ({ params: { id: ids.sheet, revision: 1 } });
 const csv = () => ({ params: { kind: 'products' }, files: { file: new Blob(['Name\nDiesel\n']) } });
@@ -281,6 +291,27 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'reports.setAsidePdfs': own('ma'),
   'reports.retryPdf': ofBranch('ma', byId('report')),
   'reports.close': ofBranch('ma', byId('report')),
+
+  'passes.clearance': own('imca', ({ gate }) => ({ query: { plate: gate.vehicle.plate } })),
+  'passes.markLoaded': ofBranch('ima', async (world) => made(clearAnotherTruck(world))),
+  'passes.noteLoading': ofBranch('ima', ({ ids }) => ({
+    body: {
+      id: randomUUID(),
+      inspectionId: randomUUID(),
+      branchId: ids.branch,
+      depotId: randomUUID(),
+      plate: unique(),
+      trailerPlate: null,
+      loadedAt: new Date().toISOString(),
+    },
+  })),
+  // An unknown inspection is no error here, since it may still be on a tablet.
+  'passes.lookUp': ofBranch('ima', ({ ids, gate }) => ({
+    query: { branchId: ids.branch, plate: gate.vehicle.plate },
+  })),
+  'passes.sync': ofBranch('ima', ({ ids }) => ({ query: { branchId: ids.branch } })),
+  'tabletKeys.register': ofBranch('ima', ({ ids }) => ({ body: newTablet(ids) })),
+  'tabletKeys.end': ofOrg('a', ({ api, ids }) => made(api.tabletKeys.register({ body: newTablet(ids) }))),
 
   'alerts.list': [own('imca'), own('imca', ({ ids }) => ({ query: { branchId: ids.branch } }))],
   'alerts.acknowledge': ofBranch('ma', byId('alert')),

@@ -5,12 +5,20 @@ const TABLES = [
   'nok_points',
   'alerts',
   'actions',
+  'passes',
   'report_states',
   'inspection_contents',
   'inspection_files',
 ];
 const ID_COLUMNS = ['id', 'inspection_id'];
-const TIME_COLUMNS = ['effective_at', 'submitted_at', 'received_at', 'created_at'];
+const TIME_COLUMNS = [
+  'effective_at',
+  'submitted_at',
+  'received_at',
+  'created_at',
+  'issued_at',
+  'valid_until',
+];
 const HOURS_APART = 24;
 
 function copied(column: string) {

@@ -4,6 +4,7 @@ import { followUpRoutes } from './follow-up.api';
 import { importRoutes } from './imports.api';
 import { inspectionRoutes } from './inspections.api';
 import { masterDataRoutes } from './master-data.api';
+import { passRoutes } from './passes.api';
 import { sheetRoutes } from './sheets.api';
 import { templateRoutes } from './templates.api';
 
@@ -15,6 +16,7 @@ export const routes = {
   ...importRoutes,
   ...inspectionRoutes,
   ...followUpRoutes,
+  ...passRoutes,
 };
 export type Routes = typeof routes;
 

@@ -1,5 +1,6 @@
 import { routes } from '../api/routes';
 import { settledFollowUp } from '../rules/follow-ups';
+import { passOf } from '../rules/passes/pass-terms';
 import { plateKey } from '../rules/plates';
 import { MANAGERS } from '../types/account.types';
 import type { Alert } from '../types/alert.types';
@@ -7,6 +8,7 @@ import type { MediaEntry } from '../types/inspection.types';
 import type { VehicleHistory } from '../types/sync.types';
 import { memoryDefects } from './memory-defects';
 import { filePath, missingMediaOf, readableInspection } from './memory-inspections';
+import { memoryVisitOf } from './memory-passes';
 import { serve } from './memory-route';
 import { canSee, found, type MemoryInspection, type MemoryState, type MemoryUser } from './memory-state';
 
@@ -39,6 +41,7 @@ export function reportHandlers(state: MemoryState) {
         photos: filesOf('photo'),
         signatures: filesOf('signature'),
         missingMedia: missingMediaOf(state, inspection),
+        pass: passOf(memoryVisitOf(inspection), inspection.passCode ?? null) ?? undefined,
         closedByName: null,
         followedBy: [],
         pdfPath: null,

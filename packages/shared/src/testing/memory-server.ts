@@ -5,6 +5,7 @@ import type { Route } from '../api/route';
 import { routes } from '../api/routes';
 import { accountHandlers, callerOf } from './memory-accounts';
 import { inspectionHandlers } from './memory-inspections';
+import { passHandlers } from './memory-passes';
 import { recordHandlers } from './memory-records';
 import { reportHandlers } from './memory-reports';
 import { createMemoryState, apiError } from './memory-state';
@@ -32,6 +33,7 @@ export function createMemoryServer() {
     ...recordHandlers(state),
     ...inspectionHandlers(state),
     ...reportHandlers(state),
+    ...passHandlers(state),
   ]);
   const calls: { route: Route; request: AnyRequest }[] = [];
   let faults: Fault[] = [];

@@ -5,6 +5,7 @@ import { translatorFor } from '../i18n/translator';
 import type { AcceptedInspection } from '../rules/receipt/judge-submission';
 import type { Branch, Organisation, Role, User } from '../types/account.types';
 import type { Alert } from '../types/alert.types';
+import type { Loading, PassKey } from '../types/pass.types';
 import type { Report } from '../types/report.types';
 import type { MasterRecords, SyncEntity } from '../types/sync.types';
 import type { Template } from '../types/template.types';
@@ -83,6 +84,9 @@ export function createMemoryState() {
     pageSize: 1000,
     inspections: new Map<string, MemoryInspection>(),
     alerts: new Map<string, Alert>(),
+    loadings: new Map<string, Loading>(),
+    /** By the tablet's id. */
+    tabletKeys: new Map<string, PassKey>(),
     files: new Map<string, MemoryFile>(),
 
     /** Finds a removed record too. */

@@ -76,7 +76,7 @@ const passVisitSchema = z.object({
   /** Null until the server has it. */
   receivedAt: instantSchema.nullable(),
   refused: z.boolean(),
-  voided: z.boolean(),
+  voidedAt: instantSchema.nullable(),
   pass: passSchema
     .pick({ issuedAt: true, validUntil: true, productName: true, orderNumber: true })
     .extend({ keyId: z.string().nullable(), overruled: z.boolean() })
@@ -96,10 +96,13 @@ export const loadingSchema = z.object({
 });
 export type Loading = z.infer<typeof loadingSchema>;
 
+/** A vehicle, with its plate, or a driver. */
+const holderSchema = z.object({ holderId: idSchema, plate: z.string().nullable() });
+
 /** What ends passes apart from inspections and loadings. */
 const passEndingsSchema = z.object({
   /** Each is a moment at which a vehicle or driver was blocked. */
-  blocks: z.array(z.object({ holderId: idSchema, plate: z.string().nullable(), at: instantSchema })),
+  blocks: z.array(holderSchema.extend({ at: instantSchema })),
   /** The public keys that sign the organisation's codes, in hexadecimal. */
   keys: z.array(z.object({ id: z.string(), publicKey: z.string(), endedAt: instantSchema.nullable() })),
   restoredAt: instantSchema.nullable(),
@@ -112,7 +115,7 @@ export const passKnowledgeSchema = passEndingsSchema.extend({
   visits: z.array(passVisitSchema),
   loadings: z.array(loadingSchema),
   /** The open critical defects, each with the inspection that last saw it. */
-  defects: z.array(z.object({ holderId: idSchema, inspectionId: idSchema })),
+  defects: z.array(holderSchema.extend({ inspectionId: idSchema, foundAt: instantSchema })),
 });
 export type PassKnowledge = z.infer<typeof passKnowledgeSchema>;
 
@@ -124,6 +127,7 @@ export const passLookupSchema = z.object({
   plate: plateSchema.optional(),
   trailerPlate: plateSchema.optional(),
   issuedAt: instantSchema.optional(),
+  validUntil: instantSchema.optional(),
 });
 export type PassLookup = z.infer<typeof passLookupSchema>;
 

@@ -15,6 +15,8 @@ interface EventFields {
   reportCompleted: { inspectionId: string };
   /** A manager has asked again for a PDF that was set aside. */
   pdfRetried: { inspectionId: string };
+  /** A pass was marked as loaded. A marking made offline may arrive before its inspection, or be the second. */
+  passUsed: { loadingId: string; inspectionId: string; orgId: string; branchId: string; loadedAt: string };
   recordsMerged: { orgId: string };
 }
 

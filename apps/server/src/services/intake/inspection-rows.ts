@@ -9,8 +9,10 @@ import type {
   reportStates,
 } from '../../models/inspections.table';
 import { failedPointValue } from '../checks/failed-points';
+import type { passes } from '../../models/passes.table';
 import { plateValue, type ReportValue, reportValue } from '../reports/report-values';
 import type { Judged } from './judge';
+import { passRowOf } from './pass-row';
 
 type ContentRow = typeof inspectionContents.$inferInsert;
 
@@ -24,6 +26,7 @@ export interface InspectionRows {
   nokPoints: (typeof nokPoints.$inferInsert)[];
   alert: typeof alerts.$inferInsert | undefined;
   actions: (typeof actions.$inferInsert)[];
+  pass: typeof passes.$inferInsert | undefined;
   values: ReportValue[];
 }
 
@@ -196,6 +199,7 @@ export function rowsOf(judged: Judged): InspectionRows {
         note: '',
         createdAt,
       })),
+    pass: passRowOf(judged),
     values: valuesOf(judged, inspection),
   };
 }

@@ -10,10 +10,12 @@ import {
   nokPoints,
   reportStates,
 } from '../../models/inspections.table';
+import { passes } from '../../models/passes.table';
 import { insertFromJson } from '../../database/json-rows';
 import { prepared } from '../../database/prepared';
 import type { ServerEvent } from '../events/events';
 import { rememberReportValues, saveReportValues } from '../reports/report-values';
+import { notifyingOf } from '../support/live-notices';
 import type { InspectionRows } from './inspection-rows';
 
 const dependent = (table: PgTable, placeholder: string) =>
@@ -23,14 +25,15 @@ const dependent = (table: PgTable, placeholder: string) =>
 // inspections wait for each other instead of deadlocking.
 const insertAll = prepared<{ id: string }, Record<string, string>>(
   'store_inspections',
-  sql`with added as (${insertFromJson(inspections, 'inspections')} order by sent.id on conflict (id) do nothing returning id),
+  sql`with added as (${insertFromJson(inspections, 'inspections')} order by sent.id on conflict (id) do nothing returning id, org_id),
     contents as (${dependent(inspectionContents, 'contents')}),
     states as (${dependent(reportStates, 'states')}),
     files as (${dependent(inspectionFiles, 'files')}),
     noks as (${dependent(nokPoints, 'nokPoints')}),
     opened as (${dependent(actions, 'actions')}),
+    issued as (${dependent(passes, 'passes')}),
     raised as (${dependent(alerts, 'alerts')})
-  select id from added`,
+  select id, ${notifyingOf('passes', sql`org_id`)} from added`,
 );
 
 function eventsOf({ inspection, alert, files }: InspectionRows): ServerEvent[] {
@@ -52,6 +55,7 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
     files: json((rows) => rows.files),
     nokPoints: json((rows) => rows.nokPoints),
     actions: json((rows) => rows.actions),
+    passes: json((rows) => rows.pass ?? []),
     alerts: json((rows) => rows.alert ?? []),
   });
   const ids = new Set(inserted.map(({ id }) => id));

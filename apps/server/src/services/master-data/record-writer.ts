@@ -16,6 +16,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../../database/connection';
 import { depots, recordChanges } from '../../models/master-data.table';
+import { noteBlocks } from './note-blocks';
 import { columnOf, tableOf } from './record-store';
 
 /** A transaction that has taken its change number, and whose work it is. */
@@ -131,5 +132,6 @@ export async function writeRecords<Kind extends RecordKind>(
       written += rows.length;
     }
   }
+  await noteBlocks(change.tx, change.orgId, writes);
   return written;
 }

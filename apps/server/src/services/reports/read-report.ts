@@ -16,6 +16,7 @@ import {
 } from '../../models/inspections.table';
 import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
+import { reportPass } from '../passes/report-pass';
 import { loadPublishedTemplate } from './published-templates';
 import { found } from '../support/request-error';
 
@@ -81,6 +82,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     ...content,
     template: found(template),
     findings: withCheckIds(found(template), content.findings),
+    pass: inspection.result === 'fail' ? undefined : await reportPass(db, inspection),
     photos: filesOf('photo'),
     signatures: filesOf('signature'),
     missingMedia: files.filter((file) => !file.originalPath || lost.includes(file.id)).map((file) => file.id),

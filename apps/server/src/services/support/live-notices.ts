@@ -1,5 +1,5 @@
 import type { LiveChange } from '@loadgate/shared';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
 
@@ -10,6 +10,10 @@ export type LiveNotice =
   { alertId: string; orgId: string } | { changed: LiveChange; orgId: string } | { accessOf: string };
 
 export const notifying = (notice: LiveNotice) => sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`;
+
+/** The same for each row's own organisation. PostgreSQL sends equal notices of one transaction once. */
+export const notifyingOf = (changed: LiveChange, orgId: SQL) =>
+  sql`pg_notify(${LIVE_CHANNEL}, json_build_object('changed', ${changed}::text, 'orgId', ${orgId})::text)`;
 
 const notifyAll = prepared<never, { payloads: string[] }>(
   'live_notices',
