@@ -19,6 +19,7 @@ import { createResends } from './inspections/resends';
 import { createStuckNotices } from './inspections/stuck-notices';
 import { createTurnAway } from './inspections/turn-away';
 import { createUploader } from './inspections/uploader';
+import { createPasses } from './passes/passes';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
 import { createBackground, oneAtATime, type Context } from './tasks';
@@ -85,6 +86,7 @@ export function createDevice(platform: Platform) {
   const pins = createPins(context, settings, accounts);
   const master = createMasterCache(context, settings, accounts, () => {
     background.run(sheetFiles.update());
+    void passes.refresh();
     background.run(serverDefects.refresh().then(defectPhotos.update));
   });
   const serverDefects = createServerDefects(context, settings, accounts);
@@ -99,6 +101,7 @@ export function createDevice(platform: Platform) {
     currentRecords: {
       applyStored: (id) => currentRecords.applyStored(id).then(() => openDefects.applyStored(id)),
     },
+    signPass: (...cleared): Promise<string | undefined> => passes.sign(...cleared),
     onQueued() {
       uploader.wake();
       background.run(sendStuckNotices());
@@ -118,6 +121,7 @@ export function createDevice(platform: Platform) {
     outbox,
   });
   const defectPhotos = createDefectPhotos(context, { accounts, connection, serverDefects, drafts, uploader });
+  const passes = createPasses(context, { settings, accounts, connection, master, outbox, openDefects });
   const upkeep = createUpkeep(context, {
     settings,
     accounts,
@@ -128,7 +132,7 @@ export function createDevice(platform: Platform) {
     sheetFiles,
     isUpgraded: versioned.isUpgraded,
   });
-  const storedMaps = [settings.stored, accounts.stored, drafts.stored, outbox.entries];
+  const storedMaps = [settings.stored, accounts.stored, drafts.stored, outbox.entries, passes.markings];
 
   const network = derive([connection.store, session.store, master.failures], () => {
     const { serverAddress } = session.store.getState();
@@ -199,7 +203,7 @@ export function createDevice(platform: Platform) {
 
   const stopListening = platform.tabs.listen((key) => {
     if (key === VERSION_KEY) background.run(versioned.check().catch(stopIfStoreIsNewer));
-    for (const part of [...storedMaps, master, serverDefects, sheetFiles])
+    for (const part of [...storedMaps, master, serverDefects, passes, sheetFiles])
       background.run(part.onAnnounced(key));
   });
 
@@ -229,8 +233,10 @@ export function createDevice(platform: Platform) {
       return;
     }
     master.follow();
+    passes.follow();
     session.store.subscribe((now, before) => {
       master.follow();
+      passes.follow();
       if (now.user && now.user.id !== before.user?.id) resume();
     });
     connection.store.subscribe(planSync);
@@ -249,7 +255,11 @@ export function createDevice(platform: Platform) {
   }
 
   return {
-    session,
+    session: {
+      ...session,
+      signIn: (credentials: Parameters<typeof session.signIn>[0]) =>
+        session.signIn(credentials).then(passes.renewEndedKey),
+    },
     pins,
     accounts: accounts.stored.store,
     network,
@@ -258,6 +268,7 @@ export function createDevice(platform: Platform) {
     defects: { applyStored: openDefects.applyStored, photo: defectPhotos.read },
     outbox,
     turnAway: createTurnAway(context, { settings, accounts, master, drafts, outbox }),
+    passes: passes.forScreens,
     queue,
     uploads: { store: uploader.store, progress: uploader.progress },
     sheetFiles: sheetFiles.store,
@@ -269,8 +280,10 @@ export function createDevice(platform: Platform) {
     sync,
     resume,
     /** The server has said that something changed. */
-    noteChange: (what: LiveChange) =>
-      background.run(what === 'profile' ? connection.probe() : master.refreshRecords()),
+    noteChange(what: LiveChange) {
+      const fetch = { profile: connection.probe, masterData: master.refreshRecords, passes: passes.refresh };
+      background.run(fetch[what]());
+    },
     checkIn: () => background.attempt(connection.probe()),
     settled: background.settled,
     now: settings.now,

@@ -34,6 +34,7 @@ export {
   withSupplied,
 } from './inspections/supplied-facts';
 export { asTurnedAway } from './inspections/turned-away-draft';
+export type { PassQuery } from './passes/check-pass';
 export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
 export { SaveError } from './storage/save-error';
 export { singleTab } from './tasks';

@@ -37,7 +37,7 @@ export interface Tabs {
 /** All that this package knows of the world outside it. */
 export interface Platform {
   records: RecordStore;
-  /** For tokens and PINs. */
+  /** For tokens, PINs and the key that signs passes. */
   secrets: KeyValueStore;
   files: FileStore;
   tabs: Tabs;
@@ -51,6 +51,8 @@ export interface Platform {
   /** Returns a function that cancels it. */
   schedule(run: () => void, delayMs: number): () => void;
   newId(): string;
+  /** From a secure generator: they become the key that signs passes. */
+  randomBytes(count: number): Uint8Array;
   sha256(bytes: Uint8Array): Promise<string>;
   /** Gets a stable code, never any content. */
   noteFailure(code: string): void;

@@ -94,7 +94,7 @@ export function createUpkeep(
     return [
       names.history,
       `${account.id}/${SHEET_LIST}`,
-      ...account.branches.flatMap(({ id }) => [names.master(id), names.defects(id)]),
+      ...account.branches.flatMap(({ id }) => [names.master(id), names.defects(id), names.passes(id)]),
     ];
   }
 

@@ -1,6 +1,6 @@
 import type { Platform } from '@loadgate/offline';
 import { httpTransport, languageSchema } from '@loadgate/shared';
-import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo-crypto';
 import { i18n } from '../config/i18n';
 import { defaultServerAddress } from '../config/server-address';
 import { noteSyncFailure } from '../device/crash-reports';
@@ -29,6 +29,7 @@ export const appPlatform = (): Platform => ({
     return () => clearTimeout(timer);
   },
   newId: randomUUID,
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   sha256,
   noteFailure: noteSyncFailure,
 });

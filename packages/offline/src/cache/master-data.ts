@@ -120,6 +120,7 @@ export function cacheNamesOf({
   return {
     master: (branchId: string) => `${server}/master-${branchId}`,
     defects: (branchId: string) => `${server}/defects-${branchId}`,
+    passes: (branchId: string) => `${server}/passes-${branchId}`,
     history: `${id}/history-${fingerprint}`,
   };
 }

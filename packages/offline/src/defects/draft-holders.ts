@@ -14,6 +14,8 @@ export interface DraftHolder {
   idIn: (entry: OutboxEntry) => string | undefined;
 }
 
+export type CitedHolder = Omit<DraftHolder, 'role'>;
+
 export function holdersOf(draft: DraftFields, master: MasterData): DraftHolder[] {
   const chosen = chosenAtGate(draft, master);
   function isRecord(id: string, citedId: string | null | undefined) {

@@ -7,7 +7,7 @@ import {
   type OpenDefect,
 } from '@loadgate/shared';
 import { dequal } from 'dequal';
-import type { Accounts } from '../accounts/accounts';
+import type { Account, Accounts } from '../accounts/accounts';
 import type { MasterCache } from '../cache/master-data';
 import type { Draft } from '../inspections/draft';
 import type { Drafts } from '../inspections/drafts';
@@ -16,7 +16,7 @@ import type { PinnedTemplates } from '../inspections/pinned-templates';
 import { isPending, type OutboxEntry } from '../inspections/stored-inspection';
 import { oneAtATime, type Context } from '../tasks';
 import { followedDefects, listDefects } from './draft-defects';
-import { holdersOf, type DraftHolder } from './draft-holders';
+import { holdersOf, type CitedHolder } from './draft-holders';
 import type { ServerDefects } from './server-defects';
 
 interface Parts {
@@ -35,6 +35,8 @@ const subjectKey = ({ vehicleId, trailerId, driverId, template }: Draft) =>
 export interface OpenDefects {
   /** Brings a draft up to date with all that is stored, as Submit needs it. */
   applyStored(draftId: string): Promise<void>;
+  /** For a truck that has no draft, as at the loading bay. */
+  of(account: Account, branchId: string, holders: CitedHolder[]): Promise<OpenDefect[]>;
 }
 
 /** Keeps each of the user's drafts supplied with its open defects: the server's, and those found on this device since. */
@@ -42,7 +44,7 @@ export function followOpenDefects({ background }: Context, parts: Parts): OpenDe
   const { accounts, master, serverDefects, drafts, pinnedTemplates, outbox } = parts;
 
   /** What an inspection made here says, under the ids that the draft uses. */
-  async function readOwn(entry: OutboxEntry, holders: DraftHolder[]) {
+  async function readOwn(entry: OutboxEntry, holders: CitedHolder[]) {
     const stored = await outbox.read(entry.id);
     if (!stored) throw new Error('A stored inspection is missing');
     const { submission, findings, media } = stored;
@@ -64,7 +66,7 @@ export function followOpenDefects({ background }: Context, parts: Parts): OpenDe
 
   // A truck may have many unsent inspections, and each is asked about again at every change.
   const alreadyRead = new WeakMap<OutboxEntry, { key: string; read: Awaited<ReturnType<typeof readOwn>> }>();
-  async function readOnce(entry: OutboxEntry, holders: DraftHolder[]) {
+  async function readOnce(entry: OutboxEntry, holders: CitedHolder[]) {
     const key = holders.map(({ id, idIn }) => `${id}=${idIn(entry)}`).join();
     const earlier = alreadyRead.get(entry);
     const read = earlier?.key === key ? earlier.read : await readOwn(entry, holders);
@@ -72,14 +74,13 @@ export function followOpenDefects({ background }: Context, parts: Parts): OpenDe
     return read;
   }
 
-  async function openFor(draft: Draft) {
-    const known = serverDefects.store.getState()[draft.branchId];
-    const holders = holdersOf(draft, master.store.getState());
+  async function openOn(branchId: string, holders: CitedHolder[]) {
+    const known = serverDefects.store.getState()[branchId];
     const isNewToServer = ({ receivedAt, missing }: OutboxEntry) =>
       !known || missing === null || receivedAt === null || receivedAt >= known.askedAt;
     const own = outbox.entries
       .all()
-      .filter((entry) => entry.branchId === draft.branchId && (isNewToServer(entry) || isPending(entry)))
+      .filter((entry) => entry.branchId === branchId && (isNewToServer(entry) || isPending(entry)))
       .filter((entry) => holders.some(({ idIn }) => idIn(entry)));
 
     const [observed, files] = [[] as Observed[], new Map<string, string>()];
@@ -97,13 +98,19 @@ export function followOpenDefects({ background }: Context, parts: Parts): OpenDe
         (known?.of(serverId) ?? []).map((defect) => ({ ...defect, holderId: id })),
       ),
     );
+    return { defects: openDefectsAfter(onServer, observed), files, isPartial };
+  }
+
+  async function openFor(draft: Draft) {
+    const holders = holdersOf(draft, master.store.getState());
+    const { defects, files, isPartial } = await openOn(draft.branchId, holders);
     function photosOf({ photoIds, photoPaths }: OpenDefect) {
       const here = photoIds.flatMap((id) => files.get(id) ?? []);
       return here.length > 0
         ? here.map((file) => ({ file }))
         : photoPaths.map((mediaPath) => ({ mediaPath }));
     }
-    return { open: listDefects(openDefectsAfter(onServer, observed), holders, photosOf), isPartial };
+    return { open: listDefects(defects, holders, photosOf), isPartial };
   }
 
   async function apply(id: string) {
@@ -144,6 +151,10 @@ export function followOpenDefects({ background }: Context, parts: Parts): OpenDe
   for (const { store } of [serverDefects, master]) store.subscribe(() => background.run(applyAll()));
 
   return {
+    async of(account, branchId, holders) {
+      await background.attempt(serverDefects.load(account, branchId));
+      return (await openOn(branchId, holders)).defects;
+    },
     async applyStored(id) {
       const [account, draft] = [accounts.active(), drafts.get(id)];
       if (account && draft) await background.attempt(serverDefects.load(account, draft.branchId));

@@ -1,7 +1,7 @@
 import type { Report } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
 import { sheetsSavedBy, type PinnedTemplate } from './pinned-templates';
-import type { OutboxEntry, StoredInspection } from './stored-inspection';
+import { passOfEntry, type OutboxEntry, type StoredInspection } from './stored-inspection';
 
 /** An inspection made here, in the shape of the server's report. Its paths are those of the file store. */
 export function localReport(
@@ -39,6 +39,7 @@ export function localReport(
     findingCount: findings.length,
     photos: filesOf('photo'),
     signatures: filesOf('signature'),
+    pass: passOfEntry(entry) ?? undefined,
     missingMedia: [],
     sentByName: null,
     closedByName: null,

@@ -2,14 +2,17 @@ import {
   CLOCK_TOLERANCE_MS,
   dayIn,
   isRecheckAnswer,
+  passPeriod,
+  passVisitOf,
   prepareSubmission,
   submissionSchema,
   type Blocker,
   type FilledInspection,
+  type PassVisit,
   type Report,
 } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
-import type { Accounts } from '../accounts/accounts';
+import type { Account, Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
 import type { FileStore } from '../platform';
 import { idsIn, readJson } from '../storage/json';
@@ -55,6 +58,7 @@ interface Parts {
   drafts: Drafts;
   pinnedTemplates: PinnedTemplates;
   currentRecords: CurrentRecords;
+  signPass: (author: Account, visit: PassVisit, draft: Draft) => Promise<string | undefined>;
   onQueued: () => void;
 }
 
@@ -62,7 +66,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 /** The inspections submitted on this device, sent or not. */
 export function createOutbox(context: Context, parts: Parts) {
-  const { settings, accounts, drafts, pinnedTemplates, currentRecords, onQueued } = parts;
+  const { settings, accounts, drafts, pinnedTemplates, currentRecords, signPass, onQueued } = parts;
   const { records, files, background } = context;
   const entries = createStoredMap<OutboxEntry>(context, 'outbox');
   /** Inspections that are stored but could not be read. They count as pending. */
@@ -114,8 +118,11 @@ export function createOutbox(context: Context, parts: Parts) {
     if (strandedDefects({ template, facts, answers: draft.answers, evaluatedOn }).length > 0)
       return [{ reason: 'strandedDefect' }];
     const used = new Set(submission.media.map(({ id }) => id));
+    const period = evaluation.result === 'fail' ? undefined : passPeriod(submission, template.validMinutes);
+    const visit = passVisitOf(submission, evaluation.result, period);
     return {
-      submission,
+      submission: { ...submission, passCode: period && (await signPass(author, visit, draft)) },
+      passPeriod: period,
       authorId: author.id,
       kitId: await pinnedTemplates.idOf({ template, sheets }),
       media: media.filter(({ id }) => used.has(id)),

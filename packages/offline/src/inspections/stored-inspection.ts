@@ -1,9 +1,13 @@
 import {
   isWorse,
+  passOf,
+  passVisitOf,
   resultOf,
   type FilledInspection,
   type Finding,
   type InspectionResult,
+  type Pass,
+  type PassVisit,
   type Report,
 } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
@@ -26,6 +30,8 @@ export interface StoredInspection {
   queuedAt: number;
   /** See `Draft.recordsAsOf`. */
   recordsAsOf?: string;
+  /** When its pass is good. Absent for a refusal, and from what release 0.2.0 stored. */
+  passPeriod?: Pick<Pass, 'issuedAt' | 'validUntil'>;
   heading: Pick<Report, 'orgId' | 'branchName' | 'timezone' | 'inspectorName' | 'languages'>;
 }
 
@@ -57,6 +63,9 @@ export interface OutboxEntry extends Pick<
   plate: string;
   /** Absent only if the inspection could not be read when the store was upgraded. */
   subject?: InspectionSubject;
+  /** What the rule of passes reads of it. Absent from entries of release 0.2.0. */
+  visit?: PassVisit;
+  passCode?: string;
   carrierName: string;
   depotName: string;
   /** In the branch's time zone. */
@@ -88,6 +97,7 @@ export function entryFor({
   findings,
   queuedAt,
   heading,
+  passPeriod,
 }: StoredInspection): OutboxEntry {
   const { id, branchId, vehicleId, trailerId, submittedAt, facts, evaluatedOn } = submission;
   return {
@@ -106,6 +116,8 @@ export function entryFor({
     day: evaluatedOn,
     plate: facts.vehicle.plate,
     subject: subjectOf(submission),
+    visit: passVisitOf(submission, result, passPeriod),
+    passCode: submission.passCode,
     carrierName: facts.carrier.name,
     depotName: facts.depot.name,
     files: media.map((file) => ({
@@ -120,6 +132,10 @@ export function entryFor({
     sentBy: null,
   };
 }
+
+/** It may have ended since. */
+export const passOfEntry = ({ visit, result, passCode }: OutboxEntry): Pass | null =>
+  visit && result !== 'fail' ? passOf(visit, passCode ?? null) : null;
 
 export const isPending = (entry: OutboxEntry) => entry.syncedAt === null;
 /** The server made the result worse, and its findings have yet to be fetched. */

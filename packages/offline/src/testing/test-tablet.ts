@@ -45,6 +45,7 @@ export function createTestTablet(transport: Transport, build: (platform: Platfor
         return () => timers.delete(timer);
       },
       newId: () => tablet.newId(),
+      randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
       sha256: sha256Of,
       noteFailure: (code) => void (mine.over || tablet.failures.push(code)),
     };
