@@ -10,6 +10,7 @@ import { copyEmbedded } from './database/embedded-copy';
 import { FolderInUse } from './database/folder-lock';
 import { loadSigningSecret } from './services/access/tokens';
 import { upgradeChecks } from './services/checks/upgrade-checks';
+import { upgradeDefects } from './services/defects/upgrade-defects';
 import { updateStoredKeys } from './services/master-data/stored-keys';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
@@ -40,6 +41,7 @@ export async function openResources(
     await db.transaction(async (tx) => {
       await updateStoredKeys(tx, progress);
       await upgradeChecks(tx, progress);
+      await upgradeDefects(tx, progress);
     });
     return { config, env, log, database, db, media, signingSecret };
   } catch (error) {

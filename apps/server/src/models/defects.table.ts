@@ -48,6 +48,9 @@ export const defectSightings = pgTable(
   },
   (table) => [
     index('defect_sightings_standing').on(table.holderId, openUntil).where(stands),
+    index('defect_sightings_critical')
+      .on(table.holderId, openUntil)
+      .where(sql`${stands} and critical`),
     index('defect_sightings_holder').on(table.holderId),
     index('defect_sightings_open').on(table.branchId, table.holderId).where(isOpenSighting),
     index('defect_sightings_inspection').on(table.inspectionId),

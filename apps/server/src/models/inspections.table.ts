@@ -52,7 +52,7 @@ export const inspections = pgTable(
     followsId: uuid(),
     submittedAt: instant().notNull(),
     receivedAt: instant().notNull(),
-    /** The id of the transaction that stored it or last changed one of its actions. With `pg_snapshot_xmin`, a cursor that misses no late commit. */
+    /** The id of the transaction that stored it, or last changed it. With `pg_snapshot_xmin`, a cursor that misses no late commit. */
     writtenIn: bigint({ mode: 'number' })
       .notNull()
       .default(sql`pg_current_xact_id()::text::bigint`),

@@ -35,6 +35,8 @@ export function translatorFor(language: Language): Translate {
   return sharedInstance.getFixedT(language);
 }
 
-export function inEveryLanguage(write: (t: Translate) => string): LocalizedText {
-  return Object.fromEntries(LANGUAGES.map((language) => [language, write(translatorFor(language))]));
+export function inEveryLanguage(write: (t: Translate, language: Language) => string): LocalizedText {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [language, write(translatorFor(language), language)]),
+  );
 }

@@ -1,6 +1,5 @@
 import { openDefectsAfter } from '../rules/defects/follow-defects';
 import { observe } from '../rules/defects/observe';
-import { evaluateInspection } from '../rules/evaluate';
 import type { OpenDefect } from '../types/defect.types';
 import type { MemoryInspection, MemoryState } from './memory-state';
 
@@ -12,7 +11,6 @@ export function memoryDefects({ files }: MemoryState, inspections: MemoryInspect
       observe({
         ...inspection,
         at: inspection.effectiveAt.toISOString(),
-        checks: evaluateInspection(inspection).checks,
       }),
     );
   const pathOf = (photoId: string) => [...files.keys()].find((path) => path.includes(photoId)) ?? [];

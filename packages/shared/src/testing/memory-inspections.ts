@@ -5,6 +5,7 @@ import { judgeSubmission } from '../rules/receipt/judge-submission';
 import { hasNoDriver, hasNoTemplate, NO_DRIVER, NO_TEMPLATE } from '../rules/turning-away';
 import { MANAGERS } from '../types/account.types';
 import type { Receipt, Submission } from '../types/inspection.types';
+import { memoryDefects } from './memory-defects';
 import { serve } from './memory-route';
 import { apiError, canSee, found, sha256Of, worksIn } from './memory-state';
 import type { MemoryFile, MemoryInspection, MemoryState, MemoryUser } from './memory-state';
@@ -50,6 +51,15 @@ export function inspectionHandlers(state: MemoryState) {
       documentTypes: liveRecords('documentTypes'),
     });
 
+  function defectsBefore({ branchId, submittedAt, vehicleId, trailerId, driverId }: Submission) {
+    const earlier = [...inspections.values()].filter(
+      (other) => other.branchId === branchId && other.effectiveAt < new Date(submittedAt),
+    );
+    return memoryDefects(state, earlier).filter(({ holderId }) =>
+      [vehicleId, trailerId, driverId].includes(holderId),
+    );
+  }
+
   function submit(caller: MemoryUser, { onBehalfOf, origin, ...submission }: Submission) {
     const branch = found(worksIn(caller, submission.branchId) && state.branches.get(submission.branchId));
     if (onBehalfOf && !MANAGERS.includes(caller.role)) throw apiError(403, 'forbidden');
@@ -73,6 +83,7 @@ export function inspectionHandlers(state: MemoryState) {
         timezone: branch.timezone,
         language: author.language,
         receivedAt,
+        standing: { ...submission, defects: defectsBefore(submission) },
       },
     );
     if (!judged.accepted) throw apiError(422, 'inspectionIncomplete');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, longTextSchema, storedShape } from './common.types';
 import { findingSchema } from './inspection.types';
+import { reportFileSchema } from './report.types';
 
 export const ACTION_KINDS = ['corrective', 'preventive'] as const;
 export const actionKindSchema = z.enum(ACTION_KINDS);
@@ -22,6 +23,15 @@ export const newActionSchema = actionFieldsSchema.extend({
   pointId: z.string().max(100).nullable().default(null),
 });
 
+/** The OK that closed an action's defect. Where it is in another carrier's report, a carrier user gets only who and when. */
+const repairSchema = z.object({
+  at: instantSchema,
+  byName: z.string(),
+  inspectionId: idSchema.nullable(),
+  comment: z.string(),
+  photos: z.array(reportFileSchema),
+});
+
 export const actionSchema = newActionSchema.extend({
   ...storedShape,
   branchId: idSchema,
@@ -29,6 +39,7 @@ export const actionSchema = newActionSchema.extend({
   createdAt: instantSchema,
   /** The NOK that it answers; none for an action about the whole inspection. */
   finding: findingSchema.nullable(),
+  repair: repairSchema.nullish(),
   overdue: z.boolean(),
   ownerName: z.string().nullable(),
   plate: z.string(),

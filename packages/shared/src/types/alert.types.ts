@@ -32,8 +32,8 @@ export const liveHelloSchema = z.object({ accessToken: z.string() });
 /** `changed` events go only to those who ask, so a program that expects only alerts gets only those. */
 export const liveQuerySchema = z.object({ changes: queryFlagSchema.default(false) });
 
-/** What to fetch again: `/sync/master`, `/me` or `/sync/passes`. */
-const liveChangeSchema = z.enum(['masterData', 'profile', 'passes']);
+/** What to fetch again: `/sync/master`, `/me`, `/sync/defects` or `/sync/passes`. */
+const liveChangeSchema = z.enum(['masterData', 'profile', 'defects', 'passes']);
 export type LiveChange = z.infer<typeof liveChangeSchema>;
 
 /** 4000 plus the HTTP status that a request would get; 1012 asks the app to reconnect and refetch. */

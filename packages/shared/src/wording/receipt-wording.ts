@@ -5,6 +5,7 @@ import type { LocalizedText } from '../types/common.types';
 import type { Facts } from '../types/facts.types';
 import type { InspectionResult } from '../types/inspection.types';
 import type { VehicleType } from '../types/master-data.types';
+import { formatDay } from './formats';
 import { hazardClassText } from './inspection-wording';
 
 // These texts are stored with the finding in every language, so a reader of any release needs no rule to word them.
@@ -47,6 +48,9 @@ export const manyNotAskedWording = (total: number) => ({
   label: inEveryLanguage((t) => t('finding.manyNotAsked')),
   explanation: inEveryLanguage((t) => t('finding.manyNotAskedWhy', { total })),
 });
+
+export const notRecheckedText = (foundOn: string) =>
+  inEveryLanguage((t, language) => t('recheck.notRecheckedSince', { date: formatDay(foundOn, language) }));
 
 export const futureDateText = () => inEveryLanguage((t) => t('blocker.futureDate'));
 

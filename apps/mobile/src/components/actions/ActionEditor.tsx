@@ -28,6 +28,7 @@ import {
 import { GoneNotice } from '../saving/GoneNotice';
 import { useStoredForm } from '../saving/useStoredForm';
 import { ActionClashDialog } from './ActionClashDialog';
+import { ActionRepair } from './ActionRepair';
 import { ActionSubject } from './ActionSubject';
 
 interface ActionEditorProps {
@@ -81,6 +82,7 @@ export function ActionEditor({ inspectionId, action }: ActionEditorProps) {
     >
       {question && <ActionClashDialog question={question} />}
       {action && <ActionSubject action={action} />}
+      {action && <ActionRepair action={action} />}
       <Card>
         <FormChips
           control={control}

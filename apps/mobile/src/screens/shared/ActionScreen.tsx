@@ -2,6 +2,7 @@ import { MANAGERS } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActionEditor } from '../../components/actions/ActionEditor';
+import { ActionRepair } from '../../components/actions/ActionRepair';
 import { ActionSubject } from '../../components/actions/ActionSubject';
 import { Card, Columns, Fact, QueryState, Screen } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -30,6 +31,7 @@ function StoredAction({ id, editable }: { id: string; editable: boolean }) {
         {(action) => (
           <>
             <ActionSubject action={action} />
+            <ActionRepair action={action} />
             <Card>
               <Columns min={140}>
                 <Fact label={t('actions.kind.label')} value={t(`actions.kind.${action.kind}`)} />

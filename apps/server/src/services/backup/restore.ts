@@ -11,6 +11,7 @@ import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
 import { upgradeChecks } from '../checks/upgrade-checks';
+import { upgradeDefects } from '../defects/upgrade-defects';
 import { updateStoredKeys } from '../master-data/stored-keys';
 import { verifyInspectionFiles } from '../media/inspection-files';
 import {
@@ -105,6 +106,7 @@ export async function restoreBackup(
     await apply(tx, migrations.slice(manifest.migrations));
     await updateStoredKeys(tx, progress);
     await upgradeChecks(tx, progress);
+    await upgradeDefects(tx, progress);
     await recordRestore(tx);
   });
   await db.execute(sql`analyze`);

@@ -16,7 +16,7 @@ export function hasOpenCriticalDefect(branchId: Id, holderIds: (Id | null)[]): S
     sql`, `,
   );
   return sql`exists(select from defect_sightings sighting where sighting.holder_id = any(array[${holders}])
-    and sighting.branch_id = ${branchId} and sighting.critical and ${isOpenSighting})`;
+    and (sighting.branch_id = ${branchId}) is true and sighting.critical and ${isOpenSighting})`;
 }
 
 const photoPaths = sql`array(

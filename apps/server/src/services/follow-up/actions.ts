@@ -1,10 +1,19 @@
-import type { CorrectiveAction, Page, Routes } from '@loadgate/shared';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import {
+  UNFINISHED_STATUSES,
+  type ActionStatus,
+  type CorrectiveAction,
+  type Page,
+  type Routes,
+} from '@loadgate/shared';
+import { and, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { type Caller, canSee, type Owned, visibleTo } from '../access/policy';
+import { listedUnder, shownRepair } from '../defects/action-repair';
+import { dismissDefects, reopenDefects } from '../defects/follow-action';
+import { lockDefects } from '../defects/sightings';
 import { matching } from '../support/filters';
 import { jsonBytes, withinPageBytes } from '../support/page-bytes';
 import { keyset } from '../support/paging';
@@ -17,11 +26,14 @@ import { isUnfinished, overdueIn } from './overdue';
 
 type ActionRoutes = Routes['actions'];
 
-const selectActions = (db: Db, overdue: SQL<boolean>) =>
+const shownTo = (caller: Caller) => and(visibleTo(caller, actions), isNull(actions.withdrawnAt));
+
+const selectActions = (db: Db, caller: Caller, overdue: SQL<boolean>) =>
   db
     .select({
       action: actions,
       overdue,
+      repair: shownRepair(caller),
       ownerName: users.displayName,
       plate: inspections.plate,
       carrierName: inspections.carrierName,
@@ -47,7 +59,7 @@ const newestFirst = (query: QueryOf<ActionRoutes['list']>) =>
     descending: true,
   });
 
-export const findingBytes = (id: SQL) =>
+const findingBytes = (id: SQL) =>
   sql`select ${jsonBytes(actions.finding)} from ${actions} where ${actions.id} = ${id}`;
 
 export async function listActions(
@@ -58,10 +70,9 @@ export async function listActions(
   const overdue = await overdueIn(db, caller.orgId);
   const { where, orderBy } = newestFirst(query);
   const conditions = and(
-    visibleTo(caller, actions),
-    ...(['status', 'kind', 'inspectionId', 'branchId'] as const).map((name) =>
-      matching(actions[name], query[name]),
-    ),
+    shownTo(caller),
+    query.inspectionId ? listedUnder(query.inspectionId) : undefined,
+    ...(['status', 'kind', 'branchId'] as const).map((name) => matching(actions[name], query[name])),
     query.unfinished === undefined ? undefined : query.unfinished ? isUnfinished : not(isUnfinished),
     query.overdue === undefined ? undefined : query.overdue ? overdue : not(overdue),
     where,
@@ -73,7 +84,7 @@ export async function listActions(
     .orderBy(...orderBy)
     .limit(query.limit);
   const paging = newestFirst(await withinPageBytes(db, query, ids, findingBytes));
-  const rows = await selectActions(db, overdue)
+  const rows = await selectActions(db, caller, overdue)
     .where(conditions)
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
@@ -81,8 +92,8 @@ export async function listActions(
 }
 
 async function findAction(db: Db, caller: Caller, id: string) {
-  const [row] = await selectActions(db, await overdueIn(db, caller.orgId)).where(
-    and(eq(actions.id, id), visibleTo(caller, actions)),
+  const [row] = await selectActions(db, caller, await overdueIn(db, caller.orgId)).where(
+    and(eq(actions.id, id), shownTo(caller)),
   );
   return row && asAction(row);
 }
@@ -96,13 +107,6 @@ async function requireOwner(db: Db, ownerId: string, action: Owned) {
   if (!owner.active || !canSee(owner, action))
     throw new RequestError(422, 'ownerCannotSee', { field: 'ownerId' });
 }
-
-/** Tablets sync a vehicle's open defects with their inspection, so it must count as changed too. */
-const touchInspection = (tx: Db, id: string) =>
-  tx
-    .update(inspections)
-    .set({ writtenIn: sql`default` })
-    .where(eq(inspections.id, id));
 
 export async function createAction(
   db: Db,
@@ -119,8 +123,12 @@ export async function createAction(
   if (ownerId) await requireOwner(db, ownerId, owned);
 
   return db.transaction(async (tx) => {
-    // This locks the inspection, so a retry that overtakes the first request waits here and then finds its action.
-    await touchInspection(tx, inspectionId);
+    // A retry that overtakes the first request waits here, and then finds its action.
+    await tx
+      .select({ id: inspections.id })
+      .from(inspections)
+      .where(eq(inspections.id, inspectionId))
+      .for('update');
     const earlier = fields.id && (await findAction(tx, caller, fields.id));
     if (earlier) return repeatedCreation(earlier, fields);
     const [action] = await tx
@@ -135,10 +143,12 @@ async function lockAction(tx: Db, caller: Caller, id: string) {
   const [action] = await tx
     .select()
     .from(actions)
-    .where(and(eq(actions.id, id), visibleTo(caller, actions)))
+    .where(and(eq(actions.id, id), shownTo(caller)))
     .for('update');
   return found(action);
 }
+
+const isFinished = (status: ActionStatus) => !UNFINISHED_STATUSES.some((unfinished) => unfinished === status);
 
 export function updateAction(
   db: Db,
@@ -147,15 +157,19 @@ export function updateAction(
   { revision, ...fields }: BodyOf<ActionRoutes['update']>,
 ): Promise<CorrectiveAction> {
   return db.transaction(async (tx) => {
+    // Intake takes the branch's lock before any action's, so this does too.
+    if (fields.status) await lockDefects(tx, [(await readAction(tx, caller, id)).branchId]);
     const before = await lockAction(tx, caller, id);
     if (alreadyHas(before, fields)) return readAction(tx, caller, id);
     requireRevision(before, revision);
     if (fields.ownerId && fields.ownerId !== before.ownerId) await requireOwner(tx, fields.ownerId, before);
+    const wasFinished = isFinished(before.status);
+    const finished = isFinished(fields.status ?? before.status);
     await tx
       .update(actions)
-      .set({ ...fields, ...nextRevision(actions) })
+      .set({ ...fields, ...(!finished && { repair: null }), ...nextRevision(actions) })
       .where(eq(actions.id, id));
-    await touchInspection(tx, before.inspectionId);
+    if (finished !== wasFinished) await (finished ? dismissDefects(tx, id) : reopenDefects(tx, id));
     return readAction(tx, caller, id);
   });
 }
@@ -166,7 +180,6 @@ export function removeAction(db: Db, caller: Caller, id: string): Promise<Correc
     if ((await lockAction(tx, caller, id)).automatic) throw new RequestError(409, 'actionOfFinding');
     const action = await readAction(tx, caller, id);
     await tx.delete(actions).where(eq(actions.id, id));
-    await touchInspection(tx, action.inspectionId);
     return action;
   });
 }

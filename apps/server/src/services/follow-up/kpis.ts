@@ -63,6 +63,7 @@ export async function computeKpis(
   const { kind, status } = actions;
   // The index that answers these queries by itself leaves voided reports out too.
   const counted = and(scopeOf(inspections), isNull(inspections.voidedAt));
+  const countedActions = and(scopeOf(actions), isNull(actions.withdrawnAt));
   const inPeriod = within(day, query);
   const daysBack = sql`least(${to}::date - ${from}::date + 1, ${from}::date - date '0001-01-01')`;
   const inPreviousPeriod =
@@ -84,10 +85,10 @@ export async function computeKpis(
     db
       .select({ kind, status, count: count() })
       .from(actions)
-      .where(scopeOf(actions))
+      .where(countedActions)
       .groupBy(status, kind)
       .orderBy(status, kind),
-    db.$count(actions, and(scopeOf(actions), overdue)),
+    db.$count(actions, and(countedActions, overdue)),
   ]);
   return {
     ...ratesOf(current),

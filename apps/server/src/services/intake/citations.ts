@@ -1,8 +1,10 @@
 import {
+  effectiveTime,
   plateKey,
   type InspectionResult,
   type Language,
   type Lookalikes,
+  type OpenDefect,
   type RecordKind,
   type RecordOf,
   type Submission,
@@ -14,6 +16,7 @@ import { isWantedFile } from '../../models/inspections.table';
 import { documentTypes } from '../../models/master-data.table';
 import { prepared } from '../../database/prepared';
 import { lastRestoredAt } from '../../models/restores.table';
+import { criticalSightingsAt, sightingsOfReports, type NamedSighting } from '../defects/cited-defects';
 import { recordJson, tableOf } from '../master-data/record-store';
 
 const CITED_IDS = [
@@ -35,6 +38,9 @@ export type Citation = Pick<Submission, (typeof CITED_IDS)[number] | 'templateVe
   /** `plateKey` of the plates that the tablet showed. */
   vehicleKey: string | undefined;
   trailerKey: string | undefined;
+  effectiveAt: Date;
+  /** The reports whose defects its rechecks name without a copy of their own. */
+  recheckedIds: string[];
 };
 
 /** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
@@ -55,6 +61,9 @@ export interface Cited {
   lookalikes: Lookalikes;
   /** The inspection that `follows` names, whoever it belongs to. */
   followed: (Visit & { orgId: string }) | null;
+  /** Of the critical defects that its truck, trailer and driver had when it was made. */
+  criticalSightings: OpenDefect[];
+  recheckedSightings: NamedSighting[];
   templateOrgId: string | null;
   /** When the version of that number was published. */
   publishedAt: string | null;
@@ -65,7 +74,12 @@ export interface Cited {
   citesRecovered: boolean;
 }
 
-export function citationOf(submission: Submission, orgId: string, authorId: string): Citation {
+export function citationOf(
+  submission: Submission,
+  orgId: string,
+  authorId: string,
+  receivedAt = new Date(),
+): Citation {
   const { id, branchId, depotId, vehicleId, trailerId, carrierId, driverId, productId, follows, facts } =
     submission;
   return {
@@ -84,6 +98,9 @@ export function citationOf(submission: Submission, orgId: string, authorId: stri
     followsId: follows?.inspectionId ?? null,
     vehicleKey: facts && plateKey(facts.vehicle.plate),
     trailerKey: facts?.trailer ? plateKey(facts.trailer.plate) : undefined,
+    effectiveAt: effectiveTime(new Date(submission.submittedAt), receivedAt),
+    recheckedIds:
+      submission.rechecks?.flatMap(({ defect, inspectionId }) => (defect ? [] : inspectionId)) ?? [],
   };
 }
 
@@ -117,6 +134,8 @@ const blockedDrivers = sql`array(
     and (select cited.provisional or split_part(cited.search_text, ' ', 2) = split_part(drivers.search_text, ' ', 2)
       from drivers cited where cited.id = ${idOf('drivers', 'driverId')}))`;
 
+const holderIds = sql`array[${idOf('vehicles', 'vehicleId')}, ${idOf('vehicles', 'trailerId')}, ${idOf('drivers', 'driverId')}]`;
+
 const columns = sql.raw(
   [...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '),
 );
@@ -143,13 +162,15 @@ const selectCited = prepared<Cited, { citations: string }>(
     json_build_object('vehicles', ${samePlates}, 'drivers', ${blockedDrivers}) as lookalikes,
     (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id, 'trailerId', trailer_id)
      from inspections where id = c."followsId") as followed,
+    ${criticalSightingsAt(sql`c."branchId"`, holderIds, sql`c."effectiveAt"`)} as "criticalSightings",
+    ${sightingsOfReports(sql`c."branchId"`, sql`c."recheckedIds"`)} as "recheckedSightings",
     (select org_id from templates where id = c."templateId") as "templateOrgId",
     (select published_at::text from template_versions where template_id = c."templateId" and version = c."templateVersion") as "publishedAt",
     ${lastRestoredAt} as "restoredAt",
     not exists(select from users where id = c."authorId") as "authorIsUnknown",
     exists(select from recovered_records
       where id in (c."vehicleId", c."trailerId", c."carrierId", c."driverId", c."depotId", c."productId")) as "citesRecovered"
-  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text, "templateVersion" integer)) with ordinality as c
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text, "templateVersion" integer, "effectiveAt" timestamptz, "recheckedIds" uuid[])) with ordinality as c
   order by c.ordinality`,
 );
 

@@ -1,5 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { countedCheckOf, isTurnedAway, NO_DRIVER, NO_TEMPLATE, plateKey, snapshotOf } from '@loadgate/shared';
+import {
+  answerKey,
+  countedCheckOf,
+  isTurnedAway,
+  NO_DRIVER,
+  NO_TEMPLATE,
+  observe,
+  plateKey,
+  snapshotOf,
+} from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
   inspectionContents,
@@ -11,7 +19,10 @@ import type {
 import { failedPointValue } from '../checks/failed-points';
 import type { passes } from '../../models/passes.table';
 import { plateValue, type ReportValue, reportValue } from '../reports/report-values';
-import type { Judged } from './judge';
+import { newSightings, type NewSighting } from '../defects/sightings';
+import type { Visit } from '../defects/stored-visits';
+import { timeOrderedId } from '../support/time-ordered-id';
+import { combinationOf, type Judged } from './judge';
 import { passRowOf } from './pass-row';
 
 type ContentRow = typeof inspectionContents.$inferInsert;
@@ -27,13 +38,9 @@ export interface InspectionRows {
   alert: typeof alerts.$inferInsert | undefined;
   actions: (typeof actions.$inferInsert)[];
   pass: typeof passes.$inferInsert | undefined;
+  visit: Visit;
+  sightings: NewSighting[];
   values: ReportValue[];
-}
-
-/** A version 7 UUID. Ids that rise with time go at the end of their index, not on a cold page of a large one. */
-function timeOrderedId(at: Date) {
-  const time = at.getTime().toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
 const ownerOf = ({ sender, submission, records }: Judged) => ({
@@ -159,12 +166,56 @@ function valuesOf(
   ];
 }
 
+function visitOf(judged: Judged): Visit {
+  const { submission, records, judgement } = judged;
+  const at = judgement.effectiveAt.toISOString();
+  const observed = observe({
+    ...judgement,
+    ...ownerOf(judged),
+    ...combinationOf(records),
+    id: submission.id,
+    at,
+  });
+  return { ...observed, inspectorName: records.author.displayName };
+}
+
+/** For the findings that are no defect, whose actions come from `receiveDefects`. A repair on the spot is done at once. */
+function plainActionsOf(judged: Judged, visit: Visit): InspectionRows['actions'] {
+  const { judgement, receivedAt: createdAt } = judged;
+  const { id: inspectionId, at, inspectorName: byName } = visit;
+  const defects = new Set(visit.sightings.map(({ finding }) => finding));
+  const repairs = new Map(
+    judgement.answers
+      .filter(({ beforeRepair }) => beforeRepair)
+      .map(({ pointId, instance, comment, photoIds }) => [
+        answerKey(pointId, instance),
+        { inspectionId, at, byName, comment, photoIds },
+      ]),
+  );
+  return judgement.findings
+    .filter((finding) => !defects.has(finding) && !finding.earlierDefect && !isTurnedAway(finding))
+    .map((finding) => ({
+      ...ownerOf(judged),
+      inspectionId,
+      id: timeOrderedId(createdAt),
+      pointId: finding.pointId,
+      finding,
+      automatic: true,
+      kind: 'corrective',
+      status: finding.repaired ? 'done' : 'open',
+      repair: finding.repaired ? repairs.get(answerKey(finding.pointId, finding.instance)) : null,
+      note: '',
+      createdAt,
+    }));
+}
+
 export function rowsOf(judged: Judged): InspectionRows {
   const { submission, requestHash, receivedAt: createdAt, records } = judged;
-  const { findings, alertKind, effectiveAt, day, media } = judged.judgement;
+  const { alertKind, effectiveAt, day, media } = judged.judgement;
   const inspectionId = submission.id;
   const about = { ...ownerOf(judged), inspectionId };
   const inspection = summaryOf(judged);
+  const visit = visitOf(judged);
 
   return {
     inspection,
@@ -186,19 +237,9 @@ export function rowsOf(judged: Judged): InspectionRows {
           stopped: submission.stopped,
         }
       : undefined,
-    actions: findings
-      .filter((finding) => !finding.repaired && !isTurnedAway(finding))
-      .map((finding) => ({
-        ...about,
-        id: timeOrderedId(createdAt),
-        pointId: finding.pointId,
-        finding,
-        automatic: true,
-        kind: 'corrective',
-        status: 'open',
-        note: '',
-        createdAt,
-      })),
+    actions: plainActionsOf(judged, visit),
+    visit,
+    sightings: newSightings(about.orgId, visit),
     pass: passRowOf(judged),
     values: valuesOf(judged, inspection),
   };

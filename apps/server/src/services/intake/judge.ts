@@ -4,6 +4,7 @@ import {
   hasNoDriver,
   NO_DRIVER,
   isWorse,
+  joinSightings,
   judgeSubmission,
   readerFor,
   refusalFields,
@@ -11,6 +12,7 @@ import {
   type Submission,
 } from '@loadgate/shared';
 import type { Caller } from '../access/policy';
+import { namedDefects } from '../defects/cited-defects';
 import { RequestError } from '../support/request-error';
 import type { Cited } from './citations';
 import type { PublishedTemplate } from '../reports/published-templates';
@@ -66,12 +68,21 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
   return { ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 
+/** A merged record's id gives way to the survivor's. */
+export const combinationOf = ({ vehicle, trailer, driver }: Records) => ({
+  vehicleId: vehicle.id,
+  trailerId: trailer?.id ?? null,
+  driverId: driver.id,
+});
+
 /** A restore can undo a renewal or the lifting of a block. That must not worsen a result that the server has given. */
 function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, template: UsedTemplate) {
   const receiver = {
     template,
     currentFacts: factsFrom(records),
     lookalikes: records.lookalikes,
+    standing: { ...combinationOf(records), defects: joinSightings(records.criticalSightings) },
+    citedDefect: namedDefects(records.recheckedSightings, combinationOf(records)),
     timezone: records.branch.timezone,
     language: records.author.language,
     receivedAt,
@@ -80,7 +91,11 @@ function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, t
   const acknowledged = acknowledgedResult(submission, records);
   if (!(judgement.accepted && acknowledged && isWorse(judgement.result, acknowledged)))
     return { judgement, byOwnCopy: false };
-  const ownCopy = { currentFacts: judgement.facts, lookalikes: { vehicles: [], drivers: [] } };
+  const ownCopy = {
+    currentFacts: judgement.facts,
+    lookalikes: { vehicles: [], drivers: [] },
+    standing: undefined,
+  };
   return { judgement: judgeSubmission(submission, { ...receiver, ...ownCopy }), byOwnCopy: true };
 }
 

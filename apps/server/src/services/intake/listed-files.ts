@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
+import { isOpenSighting } from '../../models/defects.table';
+import { notifyTablets } from '../defects/settle';
 
 export interface FileKey {
   inspectionId: string;
@@ -41,6 +43,7 @@ export async function isIgnored(db: Db, { inspectionId, id }: FileKey): Promise<
 }
 
 // A file counts once however often it is sent, and the counter's row lock lets exactly one writer see it reach zero.
+// An open defect whose photo arrives goes to the tablets again.
 const updateFiles = prepared<{ inspectionId: string }, { files: string; inspectionIds: string[] }>(
   'mark_files_received',
   sql`with arrived as (
@@ -49,7 +52,15 @@ const updateFiles = prepared<{ inspectionId: string }, { files: string; inspecti
           as sent("inspectionId" uuid, id uuid, "originalPath" text, "annotatedPath" text)
         where f.inspection_id = any(${sql.placeholder('inspectionIds')}::uuid[])
           and f.inspection_id = sent."inspectionId" and f.id = sent.id and f.original_path is null
-        returning f.inspection_id
+        returning f.inspection_id, f.id
+      ), pictured as (
+        update defect_sightings set written_in = default
+        where id = any(array(
+          select id from defect_sightings
+          where inspection_id = any(array(select inspection_id from arrived))
+            and (photo_ids && array(select id from arrived) and ${isOpenSighting}) is true
+          for update skip locked))
+        returning ${notifyTablets}
       ), repaired as (
         update inspection_files f set original_lost = false, annotated_lost = false
         from json_to_recordset(${sql.placeholder('files')}::text::json) as sent("inspectionId" uuid, id uuid)

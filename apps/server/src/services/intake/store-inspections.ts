@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../database/connection';
+import { defectSightings } from '../../models/defects.table';
 import { actions, alerts } from '../../models/follow-up.table';
 import {
   inspectionContents,
@@ -13,6 +14,7 @@ import {
 import { passes } from '../../models/passes.table';
 import { insertFromJson } from '../../database/json-rows';
 import { prepared } from '../../database/prepared';
+import { receiveDefects } from '../defects/receive-defects';
 import type { ServerEvent } from '../events/events';
 import { rememberReportValues, saveReportValues } from '../reports/report-values';
 import { notifyingOf } from '../support/live-notices';
@@ -22,18 +24,21 @@ const dependent = (table: PgTable, placeholder: string) =>
   sql`${insertFromJson(table, placeholder)} where sent."inspectionId" in (select id from added)`;
 
 // An id that is already there adds nothing at all. Ids go in sorted, so that two servers given the same
-// inspections wait for each other instead of deadlocking.
-const insertAll = prepared<{ id: string }, Record<string, string>>(
+// inspections wait for each other instead of deadlocking. So do the branches, whose locks `awaits_recheck` takes.
+const insertAll = prepared<{ id: string; awaitsRecheck: boolean }, Record<string, string>>(
   'store_inspections',
-  sql`with added as (${insertFromJson(inspections, 'inspections')} order by sent.id on conflict (id) do nothing returning id, org_id),
+  sql`with added as (${insertFromJson(inspections, 'inspections')} order by sent.id on conflict (id) do nothing returning *),
     contents as (${dependent(inspectionContents, 'contents')}),
     states as (${dependent(reportStates, 'states')}),
     files as (${dependent(inspectionFiles, 'files')}),
     noks as (${dependent(nokPoints, 'nokPoints')}),
+    sighted as (${dependent(defectSightings, 'sightings')}),
     opened as (${dependent(actions, 'actions')}),
     issued as (${dependent(passes, 'passes')}),
     raised as (${dependent(alerts, 'alerts')})
-  select id, ${notifyingOf('passes', sql`org_id`)} from added`,
+  select id, ${notifyingOf('passes', sql`org_id`)},
+    awaits_recheck(branch_id, array[vehicle_id, trailer_id, driver_id], effective_at) as "awaitsRecheck"
+  from (select * from added order by branch_id) stored`,
 );
 
 function eventsOf({ inspection, alert, files }: InspectionRows): ServerEvent[] {
@@ -54,6 +59,7 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
     states: json((rows) => rows.state),
     files: json((rows) => rows.files),
     nokPoints: json((rows) => rows.nokPoints),
+    sightings: json((rows) => rows.sightings),
     actions: json((rows) => rows.actions),
     passes: json((rows) => rows.pass ?? []),
     alerts: json((rows) => rows.alert ?? []),
@@ -62,6 +68,14 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
   const added = distinct.filter(({ inspection }) => ids.has(inspection.id));
   if (added.length === 0) return added;
 
+  if (
+    inserted.some(({ awaitsRecheck }) => awaitsRecheck) ||
+    added.some(({ sightings }) => sightings.length > 0)
+  )
+    await receiveDefects(
+      tx,
+      added.map(({ visit }) => visit),
+    );
   await saveReportValues(
     ctx,
     tx,

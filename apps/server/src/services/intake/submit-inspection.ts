@@ -73,7 +73,7 @@ export async function submitInspection(
     requestHash: requestHashOf(submission, authorId),
     receivedAt: new Date(),
   };
-  const citation = citationOf(submission, orgId, authorId);
+  const citation = citationOf(submission, orgId, authorId, arrival.receivedAt);
   const { read } = batchers(ctx);
   const cited = await read(citation);
   if (!cited.branch) throw notFound('branchId');

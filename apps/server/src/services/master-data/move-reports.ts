@@ -5,6 +5,7 @@ import { users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
+import { moveDefects } from '../defects/redo-defects';
 import { withChange } from '../support/change-number';
 import { nextRevision } from '../support/stored';
 import { INSPECTION_LINKS } from './record-links';
@@ -49,6 +50,7 @@ export async function moveReports(tx: Db, move: Move) {
       update ${inspections} set ${sql.identifier(toSnakeCase(column.name))} = ${toId} ${renewed}
       where ${inspections.orgId} = ${orgId} and ${column} = ${fromId}`);
   }
+  await moveDefects(tx, move);
   await moveFilterChoices(tx, move);
   if (kind !== 'carriers') return;
 

@@ -1,5 +1,6 @@
 import type { FaultSubject, Instance, Submission } from '../../types/inspection.types';
 import type { Check } from '../check.types';
+import { NO_DRIVER } from '../turning-away';
 
 export type DefectHolder = Exclude<FaultSubject, 'load'>;
 export type Combination = Pick<Submission, 'vehicleId' | 'trailerId' | 'driverId'>;
@@ -15,7 +16,7 @@ export interface DefectScope {
 export const holderIdsOf = ({ vehicleId, trailerId, driverId }: Combination) => ({
   vehicle: vehicleId,
   trailer: trailerId,
-  driver: driverId,
+  driver: driverId === NO_DRIVER.id ? null : driverId,
 });
 
 /** A rigid truck carries its own tank, so what is said of "the trailer" is then about the truck. */
@@ -24,7 +25,7 @@ const onTruck = (subject: FaultSubject | undefined, hasTrailer: boolean) =>
 
 /** Who a point is about, by its repeat or its own setting. Undefined where only the inspector can say. */
 export const subjectOf = (
-  { about }: { id: string; about?: FaultSubject },
+  { about }: Check['point'],
   instance: Instance | undefined,
   hasTrailer: boolean,
 ): FaultSubject | undefined => (about === 'load' ? about : onTruck(instance?.unit ?? about, hasTrailer));

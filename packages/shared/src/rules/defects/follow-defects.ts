@@ -13,7 +13,7 @@ export const defectKey = ({
 }: Pick<OpenDefect, 'branchId' | 'holderId' | 'checkId' | 'position'>) =>
   [branchId, holderId, position, checkId].join('|');
 
-export type Sighting = Pick<
+type Sighting = Pick<
   OpenDefect,
   'branchId' | 'holderId' | 'checkId' | 'position' | 'lastSeenAt' | 'reopenedAt'
 >;

@@ -1,5 +1,6 @@
 import type { OpenDefect } from '../../types/defect.types';
 import type { Answer, Finding, Recheck } from '../../types/inspection.types';
+import type { DefectReference } from '../../types/recheck.types';
 import { answerKey } from '../answers';
 import type { Check } from '../evaluate';
 import { holderIdsOf, positionsMeet, scopeOf, type Combination, type DefectScope } from './defect-scope';
@@ -10,9 +11,9 @@ export interface ObservedInput extends Combination {
   carrierId: string;
   /** When it counts as made. */
   at: string;
-  checks: readonly (Check & { checkId: string })[];
+  checks: readonly Check[];
   findings: readonly Finding[];
-  rechecks?: readonly (Recheck & { defect?: DefectScope })[];
+  rechecks?: readonly Recheck[];
 }
 
 /** What one answer or recheck says of one holder. */
@@ -47,15 +48,13 @@ function checkStatements({ checks, findings, trailerId }: ObservedInput): Statem
       finding,
     ]),
   );
-  // A recheck's finding may bear the same point, so the checklist's own comes last and wins.
-  for (const finding of standing.filter(({ earlierDefect }) => !earlierDefect))
-    found.set(`${answerKey(finding.pointId, finding.instance)}|${finding.checkId}`, finding);
 
   return checks
-    .filter(({ point }) => !point.id.startsWith('@'))
+    .filter(({ recheck }) => !recheck)
     .map((check) => {
       const { checkId, verdict, answer } = check;
       const finding = found.get(`${check.key}|${checkId}`);
+      // A recheck's finding can bear the same point, and casts no doubt on this answer.
       const isDoubted = finding !== undefined && !finding.earlierDefect;
       let outcome: Observation['outcome'] = 'unchecked';
       if (!answer.carriedFrom && verdict === 'nok') outcome = 'fault';
@@ -67,11 +66,8 @@ function checkStatements({ checks, findings, trailerId }: ObservedInput): Statem
 }
 
 function recheckStatements({ rechecks = [], findings }: ObservedInput): Statement[] {
-  const referenceKey = ({
-    inspectionId,
-    pointId,
-    instance,
-  }: Omit<Recheck, 'repaired' | 'comment' | 'photoIds'>) => `${inspectionId}|${answerKey(pointId, instance)}`;
+  const referenceKey = ({ inspectionId, pointId, instance }: DefectReference) =>
+    `${inspectionId}|${answerKey(pointId, instance)}`;
   const stillThere = new Map<string, Finding>();
   for (const finding of findings)
     if (finding.earlierDefect && !finding.notRechecked)
@@ -124,7 +120,7 @@ export function observe(inspection: ObservedInput): Observed {
 type DefectPlace = Pick<OpenDefect, 'holderId' | 'checkId' | 'position'>;
 
 /** All that an inspection says of a defect. A recheck is about its own defect only. */
-export const observationsOf = ({ observations }: Observed, { holderId, checkId, position }: DefectPlace) =>
+const observationsOf = ({ observations }: Observed, { holderId, checkId, position }: DefectPlace) =>
   (observations.get(keyOf(holderId, checkId)) ?? []).filter((said) =>
     said.isRecheck ? said.position === position : positionsMeet(said.position, position),
   );

@@ -1,5 +1,6 @@
 import type { AlertKind } from '../../types/alert.types';
 import type { Language } from '../../types/common.types';
+import type { OpenDefect } from '../../types/defect.types';
 import type { Facts } from '../../types/facts.types';
 import type {
   Answer,
@@ -14,13 +15,15 @@ import type { DefectReference } from '../../types/recheck.types';
 import { gateResultWording } from '../../wording/receipt-wording';
 import { answerKey } from '../answers';
 import { dayIn, effectiveTime } from '../calendar';
-import { evaluateInspection, type Blocker } from '../evaluate';
+import type { Combination } from '../defects/defect-scope';
+import { evaluateInspection, type Blocker, type Check } from '../evaluate';
 import { checklistAnswers, rechecksOf, withCitedDefects } from '../rechecks';
 import { reservedFinding } from '../record-findings';
 import { alertKindFor, criticalFirst, isWorse, resultOf } from '../results';
 import { mediaBlockers, usedMedia } from '../submission';
 import { irregularities, type Irregularity } from './irregularities';
 import { secondLook, type ServerRecords } from './second-look';
+import { withStandingDefects } from './standing-defects';
 
 export interface Receiver extends ServerRecords {
   timezone: string;
@@ -29,6 +32,8 @@ export interface Receiver extends ServerRecords {
   receivedAt: Date;
   /** The defect that a recheck names, for one that comes without its own copy. */
   citedDefect?: (reference: DefectReference) => RecheckedDefect | undefined;
+  /** The truck's and driver's defects that were open when the inspection was made, under the ids that the server has for them. */
+  standing?: Combination & { defects: readonly OpenDefect[] };
 }
 
 export interface AcceptedInspection {
@@ -37,6 +42,8 @@ export interface AcceptedInspection {
   evaluatedOn: string;
   /** Those that apply, in their stored form. */
   answers: Answer[];
+  /** As the inspector saw them. */
+  checks: Check[];
   /** Each with its `defect`. */
   rechecks: Recheck[] | undefined;
   /** Those that the answers and signatures cite. No other is waited for. */
@@ -128,14 +135,18 @@ export function judgeSubmission(
   // After a restore, the block behind an earlier, worse result may be gone. The device showed that result too.
   const earlier = submission.origin?.earlierResult ?? deviceResult;
   const shown = isWorse(earlier, deviceResult) ? earlier : deviceResult;
-  const unexplained = shownResultFindings(shown, [...atGate.findings, ...recheck.findings]);
-  const findings = withLateFindings(atGate.findings, [...recheck.findings, ...unexplained], language);
+  const byRecords = withLateFindings(atGate.findings, recheck.findings, language);
+  const { defects = [], ...knownAs } = receiver.standing ?? {};
+  const seen = { at: effectiveAt.toISOString(), checks: atGate.checks, findings: byRecords, rechecks };
+  const explained = withStandingDefects({ ...submission, ...knownAs, ...seen }, defects, receiver);
+  const findings = withLateFindings(explained, shownResultFindings(shown, explained), language);
   const result = resultOf(findings);
   return {
     accepted: true,
     facts,
     evaluatedOn,
     answers,
+    checks: atGate.checks,
     rechecks: rechecksOf(atGate.checks),
     media: usedMedia(submission, atGate.checks),
     findings,

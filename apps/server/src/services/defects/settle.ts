@@ -1,0 +1,89 @@
+import { sql } from 'drizzle-orm';
+import { groupBy, maxBy } from 'es-toolkit';
+import type { Db } from '../../database/connection';
+import { prepared } from '../../database/prepared';
+import { LIVE_CHANNEL } from '../support/live-notices';
+import { timeOrderedId } from '../support/time-ordered-id';
+import { assignActions } from './assign-actions';
+import type { StoredSighting } from './sightings';
+
+/** For the `returning` of a write to `defect_sightings`: tells the organisation's tablets to fetch their defects. */
+export const notifyTablets = sql`pg_notify(${LIVE_CHANNEL}, json_build_object('changed', 'defects', 'orgId', org_id)::text)`;
+
+const sentActions = (placeholder: string) =>
+  sql`json_to_recordset(${sql.placeholder(placeholder)}::text::json) as sent(id uuid, "sightingId" uuid, open boolean, repair jsonb)`;
+
+// `= any` keeps each update a look-up by key, whatever the tables held when the plan was made.
+const write = prepared<never, Record<string, string | string[]>>(
+  'settle_defects',
+  sql`with changed as (
+      update defect_sightings seen
+      set action_id = sent."actionId", repair = sent.repair, repaired_at = (sent.repair ->> 'at')::timestamptz,
+        repaired_in = (sent.repair ->> 'inspectionId')::uuid, written_in = default
+      from json_to_recordset(${sql.placeholder('sightings')}::text::json) as sent(id uuid, "actionId" uuid, repair jsonb)
+      where seen.id = any(${sql.placeholder('sightingIds')}::uuid[]) and seen.id = sent.id
+      returning ${notifyTablets}
+    ), raised as (
+      insert into actions (id, org_id, branch_id, carrier_id, inspection_id, point_id, finding, automatic, kind, status, note, created_at, repair)
+      select sent.id, org_id, branch_id, carrier_id, inspection_id, point_id, finding, true, 'corrective',
+        case when sent.open then 'open' else 'done' end, '', (select received_at from inspections where id = seen.inspection_id), sent.repair
+      from ${sentActions('raised')}, lateral (select * from defect_sightings where id = sent."sightingId" offset 0) seen
+    )
+    update actions
+    set status = case when sent.open = (status in ('open', 'inProgress')) then status when sent.open then 'open' else 'done' end,
+      repair = sent.repair, revision = revision + 1, updated_at = now()
+    from ${sentActions('moved')}
+    where actions.id = any(${sql.placeholder('actionIds')}::uuid[]) and actions.id = sent.id
+      and (sent.open <> (status in ('open', 'inProgress')) or sent.repair is distinct from actions.repair)`,
+);
+
+/** An action is done once none of its sightings is open. The last repair is its evidence. */
+function stateOf(sightings: StoredSighting[]) {
+  const open = sightings.some(({ repair, dismissed }) => !repair && !dismissed);
+  const repairs = open ? [] : sightings.flatMap(({ repair }) => repair ?? []);
+  return { open, repair: maxBy(repairs, ({ at }) => Date.parse(at)) ?? null };
+}
+
+/**
+ * Lets `findClosings` set the sightings' repairs, then stores what changed and brings their actions into line.
+ * `sightings` must hold all of each action's, and the branch's defects must be locked.
+ * `staleActionIds` are those whose sightings the caller has already changed.
+ */
+export async function settle(
+  tx: Db,
+  sightings: StoredSighting[],
+  findClosings: () => Promise<void> | void,
+  staleActionIds: (string | null)[] = [],
+) {
+  const before = new Map(sightings.map((sighting) => [sighting.id, { ...sighting }]));
+  await findClosings();
+  const raisers = assignActions(sightings, () => timeOrderedId(new Date()));
+
+  const changed = sightings.filter(({ id, actionId, repair }) => {
+    const was = before.get(id);
+    return actionId !== was?.actionId || repair?.inspectionId !== was.repair?.inspectionId;
+  });
+  const stale = new Set([
+    ...staleActionIds,
+    ...changed.flatMap(({ id, actionId }) => [actionId, before.get(id)?.actionId]),
+  ]);
+  if (stale.size === 0) return;
+  for (const { actionId } of raisers) stale.delete(actionId);
+
+  const byAction = groupBy(sightings, ({ actionId }) => actionId ?? '');
+  const moved = Object.entries(byAction)
+    .filter(([id]) => stale.has(id))
+    .map(([id, ofAction]) => ({ id, ...stateOf(ofAction) }));
+  const raised = raisers.map(({ id: sightingId, actionId }) => ({
+    id: actionId,
+    sightingId,
+    ...stateOf(byAction[actionId ?? ''] ?? []),
+  }));
+  await write(tx, {
+    sightings: JSON.stringify(changed.map(({ id, actionId, repair }) => ({ id, actionId, repair }))),
+    sightingIds: changed.map(({ id }) => id),
+    raised: JSON.stringify(raised),
+    moved: JSON.stringify(moved),
+    actionIds: moved.map(({ id }) => id),
+  });
+}
