@@ -2,13 +2,13 @@ import { sql } from 'drizzle-orm';
 import { groupBy, maxBy } from 'es-toolkit';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
-import { LIVE_CHANNEL } from '../support/live-notices';
+import { notifyingOf } from '../support/live-notices';
 import { timeOrderedId } from '../support/time-ordered-id';
 import { assignActions } from './assign-actions';
 import type { StoredSighting } from './sightings';
 
 /** For the `returning` of a write to `defect_sightings`: tells the organisation's tablets to fetch their defects. */
-export const notifyTablets = sql`pg_notify(${LIVE_CHANNEL}, json_build_object('changed', 'defects', 'orgId', org_id)::text)`;
+export const notifyTablets = notifyingOf('defects', sql`org_id`);
 
 const sentActions = (placeholder: string) =>
   sql`json_to_recordset(${sql.placeholder(placeholder)}::text::json) as sent(id uuid, "sightingId" uuid, open boolean, repair jsonb)`;

@@ -13,6 +13,7 @@ import { inspections } from '../../models/inspections.table';
 import { type Caller, canSee, type Owned, visibleTo } from '../access/policy';
 import { listedUnder, shownRepair } from '../defects/action-repair';
 import { dismissDefects, reopenDefects } from '../defects/follow-action';
+import { hideOtherCarriers } from '../defects/other-carriers';
 import { lockDefects } from '../defects/sightings';
 import { matching } from '../support/filters';
 import { jsonBytes, withinPageBytes } from '../support/page-bytes';
@@ -88,6 +89,11 @@ export async function listActions(
     .where(conditions)
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
+  await hideOtherCarriers(
+    db,
+    caller,
+    rows.map(({ action }) => action.finding),
+  );
   return paging.page(rows.map(asAction), ({ createdAt, id }) => [createdAt, id]);
 }
 
@@ -95,6 +101,7 @@ async function findAction(db: Db, caller: Caller, id: string) {
   const [row] = await selectActions(db, caller, await overdueIn(db, caller.orgId)).where(
     and(eq(actions.id, id), shownTo(caller)),
   );
+  if (row) await hideOtherCarriers(db, caller, [row.action.finding]);
   return row && asAction(row);
 }
 

@@ -17,6 +17,7 @@ import {
 import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { reportPass } from '../passes/report-pass';
+import { hideOtherCarriers } from '../defects/other-carriers';
 import { loadPublishedTemplate } from './published-templates';
 import { found } from '../support/request-error';
 
@@ -100,8 +101,11 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
 /** Without an access check, for jobs. */
 export const loadReport = (db: Db, id: string) => selectReport(db, id, undefined);
 
-export const readReport = async (db: Db, caller: Caller, id: string) =>
-  found(await selectReport(db, id, visibleTo(caller, inspections)));
+export async function readReport(db: Db, caller: Caller, id: string) {
+  const report = found(await selectReport(db, id, visibleTo(caller, inspections)));
+  await hideOtherCarriers(db, caller, report.findings, report.rechecks);
+  return report;
+}
 
 /** The inspection's own row, if the caller may see it. */
 export async function findInspection(db: Db, caller: Caller, id: string) {
