@@ -1,0 +1,1 @@
+CREATE INDEX "defect_sightings_critical" ON "defect_sightings" USING btree ("holder_id",coalesce(repaired_at, 'infinity')) WHERE (dismissed_at is null and withdrawn_at is null) and critical;
