@@ -281,7 +281,12 @@ export function createDevice(platform: Platform) {
     resume,
     /** The server has said that something changed. */
     noteChange(what: LiveChange) {
-      const fetch = { profile: connection.probe, masterData: master.refreshRecords, passes: passes.refresh };
+      const fetch = {
+        profile: connection.probe,
+        masterData: master.refreshRecords,
+        passes: passes.refresh,
+        defects: () => serverDefects.refresh().then(defectPhotos.update),
+      };
       background.run(fetch[what]());
     },
     checkIn: () => background.attempt(connection.probe()),

@@ -33,7 +33,6 @@ export * from './rules/joining/save-edits';
 export * from './rules/joining/versions';
 export * from './rules/near-matches';
 export * from './rules/numbers';
-export * from './rules/open-defects';
 export * from './rules/passes/pass-code';
 export * from './rules/passes/pass-standing';
 export * from './rules/passes/pass-terms';

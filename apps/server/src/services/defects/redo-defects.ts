@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { branches } from '../../models/accounts.table';
 import { defectSightings } from '../../models/defects.table';
@@ -38,7 +38,7 @@ async function withdrawActions(tx: Db, inspectionId: string) {
 /** Withdraws the defects that a report raised, and reopens those that it closed. Call it once `voidedAt` is set. */
 export async function redoDefects(tx: Db, inspectionId: string) {
   const [voided] = await tx.select().from(inspections).where(eq(inspections.id, inspectionId));
-  const { orgId, branchId, vehicleId, trailerId, driverId } = found(voided);
+  const { orgId, branchId } = found(voided);
   await lockDefects(tx, [branchId]);
   const withdrawn = await tx
     .update(defectSightings)
@@ -48,10 +48,9 @@ export async function redoDefects(tx: Db, inspectionId: string) {
   await withdrawActions(tx, inspectionId);
 
   const actionIds = withdrawn.flatMap(({ actionId }) => actionId ?? []);
-  const holderIds = [vehicleId, trailerId ?? vehicleId, driverId];
   const sightings = await readSightings(
     tx,
-    sql`${or(isOneOf(defectSightings.holderId, holderIds), isOneOf(defectSightings.actionId, actionIds))} and (branch_id = ${branchId}) is true`,
+    sql`repaired_in = ${inspectionId} or ${isOneOf(defectSightings.actionId, actionIds)}`,
   );
   const closedByIt = sightings.filter(({ repair }) => repair?.inspectionId === inspectionId);
   await settle(tx, sightings, () => searchAgain(tx, closedByIt), actionIds);
