@@ -58,6 +58,7 @@ export * from './rules/sheet-saving';
 export * from './rules/sheets';
 export * from './rules/submission';
 export { CheckRegister } from './rules/templates/assign-checks';
+export * from './rules/templates/choosing';
 export * from './rules/templates/contradictions';
 export * from './rules/templates/differences';
 export * from './rules/templates/editing';

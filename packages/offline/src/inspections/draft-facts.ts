@@ -3,6 +3,7 @@ import {
   defaultsOf,
   factGaps,
   factsFrom,
+  fitsLoad,
   fitsUnits,
   isSameDriver,
   isSameName,
@@ -89,7 +90,7 @@ export const chosenAtGate = (fields: DraftFields, records: Records) => ({
 
 /**
  * A draft's facts by the records as they are now. Null where Step 1 has to be confirmed again: the template needs a
- * count that nobody has given, or no longer suits the truck.
+ * count that nobody has given, or no longer suits the truck or its load.
  */
 export function currentFacts(fields: DraftFields, records: Records): Facts | null {
   const { facts: seen, template, supplied } = fields;
@@ -107,7 +108,13 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
   });
   const gaps = factGaps(template.sections, onRecord);
   const unitTypes = unitsOf(onRecord).map(({ facts }) => facts.type);
+  const facts = withSupplied(onRecord, gaps, supplied);
   const holds =
-    fitsUnits(fields.templateVehicleTypes, unitTypes) && !hasUnansweredGap(gaps, supplied, onRecord);
-  return holds ? withSupplied(onRecord, gaps, supplied) : null;
+    fitsUnits(fields.templateVehicleTypes, unitTypes) &&
+    fitsLoad(fields.templateLoads, {
+      productId: fields.productId,
+      hazardClass: facts.product?.hazardClass,
+    }) &&
+    !hasUnansweredGap(gaps, supplied, onRecord);
+  return holds ? facts : null;
 }

@@ -9,6 +9,7 @@ import type {
   Sheet,
   Stop,
   Subject,
+  LoadLimits,
   TemplateSnapshot,
   Vehicle,
   VehicleType,
@@ -48,6 +49,8 @@ export interface DraftFields {
   template: TemplateSnapshot | null;
   /** The types that this version of the template is limited to. */
   templateVehicleTypes: VehicleType[];
+  /** And the loads. */
+  templateLoads: LoadLimits;
   answers: Answer[];
   /** The open defects of its truck, trailer and driver. The device keeps them up to date. */
   defects: DraftDefect[];
@@ -80,6 +83,7 @@ export const EMPTY_FIELDS: DraftFields = {
   facts: null,
   template: null,
   templateVehicleTypes: [],
+  templateLoads: {},
   answers: [],
   defects: [],
   comment: '',

@@ -59,13 +59,20 @@ function subjectUnits(subject: RuleSubject, { facts, unit = 'vehicle' }: Conditi
   return unitsOf(facts).filter((present) => wanted === 'combination' || present.unit === wanted);
 }
 
+/** Undefined where the class is unknown, or too broad: "Class 2" does not say whether the gas is the toxic 2.3. */
+export function isOfClasses(
+  actual: HazardClass | null,
+  classes: readonly HazardClass[],
+): boolean | undefined {
+  if (actual === null) return undefined;
+  if (classes.some((listed) => listed === actual || actual.startsWith(`${listed}.`))) return true;
+  return classes.some((listed) => listed.startsWith(`${actual}.`)) ? undefined : false;
+}
+
 function judgeHazardClass({ product }: Facts, classes: HazardClass[], negated: boolean): Outcome {
   if (!product) return ['product'];
-  const actual = product.hazardClass;
-  if (actual === null) return ['hazardClass'];
-  if (classes.some((listed) => listed === actual || actual.startsWith(`${listed}.`))) return !negated;
-  // "Class 2" does not say whether the gas is the toxic 2.3 that a rule asks about.
-  return classes.some((listed) => listed.startsWith(`${actual}.`)) ? ['hazardClass'] : negated;
+  const listed = isOfClasses(product.hazardClass, classes);
+  return listed === undefined ? ['hazardClass'] : listed !== negated;
 }
 
 function judgeRule(rule: ConditionRule, scope: ConditionScope): Outcome {

@@ -1,5 +1,7 @@
 import { routes } from '../api/routes';
 import { plateKey } from '../rules/plates';
+import { CheckRegister } from '../rules/templates/assign-checks';
+import { withOwnSettingsOnly } from '../rules/templates/editing';
 import { checkTemplate } from '../rules/templates/publishing-checks';
 import {
   masterRecordsSchema,
@@ -7,7 +9,7 @@ import {
   type MasterRecords,
   type SyncEntity,
 } from '../types/sync.types';
-import { templateSchema } from '../types/template.types';
+import { type Template, templateSchema } from '../types/template.types';
 import { serve } from './memory-route';
 import { alreadyHas, apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
 import type { MemoryState, RecordRow, SyncedRecord } from './memory-state';
@@ -64,6 +66,12 @@ export function recordHandlers(state: MemoryState) {
     }),
   ];
 
+  function checksOf({ id, sections }: Template) {
+    const register = new CheckRegister('en');
+    for (const published of state.templateVersions.values())
+      register.assign(published.id, published.sections);
+    return register.assign(id, sections);
+  }
   const newestTemplate = (id: string) => templateDrafts.get(id) ?? live('templates', id);
 
   function saveDraft(fields: object, version: number) {
@@ -81,13 +89,22 @@ export function recordHandlers(state: MemoryState) {
       return saveDraft(state.patched(newest, body), newest.version + (newest.published ? 1 : 0));
     }),
 
+    serve(routes.templateLibrary.checkLinks, ({ params }) => ({
+      items: checksOf(newestTemplate(params.id)).links,
+    })),
     serve(routes.templates.publish, ({ params, query }) => {
       const newest = newestTemplate(params.id);
       if (newest.published) return newest;
       requireRevision(newest, query.revision);
       if (checkTemplate(newest.sections).some(({ blocking }) => blocking))
         throw apiError(422, 'templateInvalid');
-      const template = { ...newest, published: true, publishedAt: state.now().toISOString() };
+      const template = {
+        ...newest,
+        sections: withOwnSettingsOnly(newest.sections),
+        checkIds: checksOf(newest).checkIds,
+        published: true,
+        publishedAt: state.now().toISOString(),
+      };
       templateDrafts.delete(template.id);
       state.templateVersions.set(`${template.id} ${template.version}`, template);
       return store('templates', template);

@@ -191,6 +191,8 @@ export type TemplateVersion = z.infer<typeof templateVersionSchema>;
 export const templateTablePreviewSchema = z.object({
   /** The template's sections with the table laid over them; null while any row has a problem. */
   sections: sectionsSchema.nullable(),
+  /** Where the table gives the time of a pass. */
+  validMinutes: validMinutesSchema.optional(),
   problems: z.array(importProblemSchema),
   /** The headings of filled columns that were not read. */
   ignoredColumns: z.array(z.string()),

@@ -83,6 +83,11 @@ export const wrongTemplateWording = (notFor: 'branch' | readonly VehicleType[]) 
   ),
 });
 
+export const wrongProductWording = (product: string) => ({
+  label: inEveryLanguage((t) => t('finding.template.label')),
+  explanation: inEveryLanguage((t) => t('finding.template.product', { product })),
+});
+
 export const gateResultWording = (result: InspectionResult) => ({
   label: inEveryLanguage((t) => t('finding.gateResult.label')),
   explanation: inEveryLanguage((t) => t('finding.gateResult.why', { result: t(`result.${result}`) })),

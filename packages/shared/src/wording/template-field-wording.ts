@@ -16,6 +16,11 @@ export interface FieldNames {
 const settingText = <Name extends keyof PointSettings>(point: PointSettings, name: Name, reader: Reader) =>
   SETTING_TEXTS[name](point[name], reader);
 
+export const passTimeText = (minutes: number, { t }: Pick<Reader, 't'>) =>
+  minutes % 60 === 0
+    ? t('templates.value.hours', { hours: minutes / 60 })
+    : t('templates.value.minutes', { minutes });
+
 /** A field's value in the reader's first language that has one, for lists of changes. Empty where it has none. */
 export function templateFieldText(
   holder: FieldHolder,
@@ -57,7 +62,7 @@ export function templateFieldText(
     case 'productIds':
       return list((holder.productIds ?? []).map(named));
     case 'validMinutes':
-      return t('templates.value.minutes', { minutes: holder.validMinutes ?? DEFAULT_VALID_MINUTES });
+      return passTimeText(holder.validMinutes ?? DEFAULT_VALID_MINUTES, reader);
     case 'about':
       return t(`templates.about.${holder.about ?? 'unsaid'}`);
     case 'sameAs':

@@ -123,9 +123,12 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           <UnitField unit="vehicle" {...form} />
           <UnitField unit="trailer" {...form} />
           <CarrierField {...form} />
-          <DriverField {...form} />
         </Card>
         <Stack gap="lg">
+          {/* At the top of its column, where no truck's history can push it out of view. */}
+          <Card>
+            <DriverField {...form} />
+          </Card>
           <Card>
             <ProductField {...form} />
             <TemplateField {...form} />

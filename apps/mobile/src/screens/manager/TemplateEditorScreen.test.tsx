@@ -66,3 +66,23 @@ test('a clash with a colleague shows both labels, and the chosen one is saved', 
   await screen.findByText('Draft of version 2 · Saved');
   expect((await templates.get({ params })).sections[0].points[0].label.en).toBe('Tread');
 });
+
+test('publishing asks whether a reworded point is the same check, and keeps the answer out of the next draft', async () => {
+  const { fleet, tablet } = await startTestDevice({ role: 'manager' });
+  const { templates } = tablet.device.api();
+  const params = { id: fleet.template.id };
+  const { checkIds } = await templates.get({ params });
+  renderScreens({ TemplateEditor: TemplateEditorScreen }, { ...params, pointId: 'tyres' });
+  fireEvent.changeText(await screen.findByTestId('point-label-field'), 'Rubber');
+  fireEvent.press(screen.getByTestId('publish'));
+
+  await screen.findByText(/Rubber.* the same check as .*Tyres/, {}, { timeout: 10_000 });
+  expect(screen.getByTestId('check-question-tyres-other')).toBeChecked();
+  fireEvent.press(screen.getByTestId('check-question-tyres-same'));
+  await waitFor(() => expect(screen.getByTestId('confirm-publish')).toBeEnabled(), { timeout: 10_000 });
+  fireEvent.press(screen.getByTestId('confirm-publish'));
+  await waitFor(() => expect(screen.queryByTestId('publish-sheet')).toBeNull());
+
+  expect(await templates.get({ params })).toMatchObject({ version: 2, published: true, checkIds });
+  expect(screen.queryByTestId('point-same-as-field-clear')).toBeNull();
+});

@@ -23,5 +23,5 @@ export function requireNothingDropped(
     revision !== undefined &&
     fitsFormat({ name: stored.name, sections }, FIRST_TEMPLATE_FORMAT)
   )
-    requireFormat(stored, FIRST_TEMPLATE_FORMAT);
+    requireFormat({ name: stored.name, sections: stored.sections }, FIRST_TEMPLATE_FORMAT);
 }

@@ -2,12 +2,13 @@ import { placePath, readerFor, sheetIdsOf, type TemplateContent, templatePlaces 
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { branches } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
+import { products } from '../../models/master-data.table';
 import { sheets } from '../../models/sheets.table';
 import type { Caller } from '../access/policy';
 import { RequestError } from '../support/request-error';
 
 /**
- * Refuses sheets and branches that are not the organisation's, naming the points. A draft may cite a sheet that
+ * Refuses sheets, branches and products that are not the organisation's, naming the points. A draft may cite a sheet that
  * was deleted meanwhile, so that saving never gets stuck; a published version may not.
  */
 export async function requireLinks(
@@ -40,6 +41,10 @@ export async function requireLinks(
   }
   if (!content.branchIds.every((id) => ownBranches.some((branch) => branch.id === id)))
     fields.set('branchIds', reader.t('templates.missingBranch'));
+  const productIds = [...new Set(content.productIds)];
+  const isOwnProduct = and(eq(products.orgId, caller.orgId), inArray(products.id, productIds));
+  if (productIds.length > 0 && (await db.$count(products, isOwnProduct)) < productIds.length)
+    fields.set('productIds', reader.t('templates.missingProduct'));
   if (fields.size > 0)
     throw new RequestError(422, 'templateLinkMissing', { fields: Object.fromEntries(fields) });
 }

@@ -120,8 +120,8 @@ export function judgeSubmission(
   const answers = checklistAnswers(atGate.checks);
   const effectiveAt = effectiveTime(new Date(submission.submittedAt), receivedAt);
   const day = dayIn(timezone, effectiveAt);
-  const { branchId, stopped } = submission;
-  const recheck = secondLook({ branchId, facts, answers, day, stopped }, receiver);
+  const { branchId, productId, stopped } = submission;
+  const recheck = secondLook({ branchId, productId, facts, answers, day, stopped }, receiver);
   if (recheck.uncounted.length > 0 && !mayComeFromApp(submission)) {
     const keys = recheck.uncounted.map(({ unit, attribute }) => `facts.${unit}.${attribute}`);
     return {

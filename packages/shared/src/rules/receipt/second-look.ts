@@ -1,19 +1,28 @@
 import type { Facts } from '../../types/facts.types';
 import type { Answer, Finding, Stop } from '../../types/inspection.types';
 import type { Template } from '../../types/template.types';
-import { futureDateText, unknownCountWording, wrongTemplateWording } from '../../wording/receipt-wording';
+import {
+  futureDateText,
+  unknownCountWording,
+  wrongProductWording,
+  wrongTemplateWording,
+} from '../../wording/receipt-wording';
 import { unitsOf } from '../conditions';
 import { unknownCounts, type Count } from '../counts';
 import { evaluateInspection, findingOf, type Check } from '../evaluate';
 import { fitsBranch, fitsUnits } from '../facts';
 import { reservedFinding } from '../record-findings';
+import { fitsLoad } from '../templates/choosing';
 import { identityFindings, type Lookalikes } from './identity-findings';
 import { recordedFacts } from './recorded-facts';
 import { unaskedFindings } from './unasked-points';
 
 export interface ServerRecords {
-  /** The version that was used, with the branches and types that it was published for. */
-  template: Pick<Template, 'sections' | 'checkIds' | 'branchIds' | 'vehicleTypes'> & {
+  /** The version that was used, with the branches, types and loads that it was published for. */
+  template: Pick<
+    Template,
+    'sections' | 'checkIds' | 'branchIds' | 'vehicleTypes' | 'hazardClasses' | 'productIds'
+  > & {
     predatesLimits?: boolean;
   };
   /** The facts as the server's records give them now. */
@@ -23,17 +32,25 @@ export interface ServerRecords {
 
 interface Seen {
   branchId: string;
+  productId: string | null;
   facts: Facts;
   answers: Answer[];
   day: string;
   stopped: Stop | undefined;
 }
 
-function templateFindings(template: ServerRecords['template'], branchId: string, recorded: Facts): Finding[] {
+function templateFindings(
+  template: ServerRecords['template'],
+  { branchId, productId }: Seen,
+  recorded: Facts,
+): Finding[] {
   const types = unitsOf(recorded).map(({ facts }) => facts.type);
   const atBranch = fitsBranch(template.branchIds, branchId);
-  if (atBranch && fitsUnits(template.vehicleTypes, types)) return [];
-  return [reservedFinding('@template', wrongTemplateWording(atBranch ? types : 'branch'))];
+  const { product } = recorded;
+  if (!atBranch || !fitsUnits(template.vehicleTypes, types))
+    return [reservedFinding('@template', wrongTemplateWording(atBranch ? types : 'branch'))];
+  if (!product || fitsLoad(template, { productId, hazardClass: product.hazardClass })) return [];
+  return [reservedFinding('@template', wrongProductWording(product.name))];
 }
 
 /** A clock that runs fast accepts a last test that has yet to happen, which would pass any age limit. */
@@ -44,9 +61,10 @@ const futureDateFindings = (checks: readonly Check[]): Finding[] =>
 
 /** Judges the answers again, by the server's own records and date. */
 export function secondLook(
-  { branchId, facts: shown, answers, day, stopped }: Seen,
+  seen: Seen,
   { template, currentFacts, lookalikes }: ServerRecords,
 ): { findings: Finding[]; uncounted: Count[] } {
+  const { facts: shown, answers, day, stopped } = seen;
   const recorded = recordedFacts(shown, currentFacts);
   const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
   const { groups, checks, findings } = evaluateInspection(byRecords);
@@ -60,7 +78,7 @@ export function secondLook(
       ...findings,
       ...futureDateFindings(checks),
       ...identityFindings(shown, recorded, lookalikes),
-      ...templateFindings(template, branchId, recorded),
+      ...templateFindings(template, seen, recorded),
       ...uncounted.map(({ unit, attribute }) =>
         reservedFinding(`@count:${attribute}`, unknownCountWording(attribute), unit),
       ),

@@ -99,6 +99,7 @@ test('what the manager said holds in later versions, and in new translations', (
 
   const { c } = publish('third', { c: { en: 'Lights' } }, { sameAs: { checkId: null } });
   expect(c).not.toBe(a);
+  expect(publish('third', { c: { en: 'Lights' } }, { sameAs: { checkId: null } }).c).toBe(c);
   expect(publish('third', { c: LIGHTS }).c).toBe(c);
 });
 

@@ -149,6 +149,13 @@ export class CheckRegister {
     return former ? this.readEdited(point.label, former) : this.readNew(templateId, point.label);
   }
 
+  /** A check that this very point began, in these words, is its own already. */
+  private ownCheck(last: CheckedPoint | undefined, label: LocalizedText) {
+    const first = last && this.firsts.get(last.checkId);
+    const isOwn = first?.templateId === last?.templateId && first?.pointId === last?.pointId;
+    return isOwn && dequal(last?.label, label) ? first : undefined;
+  }
+
   private newId(label: LocalizedText) {
     const plain = wordingIdOf(label);
     let id = plain;
@@ -166,10 +173,13 @@ export class CheckRegister {
     for (const point of templatePoints(sections)) {
       const { id: pointId, label, sameAs } = point;
       const { known, same, doubtful = false } = this.read(templateId, point);
+      const last = this.byPoint.get(pointId)?.get(templateId);
       const guessed = same ? known : undefined;
       // A file from another organisation may name a check that is not ours.
       const chosen =
-        sameAs?.checkId === null ? undefined : (this.firsts.get(sameAs?.checkId ?? '') ?? guessed);
+        sameAs?.checkId === null
+          ? this.ownCheck(last, label)
+          : (this.firsts.get(sameAs?.checkId ?? '') ?? guessed);
       const checkId = chosen?.checkId ?? this.newId(label);
       checkIds.push([pointId, checkId]);
 
@@ -186,7 +196,6 @@ export class CheckRegister {
         links.push({ pointId, checkId, label: first.label, same: true, doubtful: false });
 
       const checked = { templateId, pointId, label, checkId };
-      const last = this.byPoint.get(pointId)?.get(templateId);
       if (last?.checkId === checkId && dequal(last.label, label)) continue;
       changed.push(checked);
       this.learn(checked);

@@ -82,7 +82,7 @@ export function DepotField({ details: { depot, depots, nearest }, checked, onCha
 
 export function TemplateField({
   fields,
-  details: { template, templates, suited, needsNewerApp },
+  details: { template, templates, suited, suitsLoad, needsNewerApp },
   checked,
   onChange,
 }: DetailsProps) {
@@ -137,7 +137,7 @@ export function TemplateField({
         template
           ? suited
             ? undefined
-            : t('inspection.details.templateUnfit')
+            : t(suitsLoad ? 'inspection.details.templateUnfit' : 'inspection.details.templateUnfitLoad')
           : templates.length === 0
             ? noneOffered
             : checked

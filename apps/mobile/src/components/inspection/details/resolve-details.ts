@@ -8,6 +8,8 @@ import {
 import {
   factGaps,
   factsFrom,
+  fitsAsWellAsAny,
+  fitsLoad,
   fitsUnits,
   isSameVersion,
   snapshotOf,
@@ -53,21 +55,26 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     depotWith(fields.depotId) ?? depotWith(remembered.depotId) ?? onlyOne(depots) ?? nearest?.depot;
 
   const unitTypes = [vehicle?.type, trailer?.type].filter((type) => type !== undefined);
-  const templates = master.templates.all.filter((template) => templateFits(template, branchId, unitTypes));
+  const load = { productId: product?.id, hazardClass: product?.hazardClass };
+  const templates = master.templates.all.filter(
+    (template) => templateFits(template, branchId, unitTypes) && fitsLoad(template, load),
+  );
   const templateWith = (id: string | undefined) => templates.find((template) => template.id === id);
   // Where the right template may be one that needs a newer app, no other is chosen unasked.
   const needsNewerApp = withheldTemplates(master.unreadable, branchId, unitTypes).length > 0;
-  const offered =
-    templateWith(fields.template?.id) ??
-    (needsNewerApp ? undefined : (templateWith(remembered.templateId) ?? onlyOne(templates)));
+  const lastUsed = templateWith(remembered.templateId);
+  const proposed =
+    lastUsed && fitsAsWellAsAny(lastUsed, templates, unitTypes, load) ? lastUsed : onlyOne(templates);
+  const offered = templateWith(fields.template?.id) ?? (needsNewerApp ? undefined : proposed);
   // Answers belong to the version that they were given on.
   const answered = hasAnswers(fields) ? fields.template : null;
   const template = answered ?? (offered && snapshotOf(offered));
   const onRecordAs = master.templates.get(template?.id);
-  const templateVehicleTypes =
-    onRecordAs && template && isSameVersion(onRecordAs, template)
-      ? onRecordAs.vehicleTypes
-      : fields.templateVehicleTypes;
+  const current = onRecordAs && template && isSameVersion(onRecordAs, template) ? onRecordAs : undefined;
+  const templateVehicleTypes = current?.vehicleTypes ?? fields.templateVehicleTypes;
+  const templateLoads = current
+    ? { hazardClasses: current.hazardClasses, productIds: current.productIds }
+    : fields.templateLoads;
 
   const documentTypes = master.documentTypes.all;
   const onRecord =
@@ -85,6 +92,10 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
   // Gaps are those of the records, so that a question stays in view once it is answered.
   const gaps = onRecord && template ? factGaps(template.sections, onRecord) : [];
   const facts = onRecord && withSupplied(onRecord, gaps, fields.supplied);
+  const suitsLoad = fitsLoad(templateLoads, {
+    ...load,
+    hazardClass: (facts?.product ?? product)?.hazardClass,
+  });
 
   return {
     vehicle,
@@ -100,7 +111,9 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     templates,
     template,
     templateVehicleTypes,
-    suited: fitsUnits(templateVehicleTypes, unitTypes),
+    templateLoads,
+    suitsLoad,
+    suited: suitsLoad && fitsUnits(templateVehicleTypes, unitTypes),
     follows: followUpOf(fields, [vehicle?.plate, trailer?.plate]),
     gaps,
     facts,

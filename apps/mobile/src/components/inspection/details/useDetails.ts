@@ -24,7 +24,8 @@ export function useDetails(draft: Draft | undefined) {
   const [checked, setChecked] = useState(false);
 
   const details = resolveDetails(fields, { master, branchId, position, remembered: { depotId, templateId } });
-  const { facts, template, templateVehicleTypes, suited, depot, product, gaps, follows } = details;
+  const { facts, template, templateVehicleTypes, templateLoads, suited, depot, product, gaps, follows } =
+    details;
   const unanswered = hasUnansweredGap(gaps, fields.supplied, details);
   const ready = draft && facts && template && suited && depot && !unanswered;
 
@@ -35,6 +36,7 @@ export function useDetails(draft: Draft | undefined) {
       facts,
       template,
       templateVehicleTypes,
+      templateLoads,
       follows,
       depotId: depot.id,
       productId: product?.id ?? null,
@@ -61,6 +63,7 @@ export function useDetails(draft: Draft | undefined) {
       device().drafts.update(draft.id, {
         template: template ?? null,
         templateVehicleTypes,
+        templateLoads,
         follows,
         depotId: depot.id,
       });

@@ -7,6 +7,7 @@ import { viewOf } from '../../points/point-views';
 import { SheetPicker } from '../../sheets/SheetPicker';
 import { ConditionCard } from '../conditions/ConditionCard';
 import { useItemActions } from '../editor/useItemActions';
+import { CheckCard } from './CheckCard';
 import { FormCard } from './FormCard';
 import { ItemForm, itemFields, useItemField, useItemId, useItemProblem } from './ItemForm';
 import { PointSwitch, PointText } from './PointInputs';
@@ -116,6 +117,7 @@ export const PointForm = memo(function PointForm({ pointId }: { pointId: string 
         <SheetInput />
         <CommentList />
       </FormCard>
+      <CheckCard />
     </ItemForm>
   );
 });

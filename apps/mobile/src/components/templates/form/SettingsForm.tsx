@@ -5,8 +5,9 @@ import { useSession } from '../../../stores';
 import { Callout, FormMultiSelect, FormText, useZodForm } from '../../common';
 import { useEditor, useSaverState } from '../editor/editor-context';
 import { FormCard } from './FormCard';
+import { LoadLimitFields, PassTimeField } from './LoadSettings';
 
-const settingsSchema = templateContentSchema.omit({ sections: true });
+const settingsSchema = templateContentSchema.pick({ name: true, vehicleTypes: true, branchIds: true });
 
 /** Only valid values reach the draft; the form keeps the rest, with its error. */
 export function SettingsForm() {
@@ -61,6 +62,10 @@ export function SettingsForm() {
               .map((value) => ({ value, label: t('templates.otherBranch') })),
           ]}
         />
+        <LoadLimitFields />
+      </FormCard>
+      <FormCard>
+        <PassTimeField />
       </FormCard>
       {base.archived && <Callout tone="warning" message={t('templates.retiredNotice')} />}
       {base.published || base.version > 1 ? (

@@ -1,4 +1,4 @@
-import type { TemplateSummary } from '@loadgate/shared';
+import { hazardClassText, type TemplateSummary } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../stores';
@@ -34,7 +34,7 @@ export function TemplateRows({ items, unsentIds, commands, onDuplicate }: Templa
   );
   const size = ({ pointCount, criticalCount }: TemplateSummary) =>
     `${t('templates.pointCount', { count: pointCount })} · ${t('templates.criticalCount', { count: criticalCount })}`;
-  const reach = ({ vehicleTypes, branchIds }: TemplateSummary) =>
+  const reach = ({ vehicleTypes, branchIds, hazardClasses = [], productIds = [] }: TemplateSummary) =>
     [
       list(vehicleTypes.map((type) => t(`vehicleType.${type}`))) || t('templates.allTypes'),
       list(
@@ -42,7 +42,11 @@ export function TemplateRows({ items, unsentIds, commands, onDuplicate }: Templa
           (id) => branches.find((branch) => branch.id === id)?.name ?? t('templates.otherBranch'),
         ),
       ) || t('templates.allBranches'),
-    ].join(' · ');
+      list(hazardClasses.map((hazardClass) => hazardClassText(hazardClass, { t }))),
+      productIds.length > 0 && t('templates.productCount', { number: productIds.length }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <DataList

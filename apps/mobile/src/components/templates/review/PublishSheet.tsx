@@ -31,6 +31,8 @@ import {
 import { useEditor, useEditorSession, useEditorState, useSaverState } from '../editor/editor-context';
 import { usePublishedVersion } from '../template-queries';
 import { ChangeList } from './ChangeList';
+import { CheckQuestions } from './CheckQuestions';
+import { useCheckLinks } from './useCheckLinks';
 import { LongList } from '../../common/LongList';
 
 function Problems({ problems, title }: { problems: TemplateProblem[]; title: string }) {
@@ -85,6 +87,7 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
   const status = useSaverState((state) => state.status);
   const version = base.published ? base.version + 1 : base.version;
   const previous = usePublishedVersion(base.id, version - 1);
+  const links = useCheckLinks({ followSaves: true });
   useEffect(() => void saver.refresh(), [saver]);
 
   const problems = useMemo(() => checkTemplate(content.sections), [content]);
@@ -98,7 +101,9 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
   const publishing = useMutation({
     mutationFn: () => api.templates.publish({ params: { id: base.id }, query: { revision: base.revision } }),
     onSuccess(template) {
-      saver.notePublished(template);
+      // What the manager said about checks is now part of the version, and leaves the points.
+      if (points.some(({ sameAs }) => sameAs)) saver.restartFrom(template);
+      else saver.notePublished(template);
       void device().master.refresh();
       onClose();
       toast(t('templates.publish.done', { version: template.version }));
@@ -124,8 +129,10 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
           grow
           icon="publish"
           label={t('templates.publish.title', { version })}
-          loading={publishing.isPending || status === 'saving'}
-          disabled={faults.length > 0 || changes?.length === 0 || !['saved', 'saving'].includes(status)}
+          loading={publishing.isPending || status === 'saving' || links.isFetching}
+          disabled={
+            faults.length > 0 || !links.data || changes?.length === 0 || !['saved', 'saving'].includes(status)
+          }
           onPress={() => publishing.mutate()}
           testID="confirm-publish"
         />
@@ -146,6 +153,7 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
         title={t('templates.publish.warnings')}
         problems={problems.filter(({ blocking }) => !blocking)}
       />
+      <QueryState query={links}>{({ items }) => <CheckQuestions links={items} />}</QueryState>
       <TranslationGaps content={content} />
       {version === 1 ? (
         <Text color="muted">

@@ -6,6 +6,7 @@ import {
   POINT_FIELDS,
   sameField,
   SECTION_FIELDS,
+  SETTING_FIELDS,
   type Template,
   type TemplateField,
   type TemplatePlace,
@@ -45,7 +46,7 @@ function Contents({ template }: { template: Template }) {
   );
   return (
     <>
-      <Stack gap="none">{settingsOf(template, ['name', 'vehicleTypes', 'branchIds'])}</Stack>
+      <Stack gap="none">{settingsOf(template, SETTING_FIELDS)}</Stack>
       <LongList items={templatePlaces(template.sections)} render={render} testID="version-contents" />
     </>
   );

@@ -14,7 +14,7 @@ import { useMasterData, useSession } from '../../../stores';
 /** Puts a field's value in words. A condition may name a point of either list of sections. */
 export function useFieldText(sections: readonly Section[], others?: readonly Section[]) {
   const reader = useReader();
-  const { sheets } = useMasterData();
+  const { sheets, products } = useMasterData();
   const branches = useSession((session) => session.branches);
 
   return useMemo(() => {
@@ -22,6 +22,7 @@ export function useFieldText(sections: readonly Section[], others?: readonly Sec
       points: pointsById([...(others ?? []), ...sections]),
       nameOf: (id: string) =>
         branches.find((branch) => branch.id === id)?.name ??
+        products.get(id)?.name ??
         (localize(sheets.get(id)?.title, reader.languages) || undefined),
     };
     const textOf = (holder: FieldHolder, field: TemplateField, languages = reader.languages) =>
@@ -40,5 +41,5 @@ export function useFieldText(sections: readonly Section[], others?: readonly Sec
       return { first, second, language: language === reader.language ? undefined : language };
     }
     return { textOf, compare };
-  }, [sections, others, reader, sheets, branches]);
+  }, [sections, others, reader, sheets, products, branches]);
 }

@@ -14,13 +14,16 @@ export async function withOwnSheets(read: readonly Section[]) {
   return { sections, unlinked: sheetIdsOf(sections).length < sheetIdsOf(read).length };
 }
 
-/** The same for a whole template, and so for its branches too. */
+/** The same for a whole template, and so for its branches and products too. */
 export async function withOwnLinks(read: TemplateContent) {
   const { sections, unlinked } = await withOwnSheets(read.sections);
   const { branches } = device().session.store.getState();
   const branchIds = read.branchIds.filter((id) => branches.some((branch) => branch.id === id));
+  const { products } = device().master.store.getState();
+  const productIds = read.productIds?.filter((id) => products.get(id));
   return {
-    content: { ...read, branchIds, sections },
-    unlinked: unlinked || branchIds.length < read.branchIds.length,
+    content: { ...read, branchIds, productIds, sections },
+    unlinked:
+      unlinked || branchIds.length < read.branchIds.length || productIds?.length !== read.productIds?.length,
   };
 }

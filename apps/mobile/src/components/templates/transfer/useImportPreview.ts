@@ -3,7 +3,6 @@ import {
   type ImportChoice,
   type ImportProblem,
   readTemplateFile,
-  type Section,
   type TemplateContent,
 } from '@loadgate/shared';
 import { useMutation } from '@tanstack/react-query';
@@ -43,34 +42,42 @@ export function useImportPreview() {
   const { editor, saver } = useEditorSession();
   const current = () => editor.store.getState().content;
 
-  /** Only the sections are taken from the file. The template keeps its name, branches and vehicle types. */
-  async function accepted(read: readonly Section[], notices: string[] = []): Promise<Reading> {
-    const { sections, unlinked } = await withOwnSheets(read);
+  /** The file gives the sections, and may give the time of a pass. The template keeps its name and what it is offered for. */
+  async function accepted(
+    read: Pick<TemplateContent, 'sections' | 'validMinutes'>,
+    notices: string[] = [],
+  ): Promise<Reading> {
+    const { sections, unlinked } = await withOwnSheets(read.sections);
+    const validMinutes = read.validMinutes ?? current().validMinutes;
     const notice = [...notices, unlinked && t('templates.import.unlinked')].filter(Boolean).join('\n');
-    return { after: { ...current(), sections }, problems: [], notice };
+    return { after: { ...current(), sections, validMinutes }, problems: [], notice };
   }
 
   async function readJson(file: NamedFile): Promise<Reading> {
     const read = readTemplateFile(textOf(file.bytes), reader);
-    return read.errors ? refused(read.errors) : accepted(read.content.sections);
+    return read.errors ? refused(read.errors) : accepted(read.content);
   }
 
   async function readTable(file: NamedFile, query: TableChoices): Promise<Reading> {
     // The server applies the table to the saved template, so unsaved edits go there first.
     if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
     const params = { id: saver.store.getState().base.id };
-    const { sections, problems, ignoredColumns, spellings } = await withUploadFile(file, (upload) =>
-      api.templateLibrary.previewTable({
-        params,
-        query,
-        files: { file: upload },
-        timeoutMs: TABLE_TIMEOUT_MS,
-      }),
+    const { sections, validMinutes, problems, ignoredColumns, spellings } = await withUploadFile(
+      file,
+      (upload) =>
+        api.templateLibrary.previewTable({
+          params,
+          query,
+          files: { file: upload },
+          timeoutMs: TABLE_TIMEOUT_MS,
+        }),
     );
     const columns = ignoredColumns.join(t('answer.separator'));
     const notice = columns && t('templates.import.ignored', { columns });
     return {
-      ...(sections ? await accepted(sections, [notice]) : { after: null, problems, notice }),
+      ...(sections
+        ? await accepted({ sections, validMinutes }, [notice])
+        : { after: null, problems, notice }),
       encodingChoices: spellings,
     };
   }

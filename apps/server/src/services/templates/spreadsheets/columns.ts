@@ -27,9 +27,9 @@ export function settingColumn(field: Field, type?: PointType) {
 /** In the order written. `shownWhen` words for people what `sectionRules` and `rules` say exactly. */
 // prettier-ignore
 const FIELDS: Field[] = [
-  'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments',
+  'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments', 'about',
   ...SETTING_FIELDS,
-  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules',
+  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules', 'validMinutes',
 ];
 
 const TRANSLATED: readonly Field[] = ['title', 'label', 'hint', 'nokComments', 'options', 'itemLabel'];

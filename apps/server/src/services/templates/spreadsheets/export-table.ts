@@ -18,7 +18,7 @@ const tidy = (cell: Cell) => (typeof cell === 'string' ? cleanText(cell) : cell)
 
 /** A row a point, with a column for every language, so that a translator can fill the empty ones. */
 export function exportTemplateTable(
-  { name, sections }: TemplateContent,
+  { name, sections, validMinutes }: TemplateContent,
   format: TableFormat,
   reader: Reader,
 ) {
@@ -29,10 +29,19 @@ export function exportTemplateTable(
     title: name,
     columns: columns.map((column) => ({
       heading: headingOf(column, reader.t),
-      type: settingColumn(column.field)?.kind === 'number' ? 'number' : undefined,
+      type:
+        column.field === 'validMinutes' || settingColumn(column.field)?.kind === 'number'
+          ? 'number'
+          : undefined,
     })),
     rows: templatePlaces(sections)
       .filter(({ section, point }) => point ?? section.points.length === 0)
-      .map((place) => columns.map((column) => tidy(cellOf(place, column, points, reader)))),
+      .map((place, row) =>
+        columns.map((column) =>
+          column.field === 'validMinutes' && row === 0
+            ? (validMinutes ?? '')
+            : tidy(cellOf(place, column, points, reader)),
+        ),
+      ),
   });
 }

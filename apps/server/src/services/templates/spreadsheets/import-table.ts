@@ -16,6 +16,7 @@ import { EncodingNeeded } from '../../spreadsheets/decode-text';
 import { readTable } from '../../spreadsheets/read-table';
 import type { TableRow } from '../../spreadsheets/table';
 import { type Column, columnOf, type Field } from './columns';
+import { readPassTime } from './pass-time';
 import { CellError } from './row-cells';
 import { type FileCell, RowReader, textsOf } from './row-reader';
 
@@ -129,10 +130,13 @@ export async function previewTemplateTable(
     reader,
   );
 
+  let validMinutes: number | undefined;
   function readRow({ number: row, known, overflows }: (typeof rows)[number]): ImportProblem[] {
     if (overflows) return [{ row, field: '', message: t('templates.table.overflow') }];
     try {
-      return problemsOf(rowReader.read(known, row), reader).map(([field, message]) => ({
+      validMinutes = readPassTime(known, validMinutes);
+      const cells = known.filter(({ field }) => field !== 'validMinutes');
+      return problemsOf(rowReader.read(cells, row), reader).map(([field, message]) => ({
         row,
         field: columns.find((column) => column.field === field)?.heading ?? '',
         message,
@@ -159,6 +163,7 @@ export async function previewTemplateTable(
   );
   return {
     sections: problems.length > 0 ? null : result,
+    validMinutes,
     problems,
     ignoredColumns: [...unknown, ...rowReader.ignored],
     spellings: table.encodingChoices,

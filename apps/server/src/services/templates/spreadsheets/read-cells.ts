@@ -1,5 +1,6 @@
 import {
   type AnyPoint,
+  FAULT_SUBJECTS,
   patched,
   POINT_TYPES,
   REPEAT_KINDS,
@@ -18,6 +19,10 @@ const typeNamed = lookupOf(POINT_TYPES, (type, t) => [t(`templates.type.${type}`
   'pass/fail': 'okNokNa', 'yes/no': 'okNokNa', 'oui/non': 'okNokNa', numeric: 'number', numérique: 'number', list: 'choice', liste: 'choice',
 });
 const repeatNamed = lookupOf(['none', ...REPEAT_KINDS], (kind, t) => [t(`templates.repeat.${kind}`)]);
+// prettier-ignore
+const aboutNamed = lookupOf(['unsaid', ...FAULT_SUBJECTS], (about, t) => [t(`templates.about.${about}`)], {
+  truck: 'vehicle', tractor: 'vehicle', camion: 'vehicle', tracteur: 'vehicle', remorque: 'trailer', chauffeur: 'driver', chargement: 'load',
+});
 
 function flagIn(cell: RowCell): boolean | undefined {
   if (cell.text === '') return undefined;
@@ -58,6 +63,11 @@ function pointPatch(point: AnyPoint, cell: RowCell): Partial<AnyPoint> {
       return { critical: flagIn(cell) ?? point.critical };
     case 'naAllowed':
       return { naAllowed: flagIn(cell) ?? point.naAllowed };
+    case 'about': {
+      const about = text === '' ? 'unsaid' : aboutNamed(text);
+      if (!about) throw new CellError(cell, 'unknownAbout');
+      return { about: about === 'unsaid' ? undefined : about };
+    }
     case 'sheetId':
       return { sheetId: text || point.sheetId };
     case 'legalReference':

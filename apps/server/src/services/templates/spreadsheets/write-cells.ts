@@ -64,6 +64,8 @@ function pointCell(point: Point, column: Column, reader: Reader): Cell {
       return yesNo(point.naAllowed !== false);
     case 'nokComments':
       return listCell((point.nokComments ?? []).map((comment) => wordingIn(comment, language)));
+    case 'about':
+      return point.about ? t(`templates.about.${point.about}`) : '';
     case 'id':
     case 'sheetId':
     case 'legalReference':

@@ -1,4 +1,13 @@
-import type { ChoiceOption, Condition, ConditionRule, HazardClass, Point, Section } from '@loadgate/shared';
+import {
+  FAULT_SUBJECTS,
+  type ChoiceOption,
+  type Condition,
+  type ConditionRule,
+  type FaultSubject,
+  type HazardClass,
+  type Point,
+  type Section,
+} from '@loadgate/shared';
 import type { StarterSheetKey } from '../../sheets/starters/starter-sheets';
 import { type StarterKey, starterText } from '../../support/starter-texts';
 
@@ -13,12 +22,34 @@ export const itemLabel = (sectionId: StarterKey<'items'>) => starterText('items'
 export const hint = (pointId: StarterKey<'hints'>) => starterText('hints', pointId);
 export const comment = (key: StarterKey<'comments'>) => starterText('comments', key);
 
+/** What a NOK is about, where that is plain. For the other points a repeat says, or the inspector. */
+// prettier-ignore
+const ABOUT: Partial<Record<FaultSubject, StarterPointId[]>> = {
+  driver: ['crew-id', 'adr-certificate', 'terminal-induction', 'site-induction', 'protective-wear'],
+  load: [
+    'adr-scope', 'transport-document', 'approval-type', 'tank-code', 'orange-plates', 'placards', 'compartment-state',
+    'previous-product', 'surge-level', 'maximum-fill', 'cleaning-document', 'tanker-immobilised', 'no-ignition',
+    'loader-signature', 'lashing', 'existing-damage', 'spotter', 'escort',
+  ],
+  vehicle: [
+    'odometer', 'other-warnings', 'steering', 'seat-belts', 'view', 'horn', 'emergency-kit', 'front-tyre-age',
+    'hour-meter', 'site-belt', 'rollover', 'site-steering', 'site-view', 'site-horn', 'beacon', 'radio',
+  ],
+  trailer: ['landing-legs'],
+};
+
+function aboutOf(id: StarterPointId): Pick<Point, 'about'> {
+  const about = FAULT_SUBJECTS.find((subject) => ABOUT[subject]?.includes(id));
+  return about ? { about } : {};
+}
+
 /** A NOK here is a remark. */
 export const minor = (id: StarterPointId, settings?: Partial<StarterPoint>): StarterPoint => ({
   id,
   label: starterText('points', id),
   type: 'okNokNa',
   critical: false,
+  ...aboutOf(id),
   ...settings,
 });
 
