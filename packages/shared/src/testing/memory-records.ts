@@ -89,6 +89,9 @@ export function recordHandlers(state: MemoryState) {
       return saveDraft(state.patched(newest, body), newest.version + (newest.published ? 1 : 0));
     }),
 
+    serve(routes.templateLibrary.version, ({ params }) =>
+      found(state.templateVersions.get(`${params.id} ${params.version}`)),
+    ),
     serve(routes.templateLibrary.checkLinks, ({ params }) => ({
       items: checksOf(newestTemplate(params.id)).links,
     })),

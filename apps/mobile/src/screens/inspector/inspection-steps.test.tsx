@@ -91,6 +91,36 @@ describe('Step 1', () => {
     expect(screen.getByTestId('progress')).toHaveTextContent('1 of 2');
   });
 
+  test('the last template is not proposed for a product that has its own, nor kept for one that it excludes', async () => {
+    const { api, fleet, tablet } = await startTestDevice();
+    const petrol = await api.products.create({ body: { name: 'Petrol', hazardClass: '3' } });
+    const acid = await api.products.create({ body: { name: 'Acid', hazardClass: '8' } });
+    const body = { name: 'Flammables', hazardClasses: ['3'], sections: fleet.template.sections };
+    const flammables = await api.templates.publish({ params: await api.templates.create({ body }) });
+    await tablet.device.master.refresh();
+    const begin = async () => {
+      await open('InspectionDetails');
+      await pick('vehicle', fleet.vehicle);
+      await pick('driver', fleet.driver);
+    };
+    await begin();
+    await pick('template', fleet.template);
+    await press('to-points');
+    screen.unmount();
+
+    await begin();
+    expect(screen.getByTestId('field-template')).toHaveTextContent(new RegExp(fleet.template.name));
+    await pick('product', petrol);
+    expect(screen.getByTestId('field-template')).not.toHaveTextContent(new RegExp(fleet.template.name));
+    await pick('template', flammables);
+    await press('to-points');
+    await answer('tyres', 'ok');
+    await press('header-back');
+    await pick('product', acid);
+    await press('keep-answers');
+    expect(screen.getByText(/not for this product/)).toBeOnTheScreen();
+  });
+
   test('the nearest depot is chosen at first; later the remembered one is, and the nearest is offered', async () => {
     const { api, fleet, tablet } = await startTestDevice();
     const [north, south] = await Promise.all(
