@@ -1,0 +1,35 @@
+import type { Report } from '@loadgate/shared';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { inspections, nokPoints } from '../../models/inspections.table';
+import type { Caller } from '../access/policy';
+import { found } from '../support/request-error';
+import { findInspection, readReport } from './read-report';
+
+/** Marks a report as made in error, so that it counts nowhere. What it says stays as it is. The first voiding stands. */
+export async function voidReport(ctx: ServerContext, caller: Caller, id: string, reason: string): Promise<Report> {
+  found(await findInspection(ctx.db, caller, id));
+  await ctx.db.transaction(async (tx) => {
+    const [voided] = await tx
+      .update(inspections)
+      .set({
+        voidedAt: new Date(),
+        voidedByName: caller.displayName,
+        voidReason: reason,
+        nokPointIds: [],
+        // Tablets then fetch its vehicles' history again.
+        writtenIn: sql`default`,
+      })
+      .where(and(eq(inspections.id, id), isNull(inspections.voidedAt)))
+      .returning();
+    if (!voided) return;
+
+    const { orgId, branchId, carrierId, plate, day } = voided;
+    // These rows only index its findings, for the top 10 and the filter. The day leads to them without a scan.
+    await tx
+      .delete(nokPoints)
+      .where(and(eq(nokPoints.orgId, orgId), eq(nokPoints.day, day), eq(nokPoints.inspectionId, id)));
+    await ctx.publish(tx, [{ type: 'reportVoided', inspectionId: id, orgId, branchId, carrierId, plate }]);
+  });
+  return readReport(ctx.db, caller, id);
+}
