@@ -9,6 +9,7 @@ import { openReport } from '../services/reports/open-report';
 import { listChoices } from '../services/reports/report-values';
 import { searchReports } from '../services/reports/search-reports';
 import { requireFormat } from '../services/templates/require-format';
+import { voidReport } from '../services/reports/void-report';
 import { implement } from './support/implement';
 
 export function addInspectionRoutes(app: FastifyInstance) {
@@ -35,5 +36,6 @@ export function addInspectionRoutes(app: FastifyInstance) {
     if (templateFormat !== undefined) requireFormat(report.template, templateFormat);
     return report;
   });
+  implement(app, reports.void, ({ caller, params, body }) => voidReport(ctx, caller, params.id, body.reason));
   implement(app, reports.close, ({ caller, params }) => closeReport(ctx, caller, params.id));
 }

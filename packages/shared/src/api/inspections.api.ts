@@ -13,6 +13,7 @@ import {
   reportQuerySchema,
   reportSchema,
   reportSummarySchema,
+  voidingSchema,
 } from '../types/report.types';
 import { photoBatchForm } from './photo-batch';
 import type { RouteGroups } from './route';
@@ -109,6 +110,15 @@ export const inspectionRoutes = {
       summary: 'Try again to make a PDF that was set aside',
       access: MANAGERS,
       params: idParamsSchema,
+      reply: reportSchema,
+    },
+    void: {
+      method: 'POST',
+      path: '/reports/:id/void',
+      summary: 'Mark a report as made in error, so that it counts nowhere; safe to repeat',
+      access: MANAGERS,
+      params: idParamsSchema,
+      body: voidingSchema,
       reply: reportSchema,
     },
     close: {

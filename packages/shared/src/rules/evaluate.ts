@@ -71,7 +71,7 @@ function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judge
 }
 
 /** Whether an earlier answer speaks for this pass: the same item, compartment, axle or unit where both have one. */
-function concerns(
+export function concerns(
   earlier: Instance | undefined,
   current: Instance | undefined,
   sameSection: boolean,

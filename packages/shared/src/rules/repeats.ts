@@ -72,6 +72,9 @@ export function removeRepeat(section: Section, answers: readonly Answer[], numbe
   return answers.flatMap((answer) => {
     const position = Number(answer.instance);
     if (!pointIds.has(answer.pointId) || !(position >= number)) return [answer];
-    return position === number ? [] : [{ ...answer, instance: String(position - 1) }];
+    if (position === number) return [];
+    // A carried answer stands only under the number that it was given for.
+    const instance = String(position - 1);
+    return [answer.carriedFrom ? emptyAnswer(answer.pointId, instance) : { ...answer, instance }];
   });
 }

@@ -1,11 +1,13 @@
 import { unpackPhotos, type PhotoUpload } from '../api/photo-batch';
 import { routes } from '../api/routes';
+import { faultsOf } from '../rules/carrying/carry-rules';
 import { factsFrom } from '../rules/facts';
 import { judgeSubmission } from '../rules/receipt/judge-submission';
 import { hasNoDriver, hasNoTemplate, NO_DRIVER, NO_TEMPLATE } from '../rules/turning-away';
 import { MANAGERS } from '../types/account.types';
 import type { Receipt, Submission } from '../types/inspection.types';
 import { memoryDefects } from './memory-defects';
+import type { TemplateSnapshot } from '../types/template.types';
 import { serve } from './memory-route';
 import { apiError, canSee, found, sha256Of, worksIn } from './memory-state';
 import type { MemoryFile, MemoryInspection, MemoryState, MemoryUser } from './memory-state';
@@ -60,6 +62,16 @@ export function inspectionHandlers(state: MemoryState) {
     );
   }
 
+  function carryRecords(subject: Submission, template: TemplateSnapshot) {
+    const inBranch = [...inspections.values()].filter(({ branchId }) => branchId === subject.branchId);
+    return {
+      subject,
+      template,
+      sources: inBranch.map((source) => ({ ...source, isVoided: !!source.voided })),
+      faults: inBranch.flatMap((other) => (other.voided ? [] : faultsOf(other, other.effectiveAt.getTime()))),
+    };
+  }
+
   function submit(caller: MemoryUser, { onBehalfOf, origin, ...submission }: Submission) {
     const branch = found(worksIn(caller, submission.branchId) && state.branches.get(submission.branchId));
     if (onBehalfOf && !MANAGERS.includes(caller.role)) throw apiError(403, 'forbidden');
@@ -84,6 +96,7 @@ export function inspectionHandlers(state: MemoryState) {
         language: author.language,
         receivedAt,
         standing: { ...submission, defects: defectsBefore(submission) },
+        carry: carryRecords(submission, template),
       },
     );
     if (!judged.accepted) throw apiError(422, 'inspectionIncomplete');

@@ -23,17 +23,15 @@ export function reportHandlers(state: MemoryState) {
   const { inspections, alerts } = state;
   const ifStored = (path: string) => (state.files.has(path) ? path : null);
 
-  return [
-    serve(routes.reports.get, ({ caller, params }) => {
-      const inspection = readableInspection(state, caller, params.id);
+  function reportOf(inspection: MemoryInspection) {
       const { follows, media } = inspection;
       const filesOf = (kind: MediaEntry['kind']) =>
         media
           .filter((file) => file.kind === kind)
           .map(({ id }) => ({
             id,
-            originalPath: ifStored(filePath(params.id, id, 'original')),
-            annotatedPath: ifStored(filePath(params.id, id, 'annotated')),
+            originalPath: ifStored(filePath(inspection.id, id, 'original')),
+            annotatedPath: ifStored(filePath(inspection.id, id, 'annotated')),
           }));
       return {
         ...inspection,
@@ -46,6 +44,16 @@ export function reportHandlers(state: MemoryState) {
         followedBy: [],
         pdfPath: null,
       };
+  }
+
+  return [
+    serve(routes.reports.get, ({ caller, params }) => reportOf(readableInspection(state, caller, params.id))),
+    serve(routes.reports.void, ({ caller, params, body: { reason } }) => {
+      const inspection = readableInspection(state, caller, params.id);
+      inspection.voided ??= { at: state.now().toISOString(), byName: caller.displayName, reason };
+      inspection.change = ++state.changes;
+      for (const alert of alerts.values()) if (alert.inspectionId === params.id) alert.voided = true;
+      return reportOf(inspection);
     }),
 
     serve(routes.reports.list, ({ caller, query }) => {
@@ -91,15 +99,19 @@ export function reportHandlers(state: MemoryState) {
 
     serve(routes.sync.history, ({ caller, query }) => {
       const changed = new Map<string, VehicleHistory>();
-      const seen = visible(caller, inspections);
+      const since = Number(query.since ?? 0);
+      const all = visible(caller, inspections);
+      const voided = all.flatMap((item) => (item.voided && item.change > since ? { ...item, voided: item.voided } : []));
+      const emptied = voided.flatMap(({ vehicleId, trailerId }) => [vehicleId, trailerId]);
+      const seen = all.filter((item) => !item.voided);
       const defects = memoryDefects(state, seen);
       for (const { id: inspectionId, submittedAt, result, change, vehicleId, trailerId } of seen)
         for (const id of [vehicleId, trailerId]) {
-          if (!id || changed.has(id) || change <= Number(query.since ?? 0)) continue;
+          if (!id || changed.has(id) || (change <= since && !emptied.includes(id))) continue;
           const openDefects = defects.filter(({ holderId }) => holderId === id).map(({ finding }) => finding);
           changed.set(id, { id, inspectionId, submittedAt, result, openDefects });
         }
-      return { items: [...changed.values()], cursor: String(state.changes), hasMore: false, reset: false };
+      return { items: [...changed.values()], voided, cursor: String(state.changes), hasMore: false, reset: false };
     }),
 
     serve(routes.sync.defects, ({ caller, query }) => {

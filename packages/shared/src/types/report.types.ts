@@ -25,6 +25,8 @@ export const reportFiltersSchema = z.object({
 export type ReportFilters = z.infer<typeof reportFiltersSchema>;
 export const reportQuerySchema = reportFiltersSchema.extend(pageQuerySchema.shape);
 
+export const voidedSchema = z.object({ at: instantSchema, byName: z.string(), reason: z.string() });
+
 export const reportSummarySchema = z.object({
   id: idSchema,
   branchId: idSchema,
@@ -46,6 +48,7 @@ export const reportSummarySchema = z.object({
   driverName: z.string(),
   depotName: z.string(),
   findingCount: z.int(),
+  voided: voidedSchema.optional(),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
@@ -96,7 +99,8 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
   ),
   /** Where the truck was cleared. It may have ended since. */
   pass: passSchema.optional(),
-  voided: z.object({ at: instantSchema, byName: z.string(), reason: z.string() }).optional(),
+  /** The voided reports that some of its answers were carried over from. */
+  voidedSourceIds: z.array(idSchema).optional(),
   pdfPath: z.string().nullable(),
   /** The PDF kept failing, and is not tried again until a manager asks. */
   pdfSetAside: z.boolean().optional(),
@@ -104,6 +108,8 @@ export const reportSchema = submissionSchema.omit({ media: true, onBehalfOf: tru
   pdfRemadeAt: instantSchema.optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
+
+export const voidingSchema = z.object({ reason: z.string().trim().min(1).max(500) });
 
 /** The files that a report's PDF waits for: those that have yet to arrive, unless a manager has closed the report. */
 export const awaitedMedia = ({ missingMedia, lostMedia = [], closedByName }: Report): string[] =>

@@ -10,6 +10,7 @@ import {
   productSchema,
   vehicleSchema,
 } from './master-data.types';
+import { voidedSchema } from './report.types';
 import { sheetSchema } from './sheet.types';
 import { templateSchema } from './template.types';
 
@@ -75,7 +76,12 @@ export const vehicleHistorySchema = z.object({
 });
 export type VehicleHistory = z.infer<typeof vehicleHistorySchema>;
 
-export const historyPageSchema = z.object({ items: z.array(vehicleHistorySchema), ...progressShape });
+export const historyPageSchema = z.object({
+  items: z.array(vehicleHistorySchema),
+  /** Each ends what was known of its vehicles. Those that have another inspection are then among the items. */
+  voided: z.array(z.object({ id: idSchema, vehicleId: idSchema, trailerId: idSchema.nullable(), voided: voidedSchema })).optional(),
+  ...progressShape,
+});
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 
 /** Each item replaces all that was known of one vehicle's or driver's open defects in the branch. `id` is theirs. */

@@ -4,6 +4,7 @@ import { hasNoDriver, hasNoTemplate } from '../rules/turning-away';
 import type { VehicleFacts } from '../types/facts.types';
 import type { Subject } from '../types/inspection.types';
 import type { Report } from '../types/report.types';
+import { carriedNotes } from './carried-wording';
 import { formatDay, formatInstant } from './formats';
 import { hazardClassText, type Reader } from './inspection-wording';
 
@@ -96,6 +97,7 @@ export function reportNotes(report: Report, { t, language }: Reader): string[] {
         was,
       }),
     ),
+    ...carriedNotes(report, { t }),
     report.recovered && t('reportText.note.recovered'),
     sentByName && t('reportText.note.sentBy', { manager: sentByName, inspector: report.inspectorName }),
     closedByName && t('reportText.note.closedBy', { manager: closedByName }),

@@ -17,6 +17,10 @@ interface EventFields {
   pdfRetried: { inspectionId: string };
   /** A pass was marked as loaded. A marking made offline may arrive before its inspection, or be the second. */
   passUsed: { loadingId: string; inspectionId: string; orgId: string; branchId: string; loadedAt: string };
+  reportVoided: { inspectionId: string; orgId: string; branchId: string; carrierId: string; plate: string };
+  /** One for each recipient, as for an alert. */
+  voidMailDue: { inspectionId: string; to: string };
+  voidPushDue: { inspectionId: string; token: string };
   recordsMerged: { orgId: string };
 }
 

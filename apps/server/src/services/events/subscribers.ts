@@ -2,6 +2,7 @@ import type { Mailer } from '../../adapters/mailer';
 import type { PushSenders } from '../../adapters/push/push-sender';
 import type { Resources } from '../../context';
 import { mailAlert, noticesDue, pushAlert } from '../follow-up/notices/send-notices';
+import { mailVoiding, pushVoiding, voidNoticesDue } from '../follow-up/notices/void-notices';
 import { refileLateReports } from '../master-data/move-reports';
 import { ignoreSetAside } from '../reports/pdf/set-aside';
 import { ensurePdf } from '../reports/pdf/stored-pdf';
@@ -30,7 +31,20 @@ export function subscribersOf(
         ),
     }),
 
+    voidSocket: subscriber({
+      on: ['reportVoided'],
+      inTransaction: (tx, events) => announce(tx, events.map(({ type, ...voided }) => ({ voided }))),
+    }),
+
     ...(sendsNotices && {
+      voidNotify: subscriber({
+        on: ['reportVoided'],
+        job: ({ inspectionId }) => voidNoticesDue(db, inspectionId, channels),
+      }),
+      voidPush: subscriber({
+        on: ['voidPushDue'],
+        job: ({ inspectionId, token }) => pushVoiding(db, pushSenders, inspectionId, token),
+      }),
       notify: subscriber({ on: ['alertRaised'], job: ({ alertId }) => noticesDue(db, alertId, channels) }),
       push: subscriber({
         on: ['pushDue'],
@@ -40,6 +54,11 @@ export function subscribersOf(
     }),
 
     ...(mailer && {
+      voidMail: subscriber({
+        on: ['voidMailDue'],
+        job: ({ inspectionId, to }) => mailVoiding(db, mailer, inspectionId, to),
+        batchSize: 5,
+      }),
       mail: subscriber({
         on: ['mailDue'],
         job: ({ alertId, to }) => mailAlert(resources, mailer, alertId, to),

@@ -20,6 +20,7 @@ const selectAlerts = (db: Db) =>
       carrierName,
       depotName,
       findingCount,
+      voidedAt: inspections.voidedAt,
       acknowledgedByName: users.displayName,
     })
     .from(alerts)
@@ -28,11 +29,13 @@ const selectAlerts = (db: Db) =>
 
 function asAlert({
   alert: { mailOutcomes, ...alert },
+  voidedAt,
   ...labels
 }: Awaited<ReturnType<typeof selectAlerts>>[number]): Alert & { orgId: string } {
   return {
     ...alert,
     ...labels,
+    voided: voidedAt ? true : undefined,
     createdAt: alert.createdAt.toISOString(),
     acknowledgedAt: alert.acknowledgedAt?.toISOString() ?? null,
   };

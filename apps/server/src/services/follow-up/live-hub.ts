@@ -3,8 +3,8 @@ import { throttle, type ThrottledFunction } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
-import { receivesAlert, type Person } from '../access/policy';
-import { LIVE_CHANNEL, type LiveNotice } from '../support/live-notices';
+import { canSee, receivesAlert, type Person } from '../access/policy';
+import { LIVE_CHANNEL, type LiveNotice, type VoidedReport } from '../support/live-notices';
 import { RequestError } from '../support/request-error';
 import { loadAlerts } from './alerts';
 
@@ -84,6 +84,14 @@ export async function startLiveHub(ctx: Resources) {
     }
   }
 
+  /** Inspectors hear of it too, since their tablets may carry answers over from the report. */
+  function tellOfVoiding(report: VoidedReport) {
+    const { inspectionId, plate } = report;
+    const message = JSON.stringify({ type: 'voided', inspectionId, plate } satisfies LiveEvent);
+    for (const { socket, caller, wantsChanges } of byOrganisation.get(report.orgId) ?? [])
+      if (wantsChanges && canSee(caller, report)) socket.send(message);
+  }
+
   function tellStaff(orgId: string, what: LiveChange) {
     for (const listener of byOrganisation.get(orgId) ?? [])
       if (STAFF.includes(listener.caller.role)) tellOfChange(listener, what);
@@ -108,6 +116,7 @@ export async function startLiveHub(ctx: Resources) {
     for (const notice of waiting)
       if ('changed' in notice && byOrganisation.has(notice.orgId))
         tellStaffThrottled(notice.orgId, notice.changed);
+    for (const notice of waiting) if ('voided' in notice) tellOfVoiding(notice.voided);
     await deliver(
       waiting.flatMap((notice) =>
         'alertId' in notice && byOrganisation.has(notice.orgId) ? notice.alertId : [],

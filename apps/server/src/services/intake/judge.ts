@@ -14,6 +14,7 @@ import {
 import type { Caller } from '../access/policy';
 import { namedDefects } from '../defects/cited-defects';
 import { RequestError } from '../support/request-error';
+import type { CarryEvidence } from './carry-sources';
 import type { Cited } from './citations';
 import type { PublishedTemplate } from '../reports/published-templates';
 import { acknowledgedResult, predatesRestore, templateUsed, type UsedTemplate } from './recovery';
@@ -25,6 +26,8 @@ export interface Arrival {
   authorId: string;
   requestHash: string;
   receivedAt: Date;
+  /** Only for one with carried answers. */
+  carry?: CarryEvidence;
 }
 
 type Required = 'branch' | 'author' | 'vehicle' | 'carrier' | 'depot';
@@ -76,7 +79,12 @@ export const combinationOf = ({ vehicle, trailer, driver }: Records) => ({
 });
 
 /** A restore can undo a renewal or the lifting of a block. That must not worsen a result that the server has given. */
-function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, template: UsedTemplate) {
+function judgeByRecords({ submission, receivedAt, carry }: Arrival, records: Records, template: UsedTemplate) {
+  const subject = {
+    ...combinationOf(records),
+    carrierId: records.carrier.id,
+    productId: records.product?.id ?? null,
+  };
   const receiver = {
     template,
     currentFacts: factsFrom(records),
@@ -86,6 +94,7 @@ function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, t
     timezone: records.branch.timezone,
     language: records.author.language,
     receivedAt,
+    carry: carry && { ...carry, subject, template },
   };
   const judgement = judgeSubmission(submission, receiver);
   const acknowledged = acknowledgedResult(submission, records);
@@ -95,6 +104,7 @@ function judgeByRecords({ submission, receivedAt }: Arrival, records: Records, t
     currentFacts: judgement.facts,
     lookalikes: { vehicles: [], drivers: [] },
     standing: undefined,
+    carry: undefined,
   };
   return { judgement: judgeSubmission(submission, { ...receiver, ...ownCopy }), byOwnCopy: true };
 }

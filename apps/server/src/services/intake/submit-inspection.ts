@@ -7,6 +7,7 @@ import { createBatcher } from '../support/batcher';
 import { adoptProvisionalRecords } from '../master-data/provisional-records';
 import { recoverRecords } from '../master-data/recovered-records';
 import { found, notFound, RequestError } from '../support/request-error';
+import { readCarryEvidence } from './carry-sources';
 import { type Citation, citationOf, type Cited, readCited } from './citations';
 import { type InspectionRows, rowsOf } from './inspection-rows';
 import { type Arrival, judge } from './judge';
@@ -72,6 +73,7 @@ export async function submitInspection(
     authorId,
     requestHash: requestHashOf(submission, authorId),
     receivedAt: new Date(),
+    carry: await readCarryEvidence(ctx.db, orgId, submission),
   };
   const citation = citationOf(submission, orgId, authorId, arrival.receivedAt);
   const { read } = batchers(ctx);

@@ -5,9 +5,11 @@ import { prepared } from '../../database/prepared';
 
 export const LIVE_CHANNEL = 'loadgate_live';
 
+export type VoidedReport = Record<'inspectionId' | 'orgId' | 'branchId' | 'carrierId' | 'plate', string>;
+
 /** Sent through PostgreSQL, so that every process hears it, after the commit and in commit order. */
 export type LiveNotice =
-  { alertId: string; orgId: string } | { changed: LiveChange; orgId: string } | { accessOf: string };
+  { alertId: string; orgId: string } | { changed: LiveChange; orgId: string } | { accessOf: string } | { voided: VoidedReport };
 
 export const notifying = (notice: LiveNotice) => sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`;
 

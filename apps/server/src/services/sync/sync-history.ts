@@ -11,6 +11,7 @@ import { isoInstant, liveIn } from '../master-data/record-store';
 import { rowsThatFit } from '../support/page-bytes';
 import type { QueryOf } from '../support/request-types';
 import { resumeRound, writtenSince } from './rounds';
+import { voidedSince } from './voided-reports';
 
 const PAGE_SIZE = 1000;
 const MOST_DEFECTS = 50;
@@ -24,20 +25,26 @@ const touchedSince = (caller: Caller, from: number): SQL => sql`${vehicles.id} =
   where ${inBranchesOf(caller, defectSightings)} and ${writtenSince(defectSightings.writtenIn, from)}))`;
 
 async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limit: number) {
-  function lastAs(column: PgColumn) {
+  function lastAs(column: PgColumn, name: string) {
     // `is true` rules out the branch's indexes. A planner with no statistics would read one whole for each vehicle.
     const visits = sql`from ${inspections} where ${column} = ${vehicles.id} and (${inBranchesOf(caller, inspections)}) is true`;
-    // The time comes from the index alone, so visits to other branches are passed over without reading them.
+    // The time comes from the index alone, so visits to other branches are passed over without reading them. Only a
+    // visit that would be the last is read, to see that it is not void.
+    const stands = sql`exists(
+      select from ${inspections} visit
+      where visit.${sql.identifier(name)} = ${vehicles.id} and visit.effective_at = ${inspections.effectiveAt}
+        and (visit.branch_id = ${inspections.branchId}) is true and visit.voided_at is null offset 0)`;
     return sql`(
       select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} ${visits}
-      and ${inspections.effectiveAt} = (select max(${inspections.effectiveAt}) ${visits})
+      and ${inspections.effectiveAt} = (select max(${inspections.effectiveAt}) ${visits} and ${stands})
+      and ${inspections.voidedAt} is null
       order by ${inspections.receivedAt} desc limit 1)`;
   }
   const { rows } = await db.execute<Omit<VehicleHistory, 'openDefects'>>(sql`
     select ${vehicles.id}, ${inspections.id} as "inspectionId", ${inspections.result},
       ${isoInstant(inspections.effectiveAt)} as "submittedAt"
     from ${vehicles}, lateral (
-      ${lastAs(inspections.vehicleId)} union all ${lastAs(inspections.trailerId)}
+      ${lastAs(inspections.vehicleId, 'vehicle_id')} union all ${lastAs(inspections.trailerId, 'trailer_id')}
       order by effective_at desc, received_at desc limit 1
     ) ${inspections}
     where ${and(liveIn('vehicles', caller.orgId), wanted)}
@@ -68,8 +75,10 @@ export async function syncHistory(
     from === undefined ? undefined : touchedSince(caller, from),
     after ? gt(vehicles.id, after) : undefined,
   );
+  // Before the results, and once a round, so that a vehicle's new last result always follows its voiding.
+  const voided = after ? [] : await voidedSince(db, caller, from);
   const rows = await lastResults(db, caller, wanted, limit);
   const items = await withDefects(db, caller, rows);
   const last = rows.length === limit || items.length < rows.length ? items.at(-1) : undefined;
-  return { items, ...progress(last?.id) };
+  return { items, voided: voided?.length ? voided : undefined, ...progress(last?.id) };
 }

@@ -22,6 +22,7 @@ import { reservedFinding } from '../record-findings';
 import { alertKindFor, criticalFirst, isWorse, resultOf } from '../results';
 import { mediaBlockers, usedMedia } from '../submission';
 import { irregularities, type Irregularity } from './irregularities';
+import { lapsedAnswerFindings, type CarryRecords } from './lapsed-answers';
 import { secondLook, type ServerRecords } from './second-look';
 import { withStandingDefects } from './standing-defects';
 
@@ -30,6 +31,8 @@ export interface Receiver extends ServerRecords {
   /** The inspector's. */
   language: Language;
   receivedAt: Date;
+  /** What carried answers are checked against. Without it they are taken as they are. */
+  carry?: CarryRecords;
   /** The defect that a recheck names, for one that comes without its own copy. */
   citedDefect?: (reference: DefectReference) => RecheckedDefect | undefined;
   /** The truck's and driver's defects that were open when the inspection was made, under the ids that the server has for them. */
@@ -130,6 +133,9 @@ export function judgeSubmission(
       irregularities: keys.map((key) => ({ reason: 'countUnknown', key })),
     };
   }
+
+  if (receiver.carry)
+    recheck.findings.push(...lapsedAnswerFindings(atGate.groups, receiver.carry, { ...submission, effectiveAt }));
 
   const deviceResult = submission.result ?? atGate.result;
   // After a restore, the block behind an earlier, worse result may be gone. The device showed that result too.

@@ -7,6 +7,7 @@ import {
   reportDetails,
   reportNotes,
   severityText,
+  voidLines,
   type AlertKind,
   type Reader,
   type Report,
@@ -34,6 +35,16 @@ export function pushText(kind: AlertKind, report: Report, reader: Reader) {
   return { title: headline(kind, report, reader), body: [...body].slice(0, PUSH_BODY_LETTERS).join('') };
 }
 
+function closingParagraphs(report: Report, reader: Reader, publicUrl: string | undefined) {
+  const { t, language } = reader;
+  return [
+    reportDetails(report, reader)
+      .map(({ label, value }) => `${label}: ${inOwnDirection(value, isRightToLeft(language))}`)
+      .join('\n'),
+    publicUrl && t('notice.openReport', { address: new URL(`/app/reports/${report.id}`, publicUrl).href }),
+  ];
+}
+
 export function mailText(kind: AlertKind, report: Report, reader: Reader, publicUrl: string | undefined) {
   const { t, language } = reader;
   const set = (text: string) => inOwnDirection(text, isRightToLeft(language));
@@ -46,10 +57,19 @@ export function mailText(kind: AlertKind, report: Report, reader: Reader, public
     ...reportNotes(report, reader),
     findings.join('\n'),
     set(report.comment),
-    reportDetails(report, reader)
-      .map(({ label, value }) => `${label}: ${set(value)}`)
-      .join('\n'),
-    publicUrl && t('notice.openReport', { address: new URL(`/app/reports/${report.id}`, publicUrl).href }),
+    ...closingParagraphs(report, reader, publicUrl),
   ];
   return { subject: headline(kind, report, reader), text: paragraphs.filter(Boolean).join('\n\n') };
+}
+
+export function voidPushText(report: Report, reader: Reader) {
+  const body = `${report.depotName} · ${report.carrierName}\n${voidLines(report, reader).join('\n')}`;
+  const title = reader.t('voiding.notice', { plate: report.plate });
+  return { title, body: [...body].slice(0, PUSH_BODY_LETTERS).join('') };
+}
+
+export function voidMailText(report: Report, reader: Reader, publicUrl: string | undefined) {
+  const { t } = reader;
+  const paragraphs = [t('voiding.title'), ...voidLines(report, reader), ...closingParagraphs(report, reader, publicUrl)];
+  return { subject: t('voiding.notice', { plate: report.plate }), text: paragraphs.filter(Boolean).join('\n\n') };
 }

@@ -36,7 +36,7 @@ const notices = new LRUCache<string, Awaited<ReturnType<typeof readNotice>>, Db>
   fetchMethod: (alertId, _stale, { context }) => readNotice(context, alertId),
 });
 
-const devicesToAlert = (db: Db, alert: Owned, only?: SQL) =>
+export const devicesToAlert = (db: Db, alert: Owned, only?: SQL) =>
   db
     .select({ token: devices.token, platform: devices.platform, language: users.language })
     .from(devices)

@@ -1,6 +1,7 @@
 import {
   answerKey,
   answerText,
+  carriedText,
   type Check,
   checkBeforeRepair,
   checkTitle,
@@ -40,7 +41,7 @@ export interface Picture {
 const RESULT_TONES = { pass: 'ok', passWithRemarks: 'remark', fail: 'nok' } as const;
 
 /** Typst breaks lines only between words, so a very long one would run off the page. */
-const breakable = (text: string) =>
+export const breakable = (text: string) =>
   text.replace(/\S{40}(?=\S)/gu, (word) => word.replace(/.{20}/gu, '$&\u200b'));
 
 /** Everything that `assets/report.typ` sets, worded in the inspector's language. */
@@ -84,6 +85,7 @@ export function reportContent(report: Report) {
         recheckText(check, reader, report.timezone),
         requirementText(check.point, reader),
         check.point.legalReference,
+        carriedText(check.answer, report.timezone, reader),
       ),
       // The comment takes the value's place where the verdict says it all.
       value: set(value || comment),

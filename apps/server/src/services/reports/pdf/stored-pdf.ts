@@ -5,7 +5,7 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { StoredFile } from '../../../adapters/media-store';
 import { typesetterOf } from '../../../adapters/typesetter';
 import { perServer, type Resources } from '../../../context';
-import { reportStates } from '../../../models/inspections.table';
+import { inspections, reportStates } from '../../../models/inspections.table';
 import { inspectionFilePath } from '../../access/media-paths';
 import type { Caller } from '../../access/policy';
 import { verifyInspectionFiles } from '../../media/inspection-files';
@@ -15,6 +15,7 @@ import { loadReport, readReport } from '../read-report';
 import { findIntactPdf, isUnchanged, readReportState } from './intact-pdf';
 import { renderReport } from './render-report';
 import { unlessSetAside } from './set-aside';
+import { behindVoidCover } from './void-cover';
 
 const underWayOn = perServer(() => new Map<string, Promise<string | undefined>>());
 
@@ -83,10 +84,13 @@ async function renderWithGaps(resources: Resources, inspectionId: string): Promi
   return { size: bytes.length, stream: Readable.from([bytes], { objectMode: false }) };
 }
 
-/** For a report that awaits no file. */
+/** For a report that awaits no file. Every route that serves a report's PDF opens it here. */
 export async function openCurrentPdf(resources: Resources, inspectionId: string): Promise<StoredFile> {
+  const { db, media } = resources;
   const path = await ensurePdf(resources, inspectionId);
-  return path ? openVerified(resources.media, path) : renderWithGaps(resources, inspectionId);
+  const open = () => (path ? openVerified(media, path) : renderWithGaps(resources, inspectionId));
+  const voided = await db.$count(inspections, and(eq(inspections.id, inspectionId), isNotNull(inspections.voidedAt)));
+  return voided > 0 ? behindVoidCover(resources, found(await loadReport(db, inspectionId)), open) : open();
 }
 
 /** The PDF, rendered now if its job has not run yet, or the files that it still waits for. */
