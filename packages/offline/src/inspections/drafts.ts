@@ -15,6 +15,7 @@ import { SaveError } from '../storage/save-error';
 import { createStoredMap } from '../storage/stored-map';
 import { writeWholeFile } from '../storage/whole-file';
 import type { Context } from '../tasks';
+import { withCarriedAnswersFitting } from './carried-answers';
 import { holdsCriticalNok } from './critical-nok';
 import { EMPTY_FIELDS, type Draft, type DraftFields, type LocalFile, type LocalMedia } from './draft';
 import { sheetIdsOf, type PinnedTemplates } from './pinned-templates';
@@ -197,7 +198,7 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
     },
 
     update(id: string, changes: Changes): void {
-      void change(id, (draft) => withFields(draft, typeof changes === 'function' ? changes(draft) : changes));
+      void change(id, (draft) => withCarriedAnswersFitting(draft, withFields(draft, typeof changes === 'function' ? changes(draft) : changes)));
     },
 
     canDiscard,

@@ -156,8 +156,19 @@ export function createUploader(
     send: () => attempt(task, deliver),
   });
 
+  /**
+   * The server checks carried answers against their source, and would refuse a cleared truck if that had not arrived.
+   * A refusal's alert is urgent, so it waits only for a source that can go now.
+   */
+  const waitsForSource = ({ sourceIds = [], result }: OutboxEntry) =>
+    sourceIds.some((id) => {
+      const source = entries.get(id);
+      if (!source || source.missing || source.rejections[id]) return false;
+      return result !== 'fail' || (!!senderOf(source) && !attemptsOf(id)?.paused);
+    });
+
   function nextRecord(): Transfer | undefined {
-    const task = nextTask(({ id, missing }) => (missing ? [] : [id]));
+    const task = nextTask((entry) => (entry.missing || waitsForSource(entry) ? [] : [entry.id]));
     if (!task) return undefined;
     const transfer = transferOf(task, sendRecord, 1);
     // The server dates a record made under a wrong clock by its arrival. Sending it alone keeps the order.

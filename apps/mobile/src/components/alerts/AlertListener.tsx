@@ -18,6 +18,10 @@ function useLiveAlerts() {
     if (event.type === 'changed') return;
     // On `ready` too, for whatever happened while the socket was down.
     for (const root of ['alerts', 'reports', 'actions']) void client.invalidateQueries({ queryKey: [root] });
+    if (event.type === 'voided') {
+      const open = { label: t('alerts.openReport'), onPress: () => openReport(event.inspectionId) };
+      toast(t('voiding.notice', { plate: event.plate }), open);
+    }
     if (event.type !== 'alert' || event.alert.acknowledgedAt) return;
     const { kind, plate, inspectionId } = event.alert;
     toast(t('alerts.arrived', { kind: t(`alertKind.${kind}`), plate }), {

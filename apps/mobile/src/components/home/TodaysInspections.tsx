@@ -58,6 +58,7 @@ const InspectionRow = memo(function InspectionRow({
   plate,
   carrierName,
   result,
+  voided,
   submittedAt,
   state,
 }: TodaysInspection) {
@@ -77,7 +78,7 @@ const InspectionRow = memo(function InspectionRow({
       testID="todays-inspection"
     >
       <Row wrap gap="xs" style={{ marginTop: 2 }}>
-        <ResultBadge result={result} />
+        <ResultBadge result={result} voided={!!voided} />
         {look && (
           <Badge
             tone={look.tone}

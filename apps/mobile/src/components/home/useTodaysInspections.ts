@@ -1,4 +1,4 @@
-import type { InspectionResult } from '@loadgate/shared';
+import type { InspectionResult, ReportSummary } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { device, useLocalInspections, useOnline, useSession, useToday, useUser } from '../../stores';
@@ -9,6 +9,7 @@ export interface TodaysInspection {
   plate: string;
   carrierName: string;
   result: InspectionResult;
+  voided?: ReportSummary['voided'];
   submittedAt: string;
   /** Only for one made on this device. */
   state?: ReturnType<typeof useLocalInspections>[number]['state'];
@@ -49,7 +50,7 @@ export function useTodaysInspections(inView: boolean) {
     );
     return {
       inspections,
-      count: madeToday.size,
+      count: [...madeToday].filter((id) => !byId.get(id)?.voided).length,
       hasMore: !!data?.nextCursor,
       /** Whether the server has answered; until then, only the user's own are known. */
       known: !!data,

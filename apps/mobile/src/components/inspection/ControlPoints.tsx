@@ -71,6 +71,12 @@ export function ControlPoints({
     if (focus) showFocus(focus.key);
   }, [focus]);
 
+  // Inspecting again opens at the first point that is asked, past the answers that are carried over.
+  const skipCarried = useEffectEvent(() => {
+    if (!focus && checklist.form.all().some(({ carriedFrom }) => carriedFrom)) goToNextMissing();
+  });
+  useEffect(() => skipCarried(), []);
+
   return (
     <ChecklistContext value={tools}>
       <MediaContext value={media}>

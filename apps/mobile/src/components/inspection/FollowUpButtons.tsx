@@ -11,7 +11,7 @@ export function FollowUpButtons({ report, onOpen }: { report: Report; onOpen: (d
   const drafts = useDrafts((all) => all.filter(({ follows }) => follows?.inspectionId === report.id));
   const begin = (kind: FollowUp['kind']) => {
     const begun = drafts.find(({ follows }) => follows?.kind === kind);
-    onOpen((begun ?? device().drafts.create(followUpFields(report, kind))).id);
+    onOpen((begun ?? device().drafts.create(followUpFields(report, kind, device().now()))).id);
   };
   const followUps = followUpsOf(report, useBranchInspections());
   const replaced = followUps.some(({ kind, result }) => kind === 'replacement' && result !== 'fail');

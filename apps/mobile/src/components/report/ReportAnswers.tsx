@@ -1,5 +1,6 @@
 import {
   answerText,
+  carriedText,
   checkTitle,
   instanceText,
   isRepaired,
@@ -77,6 +78,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
     recheckText(check, reader, shown.report.timezone),
     requirementText(point, reader),
     point.legalReference,
+    carriedText(answer, shown.report.timezone, reader),
   ]
     .filter(Boolean)
     .join(' · ');

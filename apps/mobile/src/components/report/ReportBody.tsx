@@ -15,6 +15,7 @@ import { ReportFindings } from './ReportFindings';
 import { ReportLinks } from './ReportLinks';
 import { ReportNotices } from './ReportNotices';
 import type { ShownReport } from './useReport';
+import { VoidBanner, VoidButton } from './Voiding';
 import { WhoWasAlerted } from './WhoWasAlerted';
 
 /** The verdict and what was found come first; the record of every answer last. */
@@ -31,11 +32,11 @@ export function ReportBody({
   const { report, received } = shown;
   const inThisBranch = useSession((session) => session.activeBranch?.id === report.branchId);
   const alerted = received && report.result !== 'pass';
-  const refused = report.result === 'fail' && isStaff;
+  const refused = report.result === 'fail' && isStaff && !report.voided;
 
   return (
     <Stack gap="lg">
-      <VerdictBanner result={report.result} detail={truckName(report.facts)} />
+      {report.voided ? <VoidBanner report={report} /> : <VerdictBanner result={report.result} detail={truckName(report.facts)} />}
       <ReportNotices shown={shown} />
       <Columns min={330} gap="lg">
         <Stack gap="lg">
@@ -68,6 +69,7 @@ export function ReportBody({
         </Stack>
         <Stack gap="lg">
           <ReportFacts shown={shown} />
+          {received && <VoidButton report={report} />}
         </Stack>
       </Columns>
       <ReportAnswers shown={shown} onOpenSheet={onOpenSheet} />

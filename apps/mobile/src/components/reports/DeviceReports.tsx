@@ -22,7 +22,7 @@ export function DeviceReports({ reports, plate = '' }: { reports: LocalInspectio
         <>
           <Row wrap justify="space-between">
             <Text variant="cardTitle">{report.plate}</Text>
-            <ResultBadge result={report.result} />
+            <ResultBadge result={report.result} voided={!!report.voided} />
           </Row>
           <Text>{report.carrierName}</Text>
           <Text variant="meta" color="muted">

@@ -35,7 +35,7 @@ export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
       key: 'result',
       title: t('reportList.filter.result'),
       flex: 1.6,
-      render: ({ result }) => <ResultBadge result={result} />,
+      render: ({ result, voided }) => <ResultBadge result={result} voided={!!voided} />,
     },
     { key: 'carrier', title: t('holder.carrier'), flex: 1.4, render: (report) => report.carrierName },
     { key: 'driver', title: t('holder.driver'), flex: 1.2, render: (report) => report.driverName },
@@ -55,7 +55,7 @@ export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
         <>
           <Row wrap justify="space-between">
             <Text variant="cardTitle">{report.plate}</Text>
-            <ResultBadge result={report.result} />
+            <ResultBadge result={report.result} voided={!!report.voided} />
           </Row>
           <Text>{`${report.carrierName} · ${report.driverName}`}</Text>
           <Text variant="meta" color="muted">{`${when(report)} · ${report.depotName}`}</Text>

@@ -74,7 +74,7 @@ export const UploadCard = memo(function UploadCard({ item }: { item: LocalInspec
       <Row justify="space-between" wrap>
         <Text variant="cardTitle">{item.plate}</Text>
         <Row gap="sm" wrap style={{ flexShrink: 1 }}>
-          <ResultBadge result={item.result} />
+          <ResultBadge result={item.result} voided={!!item.voided} />
           <Badge testID="upload-state" {...LOOKS[state]} label={t(`sync.state.${state}`)} />
         </Row>
       </Row>

@@ -39,7 +39,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         <PdfViewerModal
           title={title}
           fileName={`${lettersAndDigits(report.plate)}-${report.evaluatedOn}.pdf`}
-          source={{ key: `report-${id}`, load: () => api.reports.pdf({ params: { id } }) }}
+          source={{ key: `report-${id}-${!!report.voided}`, load: () => api.reports.pdf({ params: { id } }) }}
           onClose={() => setPdfOpen(false)}
         />
       )}

@@ -47,6 +47,8 @@ export function useChecklist({ template, facts, defects, evaluatedOn, defaultAns
         judgeValue(check.point, value, latest.current.evaluatedOn).verdict;
       const before = answerTo(check);
       const now = { ...before, ...changes };
+      // Whatever is entered now makes the answer this inspector's own.
+      delete now.carriedFrom;
       // A repair keeps the evidence of before and after apart itself.
       const isRepair = before.beforeRepair ?? now.beforeRepair;
       form.set(isRepair ? now : withEvidenceFor(now, verdictOf(before), verdictOf(now)));

@@ -1,5 +1,6 @@
 import type { DraftFields } from '@loadgate/offline';
 import {
+  carriedAnswers,
   hasNoDriver,
   hasNoTemplate,
   plateKey,
@@ -13,7 +14,7 @@ const typedUnit = (unit: VehicleFacts | null) =>
   unit?.provisional ? { plate: unit.plate, type: unit.type } : undefined;
 
 /** The start of the inspection that answers a refusal: the same load, on the same truck or on another. */
-export function followUpFields(report: Report, kind: FollowUp['kind']): Partial<DraftFields> {
+export function followUpFields(report: Report, kind: FollowUp['kind'], now: number): Partial<DraftFields> {
   const { id, depotId, productId, carrierId, vehicleId, trailerId, driverId, template, facts } = report;
   const { fullName, licenceNo, licenceExpiry, provisional } = facts.driver;
   const driver = provisional ? { fullName, licenceNo, licenceExpiry } : undefined;
@@ -33,6 +34,7 @@ export function followUpFields(report: Report, kind: FollowUp['kind']): Partial<
     vehicleId,
     trailerId,
     plate: facts.vehicle.plate,
+    answers: carriedAnswers(report, now),
     unlisted: { driver, vehicle: typedUnit(facts.vehicle), trailer: typedUnit(facts.trailer) },
   };
 }

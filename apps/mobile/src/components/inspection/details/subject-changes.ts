@@ -21,7 +21,8 @@ const isGiven = ({ value, comment, photoIds, setAside, beforeRepair }: DraftAnsw
   !!setAside ||
   !!beforeRepair;
 
-export const hasAnswers = ({ answers }: DraftFields) => answers.some(isGiven);
+/** Carried answers are not the inspector's work: a change simply drops those that no longer fit. */
+export const hasAnswers = ({ answers }: DraftFields) => answers.some((answer) => !answer.carriedFrom && isGiven(answer));
 
 function entryOf(subject: Subject, fields: DraftFields, master: MasterData): WrongEntry {
   const id = fields[`${subject}Id`];

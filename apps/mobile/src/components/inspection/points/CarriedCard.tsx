@@ -39,7 +39,7 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.divider,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 * textScale },
 }));

@@ -8,6 +8,7 @@ import { useChecklistState, useChecklistTools, useTyped } from '../checklist/che
 import { AboutChoice } from '../defects/AboutChoice';
 import { CardDefects } from '../defects/CardDefects';
 import { RecheckAnswer } from '../defects/RecheckAnswer';
+import { CarriedCard } from './CarriedCard';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
 import { SetAsideNote } from './SetAsideNote';
@@ -19,11 +20,13 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   const spotlit = useChecklistState((state) => state.spotlit === true && state.current === answerKey);
   const annotated = useTyped(answerKey, (typed) => !!typed?.photoIds.length || !!typed?.comment);
   const hasSetAside = useTyped(answerKey, (typed) => !!typed?.setAside);
+  const isCarried = useTyped(answerKey, (typed) => !!typed?.carriedFrom);
   const hasEvidence =
     check?.verdict === 'nok' || annotated || !!check?.problems.includes('repairPhotoRequired');
   // The answer paints first, and the camera and comment a frame later.
   const evidenceReady = useDeferredValue(hasEvidence);
   if (!check) return null;
+  if (isCarried) return <CarriedCard check={check} />;
 
   const { point, instance, verdict } = check;
   const { Feedback } = viewOf(point);

@@ -28,6 +28,7 @@ export function RecordInspections({ kind, id }: { kind: MasterKind; id: string }
       device()
         .api()
         .reports.list({ query: { ...filter, limit: 5 } }),
+    select: (page) => ({ ...page, items: page.items.filter(({ voided }) => !voided) }),
   });
   const seeAll = {
     label: t('records.action.more'),

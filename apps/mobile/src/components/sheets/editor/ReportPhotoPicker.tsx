@@ -78,7 +78,7 @@ export function ReportPhotoPicker({ onPick, onClose }: ReportPhotoPickerProps) {
                     onPress={() => setReport(item)}
                     testID="photo-picker-report"
                   >
-                    <ResultBadge result={item.result} />
+                    <ResultBadge result={item.result} voided={!!item.voided} />
                   </ListRow>
                 ))}
               </RowGroup>
