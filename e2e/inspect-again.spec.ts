@@ -1,5 +1,13 @@
 import { expect, shown, signIn, test } from './support';
-import { addPhoto, answer, finishInspection, goToPoints, point, reportDefect, startInspection } from './support/inspection';
+import {
+  addPhoto,
+  answer,
+  finishInspection,
+  goToPoints,
+  point,
+  reportDefect,
+  startInspection,
+} from './support/inspection';
 import { countTaps } from './support/taps';
 
 test('inspecting again after one critical fault takes at most 15 taps offline, and its source can be voided', async ({
@@ -9,7 +17,12 @@ test('inspecting again after one critical fault takes at most 15 taps offline, a
   network,
 }) => {
   const { api } = org.manager;
-  const points = ['horn', 'mirrors', 'tyres'].map((id) => ({ id, label: { en: id }, type: 'okNokNa' as const, critical: true }));
+  const points = ['horn', 'mirrors', 'tyres'].map((id) => ({
+    id,
+    label: { en: id },
+    type: 'okNokNa' as const,
+    critical: true,
+  }));
   await api.templates.update({ params: fleet.template, body: { sections: [{ id: 'all', points }] } });
   await api.templates.publish({ params: fleet.template });
   await signIn(page, org.manager);

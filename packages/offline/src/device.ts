@@ -12,6 +12,7 @@ import { createServerDefects } from './defects/server-defects';
 import { derive } from './derive';
 import { followRecords } from './inspections/current-records';
 import { createDrafts } from './inspections/drafts';
+import { followCarriedAnswers } from './inspections/follow-carried-answers';
 import { createPinnedTemplates } from './inspections/pinned-templates';
 import { createOutbox } from './inspections/outbox';
 import { createQueue } from './inspections/queue';
@@ -99,13 +100,23 @@ export function createDevice(platform: Platform) {
     drafts,
     pinnedTemplates,
     currentRecords: {
-      applyStored: (id) => currentRecords.applyStored(id).then(() => openDefects.applyStored(id)),
+      applyStored: (id) =>
+        currentRecords
+          .applyStored(id)
+          .then(() => openDefects.applyStored(id))
+          .then(() => carried.review()),
     },
     signPass: (...cleared): Promise<string | undefined> => passes.sign(...cleared),
     onQueued() {
       uploader.wake();
       background.run(sendStuckNotices());
     },
+  });
+  const carried: { review: () => void } = followCarriedAnswers({
+    settings,
+    master,
+    drafts,
+    entries: outbox.entries,
   });
   const uploader = createUploader(context, { settings, accounts, connection, pinnedTemplates, outbox });
   const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
@@ -170,6 +181,7 @@ export function createDevice(platform: Platform) {
 
   async function syncOnce() {
     planSync();
+    carried.review();
     for (const map of storedMaps) background.run(map.saveUnsaved());
     const anyUnreadable =
       outbox.unreadable.getState().count > 0 ||

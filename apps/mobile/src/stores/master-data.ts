@@ -23,7 +23,10 @@ export function useVehicleHistory(id: string, plate: string) {
   const known = useStore(device().master.history, ({ get }) => get(id));
   const inspections = useBranchInspections();
   return useMemo(() => {
-    const visits = localVisits({ id, plate }, inspections.filter(({ voided }) => !voided));
+    const visits = localVisits(
+      { id, plate },
+      inspections.filter(({ voided }) => !voided),
+    );
     const history = latestHistory(id, known, visits);
     const last = visits.find(({ inspection }) => inspection.id === history?.inspectionId);
     return { history, inspectedHere: last?.inspected };

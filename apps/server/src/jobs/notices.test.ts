@@ -117,6 +117,24 @@ test('mail outlasts a mail server that is down and a restart, and comments stay 
   );
 });
 
+test('voiding a report that raised no alert is still mailed and pushed to its carrier', async () => {
+  const org = await server.createOrg();
+  const gate = await setUpGate(org, { plate: 'VOID-1' });
+  const carrierUser = await org.addUser('carrier', { carrierId: gate.carrier.id, language: 'fr' });
+  await carrierUser.api.devices.register({ body: { platform: 'android', token: 'told-of-voiding' } });
+  await org.manager.api.reports.void({ params: await gate.submit(), body: { reason: 'Mistaken' } });
+
+  await eventually(() => {
+    const mails = mail.received.filter(({ source }) => source.includes('Report voided: VOID-1'));
+    expect(mails).toMatchObject([
+      { to: ['dispatch@carrier.example'], source: expect.stringContaining('Mistaken') },
+    ]);
+    expect(push.google.filter(({ token }) => token === 'told-of-voiding')).toMatchObject([
+      { notification: { title: 'Rapport annulé : VOID-1' } },
+    ]);
+  });
+});
+
 test('a mail counts as sent only once the mail server has taken it', async () => {
   const org = await server.createOrg();
   const gate = await setUpGate(org);

@@ -290,6 +290,11 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'reports.pdf': ofBranch('imca', byId('report')),
   'reports.setAsidePdfs': own('ma'),
   'reports.retryPdf': ofBranch('ma', byId('report')),
+  // Each try voids a report of its own, so that the world's stays as it is.
+  'reports.void': ofBranch('ma', async ({ gate }) => ({
+    ...(await made(gate.submit())),
+    body: { reason: 'Wrong truck' },
+  })),
   'reports.close': ofBranch('ma', byId('report')),
 
   'passes.clearance': own('imca', ({ gate }) => ({ query: { plate: gate.vehicle.plate } })),

@@ -7,6 +7,7 @@ import {
   type LoadgateApi,
   type MasterRecords,
   type RecordKind,
+  type Report,
   type SyncEntity,
   type UnreadableRecord,
   type VehicleHistory,
@@ -78,7 +79,11 @@ async function masterPage(
 
 async function historyPage(api: LoadgateApi, since: string | undefined): Promise<FeedPage> {
   const page = await api.sync.history({ query: { since } });
-  return { ...page, rows: page.items.map((item): Row => ['history', item.id, item, '']) };
+  const ended = (page.voided ?? []).flatMap(({ id, vehicleId, trailerId, voided }): Row[] => [
+    ['voided', id, voided, ''],
+    ...[vehicleId, trailerId ?? []].flat().map((unitId): Row => ['history', unitId, null, '']),
+  ]);
+  return { ...page, rows: [...ended, ...page.items.map((item): Row => ['history', item.id, item, ''])] };
 }
 
 const NO_ROWS = new Map<string, Indexed<never>>();
@@ -134,7 +139,7 @@ interface OpenCache {
 
 export type MasterCache = ReturnType<typeof createMasterCache>;
 
-/** The master data of the current user's active branch, and vehicles' last results. */
+/** The master data of the current user's active branch, vehicles' last results, and the reports that were voided. */
 export function createMasterCache(
   context: Context,
   settings: Settings,
@@ -143,7 +148,10 @@ export function createMasterCache(
 ) {
   const { background } = context;
   const store = createStore<MasterData>(() => NOTHING);
-  const history = createStore(() => ({ get: (_vehicleId: string): VehicleHistory | undefined => undefined }));
+  const history = createStore(() => ({
+    get: (_vehicleId: string): VehicleHistory | undefined => undefined,
+    voidingOf: (_inspectionId: string): Report['voided'] => undefined,
+  }));
   /** How many fetches in a row have failed. */
   const failures = createStore(() => ({ count: 0 }));
   let current: OpenCache | undefined;
@@ -179,7 +187,8 @@ export function createMasterCache(
         // This feed stores nothing else.
         const get = (vehicleId: string) =>
           tables.get('history')?.get(vehicleId)?.value as VehicleHistory | undefined;
-        if (isCurrent()) history.setState({ get });
+        const voidingOf = (id: string) => tables.get('voided')?.get(id)?.value as Report['voided'];
+        if (isCurrent()) history.setState({ get, voidingOf });
       },
     });
     const refreshRecords = oneAtATime(async () => {

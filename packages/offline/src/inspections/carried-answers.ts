@@ -50,14 +50,19 @@ function knownFaults({ branchId, defects }: Draft, entries: readonly OutboxEntry
     ...defects.map((defect) => ({ ...defect, at: Infinity })),
     ...entries
       .filter((entry) => entry.branchId === branchId && !entry.voided)
-      .flatMap((entry) => faultsOf({ ...entry, driverId: entry.driverId ?? '' }, Date.parse(entry.submittedAt))),
+      .flatMap((entry) =>
+        faultsOf({ ...entry, driverId: entry.driverId ?? '' }, Date.parse(entry.submittedAt)),
+      ),
   ];
 }
 
 /** The keys of the answers that no longer pass as they are, such as a date that ran out at midnight. */
 function failingKeys({ template, facts, answers }: Draft, evaluatedOn: string): Set<string> {
-  const checks = template && facts ? evaluateInspection({ template, facts, answers, evaluatedOn }).checks : [];
-  return new Set(checks.flatMap(({ key, verdict, problems }) => (verdict === 'nok' || problems.length > 0 ? key : [])));
+  const checks =
+    template && facts ? evaluateInspection({ template, facts, answers, evaluatedOn }).checks : [];
+  return new Set(
+    checks.flatMap(({ key, verdict, problems }) => (verdict === 'nok' || problems.length > 0 ? key : [])),
+  );
 }
 
 /** A draft's answers, with those emptied that have grown too old, lost their source, or been contradicted. */
@@ -66,7 +71,9 @@ export function standingAnswers(draft: Draft, { now, today, entries, isVoided }:
   const isContradicted = contradictionsBy(knownFaults(draft, entries), draft.template, draft);
   const failing = failingKeys(draft, today);
   const sourceIds = carrySourceIds(draft.answers);
-  const sources = new Map(entries.filter(({ id }) => sourceIds.includes(id)).map((entry) => [entry.id, entry]));
+  const sources = new Map(
+    entries.filter(({ id }) => sourceIds.includes(id)).map((entry) => [entry.id, entry]),
+  );
 
   return askAgain(draft.template, draft.answers, ({ pointId, instance, carriedFrom }, place) => {
     if (!carriedFrom) return false;

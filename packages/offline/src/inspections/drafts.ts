@@ -198,7 +198,12 @@ export function createDrafts(context: Context, { settings, accounts, pinnedTempl
     },
 
     update(id: string, changes: Changes): void {
-      void change(id, (draft) => withCarriedAnswersFitting(draft, withFields(draft, typeof changes === 'function' ? changes(draft) : changes)));
+      void change(id, (draft) =>
+        withCarriedAnswersFitting(
+          draft,
+          withFields(draft, typeof changes === 'function' ? changes(draft) : changes),
+        ),
+      );
     },
 
     canDiscard,

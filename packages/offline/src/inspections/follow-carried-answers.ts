@@ -20,7 +20,12 @@ export function followCarriedAnswers({ settings, master, drafts, entries }: Part
   function withStandingAnswers(draft: Draft): Draft {
     const now = settings.now();
     const today = dayIn(drafts.branchOf(draft).timezone, now);
-    const answers = standingAnswers(draft, { now, today, entries: entries.all(), isVoided: (id) => !!voidingOf(id) });
+    const answers = standingAnswers(draft, {
+      now,
+      today,
+      entries: entries.all(),
+      isVoided: (id) => !!voidingOf(id),
+    });
     return answers === draft.answers ? draft : { ...draft, answers };
   }
 

@@ -40,6 +40,7 @@ export function localReport(
     photos: filesOf('photo'),
     signatures: filesOf('signature'),
     pass: passOfEntry(entry) ?? undefined,
+    voided: entry.voided,
     missingMedia: [],
     sentByName: null,
     closedByName: null,

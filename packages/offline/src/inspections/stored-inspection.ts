@@ -1,4 +1,5 @@
 import {
+  carrySourceIds,
   isWorse,
   passOf,
   passVisitOf,
@@ -86,6 +87,9 @@ export interface OutboxEntry extends Pick<
   resending?: 'record' | 'files';
   /** The time of the server's restore after which a rejected record was last tried again. */
   retriedAfter?: string;
+  /** The inspections that it carries answers over from. The server needs them first. */
+  sourceIds?: string[];
+  voided?: Report['voided'];
 }
 
 export function entryFor({
@@ -125,6 +129,7 @@ export function entryFor({
       kind: file.kind,
       size: file.original.size + (file.annotated?.size ?? 0),
     })),
+    sourceIds: carrySourceIds(submission.answers),
     missing: null,
     receivedAt: null,
     syncedAt: null,

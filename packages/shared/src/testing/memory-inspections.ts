@@ -136,6 +136,7 @@ export function inspectionHandlers(state: MemoryState) {
         acknowledgedBy: null,
         acknowledgedByName: null,
         acknowledgedAt: null,
+        voided: undefined,
       });
     }
     return inspection;

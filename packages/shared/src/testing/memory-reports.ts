@@ -24,26 +24,26 @@ export function reportHandlers(state: MemoryState) {
   const ifStored = (path: string) => (state.files.has(path) ? path : null);
 
   function reportOf(inspection: MemoryInspection) {
-      const { follows, media } = inspection;
-      const filesOf = (kind: MediaEntry['kind']) =>
-        media
-          .filter((file) => file.kind === kind)
-          .map(({ id }) => ({
-            id,
-            originalPath: ifStored(filePath(inspection.id, id, 'original')),
-            annotatedPath: ifStored(filePath(inspection.id, id, 'annotated')),
-          }));
-      return {
-        ...inspection,
-        follows: settledFollowUp(follows, inspection, follows && inspections.get(follows.inspectionId)),
-        photos: filesOf('photo'),
-        signatures: filesOf('signature'),
-        missingMedia: missingMediaOf(state, inspection),
-        pass: passOf(memoryVisitOf(inspection), inspection.passCode ?? null) ?? undefined,
-        closedByName: null,
-        followedBy: [],
-        pdfPath: null,
-      };
+    const { follows, media } = inspection;
+    const filesOf = (kind: MediaEntry['kind']) =>
+      media
+        .filter((file) => file.kind === kind)
+        .map(({ id }) => ({
+          id,
+          originalPath: ifStored(filePath(inspection.id, id, 'original')),
+          annotatedPath: ifStored(filePath(inspection.id, id, 'annotated')),
+        }));
+    return {
+      ...inspection,
+      follows: settledFollowUp(follows, inspection, follows && inspections.get(follows.inspectionId)),
+      photos: filesOf('photo'),
+      signatures: filesOf('signature'),
+      missingMedia: missingMediaOf(state, inspection),
+      pass: passOf(memoryVisitOf(inspection), inspection.passCode ?? null) ?? undefined,
+      closedByName: null,
+      followedBy: [],
+      pdfPath: null,
+    };
   }
 
   return [
@@ -101,7 +101,9 @@ export function reportHandlers(state: MemoryState) {
       const changed = new Map<string, VehicleHistory>();
       const since = Number(query.since ?? 0);
       const all = visible(caller, inspections);
-      const voided = all.flatMap((item) => (item.voided && item.change > since ? { ...item, voided: item.voided } : []));
+      const voided = all.flatMap((item) =>
+        item.voided && item.change > since ? { ...item, voided: item.voided } : [],
+      );
       const emptied = voided.flatMap(({ vehicleId, trailerId }) => [vehicleId, trailerId]);
       const seen = all.filter((item) => !item.voided);
       const defects = memoryDefects(state, seen);
@@ -111,7 +113,13 @@ export function reportHandlers(state: MemoryState) {
           const openDefects = defects.filter(({ holderId }) => holderId === id).map(({ finding }) => finding);
           changed.set(id, { id, inspectionId, submittedAt, result, openDefects });
         }
-      return { items: [...changed.values()], voided, cursor: String(state.changes), hasMore: false, reset: false };
+      return {
+        items: [...changed.values()],
+        voided,
+        cursor: String(state.changes),
+        hasMore: false,
+        reset: false,
+      };
     }),
 
     serve(routes.sync.defects, ({ caller, query }) => {

@@ -21,6 +21,8 @@ export const alertSchema = z.object({
   carrierName: z.string(),
   depotName: z.string(),
   findingCount: z.int(),
+  /** Its report has been voided since. */
+  voided: z.boolean().optional(),
   /** Why the truck was turned away, if it was. */
   stopped: stopSchema.nullish(),
 });
@@ -49,5 +51,6 @@ export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('alert'), alert: alertSchema }),
   z.object({ type: z.literal('changed'), what: liveChangeSchema }),
+  z.object({ type: z.literal('voided'), inspectionId: idSchema, plate: z.string() }),
 ]);
 export type LiveEvent = z.infer<typeof liveEventSchema>;

@@ -79,7 +79,11 @@ export type VehicleHistory = z.infer<typeof vehicleHistorySchema>;
 export const historyPageSchema = z.object({
   items: z.array(vehicleHistorySchema),
   /** Each ends what was known of its vehicles. Those that have another inspection are then among the items. */
-  voided: z.array(z.object({ id: idSchema, vehicleId: idSchema, trailerId: idSchema.nullable(), voided: voidedSchema })).optional(),
+  voided: z
+    .array(
+      z.object({ id: idSchema, vehicleId: idSchema, trailerId: idSchema.nullable(), voided: voidedSchema }),
+    )
+    .optional(),
   ...progressShape,
 });
 export type HistoryPage = z.infer<typeof historyPageSchema>;

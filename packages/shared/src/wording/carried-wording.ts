@@ -10,7 +10,11 @@ import type { Reader } from './reader';
 export type Lapse = keyof Texts['carried']['lapsed'];
 
 /** When and by whom a carried answer was given. Empty for any other. */
-export function carriedText({ carriedFrom }: Answer, timezone: string | undefined, { t, language }: Reader): string {
+export function carriedText(
+  { carriedFrom }: Answer,
+  timezone: string | undefined,
+  { t, language }: Reader,
+): string {
   if (!carriedFrom) return '';
   const time = formatInstant(carriedFrom.answeredAt, language, timezone);
   return t('carried.from', { time, inspector: carriedFrom.inspectorName });

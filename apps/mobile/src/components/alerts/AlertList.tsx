@@ -97,7 +97,8 @@ export function AlertList({ alerts, paging }: AlertListProps) {
 
 function KindBadge({ alert: { kind, acknowledgedAt, voided } }: { alert: Alert }) {
   const { t } = useTranslation();
-  if (voided) return <Badge icon="file-cancel-outline" label={`${t('voiding.badge')} · ${t(`alertKind.${kind}`)}`} />;
+  if (voided)
+    return <Badge icon="file-cancel-outline" label={`${t('voiding.badge')} · ${t(`alertKind.${kind}`)}`} />;
   const refused = kind === 'refused';
   return (
     <Badge

@@ -36,7 +36,11 @@ export function ReportBody({
 
   return (
     <Stack gap="lg">
-      {report.voided ? <VoidBanner report={report} /> : <VerdictBanner result={report.result} detail={truckName(report.facts)} />}
+      {report.voided ? (
+        <VoidBanner report={report} />
+      ) : (
+        <VerdictBanner result={report.result} detail={truckName(report.facts)} />
+      )}
       <ReportNotices shown={shown} />
       <Columns min={330} gap="lg">
         <Stack gap="lg">

@@ -202,7 +202,7 @@ test('the refused truck as its own replacement is a repeat, and another truck as
     ['replacement', fleet.vehicle, 'repeat'],
     ['repeat', sister, 'replacement'],
   ]) {
-    const { id } = drafts.create(followUpFields(refused, begunAs));
+    const { id } = drafts.create(followUpFields(refused, begunAs, Date.now()));
     await open('InspectionDetails', id);
     await pick('vehicle', vehicle);
     await press('to-points');

@@ -43,7 +43,9 @@ test('offline, inspecting again asks the fault and shows the rest as carried ove
   await press('to-points');
   const card = (key: string) => within(screen.getByTestId(`point-${key}`));
   expect(card('tyres').getByTestId('answer-ok')).not.toBeChecked();
-  expect(card('lights').getByTestId('carried-from')).toHaveTextContent(new RegExp(`Carried over.*${user.displayName}`));
+  expect(card('lights').getByTestId('carried-from')).toHaveTextContent(
+    new RegExp(`Carried over.*${user.displayName}`),
+  );
   expect(card('lights').queryByTestId('answer-ok')).toBeNull();
 
   await act(async () => fireEvent.press(card('lights').getByTestId('answer-afresh')));
@@ -69,6 +71,7 @@ test('a manager voids a report with a reason, and it then offers no way on', asy
   await press('confirm-void');
   await act(() => tablet.settle());
   expect(await screen.findByTestId('report-void')).toHaveTextContent(/is void.*It was the truck behind/s);
-  for (const gone of ['void-report', 'inspect-again', 'confirm-void']) expect(screen.queryByTestId(gone)).toBeNull();
+  for (const gone of ['void-report', 'inspect-again', 'confirm-void'])
+    expect(screen.queryByTestId(gone)).toBeNull();
   expect(screen.getByTestId('report-answers')).toBeOnTheScreen();
 });

@@ -33,7 +33,11 @@ export function subscribersOf(
 
     voidSocket: subscriber({
       on: ['reportVoided'],
-      inTransaction: (tx, events) => announce(tx, events.map(({ type, ...voided }) => ({ voided }))),
+      inTransaction: (tx, events) =>
+        announce(
+          tx,
+          events.map(({ type, ...voided }) => ({ voided })),
+        ),
     }),
 
     ...(sendsNotices && {

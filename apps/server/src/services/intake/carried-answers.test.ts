@@ -26,7 +26,10 @@ async function inspectedOnce(minutesAgo = 60) {
     return { sent, ...(await api.reports.get({ params: sent })) };
   }
   const citing = (changes) =>
-    answers.map((answer) => ({ ...answer, carriedFrom: answer.carriedFrom && { ...answer.carriedFrom, ...changes } }));
+    answers.map((answer) => ({
+      ...answer,
+      carriedFrom: answer.carriedFrom && { ...answer.carriedFrom, ...changes },
+    }));
   return { org, gate, api, first, answers, again, citing };
 }
 
@@ -47,8 +50,14 @@ test('carried answers clear the truck, and the report and its PDF say when and b
 });
 
 const FAILURES = {
-  'an unknown source': ['does not have', ({ citing }) => ({ answers: citing({ inspectionId: randomUUID() }) })],
-  "another organisation's report": ['does not have', async () => ({ answers: (await inspectedOnce()).answers })],
+  'an unknown source': [
+    'does not have',
+    ({ citing }) => ({ answers: citing({ inspectionId: randomUUID() }) }),
+  ],
+  "another organisation's report": [
+    'does not have',
+    async () => ({ answers: (await inspectedOnce()).answers }),
+  ],
   "another branch's report": [
     'does not have',
     async ({ org, gate, citing }) => {
@@ -60,7 +69,8 @@ const FAILURES = {
   ],
   'a voided source': [
     'voided',
-    async ({ api, first }) => void (await api.reports.void({ params: first, body: { reason: 'Wrong truck' } })),
+    async ({ api, first }) =>
+      void (await api.reports.void({ params: first, body: { reason: 'Wrong truck' } })),
   ],
   'another product': [
     'another truck',
@@ -69,11 +79,19 @@ const FAILURES = {
   'another truck': [
     'another truck',
     async ({ api, gate }) => ({
-      vehicleId: (await api.vehicles.create({ body: { carrierId: gate.carrier.id, plate: 'ZZ-9', type: 'rigid' } })).id,
+      vehicleId: (
+        await api.vehicles.create({ body: { carrierId: gate.carrier.id, plate: 'ZZ-9', type: 'rigid' } })
+      ).id,
     }),
   ],
-  'another value': ['does not hold', ({ answers }) => ({ answers: answers.map((one) => ({ ...one, value: 'na' })) })],
-  'a later time than the true one': ['does not hold', ({ citing }) => ({ answers: citing({ answeredAt: at(1).startedAt }) })],
+  'another value': [
+    'does not hold',
+    ({ answers }) => ({ answers: answers.map((one) => ({ ...one, value: 'na' })) }),
+  ],
+  'a later time than the true one': [
+    'does not hold',
+    ({ citing }) => ({ answers: citing({ answeredAt: at(1).startedAt }) }),
+  ],
   'a point that has changed since': [
     'does not hold',
     async ({ api, gate: { template } }) => {
@@ -83,23 +101,29 @@ const FAILURES = {
       return { templateVersion: (await api.templates.publish({ params: template })).version };
     },
   ],
-  'a later NOK': ['later inspection', async ({ gate }) => void (await gate.submit({ nok: ['tyres'], ...at(30) }))],
+  'a later NOK': [
+    'later inspection',
+    async ({ gate }) => void (await gate.submit({ nok: ['tyres'], ...at(30) })),
+  ],
   'an answer of five hours ago': ['too old', () => ({}), 300],
 };
 
-test.each(Object.entries(FAILURES))('%s is accepted, and refuses the truck', async (_, [why, arrange, minutesAgo]) => {
-  const visit = await inspectedOnce(minutesAgo);
-  const { result, findings } = await visit.again(await arrange(visit));
-  expect(result).toBe('fail');
-  expect(findings).toContainEqual(
-    expect.objectContaining({
-      pointId: 'tyres',
-      critical: true,
-      foundOnReceipt: true,
-      comment: expect.stringContaining(why),
-    }),
-  );
-});
+test.each(Object.entries(FAILURES))(
+  '%s is accepted, and refuses the truck',
+  async (_, [why, arrange, minutesAgo]) => {
+    const visit = await inspectedOnce(minutesAgo);
+    const { result, findings } = await visit.again(await arrange(visit));
+    expect(result).toBe('fail');
+    expect(findings).toContainEqual(
+      expect.objectContaining({
+        pointId: 'tyres',
+        critical: true,
+        foundOnReceipt: true,
+        comment: expect.stringContaining(why),
+      }),
+    );
+  },
+);
 
 test('lesser answers that lapse make one remark, which is not in the top 10', async () => {
   const { api, again, citing } = await inspectedOnce();
@@ -111,6 +135,9 @@ test('lesser answers that lapse make one remark, which is not in the top 10', as
 
 test('a later NOK that was voided contradicts nothing', async () => {
   const { api, gate, again } = await inspectedOnce();
-  await api.reports.void({ params: await gate.submit({ nok: ['tyres'], ...at(30) }), body: { reason: 'Wrong truck' } });
+  await api.reports.void({
+    params: await gate.submit({ nok: ['tyres'], ...at(30) }),
+    body: { reason: 'Wrong truck' },
+  });
   expect((await again()).result).toBe('pass');
 });

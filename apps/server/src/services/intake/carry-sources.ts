@@ -22,9 +22,11 @@ async function readSources(db: Db, orgId: string, branchId: string, ids: string[
   const sources: CarryRecords['sources'][number][] = [];
   for (const { row, content } of rows) {
     if (row.orgId !== orgId || row.branchId !== branchId) continue;
-    const template = content.template ?? (await loadPublishedTemplate(db, row.templateId, row.templateVersion));
+    const template =
+      content.template ?? (await loadPublishedTemplate(db, row.templateId, row.templateVersion));
     const times = { startedAt: content.startedAt, submittedAt: row.submittedAt.toISOString() };
-    if (template) sources.push({ ...row, ...times, isVoided: !!row.voidedAt, template, answers: content.answers });
+    if (template)
+      sources.push({ ...row, ...times, isVoided: !!row.voidedAt, template, answers: content.answers });
   }
   return sources;
 }

@@ -79,7 +79,11 @@ export const combinationOf = ({ vehicle, trailer, driver }: Records) => ({
 });
 
 /** A restore can undo a renewal or the lifting of a block. That must not worsen a result that the server has given. */
-function judgeByRecords({ submission, receivedAt, carry }: Arrival, records: Records, template: UsedTemplate) {
+function judgeByRecords(
+  { submission, receivedAt, carry }: Arrival,
+  records: Records,
+  template: UsedTemplate,
+) {
   const subject = {
     ...combinationOf(records),
     carrierId: records.carrier.id,

@@ -1,4 +1,5 @@
 import {
+  carrySourceIds,
   followUpKind,
   settledFollowUp,
   withCheckIds,
@@ -6,7 +7,7 @@ import {
   type Report,
   type ReportSummary,
 } from '@loadgate/shared';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import {
   inspectionContents,
@@ -21,9 +22,26 @@ import { hideOtherCarriers } from '../defects/other-carriers';
 import { loadPublishedTemplate } from './published-templates';
 import { found } from '../support/request-error';
 
+type VoidColumns = Pick<typeof inspections.$inferSelect, 'voidedAt' | 'voidedByName' | 'voidReason'>;
+
+export const voidingOf = ({ voidedAt, voidedByName, voidReason }: VoidColumns): Report['voided'] =>
+  voidedAt ? { at: voidedAt.toISOString(), byName: voidedByName ?? '', reason: voidReason ?? '' } : undefined;
+
+async function voidedSourceIds(db: Db, branchId: string, answers: Report['answers']) {
+  const ids = carrySourceIds(answers);
+  if (ids.length === 0) return undefined;
+  const voided = await db
+    .select({ id: inspections.id })
+    .from(inspections)
+    .where(
+      and(inArray(inspections.id, ids), eq(inspections.branchId, branchId), isNotNull(inspections.voidedAt)),
+    );
+  return voided.map(({ id }) => id);
+}
+
 export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row) {
   const times = { submittedAt: row.submittedAt.toISOString(), receivedAt: row.receivedAt.toISOString() };
-  return { ...row, ...times, status: 'synced' } satisfies ReportSummary;
+  return { ...row, ...times, voided: voidingOf(row), status: 'synced' } satisfies ReportSummary;
 }
 
 async function selectReport(db: Db, id: string, visible: SQL | undefined): Promise<Report | undefined> {
@@ -62,7 +80,14 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
         ...visit,
       })
       .from(inspections)
-      .where(and(eq(inspections.followsId, id), eq(inspections.branchId, inspection.branchId), visible))
+      .where(
+        and(
+          eq(inspections.followsId, id),
+          eq(inspections.branchId, inspection.branchId),
+          isNull(inspections.voidedAt),
+          visible,
+        ),
+      )
       .orderBy(inspections.effectiveAt),
     inspection.followsId
       ? db.select(visit).from(inspections).where(eq(inspections.id, inspection.followsId))
@@ -88,6 +113,7 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
     signatures: filesOf('signature'),
     missingMedia: files.filter((file) => !file.originalPath || lost.includes(file.id)).map((file) => file.id),
     lostMedia: lost,
+    voidedSourceIds: await voidedSourceIds(db, inspection.branchId, content.answers),
     closedByName: state.closedByName,
     pdfPath: state.remadePdfPath ?? state.pdfPath,
     pdfRemadeAt: state.pdfRemadeAt?.toISOString(),

@@ -3,11 +3,17 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { inspections, nokPoints } from '../../models/inspections.table';
 import type { Caller } from '../access/policy';
+import { endPassesOnVoid } from '../passes/end-passes';
 import { found } from '../support/request-error';
 import { findInspection, readReport } from './read-report';
 
 /** Marks a report as made in error, so that it counts nowhere. What it says stays as it is. The first voiding stands. */
-export async function voidReport(ctx: ServerContext, caller: Caller, id: string, reason: string): Promise<Report> {
+export async function voidReport(
+  ctx: ServerContext,
+  caller: Caller,
+  id: string,
+  reason: string,
+): Promise<Report> {
   found(await findInspection(ctx.db, caller, id));
   await ctx.db.transaction(async (tx) => {
     const [voided] = await tx
@@ -29,6 +35,7 @@ export async function voidReport(ctx: ServerContext, caller: Caller, id: string,
     await tx
       .delete(nokPoints)
       .where(and(eq(nokPoints.orgId, orgId), eq(nokPoints.day, day), eq(nokPoints.inspectionId, id)));
+    await endPassesOnVoid(tx, voided);
     await ctx.publish(tx, [{ type: 'reportVoided', inspectionId: id, orgId, branchId, carrierId, plate }]);
   });
   return readReport(ctx.db, caller, id);

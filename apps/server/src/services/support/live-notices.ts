@@ -9,7 +9,10 @@ export type VoidedReport = Record<'inspectionId' | 'orgId' | 'branchId' | 'carri
 
 /** Sent through PostgreSQL, so that every process hears it, after the commit and in commit order. */
 export type LiveNotice =
-  { alertId: string; orgId: string } | { changed: LiveChange; orgId: string } | { accessOf: string } | { voided: VoidedReport };
+  | { alertId: string; orgId: string }
+  | { changed: LiveChange; orgId: string }
+  | { accessOf: string }
+  | { voided: VoidedReport };
 
 export const notifying = (notice: LiveNotice) => sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`;
 

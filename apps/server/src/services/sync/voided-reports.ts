@@ -6,7 +6,11 @@ import { inBranchesOf, type Caller } from '../access/policy';
 import { voidingOf } from '../reports/read-report';
 
 /** The reports voided since a transaction or, for a first sync, those that a tablet may still hold a copy of. */
-export async function voidedSince(db: Db, caller: Caller, from: number | undefined): Promise<HistoryPage['voided']> {
+export async function voidedSince(
+  db: Db,
+  caller: Caller,
+  from: number | undefined,
+): Promise<HistoryPage['voided']> {
   const { voidedAt, writtenIn } = inspections;
   const since = from === undefined ? gt(voidedAt, sql`now() - interval '90 days'`) : gte(writtenIn, from);
   const rows = await db

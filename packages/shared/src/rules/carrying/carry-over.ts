@@ -16,7 +16,11 @@ export const carrySourceIds = (answers: readonly Answer[]): string[] => [
  */
 export function carriedAnswers(report: Report, now: number): Answer[] {
   if (report.voided) return [];
-  const own = { inspectionId: report.id, answeredAt: answeredAtOf(report), inspectorName: report.inspectorName };
+  const own = {
+    inspectionId: report.id,
+    answeredAt: answeredAtOf(report),
+    inspectorName: report.inspectorName,
+  };
   const failed = new Set(report.findings.map(({ pointId, instance }) => answerKey(pointId, instance)));
   const checks = evaluateInspection(report).checks.filter(({ recheck }) => !recheck);
 

@@ -15,7 +15,7 @@ export type CarrySubject = Record<
 const FOUR_HOURS_MS = 4 * 3_600_000;
 
 /** For how long an answer to this point may be carried over, in milliseconds. Undefined where it is always asked. */
-export const carryLimitOf = (point: Point): number | undefined =>
+const carryLimitOf = (point: Point): number | undefined =>
   // A signature belongs to the inspection that it was given for.
   rulesOf(point).valueMedia ? undefined : FOUR_HOURS_MS;
 

@@ -32,14 +32,41 @@ const sections = [
   { id: 'end', title: {}, points: [samplePoint('signed', { type: 'signature' })] },
 ];
 const template = { id: sampleId(1), version: 1, name: 'Tanker', sections };
-const KEYS = ['brakes', 'hoses', 'horn', 'couplings', 'lid|vehicle.1', 'seal|vehicle.1', 'lid|vehicle.2', 'seal|vehicle.2'];
-const subject = { vehicleId: 'truck', trailerId: null, carrierId: 'carrier', driverId: 'driver', productId: null };
+const KEYS = [
+  'brakes',
+  'hoses',
+  'horn',
+  'couplings',
+  'lid|vehicle.1',
+  'seal|vehicle.1',
+  'lid|vehicle.2',
+  'seal|vehicle.2',
+];
+const subject = {
+  vehicleId: 'truck',
+  trailerId: null,
+  carrierId: 'carrier',
+  driverId: 'driver',
+  productId: null,
+};
 
 function reportOf(number: number, hours: number, answers) {
   const input = { template, facts: sampleFacts(), evaluatedOn: '2026-05-04', answers };
   const { findings, groups } = evaluateInspection(input);
-  const times = { startedAt: instant(hours), submittedAt: instant(hours), effectiveAt: new Date(instant(hours)) };
-  return { ...input, ...subject, ...times, id: sampleId(number), inspectorName: `Inspector ${number}`, findings, groups };
+  const times = {
+    startedAt: instant(hours),
+    submittedAt: instant(hours),
+    effectiveAt: new Date(instant(hours)),
+  };
+  return {
+    ...input,
+    ...subject,
+    ...times,
+    id: sampleId(number),
+    inspectorName: `Inspector ${number}`,
+    findings,
+    groups,
+  };
 }
 
 /** Keeps the carried answers, and gives every other point its value in `values`, or OK. */
@@ -59,7 +86,10 @@ test.each([
   ['only the compartment that failed', { 'lid|vehicle.2': 'nok' }, ['lid|vehicle.2', 'seal|vehicle.2']],
   ['what was not checked, but not what did not apply', { horn: null, couplings: 'na' }, ['horn']],
 ])('inspecting again asks %s, and every signature', (_, values, expected) => {
-  expect(asked(carriedAnswers(reportOf(1, 0, filled(values)), START + HOUR))).toEqual([...expected, 'signed']);
+  expect(asked(carriedAnswers(reportOf(1, 0, filled(values)), START + HOUR))).toEqual([
+    ...expected,
+    'signed',
+  ]);
 });
 
 test('an answer keeps its first time and inspector through a chain, and ends four hours after it', () => {
@@ -86,7 +116,11 @@ test('a draft that lay open makes no answer look newer, and a voided report carr
 test('a point is unchanged only in the same template, with the same settings and the same section rule', () => {
   const [cab, later, ...rest] = sections;
   const points = [...cab.points.slice(0, 2), { ...cab.points[2], critical: false }];
-  const next = { ...template, version: 2, sections: [{ ...cab, points }, { ...later, condition: undefined }, ...rest] };
+  const next = {
+    ...template,
+    version: 2,
+    sections: [{ ...cab, points }, { ...later, condition: undefined }, ...rest],
+  };
   expect([...unchangedPoints(template, next)]).toEqual(['brakes', 'hoses', 'lid', 'seal', 'signed']);
   expect(unchangedPoints(template, { ...template, id: sampleId(2) }).size).toBe(0);
 });
@@ -94,7 +128,11 @@ test('a point is unchanged only in the same template, with the same settings and
 test('a later NOK contradicts only the same check, in the same place, on this truck', () => {
   const later = reportOf(2, 1, filled({ 'lid|vehicle.2': 'nok' }));
   const contradicted = (vehicleId: string, sourceHours: number) => {
-    const isContradicted = contradictionsBy(faultsOf({ ...later, vehicleId }, START + HOUR), template, subject);
+    const isContradicted = contradictionsBy(
+      faultsOf({ ...later, vehicleId }, START + HOUR),
+      template,
+      subject,
+    );
     const source = { id: sampleId(1), at: START + sourceHours * HOUR };
     return later.groups.flatMap(({ section, checks }) =>
       checks.filter((check) => isContradicted({ ...check, section }, source)).map(({ key }) => key),
@@ -128,10 +166,14 @@ test('through any chain of visits, the server accepts what is carried, and no fa
       const report = reportOf(reports.length + 1, hours, filled(values, carried));
       for (const { carriedFrom, value } of carried.filter((one) => one.carriedFrom)) {
         expect(['ok', 'na']).toContain(value);
-        expect(Date.parse(report.submittedAt) - Date.parse(carriedFrom.answeredAt)).toBeLessThanOrEqual(4 * HOUR);
+        expect(Date.parse(report.submittedAt) - Date.parse(carriedFrom.answeredAt)).toBeLessThanOrEqual(
+          4 * HOUR,
+        );
       }
       const faults = reports.flatMap((earlier) => faultsOf(earlier, earlier.effectiveAt.getTime()));
-      expect(lapsedAnswerFindings(report.groups, { subject, template, sources: reports, faults }, report)).toEqual([]);
+      expect(
+        lapsedAnswerFindings(report.groups, { subject, template, sources: reports, faults }, report),
+      ).toEqual([]);
       reports.push(report);
     }
   });

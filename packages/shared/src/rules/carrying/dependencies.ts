@@ -56,5 +56,7 @@ export function askAgain(
     }
   }
   if (emptied.size === 0) return answers;
-  return answers.map((answer) => (emptied.has(answer) ? emptyAnswer(answer.pointId, answer.instance) : answer));
+  return answers.map((answer) =>
+    emptied.has(answer) ? emptyAnswer(answer.pointId, answer.instance) : answer,
+  );
 }

@@ -135,7 +135,9 @@ export function judgeSubmission(
   }
 
   if (receiver.carry)
-    recheck.findings.push(...lapsedAnswerFindings(atGate.groups, receiver.carry, { ...submission, effectiveAt }));
+    recheck.findings.push(
+      ...lapsedAnswerFindings(atGate.groups, receiver.carry, { ...submission, effectiveAt }),
+    );
 
   const deviceResult = submission.result ?? atGate.result;
   // After a restore, the block behind an earlier, worse result may be gone. The device showed that result too.

@@ -47,7 +47,9 @@ interface Times {
 function lapseFinder({ subject, template, sources, faults }: CarryRecords, own: Times) {
   const known = new Map(
     sources.map((source) => {
-      const given = new Map(source.answers.map((answer) => [answerKey(answer.pointId, answer.instance), answer]));
+      const given = new Map(
+        source.answers.map((answer) => [answerKey(answer.pointId, answer.instance), answer]),
+      );
       return [source.id, { ...source, given, unchanged: unchangedPoints(source.template, template) }];
     }),
   );
@@ -79,7 +81,11 @@ function lapseFinder({ subject, template, sources, faults }: CarryRecords, own: 
 }
 
 /** A carried answer that its source does not bear out was not checked. A critical one refuses the truck; the rest make one remark. */
-export function lapsedAnswerFindings(groups: readonly CheckGroup[], records: CarryRecords, own: Times): Finding[] {
+export function lapsedAnswerFindings(
+  groups: readonly CheckGroup[],
+  records: CarryRecords,
+  own: Times,
+): Finding[] {
   const lapseOf = lapseFinder(records, own);
   const lapsed = groups.flatMap(({ section, checks }) =>
     checks.flatMap((check) => {

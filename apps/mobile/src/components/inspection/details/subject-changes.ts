@@ -22,7 +22,8 @@ const isGiven = ({ value, comment, photoIds, setAside, beforeRepair }: DraftAnsw
   !!beforeRepair;
 
 /** Carried answers are not the inspector's work: a change simply drops those that no longer fit. */
-export const hasAnswers = ({ answers }: DraftFields) => answers.some((answer) => !answer.carriedFrom && isGiven(answer));
+export const hasAnswers = ({ answers }: DraftFields) =>
+  answers.some((answer) => !answer.carriedFrom && isGiven(answer));
 
 function entryOf(subject: Subject, fields: DraftFields, master: MasterData): WrongEntry {
   const id = fields[`${subject}Id`];

@@ -21,7 +21,9 @@ export function CarriedCard({ check }: { check: Check }) {
           {carriedText(answerTo(check), timezone, reader)}
         </Text>
       </Stack>
-      {verdict && <Badge {...verdictLook[verdict]} label={answerText(check, reader) || t(`verdict.${verdict}`)} />}
+      {verdict && (
+        <Badge {...verdictLook[verdict]} label={answerText(check, reader) || t(`verdict.${verdict}`)} />
+      )}
       <Button
         variant="outline"
         label={t('carried.afresh')}

@@ -70,6 +70,13 @@ export function voidPushText(report: Report, reader: Reader) {
 
 export function voidMailText(report: Report, reader: Reader, publicUrl: string | undefined) {
   const { t } = reader;
-  const paragraphs = [t('voiding.title'), ...voidLines(report, reader), ...closingParagraphs(report, reader, publicUrl)];
-  return { subject: t('voiding.notice', { plate: report.plate }), text: paragraphs.filter(Boolean).join('\n\n') };
+  const paragraphs = [
+    t('voiding.title'),
+    ...voidLines(report, reader),
+    ...closingParagraphs(report, reader, publicUrl),
+  ];
+  return {
+    subject: t('voiding.notice', { plate: report.plate }),
+    text: paragraphs.filter(Boolean).join('\n\n'),
+  };
 }

@@ -32,9 +32,15 @@ export async function voidNoticesDue(
   channels: { mail: boolean; pushSenders: PushSenders },
 ) {
   const { report, addresses } = await readVoided(db, inspectionId);
-  const reachable = (await devicesToAlert(db, report)).filter(({ platform }) => channels.pushSenders[platform]);
+  const reachable = (await devicesToAlert(db, report)).filter(
+    ({ platform }) => channels.pushSenders[platform],
+  );
   return [
-    ...[...new Set(channels.mail ? addresses : [])].map((to) => ({ type: 'voidMailDue' as const, inspectionId, to })),
+    ...[...new Set(channels.mail ? addresses : [])].map((to) => ({
+      type: 'voidMailDue' as const,
+      inspectionId,
+      to,
+    })),
     ...reachable.map(({ token }) => ({ type: 'voidPushDue' as const, inspectionId, token })),
   ];
 }
@@ -45,12 +51,21 @@ export async function mailVoiding(db: Db, mailer: Mailer, inspectionId: string, 
   await mailer.send({ id: noticeId(inspectionId, to), to, ...text });
 }
 
-export async function pushVoiding(db: Db, senders: PushSenders, inspectionId: string, token: string): Promise<void> {
+export async function pushVoiding(
+  db: Db,
+  senders: PushSenders,
+  inspectionId: string,
+  token: string,
+): Promise<void> {
   const { report, defaultLanguage } = await readVoided(db, inspectionId);
   // Asked again at each attempt: since the last, its user may have signed out or lost the branch.
   const [device] = await devicesToAlert(db, report, eq(devices.token, token));
   if (!device) return;
   const text = voidPushText(report, readerFor(device.language, defaultLanguage));
-  const outcome = await senders[device.platform]?.send(token, { id: noticeId(inspectionId), inspectionId, ...text });
+  const outcome = await senders[device.platform]?.send(token, {
+    id: noticeId(inspectionId),
+    inspectionId,
+    ...text,
+  });
   if (outcome === 'deadToken') await db.delete(devices).where(eq(devices.token, token));
 }

@@ -89,7 +89,10 @@ export async function openCurrentPdf(resources: Resources, inspectionId: string)
   const { db, media } = resources;
   const path = await ensurePdf(resources, inspectionId);
   const open = () => (path ? openVerified(media, path) : renderWithGaps(resources, inspectionId));
-  const voided = await db.$count(inspections, and(eq(inspections.id, inspectionId), isNotNull(inspections.voidedAt)));
+  const voided = await db.$count(
+    inspections,
+    and(eq(inspections.id, inspectionId), isNotNull(inspections.voidedAt)),
+  );
   return voided > 0 ? behindVoidCover(resources, found(await loadReport(db, inspectionId)), open) : open();
 }
 
