@@ -3,6 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { inspections, nokPoints } from '../../models/inspections.table';
 import type { Caller } from '../access/policy';
+import { redoDefects } from '../defects/redo-defects';
 import { endPassesOnVoid } from '../passes/end-passes';
 import { found } from '../support/request-error';
 import { findInspection, readReport } from './read-report';
@@ -35,6 +36,7 @@ export async function voidReport(
     await tx
       .delete(nokPoints)
       .where(and(eq(nokPoints.orgId, orgId), eq(nokPoints.day, day), eq(nokPoints.inspectionId, id)));
+    await redoDefects(tx, id);
     await endPassesOnVoid(tx, voided);
     await ctx.publish(tx, [{ type: 'reportVoided', inspectionId: id, orgId, branchId, carrierId, plate }]);
   });
