@@ -78,14 +78,21 @@ function askForRepairPhoto({ critical }: KnownDefect, checks: readonly Check[]) 
     last.problems.push('repairPhotoRequired');
 }
 
-/** The points that answer a defect for one holder. None if any of them leaves it unseen. */
-function pointsAnswering(defect: KnownDefect, holder: DefectHolder, alike: Check[], hasTrailer: boolean) {
+/** The points that answer a defect for one holder. Unless each of them may close it, only those that find it again. */
+function pointsAnswering(
+  defect: KnownDefect,
+  holder: DefectHolder,
+  alike: Check[],
+  hasTrailer: boolean,
+  apart: boolean,
+) {
   const speaking = alike.filter((check) =>
     speaksFor({ checkId: check.checkId, ...scopeOf(check, hasTrailer) }, { ...defect, holders: [holder] }),
   );
   const observes = ({ verdict, answer, problems }: Check) =>
     verdict !== 'na' && !answer.carriedFrom && (verdict !== null || problems.length > 0);
-  return speaking.every(observes) ? speaking : [];
+  if (!apart && speaking.every(observes)) return speaking;
+  return speaking.filter((check) => check.verdict === 'nok' && observes(check));
 }
 
 /** A NOK on a point that shows one holder's defect is about that holder, until the inspector says otherwise. */
@@ -112,10 +119,12 @@ function placeDefects(defects: readonly KnownDefect[], checks: Check[], input: I
 
   return defects.flatMap((defect) => {
     const answer = given.get(recheckKey(defect));
-    const alike = defect.askApart ? [] : (byCheckId.get(defect.checkId) ?? []);
-    let answering = defect.holders.map((holder) => pointsAnswering(defect, holder, alike, hasTrailer));
+    const alike = byCheckId.get(defect.checkId) ?? [];
+    const answeringFor = (apart = false) =>
+      defect.holders.map((holder) => pointsAnswering(defect, holder, alike, hasTrailer, apart));
+    let answering = answeringFor(defect.askApart);
     // What was said on a card stands when a hidden point comes back.
-    if (answer?.value && answering.every((found) => found.length > 0)) answering = [];
+    if (answer?.value && answering.every((found) => found.length > 0)) answering = answeringFor(true);
     for (const check of new Set(answering.flat())) check.defects = [...(check.defects ?? []), defect];
     for (const found of answering) askForRepairPhoto(defect, found);
 

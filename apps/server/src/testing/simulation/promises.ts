@@ -59,7 +59,10 @@ async function checkInspections({ org, entered, signed, began }: World) {
     const report = await reports.get({ params: { id } });
     const bytesAt = async (path) => (path ? (await media.get({ params: { '*': path } })).bytes : undefined);
     const files = {};
-    for (const file of [...report.photos, ...report.signatures])
+    // A recheck leaves, with its photo, if its defect is closed elsewhere just before Submit.
+    const ofRechecks = report.rechecks?.flatMap(({ photoIds }) => photoIds) ?? [];
+    const photos = report.photos.filter((photo) => !ofRechecks.includes(photo.id));
+    for (const file of [...photos, ...report.signatures])
       files[file.id] = [await bytesAt(file.originalPath), await bytesAt(file.annotatedPath)];
     expect(report).toMatchObject({ inspectorId: authorId, missingMedia: [] });
     const { results, vehicleId, ...content } = submissions.at(-1);

@@ -1,5 +1,6 @@
 import { SIGNERS, statementOn } from '@loadgate/offline';
 import { detailsOf } from '@loadgate/offline/testing';
+import { evaluateInspection, isRecheckAnswer } from '@loadgate/shared';
 import { sampleAnswer, sampleImage, sha256Of } from '@loadgate/shared/testing';
 import type { World } from './world';
 
@@ -51,12 +52,18 @@ async function answerPoint(world: World, { drafts }, id: string, pointId: string
 
 const pointsOf = (draft) => draft?.template.sections.flatMap(({ points }) => points) ?? [];
 
-const noksOf = (draft) => draft.answers.filter(({ value }) => value === 'nok');
+// No point of the simulation depends on the day.
+const checksOf = (draft) => (draft ? evaluateInspection({ ...draft, evaluatedOn: '2027-01-01' }).checks : []);
+
+/** The points that failed, and those of the defects that are still there. */
+const noksOf = (draft) =>
+  checksOf(draft)
+    .filter(({ answer }) => answer.value === 'nok')
+    .map(({ point, recheck }) => recheck?.pointId ?? point.id);
 
 /** Worked out here, not by the shared rules. */
 function resultOf(draft, vehicle = draft.facts.vehicle) {
-  if (vehicle.blockedReason !== null || noksOf(draft).some(({ pointId }) => pointId === 'tyres'))
-    return 'fail';
+  if (vehicle.blockedReason !== null || noksOf(draft).includes('tyres')) return 'fail';
   return noksOf(draft).length > 0 ? 'passWithRemarks' : 'pass';
 }
 
@@ -72,16 +79,34 @@ async function sign(world: World, device, id: string, signer: string) {
   device.drafts.update(id, { [signer]: signature, signedFor });
 }
 
+/** Answers the cards of open defects, and photographs each repair that needs it. */
+async function recheckDefects(world: World, { drafts }, id: string) {
+  for (;;) {
+    const next = checksOf(drafts.get(id)).find(({ defects, problems }) => defects && problems.length > 0);
+    if (!next) return;
+    const added = next.verdict
+      ? { photoIds: [await drafts.addMedia(id, 'photo', await newImage(world))] }
+      : { value: world.chance.happens(0.3) ? 'nok' : 'ok' };
+    const given = { ...next.answer, ...added };
+    drafts.update(id, ({ answers }) => ({
+      answers: [...answers.filter(({ pointId }) => pointId !== given.pointId), given],
+    }));
+    if (next.recheck) world.count('rechecked');
+  }
+}
+
 async function answerTheRest(world: World, device, id: string) {
+  await device.defects.applyStored(id);
   for (const point of pointsOf(device.drafts.get(id))) {
     if (!device.drafts.get(id)?.answers.some(({ pointId }) => pointId === point.id))
       await answerPoint(world, device, id, point.id);
   }
+  await recheckDefects(world, device, id);
 }
 
 function expectedOf(world: World, device, draft) {
-  const noks = noksOf(draft);
-  const used = [draft.inspectorSig, draft.driverSig, ...noks.flatMap(({ photoIds }) => photoIds)];
+  const answers = draft.answers.filter((answer) => !isRecheckAnswer(answer));
+  const used = [draft.inspectorSig, draft.driverSig, ...answers.flatMap(({ photoIds }) => photoIds)];
   const bytesOf = (file) => (file ? world.images.get(file.sha256) : undefined);
   const files = draft.media
     .filter(({ id }) => used.includes(id))
@@ -124,7 +149,9 @@ export const tabletSteps = {
       // A sync may land between the tap and the write.
       expected.results.push(resultByCache(device, draft)),
     );
-    for (const { reason } of blockers) {
+    for (const { reason, check } of blockers) {
+      // A defect can arrive between the last answer and the tap.
+      if (check?.defects) continue;
       if (!SIGNERS.includes(reason)) throw new Error(`A complete draft was blocked: ${reason}`);
       world.count('signed again');
       await sign(world, device, id, reason);
