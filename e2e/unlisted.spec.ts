@@ -1,5 +1,12 @@
 import { expect, expectAccessible, shown, signIn, test } from './support';
-import { answer, fillDetails, finishInspection, goToPoints, reportDefect } from './support/inspection';
+import {
+  addPhoto,
+  answer,
+  fillDetails,
+  finishInspection,
+  goToPoints,
+  reportDefect,
+} from './support/inspection';
 import { screenshots } from './support/pages';
 import { publishTemplate } from './support/seed';
 
@@ -60,6 +67,7 @@ test('an unlisted truck refused offline is found again with its history, and syn
   await shown(page, 'as-last-time-vehicle').click();
   await goToPoints(page);
   await answer(page, 'tyres|vehicle.1', 'ok');
+  await addPhoto(page, 'tyres|vehicle.1');
   const passId = await finishInspection(page);
 
   await page.goto(`/app/reports/${refusalId}`);

@@ -9,7 +9,7 @@ import { oneAtATime, type Context } from '../tasks';
 const TABLE = 'defects';
 
 /** A branch's open defects, as the server last gave them. */
-export interface BranchDefects {
+interface BranchDefects {
   /** When the server was asked. It knew every inspection that it had acknowledged before. */
   askedAt: number;
   of: (holderId: string) => OpenDefect[];
