@@ -1,6 +1,6 @@
 import { detailsOf, fillDraft } from '@loadgate/offline/testing';
 import { sampleAnswer, samplePoint } from '@loadgate/shared/testing';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { answer, pick, press, type } from '../../testing/actions';
 import { Drafts } from '../../components/home/Drafts';
@@ -51,16 +51,18 @@ async function open(name, params?) {
   await act(async () => navigationRef.navigate(name, params));
 }
 
-async function sign(tablet, signer) {
+const untilGone = (testID) => waitFor(() => expect(screen.queryByTestId(testID)).toBeNull());
+
+async function sign(signer) {
   await press(signer);
   await press('signature-save');
-  await act(() => tablet.settle());
+  await untilGone('signature-save');
 }
 
-async function takePhoto(tablet) {
+async function takePhoto() {
   await press('take-photo');
   await press('shutter');
-  await act(() => tablet.settle());
+  await untilGone('shutter');
 }
 
 describe('turning a truck away', () => {
@@ -72,7 +74,7 @@ describe('turning a truck away', () => {
     await press('offer-turn-away');
     expect(screen.getByTestId('unchecked')).toHaveTextContent(/2/);
     await press('reason-other');
-    await sign(tablet, 'sign-inspector');
+    await sign('sign-inspector');
     expect(screen.getByTestId('confirm-turn-away')).toBeDisabled();
     await type('turn-away-note', 'Smells of drink');
     await press('confirm-turn-away');
@@ -119,7 +121,7 @@ describe('a repair on the spot', () => {
     await fail();
     await type('nok-comment', 'Worn');
     expect(screen.getByTestId('begin-repair')).toBeDisabled();
-    await takePhoto(tablet);
+    await takePhoto();
     await press('begin-repair');
     return { tablet, draft: () => tablet.device.drafts.get(draftId) };
   }
@@ -128,7 +130,7 @@ describe('a repair on the spot', () => {
     const points = [samplePoint('tread', { type: 'number', min: 1.6, unit: 'mm', critical: true })];
     const { tablet } = await beginRepair(points, () => type('answer-input', '1.2'));
     expect(screen.getByTestId('answer-input')).toHaveDisplayValue('');
-    await takePhoto(tablet);
+    await takePhoto();
     await type('answer-input', '1');
     expect(screen.getByTestId('running-result')).toHaveTextContent(/Do not load/);
     await type('answer-input', '12');
@@ -141,8 +143,8 @@ describe('a repair on the spot', () => {
     };
     showsBoth();
     expect(screen.getByTestId('driver-signs')).toHaveTextContent(/remarks/);
-    await sign(tablet, 'sign-inspector');
-    await sign(tablet, 'sign-driver');
+    await sign('sign-inspector');
+    await sign('sign-driver');
     const [{ id }] = tablet.device.drafts.stored.all();
     screen.unmount();
     expect(await tablet.device.outbox.submit(id)).toEqual({ blockers: [] });
@@ -154,8 +156,8 @@ describe('a repair on the spot', () => {
   test('it can be undone, but not while that would hide another NOK', async () => {
     const condition = { match: 'all', rules: [{ kind: 'verdict', pointId: 'hose', verdicts: ['ok'] }] };
     const points = [samplePoint('hose', { critical: true }), samplePoint('seal', { condition })];
-    const { tablet, draft } = await beginRepair(points, () => answer('hose', 'nok'));
-    await takePhoto(tablet);
+    const { draft } = await beginRepair(points, () => answer('hose', 'nok'));
+    await takePhoto();
     await answer('hose', 'ok');
     await answer('seal', 'nok');
     await press('undo-repair');
@@ -165,8 +167,7 @@ describe('a repair on the spot', () => {
     await answer('seal', 'ok');
     await press('undo-repair');
     await press('confirm-accept');
-    await act(() => tablet.settle());
-    expect(draft().media).toHaveLength(1);
+    await waitFor(() => expect(draft().media).toHaveLength(1));
     expect(draft().answers[0]).toMatchObject({
       value: 'nok',
       comment: 'Worn',
