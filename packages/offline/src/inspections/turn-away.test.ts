@@ -1,5 +1,6 @@
 import { NO_DRIVER, NO_TEMPLATE, readerFor } from '@loadgate/shared';
 import { sampleAnswer, sampleImage, samplePoint } from '@loadgate/shared/testing';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { detailsOf, fillDraft, openTestSite } from '../testing';
 import { statementOn } from './signatures';
@@ -125,4 +126,46 @@ test('a draft cannot be discarded while it holds a critical NOK, even with Step 
   drafts.update(id, { answers: [sampleAnswer('tyres', 'ok'), sampleAnswer('lights', 'nok')] });
   await drafts.discard(id);
   expect(drafts.get(id)).toBeUndefined();
+});
+
+test('whatever state its answers are in, a truck can be turned away, the server takes it, and no NOK vanishes', async () => {
+  const after = (pointId, verdict) => ({
+    match: 'all',
+    rules: [{ kind: 'verdict', pointId, verdicts: [verdict] }],
+  });
+  const number = { type: 'number', min: 2 };
+  const points = [
+    samplePoint('first', { ...number, critical: true }),
+    samplePoint('second', { ...number, naAllowed: false, condition: after('first', 'ok') }),
+    samplePoint('third', { ...number, critical: true, condition: after('second', 'nok') }),
+  ];
+  const site = await openTestSite({ points });
+  const { device } = site.tablet;
+  const evidence = fc.record({
+    value: fc.constantFrom(null, 1, 5, 'na', '1,,', '44,500'),
+    comment: fc.constantFrom('', 'Worn'),
+    hasPhoto: fc.boolean(),
+  });
+  const typed = fc.tuple(...points.map(() => fc.tuple(evidence, fc.option(evidence, { freq: 2 }))));
+
+  const property = fc.asyncProperty(typed, async (given) => {
+    const { id } = device.drafts.create(detailsOf(site.fleet));
+    const withPhoto = async ({ hasPhoto, ...rest }) => ({
+      ...rest,
+      photoIds: hasPhoto ? [await device.drafts.addMedia(id, 'photo', sampleImage())] : [],
+    });
+    const answers = [];
+    for (const [index, [now, before]] of given.entries()) {
+      const beforeRepair = before ? await withPhoto({ ...before, value: 1 }) : undefined;
+      answers.push(sampleAnswer(points[index].id, now.value, { ...(await withPhoto(now)), beforeRepair }));
+    }
+    device.drafts.update(id, { answers });
+    await giveReason(device, id);
+    const { result, findings, comment } = await turnAway(site, id);
+    expect(result).toBe('fail');
+    const told = [comment, ...findings.map(({ pointId }) => pointId)].join();
+    for (const { pointId, value, beforeRepair } of answers)
+      if (value === 1 || beforeRepair) expect(told).toContain(pointId);
+  });
+  await fc.assert(property, { seed: 16, numRuns: 40 });
 });
