@@ -35,7 +35,9 @@ test('a repair on the spot clears the truck with a remark, counts in the top 10 
   );
 
   expect((await api.kpis.get({})).topNonConformities).toMatchObject([{ count: 1 }]);
-  expect((await api.actions.list()).items).toEqual([]);
+  expect((await api.actions.list()).items).toMatchObject([
+    { status: 'done', repair: { comment: 'Spare fitted' } },
+  ]);
   const next = await gate.submit({
     answers: ['tyres', 'lights', 'horn'].map((pointId) => ({ pointId, value: 'na' })),
   });
