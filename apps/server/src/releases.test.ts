@@ -30,6 +30,18 @@ async function unpack(name: string) {
   return { DATA_DIR, ...JSON.parse(await readFile(join(DATA_DIR, 'release.json'), 'utf8')) };
 }
 
+/** The last recorded report answers both NOKs with an OK, which releases up to 0.2.0 did not take for a repair. */
+const upgraded = (contents) => ({
+  ...contents,
+  actions: {
+    items: contents.actions.items.map(({ revision, updatedAt, ...action }) => ({
+      ...action,
+      status: 'done',
+    })),
+  },
+  history: contents.history.map((vehicle) => ({ ...vehicle, openDefects: [] })),
+});
+
 test.each(recorded)('a backup in the layout of %s is restored whole', async (name) => {
   const { DATA_DIR, admin, contents } = await unpack(name);
   const folder = join(DATA_DIR, 'backup');
@@ -46,7 +58,7 @@ test.each(recorded)('a backup in the layout of %s is restored whole', async (nam
   );
   const server = await startTestServer(env);
   onTestFinished(server.close);
-  expect(await contentsOf(server, admin)).toMatchObject(contents);
+  expect(await contentsOf(server, admin)).toMatchObject(upgraded(contents));
 });
 
 /** The request that `fillInstallation` sent for a recorded report. */
@@ -82,7 +94,7 @@ test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open
   const { DATA_DIR, admin, inspector, contents, disk, queuedId, draftId } = await unpack(name);
   const server = await startTestServer({ DATA_DIR });
   onTestFinished(server.close);
-  expect(await contentsOf(server, admin)).toMatchObject(contents);
+  expect(await contentsOf(server, admin)).toMatchObject(upgraded(contents));
 
   const tablet = createTestTablet(httpTransport({ baseUrl: server.url }));
   onTestFinished(tablet.kill);

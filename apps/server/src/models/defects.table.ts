@@ -5,10 +5,9 @@ import { instant } from './columns';
 import type { StoredRepair } from './follow-up.table';
 import { ownerColumns } from './inspections.table';
 
-/** A condition on `defect_sightings`: neither a manager nor a voiding has ended it. */
-export const stands = sql`(dismissed_at is null and withdrawn_at is null)`;
-export const openUntil = sql`coalesce(repaired_at, 'infinity')`;
-export const isOpenSighting = sql`(${stands} and ${openUntil} = 'infinity')`;
+/** Of a row of `defect_sightings`. One that a manager closed, or a voiding withdrew, counts as never open. */
+export const openUntil = sql`(case when dismissed_at is null and withdrawn_at is null then coalesce(repaired_at, 'infinity') else '-infinity' end)`;
+export const isOpenSighting = sql`(${openUntil} = 'infinity')`;
 
 /**
  * One fault that one inspection saw on one vehicle or driver. The open sightings of the same thing are one defect.
@@ -47,12 +46,9 @@ export const defectSightings = pgTable(
       .default(sql`pg_current_xact_id()::text::bigint`),
   },
   (table) => [
-    index('defect_sightings_standing').on(table.holderId, openUntil).where(stands),
-    index('defect_sightings_critical')
-      .on(table.holderId, openUntil)
-      .where(sql`${stands} and critical`),
-    index('defect_sightings_holder').on(table.holderId),
-    index('defect_sightings_open').on(table.branchId, table.holderId).where(isOpenSighting),
+    // The only one by holder, so that a plan made for an empty table cannot pick one that reads a truck's whole past.
+    index('defect_sightings_of_holder').on(table.holderId, openUntil, table.critical),
+    index('defect_sightings_open_in_branch').on(table.branchId, table.holderId).where(isOpenSighting),
     index('defect_sightings_inspection').on(table.inspectionId),
     index('defect_sightings_action').on(table.actionId),
     index('defect_sightings_repair')

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import type { Db } from '../database/connection';
-import { inspections } from '../models/inspections.table';
-import { redoDefects } from '../services/defects/redo-defects';
 import { setUpGate, type FillOptions } from './test-gate';
 import type { TestOrganisation } from './test-organisation';
 
-/** The test gate, with a trailer and a second checklist. That one has only the horn, and tyres if asked for as a lesser point. */
+/** The test gate, with a trailer and a second checklist. That one asks only about the horn. */
 export async function setUpDefectGate(org: TestOrganisation) {
   const gate = await setUpGate(org);
   const { api } = org.admin;
@@ -35,15 +31,10 @@ export async function setUpDefectGate(org: TestOrganisation) {
     /** Sends an inspection that was made that many minutes into the last 24 hours. */
     at: (minute: number, options: FillOptions = {}) =>
       gate.submit({ startedAt: timeOf(minute), submittedAt: timeOf(minute), ...options }),
+    voidReport: (id: string) => api.reports.void({ params: { id }, body: { reason: 'Wrong truck' } }),
     openDefects: async () =>
       (await org.inspector.api.sync.defects({ query: { branchId: org.branchId } })).items.flatMap(
         ({ defects }) => defects,
       ),
   };
 }
-
-export const voidInDatabase = (db: Db, id: string) =>
-  db.transaction(async (tx) => {
-    await tx.update(inspections).set({ voidedAt: new Date() }).where(eq(inspections.id, id));
-    await redoDefects(tx, id);
-  });

@@ -2,7 +2,7 @@ import { defectKey, evaluateInspection, observe, openDefectsAfter } from '@loadg
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { sharedTestServer } from '../../testing';
-import { setUpDefectGate, voidInDatabase } from '../../testing/defect-gate';
+import { setUpDefectGate } from '../../testing/defect-gate';
 
 const server = await sharedTestServer();
 
@@ -60,7 +60,7 @@ it('any order of arrival, with voids, leaves the open defects that the shared ru
       await Promise.all(underWay);
       for (const [earlier, { id }] of bodies.entries()) {
         if (earlier + (visits[earlier].voidedAfter ?? Infinity) > index || voided.has(id)) continue;
-        await voidInDatabase(server.ctx.db, id);
+        await gate.voidReport(id);
         voided.add(id);
       }
     }

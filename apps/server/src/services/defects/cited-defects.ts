@@ -6,7 +6,7 @@ import {
   type RecheckedDefect,
 } from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
-import { openUntil, stands } from '../../models/defects.table';
+import { openUntil } from '../../models/defects.table';
 import { isoInstant } from '../master-data/record-store';
 import { shownSightings } from './open-defects';
 
@@ -22,7 +22,7 @@ export interface NamedSighting {
 /** An array of the critical sightings that were open at a time, for `joinSightings`. A manager's closing counts at once. */
 export const criticalSightingsAt = (branchId: SQL, holderIds: SQL, at: SQL) =>
   sql`array(${shownSightings(
-    sql`holder_id = any(${holderIds}) and ${stands} and critical and ${openUntil} > ${at}
+    sql`holder_id = any(${holderIds}) and critical and ${openUntil} > ${at}
       and (seen_at < ${at} and branch_id = ${branchId}) is true`,
     { withPhotos: false },
   )})`;

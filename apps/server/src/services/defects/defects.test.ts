@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { errorOf, setUpGate, sharedTestServer, uploadFiles } from '../../testing';
-import { setUpDefectGate, voidInDatabase } from '../../testing/defect-gate';
+import { setUpDefectGate } from '../../testing/defect-gate';
 import { openLive } from '../../testing/test-socket';
-import { hasOpenCriticalDefect } from './open-defects';
 
 const server = await sharedTestServer();
 let org, gate;
@@ -70,10 +68,6 @@ describe('who holds a defect', () => {
     expect((await southGate.submit({ ...gate.hornOnly, vehicleId }, org.admin)).result).toBe('pass');
     await southGate.submit({ vehicleId }, org.admin);
     expect(await open()).toEqual(on('tyres', gate.vehicle));
-    const has = async (branchId) =>
-      (await server.ctx.db.execute(sql`select ${hasOpenCriticalDefect(branchId, [vehicleId, null])} as has`))
-        .rows[0].has;
-    expect([await has(org.branchId), await has(south.id)]).toEqual([true, false]);
   });
 
   it('follows a merge, after which an OK under the other name closes it', async () => {
@@ -220,7 +214,7 @@ describe('its action', () => {
 describe('voiding', () => {
   it('reopens what the report closed, and withdraws what it raised', async () => {
     await gate.at(1, { nok: ['tyres'] });
-    await voidInDatabase(server.ctx.db, (await gate.at(2, { nok: ['horn'] })).id);
+    await gate.voidReport((await gate.at(2, { nok: ['horn'] })).id);
     expect(await open()).toEqual(on('tyres', gate.vehicle));
     expect(await actions()).toMatchObject([{ pointId: 'tyres', status: 'open', repair: null }]);
     expect((await org.manager.api.kpis.get({ query: {} })).openActions).toBe(1);
@@ -229,7 +223,7 @@ describe('voiding', () => {
   it('hands the action to another report that saw the defect', async () => {
     const [first, second] = [await gate.at(1, { nok: ['horn'] }), await gate.at(2, { nok: ['horn'] })];
     const [{ id }] = await actions();
-    await voidInDatabase(server.ctx.db, first.id);
+    await gate.voidReport(first.id);
     expect(await actions()).toMatchObject([{ id, inspectionId: second.id, status: 'open' }]);
   });
 });

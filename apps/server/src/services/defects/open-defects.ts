@@ -1,23 +1,8 @@
 import { joinSightings, type OpenDefect } from '@loadgate/shared';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { isOpenSighting } from '../../models/defects.table';
 import { isoInstant } from '../master-data/record-store';
-
-type Id = string | SQLWrapper;
-
-/**
- * A SQL condition: one of these vehicles or drivers has an open critical defect in the branch.
- * It takes values, or columns that are named with their table.
- */
-export function hasOpenCriticalDefect(branchId: Id, holderIds: (Id | null)[]): SQL<boolean> {
-  const holders = sql.join(
-    holderIds.map((id) => sql`${id}::uuid`),
-    sql`, `,
-  );
-  return sql`exists(select from defect_sightings sighting where sighting.holder_id = any(array[${holders}])
-    and (sighting.branch_id = ${branchId}) is true and sighting.critical and ${isOpenSighting})`;
-}
 
 const photoPaths = sql`array(
   select path from unnest(seen.photo_ids) with ordinality as photo(id, place), lateral (

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
-import { openUntil, stands } from '../../models/defects.table';
+import { openUntil } from '../../models/defects.table';
 import { applyRepairs, findRepairs } from './find-repairs';
 import { settle } from './settle';
 import { withSameActions, type StoredSighting } from './sightings';
@@ -12,7 +12,7 @@ const selectAffected = prepared<StoredSighting, { holders: string }>(
   withSameActions(sql`select distinct standing.id, standing.action_id
     from json_to_recordset(${sql.placeholder('holders')}::text::json) as wanted("branchId" uuid, "holderId" uuid, at timestamptz),
     lateral (select id, action_id from defect_sightings
-      where holder_id = wanted."holderId" and ${stands} and ${openUntil} >= wanted.at
+      where holder_id = wanted."holderId" and ${openUntil} >= wanted.at
         and (branch_id = wanted."branchId") is true offset 0) standing`),
 );
 

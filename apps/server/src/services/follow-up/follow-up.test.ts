@@ -144,7 +144,8 @@ test('acceptance 11: KPIs give the rates, the ranking, the top 10 across version
   await better.submit({ submittedAt: on(8), nok: ['lights'] });
   await better.submit({ submittedAt: on(14) });
   await better.submit({ submittedAt: on(15) });
-  const [first, second] = (await api.actions.list()).items;
+  // The tyres are one defect. Later OKs closed the lights and the first horn.
+  const [first, second] = (await api.actions.list({ query: { unfinished: true } })).items;
   await api.actions.update({ params: first, body: { status: 'verified' } });
   await api.actions.update({ params: second, body: { dueDate: addDays(today, -1) } });
 
@@ -172,10 +173,11 @@ test('acceptance 11: KPIs give the rates, the ranking, the top 10 across version
       },
       { pointId: 'horn', checkId: gate.template.checkIds.horn, label: { en: 'Horn' }, count: 2 },
     ],
-    openActions: 5,
+    openActions: 1,
     overdueActions: 1,
     actionCounts: [
-      { kind: 'corrective', status: 'open', count: 5 },
+      { kind: 'corrective', status: 'done', count: 2 },
+      { kind: 'corrective', status: 'open', count: 1 },
       { kind: 'corrective', status: 'verified', count: 1 },
     ],
   });

@@ -54,14 +54,14 @@ test('a compartment that a stale tablet did not ask about refuses the truck, and
   const reader = readerFor('en');
   const why = 'Compartments · Vehicle: “2” on record, “1” on the tablet.';
   const [{ finding }] = (await api.actions.list()).items;
-  const [{ openDefects }] = (await api.sync.history({})).items;
-  for (const told of [report.findings[0], finding, openDefects[0]]) {
+  for (const told of [report.findings[0], finding]) {
     expect(findingTitle(told, reader)).toBe('Valve (Compartment 2)');
     expect(findingDetail(told, reader)).toContain(why);
   }
   expect(mailText('refused', report, reader, undefined).text).toContain(why);
   expect(reportContent(report).findings[0].lines[0]).toContain(why);
   // Nobody saw a faulty valve.
+  expect((await api.sync.history({})).items).toMatchObject([{ openDefects: [] }]);
   expect((await api.reports.list({ query: { pointId: 'valve' } })).items).toEqual([]);
 });
 

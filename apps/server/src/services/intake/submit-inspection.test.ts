@@ -142,7 +142,8 @@ test('a failure while queueing jobs stores nothing, and spares the inspections w
     bodies.map((body) => submitInspection(ctx, org.inspector.caller, body)),
   );
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
-  expect(await counts(org)).toEqual([2, 2, 2]);
+  // Both found the same defect, which has one action.
+  expect(await counts(org)).toEqual([2, 2, 1]);
 });
 
 test('records archived, deleted, moved or republished while the tablet was offline are still accepted', async () => {
