@@ -65,7 +65,7 @@ test(
     // What was cut off before its reply is there whole, or not at all.
     const { rows: partial } = await db.execute(sql`
     select id from inspections i left join report_states s on s.inspection_id = i.id
-    where (select count(*) from alerts where inspection_id = i.id) <> 1 or (select count(*) from actions where inspection_id = i.id) <> 1
+    where (select count(*) from alerts where inspection_id = i.id) <> 1 or (select count(action_id) from defect_sightings where inspection_id = i.id) <> 1
        or s.missing_files is distinct from (select count(*) from inspection_files where inspection_id = i.id and original_path is null)`);
     expect(partial).toEqual([]);
 
