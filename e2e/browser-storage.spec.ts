@@ -56,6 +56,7 @@ test('a photo and signatures stored as Blobs, as 0.1.0 and 0.2.0 did, are shown 
 
   await expect(shown(page, 'sign-driver').locator('img')).toHaveJSProperty('complete', true);
   await shown(page, 'submit-inspection').click();
+  await shown(page, 'pass-done').click();
   await expect(shown(page, 'inspection-state')).toContainText('Synced');
   expect(await org.manager.api.reports.get({ params: { id } })).toMatchObject({
     photos: [{}],

@@ -95,12 +95,24 @@ export async function signBoth(page: Page) {
 /** The id of the draft that is open at Step 2 or 3, which its report will have too. */
 export const inspectionId = (page: Page) => /inspection\/([\w-]{36})/.exec(page.url())![1]!;
 
-/** From Step 2: signs and submits, and gives the id. A fail ends on the `refusal` screen, anything else on Home. */
-export async function finishInspection(page: Page) {
+/** From Step 2: signs and submits, and gives the id. It ends on the `refusal` screen or on the `pass`. */
+export async function signAndSubmit(page: Page) {
   await goToConclusion(page);
   await signBoth(page);
   const id = inspectionId(page);
   await shown(page, 'submit-inspection').click();
-  await expect(shown(page, 'refusal').or(shown(page, 'home-screen'))).toBeVisible();
+  await expect(shown(page, 'refusal').or(shown(page, 'pass'))).toBeVisible();
+  return id;
+}
+
+export async function closePass(page: Page) {
+  await shown(page, 'pass-done').click();
+  await expect(shown(page, 'home-screen')).toBeVisible();
+}
+
+/** The same, but a clearance goes on to Home. */
+export async function finishInspection(page: Page) {
+  const id = await signAndSubmit(page);
+  if (await shown(page, 'pass').isVisible()) await closePass(page);
   return id;
 }

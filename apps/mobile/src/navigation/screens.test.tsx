@@ -31,11 +31,13 @@ function bareTexts(node, parent) {
 
 test('every screen opens on a device, with no fault and no text outside Text', async () => {
   const { fleet } = await startTestDevice({ role: 'admin' });
+  const cleared = await submitInspection(device(), fleet);
   const refused = await submitInspection(device(), fleet, { nok: 'tyres' });
   const draftId = await fillDraft(device(), fleet, { nok: 'lights' });
   await device().settled();
   const vehicle = { kind: 'vehicles', id: fleet.vehicle.id };
   const params = {
+    Pass: { id: cleared },
     Refusal: { id: refused },
     Report: { id: refused },
     Action: { inspectionId: refused },

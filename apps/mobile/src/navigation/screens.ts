@@ -3,6 +3,7 @@ import { generalRoutes } from './features/general.routes';
 import { importsRoutes } from './features/imports.routes';
 import { inspectionRoutes } from './features/inspection.routes';
 import { masterDataRoutes } from './features/master-data.routes';
+import { passesRoutes } from './features/passes.routes';
 import { sheetsRoutes } from './features/sheets.routes';
 import { syncRoutes } from './features/sync.routes';
 import { templatesRoutes } from './features/templates.routes';
@@ -12,6 +13,7 @@ import type { RootParams } from './types';
 const stack: ScreenTable = {
   ...generalRoutes,
   ...inspectionRoutes,
+  ...passesRoutes,
   ...sheetsRoutes,
   ...templatesRoutes,
   ...masterDataRoutes,

@@ -31,6 +31,8 @@ export type RootParams = {
   Conclusion: { draftId: string };
   TurnAway: { draftId: string };
   Refusal: { id: string };
+  Pass: { id: string };
+  CheckPass: undefined;
   Report: { id: string };
 
   SheetLibrary: undefined;

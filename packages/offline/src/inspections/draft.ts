@@ -55,6 +55,8 @@ export interface DraftFields {
   /** The open defects of its truck, trailer and driver. The device keeps them up to date. */
   defects: DraftDefect[];
   comment: string;
+  /** Absent until one is typed. */
+  orderNumber?: string;
   lat: number | null;
   lng: number | null;
   inspectorSig: string | null;

@@ -95,12 +95,13 @@ export function createPasses(context: Context, parts: Parts) {
   });
   const refresh = () => background.attempt(markings.sendWaiting().then(fetchChanges));
 
-  async function check(query: PassQuery): Promise<PassCheck> {
+  /** `local` answers from what the device holds, without asking the server. */
+  async function check(query: PassQuery, { local = false } = {}): Promise<PassCheck> {
     const { account, branchId, feed } = requireAtWork();
     const wanted = wantedBy(query);
     const lookup = wanted?.lookup.plate === '' ? undefined : wanted?.lookup;
     const server =
-      lookup && connection.isReachable(account.serverAddress)
+      lookup && !local && connection.isReachable(account.serverAddress)
         ? await accounts
             .apiOf(account)
             .passes.lookUp({ query: { ...lookup, branchId }, timeoutMs: ASK_SERVER_MS })
@@ -110,7 +111,7 @@ export function createPasses(context: Context, parts: Parts) {
     if (!master.store.getState().ready) await master.catchUp();
     // What the server has just said must still be known if the network goes.
     if (server) void refresh();
-    else if (settings.now() > settings.get().latestSeen)
+    else if (!local && settings.now() > settings.get().latestSeen)
       background.run(settings.set({ latestSeen: settings.now() }));
     const held = {
       branchId,

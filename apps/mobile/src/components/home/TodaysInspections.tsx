@@ -1,10 +1,10 @@
-import { dayIn } from '@loadgate/shared';
+import { dayIn, STAFF } from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useSession, useToday } from '../../stores';
-import { Badge, Card, ListRow, ResultBadge, Row, RowGroup, Section, Text } from '../common';
+import { useSession, useToday, useUser } from '../../stores';
+import { Badge, Card, IconButton, ListRow, ResultBadge, Row, RowGroup, Section, Text } from '../common';
 import type { TodaysInspection, useTodaysInspections } from './useTodaysInspections';
 
 const stateLooks = {
@@ -69,12 +69,26 @@ const InspectionRow = memo(function InspectionRow({
   const zone = useSession((session) => session.timezones[branchId]);
   const when =
     dayIn(zone, submittedAt) !== today ? format.dateTime(submittedAt, zone) : format.time(submittedAt, zone);
+  const isStaff = STAFF.includes(useUser().role);
   const look = state && stateLooks[state];
   return (
     <ListRow
       title={plate}
       subtitle={`${when} · ${carrierName}`}
       onPress={() => navigation.navigate('Report', { id })}
+      action={
+        isStaff &&
+        result !== 'fail' &&
+        !voided && (
+          <IconButton
+            icon="qrcode"
+            size="glove"
+            label={t('pass.openFor', { plate })}
+            onPress={() => navigation.navigate('Pass', { id })}
+            testID="todays-pass"
+          />
+        )
+      }
       testID="todays-inspection"
     >
       <Row wrap gap="xs" style={{ marginTop: 2 }}>

@@ -7,6 +7,7 @@ import { CarrierPhone } from '../inspection/CarrierPhone';
 import { FollowUpButtons } from '../inspection/FollowUpButtons';
 import { truckName } from '../inspection/truck-name';
 import { VerdictBanner } from '../inspection/VerdictBanner';
+import { ReportPass } from '../pass/ReportPass';
 import { ReportActions } from './ReportActions';
 import { ReportAlert } from './ReportAlert';
 import { ReportAnswers } from './ReportAnswers';
@@ -44,6 +45,7 @@ export function ReportBody({
       <ReportNotices shown={shown} />
       <Columns min={330} gap="lg">
         <Stack gap="lg">
+          <ReportPass report={report} />
           {alerted && <ReportAlert inspectionId={report.id} />}
           <ReportFindings shown={shown} />
           {report.findings.length === 0 && (

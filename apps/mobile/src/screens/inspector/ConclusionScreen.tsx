@@ -26,7 +26,7 @@ type Props = ScreenProps<'Conclusion'>;
 export function ConclusionScreen({ route, navigation }: Props) {
   const { draftId } = route.params;
   const draft = useStepDraft(draftId);
-  // Submit ends the draft, and ClosedStep then leads to Home or to the refusal.
+  // Submit ends the draft, and ClosedStep then leads to the pass or to the refusal.
   return draft && hasDetails(draft) ? (
     <ConclusionStep draft={draft} navigation={navigation} />
   ) : (
@@ -154,6 +154,15 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
               maxLength={LIMITS.longText}
               onChangeText={(comment) => device().drafts.update(id, { comment })}
               testID="inspection-comment"
+            />
+            <TextField
+              optional
+              label={t('pass.orderNumber')}
+              value={draft.orderNumber ?? ''}
+              maxLength={LIMITS.shortText}
+              autoCorrect={false}
+              onChangeText={(text) => device().drafts.update(id, { orderNumber: text || undefined })}
+              testID="order-number"
             />
           </Card>
           <Section title={t('reportText.signatures')}>

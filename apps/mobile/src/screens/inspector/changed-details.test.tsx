@@ -48,6 +48,7 @@ async function open(name, draftId?) {
     InspectionDetails: DetailsScreen,
     ControlPoints: Blank,
     Conclusion: ConclusionScreen,
+    Pass: Blank,
   });
   await act(async () => navigationRef.navigate(name, { draftId }));
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenAlertCount } from '../../components/alerts/useOpenAlertCount';
 import { Callout, Columns, Screen, Stack } from '../../components/common';
 import { Attention } from '../../components/home/Attention';
+import { CheckPassCard } from '../../components/home/CheckPassCard';
 import { Drafts } from '../../components/home/Drafts';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SetupGuide } from '../../components/home/SetupGuide';
@@ -53,6 +54,7 @@ export function HomeScreen() {
             <>
               <SetupGuide />
               <StartCard />
+              <CheckPassCard />
             </>
           )}
           {inspects && <InstallNotice />}

@@ -2,9 +2,9 @@ import type { Draft } from '@loadgate/offline';
 import { CommonActions, StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goHome } from '../../../navigation/navigation-ref';
+import { goHome, navigationRef } from '../../../navigation/navigation-ref';
 import { useLocalInspection } from '../../../stores';
-import { EmptyState, LoadingState, Screen, toast } from '../../common';
+import { EmptyState, LoadingState, Screen } from '../../common';
 
 /** Shown in place of a step when the inspection is submitted, lacks its details, or is gone. */
 export function ClosedStep({ draftId, draft }: { draftId: string; draft: Draft | undefined }) {
@@ -24,7 +24,7 @@ export function ClosedStep({ draftId, draft }: { draftId: string; draft: Draft |
         }),
       );
     goHome();
-    toast(`${submitted.plate} · ${t(`result.${submitted.result}`)}`);
+    navigationRef.navigate('Pass', { id: draftId });
   });
   useEffect(() => {
     if (leadsOn) leadOn();
