@@ -133,6 +133,15 @@ test('lesser answers that lapse make one remark, which is not in the top 10', as
   expect((await api.kpis.get()).topNonConformities).toMatchObject([{ pointId: 'lights', count: 1 }]);
 });
 
+test('a carried OK closes no defect, even one that arrives after it', async () => {
+  const { org, api, gate, again } = await inspectedOnce();
+  expect((await again()).result).toBe('pass');
+  await gate.submit({ nok: ['tyres'], ...at(30) });
+  const { items } = await api.sync.defects({ query: { branchId: org.branchId } });
+  expect(items.flatMap(({ defects }) => defects)).toMatchObject([{ finding: { pointId: 'tyres' } }]);
+  expect(await api.passes.clearance({ query: { plate: gate.vehicle.plate } })).toMatchObject({ cleared: false });
+});
+
 test('a later NOK that was voided contradicts nothing', async () => {
   const { api, gate, again } = await inspectedOnce();
   await api.reports.void({

@@ -75,6 +75,23 @@ test("a vehicle's history falls back to the inspection before, and then to none"
   expect(await history()).toMatchObject({ items: [], voided: [{}, {}] });
 });
 
+test('voiding reopens the defect that a report closed, ends its pass, and withdraws the defect that one raised', async () => {
+  const { org, gate, api, params } = await refusal();
+  const repaired = await gate.submit();
+  const clearance = () => api.passes.clearance({ query: { plate: gate.vehicle.plate } });
+  const openDefects = async () =>
+    (await api.sync.defects({ query: { branchId: org.branchId } })).items.flatMap(({ defects }) => defects);
+  expect(await clearance()).toMatchObject({ cleared: true });
+  expect(await openDefects()).toEqual([]);
+
+  await api.reports.void({ params: repaired, body });
+  expect(await clearance()).toMatchObject({ cleared: false, reason: 'voided' });
+  expect(await openDefects()).toMatchObject([{ inspectionId: params.id }]);
+  await api.reports.void({ params, body });
+  expect(await openDefects()).toEqual([]);
+  expect(await clearance()).toMatchObject({ cleared: false });
+});
+
 test("the carrier and the branch's staff hear of it at once, and nobody else does", async () => {
   const { org, gate, api } = await refusal();
   const other = await setUpGate(org, { plate: 'OTHER' });
