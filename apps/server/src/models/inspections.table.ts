@@ -97,9 +97,15 @@ export const inspections = pgTable(
     // The short list of pending entries keeps brief the one commit that has to file them.
     index('inspections_terms').using('gin', searchTerms).with({ gin_pending_list_limit: 256 }),
     index('inspections_written').on(table.orgId, table.writtenIn),
-    index('inspections_kpis')
-      .on(table.orgId, table.day, table.branchId, table.carrierId, table.result)
-      .where(sql`voided_at is null`),
+    // Not a partial index: a planner with no statistics would read that whole for any query that leaves voided reports out.
+    index('inspections_kpis').on(
+      table.orgId,
+      table.day,
+      table.branchId,
+      table.carrierId,
+      table.result,
+      table.voidedAt,
+    ),
     index('inspections_voided')
       .on(table.orgId, table.writtenIn)
       .where(sql`voided_at is not null`),

@@ -299,7 +299,10 @@ describe('Step 3', () => {
     await press('inspect-again');
     expect(draftOf(tablet)).toMatchObject({
       vehicleId: fleet.vehicle.id,
-      answers: [],
+      answers: [
+        { pointId: 'tyres', value: null },
+        { pointId: 'lights', carriedFrom: { inspectionId: draftId } },
+      ],
       follows: { kind: 'repeat', inspectionId: draftId },
     });
   });

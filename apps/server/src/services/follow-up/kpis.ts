@@ -61,7 +61,7 @@ export async function computeKpis(
     and(inBranchesOf(caller, table), matching(table.branchId, branchId));
   const { carrierId, result, day } = inspections;
   const { kind, status } = actions;
-  // The index that answers these queries by itself leaves voided reports out too.
+  // `inspections_kpis` holds every column that these queries read.
   const counted = and(scopeOf(inspections), isNull(inspections.voidedAt));
   const countedActions = and(scopeOf(actions), isNull(actions.withdrawnAt));
   const inPeriod = within(day, query);

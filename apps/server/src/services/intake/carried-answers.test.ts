@@ -139,7 +139,9 @@ test('a carried OK closes no defect, even one that arrives after it', async () =
   await gate.submit({ nok: ['tyres'], ...at(30) });
   const { items } = await api.sync.defects({ query: { branchId: org.branchId } });
   expect(items.flatMap(({ defects }) => defects)).toMatchObject([{ finding: { pointId: 'tyres' } }]);
-  expect(await api.passes.clearance({ query: { plate: gate.vehicle.plate } })).toMatchObject({ cleared: false });
+  expect(await api.passes.clearance({ query: { plate: gate.vehicle.plate } })).toMatchObject({
+    cleared: false,
+  });
 });
 
 test('a later NOK that was voided contradicts nothing', async () => {
