@@ -199,7 +199,8 @@ describe('after a backup was restored', () => {
       },
 
       async *"a draft keeps its version 2 and its sheet, and a new draft gets the server's"(site) {
-        const { api, fleet, tablet, publish, sync, report } = site;
+        const { api, fleet, tablet, publish, addVehicle, sync, report } = site;
+        const vehicle = await addVehicle('OTHER-1');
         const { id: sheetId } = await api.sheets.create({ body: { title: { en: 'First' } } });
         const retitle = (en) => api.sheets.update({ params: { id: sheetId }, body: { title: { en } } });
         yield;
@@ -212,7 +213,11 @@ describe('after a backup was restored', () => {
         await retitle('After');
         const republished = await publish({ ...MINOR, sheetId });
         await sync();
-        const fresh = await fillDraft(tablet.device, { ...fleet, template: republished }, { nok: 'extra' });
+        const fresh = await fillDraft(
+          tablet.device,
+          { ...fleet, vehicle, template: republished },
+          { nok: 'extra' },
+        );
         tablet.device.drafts.update(blank, { template: republished });
         await tablet.settle();
         const { drafts, outbox } = await tablet.restart();

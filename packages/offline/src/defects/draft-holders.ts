@@ -5,7 +5,7 @@ import { chosenAtGate } from '../inspections/draft-facts';
 import type { OutboxEntry } from '../inspections/stored-inspection';
 
 /** A draft's truck, trailer or driver. */
-export interface DraftHolder {
+interface DraftHolder {
   role: DefectHolder;
   id: string;
   /** The ids that the server may know it by: one that was typed in at the gate may have a record after all. */

@@ -24,11 +24,10 @@ export function verdictText({ verdict, recheck }: Check, { t }: Reader): string 
   return recheck ? t(verdict === 'ok' ? 'recheck.repaired' : 'recheck.stillThere') : t(`verdict.${verdict}`);
 }
 
-/** Says that a finding is about a defect from before. Empty where it is not. */
+/** Says that a defect from before was found again. One that was not rechecked has the server's `explanation` instead. */
 export function earlierDefectText(finding: Finding, reader: Reader, timeZone?: string): string {
-  const { earlierDefect, notRechecked, repaired } = finding;
+  const { earlierDefect, repaired } = finding;
   if (!earlierDefect) return '';
   const date = foundOnText(earlierDefect, reader, timeZone);
-  if (notRechecked) return reader.t('recheck.notRecheckedSince', { date });
   return reader.t(repaired ? 'recheck.firstFound' : 'recheck.stillThereSince', { date });
 }
