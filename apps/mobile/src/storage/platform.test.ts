@@ -19,6 +19,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   randomUUID: () => crypto.randomUUID(),
+  getRandomValues: (bytes) => crypto.getRandomValues(bytes),
   digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
 }));
 
