@@ -192,6 +192,7 @@ export function createDevice(platform: Platform) {
     uploader.wake();
     if (!network.getState().online && master.store.getState().ready) return;
     background.run(checkEveryone().then(sendStuckNotices));
+    background.run(passes.sendMarkings());
     background.run(resends.check());
     await master.refresh();
   }

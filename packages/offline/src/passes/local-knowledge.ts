@@ -12,12 +12,12 @@ import type { OutboxEntry } from '../inspections/stored-inspection';
 
 /** The inspections made here, as the server's receipts have left them. */
 export const ownVisits = (entries: readonly OutboxEntry[], branchId: string): PassVisit[] =>
-  entries.flatMap(({ visit, result, lateVerdict }) =>
+  entries.flatMap(({ visit, result, lateVerdict, passCode }) =>
     visit?.branchId === branchId
       ? {
           ...visit,
           refused: result === 'fail',
-          pass: visit.pass && { ...visit.pass, overruled: lateVerdict !== undefined },
+          pass: visit.pass && { ...visit.pass, overruled: !!lateVerdict && !!passCode },
         }
       : [],
   );

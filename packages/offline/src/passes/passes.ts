@@ -161,6 +161,7 @@ export function createPasses(context: Context, parts: Parts) {
 
   return {
     markings: markings.stored,
+    sendMarkings: markings.sendWaiting,
     refresh,
 
     /** Reads what is stored for the current user's branch. */

@@ -105,6 +105,28 @@ describe('a clearance', () => {
     },
   );
 
+  it('ends when it is voided, and does not return when the refusal that ended it is voided', async () => {
+    const { api, submit, reason, addVehicle } = await openGate();
+    const voidReport = ({ id }) => api.reports.void({ params: { id }, body: { reason: 'Wrong truck' } });
+    await voidReport(await submit(at(20)));
+    expect(await reason()).toBe('voided');
+    await submit(at(10));
+    expect(await reason()).toBeNull();
+    await voidReport(await submit({ vehicleId: (await addVehicle('ZZ-9')).id, nok: ['tyres'], ...at(5) }));
+    expect(await reason()).toBe('refused');
+  });
+
+  it('is not good once an earlier critical defect that it did not answer becomes known', async () => {
+    const { submit, ask } = await openGate();
+    const answers = [
+      { pointId: 'tyres', value: 'na' },
+      ...['lights', 'horn'].map((pointId) => ({ pointId, value: 'ok' })),
+    ];
+    await submit({ answers, ...at(5) });
+    await submit({ nok: ['tyres'], ...at(10) });
+    expect(await ask()).toMatchObject({ cleared: false, reason: 'refused', detail: 'defect' });
+  });
+
   it.each(['vehicles', 'drivers'] as const)('stays ended when a block on its %s is lifted', async (kind) => {
     const { api, vehicle, driver, submit, reason } = await openGate();
     const params = { id: (kind === 'vehicles' ? vehicle : driver).id };

@@ -93,20 +93,21 @@ it("a tablet's own unsent refusal ends another's pass", async () => {
   expect(await reasonAt(bay, { code })).toBe('refused');
 });
 
-it('a known critical defect stops a pass, unless the pass says that it was repaired', async () => {
-  const { fleet, gate, bay, setOnline, clear, reasonAt } = await twoTablets();
-  const earlier = new Date(Date.now() - 60_000).toISOString();
-  await fleet.submit({ nok: ['tyres'], startedAt: earlier, submittedAt: earlier });
-  await setOnline(true, bay);
-  await setOnline(false, bay);
-  const unaware = await clear();
-  expect(await reasonAt(bay, { code: unaware.code })).toBe('defect');
-
-  await setOnline(true, gate);
-  await setOnline(false, gate);
-  expect(await reasonAt(gate, { code: unaware.code })).not.toBeNull();
-  expect(await reasonAt(bay, { code: (await clear()).code })).toBeNull();
-});
+it.each([
+  { gateKnew: false, reason: 'defect' },
+  { gateKnew: true, reason: null },
+])(
+  'a defect that the bay knows of gives $reason if the gate rechecked it: $gateKnew',
+  async ({ gateKnew, reason }) => {
+    const { fleet, gate, bay, setOnline, clear, reasonAt } = await twoTablets();
+    const earlier = new Date(Date.now() - 60_000).toISOString();
+    await fleet.submit({ nok: ['tyres'], startedAt: earlier, submittedAt: earlier });
+    const informed = gateKnew ? [gate, bay] : [bay];
+    await setOnline(true, ...informed);
+    await setOnline(false, ...informed);
+    expect(await reasonAt(bay, { code: (await clear()).code })).toBe(reason);
+  },
+);
 
 it('turning the clock back gives an expired pass no more time', async () => {
   const { bay, clear, reasonAt } = await twoTablets();
