@@ -161,6 +161,17 @@ describe.each([
     expect(await failureOf(templates.publish({ params: { id } }))).toBe('422 templateInvalid');
   });
 
+  test('voids a report once, for a manager with a reason', async () => {
+    const { inspector, manager, body } = await gate();
+    const voiding = (user, reason) => user.api.reports.void({ params: { id: body.id }, body: { reason } });
+    expect(await failureOf(voiding(manager, 'Wrong truck'))).toBe('404 notFound');
+    await inspector.api.inspections.submit({ body });
+    expect(await failureOf(voiding(inspector, 'Wrong truck'))).toBe('403 forbidden');
+    expect(await failureOf(voiding(manager, ' '))).toMatch(/^400/);
+    for (const reason of ['Wrong truck', 'Again'])
+      expect((await voiding(manager, reason)).voided.reason).toBe('Wrong truck');
+  });
+
   test('the same inspection eight times at once gives eight receipts, one report and one alert', async () => {
     const { inspector, manager, body } = await gate();
     const receipts = await Promise.all(
