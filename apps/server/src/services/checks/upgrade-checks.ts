@@ -57,24 +57,28 @@ async function upgradeVersions(tx: Db, versions: Awaited<ReturnType<typeof unche
   await tx.execute(sql`analyze upgraded_points`);
 }
 
+/** The upgraded point that a row of `table` is about. By key, row by row: a join planned without statistics can take hours. */
+const pointOf = (table: 'nok_points' | 'actions') =>
+  sql.raw(`upgraded_points point where point.point_id = ${table}.point_id and (template_id, template_version) = (
+    select template_id, template_version from inspections where id = ${table}.inspection_id)`);
+
 /** All in SQL, so that no report is read into memory. The reports themselves stay as they were stored. */
 const REPORT_STEPS = [
-  sql`update nok_points set check_id = point.check_id
-      from inspections join upgraded_points point using (template_id, template_version)
-      where inspections.id = nok_points.inspection_id and point.point_id = nok_points.point_id`,
-  sql`update nok_points set check_id = point_id where check_id is null`,
+  sql`update nok_points set check_id = coalesce((select point.check_id from ${pointOf('nok_points')}), point_id)`,
   // Joined as text, since `jsonb` refuses some characters that a comment may hold.
   sql`update actions
-      set finding = ('{"checkId":' || to_json(point.finding_check_id) || ',' || substr(finding::text, 2))::json
-      from inspections join upgraded_points point using (template_id, template_version)
-      where inspections.id = actions.inspection_id and point.point_id = actions.point_id and finding is not null`,
+      set finding = coalesce(
+        ('{"checkId":' || (select to_json(finding_check_id)::text from ${pointOf('actions')}) || ',' || substr(finding::text, 2))::json,
+        finding)
+      where finding is not null and point_id not like '@%'`,
   sql`delete from report_values where kind = 'pointId' and value in (select point_id from upgraded_points)`,
   sql`insert into report_values (org_id, branch_id, carrier_id, kind, value, label, labelled_at)
       select distinct on (org_id, check_id, branch_id, carrier_id)
         org_id, branch_id, carrier_id, 'pointId', check_id, label, last_at
       from (
         select nok.org_id, nok.branch_id, carrier_id, template_id, template_version, point_id, max(nok.effective_at) as last_at
-        from nok_points nok join inspections on inspections.id = nok.inspection_id
+        from nok_points nok,
+          lateral (select carrier_id, template_id, template_version from inspections where id = nok.inspection_id offset 0) report
         group by 1, 2, 3, 4, 5, 6) failed
       join upgraded_points using (template_id, template_version, point_id)
       order by org_id, check_id, branch_id, carrier_id, last_at desc
