@@ -12,6 +12,7 @@ import { loadSigningSecret } from './services/access/tokens';
 import { upgradeChecks } from './services/checks/upgrade-checks';
 import { upgradeDefects } from './services/defects/upgrade-defects';
 import { updateStoredKeys } from './services/master-data/stored-keys';
+import { upgradeFlags } from './services/reports/upgrade-flags';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
 async function openMediaStore({ DATA_DIR }: Config, env: Environment) {
@@ -41,6 +42,7 @@ export async function openResources(
     await db.transaction(async (tx) => {
       await updateStoredKeys(tx, progress);
       await upgradeChecks(tx, progress);
+      await upgradeFlags(tx, progress);
       await upgradeDefects(tx, progress);
     });
     return { config, env, log, database, db, media, signingSecret };

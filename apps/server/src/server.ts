@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import { startJobs } from './jobs/jobs';
 import { faultCode } from './database/database-faults';
 import { openResources } from './resources';
+import { watchTablets } from './services/gate/silent-tablets';
 import { StartupError } from './startup-error';
 
 export interface RunningServer {
@@ -61,6 +62,7 @@ export async function startServer(env: Environment, options: StartOptions = {}):
     const jobs = await startJobs(resources);
     closers.push(() => jobs.stop());
     const ctx = { ...resources, publish: jobs.publish, sendsMail: jobs.sendsMail };
+    closers.push(watchTablets(ctx));
     const app = await buildApp(ctx);
     closers.push(() => closeApp(app));
     await options.prepare?.(ctx);

@@ -1,4 +1,4 @@
-import { dayIn, wentUnanswered, type LiveChange, type Transport } from '@loadgate/shared';
+import { dayIn, wentUnanswered, type LiveChange, type Transport, type TabletStatus } from '@loadgate/shared';
 import { createAccounts } from './accounts/accounts';
 import { createConnection } from './accounts/connection';
 import { createPins } from './accounts/pins';
@@ -23,6 +23,7 @@ import { createUploader } from './inspections/uploader';
 import { createPasses } from './passes/passes';
 import type { Platform } from './platform';
 import { withLargeRecords } from './storage/large-records';
+import { createTabletStatus } from './tablet-status';
 import { createBackground, oneAtATime, type Context } from './tasks';
 import { createVersionedStore, NewerStoreError, VERSION_KEY } from './upgrades/versioned-store';
 import { createUpkeep } from './upkeep';
@@ -76,13 +77,19 @@ export function createDevice(platform: Platform) {
 
   const settings = createSettings(context);
   const accounts = createAccounts(context, settings, transportTo);
-  const connection = createConnection(context, settings, accounts, () => {
-    uploader.newRound();
-    master.failures.setState({ count: 0 });
-    void master.refresh();
-    background.run(resends.check());
-    background.run(checkEveryone());
-  });
+  const connection = createConnection(
+    context,
+    settings,
+    accounts,
+    () => {
+      uploader.newRound();
+      master.failures.setState({ count: 0 });
+      void master.refresh();
+      background.run(resends.check());
+      background.run(checkEveryone());
+    },
+    (account): TabletStatus => statusFor(account),
+  );
   const session = createSession(context, settings, accounts, () => background.run(connection.probe()));
   const pins = createPins(context, settings, accounts);
   const master = createMasterCache(context, settings, accounts, () => {
@@ -133,6 +140,7 @@ export function createDevice(platform: Platform) {
   });
   const defectPhotos = createDefectPhotos(context, { accounts, connection, serverDefects, drafts, uploader });
   const passes = createPasses(context, { settings, accounts, connection, master, outbox, openDefects });
+  const statusFor = createTabletStatus(context, { settings, accounts, connection, drafts, outbox, passes });
   const upkeep = createUpkeep(context, {
     settings,
     accounts,

@@ -37,4 +37,4 @@ export { asTurnedAway } from './inspections/turned-away-draft';
 export type { PassQuery } from './passes/check-pass';
 export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
 export { SaveError } from './storage/save-error';
-export { singleTab } from './tasks';
+export { oneAtATime, singleTab } from './tasks';

@@ -116,3 +116,6 @@ export * from './wording/report-wording';
 export * from './wording/template-field-wording';
 export * from './wording/template-wording';
 export * from './wording/void-wording';
+export * from './rules/inspection-flags';
+export * from './types/gate.types';
+export * from './types/tablet.types';

@@ -1,4 +1,5 @@
 import type { Role } from '@loadgate/shared';
+import { gateRoutes } from './features/gate.routes';
 import { generalRoutes } from './features/general.routes';
 import { importsRoutes } from './features/imports.routes';
 import { inspectionRoutes } from './features/inspection.routes';
@@ -12,6 +13,7 @@ import type { RootParams } from './types';
 
 const stack: ScreenTable = {
   ...generalRoutes,
+  ...gateRoutes,
   ...inspectionRoutes,
   ...passesRoutes,
   ...sheetsRoutes,
@@ -23,10 +25,12 @@ const stack: ScreenTable = {
 
 /** The stacked screens that Home and the side rail link to. */
 const shortcuts = [
+  { name: 'Gate', icon: 'boom-gate-outline' },
   { name: 'MasterData', icon: 'truck-outline' },
   { name: 'TemplateList', icon: 'clipboard-list-outline' },
   { name: 'SheetLibrary', icon: 'book-open-variant' },
   { name: 'Kpis', icon: 'chart-bar' },
+  { name: 'Tablets', icon: 'tablet' },
   { name: 'Users', icon: 'account-multiple-outline' },
   { name: 'Branches', icon: 'office-building-outline' },
 ] as const;

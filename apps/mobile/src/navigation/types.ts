@@ -22,6 +22,9 @@ export type RootParams = {
   /** Without an id, adds a preventive action to the report. */
   Action: { id?: string; inspectionId?: string } | undefined;
   Kpis: undefined;
+  /** Without a depot, all those of the active branch. */
+  Gate: { depotId?: string } | undefined;
+  Tablets: undefined;
   Users: undefined;
   Branches: undefined;
 

@@ -11,6 +11,7 @@ import { changePassword } from '../services/accounts/password-changes';
 import { readProfile, setLanguage } from '../services/accounts/profile';
 import { refreshSession, registerDevice, signIn, signOut } from '../services/accounts/sessions';
 import { createUser, listUsers, readUser, removeUser, updateUser } from '../services/accounts/users';
+import { noteContact } from '../services/gate/tablets';
 import { implement } from './support/implement';
 
 const done = () => ({ done: true }) as const;
@@ -26,7 +27,11 @@ export function addAccountRoutes(app: FastifyInstance) {
   implement(app, auth.refresh, ({ body }) => refreshSession(ctx, body.refreshToken));
   implement(app, auth.logout, ({ body }) => signOut(ctx, body.refreshToken).then(done));
 
-  implement(app, me.get, ({ caller }) => readProfile(db, caller));
+  implement(app, me.get, async ({ caller, query }) => {
+    // A full disk must not make every tablet think that the server is failing.
+    await noteContact(db, caller, query).catch((err: unknown) => ctx.log.warn({ err }, 'contact not noted'));
+    return readProfile(db, caller);
+  });
   implement(app, me.update, ({ caller, body }) => setLanguage(db, caller, body.language));
   implement(app, me.changePassword, ({ caller, body, address }) =>
     changePassword(ctx, caller, { ...body, address }).then(done),

@@ -8,6 +8,7 @@ import { checkHealth } from '../services/support/health';
 import { notFound } from '../services/support/request-error';
 import { addAccountRoutes } from './accounts.routes';
 import { addFollowUpRoutes } from './follow-up.routes';
+import { addGateRoutes } from './gate.routes';
 import { addImportRoutes } from './imports.routes';
 import { addInspectionRoutes } from './inspections.routes';
 import { addLiveRoute } from './live.routes';
@@ -97,6 +98,7 @@ export async function buildApp(ctx: ServerContext): Promise<FastifyInstance> {
   addPdfRoutes(app);
   addPassRoutes(app);
   addFollowUpRoutes(app);
+  addGateRoutes(app);
   await addLiveRoute(app);
   return app;
 }

@@ -68,6 +68,9 @@ export const inspections = pgTable(
     nokPointIds: text().array().notNull(),
     /** A voided report stays readable, and counts nowhere. */
     voidedAt: instant(),
+    /** See `flagInspection`. Null, which is false, on reports that an earlier release stored. */
+    far: boolean(),
+    fast: boolean(),
     voidedByName: text(),
     voidReason: text(),
   },
@@ -87,6 +90,12 @@ export const inspections = pgTable(
     index('inspections_template').on(table.templateId, table.effectiveAt),
     index('inspections_inspector').on(table.inspectorId, table.effectiveAt),
     index('inspections_result').on(table.orgId, table.result, table.effectiveAt),
+    index('inspections_far')
+      .on(table.orgId, table.effectiveAt)
+      .where(sql`far`),
+    index('inspections_fast')
+      .on(table.orgId, table.effectiveAt)
+      .where(sql`fast`),
     index('inspections_plate').on(table.plateKey, table.effectiveAt),
     index('inspections_trailer_plate')
       .on(table.trailerPlateKey, table.effectiveAt)
@@ -220,7 +229,15 @@ export const nokPoints = pgTable(
 
 /** The values of `pointId` are checks, which that filter takes too. */
 export type ReportValueKind =
-  'branchId' | 'depotId' | 'carrierId' | 'driverId' | 'templateId' | 'pointId' | 'plate' | 'failedPoint';
+  | 'branchId'
+  | 'depotId'
+  | 'carrierId'
+  | 'driverId'
+  | 'inspectorId'
+  | 'templateId'
+  | 'pointId'
+  | 'plate'
+  | 'failedPoint';
 
 /** Each value that reports hold, once for every branch and carrier, so that a filter offers only what the user may see. */
 export const reportValues = pgTable(

@@ -47,6 +47,8 @@ export const loadings = pgTable(
     byName: text().notNull(),
     /** Why the pass was not good, as known when the marking arrived: `loaded` where it had been used already. */
     problem: text().$type<PassProblem>(),
+    /** When a manager took its problem off Home. */
+    acknowledgedAt: instant(),
     /** As on `inspections`. */
     writtenIn: bigint({ mode: 'number' })
       .notNull()
@@ -55,6 +57,9 @@ export const loadings = pgTable(
   (table) => [
     index('loadings_inspection').on(table.inspectionId),
     index('loadings_newest').on(table.branchId, table.loadedAt),
+    index('loadings_unacknowledged')
+      .on(table.orgId)
+      .where(sql`problem is not null and acknowledged_at is null`),
     index('loadings_written').on(table.branchId, table.writtenIn),
   ],
 );

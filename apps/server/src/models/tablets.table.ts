@@ -1,4 +1,4 @@
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /** A device on which staff have signed in, with the key that signs its passes. With a new key it is a new row. */
@@ -7,7 +7,7 @@ export const tablets = pgTable(
   {
     id: uuid().primaryKey(),
     orgId: uuid().notNull(),
-    /** Where it was registered. Its key is good in every branch. */
+    /** Where it was last used. Its key is good in every branch. */
     branchId: uuid().notNull(),
     keyId: text().notNull(),
     publicKey: text().notNull(),
@@ -15,6 +15,17 @@ export const tablets = pgTable(
     registeredAt: instant().notNull(),
     keyEndedAt: instant(),
     keyEndedBy: uuid(),
+    lastContactAt: instant().notNull().defaultNow(),
+    /** These five are what it said at that contact: see `tabletStatusSchema`. */
+    lastUserId: uuid(),
+    waiting: integer().notNull().default(0),
+    waitingSince: instant(),
+    usedAt: instant(),
+    openPlates: text().array().notNull().default([]),
+    /** A later use at the gate puts it back in service. */
+    retiredAt: instant(),
+    /** When managers were told of its present silence. */
+    silenceToldAt: instant(),
   },
   (table) => [uniqueIndex('tablets_key').on(table.orgId, table.keyId)],
 );

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { RECORD_KINDS, type RecordKind } from '@loadgate/shared';
 import type { RawRequest } from './test-client';
-import { plainImage, setUpGate, sha256, uploadFiles } from './test-gate';
+import { plainImage, registerTablet, setUpGate, sha256, uploadFiles } from './test-gate';
 import type { TestServer } from './test-server';
 
 /** An organisation that has one of everything. */
@@ -332,6 +332,25 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
     },
   })),
   'stuckInspections.list': own('ma'),
+  'gate.board': ofBranch('ma', ({ ids }) => ({ query: { branchId: ids.branch } })),
+  'gate.acknowledgeLoading': ofBranch('ma', ({ api, ids }) =>
+    made(
+      api.passes.noteLoading({
+        body: {
+          id: randomUUID(),
+          inspectionId: ids.report,
+          branchId: ids.branch,
+          depotId: ids.depots,
+          plate: unique(),
+          trailerPlate: null,
+          loadedAt: new Date().toISOString(),
+        },
+      }),
+    ),
+  ),
+  'gate.openElsewhere': ofBranch('ima', ({ ids }) => ({ query: { branchId: ids.branch, plate: unique() } })),
+  'tablets.list': own('ma'),
+  'tablets.retire': ofBranch('ma', ({ org }) => made(registerTablet(org.inspector, org.branchId))),
   'actions.list': [own('imca'), own('imca', ({ ids }) => ({ query: { inspectionId: ids.report } }))],
   'actions.create': ofBranch('ma', ({ ids }) => ({ body: newAction(ids) })),
   'actions.get': ofBranch('imca', byId('action')),

@@ -1,5 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
-import type { submissionSchema } from '@loadgate/shared';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { signingKeyFrom, type submissionSchema } from '@loadgate/shared';
 import sharp from 'sharp';
 import type { z } from 'zod';
 import type { TestOrganisation, TestUser } from './test-organisation';
@@ -31,6 +31,11 @@ const POINTS = [
   { id: 'lights', label: { en: 'Lights', fr: 'Feux' }, type: 'okNokNa' },
   { id: 'horn', label: { en: 'Horn' }, type: 'okNokNa' },
 ] as const;
+
+export const registerTablet = ({ api }: TestUser, branchId: string) =>
+  api.tabletKeys.register({
+    body: { id: randomUUID(), branchId, publicKey: signingKeyFrom(randomBytes(32)).publicKey },
+  });
 
 export async function uploadFiles(sender: TestUser, { body, files }: Filled) {
   for (const { id, original, annotated } of files) {

@@ -1,4 +1,4 @@
-import { ApiError, wentUnanswered, type Profile } from '@loadgate/shared';
+import { ApiError, wentUnanswered, type Profile, type TabletStatus } from '@loadgate/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Context } from '../tasks';
 import { activeBranchOf, type Account, type Accounts } from './accounts';
@@ -17,6 +17,7 @@ export function createConnection(
   settings: Settings,
   accounts: Accounts,
   onReconnect: () => void,
+  statusFor: (account: Account) => TabletStatus,
 ) {
   const store = createStore<Record<string, Health>>(() => ({}));
   const newestAnswered = new Map<string, number>();
@@ -57,7 +58,8 @@ export function createConnection(
     const { me } = accounts.apiOf(account);
     const language = account.unsentLanguage;
     try {
-      await takeProfile(account, await (language ? me.update({ body: { language } }) : me.get()), language);
+      const asking = language ? me.update({ body: { language } }) : me.get({ query: statusFor(account) });
+      await takeProfile(account, await asking, language);
       return 'up';
     } catch (error) {
       if (wentUnanswered(error)) return context.hasNetwork() ? 'unreachable' : 'offline';

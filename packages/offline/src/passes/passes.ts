@@ -170,6 +170,11 @@ export function createPasses(context: Context, parts: Parts) {
       if (place) background.run(keys.read(place.account.organisation.id));
       show();
     },
+    /** Also for someone who is not the current user, whose key may not have been read yet. */
+    tabletIdOf({ organisation: { id: orgId } }: Account) {
+      if (!keys.held(orgId)) background.run(keys.read(orgId));
+      return keys.held(orgId)?.tabletId;
+    },
     onAnnounced: async (key: string) =>
       void (await [...feeds.values()].find(({ headKey }) => headKey === key)?.load()),
 

@@ -16,6 +16,7 @@ import {
 } from '../types/account.types';
 import { doneSchema, languageSchema, pageQuerySchema } from '../types/common.types';
 import { crudRoutes, type RouteGroups } from './route';
+import { tabletStatusSchema } from '../types/tablet.types';
 
 const refreshBody = tokensSchema.pick({ refreshToken: true });
 
@@ -47,7 +48,14 @@ export const accountRoutes = {
     },
   },
   me: {
-    get: { method: 'GET', path: '/me', summary: 'Read your profile', access: ROLES, reply: profileSchema },
+    get: {
+      method: 'GET',
+      path: '/me',
+      summary: 'Read your profile. A tablet reports its own state here',
+      access: ROLES,
+      query: tabletStatusSchema,
+      reply: profileSchema,
+    },
     update: {
       method: 'PATCH',
       path: '/me',

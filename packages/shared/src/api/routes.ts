@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts.api';
 import { followUpRoutes } from './follow-up.api';
+import { gateRoutes } from './gate.api';
 import { importRoutes } from './imports.api';
 import { inspectionRoutes } from './inspections.api';
 import { masterDataRoutes } from './master-data.api';
@@ -16,6 +17,7 @@ export const routes = {
   ...importRoutes,
   ...inspectionRoutes,
   ...followUpRoutes,
+  ...gateRoutes,
   ...passRoutes,
 };
 export type Routes = typeof routes;

@@ -5,6 +5,10 @@ import { findingSchema, resultSchema, submissionSchema } from './inspection.type
 import { passSchema } from './pass.types';
 import { templateSnapshotSchema } from './template.types';
 
+/** See `flagInspection`. */
+export const INSPECTION_FLAGS = ['far', 'fast'] as const;
+export type InspectionFlag = (typeof INSPECTION_FLAGS)[number];
+
 export const reportFiltersSchema = z.object({
   from: calendarDateSchema.optional(),
   to: calendarDateSchema.optional(),
@@ -21,6 +25,8 @@ export const reportFiltersSchema = z.object({
   templateId: idSchema.optional(),
   /** Reports with a NOK on this point. */
   pointId: z.string().max(100).optional(),
+  /** For staff only. */
+  flag: z.enum(INSPECTION_FLAGS).optional(),
 });
 export type ReportFilters = z.infer<typeof reportFiltersSchema>;
 export const reportQuerySchema = reportFiltersSchema.extend(pageQuerySchema.shape);
@@ -48,6 +54,8 @@ export const reportSummarySchema = z.object({
   driverName: z.string(),
   depotName: z.string(),
   findingCount: z.int(),
+  /** Sent to staff only. */
+  flags: z.array(z.enum(INSPECTION_FLAGS)).optional(),
   voided: voidedSchema.optional(),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
@@ -131,7 +139,7 @@ export type AlertReach = z.infer<typeof alertReachSchema>;
 const choices = z.array(z.object({ id: z.string(), name: z.string() }));
 /** What a filter can be set to. Carrier users have no master data to pick from. */
 export const reportChoicesQuerySchema = z.object({
-  filter: z.enum(['branchId', 'depotId', 'carrierId', 'driverId', 'templateId', 'pointId']),
+  filter: z.enum(['branchId', 'depotId', 'carrierId', 'driverId', 'inspectorId', 'templateId', 'pointId']),
   search: z.string().max(100).default(''),
 });
 export const reportChoicesSchema = z.object({ items: choices });

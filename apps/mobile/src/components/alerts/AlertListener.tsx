@@ -6,6 +6,7 @@ import { listenForPush } from '../../device/push';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { useApi, useOnline } from '../../stores';
 import { toast } from '../common';
+import { useRefreshGate } from '../gate/gate-queries';
 import { useLiveUpdates } from '../sync/useLiveUpdates';
 
 const openReport = (id: string) => navigationRef.navigate('Report', { id });
@@ -14,7 +15,10 @@ const openReport = (id: string) => navigationRef.navigate('Report', { id });
 function useLiveAlerts() {
   const { t } = useTranslation();
   const client = useQueryClient();
+  const refreshGate = useRefreshGate();
   useLiveUpdates((event) => {
+    // Blocks and defects change the gate as passes do. Only a screen in view fetches.
+    if (event.type !== 'alert') void refreshGate();
     if (event.type === 'changed') return;
     // On `ready` too, for whatever happened while the socket was down.
     for (const root of ['alerts', 'reports', 'actions']) void client.invalidateQueries({ queryKey: [root] });

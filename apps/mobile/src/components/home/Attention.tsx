@@ -1,3 +1,4 @@
+import { tabletCode } from '@loadgate/shared';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
@@ -5,11 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import { device, useUser } from '../../stores';
 import { ListRow, resultLook, RowGroup, Section } from '../common';
+import { useGateBoard, useTablets } from '../gate/gate-queries';
+import { LoadingRow } from '../gate/GateRows';
 import { DuplicatesRow } from '../master-data/duplicates/DuplicatesRow';
 import { useOverview } from '../master-data/record-queries';
 import { SET_ASIDE_PDFS_KEY } from '../report/SetAsidePdf';
 
 const NEWEST_ALERTS = 3;
+/** More loadings and tablets show as these are dealt with. */
+const MOST_OF_A_KIND = 5;
 
 /** What waits for a manager. Absent when nothing does. */
 export const Attention = memo(function Attention() {
@@ -19,6 +24,11 @@ export const Attention = memo(function Attention() {
   const subscribed = useIsFocused();
   const isAdmin = useUser().role === 'admin';
   const overview = useOverview().data;
+  const loadings = useGateBoard().data?.unacknowledged.slice(0, MOST_OF_A_KIND) ?? [];
+  const silent =
+    useTablets()
+      .data?.filter(({ state }) => state === 'silent')
+      .slice(0, MOST_OF_A_KIND) ?? [];
   const alerts = useQuery({
     subscribed,
     queryKey: ['alerts', 'newest'],
@@ -46,11 +56,19 @@ export const Attention = memo(function Attention() {
   const expired = overview?.documents.expired ?? 0;
   const duplicatePlates = overview?.duplicatePlates ?? 0;
   const alone = users?.length === 1;
-  if (!alerts?.length && !setAside?.length && addedAtGate + expired + duplicatePlates === 0 && !alone)
+  if (
+    !alerts?.length &&
+    !setAside?.length &&
+    addedAtGate + expired + duplicatePlates + loadings.length + silent.length === 0 &&
+    !alone
+  )
     return null;
   return (
     <Section title={t('home.attention')} testID="attention">
       <RowGroup>
+        {loadings.map((loading) => (
+          <LoadingRow key={loading.id} loading={loading} unacknowledged testID="attention-loading" />
+        ))}
         {alerts?.map(({ id, kind, plate, carrierName, createdAt, branchId, inspectionId }) => (
           <ListRow
             key={id}
@@ -59,6 +77,20 @@ export const Attention = memo(function Attention() {
             subtitle={`${branchTime(createdAt, branchId)} · ${carrierName}`}
             onPress={() => navigation.navigate('Report', { id: inspectionId })}
             testID="attention-alert"
+          />
+        ))}
+        {silent.map(({ id, lastContactAt, branchId, userName }) => (
+          <ListRow
+            key={id}
+            icon="cloud-off-outline"
+            tone="warning"
+            title={t('tablets.silentTitle', { code: tabletCode(id) })}
+            subtitle={t('tablets.lastContactAt', {
+              time: branchTime(lastContactAt, branchId),
+              name: userName,
+            })}
+            onPress={() => navigation.navigate('Tablets')}
+            testID="attention-tablet"
           />
         ))}
         {setAside?.map(({ id, plate, carrierName, submittedAt, branchId }) => (

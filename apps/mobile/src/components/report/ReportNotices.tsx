@@ -4,6 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useReader } from '../../hooks/useReader';
 import { useApi, useUser } from '../../stores';
 import { Callout, confirm, errorMessage, toast } from '../common';
+import { ReportFlags } from './ReportFlags';
 import { SetAsidePdf } from './SetAsidePdf';
 import { reportKey, type ShownReport } from './useReport';
 
@@ -28,6 +29,7 @@ export function ReportNotices({ shown }: { shown: ShownReport }) {
       )}
       {received && !complete && awaited > 0 && <OutstandingFiles id={report.id} count={awaited} />}
       {report.pdfSetAside && <SetAsidePdf id={report.id} />}
+      <ReportFlags report={report} />
       {reportNotes(report, reader).map((note) => (
         <Callout key={note} tone="warning" message={note} testID="report-note" />
       ))}

@@ -23,6 +23,7 @@ export function ActiveFilters({
     from: filters.from && format.day(filters.from),
     to: filters.to && format.day(filters.to),
     result: filters.result && t(`result.${filters.result}`),
+    flag: filters.flag && t(`flags.${filters.flag}.title`),
   };
   if (active.length === 0) return null;
   return (

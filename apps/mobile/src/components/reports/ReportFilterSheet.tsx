@@ -1,4 +1,4 @@
-import { calendarDateSchema, RESULTS, type ReportFilters } from '@loadgate/shared';
+import { calendarDateSchema, INSPECTION_FLAGS, RESULTS, type ReportFilters } from '@loadgate/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,10 +36,9 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
   const apply = submit(({ from, to }) =>
     onApply({ filters: { ...filters, from: from ?? undefined, to: to ?? undefined }, names }),
   );
-  const results = [
-    { value: 'all', label: t('ui.all') } as const,
-    ...RESULTS.map((value) => ({ value, label: t(`result.${value}`) })),
-  ];
+  const all = { value: 'all', label: t('ui.all') } as const;
+  const results = [all, ...RESULTS.map((value) => ({ value, label: t(`result.${value}`) }))];
+  const flags = [all, ...INSPECTION_FLAGS.map((value) => ({ value, label: t(`flags.${value}.title`) }))];
 
   return (
     <PageSheet
@@ -85,6 +84,17 @@ export function ReportFilterSheet({ search, onApply, onClose }: ReportFilterShee
           testID="filter-result"
         />
       </Field>
+      {!isCarrier && (
+        <Field label={t('reportList.filter.flag')}>
+          <ChipGroup
+            label={t('reportList.filter.flag')}
+            options={flags}
+            value={filters.flag ?? 'all'}
+            onChange={(flag) => set('flag', flag === 'all' ? null : flag)}
+            testID="filter-flag"
+          />
+        </Field>
+      )}
       <Columns min={240}>
         {CHOICE_FILTERS.filter((filter) => !(isCarrier && filter === 'carrierId')).map((filter) => (
           <SelectField

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import type { usePagedList } from '../../hooks/usePagedList';
-import { DataList, ResultBadge, Row, Text, type Column } from '../common';
+import { DataList, ResultBadge, Row, Stack, Text, type Column } from '../common';
+import { FlagBadges } from '../report/ReportFlags';
 
 interface ReportSummaryListProps {
   reports: readonly ReportSummary[];
@@ -40,7 +41,17 @@ export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
     { key: 'carrier', title: t('holder.carrier'), flex: 1.4, render: (report) => report.carrierName },
     { key: 'driver', title: t('holder.driver'), flex: 1.2, render: (report) => report.driverName },
     { key: 'depot', title: t('reportList.filter.depotId'), flex: 1.2, render: (report) => report.depotName },
-    { key: 'date', title: t('reportList.date'), flex: 1.3, render: when },
+    {
+      key: 'date',
+      title: t('reportList.date'),
+      flex: 1.5,
+      render: (report) => (
+        <Stack gap="xs">
+          <Text>{when(report)}</Text>
+          <FlagBadges flags={report.flags} />
+        </Stack>
+      ),
+    },
   ];
 
   return (
@@ -59,6 +70,7 @@ export function ReportSummaryList({ reports, paging }: ReportSummaryListProps) {
           </Row>
           <Text>{`${report.carrierName} · ${report.driverName}`}</Text>
           <Text variant="meta" color="muted">{`${when(report)} · ${report.depotName}`}</Text>
+          <FlagBadges flags={report.flags} />
         </>
       )}
     />

@@ -4,6 +4,7 @@ import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Callout, Card, Columns, EmptyState, LoadingState, Stack } from '../../components/common';
 import { OpenDefects } from '../../components/inspection/defects/OpenDefects';
+import { AlreadyAtGate } from '../../components/inspection/details/AlreadyAtGate';
 import { CarrierField } from '../../components/inspection/details/CarrierField';
 import { DetailsFooter } from '../../components/inspection/details/DetailsFooter';
 import { DriverField } from '../../components/inspection/details/DriverField';
@@ -111,6 +112,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           testID="follows"
         />
       )}
+      {fields.plate !== '' && <AlreadyAtGate plate={fields.plate} />}
       {refusals.length > 0 && (
         <VerdictBanner
           result="fail"

@@ -6,6 +6,7 @@ import { Callout, Columns, Screen, Stack } from '../../components/common';
 import { Attention } from '../../components/home/Attention';
 import { CheckPassCard } from '../../components/home/CheckPassCard';
 import { Drafts } from '../../components/home/Drafts';
+import { GateSummary } from '../../components/home/GateSummary';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SetupGuide } from '../../components/home/SetupGuide';
 import { Shortcuts } from '../../components/home/Shortcuts';
@@ -29,7 +30,9 @@ export function HomeScreen() {
   const { role } = useUser();
   const inspects = STAFF.includes(role);
   const branch = useSession((session) => session.activeBranch);
-  const phone = useBreakpoint() === 'phone';
+  const manages = MANAGERS.includes(role);
+  const breakpoint = useBreakpoint();
+  const phone = breakpoint === 'phone';
   const pending = usePendingCount();
   const openAlerts = useOpenAlertCount();
   // Drafts change with every tap of an inspection, and Home lies hidden under it.
@@ -86,12 +89,15 @@ export function HomeScreen() {
               testID="count-alerts"
             />
           </Columns>
-          {!phone && <Shortcuts />}
+          {!phone && manages && branch && <GateSummary />}
+          {/* A desktop's side rail has a manager's links. */}
+          {(breakpoint === 'tablet' || (!phone && !manages)) && <Shortcuts />}
         </Stack>
         <Stack gap="lg">
           {focused && <Drafts />}
-          {MANAGERS.includes(role) && <StuckInspections />}
-          {MANAGERS.includes(role) && <Attention />}
+          {manages && <StuckInspections />}
+          {manages && <Attention />}
+          {phone && manages && branch && <GateSummary />}
           <TodaysInspections today={today} most={phone ? 5 : 12} onSeeAll={seeToday} />
           {phone && <Shortcuts />}
         </Stack>

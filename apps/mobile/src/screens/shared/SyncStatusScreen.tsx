@@ -1,4 +1,5 @@
 import { needsManager } from '@loadgate/offline';
+import { tabletCode } from '@loadgate/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -30,6 +31,18 @@ function OthersWork() {
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+function TabletName() {
+  const { t } = useTranslation();
+  const id = device().passes.tabletId();
+  return (
+    id && (
+      <Text variant="meta" color="muted">
+        {t('tablets.thisOne', { code: tabletCode(id) })}
+      </Text>
+    )
   );
 }
 
@@ -71,6 +84,7 @@ export function SyncStatusScreen() {
         ListHeaderComponent={
           <Stack gap="lg">
             <SyncOverview />
+            <TabletName />
             <OthersWork />
             {waiting.length > 0 && (
               <Text variant="section" role="heading" aria-level={2}>

@@ -5,7 +5,8 @@ export interface PushMessage {
   id: string;
   title: string;
   body: string;
-  inspectionId: string;
+  /** The report that a tap opens. Without one, it opens the app. */
+  inspectionId?: string;
 }
 
 export interface PushSender {

@@ -84,16 +84,20 @@ export function canSee(caller: Rights, row: Owned): boolean {
 export const receivesAlert = (caller: Rights, alert: Owned) =>
   caller.role !== 'inspector' && canSee(caller, alert);
 
+const activeUsersOf = (orgId: string) =>
+  allOf(eq(users.orgId, orgId), eq(users.active, true), isNull(users.deletedAt));
+
 export const alertAudience = (alert: Owned): SQL =>
   allOf(
-    eq(users.orgId, alert.orgId),
-    eq(users.active, true),
-    isNull(users.deletedAt),
-    or(
-      eq(users.role, 'admin'),
-      and(eq(users.role, 'manager'), arrayContains(users.branchIds, [alert.branchId])),
-      and(eq(users.role, 'carrier'), eq(users.carrierId, alert.carrierId)),
-    ),
+    activeUsersOf(alert.orgId),
+    or(managersOf(alert), and(eq(users.role, 'carrier'), eq(users.carrierId, alert.carrierId))),
+  );
+
+/** The users who manage a branch, admins included. */
+export const managersOf = ({ orgId, branchId }: Omit<Owned, 'carrierId'>): SQL =>
+  allOf(
+    activeUsersOf(orgId),
+    or(eq(users.role, 'admin'), and(eq(users.role, 'manager'), arrayContains(users.branchIds, [branchId]))),
   );
 
 export const isManager = (caller: Rights) => MANAGERS.includes(caller.role);

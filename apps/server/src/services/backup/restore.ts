@@ -25,6 +25,7 @@ import {
 } from './backup-folder';
 import { storedTables } from './catalogue';
 import { recordRestore } from './record-restore';
+import { upgradeFlags } from '../reports/upgrade-flags';
 
 const STATEMENT_LETTERS = 2_000_000;
 const FILES_A_STEP = 1000;
@@ -106,6 +107,7 @@ export async function restoreBackup(
     await apply(tx, migrations.slice(manifest.migrations));
     await updateStoredKeys(tx, progress);
     await upgradeChecks(tx, progress);
+    await upgradeFlags(tx, progress);
     await upgradeDefects(tx, progress);
     await recordRestore(tx);
   });

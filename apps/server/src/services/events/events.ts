@@ -22,6 +22,10 @@ interface EventFields {
   voidMailDue: { inspectionId: string; to: string };
   voidPushDue: { inspectionId: string; token: string };
   recordsMerged: { orgId: string };
+  /** A tablet in use has made no contact for a day. */
+  tabletSilent: { tabletId: string };
+  silenceMailDue: { tabletId: string; userId: string };
+  silencePushDue: { tabletId: string; token: string };
 }
 
 export type EventType = keyof EventFields;

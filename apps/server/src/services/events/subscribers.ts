@@ -3,6 +3,7 @@ import type { PushSenders } from '../../adapters/push/push-sender';
 import type { Resources } from '../../context';
 import { mailAlert, noticesDue, pushAlert } from '../follow-up/notices/send-notices';
 import { mailVoiding, pushVoiding, voidNoticesDue } from '../follow-up/notices/void-notices';
+import { mailSilence, pushSilence, silenceNoticesDue } from '../gate/silent-tablets';
 import { refileLateReports } from '../master-data/move-reports';
 import { ignoreSetAside } from '../reports/pdf/set-aside';
 import { ensurePdf } from '../reports/pdf/stored-pdf';
@@ -67,6 +68,17 @@ export function subscribersOf(
         on: ['mailDue'],
         job: ({ alertId, to }) => mailAlert(resources, mailer, alertId, to),
         batchSize: 5,
+      }),
+    }),
+
+    ...(sendsNotices && {
+      notifySilence: subscriber({
+        on: ['tabletSilent', 'silenceMailDue', 'silencePushDue'],
+        job: async (event) => {
+          if (event.type === 'tabletSilent') return silenceNoticesDue(db, event.tabletId, channels);
+          if (event.type === 'silencePushDue') await pushSilence(db, pushSenders, event);
+          else if (mailer) await mailSilence(db, mailer, event);
+        },
       }),
     }),
 

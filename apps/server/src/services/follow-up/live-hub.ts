@@ -10,6 +10,8 @@ import { loadAlerts } from './alerts';
 
 /** Every tablet fetches when it hears of a change, so a burst of changes is announced once a second. */
 const CHANGE_INTERVAL_MS = 1000;
+/** The Gate screen must follow within a second, its own fetch included. */
+const PASS_INTERVAL_MS = 500;
 
 export interface LiveSocket {
   send(message: string): void;
@@ -99,7 +101,8 @@ export async function startLiveHub(ctx: Resources) {
 
   function tellStaffThrottled(orgId: string, what: LiveChange) {
     const key = `${orgId} ${what}`;
-    const tell = throttledChanges.get(key) ?? throttle(() => tellStaff(orgId, what), CHANGE_INTERVAL_MS);
+    const intervalMs = what === 'passes' ? PASS_INTERVAL_MS : CHANGE_INTERVAL_MS;
+    const tell = throttledChanges.get(key) ?? throttle(() => tellStaff(orgId, what), intervalMs);
     throttledChanges.set(key, tell);
     tell();
   }

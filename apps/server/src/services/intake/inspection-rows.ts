@@ -7,6 +7,8 @@ import {
   observe,
   plateKey,
   snapshotOf,
+  countFreshAnswers,
+  flagInspection,
 } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
@@ -93,6 +95,13 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     carrierName: carrier.name,
     driverName: driver.fullName,
     depotName: depot.name,
+    ...flagInspection({
+      ...submission,
+      receivedAt: receivedAt.toISOString(),
+      depot,
+      turnedAway: submission.stopped !== undefined,
+      freshAnswers: countFreshAnswers(judgement.answers),
+    }),
     nokPointIds: [...new Set(noksOf(judged).map(({ pointId }) => pointId))],
   };
 }
@@ -154,6 +163,7 @@ function valuesOf(
     reportValue(owner, 'branchId', owner.branchId, records.branch.name),
     reportValue(owner, 'depotId', records.depot.id, records.depot.name),
     reportValue(owner, 'carrierId', owner.carrierId, records.carrier.name),
+    reportValue(owner, 'inspectorId', judged.authorId, records.author.displayName),
     ...(records.driver.id === NO_DRIVER.id
       ? []
       : [reportValue(owner, 'driverId', records.driver.id, records.driver.fullName)]),

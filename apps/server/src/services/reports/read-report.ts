@@ -6,6 +6,7 @@ import {
   type MediaEntry,
   type Report,
   type ReportSummary,
+  type InspectionFlag,
 } from '@loadgate/shared';
 import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
@@ -19,6 +20,7 @@ import { setAsidePdfs } from '../../models/set-aside-pdfs.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { reportPass } from '../passes/report-pass';
 import { hideOtherCarriers } from '../defects/other-carriers';
+import { withFlags } from './flags';
 import { loadPublishedTemplate } from './published-templates';
 import { found } from '../support/request-error';
 
@@ -44,7 +46,11 @@ export function summaryOf<Row extends typeof inspections.$inferSelect>(row: Row)
   return { ...row, ...times, voided: voidingOf(row), status: 'synced' } satisfies ReportSummary;
 }
 
-async function selectReport(db: Db, id: string, visible: SQL | undefined): Promise<Report | undefined> {
+async function selectReport(
+  db: Db,
+  id: string,
+  visible: SQL | undefined,
+): Promise<(Report & Record<InspectionFlag, boolean | null>) | undefined> {
   const [row] = await db
     .select({
       inspection: inspections,
@@ -125,12 +131,13 @@ async function selectReport(db: Db, id: string, visible: SQL | undefined): Promi
 }
 
 /** Without an access check, for jobs. */
-export const loadReport = (db: Db, id: string) => selectReport(db, id, undefined);
+export const loadReport = (db: Db, id: string): Promise<Report | undefined> =>
+  selectReport(db, id, undefined);
 
-export async function readReport(db: Db, caller: Caller, id: string) {
+export async function readReport(db: Db, caller: Caller, id: string): Promise<Report> {
   const report = found(await selectReport(db, id, visibleTo(caller, inspections)));
   await hideOtherCarriers(db, caller, report.findings, report.rechecks);
-  return report;
+  return withFlags(caller, report);
 }
 
 /** The inspection's own row, if the caller may see it. */

@@ -8,6 +8,7 @@ import { readFailedPoints, type WantedNoks } from '../checks/failed-points';
 import { matching, nearPeriod, within } from '../support/filters';
 import { keyset } from '../support/paging';
 import type { QueryOf } from '../support/request-types';
+import { hasFlag, withFlags } from './flags';
 import { summaryOf } from './read-report';
 
 const EXACT_FILTERS = [
@@ -69,6 +70,7 @@ const withValues = (caller: Caller, query: Query) =>
   and(
     visibleTo(caller, inspections),
     ...EXACT_FILTERS.map((name) => matching(inspections[name], query[name])),
+    hasFlag(caller, query.flag),
     or(matching(inspections.vehicleId, query.vehicleId), matching(inspections.trailerId, query.vehicleId)),
   );
 
@@ -160,7 +162,7 @@ async function readRecentOrRare(
   if (!edge || newest.length === paging.limit) return newest;
 
   // `offset 0` hides the limit from the planner, which would otherwise count on reaching it early.
-  const candidates = sql`select * from ${inspections} where ${and(range, hasTerms(caller, query), onPlate)} offset 0`;
+  const candidates = sql`select * from ${inspections} where ${and(range, hasTerms(caller, query), hasFlag(caller, query.flag), onPlate)} offset 0`;
   const { rows } = await db.execute<{ ids: string[] | null }>(sql`
     select (array_agg(id order by effective_at desc, id desc) filter (where ${exactly}))[1:${paging.limit}] as ids
     from (select * from (${candidates}) candidates limit ${rare + 1}) ${inspections}
@@ -181,10 +183,15 @@ export async function searchReports(
   const onPlate = await withPlate(db, caller, query.plate);
   // A lone condition on one column has an index that holds just its reports, in order. Access counts as a condition.
   const isCombined =
-    onPlate || query.vehicleId || termsOf(query).length + (noks ? 1 : 0) > (caller.role === 'admin' ? 1 : 0);
+    onPlate ||
+    query.vehicleId ||
+    termsOf(query).length + [noks, query.flag].filter(Boolean).length > (caller.role === 'admin' ? 1 : 0);
   const rows =
     (isCombined && (await readRecentOrRare(db, caller, query, onPlate, bounds))) ||
     (await readInOrder(db, caller, query, onPlate));
   const paging = newestFirst(query, inspections.effectiveAt, inspections.id);
-  return paging.page(rows.map(summaryOf), (report) => [report.effectiveAt, report.id]);
+  return paging.page(
+    rows.map((row) => withFlags(caller, summaryOf(row))),
+    (report) => [report.effectiveAt, report.id],
+  );
 }

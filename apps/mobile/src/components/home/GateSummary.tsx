@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { ListRow, RowGroup, Section, Text } from '../common';
+import { GATE_LANES, LANE_LOOK, lanesOf } from '../gate/gate-board';
+import { useGateBoard } from '../gate/gate-queries';
+
+/** The Gate screen's three counts, for all depots of the active branch. */
+export function GateSummary() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+  const board = useGateBoard().data;
+  const lanes = board && lanesOf(board, now);
+  const open = () => navigation.navigate('Gate');
+  return (
+    <Section
+      title={t('nav.Gate')}
+      action={{ label: t('home.seeAll'), onPress: open, testID: 'open-gate' }}
+      testID="gate-summary"
+    >
+      <RowGroup>
+        {GATE_LANES.map((lane) => (
+          <ListRow
+            key={lane}
+            {...LANE_LOOK[lane]}
+            title={t(`gate.${lane}.title`)}
+            trailing={<Text variant="title">{lanes ? format.number(lanes[lane].length) : '—'}</Text>}
+            onPress={open}
+            testID={`gate-count-${lane}`}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
