@@ -2,7 +2,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
-import { createTestTablet } from '@loadgate/offline/testing';
+import { createTestTablet, recheckAll } from '@loadgate/offline/testing';
 import { httpTransport } from '@loadgate/shared';
 import { drizzle } from 'drizzle-orm/pglite';
 import { extract } from 'tar';
@@ -113,6 +113,9 @@ test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open
   tablet.online = true;
   // The recorded session expires one day.
   await tablet.signIn(inspector);
+  // The queued inspection refused the same truck, so the draft asks about that defect.
+  await tablet.device.defects.applyStored(draftId);
+  await recheckAll(tablet.device, draftId);
   expect(await tablet.device.outbox.submit(draftId)).toEqual({ blockers: [] });
   await tablet.settle();
 
@@ -123,5 +126,6 @@ test.each(recorded)("the data folder, and a tablet's draft and queue, of %s open
     findings: [{ comment: 'Cord showing' }],
   };
   expect(await read(queuedId)).toMatchObject({ ...whole, result: 'fail' });
-  expect(await read(draftId)).toMatchObject({ ...whole, result: 'passWithRemarks' });
+  const photos = [...whole.photos, ...whole.photos];
+  expect(await read(draftId)).toMatchObject({ ...whole, photos, result: 'passWithRemarks' });
 });

@@ -1,3 +1,3 @@
-export { detailsOf, fillDraft, submitInspection } from './sample-inspection';
+export { detailsOf, fillDraft, recheckAll, submitInspection } from './sample-inspection';
 export { openTestSite } from './test-site';
 export { createTestTablet } from './test-tablet';

@@ -16,7 +16,7 @@ export function detailsOf({ vehicle, carrier, driver, depot, template }: SampleF
 }
 
 /** Finds repaired every open defect that the answers leave, with a photo where one is asked for. */
-async function recheckAll({ drafts, today }: Device, id: string) {
+export async function recheckAll({ drafts, today }: Device, id: string) {
   const draft = drafts.get(id);
   if (!draft?.template || !draft.facts || draft.defects.length === 0) return;
   const input = { ...draft, template: draft.template, facts: draft.facts, evaluatedOn: today() };

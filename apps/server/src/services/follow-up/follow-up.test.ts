@@ -144,7 +144,7 @@ test('acceptance 11: KPIs give the rates, the ranking, the top 10 across version
   await better.submit({ submittedAt: on(8), nok: ['lights'] });
   await better.submit({ submittedAt: on(14) });
   await better.submit({ submittedAt: on(15) });
-  // The tyres are one defect. Later OKs closed the lights and the first horn.
+  // Later OKs have closed all but the two NOKs of the last day.
   const [first, second] = (await api.actions.list({ query: { unfinished: true } })).items;
   await api.actions.update({ params: first, body: { status: 'verified' } });
   await api.actions.update({ params: second, body: { dueDate: addDays(today, -1) } });
@@ -176,7 +176,7 @@ test('acceptance 11: KPIs give the rates, the ranking, the top 10 across version
     openActions: 1,
     overdueActions: 1,
     actionCounts: [
-      { kind: 'corrective', status: 'done', count: 2 },
+      { kind: 'corrective', status: 'done', count: 3 },
       { kind: 'corrective', status: 'open', count: 1 },
       { kind: 'corrective', status: 'verified', count: 1 },
     ],

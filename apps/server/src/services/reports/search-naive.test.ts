@@ -103,13 +103,15 @@ test('whichever way a search goes through the archive, it finds what reading eve
   );
 });
 
-test('the history names each point that was ever found faulty on a vehicle, once', async () => {
+test('the history names once each point that is faulty on a vehicle, with no later OK in that branch', async () => {
   const { items } = await archive.org.admin.api.sync.history({});
   expect(items).toHaveLength(3);
   for (const { id, openDefects } of items) {
-    const noks = archive.reports
-      .filter((report) => matches(report, { vehicleId: id }))
-      .flatMap(({ nok }) => nok);
+    const visits = archive.reports.filter((report) => matches(report, { vehicleId: id }));
+    const noks = visits.flatMap(({ nok, branchId, submittedAt }) => {
+      const later = visits.filter((other) => other.branchId === branchId && other.submittedAt > submittedAt);
+      return nok.filter((pointId) => later.every((other) => other.nok.includes(pointId)));
+    });
     expect(openDefects.map(({ pointId }) => pointId).sort()).toEqual([...new Set(noks)].sort());
   }
 });

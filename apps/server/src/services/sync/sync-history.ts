@@ -1,6 +1,7 @@
 import type { HistoryPage, Routes, VehicleHistory } from '@loadgate/shared';
 import { and, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { uniqBy } from 'es-toolkit';
 import type { Db } from '../../database/connection';
 import { defectSightings } from '../../models/defects.table';
 import { inspections } from '../../models/inspections.table';
@@ -36,7 +37,9 @@ async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limi
         and (visit.branch_id = ${inspections.branchId}) is true and visit.voided_at is null offset 0)`;
     return sql`(
       select ${inspections.id}, ${inspections.effectiveAt}, ${inspections.receivedAt}, ${inspections.result} ${visits}
-      and ${inspections.effectiveAt} = (select max(${inspections.effectiveAt}) ${visits} and ${stands})
+      and ${inspections.effectiveAt} = (
+        select effective_at from (select effective_at, branch_id ${visits} order by effective_at desc offset 0) ${inspections}
+        where ${stands} limit 1)
       and ${inspections.voidedAt} is null
       order by ${inspections.receivedAt} desc limit 1)`;
   }
@@ -60,7 +63,10 @@ async function withDefects(db: Db, caller: Caller, rows: Omit<VehicleHistory, 'o
   const defects = await openDefectsOf(db, allIds.slice(0, count), inBranchesOf(caller, defectSightings));
   return rows.slice(0, count).map((row) => ({
     ...row,
-    openDefects: (defects.get(row.id) ?? []).slice(0, MOST_DEFECTS).map(({ finding }) => finding),
+    // Several of the caller's branches may have found the same thing.
+    openDefects: uniqBy(defects.get(row.id) ?? [], ({ checkId, position }) => `${position}|${checkId}`)
+      .slice(0, MOST_DEFECTS)
+      .map(({ finding }) => finding),
   }));
 }
 
