@@ -28,6 +28,7 @@ export * from './rules/defects/observe';
 export * from './rules/evaluate';
 export * from './rules/fact-gaps';
 export * from './rules/facts';
+export * from './rules/loads';
 export * from './rules/follow-ups';
 export * from './rules/formulas/formula.types';
 export * from './rules/formulas/read-formula';

@@ -1,4 +1,4 @@
-import type { DocumentFact, Facts, VehicleFacts } from '../types/facts.types';
+import type { DocumentFact, Facts, ProductFacts, VehicleFacts } from '../types/facts.types';
 import type {
   Carrier,
   Depot,
@@ -6,13 +6,13 @@ import type {
   Driver,
   HeldDocument,
   MasterKind,
-  Product,
   Vehicle,
 } from '../types/master-data.types';
 import type { MASTER_FIELDS } from '../types/master-fields';
 import type { FieldsOf } from '../types/record.types';
 import type { Template } from '../types/template.types';
 import { compartmentsOf } from './counts';
+import { mapCompartments } from './loads';
 import { fieldsOf } from './records';
 
 type WithDocuments<Fact> = Omit<Fact, 'documents'> & { documents: HeldDocument[] };
@@ -24,7 +24,8 @@ export interface FactSources {
   carrier: Pick<Carrier, keyof Facts['carrier']>;
   driver: Pick<Driver, keyof Facts['driver']>;
   depot: Pick<Depot, keyof Facts['depot']>;
-  product: Pick<Product, keyof NonNullable<Facts['product']>> | null;
+  product: ProductFacts | null;
+  compartmentProducts?: Facts['compartmentProducts'];
   documentTypes: readonly DocumentRule[];
 }
 
@@ -58,7 +59,9 @@ type FactKey<Kind extends MasterKind> = Extract<
   keyof FieldsOf<Kind>;
 
 function copyFacts<Kind extends MasterKind>(kind: Kind, record: Pick<FieldsOf<Kind>, FactKey<Kind>>) {
-  const copied = fieldsOf(kind).filter(({ inFacts }) => inFacts);
+  const copied = fieldsOf(kind).filter(({ key, inFacts }) =>
+    inFacts === 'ifSet' ? (Reflect.get(record, key) ?? null) !== null : inFacts,
+  );
   return Object.fromEntries(copied.map(({ key }) => [key, Reflect.get(record, key)])) as typeof record;
 }
 
@@ -69,6 +72,7 @@ export function factsFrom({
   driver,
   depot,
   product,
+  compartmentProducts,
   documentTypes,
 }: FactSources): Facts {
   const unitFacts = (unit: FactSources['vehicle']): VehicleFacts => ({
@@ -89,6 +93,12 @@ export function factsFrom({
     },
     depot: copyFacts('depots', depot),
     product: product && copyFacts('products', product),
+    ...(compartmentProducts && {
+      compartmentProducts: mapCompartments(compartmentProducts, (own) => ({
+        ...copyFacts('products', own),
+        id: own.id,
+      })),
+    }),
   };
 }
 

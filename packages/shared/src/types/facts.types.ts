@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, localizedTextSchema } from './common.types';
-import { schemaOfFields } from './field-schema';
+import { optionalFields, schemaOfFields } from './field-schema';
 import type { FieldDescriptor } from './field.types';
 import { documentTypeFieldsSchema } from './master-data.types';
 import { MASTER_FIELDS } from './master-fields';
@@ -13,11 +13,21 @@ export type DocumentFact = z.infer<typeof documentFactSchema>;
 
 const documents = z.array(documentFactSchema).default([]);
 
-const factsOf = <Field extends FieldDescriptor>(fields: readonly Field[]) =>
-  schemaOfFields(fields.filter((field): field is Extract<Field, { inFacts: true }> => !!field.inFacts));
+function factsOf<Field extends FieldDescriptor>(fields: readonly Field[]) {
+  const copied = <When extends Field['inFacts']>(when: When) =>
+    fields.filter((field): field is Extract<Field, { inFacts: When }> => field.inFacts === when);
+  return schemaOfFields(copied(true)).extend(optionalFields(copied('ifSet')));
+}
 
 export const vehicleFactsSchema = factsOf(MASTER_FIELDS.vehicles).extend({ documents });
 export type VehicleFacts = z.infer<typeof vehicleFactsSchema>;
+
+export const productFactsSchema = factsOf(MASTER_FIELDS.products);
+export type ProductFacts = z.infer<typeof productFactsSchema>;
+
+/** Something for each compartment, by the key of its repeat, such as `trailer.2`. Null where it stays empty. */
+export const byCompartment = <Value extends z.ZodType>(value: Value) =>
+  z.record(z.string().regex(/^(vehicle|trailer)\.[1-9]\d?$/), value.nullable());
 
 /** The inspection's own copy of what Step 1 showed. Later edits to master data never reach it. */
 export const factsSchema = z.object({
@@ -26,7 +36,9 @@ export const factsSchema = z.object({
   carrier: factsOf(MASTER_FIELDS.carriers).extend({ documents }),
   driver: factsOf(MASTER_FIELDS.drivers).extend({ documents }),
   depot: factsOf(MASTER_FIELDS.depots),
-  product: factsOf(MASTER_FIELDS.products).nullable().default(null),
+  product: productFactsSchema.nullable().default(null),
+  /** Only the compartments that do not take `product`. */
+  compartmentProducts: byCompartment(productFactsSchema.extend({ id: idSchema })).optional(),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

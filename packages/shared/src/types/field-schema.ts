@@ -24,6 +24,11 @@ const FIXED_SCHEMAS = {
   link: idSchema,
   branch: idSchema,
   emails: z.array(emailSchema).max(50),
+  /** Litres, from the first compartment to the last. */
+  capacities: z
+    .array(z.number().positive().max(1_000_000))
+    .min(1)
+    .max(LIMITS.sectionRepeats / 2),
   localizedText: localizedTextSchema,
   documents: z.array(heldDocumentSchema).max(100),
 };
@@ -74,4 +79,10 @@ export function schemaOfFields<Field extends FieldDescriptor>(fields: readonly F
   const shape = Object.fromEntries(fields.map((field) => [field.key, fieldSchema(field)]));
   // fromEntries forgets which key holds which schema.
   return z.object(shape as { [Each in Field as Each['key']]: FieldSchema<Each> });
+}
+
+/** The same fields with no default, so that each may be left out. */
+export function optionalFields<Field extends FieldDescriptor>(fields: readonly Field[]) {
+  const shape = Object.fromEntries(fields.map((field) => [field.key, valueSchema(field).nullish()]));
+  return shape as { [Each in Field as Each['key']]: z.ZodOptional<z.ZodNullable<ValueSchema<Each>>> };
 }

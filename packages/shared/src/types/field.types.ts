@@ -33,7 +33,7 @@ type FieldType =
   | { type: 'yesNo'; shownAs?: Record<'label' | 'yes' | 'no', ValueText> }
   | { type: 'choice' | 'choices'; choices: readonly FieldChoice[] }
   | { type: 'link'; to: 'carriers' | 'vehicles' | 'drivers'; towedOnly?: true }
-  | { type: 'date' | 'branch' | 'emails' | 'localizedText' | 'documents' };
+  | { type: 'date' | 'branch' | 'emails' | 'capacities' | 'localizedText' | 'documents' };
 
 /** All that the product knows about one master-data field. It is plain data, with no function or schema in it. */
 export type FieldDescriptor = FieldType & {
@@ -49,8 +49,8 @@ export type FieldDescriptor = FieldType & {
   /** On a list's card, the value would mean nothing without its label. */
   labelled?: true;
   searched?: true;
-  /** Copied into each inspection. */
-  inFacts?: true;
+  /** Copied into each inspection. A new field takes `ifSet`, so that older inspections stay as they are. */
+  inFacts?: true | 'ifSet';
   /** What else people call its column in a file, the likeliest first, separated by commas. */
   headings?: string;
   /** Neither imported nor exported. */

@@ -74,6 +74,8 @@ export const MASTER_FIELDS = {
       headings: 'axle count, no of axles, nombre d’essieux' },
     { key: 'compartments', ...countOnVehicle, min: 0, form: ['build', 2], inFacts: true,
       headings: 'compartment count, no of compartments, nombre de compartiments' },
+    { key: 'compartmentLitres', type: 'capacities', default: null, hint: 'compartmentLitres', form: ['build', 4], inFacts: 'ifSet',
+      headings: 'compartment capacities, compartment capacity, compartment sizes, compartment volumes, capacity per compartment, capacités des compartiments, capacité par compartiment, volumes des compartiments, compartimentage' },
     { key: 'usualTrailerId', type: 'link', to: 'vehicles', towedOnly: true, default: null, form: ['usual', 1],
       headings: 'trailer plate, trailer, immatriculation remorque, remorque' },
     { key: 'usualDriverId', type: 'link', to: 'drivers', default: null, form: ['usual', 1],
@@ -123,6 +125,10 @@ export const MASTER_FIELDS = {
       headings: 'UN, UN code, UN id, ONU, code ONU, n° UN' },
     { key: 'hazardClass', type: 'choice', choices: hazardClasses, default: null, form: ['details', 2], listColumn: 2, inFacts: true,
       headings: 'ADR class, classe ADR, danger class, DG class, class, classe' },
+    // Mercury is 13.6, so a figure in kg/m³ is refused.
+    { key: 'densityKgPerLitre', type: 'number', min: 0.01, max: 14, default: null, hint: 'densityKgPerLitre',
+      form: ['details', 3], listColumn: 3, labelled: true, inFacts: 'ifSet',
+      headings: 'density, density at 15 °C, specific gravity, relative density, SG, densité, densité à 15 °C, masse volumique' },
     archived,
   ],
   documentTypes: [

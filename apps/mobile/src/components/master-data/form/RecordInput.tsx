@@ -96,6 +96,7 @@ export function RecordInput(props: RecordInputProps): ReactElement | null {
       );
     case 'link':
       return <LinkInput {...props} descriptor={descriptor} />;
+    case 'capacities':
     case 'documents':
       // They have a section of their own.
       return null;
