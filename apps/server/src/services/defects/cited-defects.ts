@@ -27,11 +27,13 @@ export const criticalSightingsAt = (branchId: SQL, holderIds: SQL, at: SQL) =>
     { withPhotos: false },
   )})`;
 
-/** An array of `NamedSighting`s: all that these reports saw in the branch, open or not. */
+/** An array of `NamedSighting`s: all that these reports saw in the branch, open or not. Each report is looked up alone: given a list, the planner may read the whole table. */
 export const sightingsOfReports = (branchId: SQL, inspectionIds: SQL) => sql`array(
   select json_build_object('inspectionId', inspection_id, 'holderId', holder_id, 'checkId', check_id,
     'position', position, 'seenAt', ${isoInstant(sql`seen_at`)}, 'finding', finding)
-  from defect_sightings where inspection_id = any(${inspectionIds}) and (branch_id = ${branchId}) is true)`;
+  from unnest(${inspectionIds}) as named(id),
+    lateral (select * from defect_sightings where inspection_id = named.id offset 0) seen
+  where branch_id = ${branchId})`;
 
 /** Looks up what a recheck names. It finds only a defect of this truck, trailer or driver. */
 export function namedDefects(sightings: readonly NamedSighting[], combination: Combination) {

@@ -99,8 +99,9 @@ export function citationOf(
     vehicleKey: facts && plateKey(facts.vehicle.plate),
     trailerKey: facts?.trailer ? plateKey(facts.trailer.plate) : undefined,
     effectiveAt: effectiveTime(new Date(submission.submittedAt), receivedAt),
-    recheckedIds:
-      submission.rechecks?.flatMap(({ defect, inspectionId }) => (defect ? [] : inspectionId)) ?? [],
+    recheckedIds: [
+      ...new Set(submission.rechecks?.flatMap(({ defect, inspectionId }) => (defect ? [] : inspectionId))),
+    ],
   };
 }
 
