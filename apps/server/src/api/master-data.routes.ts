@@ -13,6 +13,7 @@ import { mergeDuplicate } from '../services/master-data/merge-records';
 import { readRecord } from '../services/master-data/record-access';
 import { listChanges } from '../services/master-data/record-changes';
 import { countUses, namesCitedBy } from '../services/master-data/record-links';
+import { addOwnFieldRoutes } from './own-fields.routes';
 import { implement } from './support/implement';
 
 // The compiler cannot pair each kind with its own page; the reply is checked against it when sent.
@@ -33,6 +34,7 @@ export function addMasterDataRoutes(app: FastifyInstance) {
     implement(app, remove, ({ caller, params }) => removeRecord(db, caller, kind, params.id));
   }
 
+  addOwnFieldRoutes(app);
   implement(app, records.overview, ({ caller, query }) => readOverview(db, caller, query.branchId));
   implement(app, records.dueDocuments, ({ caller, query }) => listDueDocuments(db, caller, query));
   implement(app, records.bulk, ({ caller, params, body }) => changeRecords(db, caller, params.kind, body));

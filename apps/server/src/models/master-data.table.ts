@@ -1,12 +1,4 @@
-import type {
-  DocumentType,
-  HazardClass,
-  FieldChanges,
-  HeldDocument,
-  LocalizedText,
-  RecordChange,
-  VehicleType,
-} from '@loadgate/shared';
+import type { DocumentType, HazardClass, FieldChanges, HeldDocument, LocalizedText, RecordChange, VehicleType, OwnField, OwnValues } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -33,6 +25,7 @@ const masterColumns = () => ({
 });
 const archived = () => boolean().notNull();
 const documents = () => jsonb().$type<HeldDocument[]>().notNull();
+const ownValues = () => jsonb().$type<OwnValues>().notNull().default({});
 const gateColumns = () => ({ blockedReason: text(), provisional: boolean().notNull() });
 
 export const carriers = pgTable(
@@ -43,6 +36,7 @@ export const carriers = pgTable(
     ownFleet: boolean().notNull(),
     alertEmails: text().array().notNull(),
     phone: text().notNull(),
+    fields: ownValues(),
     documents: documents(),
     active: boolean().notNull(),
   },
@@ -65,6 +59,7 @@ export const vehicles = pgTable(
     compartmentLitres: jsonb().$type<number[]>(),
     usualTrailerId: uuid(),
     usualDriverId: uuid(),
+    fields: ownValues(),
     documents: documents(),
     ...gateColumns(),
     archived: archived(),
@@ -87,6 +82,7 @@ export const drivers = pgTable(
     fullName: text().notNull(),
     licenceNo: text().notNull(),
     licenceExpiry: date().notNull(),
+    fields: ownValues(),
     documents: documents(),
     ...gateColumns(),
     archived: archived(),
@@ -123,6 +119,7 @@ export const products = pgTable(
     unNumber: text().notNull(),
     hazardClass: text().$type<HazardClass>(),
     densityKgPerLitre: doublePrecision(),
+    fields: ownValues(),
     archived: archived(),
   },
   (table) => [index('products_changes').on(table.orgId, table.changeNumber, table.id)],
@@ -140,6 +137,23 @@ export const documentTypes = pgTable(
     archived: archived(),
   },
   (table) => [index('document_types_changes').on(table.orgId, table.changeNumber, table.id)],
+);
+
+export const ownFields = pgTable(
+  'own_fields',
+  {
+    ...syncedColumns(),
+    kind: text().$type<OwnField['kind']>().notNull(),
+    key: text().notNull(),
+    label: jsonb().$type<LocalizedText>().notNull(),
+    type: text().$type<OwnField['type']>().notNull(),
+    unit: text().notNull(),
+    choices: jsonb().$type<OwnField['choices']>().notNull(),
+    position: doublePrecision().notNull(),
+    inList: boolean().notNull(),
+    archived: archived(),
+  },
+  (table) => [index('own_fields_changes').on(table.orgId, table.changeNumber, table.id)],
 );
 
 /** Who changed what and when: one row for each revision of a record of any kind. */

@@ -40,6 +40,7 @@ export async function createWorld(server: TestServer, plate: string) {
     documentTypes: (
       await api.documentTypes.create({ body: { name: { en: `Permit of ${plate}` }, appliesTo: ['trailer'] } })
     ).id,
+    ownField: (await api.ownFields.create({ body: { kind: 'vehicles', type: 'text', label: `Tag of ${plate}` } })).id,
     template: gate.template.id,
     sheet: sheet.id,
     libraryPath,
@@ -125,6 +126,7 @@ const newUser = (ids: Ids) => ({
   carrierId: ids.carriers,
 });
 const newTemplate = ({ ids, sections }: World) => ({ name: unique(), sections, branchIds: [ids.branch] });
+const newField = () => ({ kind: 'products', type: 'text', label: unique() }) as const;
 const newSheet = (ids: Ids) => ({ title: { en: unique() }, mediaPaths: [ids.libraryPath] });
 const newAction = (ids: Ids) => ({ inspectionId: ids.report, ownerId: ids.user });
 const newTablet = (ids: Ids) => ({
@@ -157,6 +159,12 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
     }) => ({ body: { currentPassword: password, newPassword: password } }),
   ),
   'devices.register': own('imca', () => ({ body: { token: unique(), platform: 'ios' } })),
+
+  'ownFields.list': own('ima'),
+  'ownFields.create': own('ma', () => ({ body: newField() })),
+  'ownFields.get': ofOrg('ima', byId('ownField')),
+  'ownFields.update': ofOrg('ma', byId('ownField', () => ({ label: unique() }))),
+  'ownFields.remove': ofOrg('ma', ({ api }) => made(api.ownFields.create({ body: { ...newField(), kind: 'carriers' } }))),
 
   'branches.list': own('ima'),
   'branches.create': own('a', () => ({ body: { name: unique() } })),

@@ -49,6 +49,7 @@ const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => stri
   depots: byFields('depots'),
   products: byFields('products'),
   documentTypes: byFields('documentTypes'),
+  ownFields: () => '',
   templates: ({ name }) => searchText([], [name]),
   sheets: ({ title, tags }) => searchText([], [...Object.values(title), ...tags]),
 };

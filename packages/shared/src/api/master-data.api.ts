@@ -33,6 +33,7 @@ import {
 import { defectsPageSchema, historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
 import { crudRoutes, type RouteGroups } from './route';
 import { salvageHistoryPage, salvageMasterPage } from './salvage-sync';
+import { ownFieldRequestSchema, ownFieldSchema } from '../types/own-field.types';
 
 function recordRoutes<Fields extends z.ZodRawShape, Stored extends z.ZodType>(
   path: string,
@@ -66,6 +67,15 @@ export const masterDataRoutes = {
     documentTypeFieldsSchema,
     documentTypeSchema,
   ),
+  ownFields: crudRoutes({
+    path: '/record-fields',
+    noun: "one of the organisation's own fields",
+    fields: ownFieldRequestSchema,
+    record: ownFieldSchema,
+    query: z.object({ kind: ownFieldSchema.shape.kind.optional() }),
+    read: STAFF,
+    write: MANAGERS,
+  }),
   records: {
     overview: {
       method: 'GET',

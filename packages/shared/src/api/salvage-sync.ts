@@ -85,8 +85,11 @@ function strictestReading({ entity, id }: UnreadableRecord, record: unknown, t: 
   return reading;
 }
 
-/** Dropped when unreadable: a partly read template could clear a truck, and no verdict depends on sheets or depots. */
-const LEFT_OUT: readonly SyncEntity[] = ['templates', 'sheets', 'depots'];
+/**
+ * Dropped when unreadable: a partly read template could clear a truck, and no verdict depends on sheets or depots.
+ * Without its field a value is unknown, which hides no point.
+ */
+const LEFT_OUT: readonly SyncEntity[] = ['templates', 'sheets', 'depots', 'ownFields'];
 
 export function salvageMasterPage(reply: unknown, t: Translate): unknown {
   const page = fieldsOf(reply);

@@ -9,9 +9,10 @@ import type {
   VehicleAttribute,
 } from '../types/template.types';
 import type { Judgement } from './points/point-rules';
+import type { OwnFieldGap } from '../types/own-field.types';
 
 /** Something that the template needs and master data does not say. Step 1 asks for it. */
-export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}`;
+export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}` | OwnFieldGap;
 
 /** True, false, or undecided for want of these facts. Undecided shows the point: a gap never hides a check. */
 export type Outcome = boolean | FactGap[];

@@ -14,6 +14,8 @@ import type { Template } from '../types/template.types';
 import { compartmentsOf } from './counts';
 import { mapCompartments } from './loads';
 import { fieldsOf } from './records';
+import type { OwnFieldFact, OwnFieldKind, OwnValues } from '../types/own-field.types';
+import { fittingValues } from './own-fields/own-values';
 
 type WithDocuments<Fact> = Omit<Fact, 'documents'> & { documents: HeldDocument[] };
 
@@ -27,6 +29,8 @@ export interface FactSources {
   product: ProductFacts | null;
   compartmentProducts?: Facts['compartmentProducts'];
   documentTypes: readonly DocumentRule[];
+  /** Those whose values are copied: see `fieldsUsedBy`. */
+  ownFields?: OwnFieldFact[];
 }
 
 type DocumentRule = Omit<DocumentType, 'orgId' | 'revision' | 'updatedAt'>;
@@ -74,9 +78,15 @@ export function factsFrom({
   product,
   compartmentProducts,
   documentTypes,
+  ownFields = [],
 }: FactSources): Facts {
+  const ownValues = (kind: OwnFieldKind, record: { fields?: OwnValues }) => {
+    const used = ownFields.filter((field) => field.kind === kind);
+    return used.length > 0 && { fields: fittingValues(used, record) };
+  };
   const unitFacts = (unit: FactSources['vehicle']): VehicleFacts => ({
     ...copyFacts('vehicles', unit),
+    ...ownValues('vehicles', unit),
     compartments: compartmentsOf(unit),
     documents: requiredDocuments(unit.type, unit.documents, documentTypes),
   });
@@ -85,17 +95,21 @@ export function factsFrom({
     trailer: trailer && unitFacts(trailer),
     carrier: {
       ...copyFacts('carriers', carrier),
+...ownValues('carriers', carrier),
       documents: requiredDocuments('carrier', carrier.documents, documentTypes),
     },
     driver: {
       ...copyFacts('drivers', driver),
+...ownValues('drivers', driver),
       documents: requiredDocuments('driver', driver.documents, documentTypes),
     },
     depot: copyFacts('depots', depot),
-    product: product && copyFacts('products', product),
+    product: product && { ...copyFacts('products', product), ...ownValues('products', product) },
+    ...(ownFields.length > 0 && { ownFields }),
     ...(compartmentProducts && {
       compartmentProducts: mapCompartments(compartmentProducts, (own) => ({
         ...copyFacts('products', own),
+...ownValues('products', own),
         id: own.id,
       })),
     }),

@@ -64,6 +64,7 @@ export function mergeRecords<Stored extends MasterRecord>(
     const kept = isUnset(our) ? their : our;
     if (field.type === 'documents')
       return mergeDocuments([...(ours.documents ?? []), ...(theirs.documents ?? [])], dates);
+    if (field.type === 'ownValues') return { ...theirs.fields, ...ours.fields };
     if (field.type === 'emails') return [...new Set([our, their].flat())];
     if (field.type === 'date') return dates.get(field.key) ?? kept;
     // A record cannot cite itself.

@@ -4,6 +4,8 @@ import { optionalFields, schemaOfFields } from './field-schema';
 import type { FieldDescriptor } from './field.types';
 import { documentTypeFieldsSchema } from './master-data.types';
 import { MASTER_FIELDS } from './master-fields';
+import { LIMITS } from './limits';
+import { OWN_FIELD_KINDS, ownFieldFactSchema, ownValuesSchema } from './own-field.types';
 
 /** A document that its holder must have, with the organisation's rule for it. No date means missing. */
 export const documentFactSchema = documentTypeFieldsSchema
@@ -12,6 +14,8 @@ export const documentFactSchema = documentTypeFieldsSchema
 export type DocumentFact = z.infer<typeof documentFactSchema>;
 
 const documents = z.array(documentFactSchema).default([]);
+/** Only those that the inspection's template reads. */
+const fields = ownValuesSchema.optional();
 
 function factsOf<Field extends FieldDescriptor>(fields: readonly Field[]) {
   const copied = <When extends Field['inFacts']>(when: When) =>
@@ -19,10 +23,10 @@ function factsOf<Field extends FieldDescriptor>(fields: readonly Field[]) {
   return schemaOfFields(copied(true)).extend(optionalFields(copied('ifSet')));
 }
 
-export const vehicleFactsSchema = factsOf(MASTER_FIELDS.vehicles).extend({ documents });
+export const vehicleFactsSchema = factsOf(MASTER_FIELDS.vehicles).extend({ documents, fields });
 export type VehicleFacts = z.infer<typeof vehicleFactsSchema>;
 
-export const productFactsSchema = factsOf(MASTER_FIELDS.products);
+export const productFactsSchema = factsOf(MASTER_FIELDS.products).extend({ fields });
 export type ProductFacts = z.infer<typeof productFactsSchema>;
 
 /** Something for each compartment, by the key of its repeat, such as `trailer.2`. Null where it stays empty. */
@@ -33,12 +37,14 @@ export const byCompartment = <Value extends z.ZodType>(value: Value) =>
 export const factsSchema = z.object({
   vehicle: vehicleFactsSchema,
   trailer: vehicleFactsSchema.nullable().default(null),
-  carrier: factsOf(MASTER_FIELDS.carriers).extend({ documents }),
-  driver: factsOf(MASTER_FIELDS.drivers).extend({ documents }),
+  carrier: factsOf(MASTER_FIELDS.carriers).extend({ documents, fields }),
+  driver: factsOf(MASTER_FIELDS.drivers).extend({ documents, fields }),
   depot: factsOf(MASTER_FIELDS.depots),
   product: productFactsSchema.nullable().default(null),
   /** Only the compartments that do not take `product`. */
   compartmentProducts: byCompartment(productFactsSchema.extend({ id: idSchema })).optional(),
+  /** What the values under `fields` mean. */
+  ownFields: z.array(ownFieldFactSchema).max(OWN_FIELD_KINDS.length * LIMITS.ownFields).optional(),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

@@ -10,6 +10,7 @@ import {
 } from './common.types';
 import type { FieldChoice, FieldDescriptor } from './field.types';
 import { LIMITS } from './limits';
+import { ownValuesSchema } from './own-field.types';
 
 export const heldDocumentSchema = z.object({
   typeId: idSchema,
@@ -31,6 +32,7 @@ const FIXED_SCHEMAS = {
     .max(LIMITS.sectionRepeats / 2),
   localizedText: localizedTextSchema,
   documents: z.array(heldDocumentSchema).max(100),
+  ownValues: ownValuesSchema.optional(),
 };
 
 function valueSchema(field: FieldDescriptor): z.ZodType {

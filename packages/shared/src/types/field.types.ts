@@ -33,7 +33,7 @@ type FieldType =
   | { type: 'yesNo'; shownAs?: Record<'label' | 'yes' | 'no', ValueText> }
   | { type: 'choice' | 'choices'; choices: readonly FieldChoice[] }
   | { type: 'link'; to: 'carriers' | 'vehicles' | 'drivers'; towedOnly?: true }
-  | { type: 'date' | 'branch' | 'emails' | 'capacities' | 'localizedText' | 'documents' };
+  | { type: 'date' | 'branch' | 'emails' | 'capacities' | 'localizedText' | 'documents' | 'ownValues' };
 
 /** All that the product knows about one master-data field. It is plain data, with no function or schema in it. */
 export type FieldDescriptor = FieldType & {

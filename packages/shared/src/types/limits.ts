@@ -15,6 +15,9 @@ export const LIMITS = {
   inspectionAnswers: 5000,
   /** The template's characters that one inspection repeats: see `wordingLength`. */
   inspectionWording: 20_000_000,
+  /** The organisation's own, on one kind of record, retired ones included. */
+  ownFields: 40,
+  ownFieldChoices: 100,
   shortText: 200,
   longText: 5000,
 } as const;

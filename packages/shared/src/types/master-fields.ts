@@ -39,6 +39,8 @@ const countOnVehicle = {
 const carrierId = { key: 'carrierId', type: 'link', to: 'carriers',
   headings: 'carrier name, haulier, hauler, transporter, transport company, nom du transporteur, company, société, entreprise, operator, contractor, employer, employeur, prestataire, owner' } as const;
 const documents = { key: 'documents', type: 'documents', default: [], inFacts: true } as const;
+/** The values of the fields that the organisation has added. */
+const ownValues = { key: 'fields', type: 'ownValues', notInFiles: true } as const;
 /** Set by a manager; while it is, every inspection gives "Do not load". */
 // prettier-ignore
 const blockedReason = { key: 'blockedReason', type: 'text', maxLength: 500, default: null, inFacts: true, merge: 'joinLines',
@@ -80,7 +82,7 @@ export const MASTER_FIELDS = {
       headings: 'trailer plate, trailer, immatriculation remorque, remorque' },
     { key: 'usualDriverId', type: 'link', to: 'drivers', default: null, form: ['usual', 1],
       headings: 'driver, driver name, conducteur, chauffeur' },
-    documents, blockedReason, provisional, archived,
+    ownValues, documents, blockedReason, provisional, archived,
   ],
   carriers: [
     { key: 'name', type: 'text', form: ['details', 1], searched: true, inFacts: true,
@@ -92,7 +94,7 @@ export const MASTER_FIELDS = {
       headings: 'alert email, email, emails, e-mail address, contact email, mail, courriel, courriels, adresse e-mail' },
     { key: 'phone', type: 'text', format: 'phone', default: '', hint: 'phone', form: ['details', 3], listColumn: 2, inFacts: true,
       headings: 'phone no, telephone no, tel, mobile, contact phone, portable' },
-    documents,
+    ownValues, documents,
     // An archived carrier is an inactive one.
     { key: 'active', type: 'yesNo', default: true, merge: 'defaultWins', headings: 'actif' },
   ],
@@ -104,7 +106,7 @@ export const MASTER_FIELDS = {
       headings: 'driving licence no, driver licence no, driver’s licence no, n° permis de conduire, driving licence, driver’s licence, permis de conduire, licence, permis' },
     { key: 'licenceExpiry', type: 'date', form: ['details', 3], listColumn: 3, labelled: true, inFacts: true,
       headings: 'driving licence expiry, driver licence expiry, driver’s licence expiry, validité permis de conduire, expiry' },
-    documents, blockedReason, provisional, archived,
+    ownValues, documents, blockedReason, provisional, archived,
   ],
   depots: [
     { key: 'name', type: 'text', form: ['details', 1], searched: true, inFacts: true,
@@ -129,7 +131,7 @@ export const MASTER_FIELDS = {
     { key: 'densityKgPerLitre', type: 'number', min: 0.01, max: 14, default: null, hint: 'densityKgPerLitre',
       form: ['details', 3], listColumn: 3, labelled: true, inFacts: 'ifSet',
       headings: 'density, density at 15 °C, specific gravity, relative density, SG, densité, densité à 15 °C, masse volumique' },
-    archived,
+    ownValues, archived,
   ],
   documentTypes: [
     { key: 'name', type: 'localizedText', form: ['details', 1], searched: true },

@@ -13,6 +13,7 @@ import {
 import { voidedSchema } from './report.types';
 import { sheetSchema } from './sheet.types';
 import { templateSchema } from './template.types';
+import { ownFieldSchema } from './own-field.types';
 
 export const syncQuerySchema = z.object({
   branchId: idSchema,
@@ -39,6 +40,7 @@ export const masterRecordsSchema = z.object({
   documentTypes: z.array(documentTypeSchema),
   templates: z.array(templateSchema),
   sheets: z.array(sheetSchema),
+  ownFields: z.array(ownFieldSchema),
 });
 export type MasterRecords = z.infer<typeof masterRecordsSchema>;
 export const syncEntitySchema = masterRecordsSchema.keyof();
@@ -58,6 +60,7 @@ const unreadableRecordSchema = z.object({
 export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
 
 export const masterPageSchema = masterRecordsSchema.extend({
+  ownFields: masterRecordsSchema.shape.ownFields.default([]),
   removed: z.array(z.object({ entity: syncEntitySchema, id: idSchema, mergedIntoId: idSchema.optional() })),
   /** Each is also in `removed`, or in its own list as a stand-in that clears no truck. */
   unreadable: z.array(unreadableRecordSchema).default([]),

@@ -19,14 +19,16 @@ import { requireCurrent } from './record-changes';
 import { checkRecord, requireScans } from './record-checks';
 import { countUses } from './record-links';
 import { isOneOf, selectRecords, tableOf } from './record-store';
-import { rewrite, writeRecords, type RecordWrite } from './record-writer';
+import { rewrite, withStoredValues, writeRecords, type RecordWrite } from './record-writer';
+import { requireOwnValues } from '../own-fields/check-values';
 
 export async function createRecord<Kind extends RecordKind>(
   { db, media }: Resources,
   caller: Caller,
   kind: Kind,
-  fields: FieldsOf<Kind> & { id?: string },
+  sent: FieldsOf<Kind> & { id?: string },
 ): Promise<RecordOf[Kind]> {
+  const fields = withStoredValues(sent);
   const id = fields.id ?? randomUUID();
   const write: RecordWrite<Kind> = { id, fields };
   await requireScans(media, caller.orgId, write.fields);
@@ -34,6 +36,7 @@ export async function createRecord<Kind extends RecordKind>(
     const earlier = fields.id && (await findRecord(change.tx, caller, kind, id));
     if (earlier) return repeatedCreation(earlier, fields);
     await checkRecord(change.tx, caller, id, write.fields);
+    await requireOwnValues(change.tx, caller.orgId, kind, write.fields);
     await writeRecords(change, kind, [write], 'edit');
     return readRecord(change.tx, caller, kind, id);
   });
@@ -49,10 +52,11 @@ export async function updateRecord<Kind extends RecordKind>(
   await requireScans(media, caller.orgId, patch);
   return changeAs(db, caller, async (change) => {
     const before = await readRecord(change.tx, caller, kind, id);
-    if (alreadyHas(before, patch)) return before;
+    if (alreadyHas(before, withStoredValues(patch, before))) return before;
     await requireCurrent(change.tx, kind, before, revision);
     const write = rewrite<Kind>(before, patch);
     await checkRecord(change.tx, caller, id, write.fields, before);
+    await requireOwnValues(change.tx, caller.orgId, kind, write.fields, before);
     await writeRecords(change, kind, [write], 'edit');
     return readRecord(change.tx, caller, kind, id);
   });

@@ -1,17 +1,4 @@
-import {
-  changedFields,
-  fieldNamesOf,
-  plateKey,
-  recordName,
-  searchedTexts,
-  searchKey,
-  sortKey,
-  type AnyFields,
-  type FieldsOf,
-  type RecordChange,
-  type RecordKind,
-  type RecordOf,
-} from '@loadgate/shared';
+import { changedFields, fieldNamesOf, plateKey, recordName, searchedTexts, searchKey, sortKey, type AnyFields, type FieldsOf, type RecordChange, type RecordKind, type RecordOf, withOwnValues } from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../../database/connection';
@@ -38,13 +25,17 @@ export interface RecordWrite<Kind extends RecordKind> {
   mergedName?: string;
 }
 
+/** A request with its `fields` as they would be stored: it changes only the keys that it names. */
+export const withStoredValues = <Sent extends AnyFields>(sent: Sent, before: AnyFields = {}): Sent =>
+  sent.fields ? { ...sent, fields: withOwnValues(before.fields, sent.fields) } : sent;
+
 /** The write that applies a patch to a stored record. */
 export function rewrite<Kind extends RecordKind>(
   before: RecordOf[Kind],
   patch: AnyFields,
 ): RecordWrite<Kind> {
   // A stored record holds its own kind's fields, which the compiler cannot see for a kind that is still open.
-  const fields = { ...before, ...patch } as AnyFields as FieldsOf<Kind>;
+  const fields = { ...before, ...withStoredValues(patch, before) } as AnyFields as FieldsOf<Kind>;
   return { id: before.id, before, fields };
 }
 
@@ -107,7 +98,7 @@ function toRow<Kind extends RecordKind>(kind: Kind, write: RecordWrite<Kind>) {
   // Object.assign, because a spread followed by more fields costs V8 a new hidden class for every row.
   // The new revision comes last, since `fields` may be a whole stored record.
   const stamp = { id, revision, event, changes, mergedName, mergedIntoId: removal?.mergedIntoId };
-  return [Object.assign({}, fields, searchColumns(kind, fields), stamp)];
+  return [Object.assign({ fields: {} }, fields, searchColumns(kind, fields), stamp)];
 }
 
 /**

@@ -1,14 +1,15 @@
 import type { MasterRecords, RecordKind, SyncEntity } from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
-import { depots } from '../../models/master-data.table';
+import { depots, ownFields } from '../../models/master-data.table';
 import { sheets } from '../../models/sheets.table';
 import { templates, templateVersions } from '../../models/templates.table';
 import { isoInstant, recordJson, storedJson, tableOf } from '../master-data/record-store';
+import { ownFieldJson } from '../own-fields/read-own-fields';
 
 /** Where one kind of cached record comes from. */
 export interface MasterSource<Entity extends SyncEntity = SyncEntity> {
   entity: Entity;
-  table: ReturnType<typeof tableOf> | typeof templates | typeof sheets;
+  table: ReturnType<typeof tableOf> | typeof templates | typeof sheets | typeof ownFields;
   record: SQL<MasterRecords[Entity][number]>;
   /** Which rows a branch's tablets hold, tombstones aside. All, by default. */
   held?: (branchId: string) => SQL;
@@ -64,4 +65,5 @@ export const MASTER_SOURCES: MasterSource[] = [
   },
   plain('vehicles'),
   plain('drivers'),
+  { entity: 'ownFields', table: ownFields, record: ownFieldJson, weight: 10 },
 ];

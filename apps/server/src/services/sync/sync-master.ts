@@ -170,10 +170,13 @@ export async function syncMaster(
     documentTypes: [],
     templates: [],
     sheets: [],
+    ownFields: [],
     removed: [],
   };
   const idle = !position.round && position.from === changeNumber;
   const round = idle ? undefined : await fillPage(db, caller.orgId, content, position, start, limit);
+  // Release 0.2.0 refuses a page that removes a kind of record that it does not know.
+  if (format === undefined) content.removed = content.removed.filter(({ entity }) => entity !== 'ownFields');
   return {
     ...withholdTemplates(content, format),
     cursor: writeCursor({ epoch, branchId, format, from: round ? position.from : start.to, round }),

@@ -8,6 +8,7 @@ import { byField, byItem, byLanguage, type JoinRule } from './join-edits';
 const RULES: { [Type in FieldDescriptor['type']]?: unknown } = {
   localizedText: byLanguage,
   documents: byItem<HeldDocument>(({ typeId }) => typeId),
+  ownValues: byField(),
   emails: byItem<string>(String),
   choices: byItem<string>(String),
 };

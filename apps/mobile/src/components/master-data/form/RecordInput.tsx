@@ -98,6 +98,7 @@ export function RecordInput(props: RecordInputProps): ReactElement | null {
       return <LinkInput {...props} descriptor={descriptor} />;
     case 'capacities':
     case 'documents':
+    case 'ownValues':
       // They have a section of their own.
       return null;
   }
