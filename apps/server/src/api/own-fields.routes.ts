@@ -1,6 +1,11 @@
 import { routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
-import { createOwnField, readOwnField, removeOwnField, updateOwnField } from '../services/own-fields/edit-own-fields';
+import {
+  createOwnField,
+  readOwnField,
+  removeOwnField,
+  updateOwnField,
+} from '../services/own-fields/edit-own-fields';
 import { readOwnFields } from '../services/own-fields/read-own-fields';
 import { implement } from './support/implement';
 

@@ -1,4 +1,14 @@
-import type { DocumentType, HazardClass, FieldChanges, HeldDocument, LocalizedText, RecordChange, VehicleType, OwnField, OwnValues } from '@loadgate/shared';
+import type {
+  DocumentType,
+  HazardClass,
+  FieldChanges,
+  HeldDocument,
+  LocalizedText,
+  RecordChange,
+  VehicleType,
+  OwnField,
+  OwnValues,
+} from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

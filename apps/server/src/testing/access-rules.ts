@@ -40,7 +40,9 @@ export async function createWorld(server: TestServer, plate: string) {
     documentTypes: (
       await api.documentTypes.create({ body: { name: { en: `Permit of ${plate}` }, appliesTo: ['trailer'] } })
     ).id,
-    ownField: (await api.ownFields.create({ body: { kind: 'vehicles', type: 'text', label: `Tag of ${plate}` } })).id,
+    ownField: (
+      await api.ownFields.create({ body: { kind: 'vehicles', type: 'text', label: `Tag of ${plate}` } })
+    ).id,
     template: gate.template.id,
     sheet: sheet.id,
     libraryPath,
@@ -163,8 +165,13 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
   'ownFields.list': own('ima'),
   'ownFields.create': own('ma', () => ({ body: newField() })),
   'ownFields.get': ofOrg('ima', byId('ownField')),
-  'ownFields.update': ofOrg('ma', byId('ownField', () => ({ label: unique() }))),
-  'ownFields.remove': ofOrg('ma', ({ api }) => made(api.ownFields.create({ body: { ...newField(), kind: 'carriers' } }))),
+  'ownFields.update': ofOrg(
+    'ma',
+    byId('ownField', () => ({ label: unique() })),
+  ),
+  'ownFields.remove': ofOrg('ma', ({ api }) =>
+    made(api.ownFields.create({ body: { ...newField(), kind: 'carriers' } })),
+  ),
 
   'branches.list': own('ima'),
   'branches.create': own('a', () => ({ body: { name: unique() } })),

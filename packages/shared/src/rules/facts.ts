@@ -95,12 +95,12 @@ export function factsFrom({
     trailer: trailer && unitFacts(trailer),
     carrier: {
       ...copyFacts('carriers', carrier),
-...ownValues('carriers', carrier),
+      ...ownValues('carriers', carrier),
       documents: requiredDocuments('carrier', carrier.documents, documentTypes),
     },
     driver: {
       ...copyFacts('drivers', driver),
-...ownValues('drivers', driver),
+      ...ownValues('drivers', driver),
       documents: requiredDocuments('driver', driver.documents, documentTypes),
     },
     depot: copyFacts('depots', depot),
@@ -109,7 +109,7 @@ export function factsFrom({
     ...(compartmentProducts && {
       compartmentProducts: mapCompartments(compartmentProducts, (own) => ({
         ...copyFacts('products', own),
-...ownValues('products', own),
+        ...ownValues('products', own),
         id: own.id,
       })),
     }),

@@ -44,7 +44,10 @@ export const factsSchema = z.object({
   /** Only the compartments that do not take `product`. */
   compartmentProducts: byCompartment(productFactsSchema.extend({ id: idSchema })).optional(),
   /** What the values under `fields` mean. */
-  ownFields: z.array(ownFieldFactSchema).max(OWN_FIELD_KINDS.length * LIMITS.ownFields).optional(),
+  ownFields: z
+    .array(ownFieldFactSchema)
+    .max(OWN_FIELD_KINDS.length * LIMITS.ownFields)
+    .optional(),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

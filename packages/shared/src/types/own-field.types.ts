@@ -52,15 +52,17 @@ export type OwnField = z.infer<typeof ownFieldSchema>;
 const sentLabel = z.union([label, nameSchema]);
 
 /** A key or a choice's value that is left out is made from its label. A new field goes last. */
-export const ownFieldRequestSchema = ownFieldSchema.pick({ kind: true, type: true, unit: true, inList: true, archived: true }).extend({
-  key: ownKeySchema.optional(),
-  label: sentLabel,
-  choices: z
-    .array(z.union([z.object({ value: nameSchema.optional(), label: sentLabel }), nameSchema]))
-    .max(LIMITS.ownFieldChoices)
-    .default([]),
-  position: ownFieldSchema.shape.position.unwrap().optional(),
-});
+export const ownFieldRequestSchema = ownFieldSchema
+  .pick({ kind: true, type: true, unit: true, inList: true, archived: true })
+  .extend({
+    key: ownKeySchema.optional(),
+    label: sentLabel,
+    choices: z
+      .array(z.union([z.object({ value: nameSchema.optional(), label: sentLabel }), nameSchema]))
+      .max(LIMITS.ownFieldChoices)
+      .default([]),
+    position: ownFieldSchema.shape.position.unwrap().optional(),
+  });
 export type OwnFieldRequest = z.infer<typeof ownFieldRequestSchema>;
 
 /** The records of an inspection that can have such fields. */

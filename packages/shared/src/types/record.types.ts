@@ -47,7 +47,9 @@ export type FieldsOf<Kind extends RecordKind> = Fields[Kind];
 export type RecordField = { [Kind in RecordKind]: keyof Fields[Kind] }[RecordKind];
 export type MasterField = FieldDescriptor & { key: RecordField };
 /** Values by field, such as a patch or a form holds. It does not tell the kind, so pass that beside it. */
-export type AnyFields = { [Field in RecordField]?: Extract<Required<MasterRecord>, Record<Field, unknown>>[Field] };
+export type AnyFields = {
+  [Field in RecordField]?: Extract<Required<MasterRecord>, Record<Field, unknown>>[Field];
+};
 
 export const RECORD_FIELDS = {
   vehicles: vehicleFieldsSchema,

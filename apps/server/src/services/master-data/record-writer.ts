@@ -1,4 +1,18 @@
-import { changedFields, fieldNamesOf, plateKey, recordName, searchedTexts, searchKey, sortKey, type AnyFields, type FieldsOf, type RecordChange, type RecordKind, type RecordOf, withOwnValues } from '@loadgate/shared';
+import {
+  changedFields,
+  fieldNamesOf,
+  plateKey,
+  recordName,
+  searchedTexts,
+  searchKey,
+  sortKey,
+  type AnyFields,
+  type FieldsOf,
+  type RecordChange,
+  type RecordKind,
+  type RecordOf,
+  withOwnValues,
+} from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../../database/connection';

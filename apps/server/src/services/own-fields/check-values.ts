@@ -1,11 +1,26 @@
-import { ownValueOf, ownValueSchema, fieldErrorMap, type AnyFields, type RecordKind, type Translate } from '@loadgate/shared';
+import {
+  ownValueOf,
+  ownValueSchema,
+  fieldErrorMap,
+  type AnyFields,
+  type RecordKind,
+  type Translate,
+} from '@loadgate/shared';
 import type { Db } from '../../database/connection';
 import { RequestError, type Wording } from '../support/request-error';
 import { readOwnFields } from './read-own-fields';
 
 /** Refuses a new value that does not suit its field, or that no field in use is for. */
-export async function requireOwnValues(tx: Db, orgId: string, kind: RecordKind, record: AnyFields, before: AnyFields = {}) {
-  const changed = Object.entries(record.fields ?? {}).filter(([key, value]) => value !== ownValueOf(before, key));
+export async function requireOwnValues(
+  tx: Db,
+  orgId: string,
+  kind: RecordKind,
+  record: AnyFields,
+  before: AnyFields = {},
+) {
+  const changed = Object.entries(record.fields ?? {}).filter(
+    ([key, value]) => value !== ownValueOf(before, key),
+  );
   if (changed.length === 0) return;
   const inUse = (await readOwnFields(tx, orgId)).filter((field) => field.kind === kind && !field.archived);
   const fields: Record<string, Wording> = {};
@@ -14,7 +29,8 @@ export async function requireOwnValues(tx: Db, orgId: string, kind: RecordKind, 
     const schema = field && ownValueSchema(field);
     if (schema?.safeParse(value).success) continue;
     fields[`fields.${key}`] = (t: Translate) =>
-      schema?.safeParse(value, { error: fieldErrorMap(t) }).error?.issues[0]?.message ?? t('field.custom.unknownField');
+      schema?.safeParse(value, { error: fieldErrorMap(t) }).error?.issues[0]?.message ??
+      t('field.custom.unknownField');
   }
   if (Object.keys(fields).length > 0) throw new RequestError(422, 'invalidRequest', { fields });
 }

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { freeKeyFor, labelIn, LIMITS, ownFieldProblems, settledChoices, type OwnField, type OwnFieldRequest, type Translate } from '@loadgate/shared';
+import {
+  freeKeyFor,
+  labelIn,
+  LIMITS,
+  ownFieldProblems,
+  settledChoices,
+  type OwnField,
+  type OwnFieldRequest,
+  type Translate,
+} from '@loadgate/shared';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { ownFields } from '../../models/master-data.table';
@@ -69,10 +78,16 @@ export function updateOwnField(
     const after = { ...settled({ ...before, ...patch }, caller, before), key: before.key, position };
     if (alreadyHas(before, after)) return before;
     requireRevision(before, revision);
-    requireSound(after, all.filter((field) => field !== before));
+    requireSound(
+      after,
+      all.filter((field) => field !== before),
+    );
     await requireHarmless(tx, before, after);
     const stamp = { changeNumber, revision: before.revision + 1, updatedAt: new Date() };
-    await tx.update(ownFields).set({ ...after, ...stamp }).where(eq(ownFields.id, id));
+    await tx
+      .update(ownFields)
+      .set({ ...after, ...stamp })
+      .where(eq(ownFields.id, id));
     return readOwnField(tx, caller, id);
   });
 }

@@ -6,7 +6,12 @@ import { columnOf, liveIn, tableOf } from '../master-data/record-store';
 import { RequestError } from '../support/request-error';
 
 /** Refuses if a published template reads the field as `reads` says. A retired one counts, since it can be brought back. */
-async function requireNoTemplate(tx: Db, field: OwnField, path: string, reads: (sections: Section[]) => boolean) {
+async function requireNoTemplate(
+  tx: Db,
+  field: OwnField,
+  path: string,
+  reads: (sections: Section[]) => boolean,
+) {
   const { name, sections, templateId, version } = templateVersions;
   const mentioning = await tx
     .select({ name, sections })

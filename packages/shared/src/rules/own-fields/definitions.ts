@@ -59,8 +59,10 @@ export interface OwnFieldProblem {
   key: 'nameInOneLanguage' | 'fieldKeyTaken' | 'labelTwice' | 'noChoices';
 }
 
-const wordings = (label: LocalizedText) => Object.values(label).flatMap((text) => foldText(text.trim()) || []);
-const shareWording = (a: LocalizedText, b: LocalizedText) => wordings(a).some((text) => wordings(b).includes(text));
+const wordings = (label: LocalizedText) =>
+  Object.values(label).flatMap((text) => foldText(text.trim()) || []);
+const shareWording = (a: LocalizedText, b: LocalizedText) =>
+  wordings(a).some((text) => wordings(b).includes(text));
 
 /** Labels must differ, or an import could not tell which column or choice is meant. The form and the server both ask. */
 export function ownFieldProblems(field: OwnFieldFact, others: readonly OwnFieldFact[]): OwnFieldProblem[] {
