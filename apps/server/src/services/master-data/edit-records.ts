@@ -28,7 +28,7 @@ export async function createRecord<Kind extends RecordKind>(
   kind: Kind,
   sent: FieldsOf<Kind> & { id?: string },
 ): Promise<RecordOf[Kind]> {
-  const fields = withStoredValues(sent);
+  const fields = withStoredValues(sent as typeof sent & AnyFields);
   const id = fields.id ?? randomUUID();
   const write: RecordWrite<Kind> = { id, fields };
   await requireScans(media, caller.orgId, write.fields);
