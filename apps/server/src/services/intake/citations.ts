@@ -9,6 +9,7 @@ import {
   type RecordOf,
   type Submission,
   type Visit,
+  type OwnField,
 } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
@@ -18,6 +19,7 @@ import { prepared } from '../../database/prepared';
 import { lastRestoredAt } from '../../models/restores.table';
 import { criticalSightingsAt, sightingsOfReports, type NamedSighting } from '../defects/cited-defects';
 import { recordJson, tableOf } from '../master-data/record-store';
+import { ownFieldsOf } from '../own-fields/read-own-fields';
 
 const CITED_IDS = [
   'id',
@@ -56,6 +58,7 @@ export interface Cited {
   depot: RecordOf['depots'] | null;
   product: RecordOf['products'] | null;
   documentTypes: RecordOf['documentTypes'][];
+  ownFields: OwnField[];
   /** True for a former branch too: a tablet that was offline cannot know that a depot has moved. */
   depotIsInBranch: boolean;
   lookalikes: Lookalikes;
@@ -159,6 +162,7 @@ const selectCited = prepared<Cited, { citations: string }>(
     ${record('products', 'productId')} as product,
     (select coalesce(json_agg(${recordJson('documentTypes')} order by ${documentTypes.id}), '[]') from ${documentTypes}
      where org_id = c."orgId" and deleted_at is null) as "documentTypes",
+    ${ownFieldsOf(sql`c."orgId"`)} as "ownFields",
     coalesce((select c."branchId" = any(former_branch_ids || branch_id) from depots where id = c."depotId"), false) as "depotIsInBranch",
     json_build_object('vehicles', ${samePlates}, 'drivers', ${blockedDrivers}) as lookalikes,
     (select json_build_object('orgId', org_id, 'branchId', branch_id, 'vehicleId', vehicle_id, 'trailerId', trailer_id)
