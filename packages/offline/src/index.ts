@@ -21,6 +21,7 @@ export type {
   UnlistedUnit,
   WrongEntry,
 } from './inspections/draft';
+export { draftLoad, withCompartmentFilled } from './inspections/draft-load';
 export { chosenAtGate } from './inspections/draft-facts';
 export { followUpsOf } from './inspections/follow-ups';
 export { needsManager, type LocalInspection, type QueueState, type UploadState } from './inspections/queue';

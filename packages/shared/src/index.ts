@@ -113,6 +113,7 @@ export * from './wording/condition-wording';
 export * from './wording/field-errors';
 export * from './wording/formats';
 export * from './wording/inspection-wording';
+export * from './wording/load-wording';
 export * from './wording/qr-code';
 export { defectHoldersText, foundOnText, recheckText, verdictText } from './wording/recheck-wording';
 export * from './wording/record-wording';

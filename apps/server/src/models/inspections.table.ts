@@ -1,5 +1,5 @@
 import type { InspectionResult, LocalizedText, MediaEntry, Report } from '@loadgate/shared';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -34,6 +34,12 @@ export const searchTerms = sql`(nok_point_ids || array_remove(array[
   branch_id::text, depot_id::text, carrier_id::text, driver_id::text, vehicle_id::text, trailer_id::text,
   product_id::text, template_id::text, inspector_id::text, result], null))`;
 
+const otherProducts = sql`jsonb_path_query_array(compartment_product_ids, '$.*')`;
+
+/** A condition on `inspections`: a compartment takes this product beside the main one. */
+export const hasOtherProduct = (id: string | SQL) =>
+  sql`(compartment_product_ids is not null and ${otherProducts} @> to_jsonb(${id}::text))`;
+
 /** What lists and filters need, kept narrow. No row is ever deleted, and its labels and result never change. */
 export const inspections = pgTable(
   'inspections',
@@ -46,6 +52,8 @@ export const inspections = pgTable(
     trailerId: uuid(),
     driverId: uuid().notNull(),
     productId: uuid(),
+    /** Null unless the compartments differ. */
+    compartmentProductIds: jsonb().$type<Report['compartmentProductIds']>(),
     templateId: uuid().notNull(),
     templateVersion: integer().notNull(),
     inspectorId: uuid().notNull(),
@@ -87,6 +95,9 @@ export const inspections = pgTable(
     index('inspections_product')
       .on(table.productId, table.effectiveAt)
       .where(sql`product_id is not null`),
+    index('inspections_other_products')
+      .using('gin', otherProducts)
+      .where(sql`compartment_product_ids is not null`),
     index('inspections_template').on(table.templateId, table.effectiveAt),
     index('inspections_inspector').on(table.inspectorId, table.effectiveAt),
     index('inspections_result').on(table.orgId, table.result, table.effectiveAt),

@@ -14,7 +14,15 @@ import {
 import type { Draft } from './draft';
 import type { OutboxEntry } from './stored-inspection';
 
-const CARRY_FIELDS = ['vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId', 'template'] as const;
+const CARRY_FIELDS = [
+  'vehicleId',
+  'trailerId',
+  'carrierId',
+  'driverId',
+  'productId',
+  'compartmentProductIds',
+  'template',
+] as const;
 
 export const carriesAnswers = ({ answers }: Draft) => answers.some(({ carriedFrom }) => carriedFrom);
 

@@ -1,4 +1,4 @@
-import { dayIn, isWorse, recordFindings, resultOf, type Facts } from '@loadgate/shared';
+import { compartmentRecords, dayIn, isWorse, recordFindings, resultOf, type Facts } from '@loadgate/shared';
 import { dequal } from 'dequal';
 import { activeBranchOf, type Accounts } from '../accounts/accounts';
 import type { Settings } from '../accounts/settings';
@@ -18,12 +18,20 @@ const CITED_IDS = ['vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId
 
 /** Replaces the id of each merged record with that of the record that was kept. */
 function withMergesFollowed(draft: Draft, mergedInto: MasterData['mergedInto']): Draft {
-  return CITED_IDS.reduce((followed, field) => {
+  function keptFor<Id extends string | null>(first: Id) {
     // A set's loop also visits what is added to it, and each id only once.
-    const chain = new Set([draft[field]]);
+    const chain = new Set<Id | string>([first]);
     for (const id of chain) chain.add(mergedInto.get(id) ?? id);
-    return chain.size > 1 ? { ...followed, [field]: [...chain].at(-1) } : followed;
+    return [...chain].at(-1) ?? first;
+  }
+  const followed = CITED_IDS.reduce((sofar, field) => {
+    const id = keptFor(draft[field]);
+    return id === draft[field] ? sofar : { ...sofar, [field]: id };
   }, draft);
+  const compartmentProductIds = compartmentRecords(draft, keptFor);
+  return dequal(compartmentProductIds, draft.compartmentProductIds)
+    ? followed
+    : { ...followed, compartmentProductIds };
 }
 
 export type CurrentRecords = ReturnType<typeof followRecords>;

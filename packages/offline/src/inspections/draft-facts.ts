@@ -7,6 +7,7 @@ import {
   fitsUnits,
   isSameDriver,
   isSameName,
+  loadsOf,
   plateKey,
   unitsOf,
   type DocumentFact,
@@ -14,8 +15,10 @@ import {
   type FactSources,
   type Unit,
 } from '@loadgate/shared';
+import { dequal } from 'dequal';
 import type { MasterData } from '../cache/master-data';
 import type { DraftFields } from './draft';
+import { draftLoad } from './draft-load';
 import { hasUnansweredGap, withSupplied } from './supplied-facts';
 
 type Records = Pick<
@@ -97,6 +100,8 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
   const { vehicle, trailer = null, driver } = chosenAtGate(fields, records);
   const carrier = records.carriers.get(fields.carrierId) ?? asSource(seen?.carrier);
   if (!seen || !template || !vehicle || !driver || !carrier) return null;
+  const load = draftLoad(fields, { vehicle, trailer }, records);
+  if (!dequal(load.compartmentProductIds, fields.compartmentProductIds)) return null;
   const onRecord = factsFrom({
     vehicle,
     trailer,
@@ -104,6 +109,7 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
     driver,
     depot: records.depots.get(fields.depotId) ?? seen.depot,
     product: records.products.get(fields.productId) ?? seen.product,
+    compartmentProducts: load.compartmentProducts,
     documentTypes: records.documentTypes.all,
   });
   const gaps = factGaps(template.sections, onRecord);
@@ -111,10 +117,7 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
   const facts = withSupplied(onRecord, gaps, supplied);
   const holds =
     fitsUnits(fields.templateVehicleTypes, unitTypes) &&
-    fitsLoad(fields.templateLoads, {
-      productId: fields.productId,
-      hazardClass: facts.product?.hazardClass,
-    }) &&
+    fitsLoad(fields.templateLoads, ...loadsOf(fields.productId, facts)) &&
     !hasUnansweredGap(gaps, supplied, onRecord);
   return holds ? facts : null;
 }

@@ -9,6 +9,7 @@ import type {
   Sheet,
   Stop,
   Subject,
+  Submission,
   LoadLimits,
   TemplateSnapshot,
   Vehicle,
@@ -37,6 +38,8 @@ export interface DraftFields {
   carrierId: string | null;
   driverId: string | null;
   productId: string | null;
+  /** Absent while every compartment takes that product. */
+  compartmentProductIds?: Submission['compartmentProductIds'];
   /** What was typed in at the gate, for an id that master data does not have. */
   unlisted: { vehicle?: UnlistedUnit; trailer?: UnlistedUnit; driver?: UnlistedDriver };
   /** The fields that the inspector chose, rather than the truck filled in. Choosing another truck keeps them. */

@@ -1,4 +1,4 @@
-import { answerKey, evaluateInspection, type Evaluation, type Stop } from '@loadgate/shared';
+import { answerKey, evaluateInspection, loadKeyOf, type Evaluation, type Stop } from '@loadgate/shared';
 import type { DraftFields } from './draft';
 
 export const SIGNERS = ['inspectorSig', 'driverSig'] as const;
@@ -11,9 +11,9 @@ type Stated = DraftFields & { stopped?: Stop };
  * which critical points were left unchecked.
  */
 export function statementOf(draft: Stated, evaluation: Evaluation | null): string {
-  const { vehicleId, trailerId, carrierId, driverId, productId, depotId, template } = draft;
+  const { vehicleId, trailerId, carrierId, driverId, depotId, template } = draft;
   return JSON.stringify([
-    [vehicleId, trailerId, carrierId, driverId, productId, depotId],
+    [vehicleId, trailerId, carrierId, driverId, loadKeyOf(draft), depotId],
     [template?.id, template?.version],
     evaluation?.result,
     evaluation?.findings

@@ -6,6 +6,7 @@ import {
   factGaps,
   factsFrom,
   LIMITS,
+  mapCompartments,
   NO_DRIVER,
   NO_TEMPLATE,
   photoIdsOf,
@@ -19,6 +20,7 @@ import {
 import type { MasterData } from '../cache/master-data';
 import type { Draft } from './draft';
 import { chosenAtGate } from './draft-facts';
+import { draftLoad } from './draft-load';
 import { typedNoks } from './stranded-defects';
 import { withSupplied } from './supplied-facts';
 
@@ -38,7 +40,19 @@ function factsSoFar(draft: Draft, records: MasterData): Facts | null {
   if (!vehicle || !carrier || !depot) return null;
   const product = records.products.get(draft.productId) ?? null;
   const documentTypes = records.documentTypes.all;
-  const facts = factsFrom({ vehicle, trailer, carrier, driver, depot, product, documentTypes });
+  const compartmentProducts = product
+    ? draftLoad(draft, { vehicle, trailer }, records).compartmentProducts
+    : undefined;
+  const facts = factsFrom({
+    vehicle,
+    trailer,
+    carrier,
+    driver,
+    depot,
+    product,
+    compartmentProducts,
+    documentTypes,
+  });
   return withSupplied(facts, factGaps(draft.template?.sections ?? [], facts), draft.supplied);
 }
 
@@ -59,6 +73,8 @@ function withDetails(draft: Draft, { records, evaluatedOn }: Gate): Detailed | n
     driverId: isNamed ? draft.driverId : noDriverId,
     trailerId: facts.trailer && draft.trailerId,
     productId: facts.product && draft.productId,
+    compartmentProductIds:
+      facts.compartmentProducts && mapCompartments(facts.compartmentProducts, ({ id }) => id),
   };
 }
 

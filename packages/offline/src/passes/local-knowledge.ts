@@ -1,10 +1,11 @@
 import {
   plateKey,
   plateKeysOf,
+  productTag,
   type OpenDefect,
+  type ParsedPassCode,
   type PassKnowledge,
   type PassVisit,
-  type ParsedPassCode,
 } from '@loadgate/shared';
 import type { MasterData } from '../cache/master-data';
 import type { CitedHolder } from '../defects/draft-holders';
@@ -25,7 +26,13 @@ export const ownVisits = (entries: readonly OutboxEntry[], branchId: string): Pa
 /** An inspection that this device knows only by its code. */
 export function scannedVisit({ claims, keyId }: ParsedPassCode, master: MasterData): PassVisit {
   const { inspectionId, branchId, depotId, productId, plate, trailerPlate, issuedAt, validUntil } = claims;
-  const productName = master.products.get(productId)?.name ?? null;
+  const others = (claims.productTags ?? []).map((tag) =>
+    master.products.all.find(({ id }) => productTag(id) === tag),
+  );
+  const products = [master.products.get(productId), ...others];
+  const productName = products.some(Boolean)
+    ? products.map((product) => product?.name ?? '?').join(' + ')
+    : null;
   return {
     inspectionId,
     branchId,

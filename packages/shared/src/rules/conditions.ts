@@ -1,5 +1,5 @@
 import type { Facts, VehicleFacts } from '../types/facts.types';
-import type { Unit } from '../types/inspection.types';
+import type { Instance, Unit } from '../types/inspection.types';
 import type { HazardClass } from '../types/master-data.types';
 import type {
   Comparison,
@@ -10,6 +10,7 @@ import type {
 } from '../types/template.types';
 import type { Judgement } from './points/point-rules';
 import type { OwnFieldGap } from '../types/own-field.types';
+import { compartmentOf, productsOf } from './loads';
 
 /** Something that the template needs and master data does not say. Step 1 asks for it. */
 export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}` | OwnFieldGap;
@@ -23,6 +24,7 @@ export interface ConditionScope {
   facts: Facts;
   /** The vehicle or trailer that the current repeat is about. */
   unit: Unit | undefined;
+  instance?: Instance;
   judgeAnswerRule: (rule: AnswerRule) => Outcome;
 }
 
@@ -70,10 +72,21 @@ export function isOfClasses(
   return classes.some((listed) => listed.startsWith(`${actual}.`)) ? undefined : false;
 }
 
-function judgeHazardClass({ product }: Facts, classes: HazardClass[], negated: boolean): Outcome {
-  if (!product) return ['product'];
-  const listed = isOfClasses(product.hazardClass, classes);
-  return listed === undefined ? ['hazardClass'] : listed !== negated;
+/** A compartment's repeat asks about its own product. Elsewhere, one product of the load is enough to meet the rule. */
+function judgeHazardClass(
+  { facts, instance }: ConditionScope,
+  classes: HazardClass[],
+  negated: boolean,
+): Outcome {
+  if (!facts.product) return ['product'];
+  const compartment = compartmentOf(facts, instance);
+  if (compartment?.empty) return false;
+  const products = compartment?.product ? [compartment.product] : productsOf(facts);
+  const listed = products.map(({ hazardClass }) => isOfClasses(hazardClass, classes));
+  if (listed.includes(!negated)) return true;
+  if (!listed.includes(undefined)) return false;
+  // Step 1 asks for the main product's class alone.
+  return products[listed.indexOf(undefined)] === facts.product ? ['hazardClass'] : [];
 }
 
 function judgeRule(rule: ConditionRule, scope: ConditionScope): Outcome {
@@ -96,7 +109,7 @@ function judgeRule(rule: ConditionRule, scope: ConditionScope): Outcome {
     case 'fleet':
       return scope.facts.carrier.ownFleet === rule.ownFleet;
     case 'hazardClass':
-      return judgeHazardClass(scope.facts, rule.classes, Boolean(rule.not));
+      return judgeHazardClass(scope, rule.classes, Boolean(rule.not));
     default:
       return scope.judgeAnswerRule(rule);
   }

@@ -106,7 +106,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
             (beforeRepair !== undefined && meetsAnswerRule(rule, beforeRepair)) ||
             (unansweredMayMeetRules && judgement.problem === 'unanswered'),
         );
-      const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule };
+      const scope: ConditionScope = { facts, unit: instance?.unit, instance, judgeAnswerRule };
       if (judgeCondition(section.condition, scope) === false) continue;
 
       const checks: Check[] = [];

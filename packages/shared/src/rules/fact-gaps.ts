@@ -16,7 +16,7 @@ function sectionGaps(section: Section, facts: Facts): FactGap[] {
   const kind = section.repeat?.kind;
   return instancesOf(section, facts, []).flatMap((instance) => {
     // No point is answered yet, so a rule on an answer may go either way.
-    const scope: ConditionScope = { facts, unit: instance?.unit, judgeAnswerRule: () => [] };
+    const scope: ConditionScope = { facts, unit: instance?.unit, instance, judgeAnswerRule: () => [] };
     const shown = judgeCondition(section.condition, scope);
     if (shown === false) return [];
     const counted = unitsOf(facts).filter(({ unit }) => unit === instance?.unit);

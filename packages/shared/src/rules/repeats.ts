@@ -1,5 +1,5 @@
-import type { Facts } from '../types/facts.types';
-import type { Answer, Instance } from '../types/inspection.types';
+import type { Facts, VehicleFacts } from '../types/facts.types';
+import type { Answer, Instance, Unit } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
 import type { Section, VehicleAttribute } from '../types/template.types';
 import { emptyAnswer } from './answers';
@@ -24,6 +24,17 @@ function answeredCount(section: Section, answers: readonly Answer[], keyPrefix =
   return Math.min(highest, LIMITS.sectionRepeats);
 }
 
+const numberedParts = (kind: 'axle' | 'compartment', counted: { unit: Unit; count: number }[]): Instance[] =>
+  counted.flatMap(({ unit, count }) =>
+    countUpTo(count).map((number) => ({
+      key: `${unit}.${number}`,
+      kind,
+      unit,
+      number,
+      namesUnit: counted.length > 1,
+    })),
+  );
+
 /** The passes through a section, in order: a single `undefined` where it does not repeat. */
 export function instancesOf(
   section: Section,
@@ -47,15 +58,19 @@ export function instancesOf(
       count: attributeOf(unitFacts, REPEAT_ATTRIBUTES[kind]) ?? answeredCount(section, answers, `${unit}.`),
     }))
     .filter(({ count }) => count > 0);
-  return counted.flatMap(({ unit, count }) =>
-    countUpTo(count).map((number) => ({
-      key: `${unit}.${number}`,
-      kind,
-      unit,
-      number,
-      namesUnit: counted.length > 1,
-    })),
-  );
+  return numberedParts(kind, counted);
+}
+
+type Counted = Pick<VehicleFacts, 'compartments'> | null | undefined;
+
+/** Every compartment of a truck and its trailer. Where a count is unknown, the highest of the `named` keys gives it. */
+export function compartmentsOfTruck(units: Record<Unit, Counted>, named: readonly string[] = []): Instance[] {
+  const highest = (unit: Unit) =>
+    Math.max(0, ...named.map((key) => (key.startsWith(unit) ? Number(key.slice(unit.length + 1)) : 0)));
+  const counted = (['vehicle', 'trailer'] as const)
+    .map((unit) => ({ unit, count: units[unit] ? (units[unit].compartments ?? highest(unit)) : 0 }))
+    .filter(({ count }) => count > 0);
+  return numberedParts('compartment', counted);
 }
 
 /** Adds one item to a section that the inspector repeats by hand. */

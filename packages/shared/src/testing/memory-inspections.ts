@@ -2,6 +2,7 @@ import { unpackPhotos, type PhotoUpload } from '../api/photo-batch';
 import { routes } from '../api/routes';
 import { faultsOf } from '../rules/carrying/carry-rules';
 import { factsFrom } from '../rules/facts';
+import { compartmentRecords } from '../rules/loads';
 import { judgeSubmission } from '../rules/receipt/judge-submission';
 import { hasNoDriver, hasNoTemplate, NO_DRIVER, NO_TEMPLATE } from '../rules/turning-away';
 import { MANAGERS } from '../types/account.types';
@@ -50,6 +51,7 @@ export function inspectionHandlers(state: MemoryState) {
       carrier: known(recordOf('carriers', ids.carrierId)),
       depot: known(recordOf('depots', ids.depotId)),
       product: productId ? known(recordOf('products', productId)) : null,
+      compartmentProducts: compartmentRecords({ ...ids, productId }, (id) => known(recordOf('products', id))),
       documentTypes: liveRecords('documentTypes'),
     });
 

@@ -10,7 +10,7 @@ import {
   longTextSchema,
   shortTextSchema,
 } from './common.types';
-import { factsSchema, HOLDERS } from './facts.types';
+import { byCompartment, factsSchema, HOLDERS } from './facts.types';
 import { LIMITS } from './limits';
 import { templateSnapshotSchema } from './template.types';
 
@@ -137,6 +137,8 @@ export const submissionSchema = z.object({
   carrierId: idSchema,
   driverId: idSchema,
   productId: idSchema.nullable().default(null),
+  /** The compartments that take another product than `productId`, or stay empty. */
+  compartmentProductIds: byCompartment(idSchema).optional(),
   templateId: idSchema,
   templateVersion: z.int().min(1).max(1_000_000),
   startedAt: instantSchema,

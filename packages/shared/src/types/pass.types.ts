@@ -28,7 +28,7 @@ export const PASS_PROBLEMS = [
 ] as const;
 export type PassProblem = (typeof PASS_PROBLEMS)[number];
 
-/** Permission for one combination to load one product, once. */
+/** Permission for one combination to take one load, once. */
 export const passSchema = z.object({
   inspectionId: idSchema,
   number: z.string(),
@@ -66,6 +66,8 @@ const passVisitSchema = z.object({
   branchId: idSchema,
   depotId: idSchema,
   productId: idSchema.nullable(),
+  /** Of a load with several products. */
+  otherProductIds: z.array(idSchema).optional(),
   plate: z.string(),
   trailerPlate: z.string().nullable(),
   /** The ids of the vehicle and any trailer. */
@@ -159,6 +161,7 @@ export const clearanceSchema = z.object({
   plate: z.string().nullable(),
   trailerPlate: z.string().nullable(),
   productId: idSchema.nullable(),
+  otherProductIds: z.array(idSchema).optional(),
   depotId: idSchema.nullable(),
 });
 export type Clearance = z.infer<typeof clearanceSchema>;

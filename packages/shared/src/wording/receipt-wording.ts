@@ -1,5 +1,6 @@
 import { inEveryLanguage, type Translate } from '../i18n/translator';
 import type { Count } from '../rules/counts';
+import { productsOf } from '../rules/loads';
 import type { DecidingFact } from '../rules/receipt/recorded-facts';
 import type { LocalizedText } from '../types/common.types';
 import type { Facts } from '../types/facts.types';
@@ -24,7 +25,12 @@ function factName({ name, unit }: DecidingFact, t: Translate): string {
 function factValue({ name, unit }: DecidingFact, facts: Facts, t: Translate): string {
   const unknown = t('finding.notAsked.unknown');
   if (name === 'ownFleet') return t(`finding.notAsked.${facts.carrier.ownFleet ? 'ownFleet' : 'partner'}`);
-  if (!unit) return facts.product?.hazardClass ? hazardClassText(facts.product.hazardClass, { t }) : unknown;
+  if (!unit) {
+    const classes = productsOf(facts).map(({ hazardClass }) =>
+      hazardClass ? hazardClassText(hazardClass, { t }) : unknown,
+    );
+    return [...new Set(classes)].join(' + ') || unknown;
+  }
   const value = facts[unit]?.[name] ?? null;
   return value === null ? unknown : typeof value === 'number' ? String(value) : t(`vehicleType.${value}`);
 }

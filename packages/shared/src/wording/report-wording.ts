@@ -6,7 +6,8 @@ import type { Subject } from '../types/inspection.types';
 import type { Report } from '../types/report.types';
 import { carriedNotes } from './carried-wording';
 import { formatDay, formatInstant } from './formats';
-import { hazardClassText, type Reader } from './inspection-wording';
+import type { Reader } from './inspection-wording';
+import { loadRows } from './load-wording';
 
 export interface DetailRow {
   label: string;
@@ -24,7 +25,7 @@ export const subjectName = (subject: Subject, { t }: Pick<Reader, 't'>) =>
 /** Who, what, where and when, as the screen, the PDF and the mail list them. Times are the branch's. */
 export function reportDetails(report: Report, reader: Reader): DetailRow[] {
   const { t, language } = reader;
-  const { vehicle, trailer, carrier, driver, depot, product } = report.facts;
+  const { vehicle, trailer, carrier, driver, depot } = report.facts;
   const join = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
   const unit = ({ plate, type, fleetNumber, provisional }: VehicleFacts) =>
     join(plate, t(`vehicleType.${type}`), fleetNumber, provisional && t('reportText.unlisted'));
@@ -49,15 +50,7 @@ export function reportDetails(report: Report, reader: Reader): DetailRow[] {
             date: formatDay(driver.licenceExpiry, language),
           }),
     ],
-    [
-      t('reportText.product'),
-      product &&
-        join(
-          product.name,
-          product.unNumber,
-          product.hazardClass && hazardClassText(product.hazardClass, reader),
-        ),
-    ],
+    ...loadRows(report.facts, reader),
     [t('reportText.depot'), depot.name],
     [t('reportText.branch'), report.branchName],
     [t('reportText.inspector'), report.inspectorName],

@@ -5,6 +5,7 @@ import {
   inOwnDirection,
   isRightToLeft,
   lettersAndDigits,
+  productNamesOf,
   qrSvg,
   type Reader,
   type Report,
@@ -43,12 +44,12 @@ export function slipOf(report: Report, reader: Reader): PrintedPage {
     `<table>${rows.map(([label, value]) => `<tr><th>${text(label)}</th><td>${text(value ?? '')}</td></tr>`).join('')}</table>`;
   const time = (instant: string) => formatInstant(instant, language, report.timezone);
 
-  const { vehicle, trailer, carrier, product, depot } = report.facts;
+  const { vehicle, trailer, carrier, depot } = report.facts;
   const refused = report.result === 'fail';
   const pass = refused ? undefined : report.pass;
   const facts: Row[] = [
     [t('pass.validUntil'), pass && time(pass.validUntil)],
-    [t('reportText.product'), product?.name],
+    [t('reportText.product'), productNamesOf(report.facts)],
     [t('pass.orderNumber'), pass?.orderNumber],
     [t('holder.carrier'), carrier.name],
     [t('reportText.depot'), depot.name],

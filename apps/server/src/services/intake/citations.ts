@@ -1,20 +1,21 @@
 import {
   effectiveTime,
+  otherProductIdsOf,
   plateKey,
   type InspectionResult,
   type Language,
   type Lookalikes,
   type OpenDefect,
+  type OwnField,
   type RecordKind,
   type RecordOf,
   type Submission,
   type Visit,
-  type OwnField,
 } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { isWantedFile } from '../../models/inspections.table';
-import { documentTypes } from '../../models/master-data.table';
+import { documentTypes, products } from '../../models/master-data.table';
 import { prepared } from '../../database/prepared';
 import { lastRestoredAt } from '../../models/restores.table';
 import { criticalSightingsAt, sightingsOfReports, type NamedSighting } from '../defects/cited-defects';
@@ -43,6 +44,7 @@ export type Citation = Pick<Submission, (typeof CITED_IDS)[number] | 'templateVe
   effectiveAt: Date;
   /** The reports whose defects its rechecks name without a copy of their own. */
   recheckedIds: string[];
+  otherProductIds: string[];
 };
 
 /** What the organisation holds under each id of a submission: null where there is nothing, or it is another's. */
@@ -57,6 +59,8 @@ export interface Cited {
   driver: RecordOf['drivers'] | null;
   depot: RecordOf['depots'] | null;
   product: RecordOf['products'] | null;
+  /** Those of single compartments, by the id that was cited. Null where there are none. */
+  otherProducts: Record<string, RecordOf['products'] | null> | null;
   documentTypes: RecordOf['documentTypes'][];
   ownFields: OwnField[];
   /** True for a former branch too: a tablet that was offline cannot know that a depot has moved. */
@@ -101,6 +105,7 @@ export function citationOf(
     followsId: follows?.inspectionId ?? null,
     vehicleKey: facts && plateKey(facts.vehicle.plate),
     trailerKey: facts?.trailer ? plateKey(facts.trailer.plate) : undefined,
+    otherProductIds: otherProductIdsOf(submission),
     effectiveAt: effectiveTime(new Date(submission.submittedAt), receivedAt),
     recheckedIds: [
       ...new Set(submission.rechecks?.flatMap(({ defect, inspectionId }) => (defect ? [] : inspectionId))),
@@ -118,6 +123,12 @@ function record(kind: RecordKind, field: keyof Citation) {
   const table = tableOf(kind);
   return sql`(select ${recordJson(kind)} from ${table} where ${table.id} = ${idOf(kind, field)})`;
 }
+
+const otherProducts = sql`(
+  select json_object_agg(wanted.id, (select ${recordJson('products')} from ${products} where ${products.id} = (
+    select case when named.org_id = c."orgId" then coalesce(named.merged_into_id, named.id) end
+    from ${products} named where named.id = wanted.id)))
+  from unnest(c."otherProductIds") wanted(id))`;
 
 const plateKeyOf = (field: keyof Citation) =>
   sql`(select plate_key from vehicles where id = ${idOf('vehicles', field)})`;
@@ -160,6 +171,7 @@ const selectCited = prepared<Cited, { citations: string }>(
     ${record('drivers', 'driverId')} as driver,
     ${record('depots', 'depotId')} as depot,
     ${record('products', 'productId')} as product,
+    ${otherProducts} as "otherProducts",
     (select coalesce(json_agg(${recordJson('documentTypes')} order by ${documentTypes.id}), '[]') from ${documentTypes}
      where org_id = c."orgId" and deleted_at is null) as "documentTypes",
     ${ownFieldsOf(sql`c."orgId"`)} as "ownFields",
@@ -175,7 +187,7 @@ const selectCited = prepared<Cited, { citations: string }>(
     not exists(select from users where id = c."authorId") as "authorIsUnknown",
     exists(select from recovered_records
       where id in (c."vehicleId", c."trailerId", c."carrierId", c."driverId", c."depotId", c."productId")) as "citesRecovered"
-  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text, "templateVersion" integer, "effectiveAt" timestamptz, "recheckedIds" uuid[])) with ordinality as c
+  from rows from (json_to_recordset(${sql.placeholder('citations')}::text::json) as (${columns}, "vehicleKey" text, "trailerKey" text, "templateVersion" integer, "effectiveAt" timestamptz, "recheckedIds" uuid[], "otherProductIds" uuid[])) with ordinality as c
   order by c.ordinality`,
 );
 

@@ -24,7 +24,7 @@ import { plateValue, type ReportValue, reportValue } from '../reports/report-val
 import { newSightings, type NewSighting } from '../defects/sightings';
 import type { Visit } from '../defects/stored-visits';
 import { timeOrderedId } from '../support/time-ordered-id';
-import { combinationOf, type Judged } from './judge';
+import { combinationOf, loadOf, type Judged } from './judge';
 import { passRowOf } from './pass-row';
 
 type ContentRow = typeof inspectionContents.$inferInsert;
@@ -79,7 +79,7 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     vehicleId: records.vehicle.id,
     trailerId: records.trailer?.id,
     driverId: records.driver.id,
-    productId: records.product?.id,
+    ...loadOf(records),
     templateId: template.id,
     templateVersion: template.version,
     inspectorId: authorId,

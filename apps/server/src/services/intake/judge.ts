@@ -1,14 +1,16 @@
 import {
-  type AcceptedInspection,
+  compartmentRecords,
   factsFrom,
   hasNoDriver,
-  NO_DRIVER,
   isWorse,
   joinSightings,
   judgeSubmission,
+  mapCompartments,
+  NO_DRIVER,
   readerFor,
   refusalFields,
   settledFollowUp,
+  type AcceptedInspection,
   type Submission,
 } from '@loadgate/shared';
 import type { Caller } from '../access/policy';
@@ -33,6 +35,7 @@ export interface Arrival {
 type Required = 'branch' | 'author' | 'vehicle' | 'carrier' | 'depot';
 type Records = Omit<Cited, Required | 'driver'> & { [Name in Required]: NonNullable<Cited[Name]> } & {
   driver: typeof NO_DRIVER;
+  compartmentProducts: Record<string, Cited['product']> | undefined;
 };
 
 export interface Judged extends Arrival {
@@ -57,6 +60,7 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
     driverId: driver,
     depotId: depot,
     productId: cited.product ?? submission.productId === null,
+    compartmentProductIds: Object.values(cited.otherProducts ?? {}).every(Boolean),
     'follows.inspectionId': !cited.followed || cited.followed.orgId === sender.orgId,
   };
   const unknown = Object.entries(known).filter(([, record]) => !record);
@@ -68,7 +72,11 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
   // The restore may have undone the depot's move.
   if (!cited.depotIsInBranch && !mayRecover)
     throw new RequestError(422, 'depotOfOtherBranch', { field: 'depotId' });
-  return { ...cited, branch, author, vehicle, carrier, driver, depot };
+  const compartmentProducts = compartmentRecords(
+    submission,
+    (id) => cited.otherProducts?.[id] ?? cited.product,
+  );
+  return { ...cited, branch, author, vehicle, carrier, driver, depot, compartmentProducts };
 }
 
 /** A merged record's id gives way to the survivor's. */
@@ -76,6 +84,11 @@ export const combinationOf = ({ vehicle, trailer, driver }: Records) => ({
   vehicleId: vehicle.id,
   trailerId: trailer?.id ?? null,
   driverId: driver.id,
+});
+
+export const loadOf = ({ product, compartmentProducts }: Records) => ({
+  productId: product?.id ?? null,
+  compartmentProductIds: compartmentProducts && mapCompartments(compartmentProducts, ({ id }) => id),
 });
 
 /** A restore can undo a renewal or the lifting of a block. That must not worsen a result that the server has given. */
@@ -87,7 +100,7 @@ function judgeByRecords(
   const subject = {
     ...combinationOf(records),
     carrierId: records.carrier.id,
-    productId: records.product?.id ?? null,
+    ...loadOf(records),
   };
   const receiver = {
     template,

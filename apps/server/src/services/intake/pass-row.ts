@@ -1,4 +1,4 @@
-import { isWorse, parsePassCode, passNumberOf, passPeriod } from '@loadgate/shared';
+import { isWorse, parsePassCode, passNumberOf, passPeriod, productNamesOf } from '@loadgate/shared';
 import type { passes } from '../../models/passes.table';
 import type { Judged } from './judge';
 
@@ -18,7 +18,7 @@ export function passRowOf({
     number: passNumberOf(id),
     issuedAt: new Date(period.issuedAt),
     validUntil: new Date(period.validUntil),
-    productName: judgement.facts.product?.name,
+    productName: productNamesOf(judgement.facts),
     orderNumber: orderNumber || undefined,
     code: passCode,
     keyId: passCode && parsePassCode(passCode)?.keyId,

@@ -80,4 +80,5 @@ export const citesUnknownRecord = (submission: Submission, cited: Cited): boolea
     cited.depot,
     cited.trailer ?? !submission.trailerId,
     cited.product ?? !submission.productId,
+    ...Object.values(cited.otherProducts ?? {}),
   ].some((known) => !known);

@@ -4,7 +4,12 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
-import { inspections, reportValues, type ReportValueKind } from '../../models/inspections.table';
+import {
+  hasOtherProduct,
+  inspections,
+  reportValues,
+  type ReportValueKind,
+} from '../../models/inspections.table';
 import { moveDefects } from '../defects/redo-defects';
 import { withChange } from '../support/change-number';
 import { nextRevision } from '../support/stored';
@@ -50,6 +55,10 @@ export async function moveReports(tx: Db, move: Move) {
       update ${inspections} set ${sql.identifier(toSnakeCase(column.name))} = ${toId} ${renewed}
       where ${inspections.orgId} = ${orgId} and ${column} = ${fromId}`);
   }
+  if (kind === 'products')
+    await tx.execute(sql`
+      update ${inspections} set compartment_product_ids = replace(compartment_product_ids::text, ${fromId}, ${toId})::jsonb
+      where ${inspections.orgId} = ${orgId} and ${hasOtherProduct(fromId)}`);
   await moveDefects(tx, move);
   await moveFilterChoices(tx, move);
   if (kind !== 'carriers') return;
@@ -72,6 +81,8 @@ export async function refileLateReports(db: Db) {
     const cited = INSPECTION_LINKS[kind].map(
       (column) => sql`exists (select from ${inspections} where ${column} = ${table.id})`,
     );
+    if (kind === 'products')
+      cited.push(sql`exists (select from ${inspections} where ${hasOtherProduct(sql`${table.id}`)})`);
     const duplicates = await db.execute<{ id: string; orgId: string }>(
       sql`select ${table.id}, ${table.orgId} as "orgId" from ${table} where ${and(isNotNull(table.mergedIntoId), or(...cited))}`,
     );

@@ -10,7 +10,7 @@ import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { branches, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
-import { inspections } from '../../models/inspections.table';
+import { hasOtherProduct, inspections } from '../../models/inspections.table';
 import { carriers, drivers, vehicles } from '../../models/master-data.table';
 import { branchesOf, type Caller } from '../access/policy';
 import { columnOf, isOneOf, liveIn, tableOf } from './record-store';
@@ -53,7 +53,10 @@ export function citing(holderKind: RecordKind, kind: RecordKind, id: string): SQ
 export async function countUses(db: Db, orgId: string, kind: RecordKind, id: string): Promise<RecordUses> {
   const uses: RecordUses = {};
   if (kind !== 'documentTypes') {
-    const cites = or(...INSPECTION_LINKS[kind].map((column) => eq(column, id)));
+    const cites = or(
+      ...INSPECTION_LINKS[kind].map((column) => eq(column, id)),
+      kind === 'products' ? hasOtherProduct(id) : undefined,
+    );
     uses.inspections = await db.$count(inspections, and(eq(inspections.orgId, orgId), cites));
   }
   for (const holderKind of HOLDER_KINDS) {

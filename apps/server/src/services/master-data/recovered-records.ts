@@ -96,12 +96,16 @@ export async function recoverRecords(tx: Db, orgId: string, authorId: string, su
   }
   const depotFields = { ...defaultsOf('depots'), ...depot, branchId, archived: true };
   await recover(change, 'depots', depotId, depotFields, (other) => other.branchId === branchId);
-  if (productId && product)
+  const main = productId && product ? { ...product, id: productId } : null;
+  for (const loaded of [main, ...Object.values(facts.compartmentProducts ?? {})]) {
+    if (!loaded) continue;
+    const { id, ...known } = loaded;
     await recover(
       change,
       'products',
-      productId,
-      { ...defaultsOf('products'), ...product, archived: true },
-      (other) => other.unNumber === product.unNumber && other.hazardClass === product.hazardClass,
+      id,
+      { ...defaultsOf('products'), ...known, archived: true },
+      (other) => other.unNumber === known.unNumber && other.hazardClass === known.hazardClass,
     );
+  }
 }

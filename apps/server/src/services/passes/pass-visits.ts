@@ -1,4 +1,4 @@
-import { newestVisitFirst, plateKey, type PassVisit } from '@loadgate/shared';
+import { newestVisitFirst, otherProductIdsOf, plateKey, type PassVisit } from '@loadgate/shared';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { inspections } from '../../models/inspections.table';
@@ -28,6 +28,7 @@ export async function selectVisits(
     branchId: inspection.branchId,
     depotId: inspection.depotId,
     productId: inspection.productId,
+    otherProductIds: inspection.compartmentProductIds ? otherProductIdsOf(inspection) : undefined,
     plate: inspection.plate,
     trailerPlate: inspection.trailerPlate,
     unitIds: inspection.trailerId ? [inspection.vehicleId, inspection.trailerId] : [inspection.vehicleId],

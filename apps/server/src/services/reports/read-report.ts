@@ -112,6 +112,7 @@ async function selectReport(
   return {
     ...summaryOf(inspection),
     ...content,
+    compartmentProductIds: inspection.compartmentProductIds ?? undefined,
     template: found(template),
     findings: withCheckIds(found(template), content.findings),
     pass: inspection.result === 'fail' ? undefined : await reportPass(db, inspection),

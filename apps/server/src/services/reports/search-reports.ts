@@ -2,7 +2,13 @@ import { type Page, plateKey, type ReportSummary, type Routes } from '@loadgate/
 import { and, arrayOverlaps, desc, eq, getTableColumns, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
-import { inspections, nokPoints, reportValues, searchTerms } from '../../models/inspections.table';
+import {
+  hasOtherProduct,
+  inspections,
+  nokPoints,
+  reportValues,
+  searchTerms,
+} from '../../models/inspections.table';
 import { type Caller, visibleTo } from '../access/policy';
 import { readFailedPoints, type WantedNoks } from '../checks/failed-points';
 import { matching, nearPeriod, within } from '../support/filters';
@@ -55,8 +61,17 @@ async function withPlate(db: Db, caller: Caller, typed = ''): Promise<SQL | unde
 }
 
 type Request = QueryOf<Routes['reports']['list']>;
-/** `noks` is what `pointId` stands for. */
-type Query = Request & { noks?: WantedNoks };
+/** `noks` is what `pointId` stands for. `onProduct` replaces `productId` for a product that has been part of a mixed load. */
+type Query = Request & { noks?: WantedNoks; onProduct?: SQL };
+
+async function withMixedLoads(db: Db, request: Request): Promise<Query> {
+  const { productId, ...others } = request;
+  if (!productId) return request;
+  const inMixedLoad = hasOtherProduct(productId);
+  // Counted, since with a limit the planner would read the table in the hope of an early match.
+  if ((await db.$count(inspections, inMixedLoad)) === 0) return request;
+  return { ...others, onProduct: or(eq(inspections.productId, productId), inMixedLoad) };
+}
 
 const isWantedNok = ({ orgId }: Caller, { checkId, pointIds }: WantedNoks) =>
   and(
@@ -71,6 +86,7 @@ const withValues = (caller: Caller, query: Query) =>
     visibleTo(caller, inspections),
     ...EXACT_FILTERS.map((name) => matching(inspections[name], query[name])),
     hasFlag(caller, query.flag),
+    query.onProduct,
     or(matching(inspections.vehicleId, query.vehicleId), matching(inspections.trailerId, query.vehicleId)),
   );
 
@@ -113,6 +129,7 @@ function hasTerms({ role, carrierId, branchIds }: Caller, query: Query) {
   const owners = role === 'carrier' ? [carrierId] : branchIds;
   return and(
     terms.length > 0 ? sql`${searchTerms} @> ${sql.param(terms)}::text[]` : undefined,
+    query.onProduct,
     query.noks && sql`${searchTerms} && ${sql.param(query.noks.pointIds)}::text[]`,
     role === 'admin' ? undefined : sql`${searchTerms} && ${sql.param(owners)}::text[]`,
   );
@@ -179,12 +196,13 @@ export async function searchReports(
   const noks = request.pointId
     ? (await readFailedPoints(db, caller.orgId)).wantedBy(request.pointId)
     : undefined;
-  const query = { ...request, noks };
+  const query = { ...(await withMixedLoads(db, request)), noks };
   const onPlate = await withPlate(db, caller, query.plate);
   // A lone condition on one column has an index that holds just its reports, in order. Access counts as a condition.
   const isCombined =
     onPlate ||
     query.vehicleId ||
+    query.onProduct ||
     termsOf(query).length + [noks, query.flag].filter(Boolean).length > (caller.role === 'admin' ? 1 : 0);
   const rows =
     (isCombined && (await readRecentOrRare(db, caller, query, onPlate, bounds))) ||

@@ -3,14 +3,16 @@ import type { Finding, Submission } from '../../types/inspection.types';
 import type { Point, TemplateSnapshot } from '../../types/template.types';
 import { checkIdOf, type CheckedTemplate } from '../checks';
 import { holderIdsOf, positionsMeet, subjectOf } from '../defects/defect-scope';
+import { loadKeyOf, type CitedLoad } from '../loads';
 import { rulesOf } from '../points/registry';
 import type { Place } from './dependencies';
 
 /** Who and what an inspection is about. In a draft, some of it may not be chosen yet. */
 export type CarrySubject = Record<
-  keyof Pick<Submission, 'vehicleId' | 'trailerId' | 'carrierId' | 'driverId' | 'productId'>,
+  keyof Pick<Submission, 'vehicleId' | 'trailerId' | 'carrierId' | 'driverId'>,
   string | null
->;
+> &
+  CitedLoad;
 
 const FOUR_HOURS_MS = 4 * 3_600_000;
 
@@ -27,8 +29,8 @@ export const answeredAtOf = ({ startedAt, submittedAt }: Pick<Submission, 'start
 
 /** Whether an answer about `then` also speaks of `now`. With another driver, only one that is known not to be about the driver does. */
 export function isSameSubject(then: CarrySubject, now: CarrySubject, { point, instance }: Place): boolean {
-  if ((['vehicleId', 'trailerId', 'carrierId', 'productId'] as const).some((id) => then[id] !== now[id]))
-    return false;
+  if ((['vehicleId', 'trailerId', 'carrierId'] as const).some((id) => then[id] !== now[id])) return false;
+  if (loadKeyOf(then) !== loadKeyOf(now)) return false;
   return then.driverId === now.driverId || ![undefined, 'driver'].includes(subjectOf(point, instance, true));
 }
 

@@ -23,6 +23,8 @@ export interface PassClaims {
   validUntil: string;
   /** The `repairTag` of each inspection whose critical defects this one found repaired. */
   repairs: string[];
+  /** The `productTag` of each further product. */
+  productTags?: string[];
 }
 
 export interface SigningKey {
@@ -32,11 +34,21 @@ export interface SigningKey {
 }
 
 /** Follows the key's id and the four ids, as JSON. Times are in milliseconds. */
-const tailSchema = z.tuple([z.int(), z.int(), z.string(), z.string().nullable(), z.array(z.string())]);
+const tailSchema = z.tuple([
+  z.int(),
+  z.int(),
+  z.string(),
+  z.string().nullable(),
+  z.array(z.string()),
+  z.array(z.string()).optional(),
+]);
 
 const shortHash = (bytes: Uint8Array, length: number) => hex.encode(sha256(bytes).subarray(0, length));
 export const keyIdOf = (publicKey: string) => shortHash(hex.decode(publicKey), KEY_ID_BYTES);
 export const repairTag = (inspectionId: string) => shortHash(utf8.decode(inspectionId), 4);
+export const productTag = (productId: string) => shortHash(utf8.decode(productId), 4);
+/** Keeps a code short enough to scan. */
+const MOST_PRODUCT_TAGS = 12;
 
 /** `seed` is 32 secret random bytes. The first call also builds the tables that make signing quick. */
 export function signingKeyFrom(seed: Uint8Array): SigningKey {
@@ -51,10 +63,18 @@ const idText = (bytes: Uint8Array) => hex.encode(bytes).replace(/^(.{8})(.{4})(.
 /** The prefix is signed too, so that a signature serves no other layout. */
 const signedPart = (body: Uint8Array) => concatBytes(utf8.decode(PREFIX), body);
 
-export function signPass(claims: PassClaims, key: SigningKey): string {
+export function signPass(claims: PassClaims & { otherProductIds?: string[] }, key: SigningKey): string {
   const { inspectionId, branchId, depotId, productId, plate, trailerPlate, repairs } = claims;
   const issuedAt = Date.parse(claims.issuedAt);
-  const tail = [issuedAt, Date.parse(claims.validUntil) - issuedAt, plate, trailerPlate, repairs];
+  const tags = claims.otherProductIds?.slice(0, MOST_PRODUCT_TAGS).map(productTag);
+  const tail = [
+    issuedAt,
+    Date.parse(claims.validUntil) - issuedAt,
+    plate,
+    trailerPlate,
+    repairs,
+    ...(tags?.length ? [tags] : []),
+  ];
   const body = concatBytes(
     hex.decode(key.id),
     ...[inspectionId, branchId, depotId, productId ?? NO_PRODUCT].map(idBytes),
@@ -68,7 +88,7 @@ function claimsIn(body: Uint8Array): PassClaims {
   const idAt = (index: number) =>
     idText(body.subarray(KEY_ID_BYTES + index * ID_BYTES).subarray(0, ID_BYTES));
   const tail: unknown = JSON.parse(utf8.encode(body.subarray(KEY_ID_BYTES + 4 * ID_BYTES)));
-  const [issuedAt, duration, plate, trailerPlate, repairs] = tailSchema.parse(tail);
+  const [issuedAt, duration, plate, trailerPlate, repairs, productTags] = tailSchema.parse(tail);
   return {
     inspectionId: idAt(0),
     branchId: idAt(1),
@@ -79,6 +99,7 @@ function claimsIn(body: Uint8Array): PassClaims {
     issuedAt: new Date(issuedAt).toISOString(),
     validUntil: new Date(issuedAt + duration).toISOString(),
     repairs,
+    productTags,
   };
 }
 

@@ -151,7 +151,7 @@ const REASON_OF: Record<PassProblem, NoPassReason> = {
 
 const isFor = (visit: PassVisit, { trailerPlate, productId, depotId }: ClearanceQuery) =>
   (trailerPlate === undefined || plateKey(trailerPlate) === plateKey(visit.trailerPlate ?? '')) &&
-  (productId === undefined || productId === visit.productId) &&
+  (productId === undefined || [visit.productId, ...(visit.otherProductIds ?? [])].includes(productId)) &&
   (depotId === undefined || depotId === visit.depotId);
 
 /** The reply to `GET /clearance`. A good pass for another trailer, product or depot is a mismatch. */
@@ -171,6 +171,7 @@ export function clearanceOf(
     plate: visit?.plate ?? null,
     trailerPlate: visit?.trailerPlate ?? null,
     productId: visit?.productId ?? null,
+    otherProductIds: visit?.otherProductIds,
     depotId: visit?.depotId ?? null,
   };
 }

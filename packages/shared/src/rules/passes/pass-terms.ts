@@ -4,6 +4,7 @@ import type { Facts } from '../../types/facts.types';
 import type { InspectionResult, Submission } from '../../types/inspection.types';
 import type { Pass, PassVisit } from '../../types/pass.types';
 import { DEFAULT_VALID_MINUTES } from '../../types/template.types';
+import { otherProductIdsOf, productNamesOf } from '../loads';
 import { lettersAndDigits } from '../plates';
 import { parsePassCode } from './pass-code';
 
@@ -54,7 +55,10 @@ type Cited = 'id' | `${'branch' | 'depot' | 'product' | 'vehicle' | 'trailer' | 
 
 /** An inspection that the server has yet to receive. Without `period` it has no pass. */
 export function passVisitOf(
-  inspection: Pick<Submission, Cited | 'submittedAt' | 'orderNumber' | 'passCode'> & { facts: Facts },
+  inspection: Pick<
+    Submission,
+    Cited | 'submittedAt' | 'orderNumber' | 'passCode' | 'compartmentProductIds'
+  > & { facts: Facts },
   result: InspectionResult,
   period: ReturnType<typeof passPeriod> | undefined,
 ): PassVisit {
@@ -62,7 +66,7 @@ export function passVisitOf(
   const refused = result === 'fail';
   const terms = period && {
     ...period,
-    productName: facts.product?.name ?? null,
+    productName: productNamesOf(facts),
     orderNumber: inspection.orderNumber || null,
     keyId: parsePassCode(passCode ?? '')?.keyId ?? null,
     overruled: false,
@@ -72,6 +76,7 @@ export function passVisitOf(
     branchId,
     depotId,
     productId,
+    otherProductIds: inspection.compartmentProductIds && otherProductIdsOf(inspection),
     plate: facts.vehicle.plate,
     trailerPlate: facts.trailer?.plate ?? null,
     unitIds: trailerId ? [vehicleId, trailerId] : [vehicleId],

@@ -3,6 +3,7 @@ import type { Submission } from '../../types/inspection.types';
 import { LIMITS } from '../../types/limits';
 import type { Section } from '../../types/template.types';
 import { answerKey, judgeValue } from '../answers';
+import { unsoundCompartments } from '../loads';
 import { recheckKey } from '../rechecks';
 import { instancesOf } from '../repeats';
 
@@ -15,6 +16,7 @@ export interface Irregularity {
     | 'answeredTwice'
     | 'listedTwice'
     | 'countUnknown'
+    | 'unsoundLoad'
     | 'unknownDefect';
   key: string;
 }
@@ -27,11 +29,12 @@ function isInstanceKey({ repeat }: Section, key: string): boolean {
 
 /** A misspelt point, or compartment 7 of 6, must not pass for a hidden one: it may hold a NOK. */
 export function irregularities(
-  { answers, media, rechecks = [] }: Submission,
+  submission: Submission,
   sections: readonly Section[],
   facts: Facts,
   evaluatedOn: string,
 ): Irregularity[] {
+  const { answers, media, rechecks = [] } = submission;
   const places = new Map(
     sections.flatMap((section) => {
       const passes = new Set(instancesOf(section, facts, answers).map((instance) => instance?.key ?? ''));
@@ -59,6 +62,8 @@ export function irregularities(
       found.push({ reason: defect ? 'answeredTwice' : 'unknownDefect', key: `rechecks.${index}` });
     answered.add(card);
   }
+  for (const key of unsoundCompartments(submission, facts, submission.facts !== undefined))
+    found.push({ reason: 'unsoundLoad', key: `compartmentProductIds.${key}` });
   const listed = new Set<string>();
   for (const { id } of media) {
     if (listed.has(id)) found.push({ reason: 'listedTwice', key: id });

@@ -3,6 +3,7 @@ import type { Unit } from '../../types/inspection.types';
 import { VEHICLE_ATTRIBUTES, type VehicleAttribute } from '../../types/template.types';
 import { unitsOf } from '../conditions';
 import { compartmentsOf, withZeroAsUnknown } from '../counts';
+import { productsOf } from '../loads';
 
 function recordedUnit(shown: VehicleFacts, record: VehicleFacts | null): VehicleFacts {
   if (!record) return shown;
@@ -33,6 +34,11 @@ export const recordedFacts = (shown: Facts, current: Facts): Facts =>
 export type DecidingFact =
   { name: 'type' | VehicleAttribute; unit: Unit } | { name: 'ownFleet' | 'hazardClass'; unit?: undefined };
 
+const classesOf = (facts: Facts) =>
+  productsOf(facts)
+    .map(({ hazardClass }) => hazardClass)
+    .join();
+
 export function differingFacts(shown: Facts, recorded: Facts): DecidingFact[] {
   const differing: DecidingFact[] = unitsOf(shown).flatMap(({ unit, facts }) =>
     (['type', ...VEHICLE_ATTRIBUTES] as const)
@@ -40,7 +46,7 @@ export function differingFacts(shown: Facts, recorded: Facts): DecidingFact[] {
       .map((name) => ({ name, unit })),
   );
   if (shown.carrier.ownFleet !== recorded.carrier.ownFleet) differing.push({ name: 'ownFleet' });
-  if (shown.product?.hazardClass !== recorded.product?.hazardClass) differing.push({ name: 'hazardClass' });
+  if (classesOf(shown) !== classesOf(recorded)) differing.push({ name: 'hazardClass' });
   return differing;
 }
 
@@ -49,5 +55,5 @@ export function withShownFact(recorded: Facts, shown: Facts, { name, unit }: Dec
   if (unit) return { ...recorded, [unit]: { ...recorded[unit], [name]: shown[unit]?.[name] } };
   return name === 'ownFleet'
     ? { ...recorded, carrier: shown.carrier }
-    : { ...recorded, product: shown.product };
+    : { ...recorded, product: shown.product, compartmentProducts: shown.compartmentProducts };
 }

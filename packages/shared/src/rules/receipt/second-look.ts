@@ -12,7 +12,7 @@ import { unknownCounts, type Count } from '../counts';
 import { evaluateInspection, findingOf, type Check } from '../evaluate';
 import { fitsBranch, fitsUnits } from '../facts';
 import { reservedFinding } from '../record-findings';
-import { fitsLoad } from '../templates/choosing';
+import { fitsLoad, loadsOf } from '../templates/choosing';
 import { identityFindings, type Lookalikes } from './identity-findings';
 import { recordedFacts } from './recorded-facts';
 import { unaskedFindings } from './unasked-points';
@@ -49,8 +49,10 @@ function templateFindings(
   const { product } = recorded;
   if (!atBranch || !fitsUnits(template.vehicleTypes, types))
     return [reservedFinding('@template', wrongTemplateWording(atBranch ? types : 'branch'))];
-  if (!product || fitsLoad(template, { productId, hazardClass: product.hazardClass })) return [];
-  return [reservedFinding('@template', wrongProductWording(product.name))];
+  const loads = loadsOf(productId, recorded);
+  if (!product || fitsLoad(template, ...loads)) return [];
+  const { name = product.name } = loads.find((load) => !fitsLoad(template, load)) ?? {};
+  return [reservedFinding('@template', wrongProductWording(name))];
 }
 
 /** A clock that runs fast accepts a last test that has yet to happen, which would pass any age limit. */

@@ -1,3 +1,4 @@
+import type { Facts } from '../../types/facts.types';
 import type { HazardClass } from '../../types/master-data.types';
 import type { Template } from '../../types/template.types';
 import { isOfClasses } from '../conditions';
@@ -24,8 +25,27 @@ function loadFit(
   return listed === undefined ? 'unknown' : listed ? 'byClass' : 'no';
 }
 
-/** False only where the load is known to be none of those that the template is limited to. */
-export const fitsLoad = (limits: LoadLimits, load: Load) => loadFit(limits, load) !== 'no';
+/** The worst fit among a load's products. Beside dangerous goods, harmless ones do not count against a limit by class. */
+function closeness(limits: LoadLimits, loads: readonly Load[]): number {
+  const dangerous = limits.hazardClasses?.length
+    ? loads.filter(({ hazardClass }) => hazardClass !== 'none')
+    : [];
+  const deciding = dangerous.length > 0 ? dangerous : loads;
+  return Math.min(...deciding.map((load) => LOAD_FITS.indexOf(loadFit(limits, load))));
+}
+
+/** False only where a product is known to be none of those that the template is limited to. */
+export const fitsLoad = (limits: LoadLimits, ...loads: Load[]) =>
+  LOAD_FITS[closeness(limits, loads)] !== 'no';
+
+/** Every product of a load, as a template's limits read it. */
+export const loadsOf = (
+  productId: Load['productId'],
+  { product, compartmentProducts = {} }: Pick<Facts, 'product' | 'compartmentProducts'>,
+): (Load & { name?: string })[] => [
+  { ...product, productId, hazardClass: product?.hazardClass },
+  ...Object.values(compartmentProducts).flatMap((own) => (own ? { ...own, productId: own.id } : [])),
+];
 
 /**
  * Whether, of the templates that are offered, none is meant more closely for this truck or this load. The last one used
@@ -35,11 +55,11 @@ export function fitsAsWellAsAny<Offered extends LoadLimits & Pick<Template, 'veh
   template: Offered,
   offered: readonly Offered[],
   unitTypes: readonly string[],
-  load: Load,
+  ...loads: Load[]
 ): boolean {
   const namesType = ({ vehicleTypes }: Offered) => vehicleTypes.some((type) => unitTypes.includes(type));
-  const closeness = (limits: Offered) => LOAD_FITS.indexOf(loadFit(limits, load));
   return offered.every(
-    (other) => closeness(other) <= closeness(template) && (namesType(template) || !namesType(other)),
+    (other) =>
+      closeness(other, loads) <= closeness(template, loads) && (namesType(template) || !namesType(other)),
   );
 }

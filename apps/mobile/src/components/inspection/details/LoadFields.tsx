@@ -4,17 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { device } from '../../../stores';
 import { Button, confirm, SelectField, Stack } from '../../common';
+import { CompartmentProducts } from './CompartmentProducts';
 import { RecordNotes } from './RecordNotes';
 import type { DetailsProps } from './resolve-details';
 import { hasAnswers } from './subject-changes';
 
-export function ProductField({ fields, details, master, onChange }: DetailsProps) {
+export function ProductField(props: DetailsProps) {
+  const { fields, details, master, onChange } = props;
   const { t } = useTranslation();
   const { product, gaps } = details;
   const describe = ({ unNumber, hazardClass }: Product) =>
     [unNumber, hazardClass && hazardClassText(hazardClass, { t })].filter(Boolean).join(' · ');
   const choose = (productId: string | null) =>
-    onChange({ productId, supplied: withoutSupplied(fields.supplied, 'hazardClass') });
+    onChange({
+      productId,
+      ...(!productId && { compartmentProductIds: undefined }),
+      supplied: withoutSupplied(fields.supplied, 'hazardClass'),
+    });
+  const options = master.products.all
+    .filter(({ archived }) => !archived)
+    .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }));
   const needed = gaps.includes('product');
   return (
     <Stack gap="sm">
@@ -24,15 +33,14 @@ export function ProductField({ fields, details, master, onChange }: DetailsProps
         optional={!needed}
         value={product?.id}
         valueLabel={product?.name ?? ''}
-        options={master.products.all
-          .filter(({ archived }) => !archived)
-          .map((item) => ({ value: item.id, label: item.name, detail: describe(item) }))}
+        options={options}
         hint={product ? describe(product) : needed ? t('inspection.gaps.product') : undefined}
         emptyTitle={t('inspection.details.noProducts')}
         onChange={choose}
         onClear={() => choose(null)}
         testID="field-product"
       />
+      <CompartmentProducts {...props} options={options} />
       <RecordNotes about="product" fields={fields} details={details} master={master} />
     </Stack>
   );

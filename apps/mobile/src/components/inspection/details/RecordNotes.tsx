@@ -37,7 +37,11 @@ const NOTES: Record<Holder | 'product', Notes> = {
   carrier: ({ details: { carrier } }, t) => [
     carrier?.active === false && t('inspection.notes.carrierArchived', { name: carrier.name }),
   ],
-  product: ({ fields, details: { product } }, t) => [
+  product: ({ fields, details: { product, load }, master }, t) => [
+    ...load.leftOut.map((id) => {
+      const name = master.products.get(id)?.name;
+      return name ? t('loads.leftOut', { name }) : t('inspection.notes.productGone');
+    }),
     product?.archived && t('inspection.notes.productArchived', { name: product.name }),
     !product && !!fields.productId && t('inspection.notes.productGone'),
   ],

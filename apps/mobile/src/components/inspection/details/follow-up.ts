@@ -23,6 +23,7 @@ export function followUpFields(report: Report, kind: FollowUp['kind'], now: numb
     refusedPlates: unitsOf(facts).map((unit) => unit.facts.plate),
     depotId,
     productId,
+    compartmentProductIds: report.compartmentProductIds,
     carrierId,
     driverId: hasNoDriver(report) ? null : driverId,
     template: hasNoTemplate(report) ? null : template,

@@ -1,5 +1,6 @@
 import {
   chosenAtGate,
+  draftLoad,
   withheldTemplates,
   withSupplied,
   type DraftFields,
@@ -12,9 +13,10 @@ import {
   fitsLoad,
   fitsUnits,
   isSameVersion,
-  snapshotOf,
+  loadsOf,
   metresBetween,
   positionOf,
+  snapshotOf,
   templateFits,
   type Depot,
   type Position,
@@ -55,16 +57,18 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     depotWith(fields.depotId) ?? depotWith(remembered.depotId) ?? onlyOne(depots) ?? nearest?.depot;
 
   const unitTypes = [vehicle?.type, trailer?.type].filter((type) => type !== undefined);
-  const load = { productId: product?.id, hazardClass: product?.hazardClass };
+  const load = draftLoad({ ...fields, productId: product?.id ?? null }, { vehicle, trailer }, master);
+  const { compartmentProducts } = load;
+  const loads = loadsOf(product?.id, { product: product ?? null, compartmentProducts });
   const templates = master.templates.all.filter(
-    (template) => templateFits(template, branchId, unitTypes) && fitsLoad(template, load),
+    (template) => templateFits(template, branchId, unitTypes) && fitsLoad(template, ...loads),
   );
   const templateWith = (id: string | undefined) => templates.find((template) => template.id === id);
   // Where the right template may be one that needs a newer app, no other is chosen unasked.
   const needsNewerApp = withheldTemplates(master.unreadable, branchId, unitTypes).length > 0;
   const lastUsed = templateWith(remembered.templateId);
   const proposed =
-    lastUsed && fitsAsWellAsAny(lastUsed, templates, unitTypes, load) ? lastUsed : onlyOne(templates);
+    lastUsed && fitsAsWellAsAny(lastUsed, templates, unitTypes, ...loads) ? lastUsed : onlyOne(templates);
   const offered = templateWith(fields.template?.id) ?? (needsNewerApp ? undefined : proposed);
   // Answers belong to the version that they were given on.
   const answered = hasAnswers(fields) ? fields.template : null;
@@ -86,16 +90,14 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
           driver,
           depot,
           product: product ?? null,
+          compartmentProducts,
           documentTypes,
         })
       : undefined;
   // Gaps are those of the records, so that a question stays in view once it is answered.
   const gaps = onRecord && template ? factGaps(template.sections, onRecord) : [];
   const facts = onRecord && withSupplied(onRecord, gaps, fields.supplied);
-  const suitsLoad = fitsLoad(templateLoads, {
-    ...load,
-    hazardClass: (facts?.product ?? product)?.hazardClass,
-  });
+  const suitsLoad = fitsLoad(templateLoads, ...(facts ? loadsOf(product?.id, facts) : loads));
 
   return {
     vehicle,
@@ -103,6 +105,7 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     driver,
     carrier,
     product,
+    load,
     depots,
     depot,
     nearest,

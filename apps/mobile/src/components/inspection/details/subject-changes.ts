@@ -5,7 +5,15 @@ import {
   type MasterData,
   type WrongEntry,
 } from '@loadgate/offline';
-import { evaluateInspection, isBlank, rulesOf, SUBJECTS, type Subject } from '@loadgate/shared';
+import {
+  evaluateInspection,
+  isBlank,
+  LIMITS,
+  loadKeyOf,
+  rulesOf,
+  SUBJECTS,
+  type Subject,
+} from '@loadgate/shared';
 import type { DraftAnswer } from '../checklist/nok-evidence';
 
 export interface SubjectChange {
@@ -25,10 +33,19 @@ const isGiven = ({ value, comment, photoIds, setAside, beforeRepair }: DraftAnsw
 export const hasAnswers = ({ answers }: DraftFields) =>
   answers.some((answer) => !answer.carriedFrom && isGiven(answer));
 
+const idOf = (subject: Subject, fields: DraftFields) =>
+  subject === 'product' ? loadKeyOf(fields) : fields[`${subject}Id`];
+
 function entryOf(subject: Subject, fields: DraftFields, master: MasterData): WrongEntry {
-  const id = fields[`${subject}Id`];
-  if (subject === 'product')
-    return { subject, id, name: master.products.get(id)?.name ?? '', carrierId: null };
+  const id = idOf(subject, fields);
+  if (subject === 'product') {
+    const nameOf = (productId: string | null) => master.products.get(productId)?.name;
+    const others = Object.entries(fields.compartmentProductIds ?? {}).map(
+      ([key, other]) => `${key.split('.')[1]}: ${nameOf(other) ?? '–'}`,
+    );
+    const name = [nameOf(fields.productId) ?? '', ...others].join(' · ').slice(0, LIMITS.shortText);
+    return { subject, id, name, carrierId: null };
+  }
   const chosen = chosenAtGate(fields, master);
   const name = subject === 'driver' ? chosen.driver?.fullName : chosen[subject]?.plate;
   const record = subject === 'driver' ? master.drivers.get(id) : master.vehicles.get(id);
@@ -39,7 +56,7 @@ function entryOf(subject: Subject, fields: DraftFields, master: MasterData): Wro
 export function subjectChanges(before: DraftFields, after: DraftFields, master: MasterData): SubjectChange[] {
   if (!hasAnswers(before)) return [];
   return SUBJECTS.filter((subject) => {
-    const [was, now] = [before[`${subject}Id`], after[`${subject}Id`]];
+    const [was, now] = [idOf(subject, before), idOf(subject, after)];
     return was !== now && (was !== null || subject === 'trailer');
   }).map((subject) => ({
     subject,
@@ -56,7 +73,7 @@ export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Par
   const wrongEntries = SUBJECTS.flatMap((subject) => {
     const change = changes.find((other) => other.subject === subject);
     const first = fields.wrongEntries.find((entry) => entry.subject === subject) ?? change?.before;
-    return first && first.id !== fields[`${subject}Id`] ? [first] : [];
+    return first && first.id !== idOf(subject, fields) ? [first] : [];
   });
   if (!changes.some(({ subject }) => subject === 'driver')) return { wrongEntries };
 
@@ -71,7 +88,7 @@ export function asCorrection(fields: DraftFields, changes: SubjectChange[]): Par
 
 // prettier-ignore
 const STEP_1_FIELDS = [
-  'plate', 'depotId', 'vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId',
+  'plate', 'depotId', 'vehicleId', 'trailerId', 'carrierId', 'driverId', 'productId', 'compartmentProductIds',
   'unlisted', 'byHand', 'supplied', 'template', 'follows', 'refusedPlates',
 ] as const satisfies (keyof DraftFields)[];
 

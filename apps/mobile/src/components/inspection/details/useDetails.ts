@@ -40,6 +40,7 @@ export function useDetails(draft: Draft | undefined) {
       follows,
       depotId: depot.id,
       productId: product?.id ?? null,
+      compartmentProductIds: details.load.compartmentProductIds,
       plate: facts.vehicle.plate,
     });
     rememberDepot(depot.id);

@@ -1,0 +1,2 @@
+ALTER TABLE "inspections" ADD COLUMN "compartment_product_ids" jsonb;--> statement-breakpoint
+CREATE INDEX "inspections_other_products" ON "inspections" USING gin (jsonb_path_query_array(compartment_product_ids, '$.*')) WHERE compartment_product_ids is not null;
