@@ -1,7 +1,9 @@
 import {
   answerKey,
   beforeRepairOf,
+  hasFormulas,
   instancesOf,
+  isBlank,
   judgeCondition,
   judgeValue,
   type Answer,
@@ -25,8 +27,11 @@ function formerInstance({ repeat }: Section, { instance: key }: Answer): Instanc
     : { key, kind: repeat.kind, unit, number: Number(number), namesUnit: true };
 }
 
-const wasNok = (point: Point, answer: Answer, evaluatedOn: string) =>
-  judgeValue(point, beforeRepairOf(answer).value, evaluatedOn).verdict === 'nok';
+/** Formulas cannot be worked out without the facts that they had, so there the NOK's comment is what tells. */
+function wasNok(point: Point, answer: Answer, evaluatedOn: string): boolean {
+  const { value, comment } = beforeRepairOf(answer);
+  return judgeValue(point, value, evaluatedOn).verdict === 'nok' || (hasFormulas(point) && !isBlank(comment));
+}
 
 /** Every NOK that was entered, whether or not its point applies now. */
 export function typedNoks(

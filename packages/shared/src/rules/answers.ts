@@ -30,7 +30,10 @@ const isEmpty = (value: AnswerValue) =>
 export function judgeAnswer(point: AnyPoint, answer: Answer, scope: JudgeScope): Judgement {
   const rules = rulesOf(point);
   const { value } = answer;
-  if (rules.needsValue && isEmpty(value)) return refuse('unanswered');
+  if (rules.needsValue && isEmpty(value)) {
+    const calculation = rules.limitsAhead?.(point, scope);
+    return { ...refuse('unanswered'), ...(calculation && { calculation }) };
+  }
   if (value === 'na' && takesNotApplicable(point))
     return point.naAllowed === false ? refuse('naNotAllowed') : { verdict: 'na', value };
   return rules.judge(point, answer, scope);

@@ -1,6 +1,7 @@
 import type { Answer, Instance, Verdict } from '../types/inspection.types';
 import type { KnownDefect, NamedDefect } from '../types/recheck.types';
 import type { Point, Section } from '../types/template.types';
+import type { Calculation } from './formulas/calculation.types';
 import type { PointProblem } from './points/point-rules';
 
 /** A point that applies, in one pass through its section. */
@@ -16,6 +17,8 @@ export interface Check {
   verdict: Verdict | null;
   /** Empty once nothing more is needed for this point. */
   problems: PointProblem[];
+  /** For a point with formulas. */
+  calculation?: Calculation;
   /** The open defects that it answers. */
   defects?: KnownDefect[];
   /** It is no point of the template: it asks whether this defect is repaired. */

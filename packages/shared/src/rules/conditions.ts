@@ -8,12 +8,17 @@ import type {
   RuleSubject,
   VehicleAttribute,
 } from '../types/template.types';
+import { exactOf, readExact } from './formulas/exact';
 import type { Judgement } from './points/point-rules';
 import type { OwnFieldGap } from '../types/own-field.types';
 import { compartmentOf, productsOf } from './loads';
 
+/** A number that only formulas read. One ends in a compartment's number, or in the id of a product besides the main one. */
+export type FigureGap =
+  `${Unit}.capacityLitres` | `${Unit}.compartmentLitres.${number}` | `product.densityKgPerLitre${string}`;
+
 /** Something that the template needs and master data does not say. Step 1 asks for it. */
-export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}` | OwnFieldGap;
+export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}` | OwnFieldGap | FigureGap;
 
 /** True, false, or undecided for want of these facts. Undecided shows the point: a gap never hides a check. */
 export type Outcome = boolean | FactGap[];
@@ -125,9 +130,14 @@ export function judgeCondition(condition: Condition | undefined, scope: Conditio
 }
 
 /** An unanswered point meets no rule; it blocks Submit itself, so nothing is skipped by waiting for it. */
-export function meetsAnswerRule(rule: AnswerRule, { verdict, value }: Judgement): boolean {
+export function meetsAnswerRule(rule: AnswerRule, { verdict, value, calculation }: Judgement): boolean {
   if (verdict === null) return false;
   if (rule.kind === 'verdict') return rule.verdicts.includes(verdict);
+  if (rule.kind === 'number' && calculation?.value) {
+    // What could not be calculated hides no point.
+    const { exact } = calculation.value;
+    return !exact || COMPARE[rule.comparison](readExact(exact).compare(exactOf(rule.value)), 0);
+  }
   if (rule.kind === 'number') return typeof value === 'number' && COMPARE[rule.comparison](value, rule.value);
   const chosen = [value].flat();
   return verdict !== 'na' && rule.optionIds.some((id) => chosen.includes(id)) !== Boolean(rule.not);

@@ -5,7 +5,9 @@ import type { AnyPoint, Section } from '../types/template.types';
 import { answerKey, emptyAnswer, judgeAnswer } from './answers';
 import type { Check, CheckGroup } from './check.types';
 import { checkIdOf, type CheckedTemplate } from './checks';
+import { concerns } from './concerns';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
+import { homesOf } from './formulas/passes';
 import { passedLimits } from './inspection-size';
 import type { Judgement, PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
@@ -70,24 +72,14 @@ function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judge
   return verdict === 'nok' ? missingEvidence(point, answer) : [];
 }
 
-/** Whether an earlier answer speaks for this pass: the same item, compartment, axle or unit where both have one. */
-export function concerns(
-  earlier: Instance | undefined,
-  current: Instance | undefined,
-  sameSection: boolean,
-): boolean {
-  if (!earlier || !current) return true;
-  if (sameSection || (earlier.kind === current.kind && current.kind !== 'manual'))
-    return earlier.key === current.key;
-  return !earlier.unit || !current.unit || earlier.unit === current.unit;
-}
-
 function applicableGroups(input: InspectionInput): CheckGroup[] {
   const { template, facts, answers, evaluatedOn, unansweredMayMeetRules = false } = input;
   const given = new Map(answers.map((answer) => [answerKey(answer.pointId, answer.instance), answer]));
   // Only points that apply are entered here, which is why a hidden answer can never show or hide another.
   const sources = new Map<string, { section: Section; judged: Judged[] }>();
   const groups: CheckGroup[] = [];
+  const judgedOf = (pointId: string) => sources.get(pointId)?.judged ?? [];
+  const checklist = { homes: homesOf(template.sections), judgedOf };
 
   for (const section of template.sections) {
     for (const instance of instancesOf(section, facts, answers)) {
@@ -114,7 +106,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         if (judgeCondition(point.condition, scope) === false) continue;
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
-        const judgeScope = { today: evaluatedOn, facts, instance, earlier };
+        const judgeScope = { today: evaluatedOn, facts, section, instance, earlier, checklist };
         const judgement = judgeAnswer(point, typed, judgeScope);
         const answer = judgement.value === typed.value ? typed : { ...typed, value: judgement.value };
         const repair = judgeRepair(point, answer, judgement, judgeScope);
@@ -126,6 +118,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
           answer,
           verdict: judgement.verdict,
           problems: problemsOf(point, answer, judgement),
+          ...(judgement.calculation && { calculation: judgement.calculation }),
           ...repair?.outcome,
         });
 

@@ -2,6 +2,7 @@ import type { Answer, Verdict } from '../types/answer.types';
 import type { AnyPoint } from '../types/template.types';
 import { judgeAnswer } from './answers';
 import type { Judgement, JudgeScope, PointProblem } from './points/point-rules';
+import { rulesOf } from './points/registry';
 import { isBlank } from './text';
 
 type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
@@ -31,7 +32,10 @@ export const isRepaired = ({ verdict, answer }: { verdict: Verdict | null; answe
 export function judgeRepair(point: AnyPoint, answer: Answer, now: Judgement, scope: JudgeScope) {
   const { beforeRepair } = answer;
   if (!beforeRepair) return undefined;
-  const before = judgeAnswer(point, beforeRepairOf(answer), scope);
+  // The answers that a calculated NOK came from have been corrected since, so it stands as it was noted.
+  const before: Judgement = rulesOf(point).computesValue
+    ? { verdict: 'nok', value: typeof beforeRepair.value === 'number' ? beforeRepair.value : null }
+    : judgeAnswer(point, beforeRepairOf(answer), scope);
   if (before.verdict !== 'nok') {
     const problems: PointProblem[] = ['repairNotNok'];
     return { before, outcome: { problems } };

@@ -58,12 +58,16 @@ export function findingDetail(finding: Finding, reader: Reader, timeZone?: strin
 }
 
 /** What a report shows beside the verdict: a quantity, a date, a signer's name. Empty where the verdict says it all. */
-export const answerText = ({ point, verdict, answer }: Check, reader: Reader) =>
-  verdict === null || verdict === 'na' ? '' : rulesOf(point).valueText(point, answer, reader);
+export const answerText = ({ point, verdict, answer, calculation }: Check, reader: Reader) =>
+  verdict === null || verdict === 'na' ? '' : rulesOf(point).valueText(point, answer, reader, calculation);
 
 /** What an answer must be to pass: "At least 1.6 mm". Empty where anything does. */
 export const requirementText = (point: AnyPoint, reader: Reader) =>
   rulesOf(point).requirementText(point, reader);
+
+/** The same for a point as it was judged, whose calculated limits are then numbers. */
+export const checkRequirementText = (check: Check, reader: Reader) =>
+  rulesOf(check.point).requirementText(check.point, reader, check);
 
 export const problemText = (problem: PointProblem, point: AnyPoint, reader: Reader): string =>
   rulesOf(point).problemText?.(point, problem, reader) ?? reader.t(`blocker.${problem}`);

@@ -9,6 +9,7 @@ export const checkBeforeRepair = (check: Check): Check => ({
   ...check,
   verdict: 'nok',
   answer: beforeRepairOf(check.answer),
+  calculation: undefined,
 });
 
 /** "Before: 1.2 mm · After: 4 mm". */

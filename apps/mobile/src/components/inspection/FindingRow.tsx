@@ -1,10 +1,11 @@
 import {
   answerText,
   checkBeforeRepair,
+  checkRequirementText,
   findingDetail,
   findingTitle,
   repairText,
-  requirementText,
+  workingTexts,
   type Check,
   type Finding,
 } from '@loadgate/shared';
@@ -27,7 +28,8 @@ export function FindingRow({ finding, check, onPress }: FindingRowProps) {
     finding.repaired
       ? repairText(given, reader)
       : answerText(given.answer.beforeRepair ? checkBeforeRepair(given) : given, reader);
-  const measured = check ? [valueOf(check), requirementText(check.point, reader)] : [];
+  const measured = check ? [valueOf(check), checkRequirementText(check, reader)] : [];
+  const working = check && !finding.repaired && workingTexts(check, reader).join('\n');
   return (
     <ListRow
       icon={finding.critical ? 'close-octagon' : 'alert'}
@@ -37,6 +39,7 @@ export function FindingRow({ finding, check, onPress }: FindingRowProps) {
       onPress={onPress}
       testID="finding"
     >
+      {!!working && <Text color="muted">{working}</Text>}
       {!!detail && <Text>{detail}</Text>}
       {finding.repaired && !!check?.answer.comment && (
         <Text>{`${t('repair.comment')}: ${check.answer.comment}`}</Text>

@@ -17,7 +17,9 @@ import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
 import { useEditorState } from '../templates/editor/editor-context';
 import { useItemId, useItemProblem } from '../templates/form/ItemForm';
 import { PointNumber, PointSwitch, PointText } from '../templates/form/PointInputs';
+import { FormulaSetting } from './FormulaSetting';
 import type { AnswerInputProps, CheckOfType, PointView } from './point-view';
+import { ReportWorking, Working } from './Working';
 
 /** A browser's only keypad with a minus is the whole keyboard, so it shows only where the minimum is negative. */
 const offersMinus = ({ min }: PointOfType<'number'>) => (min == null ? Platform.OS !== 'web' : min < 0);
@@ -61,10 +63,13 @@ function NumberFeedback({ check }: { check: CheckOfType<'number'> }) {
   const { language } = useChecklistTools().reader;
   const number = useTyped(check.key, (typed) => numberIn(typed?.value));
   return (
-    <AnswerFeedback
-      check={check}
-      asRead={number === null ? '' : quantityText(number, check.point, language)}
-    />
+    <>
+      <AnswerFeedback
+        check={check}
+        asRead={number === null ? '' : quantityText(number, check.point, language)}
+      />
+      <Working check={check} />
+    </>
   );
 }
 
@@ -83,7 +88,7 @@ function Requirement() {
   ) : null;
 }
 
-function NumberSettings() {
+export function NumberSettings({ decimalsHint }: { decimalsHint?: string }) {
   const { t } = useTranslation();
   return (
     <>
@@ -91,9 +96,11 @@ function NumberSettings() {
         <PointNumber field="min" />
         <PointNumber field="max" />
       </Columns>
+      <FormulaSetting field="minFormula" />
+      <FormulaSetting field="maxFormula" />
       <Columns min={120}>
         <PointText field="unit" />
-        <PointNumber field="decimals" />
+        <PointNumber field="decimals" hint={decimalsHint} />
       </Columns>
       <PointSwitch field="outsideLimits" hint={t('templates.hint.outsideLimits')} />
       <Requirement />
@@ -107,5 +114,5 @@ export const numberView: PointView<'number'> = {
   Feedback: NumberFeedback,
   answeredByVerdict: false,
   Settings: NumberSettings,
-  ReportDetail: null,
+  ReportDetail: ReportWorking,
 };

@@ -1,4 +1,5 @@
 import type { PointType } from '@loadgate/shared';
+import { calculatedView } from './CalculatedPoint';
 import { choiceView } from './ChoicePoint';
 import { dateView } from './DatePoint';
 import { numberView } from './NumberPoint';
@@ -10,6 +11,7 @@ import { textView } from './TextPoint';
 const POINT_VIEWS: { [Type in PointType]: PointView<Type> } = {
   okNokNa: okNokNaView,
   number: numberView,
+  calculated: calculatedView,
   choice: choiceView,
   date: dateView,
   text: textView,

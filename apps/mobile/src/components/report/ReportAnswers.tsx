@@ -1,6 +1,7 @@
 import {
   answerText,
   carriedText,
+  checkRequirementText,
   checkTitle,
   instanceText,
   isRepaired,
@@ -8,7 +9,6 @@ import {
   localize,
   recheckText,
   repairText,
-  requirementText,
   verdictText,
   type Check,
   type CheckGroup,
@@ -76,7 +76,7 @@ function AnswerRow({ check, shown, onOpenSheet }: AnswersProps & { check: Check 
   const note = [
     point.critical && reader.t('finding.critical'),
     recheckText(check, reader, shown.report.timezone),
-    requirementText(point, reader),
+    checkRequirementText(check, reader),
     point.legalReference,
     carriedText(answer, shown.report.timezone, reader),
   ]

@@ -2,6 +2,7 @@ import type { Answer } from '../../types/answer.types';
 import type { Report } from '../../types/report.types';
 import { answerKey, emptyAnswer } from '../answers';
 import { evaluateInspection } from '../evaluate';
+import { formulaInputsOf } from '../formulas/point-formulas';
 import { answeredAtOf, isTooOld } from './carry-rules';
 import { askAgain } from './dependencies';
 
@@ -24,9 +25,15 @@ export function carriedAnswers(report: Report, now: number): Answer[] {
   const failed = new Set(report.findings.map(({ pointId, instance }) => answerKey(pointId, instance)));
   const checks = evaluateInspection(report).checks.filter(({ recheck }) => !recheck);
 
+  // A calculation that failed is put right through its inputs, so they are asked again. They always come before it.
+  const failedInputs = new Set<string>();
+  for (const { key, point } of [...checks].reverse())
+    if (failed.has(key) || failedInputs.has(point.id))
+      for (const id of formulaInputsOf(point)) failedInputs.add(id);
+
   const offered = checks.map(({ key, verdict, answer }): Answer => {
     const { pointId, instance, value, comment, carriedFrom = own } = answer;
-    const stands = (verdict === 'ok' || verdict === 'na') && !failed.has(key);
+    const stands = (verdict === 'ok' || verdict === 'na') && !failed.has(key) && !failedInputs.has(pointId);
     return stands && !report.voidedSourceIds?.includes(carriedFrom.inspectionId)
       ? { pointId, instance, value, comment, photoIds: [], carriedFrom }
       : emptyAnswer(pointId, instance);

@@ -18,8 +18,8 @@ const FOUR_HOURS_MS = 4 * 3_600_000;
 
 /** For how long an answer to this point may be carried over, in milliseconds. Undefined where it is always asked. */
 const carryLimitOf = (point: Point): number | undefined =>
-  // A signature belongs to the inspection that it was given for.
-  rulesOf(point).valueMedia ? undefined : FOUR_HOURS_MS;
+  // A signature belongs to the inspection that it was given for, and a calculation is always done again.
+  rulesOf(point).valueMedia || rulesOf(point).computesValue ? undefined : FOUR_HOURS_MS;
 
 export const isTooOld = (point: Point, ageMs: number) => ageMs > (carryLimitOf(point) ?? -Infinity);
 

@@ -2,7 +2,8 @@ import type { Answer, Instance } from '../../types/answer.types';
 import type { Point, Section } from '../../types/template.types';
 import { emptyAnswer } from '../answers';
 import type { CheckedTemplate } from '../checks';
-import { concerns } from '../evaluate';
+import { concerns } from '../concerns';
+import { formulaInputsOf } from '../formulas/point-formulas';
 
 /** A point in one pass through its section. */
 export interface Place {
@@ -11,10 +12,10 @@ export interface Place {
   instance: Instance | undefined;
 }
 
-/** The ids of the earlier points whose answers a point depends on: those that its condition, or its section's, reads. */
+/** The ids of the earlier points whose answers a point depends on: those that its formulas and conditions read. */
 function dependenciesOf(point: Point, section: Section): string[] {
   const rules = [section.condition, point.condition].flatMap((condition) => condition?.rules ?? []);
-  return rules.flatMap((rule) => ('pointId' in rule ? rule.pointId : []));
+  return [...rules.flatMap((rule) => ('pointId' in rule ? rule.pointId : [])), ...formulaInputsOf(point)];
 }
 
 /** Read from the key alone, since a draft has no facts while Step 1 is being changed. */

@@ -45,6 +45,9 @@ function bracketDepth(text: string): number {
 
 const isFunction = (name: string): name is FormulaFunction => Object.hasOwn(FORMULA_FUNCTIONS, name);
 
+const isDecimalCount = (formula: Formula) =>
+  formula.kind === 'number' && /^(\d|1[0-5])$/.test(formula.digits);
+
 function parse(text: string): Formula {
   if (text.length > FORMULA_LENGTH) throw new Refusal('formulaTooBig');
   if (/[^\w\s.,()*/+-]/.test(text.replace(REFERENCE, ' '))) throw new Refusal('formulaUnreadable');
@@ -78,8 +81,10 @@ function parse(text: string): Formula {
     if (!isFunction(callee.name)) throw new Refusal('formulaFunction');
     const [least, most] = FORMULA_FUNCTIONS[callee.name];
     if (node.arguments.length < least || node.arguments.length > most) throw new Refusal('formulaFunction');
+    const args = node.arguments.map(convert);
+    if (callee.name === 'round' && args[1] && !isDecimalCount(args[1])) throw new Refusal('formulaFunction');
     commas += node.arguments.length - 1;
-    return { kind: 'call', name: callee.name, args: node.arguments.map(convert) };
+    return { kind: 'call', name: callee.name, args };
   }
 
   const tree = convert(jsep(source.replace(/\s/g, ' ')));

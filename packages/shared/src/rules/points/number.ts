@@ -1,15 +1,23 @@
 import { z } from 'zod';
+import { limitText } from '../../wording/calculation-wording';
 import { formatNumber } from '../../wording/formats';
 import type { Reader } from '../../wording/reader';
+import { exactOf } from '../formulas/exact';
+import { FORMULA_LENGTH, type FormulaSetting } from '../formulas/formula.types';
+import { calculatedLimits, hasLimit, judgeCalculation } from '../formulas/limits';
 import { fitsDecimals, numberReadings } from '../numbers';
 import { accept, definePointType, refuse } from './point-rules';
 import { flagColumn, type SettingColumn, unreadableSchema, yesNoText } from './settings';
+
+export const formulaSchema = z.string().max(FORMULA_LENGTH).optional();
 
 const settings = {
   unit: z.string().trim().max(20).optional(),
   decimals: z.int().min(0).max(6).nullish(),
   min: z.number().nullish(),
   max: z.number().nullish(),
+  minFormula: formulaSchema,
+  maxFormula: formulaSchema,
   unreadable: z
     .object({ decimals: unreadableSchema, min: unreadableSchema, max: unreadableSchema })
     .optional(),
@@ -46,22 +54,37 @@ const numberColumn = (name: NumberSetting): SettingColumn<Settings> => ({
   set: (point, value) => ({ [name]: value, unreadable: unreadableWith(point, name, undefined) }),
 });
 
+export const formulaColumn = (name: FormulaSetting) => ({
+  kind: 'text' as const,
+  get: (point: Partial<Record<FormulaSetting, string>>) => point[name],
+  set: (_point: unknown, formula: string | undefined) => ({ [name]: formula }),
+});
+
+const hasCalculatedLimit = ({ minFormula, maxFormula }: Settings) => !!(minFormula || maxFormula);
+
 export const numberPoint = definePointType(settings, {
   needsValue: true,
-  judge(point, { value: given }) {
+  limitsAhead: (point, scope) => (hasCalculatedLimit(point) ? calculatedLimits(point, scope) : undefined),
+  judge(point, { value: given }, scope) {
     const [value, other] = typeof given === 'string' ? numberReadings(given) : [given];
     if (typeof value !== 'number') return refuse('invalidNumber');
     if (other !== undefined) return refuse('ambiguousNumber');
     if (point.decimals != null && !fitsDecimals(value, point.decimals)) return refuse('tooManyDecimals');
+    if (hasCalculatedLimit(point))
+      return judgeCalculation(point, calculatedLimits(point, scope), exactOf(value), value);
     return accept(value, withinLimits(point, value));
   },
   valueMedia: null,
 
   valueText: (point, { value }, { language }) => quantityText(Number(value), point, language),
-  requirementText(point, { t, language }) {
-    const [min, max] = [point.min, point.max].map((limit) =>
-      limit == null ? '' : quantityText(limit, point, language),
-    );
+  requirementText(point, reader, check) {
+    const { t, language } = reader;
+    const [min, max] = (['min', 'max'] as const).map((side) => {
+      if (point[`${side}Formula`])
+        return limitText(point, side, reader, check?.calculation, check?.answer.value);
+      const limit = point[side];
+      return limit == null ? '' : quantityText(limit, point, language);
+    });
     if (min && max)
       return t(point.outsideLimits ? 'requirement.outside' : 'requirement.between', { min, max });
     if (min) return t('requirement.atLeast', { min });
@@ -76,15 +99,19 @@ export const numberPoint = definePointType(settings, {
     decimals: numberText,
     min: numberText,
     max: numberText,
+    minFormula: (formula) => formula ?? '',
+    maxFormula: (formula) => formula ?? '',
     unreadable: (texts) => Object.values(texts ?? {}).join(' · '),
     outsideLimits: yesNoText,
   },
 
-  canFail: ({ min, max }) => min != null || max != null,
-  *publishingProblems({ min, max, outsideLimits, unreadable }) {
+  canFail: (point) => hasLimit(point, 'min') || hasLimit(point, 'max'),
+  *publishingProblems(point) {
+    const { min, max, outsideLimits, unreadable } = point;
+    const hasRange = hasLimit(point, 'min') && hasLimit(point, 'max') && (min == null || min !== max);
     if (Object.keys(unreadable ?? {}).length > 0) yield 'unreadableNumber';
     else if (min != null && max != null && min > max) yield 'minAboveMax';
-    else if (outsideLimits && (min == null || max == null || min === max)) yield 'outsideNeedsRange';
+    else if (outsideLimits && !hasRange) yield 'outsideNeedsRange';
   },
 
   readBy: ['number', 'verdict'],
@@ -96,6 +123,8 @@ export const numberPoint = definePointType(settings, {
     decimals: numberColumn('decimals'),
     min: numberColumn('min'),
     max: numberColumn('max'),
+    minFormula: formulaColumn('minFormula'),
+    maxFormula: formulaColumn('maxFormula'),
     outsideLimits: flagColumn('outsideLimits'),
   },
   columnAtFault: { minAboveMax: 'min', outsideNeedsRange: 'outsideLimits' },

@@ -4,6 +4,8 @@ import type { Answer, AnswerValue, Instance, Verdict } from '../../types/answer.
 import type { LocalizedText } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
 import type { Reader } from '../../wording/reader';
+import type { Checklist } from '../formulas/calculate';
+import type { Calculation, Repeating } from '../formulas/calculation.types';
 import type { ChoiceOption, SettingColumn } from './settings';
 
 /** What keeps an answer from being complete, named by its text. */
@@ -13,9 +15,9 @@ export type PointProblem = keyof Texts['blocker'];
 export type TemplateProblemKind = keyof Texts['templates']['problem'];
 
 /** A verdict with the value in its stored form, or why there is none. A point that is only read has neither. */
-export type Judgement =
-  | { verdict: Verdict; value: AnswerValue; problem?: undefined }
-  | { verdict: null; value: null; problem?: PointProblem };
+export type Judgement = { value: AnswerValue; calculation?: Calculation } & (
+  { verdict: Verdict; problem?: undefined } | { verdict: null; problem?: PointProblem }
+);
 
 export const refuse = (problem: PointProblem): Judgement => ({ verdict: null, value: null, problem });
 export const accept = (value: AnswerValue, passes = true): Judgement => ({
@@ -32,6 +34,9 @@ export interface JudgeScope {
   instance?: Instance;
   /** An earlier point's judgements that concern this pass: none if it is hidden, several if it repeats. */
   earlier: (pointId: string) => Judgement[];
+  /** For formulas. Absent where a value is judged outside an inspection. */
+  section?: Repeating;
+  checklist?: Checklist;
 }
 
 export type TextRole = keyof Texts['templates']['textRole'];
@@ -46,6 +51,10 @@ export interface TextList<Settings> {
 export interface PointRules<Settings> {
   /** If so, a blank value is "unanswered" and never reaches `judge`. */
   needsValue: boolean;
+  /** The value is worked out, so none is taken from the inspector or carried over. */
+  computesValue?: boolean;
+  /** What an answer that is still blank will be held against. */
+  limitsAhead?(point: Settings, scope: JudgeScope): Calculation | undefined;
   judge(point: Settings, answer: Answer, scope: JudgeScope): Judgement;
   /** Whether the value "na" means "not applicable". It does unless this says no. */
   takesNotApplicable?(point: Settings): boolean;
@@ -55,9 +64,13 @@ export interface PointRules<Settings> {
   valueMedia: 'signature' | null;
 
   /** An OK or NOK answer as reports show it. Empty where the verdict says it all. */
-  valueText(point: Settings, answer: Answer, reader: Reader): string;
+  valueText(point: Settings, answer: Answer, reader: Reader, calculation?: Calculation): string;
   /** What passes, such as "At least 1.6 mm". Empty where anything does. */
-  requirementText(point: Settings, reader: Reader): string;
+  requirementText(
+    point: Settings,
+    reader: Reader,
+    check?: { answer: Answer; calculation?: Calculation },
+  ): string;
   /** For a problem whose wording depends on the settings. */
   problemText?(point: Settings, problem: PointProblem, reader: Reader): string | undefined;
 
@@ -93,5 +106,5 @@ type SettingsOf<Shape extends z.ZodRawShape> = { [Name in keyof Shape]?: z.outpu
 /** Every setting is optional, since a draft may be unfinished. Types that share a setting's name share its schema. */
 export const definePointType = <Shape extends Record<string, z.ZodOptional>>(
   settings: Shape,
-  rules: PointRules<SettingsOf<Shape>> & { settingTexts: SettingTexts<SettingsOf<Shape>> },
+  rules: NoInfer<PointRules<SettingsOf<Shape>> & { settingTexts: SettingTexts<SettingsOf<Shape>> }>,
 ) => ({ settings, ...rules });

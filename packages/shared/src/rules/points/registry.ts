@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { calculatedPoint } from './calculated';
 import { choicePoint } from './choice';
 import { datePoint } from './date';
 import { numberPoint } from './number';
@@ -11,6 +12,7 @@ import { textPoint } from './text';
 export const POINT_RULES = {
   okNokNa: okNokNaPoint,
   number: numberPoint,
+  calculated: calculatedPoint,
   choice: choicePoint,
   date: datePoint,
   text: textPoint,

@@ -50,8 +50,9 @@ export function irregularities(
     else if (!isInstanceKey(place.section, instance)) found.push({ reason: 'unknownInstance', key });
     else if (answered.has(key)) found.push({ reason: 'answeredTwice', key });
     else if (!place.passes.has(instance)) {
-      const { verdict, problem } = judgeValue(place.point, value, evaluatedOn);
-      const harmless = verdict === 'ok' || verdict === 'na' || problem === 'unanswered';
+      const { verdict, problem, value: read } = judgeValue(place.point, value, evaluatedOn);
+      // A number whose calculated limit cannot be known here is not harmless.
+      const harmless = verdict === 'ok' || verdict === 'na' || (problem === 'unanswered' && read === null);
       if (!harmless || beforeRepair) found.push({ reason: 'noSuchPart', key });
     }
     answered.add(key);

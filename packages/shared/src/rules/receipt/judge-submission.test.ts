@@ -322,6 +322,7 @@ const condition = fc.option(
 const SAMPLES = {
   okNokNa: [{}, ['ok', 'nok', 'na']],
   number: [{ min: 1.6 }, ['1,5', 2, '٣']],
+  calculated: [{ formula: '${vehicle.axles} / 3', maxFormula: '1' }, [null, 0, 'na']],
   choice: [{ multiple: true, options: ['x', { id: 'y', label: {}, nok: true }] }, [['x'], ['y', 'x']]],
   date: [{ monthOnly: true, dateRule: { kind: 'notExpired' } }, ['2026-12', '2027-01-02']],
   text: [{}, ['Seal 42', 'na']],

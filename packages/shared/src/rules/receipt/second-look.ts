@@ -7,6 +7,8 @@ import {
   wrongProductWording,
   wrongTemplateWording,
 } from '../../wording/receipt-wording';
+import { byRecordsText } from '../../wording/working-wording';
+import { answerKey } from '../answers';
 import { unitsOf } from '../conditions';
 import { unknownCounts, type Count } from '../counts';
 import { evaluateInspection, findingOf, type Check } from '../evaluate';
@@ -61,6 +63,15 @@ const futureDateFindings = (checks: readonly Check[]): Finding[] =>
     .filter(({ problems }) => problems.includes('futureDate'))
     .map((check) => ({ ...findingOf(check), explanation: futureDateText() }));
 
+/** The report's own working has the tablet's numbers, so a NOK that only the records give brings theirs. */
+function withWorking(findings: Finding[], checks: readonly Check[]): Finding[] {
+  const calculated = new Map(checks.flatMap((check) => (check.calculation ? [[check.key, check]] : [])));
+  return findings.map((finding) => {
+    const check = calculated.get(answerKey(finding.pointId, finding.instance));
+    return check ? { ...finding, explanation: byRecordsText(check) } : finding;
+  });
+}
+
 /** Judges the answers again, by the server's own records and date. */
 export function secondLook(
   seen: Seen,
@@ -69,7 +80,8 @@ export function secondLook(
   const { facts: shown, answers, day, stopped } = seen;
   const recorded = recordedFacts(shown, currentFacts);
   const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
-  const { groups, checks, findings } = evaluateInspection(byRecords);
+  const { groups, checks, findings: found } = evaluateInspection(byRecords);
+  const findings = withWorking(found, checks);
   // Nobody claims that the checklist of a truck that was turned away is complete, or the right one.
   if (stopped)
     return { uncounted: [], findings: [...findings, ...identityFindings(shown, recorded, lookalikes)] };

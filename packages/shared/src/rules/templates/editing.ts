@@ -5,6 +5,9 @@ import {
   publishedPointSchema,
   type Section,
 } from '../../types/template.types';
+import { FORMULA_SETTINGS } from '../formulas/formula.types';
+import { formulaInputsOf } from '../formulas/point-formulas';
+import { withPointIds } from '../formulas/read-formula';
 import { templatePoints } from './outline';
 
 // Every edit returns new sections and leaves untouched points as the same objects, which undo and rendering rely on.
@@ -125,7 +128,7 @@ export function stepSection(sections: readonly Section[], sectionId: string, ste
 
 export const copyOfPoint = (point: Point): Point => ({ ...point, id: newLocalId() });
 
-/** Conditions between the section's own points follow the copies. */
+/** Conditions and formulas between the section's own points follow the copies. */
 export function copyOfSection(section: Section): Section {
   const copyIds = new Map(section.points.map(({ id }) => [id, newLocalId()]));
   const copyId = (id: string) => copyIds.get(id) ?? id;
@@ -133,8 +136,16 @@ export function copyOfSection(section: Section): Section {
     match,
     rules: rules.map((rule) => ('pointId' in rule ? { ...rule, pointId: copyId(rule.pointId) } : rule)),
   });
+  const formulas = (point: AnyPoint) =>
+    Object.fromEntries(
+      FORMULA_SETTINGS.map((name) => [name, point[name] && withPointIds(point[name], copyId)]),
+    );
   const points = section.points.map((point) =>
-    patched(point, { id: copyId(point.id), condition: point.condition && redirect(point.condition) }),
+    patched(point, {
+      ...formulas(point),
+      id: copyId(point.id),
+      condition: point.condition && redirect(point.condition),
+    }),
   );
   return { ...section, id: newLocalId(), points };
 }
@@ -153,9 +164,11 @@ export function withUniqueIds(sections: readonly Section[]): Section[] {
   return sections.map((section) => uniqueSection({ ...section, points: section.points.map(uniquePoint) }));
 }
 
-/** The sections and points whose conditions read one of these points. */
+/** The sections and points whose conditions or formulas read one of these points. */
 export function dependentCount(sections: readonly Section[], pointIds: ReadonlySet<string>): number {
   return [...sections, ...templatePoints(sections).filter(({ id }) => !pointIds.has(id))].filter(
-    ({ condition }) => condition?.rules.some((rule) => 'pointId' in rule && pointIds.has(rule.pointId)),
+    (item) =>
+      item.condition?.rules.some((rule) => 'pointId' in rule && pointIds.has(rule.pointId)) ||
+      ('type' in item && formulaInputsOf(item).some((id) => pointIds.has(id))),
   ).length;
 }

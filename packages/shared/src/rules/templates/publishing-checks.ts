@@ -1,6 +1,8 @@
 import type { Verdict } from '../../types/answer.types';
+import type { OwnField } from '../../types/own-field.types';
 import type { AnyPoint, ConditionRule, Point, Section } from '../../types/template.types';
 import { allowsNotApplicable, optionsOf } from '../answers';
+import { pointFormulaProblems } from '../formulas/formula-problems';
 import { mayPassLimits } from '../inspection-size';
 import type { TemplateProblemKind } from '../points/point-rules';
 import { rulesOf } from '../points/registry';
@@ -83,7 +85,10 @@ function neverApplies({ section, point }: TemplatePlace): boolean {
 }
 
 /** Whatever could hide a check or give a wrong verdict, in the template's order. */
-export function checkTemplate(sections: readonly Section[]): TemplateProblem[] {
+export function checkTemplate(
+  sections: readonly Section[],
+  ownFields?: readonly OwnField[],
+): TemplateProblem[] {
   const points = pointsById(sections);
   const earlierPoints = new Set<string>();
   const earlierSections = new Set<string>();
@@ -96,6 +101,8 @@ export function checkTemplate(sections: readonly Section[]): TemplateProblem[] {
     const earlier = point ? earlierPoints : earlierSections;
     const faults = (condition?.rules ?? []).flatMap((rule) => ruleProblem(rule, points, earlierPoints) || []);
     const kinds = new Set([...(point ? pointProblems(point) : sectionProblems(section)), ...faults]);
+    const setup = { sections, points, earlier: earlierPoints, ownFields };
+    for (const kind of point ? pointFormulaProblems(point, section, setup) : []) kinds.add(kind);
     if (earlier.has(id)) kinds.add('duplicateId');
     if (faults.length === 0 && neverApplies(place)) kinds.add('neverApplies');
     earlier.add(id);

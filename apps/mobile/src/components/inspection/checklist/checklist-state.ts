@@ -25,10 +25,18 @@ export interface ChecklistState {
   spotlit?: boolean;
 }
 
+type Worked = NonNullable<Check['calculation']>['value'];
+
+const isSameWork = (before: Worked, after: Worked) =>
+  before === after || JSON.stringify(before) === JSON.stringify(after);
+
 const showsTheSame = (before: Check, after: Check) =>
   before.point === after.point &&
   before.verdict === after.verdict &&
   before.answer.about === after.answer.about &&
+  (['value', 'min', 'max'] as const).every((part) =>
+    isSameWork(before.calculation?.[part], after.calculation?.[part]),
+  ) &&
   shallow(before.defects, after.defects) &&
   before.problems.length === after.problems.length &&
   before.problems.every((problem, index) => problem === after.problems[index]);

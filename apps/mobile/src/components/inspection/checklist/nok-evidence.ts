@@ -1,4 +1,4 @@
-import { isBlank, LIMITS, type Answer, type Verdict } from '@loadgate/shared';
+import { isBlank, LIMITS, type Answer, type Check, type Verdict } from '@loadgate/shared';
 
 type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
 
@@ -45,6 +45,22 @@ export function withEvidenceFor(
 ): DraftAnswer {
   if ((before === 'nok') === (now === 'nok')) return answer;
   return now === 'nok' ? becomeNok(answer, before !== null) : leaveNok(answer);
+}
+
+/** A point with formulas turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
+export function movedEvidence(
+  before: ReadonlyMap<string, Check>,
+  now: readonly Check[],
+  answerTo: (check: Check) => DraftAnswer,
+): DraftAnswer[] {
+  return now.flatMap((check) => {
+    const was = before.get(check.key);
+    if (!was || !(check.calculation ?? was.calculation)) return [];
+    const answer = answerTo(check);
+    if (answer.beforeRepair || (isEmpty(answer) && !answer.setAside)) return [];
+    const moved = withEvidenceFor(answer, was.verdict, check.verdict);
+    return moved === answer ? [] : moved;
+  });
 }
 
 /** The changes that put what was set aside on the report after all. */

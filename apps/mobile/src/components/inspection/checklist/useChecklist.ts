@@ -1,6 +1,7 @@
 import {
   emptyAnswer,
   evaluateInspection,
+  hasFormulas,
   judgeValue,
   type Answer,
   type Check,
@@ -10,7 +11,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { judgeChecklist } from './checklist-state';
-import { withEvidenceFor, type DraftAnswer } from './nok-evidence';
+import { movedEvidence, withEvidenceFor, type DraftAnswer } from './nok-evidence';
 import { useAnswerForm } from './useAnswerForm';
 
 interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'defects' | 'evaluatedOn'> {
@@ -51,12 +52,19 @@ export function useChecklist({ template, facts, defects, evaluatedOn, defaultAns
       delete now.carriedFrom;
       // A repair keeps the evidence of before and after apart itself.
       const isRepair = before.beforeRepair ?? now.beforeRepair;
-      form.set(isRepair ? now : withEvidenceFor(now, verdictOf(before), verdictOf(now)));
+      form.set(
+        isRepair || hasFormulas(check.point) ? now : withEvidenceFor(now, verdictOf(before), verdictOf(now)),
+      );
     }
 
     /** Computes the verdicts from the form. `current` is the key of the point being worked on. */
     function judge(current?: string) {
-      const judged = judgeChecklist({ ...latest.current, answers: form.all() }, store.getState());
+      const previous = store.getState();
+      const judgeForm = () => judgeChecklist({ ...latest.current, answers: form.all() }, previous);
+      let judged = judgeForm();
+      const moved = movedEvidence(previous.checks, judged.evaluation.checks, answerTo);
+      for (const answer of moved) form.set(answer);
+      if (moved.length > 0) judged = judgeForm();
       store.setState({ ...judged, current, spotlit: false });
     }
 

@@ -1,4 +1,4 @@
-import { problemText, requirementText, type Check, type PointProblem } from '@loadgate/shared';
+import { checkRequirementText, problemText, type Check, type PointProblem } from '@loadgate/shared';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName, Row, Text } from '../../common';
 import { useChecklistTools } from '../checklist/checklist-context';
@@ -23,13 +23,10 @@ interface AnswerFeedbackProps {
 }
 
 /** Under an input: what passes, and what the value amounts to. */
-export function AnswerFeedback({
-  check: { point, verdict, problems },
-  asRead,
-  icon = 'ruler',
-}: AnswerFeedbackProps) {
+export function AnswerFeedback({ check, asRead, icon = 'ruler' }: AnswerFeedbackProps) {
   const { reader } = useChecklistTools();
-  const requirement = requirementText(point, reader);
+  const { point, verdict, problems } = check;
+  const requirement = checkRequirementText(check, reader);
   const mistake = problems.find((problem) => !SHOWN_ELSEWHERE.includes(problem));
   const judged = verdict === 'nok' || (verdict === 'ok' && (requirement || asRead)) ? verdict : undefined;
   if (!mistake && !requirement && !judged) return null;

@@ -6,6 +6,7 @@ import {
   isBlank,
   isRepaired,
   missingEvidence,
+  rulesOf,
 } from '@loadgate/shared';
 import { Button, Callout, confirm, Text } from '../../common';
 import type { AnswerInputProps } from '../../points/point-view';
@@ -17,7 +18,8 @@ type RepairProps = Omit<AnswerInputProps, 'title'>;
 /** Puts a NOK and its evidence aside as what was there before, and asks the point again. */
 export function BeginRepairButton({ check, given }: RepairProps) {
   const { reader, change } = useChecklistTools();
-  const { value, comment, photoIds } = given;
+  const { comment, photoIds } = given;
+  const { value } = rulesOf(check.point).computesValue ? check.answer : given;
   return (
     <Button
       variant="outline"
@@ -39,6 +41,8 @@ export function RepairPanel({ check, given }: RepairProps) {
   const media = useInspectionMedia();
   const before = checkBeforeRepair({ ...check, answer: given });
   const isDone = isRepaired({ verdict: check.verdict, answer: given });
+
+  const hint = rulesOf(check.point).computesValue ? 'calculation.repairHint' : 'repair.hint';
 
   async function undo() {
     const title = t('repair.undo');
@@ -65,7 +69,7 @@ export function RepairPanel({ check, given }: RepairProps) {
       tone={isDone ? 'ok' : 'warning'}
       icon="wrench-outline"
       title={t('repair.title')}
-      message={t(isDone ? 'repair.done' : 'repair.hint')}
+      message={t(isDone ? 'repair.done' : hint)}
       action={{ label: t('repair.undo'), onPress: () => void undo(), testID: 'undo-repair' }}
       testID="repair"
     >

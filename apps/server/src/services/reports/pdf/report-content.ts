@@ -4,6 +4,7 @@ import {
   carriedText,
   type Check,
   checkBeforeRepair,
+  checkRequirementText,
   checkTitle,
   evaluateInspection,
   findingDetail,
@@ -24,7 +25,7 @@ import {
   reportDetails,
   type ReportFile,
   reportNotes,
-  requirementText,
+  workingTexts,
   signatureIdOf,
   verdictText,
 } from '@loadgate/shared';
@@ -83,7 +84,8 @@ export function reportContent(report: Report) {
       requirement: line(
         check.point.critical ? t('finding.critical') : '',
         recheckText(check, reader, report.timezone),
-        requirementText(check.point, reader),
+        checkRequirementText(check, reader),
+        ...workingTexts(check, reader),
         check.point.legalReference,
         carriedText(check.answer, report.timezone, reader),
       ),
