@@ -73,12 +73,15 @@ export function addTemplateRoutes(app: FastifyInstance) {
   });
   implement(app, library.previewTable, async ({ ctx, caller, params, query, files, templateFormat }) => {
     const { language, defaultLanguage } = caller;
-    const { sections } = requireFormat(await readTemplate(db, caller, params.id), templateFormat);
+    const { sections, validMinutes } = requireFormat(
+      await readTemplate(db, caller, params.id),
+      templateFormat,
+    );
     return takeTurn(ctx, undefined, () =>
       previewTemplateTable(
         sections,
         files.file.bytes,
-        { ...query, defaultLanguage },
+        { ...query, defaultLanguage, hasPassTime: !!validMinutes },
         readerFor(language, defaultLanguage),
       ),
     );

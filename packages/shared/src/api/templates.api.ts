@@ -129,11 +129,13 @@ export const templateRoutes = {
     previewTable: {
       method: 'POST',
       path: '/templates/:id/table',
-      summary: 'Lay a spreadsheet over a template. Nothing is written: PATCH the sections of the reply',
+      summary:
+        'Lay a spreadsheet or an XLSForm over a template. Nothing is written: PATCH the sections of the reply',
       access: MANAGERS,
       params: idParamsSchema,
       query: z.object({
         removeUnlisted: queryFlagSchema.default(false),
+        everyRow: queryFlagSchema.default(false),
         encoding: z.string().max(40).optional(),
       }),
       form: { fields: z.object({}), files: ['file'] },

@@ -194,6 +194,10 @@ export const templateTablePreviewSchema = z.object({
   /** Where the table gives the time of a pass. */
   validMinutes: validMinutesSchema.optional(),
   problems: z.array(importProblemSchema),
+  /** What was guessed, ignored or left out. None of it stops the import. */
+  notices: z.array(importProblemSchema).optional(),
+  /** Some rows look like a printed form's headings or lines to fill in, so `everyRow` makes a difference. */
+  looksPrinted: z.boolean().optional(),
   /** The headings of filled columns that were not read. */
   ignoredColumns: z.array(z.string()),
   /** For a file that is not Unicode, the values that `encoding` can take. */

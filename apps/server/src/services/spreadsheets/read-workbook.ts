@@ -13,7 +13,7 @@ import { TableError } from './table-error';
 import { outlineWorkbook, type WorkbookOutline } from './workbook-archive';
 
 const SHEETS_SEARCHED = 12;
-const MAX_STYLED_BYTES = 16 * 1024 * 1024;
+export const MAX_STYLED_BYTES = 16 * 1024 * 1024;
 
 function readCell(value: CellValue): Cell {
   if (value === null) return '';

@@ -57,6 +57,18 @@ test('pasted lines lose their bullets and numbering, and keep a number that belo
   expect(readPastedLines(`Horn\n${'x'.repeat(1001)}`, 'en').overlongLine).toBe(2);
 });
 
+test('a pasted line that starts with # and a number is a point', () => {
+  const { sections } = readPastedLines(
+    '#Hoses\n#1 hose coupling\n# 2 hose coupling\n## 3 Valves\n# 4. Tank',
+    'en',
+  );
+  expect(sections.map(({ title, points }) => [title.en, ...points.map(({ label }) => label.en)])).toEqual([
+    ['Hoses', '#1 hose coupling', '# 2 hose coupling'],
+    ['3 Valves'],
+    ['4. Tank'],
+  ]);
+});
+
 test("a French text that is missing, empty or only spaces shows the organisation's, and is listed as a gap", () => {
   const options = [
     { id: 'wet', label: { en: 'Wet', fr: '' } },

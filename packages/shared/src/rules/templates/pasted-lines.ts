@@ -3,7 +3,8 @@ import { addPoints, addSections, newPoint, newSection } from './editing';
 
 /** A bullet, a tick box, or numbering such as "3." and "b)". A bare "1.6" may begin a label, so it stays. */
 const LIST_MARK = /^(?:[-*–—]\s+|[•·▪◦☐☑✓✔]\s*|\[[ xX]?\]\s*|(?:\d+(?:\.\d+)*|[a-z])[.)]\s+)+/;
-const HEADING = /^#+\s*(.+)$|^(.+?)\s*:$/;
+/** "#1 hose" and "# 1 hose" are numbered points, not headings. */
+const HEADING = /^(?:#{2,} |# (?!\p{N}+ )|#+(?=\p{L}))(.+)$|^(.+?)\s*:$/u;
 
 export interface PastedLines {
   /** Those before the first heading. */

@@ -26,7 +26,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
   const [spreadsheetExport] = useTemplateExports();
   const [removeUnlisted, setRemoveUnlisted] = useState(false);
 
-  const needsEncoding = !!preview?.encodingChoices && !preview.encoding;
+  const needsEncoding = !!preview?.encodingChoices && !preview.choices.encoding;
 
   function apply() {
     if (!preview?.after) return;
@@ -76,6 +76,11 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
             subtitle={t('templates.import.tableAbout')}
           />
           <ListRow
+            icon="form-select"
+            title={t('templates.import.xlsform')}
+            subtitle={t('templates.import.xlsformAbout')}
+          />
+          <ListRow
             icon="code-json"
             title={t('templates.import.json')}
             subtitle={t('templates.import.jsonAbout')}
@@ -95,8 +100,8 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
         <SelectField
           label={t('imports.question.encoding')}
           options={preview.encodingChoices}
-          value={preview.encoding}
-          onChange={(encoding) => read({ file: preview.file, removeUnlisted, encoding })}
+          value={preview.choices.encoding}
+          onChange={(encoding) => read({ ...preview.choices, file: preview.file, encoding })}
           testID="import-encoding"
         />
       )}
@@ -107,13 +112,27 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
         </>
       )}
       {!!preview?.notice && <Callout tone="warning" message={preview.notice} />}
+      {!!preview?.rowNotices?.length && (
+        <>
+          <Text variant="cardTitle">{t('templates.import.notices')}</Text>
+          <ImportProblems tone="warning" problems={preview.rowNotices} testID="import-notices" />
+        </>
+      )}
+      {preview?.looksPrinted && (
+        <SwitchField
+          label={t('templates.import.printed')}
+          value={!preview.choices.everyRow}
+          onChange={(printed) => read({ ...preview.choices, file: preview.file, everyRow: !printed })}
+          testID="read-as-printed"
+        />
+      )}
       {preview?.after && preview.isTable && preview.before.sections.length > 0 && (
         <SwitchField
           label={t('templates.import.removeUnlisted')}
           value={removeUnlisted}
           onChange={(remove) => {
             setRemoveUnlisted(remove);
-            read({ file: preview.file, removeUnlisted: remove, encoding: preview.encoding });
+            read({ ...preview.choices, file: preview.file, removeUnlisted: remove });
           }}
           testID="remove-unlisted"
         />

@@ -21,11 +21,14 @@ interface Reading {
   after: TemplateContent | null;
   problems: ImportProblem[];
   notice?: string;
+  rowNotices?: ImportProblem[];
+  looksPrinted?: boolean;
   encodingChoices?: ImportChoice[];
 }
 
 interface TableChoices {
   removeUnlisted: boolean;
+  everyRow?: boolean;
   encoding?: string;
 }
 
@@ -62,22 +65,23 @@ export function useImportPreview() {
     // The server applies the table to the saved template, so unsaved edits go there first.
     if (!(await saver.refresh())) return refused([t('templates.saveFirst')]);
     const params = { id: saver.store.getState().base.id };
-    const { sections, validMinutes, problems, ignoredColumns, spellings } = await withUploadFile(
-      file,
-      (upload) =>
+    const { sections, validMinutes, problems, notices, looksPrinted, ignoredColumns, spellings } =
+      await withUploadFile(file, (upload) =>
         api.templateLibrary.previewTable({
           params,
           query,
           files: { file: upload },
           timeoutMs: TABLE_TIMEOUT_MS,
         }),
-    );
+      );
     const columns = ignoredColumns.join(t('answer.separator'));
     const notice = columns && t('templates.import.ignored', { columns });
     return {
       ...(sections
         ? await accepted({ sections, validMinutes }, [notice])
         : { after: null, problems, notice }),
+      rowNotices: notices,
+      looksPrinted,
       encodingChoices: spellings,
     };
   }
@@ -93,7 +97,7 @@ export function useImportPreview() {
         ...reading,
         file,
         isTable,
-        encoding: choices.encoding,
+        choices,
         before,
         changes: reading.after ? diffTemplates(before, reading.after) : [],
       };

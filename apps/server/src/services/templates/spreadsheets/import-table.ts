@@ -16,6 +16,9 @@ import { EncodingNeeded } from '../../spreadsheets/decode-text';
 import { readTable } from '../../spreadsheets/read-table';
 import type { TableRow } from '../../spreadsheets/table';
 import { type Column, columnOf, type Field } from './columns';
+import { readBoldRows } from '../../spreadsheets/bold-rows';
+import { type Notice, wordNotices } from './notices';
+import { readPrintedRows } from './printed-rows';
 import { readPassTime } from './pass-time';
 import { CellError } from './row-cells';
 import { type FileCell, RowReader, textsOf } from './row-reader';
@@ -59,13 +62,17 @@ interface TableOptions {
   removeUnlisted: boolean;
   defaultLanguage: string;
   encoding?: string;
+  /** Takes each row for a point, even one that looks like a heading. */
+  everyRow?: boolean;
+  /** Whether the template sets the time of a pass. */
+  hasPassTime?: boolean;
 }
 
 /** What the sections would be with the table laid over them, or the faults of its rows. It writes nothing. */
 export async function previewTemplateTable(
   sections: readonly Section[],
   bytes: Buffer,
-  { removeUnlisted, defaultLanguage, encoding }: TableOptions,
+  { removeUnlisted, defaultLanguage, encoding, everyRow, hasPassTime }: TableOptions,
   reader: Reader,
 ): Promise<TemplateTablePreview> {
   const { t } = reader;
@@ -111,7 +118,7 @@ export async function previewTemplateTable(
       value: cells[column.index] ?? '',
       text: String(cells[column.index] ?? ''),
     }));
-  const rows = table.rows
+  const filled = table.rows
     .map((row) => ({ ...row, known: cellsOf(row) }))
     // Printed lists draw rules, and repeat their headings on each page.
     .filter(
@@ -119,11 +126,16 @@ export async function previewTemplateTable(
         known.some(({ text }) => /[\p{L}\p{N}]/u.test(text)) &&
         known.some(({ text, heading }) => text !== heading),
     );
-  if (rows.length === 0) return refuse(t('templates.table.noRows'));
   // A template is saved in one request, so it can never hold more.
-  const characters = rows.flatMap(({ known }) => known).reduce((sum, { text }) => sum + text.length, 0);
+  const characters = filled.flatMap(({ known }) => known).reduce((sum, { text }) => sum + text.length, 0);
   if (characters > LIMITS.jsonBytes)
     return refuse(t('errors.bodyTooLarge', { megabytes: LIMITS.jsonBytes / 2 ** 20 }));
+  const labelAt = columns.find(({ field }) => field === 'label')?.index ?? 0;
+  const printed = columns.some(({ field }) => field === 'title' || field === 'id' || field === 'sectionId')
+    ? undefined
+    : readPrintedRows(filled, await readBoldRows(bytes, table.sheet, labelAt));
+  const { rows, notices } = printed && !everyRow ? printed : { rows: filled, notices: [] as Notice[] };
+  if (rows.length === 0) return refuse(t('templates.table.noRows'));
   const rowReader = new RowReader(
     sections,
     new Set(rows.flatMap(({ known }) => textsOf(known, 'id'))),
@@ -154,6 +166,10 @@ export async function previewTemplateTable(
     await pace();
   }
 
+  const passTime = columns.find(({ field }) => field === 'validMinutes');
+  if (passTime && hasPassTime && !validMinutes)
+    notices.push({ kind: 'blankIgnored', row: 0, heading: passTime.heading });
+
   const result = rowReader.draft.result(removeUnlisted);
   if (Math.max(pointsById(result).size, result.length) > LIMITS.templatePoints) return refuse(tooMany);
   const unknown = table.columns.filter(
@@ -165,6 +181,8 @@ export async function previewTemplateTable(
     sections: problems.length > 0 ? null : result,
     validMinutes,
     problems,
+    notices: wordNotices([...notices, ...rowReader.notices], t),
+    looksPrinted: !!printed?.notices.length,
     ignoredColumns: [...unknown, ...rowReader.ignored],
     spellings: table.encodingChoices,
   };

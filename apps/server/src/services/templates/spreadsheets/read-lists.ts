@@ -8,6 +8,7 @@ import {
   patched,
   withTranslation,
 } from '@loadgate/shared';
+import { matchEntries } from './match-entries';
 import { CellError, type RowCell } from './row-cells';
 import { NO_TRANSLATION, oneLine, wordingIn } from './write-cells';
 
@@ -21,48 +22,39 @@ const entriesOf = ({ text }: RowCell) =>
 const namesOf = (text: LocalizedText) => Object.values(text).map(nameKey).filter(Boolean);
 
 /** The entries of a list across its language columns, each with the old entry that it continues. */
-function readList<Old>(cells: RowCell[], olds: readonly Old[], textOf: (old: Old) => LocalizedText) {
+function readList<Old>(
+  cells: RowCell[],
+  olds: readonly Old[],
+  textOf: (old: Old) => LocalizedText,
+  mayReplace: (keptCount: number) => boolean,
+) {
   const lists = cells.map((cell) => ({ cell, entries: entriesOf(cell) }));
   const first = lists.find(({ entries }) => entries.length > 0);
   const uneven = lists.find(({ entries }) => entries.length > 0 && entries.length !== first?.entries.length);
   if (uneven && first) throw new CellError(uneven.cell, 'unevenList', { other: first.cell.heading });
   if (first && first.entries.length > 200) throw new CellError(first.cell, 'longList');
 
-  const wordings = (first?.entries ?? []).map((_, index) =>
-    lists.map(({ cell, entries }) => {
-      const entry = entries[index] ?? '';
-      return { language: cell.language, wording: entry === NO_TRANSLATION ? '' : entry };
-    }),
-  );
-  // By wording first, so that reordering keeps ids and verdicts; what was reworded is found by its place.
-  const free = new Set(olds);
-  const claim = (old: Old | undefined) => (old !== undefined && free.delete(old) ? old : undefined);
-  const byWording = wordings.map((entry) =>
-    claim(
-      [...free].find((old) =>
-        entry.some(
-          ({ language, wording }) =>
-            wording && nameKey(wording) === nameKey(wordingIn(textOf(old), language)),
-        ),
-      ),
-    ),
+  const hasAllLanguages = olds.every((old) =>
+    Object.keys(textOf(old)).every((used) => cells.some(({ language }) => language === used)),
   );
   // A column left empty for a translator says nothing about the list itself.
-  if (
-    !first &&
-    olds.some((old) =>
-      Object.keys(textOf(old)).some((used) => !cells.some(({ language }) => language === used)),
-    )
-  )
+  if (!first && !hasAllLanguages)
     return olds.map((old) => ({
       old,
       text: cells.reduce((text, { language }) => withTranslation(text, language, ''), textOf(old)),
     }));
 
+  const wordings = (first?.entries ?? []).map((_, index) =>
+    lists.map(({ cell, entries }) => {
+      const entry = entries[index] ?? '';
+      return { cell, wording: entry === NO_TRANSLATION ? '' : entry };
+    }),
+  );
+  const places = matchEntries(wordings, olds.map(textOf), (kept) => hasAllLanguages && mayReplace(kept));
   return wordings.map((entry, index) => {
-    const old = byWording[index] ?? (olds.length === wordings.length ? claim(olds[index]) : undefined);
+    const old = olds[places[index] ?? -1];
     const text = entry.reduce(
-      (kept, { language, wording }) =>
+      (kept, { cell: { language }, wording }) =>
         wording === oneLine(wordingIn(kept, language)) ? kept : withTranslation(kept, language, wording),
       old === undefined ? {} : textOf(old),
     );
@@ -71,12 +63,23 @@ function readList<Old>(cells: RowCell[], olds: readonly Old[], textOf: (old: Old
 }
 
 export const readComments = (point: AnyPoint, cells: RowCell[]) =>
-  readList(cells, point.nokComments ?? [], (comment) => comment).map(({ text }) => text);
+  readList(
+    cells,
+    point.nokComments ?? [],
+    (comment) => comment,
+    () => true,
+  ).map(({ text }) => text);
 
 export function readOptions(point: AnyPoint, cells: RowCell[], failing: RowCell | undefined): ChoiceOption[] {
   const olds = choiceOptions(point);
+  // A wholly new list that says which of its options fail takes nothing over from the old one.
   const read = cells.some(({ changed }) => changed)
-    ? readList(cells, olds, ({ label }) => label)
+    ? readList(
+        cells,
+        olds,
+        ({ label }) => label,
+        (kept) => kept === 0 && failing !== undefined,
+      )
     : olds.map((old) => ({ old, text: old.label }));
   const [only] = read;
   if (cells[0] && read.length === 1 && !only?.old && /[;,/]/.test(Object.values(only?.text ?? {}).join('')))
@@ -91,9 +94,16 @@ export function readOptions(point: AnyPoint, cells: RowCell[], failing: RowCell 
     if (found.length === 0) throw new CellError(failing, 'unknownOption', { value: entry });
     return found.map(({ id }) => id);
   });
-  return options.map((option) =>
-    Boolean(option.nok) === failingIds.includes(option.id)
-      ? option
-      : patched(option, { nok: !option.nok || undefined }),
-  );
+  return options.map((option, index) => {
+    if (Boolean(option.nok) === failingIds.includes(option.id)) return option;
+    // With both new words and a new mark, it is more likely another option in the old one's place.
+    const was = read[index]?.old?.label ?? {};
+    const reworded = cells.find(({ language }) => {
+      const [before, after] = [was, option.label].map((text) => nameKey(wordingIn(text, language)));
+      return before && after && before !== after;
+    });
+    if (reworded)
+      throw new CellError(reworded, 'unclearEntry', { value: wordingIn(option.label, reworded.language) });
+    return patched(option, { nok: !option.nok || undefined });
+  });
 }

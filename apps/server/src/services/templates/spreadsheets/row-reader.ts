@@ -1,8 +1,18 @@
-import { type Point, pointsById, type Reader, type Section, type TemplatePlace } from '@loadgate/shared';
+import {
+  newPoint,
+  newSection,
+  type Point,
+  pointsById,
+  type Reader,
+  type Section,
+  type TemplatePlace,
+} from '@loadgate/shared';
 import { readNumber } from '../../master-data/imports/values/numbers';
 import { type Cell, cleanText } from '../../spreadsheets/table';
 import type { Field } from './columns';
 import { readCondition } from './condition-cells';
+import type { Notice } from './notices';
+import { rewordedOptions } from './row-notices';
 import { readPoint, readSection } from './read-cells';
 import { CellError, type RowCell } from './row-cells';
 import { TableDraft, wordingKey } from './table-draft';
@@ -32,6 +42,8 @@ export class RowReader {
   private readonly readPoints = new Map<string, Point>();
   private readonly rowsById = new Map<string, number>();
   private readonly sectionCells = new Map<string, { row: number; text: string }>();
+  private readonly rowNotices: Notice[] = [];
+  private readonly blankSectionCells = new Map<string, Notice>();
   private previousSectionId: string | undefined;
 
   constructor(
@@ -58,6 +70,26 @@ export class RowReader {
       this.sectionCells.set(key, first);
       if (wordingKey(first.text) !== wordingKey(cell.text))
         throw new CellError(cell, 'sectionDiffers', { row: first.row });
+    }
+  }
+
+  /** A section's cell counts as cleared only if none of its rows fills it. */
+  get notices(): Notice[] {
+    const cleared = [...this.blankSectionCells].filter(([key]) => !this.sectionCells.has(key));
+    return [...this.rowNotices, ...cleared.map(([, notice]) => notice)];
+  }
+
+  /** Notes the blank cells whose value stayed, unless a new point would have that value too. */
+  private noteIgnoredBlanks(cells: RowCell[], place: TemplatePlace, row: number) {
+    const fresh = { section: newSection(), point: newPoint() };
+    for (const cell of cells) {
+      if (!cell.changed || cell.text !== '' || cell.field === 'id' || cell.field === 'sectionId') continue;
+      const [kept, usual] = [place, fresh].map((each) => cellOf(each, cell, this.points, this.reader));
+      if (says(cell, kept ?? '') || kept === usual) continue;
+      const notice: Notice = { kind: 'blankIgnored', row, heading: cell.heading };
+      const key = `${cell.heading}|${place.section.id}`;
+      if (!SECTION_FIELDS.includes(cell.field)) this.rowNotices.push(notice);
+      else if (!this.blankSectionCells.has(key)) this.blankSectionCells.set(key, notice);
     }
   }
 
@@ -104,6 +136,9 @@ export class RowReader {
     const point = old && this.withCondition(readPoint(old.point, !old.section, compared), compared, 'rules');
     if (point) this.readPoints.set(point.id, point);
     draft.put(section, point);
+
+    this.noteIgnoredBlanks(compared, { section, point }, row);
+    if (old && point) this.rowNotices.push(...rewordedOptions(old.point, point, compared, row));
 
     const condition = compared.find(({ field }) => field === 'shownWhen');
     if (condition?.text && !section.condition && !point?.condition) this.ignored.add(condition.heading);
