@@ -27,6 +27,7 @@ export * from './rules/defects/follow-defects';
 export * from './rules/defects/observe';
 export * from './rules/evaluate';
 export * from './rules/fact-gaps';
+export * from './rules/capacities';
 export * from './rules/facts';
 export * from './rules/loads';
 export * from './rules/follow-ups';

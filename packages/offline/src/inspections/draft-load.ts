@@ -11,7 +11,10 @@ import {
 import type { MasterData } from '../cache/master-data';
 import type { DraftFields } from './draft';
 
-type Units = Record<Unit, Pick<VehicleFacts, 'type' | 'compartments'> | null | undefined>;
+type Units = Record<
+  Unit,
+  Pick<VehicleFacts, 'type' | 'compartments' | 'compartmentLitres'> | null | undefined
+>;
 type CompartmentProduct = NonNullable<Facts['compartmentProducts']>[string];
 
 /** The compartments that can each be given a product: by the records, or else by the inspector's count. */

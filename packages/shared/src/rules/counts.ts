@@ -8,9 +8,16 @@ import { REPEAT_ATTRIBUTES } from './repeats';
 /**
  * A tank has at least one compartment, so a tanker's 0 means that nobody has counted. This is applied as facts are
  * made, not as they are evaluated, so that a stored report keeps showing the points that were asked.
+ * Where nobody has, a list of capacities gives the count.
  */
-export const compartmentsOf = ({ type, compartments }: Pick<VehicleFacts, 'type' | 'compartments'>) =>
-  isTankerWithoutCompartments({ type, compartments }) ? null : compartments;
+export const compartmentsOf = ({
+  type,
+  compartments,
+  compartmentLitres,
+}: Pick<VehicleFacts, 'type' | 'compartments' | 'compartmentLitres'>) =>
+  (isTankerWithoutCompartments({ type, compartments }) ? null : compartments) ??
+  compartmentLitres?.length ??
+  null;
 
 export function withZeroAsUnknown(facts: Facts): Facts {
   const read = (unit: VehicleFacts) => ({ ...unit, compartments: compartmentsOf(unit) });

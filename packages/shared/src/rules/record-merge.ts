@@ -1,6 +1,6 @@
 import type { HeldDocument } from '../types/master-data.types';
 import type { AnyFields, MasterField, MasterRecord, RecordKind } from '../types/record.types';
-import { fieldsOf } from './records';
+import { capacitiesDisagree, fieldsOf } from './records';
 
 /** A date on which two records disagree. `key` is a document type's id, or a date field's key. */
 export interface DateDispute {
@@ -76,5 +76,9 @@ export function mergeRecords<Stored extends MasterRecord>(
     return kept;
   }
   const merged = fieldsOf(kind).map((field) => [field.key, merge(field, survivor, duplicate)]);
-  return { ...survivor, ...Object.fromEntries(merged) };
+  const record = { ...survivor, ...Object.fromEntries(merged) };
+  if (!capacitiesDisagree(record)) return record;
+  // The count and the capacities describe one tank, so they cannot come from two records that differ.
+  const { compartments, compartmentLitres }: AnyFields = survivor;
+  return { ...record, compartments, compartmentLitres };
 }

@@ -88,12 +88,15 @@ export function changedFields(kind: RecordKind, before: AnyFields, after: AnyFie
 /** `key` names a text under `field.custom`. */
 export interface RecordProblem {
   path: (string | number)[];
-  key: 'halfPosition' | 'documentTwice' | 'nameInOneLanguage' | 'tankerCompartments';
+  key: 'halfPosition' | 'documentTwice' | 'nameInOneLanguage' | 'tankerCompartments' | 'capacitiesCount';
 }
 
 /** With no compartment, none of a tank's checks would be asked. */
 export const isTankerWithoutCompartments = ({ type, compartments }: AnyFields) =>
   type === 'tanker' && compartments === 0;
+
+export const capacitiesDisagree = ({ compartments, compartmentLitres }: AnyFields) =>
+  !!compartmentLitres && (compartments ?? compartmentLitres.length) !== compartmentLitres.length;
 
 /** What a record's schema cannot say field by field. Forms, the server and imports all ask. */
 export function recordProblems(fields: AnyFields, before: AnyFields = {}): RecordProblem[] {
@@ -102,6 +105,7 @@ export function recordProblems(fields: AnyFields, before: AnyFields = {}): Recor
   // A tanker that is already stored so can still be blocked or archived.
   if (isTankerWithoutCompartments(fields) && !isTankerWithoutCompartments(before))
     problems.push({ path: ['compartments'], key: 'tankerCompartments' });
+  if (capacitiesDisagree(fields)) problems.push({ path: ['compartmentLitres'], key: 'capacitiesCount' });
   if ((lat === null) !== (lng === null))
     problems.push({ path: [lat === null ? 'lat' : 'lng'], key: 'halfPosition' });
   if (typeof name === 'object' && !localize(name, []))

@@ -27,7 +27,7 @@ const FIXED_SCHEMAS = {
   emails: z.array(emailSchema).max(50),
   /** Litres, from the first compartment to the last. */
   capacities: z
-    .array(z.number().positive().max(1_000_000))
+    .array(z.number().positive().max(100_000))
     .min(1)
     .max(LIMITS.sectionRepeats / 2),
   localizedText: localizedTextSchema,

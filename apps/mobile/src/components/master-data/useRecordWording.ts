@@ -35,8 +35,9 @@ export interface ChangeLine {
 const isLeftToRight = (field: MasterField) =>
   field.type === 'number'
     ? field.min < 0
-    : field.type === 'text' &&
-      (field.format === 'plate' || field.format === 'code' || field.format === 'phone');
+    : field.type === 'capacities' ||
+      (field.type === 'text' &&
+        (field.format === 'plate' || field.format === 'code' || field.format === 'phone'));
 
 /** Records in words: the same in lists, pages, history, conflicts and merges. */
 export function useRecordWording() {
@@ -74,6 +75,11 @@ export function useRecordWording() {
         return t(
           value ? (field.shownAs?.yes ?? 'records.value.yes') : (field.shownAs?.no ?? 'records.value.no'),
         );
+      case 'capacities':
+        return [value]
+          .flat()
+          .map((litres) => format.number(Number(litres)))
+          .join(' / ');
       case 'number':
         return format.number(Number(value));
       default:

@@ -24,6 +24,7 @@ import {
 import { KINDS } from '../record-kinds';
 import { recordOptions } from '../record-queries';
 import { RecordPicker } from '../RecordPicker';
+import { CapacitiesInput } from './CapacitiesInput';
 import { EmailsInput } from './EmailsInput';
 
 interface RecordInputProps<Field = MasterField> {
@@ -68,9 +69,17 @@ export function RecordInput(props: RecordInputProps): ReactElement | null {
       return <FormLocalizedText {...field} autoFocus={autoFocus} />;
     case 'number': {
       const keypad = descriptor.min < 0 ? 'signed' : descriptor.whole && 'whole';
-      const inDegrees = descriptor.unit === 'lat' || descriptor.unit === 'lng';
-      return <FormNumber {...field} optional={optional} keypad={keypad} noThousands={inDegrees} />;
+      return (
+        <FormNumber
+          {...field}
+          optional={optional}
+          keypad={keypad}
+          noThousands={!descriptor.whole && descriptor.max < 1000}
+        />
+      );
     }
+    case 'capacities':
+      return <CapacitiesInput {...field} optional />;
     case 'emails':
       return <EmailsInput {...field} optional />;
     case 'yesNo':
@@ -96,7 +105,6 @@ export function RecordInput(props: RecordInputProps): ReactElement | null {
       );
     case 'link':
       return <LinkInput {...props} descriptor={descriptor} />;
-    case 'capacities':
     case 'documents':
     case 'ownValues':
       // They have a section of their own.

@@ -30,9 +30,13 @@ export function checkRow(
     if (typeof value === 'string' && meansNone(value))
       faults.push({ field, message: () => t('imports.problem.placeholder', { value: quoted(value) }) });
   }
-  const { lat = null, lng = null, type, compartments } = record;
-  const setsTank = 'type' in changed || 'compartments' in changed;
-  for (const { path, key } of recordProblems({ lat, lng, ...(setsTank && { type, compartments }) })) {
+  const { lat = null, lng = null, type, compartments, compartmentLitres } = record;
+  const setsTank = 'type' in changed || 'compartments' in changed || 'compartmentLitres' in changed;
+  for (const { path, key } of recordProblems({
+    lat,
+    lng,
+    ...(setsTank && { type, compartments, compartmentLitres }),
+  })) {
     faults.push({ field: String(path[0]), message: () => t(`field.custom.${key}`) });
   }
 

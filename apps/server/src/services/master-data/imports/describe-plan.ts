@@ -11,6 +11,7 @@ import {
 } from '@loadgate/shared';
 import type { Table } from '../../spreadsheets/table';
 import { type ImportField, quoted } from './import-field';
+import { offeredFields } from './load-columns';
 import type { ImportPlan, PlannedWrite } from './plan-import';
 
 const MOST_PROBLEMS = 5000;
@@ -106,7 +107,12 @@ export function describePlan(plan: ImportPlan, table: Table, t: Translate): Impo
       count: newCarriers.length,
       names: newCarriers.slice(0, MOST_CARRIER_NAMES).map(({ fields }) => fields.name),
     },
-    fields: plan.fields.map(({ id, label, required = false, choices }) => ({ id, label, required, choices })),
+    fields: offeredFields(plan.fields, mapping).map(({ id, label, required = false, choices }) => ({
+      id,
+      label,
+      required,
+      choices,
+    })),
     samples: columns.map((_, index) =>
       [...new Set(firstRows.map(({ cells }) => cells[index] ?? ''))]
         .filter((cell) => cell !== '')

@@ -18,6 +18,7 @@ import { readYesNo, vocabulary } from '../../spreadsheets/cell-words';
 import type { Cell } from '../../spreadsheets/table';
 import { type Directory, keyOfName } from './directory';
 import { type ImportField, type Interview, quoted, type RowValues } from './import-field';
+import { capacitiesRules, compartmentColumns, densityReader } from './load-columns';
 import { createReaders, type ValueReader } from './readers';
 import { splitPosition } from './values/numbers';
 import { MASS, VOLUME } from './values/units';
@@ -97,6 +98,8 @@ function rulesByType(field: MasterField, directory: Directory, interview: Interv
       const known = vocabulary(everyLabel.map(({ value, label }) => [value, `${value},${label}`] as const));
       return chosen(labelledChoices(field.choices, t), CHOICE_READERS[key] ?? known);
     }
+    case 'capacities':
+      return capacitiesRules(interview, directory.languages[0]);
     case 'emails':
       return {
         reader: () => (cell) => ({ [key]: readEmails(String(cell)) }),
@@ -162,6 +165,8 @@ function specialRules(
         reader: reading(read.word(key, choices, readOwnFleet), (ownFleet) => ({ ownFleet })),
       };
     }
+    case 'densityKgPerLitre':
+      return { reader: densityReader(interview, directory.languages[0]) };
     case 'unNumber':
       return { reader: reading(read.text, (written) => ({ unNumber: readUnNumber(written) })) };
     case 'hazardClass':
@@ -188,6 +193,7 @@ const named = (id: string, label: (t: Translate) => string, others: string, t: T
 function extraColumns(key: RecordField, directory: Directory, interview: Interview): ImportField[] {
   const { t } = interview;
   const read = createReaders(interview, directory.languages[0]);
+  if (key === 'compartmentLitres') return compartmentColumns(interview, directory.languages[0]);
   const firstName: ImportField = {
     ...named('firstName', (each) => each('imports.field.firstName'), 'given name, forename', t),
     readsPlaceholders: true,

@@ -11,6 +11,8 @@ export interface RowValues extends AnyFields {
   carrierName?: string;
   trailerPlate?: string;
   driverName?: string;
+  /** One compartment's litres, by its number. */
+  [compartment: `compartment:${number}`]: unknown;
   /** A document's last day, under its field's id. */
   [document: `document:${string}`]: unknown;
 }

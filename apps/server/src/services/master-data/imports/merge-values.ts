@@ -33,6 +33,7 @@ const TEXT_KEYS: Partial<Record<RecordField, (text: string) => string>> = {
 function isSame(field: RecordField, stored: unknown, read: unknown): boolean {
   if (stored === read || stored === undefined) return stored === read;
   if (typeof stored === 'number' && typeof read === 'number') return rounded(stored) === rounded(read);
+  if (field === 'compartmentLitres') return String(stored) === String(read);
   if (Array.isArray(stored) && Array.isArray(read))
     return [...new Set(stored)].sort().join() === read.toSorted().join();
   if (typeof stored !== 'string' || typeof read !== 'string') return false;

@@ -3,6 +3,7 @@ import { RequestError } from '../../support/request-error';
 import { headingKey } from '../../spreadsheets/cell-words';
 import { type Cell, cleanText, type Table, type TableRow } from '../../spreadsheets/table';
 import { type Fault, type ImportField, quoted, type RowValues } from './import-field';
+import { joinCompartments } from './load-columns';
 import { cellSaysNothing, isSpreadsheetError } from './values/words';
 
 /** `field` is empty for a fault of the whole row. */
@@ -65,6 +66,7 @@ export function rowReader(
     const cells = () => table.rows.map((row) => row.cells[index] ?? '').filter((cell) => cell !== '');
     return [{ field, heading, index, read: field.reader({ heading, cells }) }];
   });
+  const hasNumberedColumns = columns.some(({ field }) => field.id.startsWith('compartment:'));
   const isHeadingsAgain = (cells: Cell[]) => columns.every(({ heading, index }) => cells[index] === heading);
 
   return ({ cells, overflows }: TableRow): { values: RowValues; faults: RowFault[] } => {
@@ -83,6 +85,7 @@ export function rowReader(
       if (typeof value === 'function') faults.push({ field: field.id, message: value });
       else Object.assign(values, value);
     }
+    if (hasNumberedColumns && faults.length === 0) faults.push(...joinCompartments(values, t));
     if (values.firstName && values.fullName) values.fullName = `${values.firstName} ${values.fullName}`;
     return { values, faults };
   };
