@@ -12,6 +12,7 @@ import { createServerDefects } from './defects/server-defects';
 import { derive } from './derive';
 import { followRecords } from './inspections/current-records';
 import { createDrafts } from './inspections/drafts';
+import { followEarlierVisits } from './inspections/earlier-visits';
 import { followCarriedAnswers } from './inspections/follow-carried-answers';
 import { createPinnedTemplates } from './inspections/pinned-templates';
 import { createOutbox } from './inspections/outbox';
@@ -124,6 +125,14 @@ export function createDevice(platform: Platform) {
     master,
     drafts,
     entries: outbox.entries,
+  });
+  const earlierVisits = followEarlierVisits(context, {
+    settings,
+    accounts,
+    master,
+    drafts,
+    outbox,
+    reviewCarried: carried.review,
   });
   const uploader = createUploader(context, { settings, accounts, connection, pinnedTemplates, outbox });
   const resends = createResends(context, { accounts, connection, outbox, onQueued: uploader.wake });
@@ -287,6 +296,7 @@ export function createDevice(platform: Platform) {
     master,
     drafts,
     defects: { applyStored: openDefects.applyStored, photo: defectPhotos.read },
+    earlierVisits,
     outbox,
     turnAway: createTurnAway(context, { settings, accounts, master, drafts, outbox }),
     passes: passes.forScreens,

@@ -2,6 +2,7 @@ import {
   askAgain,
   carrySourceIds,
   contradictionsBy,
+  dayIn,
   evaluateInspection,
   answerKey,
   faultsOf,
@@ -46,7 +47,8 @@ export function withCarriedAnswersFitting(before: Draft, after: Draft): Draft {
 
 export interface CarryKnowledge {
   now: number;
-  today: string;
+  /** The branch's. */
+  timezone: string;
   /** The inspections made on this device. */
   entries: readonly OutboxEntry[];
   isVoided: (inspectionId: string) => boolean;
@@ -74,16 +76,19 @@ function failingKeys({ template, facts, answers }: Draft, evaluatedOn: string): 
 }
 
 /** A draft's answers, with those emptied that have grown too old, lost their source, or been contradicted. */
-export function standingAnswers(draft: Draft, { now, today, entries, isVoided }: CarryKnowledge): Answer[] {
+export function standingAnswers(
+  draft: Draft,
+  { now, timezone, entries, isVoided }: CarryKnowledge,
+): Answer[] {
   if (!draft.template || !carriesAnswers(draft)) return draft.answers;
   const isContradicted = contradictionsBy(knownFaults(draft, entries), draft.template, draft);
-  const failing = failingKeys(draft, today);
+  const failing = failingKeys(draft, dayIn(timezone, now));
   const sourceIds = carrySourceIds(draft.answers);
   const sources = new Map(
     entries.filter(({ id }) => sourceIds.includes(id)).map((entry) => [entry.id, entry]),
   );
 
-  return askAgain(draft.template, draft.answers, ({ pointId, instance, carriedFrom }, place) => {
+  return askAgain(draft.template, draft.answers, ({ pointId, instance, value, carriedFrom }, place) => {
     if (!carriedFrom) return false;
     const { inspectionId: id, answeredAt } = carriedFrom;
     const source = sources.get(id);
@@ -92,7 +97,7 @@ export function standingAnswers(draft: Draft, { now, today, entries, isVoided }:
       !!source?.voided ||
       // The server will never have an inspection that it has rejected.
       !!source?.rejections[id] ||
-      isTooOld(place.point, now - Date.parse(answeredAt)) ||
+      isTooOld(place.point, value, { from: Date.parse(answeredAt), to: now, timezone }) ||
       failing.has(answerKey(pointId, instance)) ||
       isContradicted(place, { id, at: Date.parse(source?.submittedAt ?? answeredAt) })
     );

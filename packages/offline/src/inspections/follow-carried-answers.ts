@@ -1,4 +1,3 @@
-import { dayIn } from '@loadgate/shared';
 import type { Settings } from '../accounts/settings';
 import type { MasterCache } from '../cache/master-data';
 import { carriesAnswers, standingAnswers } from './carried-answers';
@@ -18,11 +17,9 @@ export function followCarriedAnswers({ settings, master, drafts, entries }: Part
   const voidingOf = (id: string) => master.history.getState().voidingOf(id);
 
   function withStandingAnswers(draft: Draft): Draft {
-    const now = settings.now();
-    const today = dayIn(drafts.branchOf(draft).timezone, now);
     const answers = standingAnswers(draft, {
-      now,
-      today,
+      now: settings.now(),
+      timezone: drafts.branchOf(draft).timezone,
       entries: entries.all(),
       isVoided: (id) => !!voidingOf(id),
     });

@@ -169,6 +169,14 @@ export function createOutbox(context: Context, parts: Parts) {
     return [];
   }
 
+  async function anyReport(id: string): Promise<Report | null> {
+    const entry = entries.get(id);
+    const inspection = entry && (await read(id));
+    return entry && inspection
+      ? localReport(inspection, entry, await pinnedTemplates.open(inspection.kitId))
+      : null;
+  }
+
   return {
     entries,
     unreadable,
@@ -194,13 +202,11 @@ export function createOutbox(context: Context, parts: Parts) {
       unreadable.setState({ count });
     },
 
+    /** Any user's inspection on this device. Check that the reader works in its branch. */
+    anyReport,
+
     /** One of the current user's own inspections, with no network. */
-    async report(id: string): Promise<Report | null> {
-      const entry = entries.get(id);
-      const inspection = entry && entry.authorId === accounts.active()?.id ? await read(id) : null;
-      return entry && inspection
-        ? localReport(inspection, entry, await pinnedTemplates.open(inspection.kitId))
-        : null;
-    },
+    report: async (id: string) =>
+      entries.get(id)?.authorId === accounts.active()?.id ? anyReport(id) : null,
   };
 }

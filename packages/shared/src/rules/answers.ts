@@ -19,6 +19,12 @@ export const optionsOf = (point: AnyPoint) => rulesOf(point).options?.(point) ??
 
 export const unitOf = (point: AnyPoint) => rulesOf(point).unit?.(point);
 
+/** False for an instruction, which no counter counts. */
+export const takesAnswer = (point: Pick<AnyPoint, 'type'>) => rulesOf(point).takes !== 'nothing';
+
+/** Whom a point's NOK is about, where the template says. */
+export const aboutOf = (point: AnyPoint) => point.about ?? rulesOf(point).usuallyAbout;
+
 const takesNotApplicable = (point: AnyPoint) => rulesOf(point).takesNotApplicable?.(point) ?? true;
 
 export const allowsNotApplicable = (point: AnyPoint) =>

@@ -19,6 +19,8 @@ export interface Check {
   problems: PointProblem[];
   /** For a point with formulas. */
   calculation?: Calculation;
+  /** For a seal that is NOK because it is used twice: where it came first. */
+  sameCodeAs?: Pick<Check, 'point' | 'instance'>;
   /** The open defects that it answers. */
   defects?: KnownDefect[];
   /** It is no point of the template: it asks whether this defect is repaired. */

@@ -2,7 +2,7 @@ import type { Facts } from '../types/facts.types';
 import type { Answer, Finding, InspectionResult, Instance, Stop } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
 import type { AnyPoint, Section } from '../types/template.types';
-import { answerKey, emptyAnswer, judgeAnswer } from './answers';
+import { aboutOf, answerKey, emptyAnswer, judgeAnswer } from './answers';
 import type { Check, CheckGroup } from './check.types';
 import { checkIdOf, type CheckedTemplate } from './checks';
 import { concerns } from './concerns';
@@ -13,10 +13,18 @@ import type { Judgement, PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
 import { foundAgain, withRechecks, type RecheckInput } from './rechecks';
 import { recordFindings } from './record-findings';
-import { beforeRepairOf, isRepaired, judgeRepair, missingEvidence, photoIdsOf } from './repairs';
+import {
+  beforeRepairOf,
+  isRepaired,
+  judgeRepair,
+  missingEvidence,
+  missingPhoto,
+  photoIdsOf,
+} from './repairs';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
 import { isExcused, lacksDefect, turnedAwayFinding } from './turning-away';
+import { createUsedCodes } from './used-codes';
 
 export type { Check, CheckGroup };
 
@@ -68,7 +76,8 @@ interface Judged {
 
 function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judgement): PointProblem[] {
   if (problem) return [problem];
-  if (verdict === 'ok') return rulesOf(point).missingParts?.(point, answer) ?? [];
+  if (verdict === 'ok')
+    return [...(rulesOf(point).missingParts?.(point, answer) ?? []), ...missingPhoto(point, answer)];
   return verdict === 'nok' ? missingEvidence(point, answer) : [];
 }
 
@@ -78,6 +87,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   // Only points that apply are entered here, which is why a hidden answer can never show or hide another.
   const sources = new Map<string, { section: Section; judged: Judged[] }>();
   const groups: CheckGroup[] = [];
+  const { firstUseOf, noteCode } = createUsedCodes();
   const judgedOf = (pointId: string) => sources.get(pointId)?.judged ?? [];
   const checklist = { homes: homesOf(template.sections), judgedOf };
 
@@ -106,11 +116,11 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         if (judgeCondition(point.condition, scope) === false) continue;
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
-        const judgeScope = { today: evaluatedOn, facts, section, instance, earlier, checklist };
+        const judgeScope = { today: evaluatedOn, facts, section, instance, earlier, checklist, firstUseOf };
         const judgement = judgeAnswer(point, typed, judgeScope);
         const answer = judgement.value === typed.value ? typed : { ...typed, value: judgement.value };
         const repair = judgeRepair(point, answer, judgement, judgeScope);
-        checks.push({
+        const check: Check = {
           key,
           point,
           checkId: checkIdOf(template, point),
@@ -120,7 +130,8 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
           problems: problemsOf(point, answer, judgement),
           ...(judgement.calculation && { calculation: judgement.calculation }),
           ...repair?.outcome,
-        });
+        };
+        checks.push(noteCode(check));
 
         const source = sources.get(point.id) ?? { section, judged: [] };
         source.judged.push({ instance, judgement, beforeRepair: repair?.before });
@@ -135,7 +146,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
 
 export function findingOf(check: Check): Finding {
   const { point, checkId, instance, answer } = check;
-  const about = instance?.unit ? undefined : (point.about ?? answer.about);
+  const about = instance?.unit ? undefined : (aboutOf(point) ?? answer.about);
   return {
     kind: 'answer',
     pointId: point.id,

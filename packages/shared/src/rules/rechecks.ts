@@ -3,9 +3,10 @@ import type { Facts } from '../types/facts.types';
 import type { Answer, Finding, Recheck, RecheckedDefect } from '../types/inspection.types';
 import type { DefectReference, KnownDefect, NamedDefect } from '../types/recheck.types';
 import type { Point, Section } from '../types/template.types';
-import { answerKey, emptyAnswer } from './answers';
+import { answerKey, emptyAnswer, takesAnswer } from './answers';
 import type { Check, CheckGroup } from './check.types';
 import { positionsMeet, scopeOf, speaksFor, subjectOf, type DefectHolder } from './defects/defect-scope';
+import { rulesOf } from './points/registry';
 
 export interface RecheckInput {
   /** For a draft: the open defects of its truck, trailer and driver. */
@@ -109,7 +110,7 @@ function proposeSubject(check: Check, defects: readonly KnownDefect[], hasTraile
 function placeDefects(defects: readonly KnownDefect[], checks: Check[], input: Input): Check[] {
   const hasTrailer = input.facts.trailer !== null;
   const byCheckId = new Map(defects.map(({ checkId }) => [checkId, [] as Check[]]));
-  for (const check of checks) byCheckId.get(check.checkId)?.push(check);
+  for (const check of checks) if (!rulesOf(check.point).takes) byCheckId.get(check.checkId)?.push(check);
   for (const check of [...byCheckId.values()].flat()) proposeSubject(check, defects, hasTrailer);
   const given = new Map(
     input.answers
@@ -168,9 +169,11 @@ export const withCitedDefects = (
   citedDefect: ((reference: DefectReference) => RecheckedDefect | undefined) | undefined,
 ) => rechecks?.map((recheck) => ({ ...recheck, defect: recheck.defect ?? citedDefect?.(recheck) }));
 
-/** The answers to the template's own points. */
+/** The answers to the template's own points. An instruction has none, unless a script gave it a note or photo. */
 export const checklistAnswers = (checks: readonly Check[]): Answer[] =>
-  checks.flatMap(({ recheck, answer }) => (recheck ? [] : [answer]));
+  checks.flatMap(({ recheck, point, answer }) =>
+    !recheck && (takesAnswer(point) || answer.comment || answer.photoIds.length > 0) ? [answer] : [],
+  );
 
 /** What a NOK's finding says of the defect that it finds again. A critical one stays so on any checklist. */
 export function foundAgain({ recheck, defects, point }: Check): Partial<Finding> | undefined {

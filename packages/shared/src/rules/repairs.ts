@@ -7,11 +7,15 @@ import { isBlank } from './text';
 
 type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
 
+export const missingPhoto = ({ photoRequired }: AnyPoint, { photoIds }: Evidence): PointProblem[] =>
+  photoRequired && photoIds.length === 0 ? ['photoNeeded'] : [];
+
 /** What a NOK still lacks. */
-export function missingEvidence({ critical }: AnyPoint, { comment, photoIds }: Evidence): PointProblem[] {
+export function missingEvidence(point: AnyPoint, evidence: Evidence): PointProblem[] {
   const problems: PointProblem[] = [];
-  if (isBlank(comment)) problems.push('commentRequired');
-  if (critical && photoIds.length === 0) problems.push('photoRequired');
+  if (isBlank(evidence.comment)) problems.push('commentRequired');
+  if (point.critical && evidence.photoIds.length === 0) problems.push('photoRequired');
+  else problems.push(...missingPhoto(point, evidence));
   return problems;
 }
 

@@ -53,6 +53,7 @@ interface Lack {
 
 /** Whether a truck can be turned away in spite of this. Only a critical defect that is the reason needs its evidence. */
 export function isExcused({ reason, check }: Lack, stop: Stop): boolean {
+  if (reason === 'photoNeeded') return !check?.answer.beforeRepair;
   if (reason === 'commentRequired' || reason === 'photoRequired')
     return !check?.answer.beforeRepair && !(stop.reason === 'defect' && check?.point.critical);
   return ['unanswered', 'signerNameRequired', 'driverSig'].includes(reason);

@@ -67,6 +67,9 @@ export const POINT_OF_EACH_TYPE: { [Type in PointType]: PointOfType<Type> } = {
     dateRule: { kind: 'notExpired', graceMonths: 3 },
   },
   text: { ...common('remarks'), type: 'text', multiline: true },
+  scan: { ...common('seal'), type: 'scan', pattern: 'AA-999999', codeMayRepeat: true },
+  photo: { ...common('rear'), type: 'photo' },
+  instruction: { ...common('earthing'), type: 'instruction' },
   signature: { ...common('loader'), type: 'signature', signerNameRequired: true },
 };
 

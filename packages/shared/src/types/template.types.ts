@@ -64,6 +64,10 @@ const commonPointSchema = z.object({
   critical: z.boolean().default(false),
   /** Allowed unless false. */
   naAllowed: z.boolean().optional(),
+  /** With every answer but NA. */
+  photoRequired: z.boolean().optional(),
+  /** Its OK is carried to the same truck's later visits that day. */
+  goodForDay: z.boolean().optional(),
   hint: localizedTextSchema.optional(),
   legalReference: shortTextSchema.optional(),
   nokComments: z.array(localizedTextSchema).max(30).optional(),

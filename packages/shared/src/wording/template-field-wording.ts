@@ -72,7 +72,9 @@ export function templateFieldText(
     case 'legalReference':
       return holder[field] ?? '';
     case 'critical':
-      return yesNoText(holder.critical, reader);
+    case 'photoRequired':
+    case 'goodForDay':
+      return yesNoText(holder[field], reader);
     case 'naAllowed':
       return yesNoText(holder.naAllowed ?? true, reader);
     default:

@@ -6,6 +6,7 @@ import { failuresOf } from '../rules/formulas/limits';
 import { hasNoText, localize } from '../rules/text';
 import { isolateLeftToRight } from './bidi';
 import { equationText } from './calculation-wording';
+import { codeFaultTexts } from './code-wording';
 import { answerText, checkRequirementText, checkTitle, readerFor, type Reader } from './inspection-wording';
 
 type Missing = Pick<Extract<Failure, { reason: 'unknown' }>, 'builtIn' | 'own' | 'compartment'>;
@@ -53,7 +54,9 @@ export function equationTexts({ point, calculation, answer }: Check, reader: Rea
 
 /** The working as a report shows it. */
 export const workingTexts = (check: Check, reader: Reader): string[] =>
-  check.verdict === null ? [] : [...equationTexts(check, reader), ...failureTexts(check, reader)];
+  check.verdict === null
+    ? []
+    : [...equationTexts(check, reader), ...failureTexts(check, reader), ...codeFaultTexts(check, reader)];
 
 /** Explains a NOK that only the server's records give, since the report's own working shows the tablet's numbers. */
 export const byRecordsText = (check: Check) =>

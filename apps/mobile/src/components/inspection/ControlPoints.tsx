@@ -2,7 +2,12 @@ import type { Sheet } from '@loadgate/shared';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
-import { ChecklistContext, MediaContext, type PointTask } from './checklist/checklist-context';
+import {
+  ChecklistContext,
+  DraftSheetsContext,
+  MediaContext,
+  type PointTask,
+} from './checklist/checklist-context';
 import { FILTERS, missingAfter, type PointFilter } from './checklist/checklist-state';
 import { ChecklistFooter } from './checklist/ChecklistFooter';
 import { ChecklistToolbar } from './checklist/ChecklistToolbar';
@@ -26,12 +31,13 @@ interface ControlPointsProps {
 }
 
 const UNFILTERED: { filter: PointFilter; hidden: ReadonlySet<string> } = { filter: 'all', hidden: new Set() };
+const NO_SHEETS: Sheet[] = [];
 
 /** Step 2 of an inspection, and the template editor's preview. It fills its parent. */
 export function ControlPoints({
   checklist,
   media,
-  sheets = [],
+  sheets = NO_SHEETS,
   showResult = false,
   focus,
   onFinish,
@@ -82,7 +88,9 @@ export function ControlPoints({
       <MediaContext value={media}>
         <View style={styles.fill} testID="control-points">
           <ChecklistToolbar filter={view.filter} onFilter={applyFilter} />
-          <PointList {...view} guide={guide} listRef={listRef} />
+          <DraftSheetsContext value={sheets}>
+            <PointList {...view} guide={guide} listRef={listRef} />
+          </DraftSheetsContext>
           <ChecklistFooter showResult={showResult} onNextMissing={goToNextMissing} onFinish={onFinish} />
           <PointTasks tasks={tasks} sheets={sheets} />
         </View>

@@ -2,9 +2,12 @@ import type { PointType } from '@loadgate/shared';
 import { calculatedView } from './CalculatedPoint';
 import { choiceView } from './ChoicePoint';
 import { dateView } from './DatePoint';
+import { instructionView } from './InstructionPoint';
 import { numberView } from './NumberPoint';
 import { okNokNaView } from './OkNokNaPoint';
+import { photoView } from './PhotoPoint';
 import type { PointView } from './point-view';
+import { scanView } from './ScanPoint';
 import { signatureView } from './SignaturePoint';
 import { textView } from './TextPoint';
 
@@ -15,7 +18,10 @@ const POINT_VIEWS: { [Type in PointType]: PointView<Type> } = {
   choice: choiceView,
   date: dateView,
   text: textView,
+  scan: scanView,
+  photo: photoView,
   signature: signatureView,
+  instruction: instructionView,
 };
 
 /** Give its components only a check of this same point. */

@@ -5,6 +5,7 @@ import {
   type Routes,
   type Template,
   type TemplateContent,
+  takesAnswer,
   templatePoints,
   templateProblemFields,
   withOwnSettingsOnly,
@@ -45,7 +46,7 @@ async function writeDraft(
   content: TemplateContent,
 ) {
   await requireLinks(tx, caller, content, 'draft');
-  const points = templatePoints(content.sections);
+  const points = templatePoints(content.sections).filter(takesAnswer);
   const values = {
     ...contentOf(content),
     pointCount: points.length,

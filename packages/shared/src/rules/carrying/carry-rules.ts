@@ -1,11 +1,12 @@
 import { dequal } from 'dequal';
-import type { Finding, Submission } from '../../types/inspection.types';
+import type { AnswerValue, Finding, Submission } from '../../types/inspection.types';
 import type { Point, TemplateSnapshot } from '../../types/template.types';
+import { dayIn } from '../calendar';
 import { checkIdOf, type CheckedTemplate } from '../checks';
 import { holderIdsOf, positionsMeet, subjectOf } from '../defects/defect-scope';
 import { loadKeyOf, type CitedLoad } from '../loads';
-import { rulesOf } from '../points/registry';
 import type { Place } from './dependencies';
+import { isAlwaysAsked } from './good-for-day';
 
 /** Who and what an inspection is about. In a draft, some of it may not be chosen yet. */
 export type CarrySubject = Record<
@@ -16,12 +17,19 @@ export type CarrySubject = Record<
 
 const FOUR_HOURS_MS = 4 * 3_600_000;
 
-/** For how long an answer to this point may be carried over, in milliseconds. Undefined where it is always asked. */
-const carryLimitOf = (point: Point): number | undefined =>
-  // A signature belongs to the inspection that it was given for, and a calculation is always done again.
-  rulesOf(point).valueMedia || rulesOf(point).computesValue ? undefined : FOUR_HOURS_MS;
+/** From when an answer was given to when it is used, in milliseconds, and the branch's time zone. */
+interface CarrySpan {
+  from: number;
+  to: number;
+  timezone: string | undefined;
+}
 
-export const isTooOld = (point: Point, ageMs: number) => ageMs > (carryLimitOf(point) ?? -Infinity);
+/** An answer is carried for four hours. An OK that is good for the day is carried until midnight, if that is longer. */
+export function isTooOld(point: Point, value: AnswerValue, { from, to, timezone }: CarrySpan): boolean {
+  if (isAlwaysAsked(point)) return true;
+  if (to - from <= FOUR_HOURS_MS) return false;
+  return !point.goodForDay || value === 'na' || dayIn(timezone, from) !== dayIn(timezone, to);
+}
 
 /** No answer has a time of its own. Counting from the start means that a draft left open makes none look newer. */
 export const answeredAtOf = ({ startedAt, submittedAt }: Pick<Submission, 'startedAt' | 'submittedAt'>) =>

@@ -1,4 +1,5 @@
 import type { FaultSubject, Instance, Submission } from '../../types/inspection.types';
+import { aboutOf } from '../answers';
 import type { Check } from '../check.types';
 import { NO_DRIVER } from '../turning-away';
 
@@ -24,11 +25,14 @@ const onTruck = (subject: FaultSubject | undefined, hasTrailer: boolean) =>
   subject === 'trailer' && !hasTrailer ? 'vehicle' : subject;
 
 /** Who a point is about, by its repeat or its own setting. Undefined where only the inspector can say. */
-export const subjectOf = (
-  { about }: Check['point'],
+export function subjectOf(
+  point: Check['point'],
   instance: Instance | undefined,
   hasTrailer: boolean,
-): FaultSubject | undefined => (about === 'load' ? about : onTruck(instance?.unit ?? about, hasTrailer));
+): FaultSubject | undefined {
+  const about = aboutOf(point);
+  return about === 'load' ? about : onTruck(instance?.unit ?? about, hasTrailer);
+}
 
 function holdersOf({ point, instance, answer, verdict }: Check, hasTrailer: boolean): DefectHolder[] {
   const isFault = verdict === 'nok';

@@ -2,6 +2,7 @@ import type { OpenDefect } from '../../types/defect.types';
 import type { Answer, Finding, Recheck } from '../../types/inspection.types';
 import type { DefectReference } from '../../types/recheck.types';
 import { answerKey } from '../answers';
+import { rulesOf } from '../points/registry';
 import type { Check } from '../evaluate';
 import { holderIdsOf, positionsMeet, scopeOf, type Combination, type DefectScope } from './defect-scope';
 
@@ -50,7 +51,7 @@ function checkStatements({ checks, findings, trailerId }: ObservedInput): Statem
   );
 
   return checks
-    .filter(({ recheck }) => !recheck)
+    .filter(({ recheck, point }) => !recheck && !rulesOf(point).takes)
     .map((check) => {
       const { checkId, verdict, answer } = check;
       const finding = found.get(`${check.key}|${checkId}`);

@@ -34,6 +34,8 @@ export interface JudgeScope {
   instance?: Instance;
   /** An earlier point's judgements that concern this pass: none if it is hidden, several if it repeats. */
   earlier: (pointId: string) => Judgement[];
+  /** The earlier check of this inspection that has this seal or label. */
+  firstUseOf?: (code: string) => object | undefined;
   /** For formulas. Absent where a value is judged outside an inspection. */
   section?: Repeating;
   checklist?: Checklist;
@@ -62,6 +64,14 @@ export interface PointRules<Settings> {
   missingParts?(point: Settings, answer: Answer): PointProblem[];
   /** The kind of file that an OK value is the id of. Any answer may have photos besides. */
   valueMedia: 'signature' | null;
+  /** For a type that takes no value. It says nothing of the truck's state, so it closes no defect. */
+  takes?: 'photos' | 'nothing';
+  /** Its answer is never carried over to another inspection. */
+  alwaysAsked?: boolean;
+  /** Whom a NOK is about where the point does not say. */
+  usuallyAbout?: 'load';
+  /** The seal or label that an OK or NOK answer names. */
+  codeOf?(point: Settings, answer: Answer): string;
 
   /** An OK or NOK answer as reports show it. Empty where the verdict says it all. */
   valueText(point: Settings, answer: Answer, reader: Reader, calculation?: Calculation): string;

@@ -2,9 +2,12 @@ import type { z } from 'zod';
 import { calculatedPoint } from './calculated';
 import { choicePoint } from './choice';
 import { datePoint } from './date';
+import { instructionPoint } from './instruction';
 import { numberPoint } from './number';
 import { okNokNaPoint } from './ok-nok-na';
+import { photoPoint } from './photo';
 import type { PointRules, SettingTexts } from './point-rules';
+import { scanPoint } from './scan';
 import { signaturePoint } from './signature';
 import { textPoint } from './text';
 
@@ -16,7 +19,10 @@ export const POINT_RULES = {
   choice: choicePoint,
   date: datePoint,
   text: textPoint,
+  scan: scanPoint,
+  photo: photoPoint,
   signature: signaturePoint,
+  instruction: instructionPoint,
 };
 
 export type PointType = keyof typeof POINT_RULES;

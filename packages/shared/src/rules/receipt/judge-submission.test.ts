@@ -326,6 +326,9 @@ const SAMPLES = {
   choice: [{ multiple: true, options: ['x', { id: 'y', label: {}, nok: true }] }, [['x'], ['y', 'x']]],
   date: [{ monthOnly: true, dateRule: { kind: 'notExpired' } }, ['2026-12', '2027-01-02']],
   text: [{}, ['Seal 42', 'na']],
+  scan: [{ pattern: 'A9', photoRequired: true }, ['a١', 'B2 ', 'B', 'na']],
+  photo: [{}, [null, 'na']],
+  instruction: [{}, [null]],
   signature: [{}, [SIGNATURE, 'na']],
 };
 const KINDS = POINT_TYPES.map((type) => [{ type, ...SAMPLES[type][0] }, SAMPLES[type][1]]);

@@ -136,7 +136,7 @@ export function judgeSubmission(
 
   if (receiver.carry)
     recheck.findings.push(
-      ...lapsedAnswerFindings(atGate.groups, receiver.carry, { ...submission, effectiveAt }),
+      ...lapsedAnswerFindings(atGate.groups, receiver.carry, { ...submission, effectiveAt, timezone }),
     );
 
   const deviceResult = submission.result ?? atGate.result;

@@ -42,6 +42,8 @@ export interface CarryRecords {
 interface Times {
   submittedAt: string;
   effectiveAt: Date;
+  /** The branch's. */
+  timezone: string;
 }
 
 function lapseFinder({ subject, template, sources, faults }: CarryRecords, own: Times) {
@@ -74,8 +76,9 @@ function lapseFinder({ subject, template, sources, faults }: CarryRecords, own: 
     const at = source.effectiveAt.getTime();
     const between = own.effectiveAt.getTime() - at;
     if (between < -CLOCK_TOLERANCE_MS) return 'otherAnswer';
-    const age = Math.max(Date.parse(own.submittedAt) - answeredAt, between);
-    if (isTooOld(point, age - CLOCK_TOLERANCE_MS)) return 'tooOld';
+    const ranOut = (from: number, to: number) =>
+      isTooOld(point, answer.value, { from, to: to - CLOCK_TOLERANCE_MS, timezone: own.timezone });
+    if (ranOut(answeredAt, Date.parse(own.submittedAt)) || ranOut(at, at + between)) return 'tooOld';
     return isContradicted(place, { id: source.id, at }) ? 'contradicted' : undefined;
   };
 }

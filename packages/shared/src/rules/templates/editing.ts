@@ -5,6 +5,7 @@ import {
   publishedPointSchema,
   type Section,
 } from '../../types/template.types';
+import { takesAnswer } from '../answers';
 import { FORMULA_SETTINGS } from '../formulas/formula.types';
 import { formulaInputsOf } from '../formulas/point-formulas';
 import { withPointIds } from '../formulas/read-formula';
@@ -37,12 +38,28 @@ export function patched<Item extends object>(item: Item, patch: Partial<Item>): 
   return result;
 }
 
+/** What means nothing on a point that takes no answer. */
+const UNANSWERED = {
+  critical: false,
+  naAllowed: undefined,
+  photoRequired: undefined,
+  goodForDay: undefined,
+  nokComments: undefined,
+  about: undefined,
+};
+
 /** For publishing. A point whose type was changed may still hold settings, or unreadable text, of the old type. */
 export const withOwnSettingsOnly = (sections: readonly Section[]): Section[] =>
   sections.map((section) => ({
     ...section,
     points: section.points.map((point) =>
-      publishedPointSchema.parse(patched<AnyPoint>(point, { unreadable: undefined, sameAs: undefined })),
+      publishedPointSchema.parse(
+        patched<AnyPoint>(point, {
+          unreadable: undefined,
+          sameAs: undefined,
+          ...(!takesAnswer(point) && UNANSWERED),
+        }),
+      ),
     ),
   }));
 

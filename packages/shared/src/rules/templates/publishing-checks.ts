@@ -1,7 +1,8 @@
 import type { Verdict } from '../../types/answer.types';
 import type { OwnField } from '../../types/own-field.types';
 import type { AnyPoint, ConditionRule, Point, Section } from '../../types/template.types';
-import { allowsNotApplicable, optionsOf } from '../answers';
+import { allowsNotApplicable, optionsOf, takesAnswer } from '../answers';
+import { goodForDayProblem } from '../carrying/good-for-day';
 import { pointFormulaProblems } from '../formulas/formula-problems';
 import { mayPassLimits } from '../inspection-size';
 import type { TemplateProblemKind } from '../points/point-rules';
@@ -38,7 +39,7 @@ export function possibleVerdicts(point: Point): Verdict[] {
 function* pointProblems(point: AnyPoint): Generator<TemplateProblemKind> {
   if (hasNoText(point.label)) yield 'emptyLabel';
   yield* rulesOf(point).publishingProblems(point);
-  if (point.critical && !canFail(point)) yield 'criticalNeverFails';
+  if (point.critical && takesAnswer(point) && !canFail(point)) yield 'criticalNeverFails';
 }
 
 function* sectionProblems(section: Section): Generator<TemplateProblemKind> {
@@ -92,7 +93,9 @@ export function checkTemplate(
   const points = pointsById(sections);
   const earlierPoints = new Set<string>();
   const earlierSections = new Set<string>();
-  const problems: TemplateProblem[] = points.size === 0 ? [{ kind: 'noPoints', blocking: true }] : [];
+  const problems: TemplateProblem[] = [...points.values()].some(takesAnswer)
+    ? []
+    : [{ kind: 'noPoints', blocking: true }];
   if (mayPassLimits(sections)) problems.push({ kind: 'mayPassLimits', blocking: false });
 
   for (const place of templatePlaces(sections)) {
@@ -103,6 +106,8 @@ export function checkTemplate(
     const kinds = new Set([...(point ? pointProblems(point) : sectionProblems(section)), ...faults]);
     const setup = { sections, points, earlier: earlierPoints, ownFields };
     for (const kind of point ? pointFormulaProblems(point, section, setup) : []) kinds.add(kind);
+    const notForDay = point && goodForDayProblem(point, section);
+    if (notForDay) kinds.add(notForDay);
     if (earlier.has(id)) kinds.add('duplicateId');
     if (faults.length === 0 && neverApplies(place)) kinds.add('neverApplies');
     earlier.add(id);

@@ -1,3 +1,4 @@
+import { takesAnswer } from '@loadgate/shared';
 import { View } from 'react-native';
 import { useOnline } from '../../../stores';
 import { BarText, makeStyles, space } from '../../../theme';
@@ -12,7 +13,10 @@ interface ChecklistToolbarProps {
 }
 
 const useCount = (filter: PointFilter) =>
-  useChecklistState(({ evaluation }) => evaluation.checks.filter(FILTERS[filter]).length);
+  useChecklistState(
+    ({ evaluation }) =>
+      evaluation.checks.filter((check) => takesAnswer(check.point) && FILTERS[filter](check)).length,
+  );
 
 /** One line whatever the counts, so that it never pushes the cards. */
 export function ChecklistToolbar({ filter, onFilter }: ChecklistToolbarProps) {
@@ -61,7 +65,11 @@ function Progress() {
           {label}
         </Text>
       </Row>
-      <ProgressBar value={done / total} label={label} tone={done === total ? 'ok' : 'primary'} />
+      <ProgressBar
+        value={total > 0 ? done / total : 1}
+        label={label}
+        tone={done === total ? 'ok' : 'primary'}
+      />
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import {
   localize,
   removeRepeat,
   signatureIdOf,
+  takesAnswer,
   type CheckGroup,
   type Section,
 } from '@loadgate/shared';
@@ -15,7 +16,8 @@ import { useChecklistState, useChecklistTools, useInspectionMedia } from './chec
 
 export function GroupHeading({ group, removable }: { group: CheckGroup; removable: boolean }) {
   const { reader } = useChecklistTools();
-  const { section, instance, checks } = group;
+  const { section, instance } = group;
+  const checks = group.checks.filter(({ point }) => takesAnswer(point));
   const done = useChecklistState(
     (state) => checks.filter(({ key }) => state.checks.get(key)?.problems.length === 0).length,
   );
@@ -27,9 +29,11 @@ export function GroupHeading({ group, removable }: { group: CheckGroup; removabl
         </Text>
         {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
       </Row>
-      <Text variant="label" color={done === checks.length ? 'ok' : 'muted'}>
-        {`${done}/${checks.length}`}
-      </Text>
+      {checks.length > 0 && (
+        <Text variant="label" color={done === checks.length ? 'ok' : 'muted'}>
+          {`${done}/${checks.length}`}
+        </Text>
+      )}
       {removable && <RemoveRepeatButton group={group} />}
     </Row>
   );

@@ -1,10 +1,11 @@
-import { checkTitle, type Sheet } from '@loadgate/shared';
+import { checkTitle, LIMITS, rulesOf, type Sheet } from '@loadgate/shared';
 import { useStore, type StoreApi } from 'zustand';
 import type { FileContent } from '../../../device/file-content';
 import { AnnotatorModal } from '../../media/AnnotatorModal';
 import { CameraModal } from '../../media/CameraModal';
 import { SignatureModal } from '../../media/SignatureModal';
 import { viewOf } from '../../points/point-views';
+import { ScanSheet } from '../../scanner/ScanSheet';
 import { SheetPanel } from '../../sheets/SheetPanel';
 import {
   useChecklistState,
@@ -18,7 +19,7 @@ interface PointTasksProps {
   sheets: readonly Sheet[];
 }
 
-/** The camera, the annotator, the signature pad or the sheet, for the point that asked. */
+/** The camera, the annotator, the scanner, the signature pad or the sheet, for the point that asked. */
 export function PointTasks({ tasks, sheets }: PointTasksProps) {
   const { reader, answerTo, change, answer, begin } = useChecklistTools();
   const media = useInspectionMedia();
@@ -31,7 +32,9 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
 
   const keepPhoto = async (photo: FileContent) => {
     const photoId = await media.add('photo', photo);
-    change(check, { photoIds: [...answerTo(check).photoIds, photoId] });
+    const photoIds = [...answerTo(check).photoIds, photoId];
+    // Where the photo is the answer, it takes the place of an NA.
+    change(check, rulesOf(check.point).takes === 'photos' ? { photoIds, value: null } : { photoIds });
     begin({ kind: 'annotate', check, photoId });
   };
 
@@ -43,6 +46,14 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
   };
 
   if (task.kind === 'photo') return <CameraModal onCapture={keepPhoto} onClose={onEnd} />;
+  if (task.kind === 'scan')
+    return (
+      <ScanSheet
+        title={checkTitle(check, reader)}
+        onCode={(code) => answer(check, code === 'na' ? 'NA' : code.slice(0, LIMITS.longText))}
+        onClose={onEnd}
+      />
+    );
   if (task.kind === 'sign')
     return <SignatureModal title={checkTitle(check, reader)} onSave={keepSignature} onClose={onEnd} />;
   if (task.kind !== 'annotate') {

@@ -1,4 +1,4 @@
-import type { AnswerValue, Check, Reader } from '@loadgate/shared';
+import type { AnswerValue, Check, Reader, Sheet } from '@loadgate/shared';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { InspectionMedia } from '../inspection-media';
@@ -8,7 +8,7 @@ import type { Checklist } from './useChecklist';
 
 /** A modal opened for a point. It is mounted above the list, since cards unmount as they scroll away. */
 export type PointTask = { check: Check } & (
-  { kind: 'photo' | 'sign' | 'sheet' } | { kind: 'annotate'; photoId: string }
+  { kind: 'photo' | 'scan' | 'sign' | 'sheet' } | { kind: 'annotate'; photoId: string }
 );
 
 export interface ChecklistTools extends Checklist {
@@ -24,6 +24,8 @@ export interface ChecklistTools extends Checklist {
 
 export const ChecklistContext = createContext<ChecklistTools | null>(null);
 export const MediaContext = createContext<InspectionMedia | null>(null);
+/** The sheets that a draft began with. */
+export const DraftSheetsContext = createContext<readonly Sheet[]>([]);
 
 function provided<Value>(value: Value | null): Value {
   if (!value) throw new Error('A point card needs ControlPoints around it');

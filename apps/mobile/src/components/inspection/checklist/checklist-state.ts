@@ -38,6 +38,11 @@ const showsTheSame = (before: Check, after: Check) =>
     isSameWork(before.calculation?.[part], after.calculation?.[part]),
   ) &&
   shallow(before.defects, after.defects) &&
+  // Why a seal is NOK can change while it stays so.
+  (before.point.type !== 'scan' ||
+    (before.answer.value === after.answer.value &&
+      before.sameCodeAs?.point === after.sameCodeAs?.point &&
+      before.sameCodeAs?.instance?.key === after.sameCodeAs?.instance?.key)) &&
   before.problems.length === after.problems.length &&
   before.problems.every((problem, index) => problem === after.problems[index]);
 

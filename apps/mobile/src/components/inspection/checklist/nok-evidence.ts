@@ -1,4 +1,12 @@
-import { isBlank, LIMITS, type Answer, type Check, type Verdict } from '@loadgate/shared';
+import {
+  hasFormulas,
+  isBlank,
+  LIMITS,
+  type Answer,
+  type Check,
+  type Point,
+  type Verdict,
+} from '@loadgate/shared';
 
 type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
 
@@ -42,12 +50,19 @@ export function withEvidenceFor(
   answer: DraftAnswer,
   before: Verdict | null,
   now: Verdict | null,
+  { photoRequired }: Pick<Point, 'photoRequired'> = {},
 ): DraftAnswer {
   if ((before === 'nok') === (now === 'nok')) return answer;
-  return now === 'nok' ? becomeNok(answer, before !== null) : leaveNok(answer);
+  // Photos that the point asks for belong to its answer, whatever that is.
+  const moving = photoRequired ? { ...answer, photoIds: [] } : answer;
+  const moved = now === 'nok' ? becomeNok(moving, before !== null) : leaveNok(moving);
+  return photoRequired ? { ...moved, photoIds: [...answer.photoIds, ...moved.photoIds] } : moved;
 }
 
-/** A point with formulas turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
+/** Whether its verdict rests on other answers too: by a formula, or because a seal may be used only once. */
+export const followsOthers = (point: Point) => hasFormulas(point) || point.type === 'scan';
+
+/** Such a point turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
 export function movedEvidence(
   before: ReadonlyMap<string, Check>,
   now: readonly Check[],
@@ -55,10 +70,10 @@ export function movedEvidence(
 ): DraftAnswer[] {
   return now.flatMap((check) => {
     const was = before.get(check.key);
-    if (!was || !(check.calculation ?? was.calculation)) return [];
+    if (!was || !followsOthers(check.point)) return [];
     const answer = answerTo(check);
     if (answer.beforeRepair || (isEmpty(answer) && !answer.setAside)) return [];
-    const moved = withEvidenceFor(answer, was.verdict, check.verdict);
+    const moved = withEvidenceFor(answer, was.verdict, check.verdict, check.point);
     return moved === answer ? [] : moved;
   });
 }

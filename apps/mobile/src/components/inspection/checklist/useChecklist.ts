@@ -1,7 +1,6 @@
 import {
   emptyAnswer,
   evaluateInspection,
-  hasFormulas,
   judgeValue,
   type Answer,
   type Check,
@@ -11,7 +10,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { judgeChecklist } from './checklist-state';
-import { movedEvidence, withEvidenceFor, type DraftAnswer } from './nok-evidence';
+import { followsOthers, movedEvidence, withEvidenceFor, type DraftAnswer } from './nok-evidence';
 import { useAnswerForm } from './useAnswerForm';
 
 interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'defects' | 'evaluatedOn'> {
@@ -53,7 +52,9 @@ export function useChecklist({ template, facts, defects, evaluatedOn, defaultAns
       // A repair keeps the evidence of before and after apart itself.
       const isRepair = before.beforeRepair ?? now.beforeRepair;
       form.set(
-        isRepair || hasFormulas(check.point) ? now : withEvidenceFor(now, verdictOf(before), verdictOf(now)),
+        isRepair || followsOthers(check.point)
+          ? now
+          : withEvidenceFor(now, verdictOf(before), verdictOf(now), check.point),
       );
     }
 

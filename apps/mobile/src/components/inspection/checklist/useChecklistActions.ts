@@ -41,7 +41,11 @@ export function useChecklistActions(
       const verdicts = [was?.verdict, after.checks.get(check.key)?.verdict];
       // Correcting an earlier answer keeps the place.
       const next = was && isMissing(was) ? nextAfter(check) : undefined;
-      const reshaped = after.outline !== before.outline || verdicts.includes('nok') || !!check.defects;
+      const reshaped =
+        after.outline !== before.outline ||
+        verdicts.includes('nok') ||
+        !!check.point.photoRequired ||
+        !!check.defects;
       guide.scrollAfterAnswer(check.key, next, reshaped);
     };
     return {

@@ -43,6 +43,7 @@ export function useDetails(draft: Draft | undefined) {
       compartmentProductIds: details.load.compartmentProductIds,
       plate: facts.vehicle.plate,
     });
+    device().earlierVisits.carry(draft.id);
     rememberDepot(depot.id);
     rememberTemplate(template.id);
     navigation.navigate('ControlPoints', { draftId: draft.id });

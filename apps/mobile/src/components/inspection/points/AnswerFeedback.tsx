@@ -9,6 +9,7 @@ const SHOWN_ELSEWHERE: PointProblem[] = [
   'unanswered',
   'commentRequired',
   'photoRequired',
+  'photoNeeded',
   'invalidNumber',
   'ambiguousNumber',
   'invalidDate',

@@ -1,4 +1,4 @@
-import { checkTitle, instanceText, type Check } from '@loadgate/shared';
+import { checkTitle, instanceText, takesAnswer, type Check } from '@loadgate/shared';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '../../../theme';
@@ -9,6 +9,7 @@ import { AboutChoice } from '../defects/AboutChoice';
 import { CardDefects } from '../defects/CardDefects';
 import { RecheckAnswer } from '../defects/RecheckAnswer';
 import { CarriedCard } from './CarriedCard';
+import { InstructionCard } from './InstructionCard';
 import { PointEvidence } from './PointEvidence';
 import { PointHeading } from './PointHeading';
 import { SetAsideNote } from './SetAsideNote';
@@ -22,10 +23,13 @@ export const PointCard = memo(function PointCard({ answerKey }: { answerKey: str
   const hasSetAside = useTyped(answerKey, (typed) => !!typed?.setAside);
   const isCarried = useTyped(answerKey, (typed) => !!typed?.carriedFrom);
   const hasEvidence =
-    check?.verdict === 'nok' || annotated || !!check?.problems.includes('repairPhotoRequired');
+    check?.verdict === 'nok' ||
+    annotated ||
+    !!check?.problems.some((problem) => problem === 'repairPhotoRequired' || problem === 'photoNeeded');
   // The answer paints first, and the camera and comment a frame later.
   const evidenceReady = useDeferredValue(hasEvidence);
   if (!check) return null;
+  if (!takesAnswer(check.point)) return <InstructionCard check={check} />;
   if (isCarried) return <CarriedCard check={check} />;
 
   const { point, instance, verdict } = check;

@@ -19,8 +19,10 @@ export function PointEvidence({ check, given }: EvidenceProps) {
   const isRepair = given.beforeRepair !== undefined;
   const isNok = check.verdict === 'nok' || isRepair;
   const closesDefect = !isRepair && problems.includes('repairPhotoRequired');
-  const photoProblem = closesDefect ? 'repairPhotoRequired' : problems.find((one) => one === 'photoRequired');
-  const offersCamera = isNok || closesDefect;
+  const photoProblem = closesDefect
+    ? 'repairPhotoRequired'
+    : problems.find((one) => one === 'photoRequired' || one === 'photoNeeded');
+  const offersCamera = isNok || photoProblem !== undefined;
 
   const photos = given.photoIds.flatMap((id, index) => {
     const file = media.files[id];

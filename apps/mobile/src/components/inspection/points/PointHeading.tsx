@@ -45,9 +45,10 @@ export const PointHeading = memo(function PointHeading({ answerKey, point, place
           {hint}
         </Text>
       )}
-      {!!(point.critical || place || point.legalReference) && (
+      {!!(point.critical || point.photoRequired || place || point.legalReference) && (
         <Row wrap gap="xs" style={styles.untouchable}>
           {point.critical && <Badge tone="nok" icon="alert-octagon-outline" label={t('finding.critical')} />}
+          {point.photoRequired && <Badge icon="camera-outline" label={t('checklist.photoRequired')} />}
           {!!place && <Badge tone="primary" label={place} />}
           {!!point.legalReference && <Badge icon="scale-balance" label={point.legalReference} />}
         </Row>

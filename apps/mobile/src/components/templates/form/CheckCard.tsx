@@ -1,4 +1,4 @@
-import { type AnyPoint, FAULT_SUBJECTS, localize } from '@loadgate/shared';
+import { type AnyPoint, FAULT_SUBJECTS, localize, rulesOf } from '@loadgate/shared';
 import { useReader } from '../../../hooks/useReader';
 import { useApi } from '../../../stores';
 import { type Option, SelectField } from '../../common';
@@ -9,15 +9,17 @@ import { useItemField, useItemId } from './ItemForm';
 function AboutInput() {
   const { t } = useReader();
   const [about, change] = useItemField('about');
+  const [type = 'okNokNa'] = useItemField('type');
+  const { usuallyAbout } = rulesOf({ type });
   return (
     <SelectField
       label={t('templates.field.about')}
       hint={t('templates.hint.about')}
-      options={(['unsaid', ...FAULT_SUBJECTS] as const).map((value) => ({
+      options={(usuallyAbout ? FAULT_SUBJECTS : (['unsaid', ...FAULT_SUBJECTS] as const)).map((value) => ({
         value,
         label: t(`templates.about.${value}`),
       }))}
-      value={about ?? 'unsaid'}
+      value={about ?? usuallyAbout ?? 'unsaid'}
       onChange={(value) => change(value === 'unsaid' ? undefined : value)}
       testID="point-about-field"
     />

@@ -1,5 +1,5 @@
-import { hasNoText, type Point, POINT_TYPES, type PointType } from '@loadgate/shared';
-import { memo, useState } from 'react';
+import { hasNoText, type Point, POINT_TYPES, type PointType, rulesOf, takesAnswer } from '@loadgate/shared';
+import { memo, type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup, Field } from '../../common';
@@ -99,25 +99,51 @@ function SheetInput() {
   );
 }
 
+function RulesCard() {
+  const { t } = useTranslation();
+  const [type = 'okNokNa'] = useItemField('type');
+  const notForDay = useItemProblem('loadForDay', 'typeNotForDay');
+  const [photoRequired] = useItemField('photoRequired');
+  return (
+    <FormCard>
+      <PointSwitch field="critical" hint={t('templates.hint.critical')} />
+      <NeverFails />
+      <PointSwitch field="naAllowed" hint={t('templates.hint.naAllowed')} />
+      {(photoRequired || !rulesOf({ type }).takes) && (
+        <PointSwitch field="photoRequired" hint={t('templates.hint.photoRequired')} />
+      )}
+      <PointSwitch field="goodForDay" hint={t('templates.hint.goodForDay')} error={notForDay} />
+    </FormCard>
+  );
+}
+
+/** Hides what an instruction has no use for. */
+function IfAnswered({ children }: { children: ReactNode }) {
+  const [type = 'okNokNa'] = useItemField('type');
+  return takesAnswer({ type }) ? children : null;
+}
+
 export const PointForm = memo(function PointForm({ pointId }: { pointId: string }) {
   const { t } = useTranslation();
   const item = { kind: 'point', id: pointId } as const;
   return (
     <ItemForm item={item}>
       <AnswerCard />
-      <FormCard>
-        <PointSwitch field="critical" hint={t('templates.hint.critical')} />
-        <NeverFails />
-        <PointSwitch field="naAllowed" hint={t('templates.hint.naAllowed')} />
-      </FormCard>
+      <IfAnswered>
+        <RulesCard />
+      </IfAnswered>
       <ConditionCard owner={item} />
       <FormCard title={t('templates.guidance')}>
         <HintInput />
         <PointText field="legalReference" />
         <SheetInput />
-        <CommentList />
+        <IfAnswered>
+          <CommentList />
+        </IfAnswered>
       </FormCard>
-      <CheckCard />
+      <IfAnswered>
+        <CheckCard />
+      </IfAnswered>
     </ItemForm>
   );
 });

@@ -27,7 +27,7 @@ export function settingColumn(field: Field, type?: PointType) {
 /** In the order written. `shownWhen` words for people what `sectionRules` and `rules` say exactly. */
 // prettier-ignore
 const FIELDS: Field[] = [
-  'title', 'label', 'type', 'critical', 'naAllowed', 'hint', 'legalReference', 'nokComments', 'about',
+  'title', 'label', 'type', 'critical', 'naAllowed', 'photoRequired', 'goodForDay', 'hint', 'legalReference', 'nokComments', 'about',
   ...SETTING_FIELDS,
   'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules', 'validMinutes',
 ];

@@ -63,6 +63,10 @@ function pointPatch(point: AnyPoint, cell: RowCell): Partial<AnyPoint> {
       return { critical: flagIn(cell) ?? point.critical };
     case 'naAllowed':
       return { naAllowed: flagIn(cell) ?? point.naAllowed };
+    case 'photoRequired':
+      return { photoRequired: (flagIn(cell) ?? point.photoRequired) || undefined };
+    case 'goodForDay':
+      return { goodForDay: flagIn(cell) || undefined };
     case 'about': {
       const about = text === '' ? 'unsaid' : aboutNamed(text);
       if (!about) throw new CellError(cell, 'unknownAbout');

@@ -189,7 +189,7 @@ test.each([
   ['Label,Min\nA,"1,500"', 'Min', 'decimal or a thousand'],
   ['Label,Min,Max\nA,5,1', 'Min', 'above the maximum'],
   ['Label,Type,Max\nA,OK/NOK,4', 'Max', 'no effect'],
-  ['Label,Type\nA,Photo', 'Type', 'not a type'],
+  ['Label,Type\nA,Video', 'Type', 'not a type'],
   ['Label,Critical\nA,maybe', 'Critical', 'neither yes nor no'],
   ['Label,Critical\n,yes', 'Label', 'needs a label'],
   ['Label,Options\nA,Wet; Dry', 'Options', 'Separate options'],

@@ -62,6 +62,9 @@ function pointCell(point: Point, column: Column, reader: Reader): Cell {
       return yesNo(point.critical);
     case 'naAllowed':
       return yesNo(point.naAllowed !== false);
+    case 'photoRequired':
+    case 'goodForDay':
+      return point[field] ? yesNo(true) : '';
     case 'nokComments':
       return listCell((point.nokComments ?? []).map((comment) => wordingIn(comment, language)));
     case 'about':
