@@ -23,6 +23,8 @@ export const passes = pgTable(
     sourceIds: uuid().array().notNull(),
     /** When one of those was voided. */
     sourceVoidedAt: instant(),
+    /** When a critical defect was found that held this pass back, and was then closed with no recheck. */
+    uncheckedDefectAt: instant(),
   },
   (table) => [
     index('passes_number').on(table.number),

@@ -107,10 +107,12 @@ export async function checkPass(
   const local = (await held.defectsOf(holders)).filter(
     ({ inspectionId }) => !serverKnows || unsent.has(inspectionId),
   );
-  // Until then, the code is the only word that a defect has been repaired.
+  // Until then, the code is the only word that a defect has been repaired. A manager may have reopened it since.
   const repairs = serverKnows ? [] : (parsePassCode(code ?? '')?.claims.repairs ?? []);
   const defects = [...local, ...(server?.defects ?? [])].filter(
-    ({ inspectionId }) => !repairs.includes(repairTag(inspectionId)),
+    ({ inspectionId, reopenedAt }) =>
+      !repairs.includes(repairTag(inspectionId)) ||
+      (reopenedAt !== undefined && Date.parse(reopenedAt) >= Date.parse(visit.at)),
   );
 
   const judge = judgePasses({

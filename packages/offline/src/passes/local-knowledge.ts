@@ -70,7 +70,7 @@ export type Holder = ReturnType<typeof holdersOf>[number];
 export const blocksInForce = (holders: Holder[], master: MasterData, at: string): PassKnowledge['blocks'] =>
   holders
     .filter(({ holderId }) => (master.vehicles.get(holderId) ?? master.drivers.get(holderId))?.blockedReason)
-    .map((holder) => ({ ...holder, at }));
+    .map((holder) => ({ ...holder, at, inForce: true }));
 
 export async function criticalDefects(
   holders: Holder[],
@@ -87,6 +87,6 @@ export async function criticalDefects(
   return holders.flatMap((holder) =>
     open
       .filter(({ holderId, finding }) => holderId === holder.holderId && finding.critical)
-      .map(({ inspectionId, foundAt }) => ({ ...holder, inspectionId, foundAt })),
+      .map(({ inspectionId, foundAt, reopenedAt }) => ({ ...holder, inspectionId, foundAt, reopenedAt })),
   );
 }

@@ -149,7 +149,10 @@ export const submissionSchema = z.object({
   inspectorSig: idSchema.nullable().default(null),
   driverSig: idSchema.nullable().default(null),
   /** At most 5,000 may apply. The rest are hidden by conditions, and ignored. */
-  answers: z.array(answerSchema).max(LIMITS.templatePoints * LIMITS.sectionRepeats),
+  answers: z
+    .array(answerSchema)
+    .max(LIMITS.templatePoints * LIMITS.sectionRepeats)
+    .default([]),
   /** An entry that no answer or signature cites is ignored. */
   media: z.array(mediaEntrySchema).default([]),
   /** The device's own verdict. */

@@ -8,7 +8,7 @@ export type NoPassReason = (typeof NO_PASS_REASONS)[number];
 /** The same in more detail, as the loading bay is told. */
 export const PASS_PROBLEMS = [
   ...NO_PASS_REASONS,
-  /** The truck, trailer or driver has an open critical defect. */
+  /** The truck, trailer or driver has a critical defect that no inspection has found repaired. */
   'defect',
   /** The server's result was worse than the one that the tablet issued the pass for. */
   'overruled',
@@ -81,7 +81,12 @@ const passVisitSchema = z.object({
   voidedAt: instantSchema.nullable(),
   pass: passSchema
     .pick({ issuedAt: true, validUntil: true, productName: true, orderNumber: true })
-    .extend({ keyId: z.string().nullable(), overruled: z.boolean() })
+    .extend({
+      keyId: z.string().nullable(),
+      overruled: z.boolean(),
+      /** When a critical defect was found that held the pass back, and was then closed with no recheck. */
+      uncheckedDefectAt: instantSchema.optional(),
+    })
     .nullable(),
 });
 export type PassVisit = z.infer<typeof passVisitSchema>;
@@ -103,8 +108,8 @@ const holderSchema = z.object({ holderId: idSchema, plate: z.string().nullable()
 
 /** What ends passes apart from inspections and loadings. */
 const passEndingsSchema = z.object({
-  /** Each is a moment at which a vehicle or driver was blocked. */
-  blocks: z.array(holderSchema.extend({ at: instantSchema })),
+  /** Each is a moment at which a vehicle or driver was blocked. `inForce` marks the present one. */
+  blocks: z.array(holderSchema.extend({ at: instantSchema, inForce: z.boolean().optional() })),
   /** The public keys that sign the organisation's codes, in hexadecimal. */
   keys: z.array(z.object({ id: z.string(), publicKey: z.string(), endedAt: instantSchema.nullable() })),
   restoredAt: instantSchema.nullable(),
@@ -117,7 +122,13 @@ export const passKnowledgeSchema = passEndingsSchema.extend({
   visits: z.array(passVisitSchema),
   loadings: z.array(loadingSchema),
   /** The open critical defects, each with the inspection that last saw it. */
-  defects: z.array(holderSchema.extend({ inspectionId: idSchema, foundAt: instantSchema })),
+  defects: z.array(
+    holderSchema.extend({
+      inspectionId: idSchema,
+      foundAt: instantSchema,
+      reopenedAt: instantSchema.optional(),
+    }),
+  ),
 });
 export type PassKnowledge = z.infer<typeof passKnowledgeSchema>;
 

@@ -11,7 +11,7 @@ import { LongRowGroup } from '../inspection/LongRowGroup';
 
 const MOST_ACTIONS = 1000;
 
-export function ReportActions({ inspectionId }: { inspectionId: string }) {
+export function ReportActions({ inspectionId, voided }: { inspectionId: string; voided: boolean }) {
   const reader = useReader();
   const { t } = reader;
   const api = useApi();
@@ -19,7 +19,7 @@ export function ReportActions({ inspectionId }: { inspectionId: string }) {
   const navigation = useNavigation();
   const manages = MANAGERS.includes(useUser().role);
   const { data, error } = useQuery({
-    queryKey: ['actions', 'of-report', inspectionId],
+    queryKey: ['actions', 'of-report', inspectionId, voided],
     queryFn: ({ signal }) => api.actions.list({ query: { inspectionId, limit: MOST_ACTIONS }, signal }),
   });
 
@@ -49,7 +49,7 @@ export function ReportActions({ inspectionId }: { inspectionId: string }) {
           {data ? t('report.noActions') : error ? errorMessage(t, error) : t('ui.loading')}
         </Text>
       )}
-      {manages && (
+      {manages && !voided && (
         <Button
           variant="outline"
           icon="plus"

@@ -71,7 +71,7 @@ export function ReportBody({
             />
           )}
           <ReportLinks report={report} />
-          {received && <ReportActions inspectionId={report.id} />}
+          {received && <ReportActions inspectionId={report.id} voided={!!report.voided} />}
         </Stack>
         <Stack gap="lg">
           <ReportFacts shown={shown} />

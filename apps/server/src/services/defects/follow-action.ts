@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { defectSightings, isOpenSighting } from '../../models/defects.table';
 import { isOneOf } from '../master-data/record-store';
+import { endPassesHeldBackBy } from '../passes/end-passes';
 import { notifyTablets, settle } from './settle';
 import { readSightings } from './sightings';
 
@@ -9,13 +10,13 @@ import { readSightings } from './sightings';
 
 /** A manager has closed the action, which closes its defect. Any other action for the same defect is done too. */
 export async function dismissDefects(tx: Db, actionId: string) {
+  const own = sql`from defect_sightings where action_id = ${actionId} and ${isOpenSighting}`;
+  const sameDefects = sql`holder_id = any(array(select holder_id ${own}))
+    and (branch_id, holder_id, check_id, position) in (select branch_id, holder_id, check_id, position ${own})`;
+  await endPassesHeldBackBy(tx, sameDefects);
   const { rows } = await tx.execute<{ actionId: string }>(sql`
-    with own as materialized (
-      select distinct branch_id, holder_id, check_id, position from defect_sightings
-      where action_id = ${actionId} and ${isOpenSighting})
     update defect_sightings set dismissed_at = now(), written_in = default
-    where holder_id = any(array(select holder_id from own)) and ${isOpenSighting}
-      and (branch_id, holder_id, check_id, position) in (select * from own)
+    where ${sameDefects} and ${isOpenSighting}
     returning action_id as "actionId", ${notifyTablets}`);
   const actionIds = [...new Set(rows.map((row) => row.actionId))].filter((id) => id !== actionId);
   if (actionIds.length === 0) return;

@@ -5,6 +5,7 @@ import { defectSightings } from '../../models/defects.table';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
 import { isOneOf } from '../master-data/record-store';
+import { endPassesHeldBackBy } from '../passes/end-passes';
 import { announce } from '../support/live-notices';
 import { found } from '../support/request-error';
 import { nextRevision } from '../support/stored';
@@ -19,7 +20,7 @@ function searchAgain(tx: Db, sightings: StoredSighting[]) {
   return findRepairs(tx, visitReader(tx), sightings);
 }
 
-/** An action that another report saw too goes to that report. The voided report's other ones are withdrawn. */
+/** An action that another report saw too goes to that report. The voided report's other ones are withdrawn, even those added by hand. */
 async function withdrawActions(tx: Db, inspectionId: string) {
   await tx.execute(sql`
     update actions set (inspection_id, point_id, finding) = (
@@ -30,9 +31,7 @@ async function withdrawActions(tx: Db, inspectionId: string) {
   await tx
     .update(actions)
     .set({ withdrawnAt: new Date(), ...nextRevision(actions) })
-    .where(
-      and(eq(actions.inspectionId, inspectionId), eq(actions.automatic, true), isNull(actions.withdrawnAt)),
-    );
+    .where(and(eq(actions.inspectionId, inspectionId), isNull(actions.withdrawnAt)));
 }
 
 /** Withdraws the defects that a report raised, and reopens those that it closed. Call it once `voidedAt` is set. */
@@ -40,6 +39,7 @@ export async function redoDefects(tx: Db, inspectionId: string) {
   const [voided] = await tx.select().from(inspections).where(eq(inspections.id, inspectionId));
   const { orgId, branchId } = found(voided);
   await lockDefects(tx, [branchId]);
+  await endPassesHeldBackBy(tx, eq(defectSightings.inspectionId, inspectionId));
   const withdrawn = await tx
     .update(defectSightings)
     .set({ withdrawnAt: new Date(), writtenIn: sql`default` })

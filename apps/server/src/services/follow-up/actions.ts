@@ -131,11 +131,12 @@ export async function createAction(
 
   return db.transaction(async (tx) => {
     // A retry that overtakes the first request waits here, and then finds its action.
-    await tx
-      .select({ id: inspections.id })
+    const [report] = await tx
+      .select({ voidedAt: inspections.voidedAt })
       .from(inspections)
       .where(eq(inspections.id, inspectionId))
       .for('update');
+    if (report?.voidedAt) throw new RequestError(409, 'reportVoided');
     const earlier = fields.id && (await findAction(tx, caller, fields.id));
     if (earlier) return repeatedCreation(earlier, fields);
     const [action] = await tx

@@ -152,3 +152,12 @@ test('a later NOK that was voided contradicts nothing', async () => {
   });
   expect((await again()).result).toBe('pass');
 });
+
+// It is the same to the pass whether the voiding lands before, during or after the check of its answers.
+test('an inspection that carries answers from a voided report has no good pass, even if they are lesser ones', async () => {
+  const { gate, api, first, answers, again } = await inspectedOnce();
+  await api.reports.void({ params: first, body: { reason: 'Wrong truck' } });
+  const { result } = await again({ answers: [{ pointId: 'tyres', value: 'ok' }, ...answers.slice(1)] });
+  expect(result).toBe('passWithRemarks');
+  expect((await api.passes.clearance({ query: { plate: gate.vehicle.plate } })).reason).toBe('voided');
+});

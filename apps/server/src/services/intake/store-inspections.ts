@@ -16,6 +16,7 @@ import { insertFromJson } from '../../database/json-rows';
 import { prepared } from '../../database/prepared';
 import { receiveDefects } from '../defects/receive-defects';
 import type { ServerEvent } from '../events/events';
+import { endPassesOfVoidedSources } from '../passes/end-passes';
 import { rememberReportValues, saveReportValues } from '../reports/report-values';
 import { notifyingOf } from '../support/live-notices';
 import type { InspectionRows } from './inspection-rows';
@@ -76,6 +77,10 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
       tx,
       added.map(({ visit }) => visit),
     );
+  await endPassesOfVoidedSources(
+    tx,
+    added.flatMap(({ pass }) => (pass?.sourceIds.length ? pass.inspectionId : [])),
+  );
   await saveReportValues(
     ctx,
     tx,

@@ -83,3 +83,8 @@ test('an unlisted truck with no driver and no template can be turned away, but n
   expect((await api.drivers.list()).items).toHaveLength(1);
   expect((await api.reports.list()).items).toHaveLength(1);
 });
+
+test('a request that turns a truck away may leave out `answers`, and no other may', async () => {
+  expect((await gate.submit({ ...LEFT, answers: undefined })).result).toBe('fail');
+  expect(await errorOf(gate.submit({ answers: undefined }))).toMatchObject({ status: 422 });
+});

@@ -138,6 +138,15 @@ describe('a clearance', () => {
     await submit(at(-1));
     expect(await reason()).toBeNull();
   });
+
+  it('is expired, not blocked, once a block that came after its time is lifted', async () => {
+    const { api, vehicle, submit, reason } = await openGate();
+    await submit(at(300));
+    await api.vehicles.update({ params: vehicle, body: { blockedReason: 'Under inquiry' } });
+    expect(await reason()).toBe('blocked');
+    await api.vehicles.update({ params: vehicle, body: { blockedReason: null } });
+    expect(await reason()).toBe('expired');
+  });
 });
 
 describe('marking as loaded', () => {

@@ -105,7 +105,7 @@ export async function circumstancesOf(db: Db, branch: Branch, subjects: Subject[
   const at = new Date().toISOString();
   const inForce = holders
     .filter(({ block }) => block)
-    .map(({ holderId, plate }) => ({ holderId, plate, at }));
+    .map(({ holderId, plate }) => ({ holderId, plate, at, inForce: true }));
   return {
     blocks: [...earlier, ...inForce],
     defects: await criticalDefectsOf(db, branch, holders),
@@ -117,13 +117,14 @@ export async function circumstancesOf(db: Db, branch: Branch, subjects: Subject[
 async function criticalDefectsOf(db: Db, { branchId }: Branch, holders: Holder[]) {
   const plates = new Map(holders.map(({ holderId, plate }) => [holderId, plate]));
   const isOpenHere = and(eq(defectSightings.branchId, branchId), eq(defectSightings.critical, true));
-  const { holderId, inspectionId, seenAt, checkId, position } = defectSightings;
+  const { holderId, inspectionId, seenAt, reopenedAt, checkId, position } = defectSightings;
   // A defect may have been noted at every visit, and goes by the last one.
   const rows = await db
     .select({
       holderId,
       inspectionId: sql<string>`(array_agg(${inspectionId} order by ${seenAt} desc, ${inspectionId} desc))[1]`,
       foundAt: sql<Date>`min(${seenAt})`.mapWith(seenAt),
+      reopenedAt: max(reopenedAt),
     })
     .from(defectSightings)
     .where(and(amongThose(isOneOf(holderId, [...plates.keys()]), isOpenHere), isOpenSighting))
@@ -132,6 +133,7 @@ async function criticalDefectsOf(db: Db, { branchId }: Branch, holders: Holder[]
     ...row,
     plate: plates.get(row.holderId) ?? null,
     foundAt: row.foundAt.toISOString(),
+    reopenedAt: row.reopenedAt?.toISOString(),
   }));
 }
 

@@ -44,6 +44,7 @@ export async function selectVisits(
       orderNumber: pass.orderNumber,
       keyId: pass.keyId,
       overruled: pass.overruled,
+      uncheckedDefectAt: pass.uncheckedDefectAt?.toISOString(),
     },
   }));
 }

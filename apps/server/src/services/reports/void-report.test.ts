@@ -135,3 +135,13 @@ test('its stored PDF is unchanged, and both routes serve it behind a page that s
     expect(images).toHaveLength(filed.images.length);
   }
 });
+
+test('actions added by hand are withdrawn with their report, which then takes no more', async () => {
+  const { api, params } = await refusal();
+  const add = () => api.actions.create({ body: { inspectionId: params.id, kind: 'preventive' } });
+  await add();
+  await api.reports.void({ params, body });
+  expect(await errorOf(add())).toMatchObject({ status: 409, code: 'reportVoided' });
+  expect((await api.actions.list()).items).toEqual([]);
+  expect(await api.kpis.get()).toMatchObject({ openActions: 0, actionCounts: [] });
+});

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import { inspections, nokPoints } from '../../models/inspections.table';
 import type { Caller } from '../access/policy';
 import { redoDefects } from '../defects/redo-defects';
+import { lockDefects } from '../defects/sightings';
 import { endPassesOnVoid } from '../passes/end-passes';
 import { found } from '../support/request-error';
 import { findInspection, readReport } from './read-report';
@@ -15,8 +16,10 @@ export async function voidReport(
   id: string,
   reason: string,
 ): Promise<Report> {
-  found(await findInspection(ctx.db, caller, id));
+  const report = found(await findInspection(ctx.db, caller, id));
   await ctx.db.transaction(async (tx) => {
+    // Before any row, as intake and the closing of an action do, so that they cannot deadlock.
+    await lockDefects(tx, [report.branchId]);
     const [voided] = await tx
       .update(inspections)
       .set({

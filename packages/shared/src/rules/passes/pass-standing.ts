@@ -84,9 +84,12 @@ export function judgePasses(knowledge: PassKnowledge) {
     // Where the tablets' clocks and the server's disagree on which came first, the refusal stands.
     const isLaterRefusal = (other: PassVisit) =>
       other.refused && (time(other.at) >= time(visit.at) || happenedBy(other) >= start);
+    // A block that has been lifted is the reason only where it cut a pass short.
+    const isStoppedBy = ({ at, inForce }: PassKnowledge['blocks'][number]) =>
+      isSinceStart(at) && (!!inForce || (!!pass && time(at) <= time(pass.validUntil)));
 
     if (counts(visit.voidedAt)) return 'voided';
-    if (blocksOf(parties).some(({ at }) => isSinceStart(at))) return 'blocked';
+    if (blocksOf(parties).some(isStoppedBy)) return 'blocked';
     if (visit.refused || othersOf(parties).some(isLaterRefusal)) return 'refused';
     if (!pass) return 'none';
     if (usesOf(visit).some((use) => !loading || earliestLoadingFirst(use, loading) < 0)) return 'loaded';
@@ -96,6 +99,7 @@ export function judgePasses(knowledge: PassKnowledge) {
     if (othersOf(unitsOf(visit)).some((other) => newestVisitFirst(other, visit) < 0)) return 'replaced';
     if (now > time(pass.validUntil)) return 'expired';
     if (start > now + CLOCK_TOLERANCE_MS) return 'clockWrong';
+    if (counts(pass.uncheckedDefectAt)) return 'defect';
     return defectsOf(parties).some(({ foundAt }) => counts(foundAt)) ? 'defect' : null;
   }
 

@@ -1,0 +1,1 @@
+ALTER TABLE "passes" ADD COLUMN "unchecked_defect_at" timestamp (3) with time zone;
