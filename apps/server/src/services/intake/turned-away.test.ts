@@ -85,6 +85,7 @@ test('an unlisted truck with no driver and no template can be turned away, but n
 });
 
 test('a request that turns a truck away may leave out `answers`, and no other may', async () => {
+  const gate = await setUpGate(await (await sharedTestServer()).createOrg());
   expect((await gate.submit({ ...LEFT, answers: undefined })).result).toBe('fail');
   expect(await errorOf(gate.submit({ answers: undefined }))).toMatchObject({ status: 422 });
 });
