@@ -38,8 +38,8 @@ const UNREADABLE = 'unreadable';
 const MERGED = 'merged';
 
 const byFields = (kind: RecordKind) => (record: AnyFields) => {
-  const { codes, names } = searchedTexts(kind, record);
-  return searchText(codes, names);
+  const { codes, names, own } = searchedTexts(kind, record);
+  return searchText(codes, names, own);
 };
 
 const SEARCH_TEXTS: { [Entity in SyncEntity]: (record: RecordOf<Entity>) => string } = {

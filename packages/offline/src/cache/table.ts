@@ -31,15 +31,17 @@ const wordsOf = (text: string) =>
     .filter(Boolean);
 
 /** Terms lie between line breaks, so one `includes` tells a whole match from a beginning or a middle. */
-export function searchText(codes: string[], names: string[] = []): string {
+export function searchText(codes: string[], names: string[] = [], lesser: string[] = []): string {
   const terms = [
     ...names.map(searchKey),
     ...codes.map(searchKey),
     ...names.flatMap((name) => wordsOf(name).slice(1)),
   ];
+  // No line break comes before these, so they are found last, and never taken for a plate or name.
+  const rest = lesser.map((text) => ` ${searchKey(text)}`).join('');
   // Rows are sorted by this text, and search keys mix alphabets, so a name beyond ASCII starts with its sort key.
   const order = sortKey(names[0] ?? '');
-  return `${/[^ -~]/.test(order) ? order : ''}\n${terms.filter(Boolean).join('\n')}\n`;
+  return `${/[^ -~]/.test(order) ? order : ''}\n${terms.filter(Boolean).join('\n')}\n${rest}`;
 }
 
 const FEW = 200;

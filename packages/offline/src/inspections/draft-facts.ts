@@ -1,20 +1,4 @@
-import {
-  blockOnSamePerson,
-  defaultsOf,
-  factGaps,
-  factsFrom,
-  fitsLoad,
-  fitsUnits,
-  isSameDriver,
-  isSameName,
-  loadsOf,
-  plateKey,
-  unitsOf,
-  type DocumentFact,
-  type Facts,
-  type FactSources,
-  type Unit,
-} from '@loadgate/shared';
+import { blockOnSamePerson, defaultsOf, factGaps, factsFrom, fitsLoad, fitsUnits, isSameDriver, isSameName, loadsOf, plateKey, unitsOf, type DocumentFact, type Facts, type FactSources, type Unit, fieldsUsedBy } from '@loadgate/shared';
 import { dequal } from 'dequal';
 import type { MasterData } from '../cache/master-data';
 import type { DraftFields } from './draft';
@@ -23,7 +7,7 @@ import { hasUnansweredGap, withSupplied } from './supplied-facts';
 
 type Records = Pick<
   MasterData,
-  'vehicles' | 'drivers' | 'carriers' | 'products' | 'depots' | 'documentTypes'
+  'vehicles' | 'drivers' | 'carriers' | 'products' | 'depots' | 'documentTypes' | 'ownFields'
 >;
 type Gated = { blockedReason: string | null; provisional: boolean };
 
@@ -111,6 +95,7 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
     product: records.products.get(fields.productId) ?? seen.product,
     compartmentProducts: load.compartmentProducts,
     documentTypes: records.documentTypes.all,
+    ownFields: fieldsUsedBy(template.sections, records.ownFields.all),
   });
   const gaps = factGaps(template.sections, onRecord);
   const unitTypes = unitsOf(onRecord).map(({ facts }) => facts.type);

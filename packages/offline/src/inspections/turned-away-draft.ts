@@ -1,22 +1,4 @@
-import {
-  answerKey,
-  beforeRepairOf,
-  checkTitle,
-  evaluateInspection,
-  factGaps,
-  factsFrom,
-  LIMITS,
-  mapCompartments,
-  NO_DRIVER,
-  NO_TEMPLATE,
-  photoIdsOf,
-  type Answer,
-  type Check,
-  type Facts,
-  type Reader,
-  type Stop,
-  type TemplateSnapshot,
-} from '@loadgate/shared';
+import { answerKey, beforeRepairOf, checkTitle, evaluateInspection, factGaps, factsFrom, LIMITS, mapCompartments, NO_DRIVER, NO_TEMPLATE, photoIdsOf, type Answer, type Check, type Facts, type Reader, type Stop, type TemplateSnapshot, fieldsUsedBy } from '@loadgate/shared';
 import type { MasterData } from '../cache/master-data';
 import type { Draft } from './draft';
 import { chosenAtGate } from './draft-facts';
@@ -43,7 +25,8 @@ function factsSoFar(draft: Draft, records: MasterData): Facts | null {
   const compartmentProducts = product
     ? draftLoad(draft, { vehicle, trailer }, records).compartmentProducts
     : undefined;
-  const facts = factsFrom({
+  const ownFields = fieldsUsedBy(draft.template?.sections ?? [], records.ownFields.all);
+  const facts = factsFrom({ ownFields,
     vehicle,
     trailer,
     carrier,

@@ -2,7 +2,6 @@ import type { Facts, VehicleFacts } from '../types/facts.types';
 import type { Instance, Unit } from '../types/inspection.types';
 import type { HazardClass } from '../types/master-data.types';
 import type {
-  Comparison,
   Condition,
   ConditionRule,
   RuleSubject,
@@ -12,6 +11,8 @@ import { exactOf, readExact } from './formulas/exact';
 import type { Judgement } from './points/point-rules';
 import type { OwnFieldGap } from '../types/own-field.types';
 import { compartmentOf, productsOf } from './loads';
+import { COMPARE } from './compare';
+import { judgeFieldRule } from './own-fields/field-rules';
 
 /** A number that only formulas read. One ends in a compartment's number, or in the id of a product besides the main one. */
 export type FigureGap =
@@ -32,14 +33,6 @@ export interface ConditionScope {
   instance?: Instance;
   judgeAnswerRule: (rule: AnswerRule) => Outcome;
 }
-
-const COMPARE: Record<Comparison, (value: number, limit: number) => boolean> = {
-  under: (value, limit) => value < limit,
-  atMost: (value, limit) => value <= limit,
-  equals: (value, limit) => value === limit,
-  atLeast: (value, limit) => value >= limit,
-  over: (value, limit) => value > limit,
-};
 
 export interface PresentUnit {
   unit: Unit;
@@ -111,6 +104,8 @@ function judgeRule(rule: ConditionRule, scope: ConditionScope): Outcome {
     }
     case 'trailer':
       return (scope.facts.trailer !== null) === rule.present;
+    case 'field':
+      return judgeFieldRule(rule, scope);
     case 'fleet':
       return scope.facts.carrier.ownFleet === rule.ownFleet;
     case 'hazardClass':

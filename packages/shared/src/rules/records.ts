@@ -12,6 +12,7 @@ import {
 } from '../types/record.types';
 import { lettersAndDigits, plateKey } from './plates';
 import { foldText, localize } from './text';
+import { searchedValues } from './own-fields/own-values';
 
 export const TOWED_TYPES: readonly VehicleType[] = ['trailer', 'tanker'];
 export const LICENCE_WARNING_DAYS = 30;
@@ -51,7 +52,7 @@ export function recordName(kind: RecordKind, record: AnyFields, languages: reado
 
 /** What a search looks through. A code is one word, whatever its spaces and dashes. */
 export function searchedTexts(kind: RecordKind, record: AnyFields) {
-  const texts = { names: [] as string[], codes: [] as string[] };
+  const texts = { names: [] as string[], codes: [] as string[], own: searchedValues(record) };
   for (const field of fieldsOf(kind)) {
     const value = field.searched && record[field.key];
     if (!value) continue;

@@ -69,4 +69,7 @@ export type OwnFieldRequest = z.infer<typeof ownFieldRequestSchema>;
 export const FACT_HOLDERS = ['vehicle', 'trailer', 'driver', 'carrier', 'product'] as const;
 export type FactHolder = (typeof FACT_HOLDERS)[number];
 
+/** `unit` is the vehicle or trailer that a repeat is about. */
+export const FIELD_SUBJECTS = [...FACT_HOLDERS, 'unit'] as const;
+
 export type OwnFieldGap = `${FactHolder}.fields.${string}`;

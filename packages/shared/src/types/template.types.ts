@@ -19,6 +19,7 @@ import {
 import { importChoiceSchema, importProblemSchema } from './import.types';
 import { LIMITS } from './limits';
 import { hazardClassSchema, vehicleTypeSchema } from './master-data.types';
+import { FIELD_SUBJECTS, ownKeySchema } from './own-field.types';
 
 export const VEHICLE_ATTRIBUTES = ['permittedMassKg', 'axles', 'compartments'] as const;
 export type VehicleAttribute = (typeof VEHICLE_ATTRIBUTES)[number];
@@ -37,17 +38,30 @@ const subject = z.enum(RULE_SUBJECTS);
 const not = z.boolean().optional();
 const compared = { comparison: z.enum(COMPARISONS), value: z.number(), unreadable };
 
+/** What a condition asks of one of the organisation's own fields, by the field's type. */
+const fieldTestSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('text'), text: z.string().max(LIMITS.shortText), not }),
+  z.object({ type: z.literal('number'), ...compared }),
+  z.object({ type: z.literal('choice'), values: z.array(nameSchema).max(LIMITS.ownFieldChoices), not }),
+  z.object({ type: z.literal('yesNo'), is: z.boolean() }),
+  // A draft keeps the day as typed, and publishing checks it.
+  z.object({ type: z.literal('date'), comparison: z.enum(COMPARISONS), day: z.string().max(40) }),
+]);
+export type FieldTest = z.infer<typeof fieldTestSchema>;
+
 export const conditionRuleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('vehicleType'), subject, types: z.array(vehicleTypeSchema), not }),
   z.object({ kind: z.literal('trailer'), present: z.boolean() }),
   z.object({ kind: z.literal('attribute'), subject, attribute: z.enum(VEHICLE_ATTRIBUTES), ...compared }),
   z.object({ kind: z.literal('hazardClass'), classes: z.array(hazardClassSchema), not }),
   z.object({ kind: z.literal('fleet'), ownFleet: z.boolean() }),
+  z.object({ kind: z.literal('field'), subject: z.enum(FIELD_SUBJECTS), key: ownKeySchema, test: fieldTestSchema }),
   z.object({ kind: z.literal('verdict'), pointId: localIdSchema, verdicts: z.array(verdictSchema) }),
   z.object({ kind: z.literal('option'), pointId: localIdSchema, optionIds: z.array(optionIdSchema), not }),
   z.object({ kind: z.literal('number'), pointId: localIdSchema, ...compared }),
 ]);
 export type ConditionRule = z.infer<typeof conditionRuleSchema>;
+export type FieldRule = Extract<ConditionRule, { kind: 'field' }>;
 
 export const conditionSchema = z.object({
   match: z.enum(['all', 'any']),

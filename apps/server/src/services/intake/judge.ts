@@ -1,18 +1,4 @@
-import {
-  compartmentRecords,
-  factsFrom,
-  hasNoDriver,
-  isWorse,
-  joinSightings,
-  judgeSubmission,
-  mapCompartments,
-  NO_DRIVER,
-  readerFor,
-  refusalFields,
-  settledFollowUp,
-  type AcceptedInspection,
-  type Submission,
-} from '@loadgate/shared';
+import { compartmentRecords, factsFrom, hasNoDriver, isWorse, joinSightings, judgeSubmission, mapCompartments, NO_DRIVER, readerFor, refusalFields, settledFollowUp, type AcceptedInspection, type Submission, fieldsUsedBy } from '@loadgate/shared';
 import type { Caller } from '../access/policy';
 import { namedDefects } from '../defects/cited-defects';
 import { RequestError } from '../support/request-error';
@@ -104,7 +90,7 @@ function judgeByRecords(
   };
   const receiver = {
     template,
-    currentFacts: factsFrom(records),
+    currentFacts: factsFrom({ ...records, ownFields: fieldsUsedBy(template.sections, records.ownFields) }),
     lookalikes: records.lookalikes,
     standing: { ...combinationOf(records), defects: joinSightings(records.criticalSightings) },
     citedDefect: namedDefects(records.recheckedSightings, combinationOf(records)),

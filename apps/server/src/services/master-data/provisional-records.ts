@@ -15,6 +15,7 @@ import { takeChangeNumber } from '../support/change-number';
 import { archivedIn } from './list-records';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { rewrite, writeRecords, type Change } from './record-writer';
+import { withFittingValues } from '../own-fields/check-values';
 
 type Cited = Pick<Submission, 'vehicleId' | 'trailerId' | 'driverId' | 'carrierId' | 'facts'>;
 
@@ -35,7 +36,8 @@ async function adopt<Kind extends 'vehicles' | 'drivers'>(
     .where(eq(table.id, id));
   if (!taken) {
     const removal = twinId === undefined ? undefined : { mergedIntoId: twinId };
-    await writeRecords(change, kind, [{ id, fields, removal }], 'gate');
+    const checked = await withFittingValues(change.tx, change.orgId, kind, fields);
+    await writeRecords(change, kind, [{ id, fields: checked, removal }], 'gate');
   }
   // An archived record that turns up at the gate waits for approval like a new one, with its block and documents.
   const recordId = (taken ? taken.mergedIntoId : twinId) ?? id;

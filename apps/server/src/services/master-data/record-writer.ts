@@ -57,11 +57,11 @@ const ROWS_PER_STATEMENT = 2000;
 
 export function searchColumns(kind: RecordKind, fields: AnyFields) {
   const name = recordName(kind, fields);
-  const { names, codes } = searchedTexts(kind, fields);
+  const { names, codes, own } = searchedTexts(kind, fields);
   return {
     plateKey: kind === 'vehicles' ? plateKey(name) : undefined,
     sortKey: sortKey(name),
-    searchText: [...names, ...codes].map(searchKey).join(' '),
+    searchText: [...names, ...codes, ...own].map(searchKey).join(' '),
   };
 }
 

@@ -20,6 +20,7 @@ import { recoveredRecords } from '../../models/restores.table';
 import { takeChangeNumber } from '../support/change-number';
 import { liveIn, selectRecords, tableOf } from './record-store';
 import { writeRecords, type Change } from './record-writer';
+import { withFittingValues } from '../own-fields/check-values';
 
 /**
  * Gives a forgotten id a row again: a record, or a tombstone that points to the same thing where a manager has entered
@@ -42,7 +43,8 @@ async function recover<Kind extends RecordKind>(
     kind === 'vehicles' ? eq(vehicles.plateKey, plateKey(name)) : eq(table.sortKey, sortKey(name));
   const [twin, another] = (await selectRecords(tx, kind, and(liveIn(kind, orgId), named))).filter(isSame);
   const removal = twin && !another ? { mergedIntoId: twin.id } : undefined;
-  await writeRecords(change, kind, [{ id, fields, removal }], 'gate');
+  const checked = await withFittingValues(tx, orgId, kind, fields);
+  await writeRecords(change, kind, [{ id, fields: checked, removal }], 'gate');
   await tx.insert(recoveredRecords).values({ id }).onConflictDoNothing();
   return removal?.mergedIntoId ?? id;
 }

@@ -1,11 +1,4 @@
-import {
-  ownValueOf,
-  ownValueSchema,
-  fieldErrorMap,
-  type AnyFields,
-  type RecordKind,
-  type Translate,
-} from '@loadgate/shared';
+import { ownValueOf, ownValueSchema, fieldErrorMap, type AnyFields, type RecordKind, type Translate, fieldsInUse, fittingValues, type FieldsOf } from '@loadgate/shared';
 import type { Db } from '../../database/connection';
 import { RequestError, type Wording } from '../support/request-error';
 import { readOwnFields } from './read-own-fields';
@@ -22,7 +15,7 @@ export async function requireOwnValues(
     ([key, value]) => value !== ownValueOf(before, key),
   );
   if (changed.length === 0) return;
-  const inUse = (await readOwnFields(tx, orgId)).filter((field) => field.kind === kind && !field.archived);
+  const inUse = fieldsInUse(await readOwnFields(tx, orgId), kind);
   const fields: Record<string, Wording> = {};
   for (const [key, value] of changed) {
     const field = inUse.find((each) => each.key === key);
@@ -33,4 +26,11 @@ export async function requireOwnValues(
       t('field.custom.unknownField');
   }
   if (Object.keys(fields).length > 0) throw new RequestError(422, 'invalidRequest', { fields });
+}
+
+/** For a record made from an inspection's facts, which is never refused: values that fit no field are left out. */
+export async function withFittingValues<Kind extends RecordKind>(tx: Db, orgId: string, kind: Kind, record: FieldsOf<Kind>): Promise<FieldsOf<Kind>> {
+  const { fields }: AnyFields = record;
+  if (!fields) return record;
+  return { ...record, fields: fittingValues(fieldsInUse(await readOwnFields(tx, orgId), kind), { fields }) };
 }

@@ -1,7 +1,9 @@
 import { storedShape, type Language, type LocalizedText } from '../../types/common.types';
 import type { OwnField, OwnFieldFact, OwnFieldKind, OwnFieldRequest } from '../../types/own-field.types';
-import { fieldNamesOf } from '../records';
+import { fieldNamesOf, fieldsOf } from '../records';
 import { foldText, hasNoText, localize } from '../text';
+import { inEveryLanguage } from '../../i18n/translator';
+import { fieldLabel } from '../../wording/record-wording';
 
 /** Taken whatever the case. Every object in JavaScript has the names of the last group. */
 const isKeyTaken = (kind: OwnFieldKind, key: string, others: readonly OwnFieldFact[]) =>
@@ -70,7 +72,9 @@ export function ownFieldProblems(field: OwnFieldFact, others: readonly OwnFieldF
   const problems: OwnFieldProblem[] = [];
   if (hasNoText(label)) problems.push({ path: ['label'], key: 'nameInOneLanguage' });
   if (isKeyTaken(kind, key, others)) problems.push({ path: ['key'], key: 'fieldKeyTaken' });
-  if (others.some((other) => other.kind === kind && shareWording(other.label, label)))
+  const builtIn = fieldsOf(kind).map((each) => inEveryLanguage((t) => fieldLabel(each, t)));
+  const labels = [...builtIn, ...others.filter((other) => other.kind === kind).map((other) => other.label)];
+  if (labels.some((other) => shareWording(other, label)))
     problems.push({ path: ['label'], key: 'labelTwice' });
   if (type !== 'choice') return problems;
   if (choices.length === 0) problems.push({ path: ['choices'], key: 'noChoices' });

@@ -64,3 +64,9 @@ export const fittingValues = (fields: readonly OwnFieldFact[], record: { fields?
       return data === undefined ? [] : [[field.key, data]];
     }),
   );
+
+/** What a search looks through. Dates are left out, since their digits would match most numbers. */
+export const searchedValues = ({ fields = {} }: { fields?: OwnValues }) =>
+  Object.values(fields).flatMap((value) =>
+    typeof value === 'number' || (typeof value === 'string' && !/^\d{4}-\d\d-\d\d$/.test(value)) ? String(value) : [],
+  );

@@ -2,7 +2,7 @@ import { ownFieldFactSchema, type OwnFieldFact } from '../../types/own-field.typ
 import type { AnyPoint, Section } from '../../types/template.types';
 import { FORMULA_SETTINGS } from '../formulas/formula.types';
 import { readFormula, referencesIn } from '../formulas/read-formula';
-import { kindOfHolder } from './own-values';
+import { findOwnField, kindOfHolder } from './own-values';
 
 function formulaFields(point: AnyPoint): string[] {
   return FORMULA_SETTINGS.flatMap((setting) => {
@@ -16,14 +16,23 @@ function formulaFields(point: AnyPoint): string[] {
   });
 }
 
-export const choicesUsedBy = (_sections: readonly Section[], _field: OwnFieldFact): string[] => [];
+const fieldRulesOf = (sections: readonly Section[]) =>
+  sections
+    .flatMap((section) => [section, ...section.points])
+    .flatMap(({ condition }) => condition?.rules ?? [])
+    .filter((rule) => rule.kind === 'field');
+
+export const choicesUsedBy = (sections: readonly Section[], field: OwnFieldFact): string[] =>
+  fieldRulesOf(sections).flatMap(({ subject, key, test }) =>
+    test.type === 'choice' && findOwnField([field], subject, key) ? test.values : [],
+  );
 
 // Step 1 asks at every keystroke.
 const namedBy = new WeakMap<readonly Section[], Set<string>>();
 
 function namedFields(sections: readonly Section[]): Set<string> {
   const named =
-    namedBy.get(sections) ?? new Set(sections.flatMap(({ points }) => points).flatMap(formulaFields));
+    namedBy.get(sections) ?? new Set([...fieldRulesOf(sections).map(({ subject, key }) => `${kindOfHolder(subject)}.${key}`), ...sections.flatMap(({ points }) => points).flatMap(formulaFields)]);
   namedBy.set(sections, named);
   return named;
 }

@@ -6,22 +6,7 @@ import {
   type DraftFields,
   type MasterData,
 } from '@loadgate/offline';
-import {
-  factGaps,
-  factsFrom,
-  fitsAsWellAsAny,
-  fitsLoad,
-  fitsUnits,
-  isSameVersion,
-  loadsOf,
-  metresBetween,
-  positionOf,
-  snapshotOf,
-  templateFits,
-  type Depot,
-  type Position,
-  type Template,
-} from '@loadgate/shared';
+import { factGaps, factsFrom, fitsAsWellAsAny, fitsLoad, fitsUnits, isSameVersion, loadsOf, metresBetween, positionOf, snapshotOf, templateFits, type Depot, type Position, type Template, fieldsUsedBy } from '@loadgate/shared';
 import { followUpOf } from './follow-up';
 import { hasAnswers } from './subject-changes';
 
@@ -92,6 +77,7 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
           product: product ?? null,
           compartmentProducts,
           documentTypes,
+          ownFields: template && fieldsUsedBy(template.sections, master.ownFields.all),
         })
       : undefined;
   // Gaps are those of the records, so that a question stays in view once it is answered.

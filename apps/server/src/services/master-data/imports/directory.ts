@@ -1,21 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
-import {
-  type DocumentType,
-  type MasterKind,
-  nameKey,
-  plateKey,
-  type RecordKind,
-  type RecordOf,
-} from '@loadgate/shared';
+import { type DocumentType, type MasterKind, nameKey, plateKey, type RecordKind, type RecordOf, fieldsInUse } from '@loadgate/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { branches, organisations } from '../../../models/accounts.table';
 import type { Db } from '../../../database/connection';
-import { depots } from '../../../models/master-data.table';
+import { depots, ownFields } from '../../../models/master-data.table';
 import { branchesOf, type Caller, inBranchesOf } from '../../access/policy';
 import { isOneOf, liveIn, selectRecords, tableOf } from '../record-store';
 import { forEachPaced } from '../../support/pacing';
 import { found } from '../../support/request-error';
 import { cleanText } from '../../spreadsheets/table';
+import { readOwnFields } from '../../own-fields/read-own-fields';
 
 const PAGE_ROWS = 2000;
 
@@ -84,6 +78,7 @@ export async function loadDirectory(db: Db, caller: Caller, kind: MasterKind, so
     languages: [caller.language, caller.defaultLanguage] as const,
     branches: await db.select().from(branches).where(branchesOf(caller)).orderBy(branches.name, branches.id),
     documentTypes: documentTypes.sort((a, b) => a.id.localeCompare(b.id)),
+    ownFields: fieldsInUse(await readOwnFields(db, caller.orgId), kind),
     vehicles: await load('vehicles'),
     carriers: await load('carriers'),
     drivers: await load('drivers'),
@@ -95,7 +90,7 @@ export type Directory = Awaited<ReturnType<typeof loadDirectory>>;
 
 /** Whether anything that the directory holds has been written since it was read. */
 export async function isOutdated(db: Db, orgId: string, { kind, changeNumber }: Directory): Promise<boolean> {
-  for (const table of SOURCES[kind].map(tableOf)) {
+  for (const table of [...SOURCES[kind].map(tableOf), ownFields]) {
     const newer = and(eq(table.orgId, orgId), gt(table.changeNumber, changeNumber));
     if ((await db.select({ id: table.id }).from(table).where(newer).limit(1)).length > 0) return true;
   }

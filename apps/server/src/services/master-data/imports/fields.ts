@@ -30,6 +30,7 @@ import {
   readUnNumber,
   readVehicleType,
 } from './values/words';
+import { ownColumns } from './own-columns';
 
 type ColumnRules = Omit<ImportField, 'id' | 'label' | 'headings'>;
 
@@ -231,9 +232,9 @@ function documentField({ id, name }: DocumentType, directory: Directory, intervi
   };
 }
 
-/** The columns of one kind, in the order of an export: its own, then one for each type of document. */
+/** The columns of one kind, in the order of an export: built-in fields, the organisation's, then its types of document. */
 export function importFields(directory: Directory, interview: Interview): ImportField[] {
-  const own = fieldsOf(directory.kind)
+  const builtIn = fieldsOf(directory.kind)
     .filter(({ type, notInFiles }) => type !== 'documents' && !notInFiles)
     .flatMap((field) => {
       const usual = rulesByType(field, directory, interview);
@@ -245,5 +246,5 @@ export function importFields(directory: Directory, interview: Interview): Import
       return [column, ...extraColumns(field.key, directory, interview)];
     });
   const documents = directory.documentTypes.map((type) => documentField(type, directory, interview));
-  return [...own, ...documents.sort((a, b) => a.label.localeCompare(b.label))];
+  return [...builtIn, ...ownColumns(directory, interview), ...documents.sort((a, b) => a.label.localeCompare(b.label))];
 }

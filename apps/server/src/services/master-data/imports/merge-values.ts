@@ -1,16 +1,11 @@
-import {
-  type AnyFields,
-  fieldNamesOf,
-  type HeldDocument,
-  type MasterKind,
-  type RecordField,
-} from '@loadgate/shared';
+import { type AnyFields, fieldNamesOf, type HeldDocument, type MasterKind, type RecordField, ownValueOf, type OwnValues } from '@loadgate/shared';
 import { cleanText } from '../../spreadsheets/table';
 import { keyOfCode, keyOfName } from './directory';
 import { oneLine, type RowValues } from './import-field';
 import { rounded } from './values/numbers';
 import { readUnNumber } from './values/words';
 
+const OWN_PREFIX = 'fields.';
 const DOCUMENT_PREFIX = 'document:';
 
 /** The same for "DUPONT Jean" and "Jean Dupont". */
@@ -56,6 +51,18 @@ function mergeDocuments(held: HeldDocument[], values: RowValues): HeldDocument[]
   return documents;
 }
 
+/** The record's own values with the row's. Undefined when none changes. */
+function mergeOwnValues(record: AnyFields, values: RowValues): OwnValues | undefined {
+  let merged: OwnValues | undefined;
+  for (const id of Object.keys(values)) {
+    if (!id.startsWith(OWN_PREFIX)) continue;
+    const key = id.slice(OWN_PREFIX.length);
+    const value = values[`${OWN_PREFIX}${key}`];
+    if (value !== undefined && !isSame('fields', ownValueOf(record, key), value)) (merged ??= { ...record.fields })[key] = value;
+  }
+  return merged;
+}
+
 /** The fields in which a row differs from a record. What the row leaves blank is not among them. */
 export function differences(kind: MasterKind, record: AnyFields, values: RowValues): AnyFields {
   const changed: AnyFields = {};
@@ -64,6 +71,8 @@ export function differences(kind: MasterKind, record: AnyFields, values: RowValu
     if (value !== undefined && (field === 'documents' || !isSame(field, record[field], value)))
       Reflect.set(changed, field, value);
   }
+  const fields = mergeOwnValues(record, values);
+  if (fields) changed.fields = fields;
   return changed;
 }
 

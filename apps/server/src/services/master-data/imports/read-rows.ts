@@ -13,7 +13,8 @@ export interface RowFault {
 }
 
 function fieldNamed(fields: ImportField[], id: string, option: string): ImportField {
-  const field = fields.find((candidate) => candidate.id === id);
+  // One of the organisation's own fields also goes by its bare key.
+  const field = fields.find((each) => each.id === id) ?? fields.find((each) => each.id === `fields.${id}`);
   if (field) return field;
   const values = { field: quoted(id), fields: fields.map((known) => known.id).join(', ') };
   throw new RequestError(422, 'importUnknownField', { values, field: `${option}.${id}` });
@@ -22,12 +23,12 @@ function fieldNamed(fields: ImportField[], id: string, option: string): ImportFi
 /** The user's own mapping, with each column spelled as the file spells it. */
 export function checkMapping(fields: ImportField[], columns: string[], mapping: Record<string, string>) {
   const checked = Object.entries(mapping).map(([id, heading]) => {
-    fieldNamed(fields, id, 'mapping');
+    const field = fieldNamed(fields, id, 'mapping');
     const column =
       heading === '' || columns.includes(heading)
         ? heading
         : columns.find((each) => headingKey(each) === headingKey(heading));
-    if (column !== undefined) return [id, column] as const;
+    if (column !== undefined) return [field.id, column] as const;
     throw new RequestError(422, 'importUnknownColumn', {
       values: { column: quoted(heading) },
       field: `mapping.${id}`,

@@ -110,7 +110,7 @@ export function createReaders(interview: Interview, language: Language) {
     };
 
   const quantity =
-    (field: string, measure: Measure): ValueReader<number> =>
+    (field: string, measure: Measure, stored = measure.units[0]): ValueReader<number> =>
     (column) => {
       const readAmount = number(field)(column);
       const choices = measure.units.map((unit) => ({ value: unit, label: t(`imports.unit.${unit}`) }));
@@ -119,7 +119,7 @@ export function createReaders(interview: Interview, language: Language) {
       const columnUnit = once(
         () =>
           unitOfHeading(column.heading, measure) ??
-          (column.cells().every(isSmall) ? 'unclear' : measure.units[0]),
+          ((stored === 'litre' || stored === 'kilogram') && column.cells().every(isSmall) ? 'unclear' : stored),
       );
       return remembering((cell) => {
         const { amount: written, unit: word } = splitUnit(cell);
@@ -134,7 +134,7 @@ export function createReaders(interview: Interview, language: Language) {
               )
             : named;
         if (!unit) return () => t('imports.problem.unit', { value: quoted(cell) });
-        return UNIT_FACTORS[unit] === 1 ? amount : rounded(amount * UNIT_FACTORS[unit]);
+        return unit === stored ? amount : rounded((amount * UNIT_FACTORS[unit]) / UNIT_FACTORS[stored]);
       });
     };
 

@@ -10,11 +10,19 @@ export const UNIT_FACTORS = {
   tonne: 1000,
   pound: 0.45359237,
   shortTon: 907.18474,
+  millimetre: 1,
+  centimetre: 10,
+  metre: 1000,
+  kilometre: 1_000_000,
+  inch: 25.4,
+  foot: 304.8,
+  mile: 1_609_344,
 };
 export type Unit = keyof typeof UNIT_FACTORS;
 
 export interface Measure {
-  units: Unit[];
+  /** Built-in fields hold the first. */
+  units: [Unit, ...Unit[]];
   /** `unclear` for a word that names several units. */
   unitNamed: (word: string) => Unit | 'unclear' | undefined;
 }
@@ -38,5 +46,18 @@ export const MASS: Measure = {
     ['tonne', 't, tonne, tonnes, metric tons, طن'],
     ['pound', 'lb, lbs, pounds'],
     ['unclear', 'ton, tons'],
+  ]),
+};
+
+export const LENGTH: Measure = {
+  units: ['millimetre', 'centimetre', 'metre', 'kilometre', 'inch', 'foot', 'mile'],
+  unitNamed: vocabulary<Unit>([
+    ['millimetre', 'mm, مم'],
+    ['centimetre', 'cm, سم'],
+    ['metre', 'm, metres, meters, م'],
+    ['kilometre', 'km, كم'],
+    ['inch', 'inch, inches'],
+    ['foot', 'ft, feet'],
+    ['mile', 'mi, miles'],
   ]),
 };
