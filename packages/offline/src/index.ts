@@ -39,3 +39,4 @@ export type { PassQuery } from './passes/check-pass';
 export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './platform';
 export { SaveError } from './storage/save-error';
 export { oneAtATime, singleTab } from './tasks';
+export { hasUnreadableValue, isUnreadableValue, ownQuestions } from './inspections/supplied-values';

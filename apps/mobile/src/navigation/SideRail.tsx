@@ -39,6 +39,7 @@ const parents: Partial<Record<string, keyof RootParams | TabName>> = {
   RecordForm: 'MasterData',
   RecordMerge: 'MasterData',
   RecordDuplicates: 'MasterData',
+  OwnFields: 'MasterData',
   DueDocuments: 'MasterData',
   ProvisionalRecords: 'MasterData',
   Import: 'MasterData',

@@ -52,6 +52,7 @@ export type RootParams = {
   RecordForm: { kind: RecordKind; id?: string; newId?: string; name?: string };
   RecordMerge: { kind: MasterKind; id: string; intoId?: string };
   RecordDuplicates: undefined;
+  OwnFields: undefined;
   DueDocuments: { state?: DueState } | undefined;
   ProvisionalRecords: undefined;
 

@@ -1,4 +1,21 @@
-import { blockOnSamePerson, defaultsOf, factGaps, factsFrom, fitsLoad, fitsUnits, isSameDriver, isSameName, loadsOf, plateKey, unitsOf, type DocumentFact, type Facts, type FactSources, type Unit, fieldsUsedBy } from '@loadgate/shared';
+import {
+  blockOnSamePerson,
+  defaultsOf,
+  factGaps,
+  factsFrom,
+  fitsLoad,
+  fitsUnits,
+  isSameDriver,
+  isSameName,
+  loadsOf,
+  plateKey,
+  unitsOf,
+  type DocumentFact,
+  type Facts,
+  type FactSources,
+  type Unit,
+  fieldsUsedBy,
+} from '@loadgate/shared';
 import { dequal } from 'dequal';
 import type { MasterData } from '../cache/master-data';
 import type { DraftFields } from './draft';

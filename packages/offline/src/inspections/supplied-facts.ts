@@ -10,8 +10,10 @@ import {
   type VehicleAttribute,
   type VehicleFacts,
   type VehicleType,
+  type FactHolder,
 } from '@loadgate/shared';
 import type { DraftFields } from './draft';
+import { withSuppliedValues } from './supplied-values';
 
 type Supplied = DraftFields['supplied'];
 
@@ -60,14 +62,17 @@ export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: S
   const hazardClass = gaps.includes('hazardClass')
     ? hazardClassSchema.safeParse(supplied.hazardClass).data
     : undefined;
-  return {
+  const completedFacts = {
     ...facts,
     vehicle: completed('vehicle', facts.vehicle),
     trailer: facts.trailer && completed('trailer', facts.trailer),
     product: facts.product && hazardClass ? { ...facts.product, hazardClass } : facts.product,
   };
+  return withSuppliedValues(completedFacts, gaps, supplied);
 }
 
-/** Forgets what was said about a truck, trailer or product that has been swapped. */
-export const withoutSupplied = (supplied: Supplied, about: Unit | 'hazardClass'): Supplied =>
-  Object.fromEntries(Object.entries(supplied).filter(([gap]) => !gap.startsWith(about)));
+/** Forgets what was said about a record that has been swapped. */
+export const withoutSupplied = (supplied: Supplied, about: FactHolder): Supplied =>
+  Object.fromEntries(
+    Object.entries(supplied).filter(([gap]) => !(gap === 'hazardClass' ? 'product' : gap).startsWith(about)),
+  );

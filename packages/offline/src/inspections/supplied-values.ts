@@ -1,4 +1,12 @@
-import { ownFactsOf, ownValueSchema, parseDecimal, withOwnFacts, type FactGap, type Facts, type OwnFieldFact } from '@loadgate/shared';
+import {
+  ownFactsOf,
+  ownValueSchema,
+  parseDecimal,
+  withOwnFacts,
+  type FactGap,
+  type Facts,
+  type OwnFieldFact,
+} from '@loadgate/shared';
 import type { DraftFields } from './draft';
 
 type Supplied = DraftFields['supplied'];

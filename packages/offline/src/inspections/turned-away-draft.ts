@@ -1,4 +1,23 @@
-import { answerKey, beforeRepairOf, checkTitle, evaluateInspection, factGaps, factsFrom, LIMITS, mapCompartments, NO_DRIVER, NO_TEMPLATE, photoIdsOf, type Answer, type Check, type Facts, type Reader, type Stop, type TemplateSnapshot, fieldsUsedBy } from '@loadgate/shared';
+import {
+  answerKey,
+  beforeRepairOf,
+  checkTitle,
+  evaluateInspection,
+  factGaps,
+  factsFrom,
+  LIMITS,
+  mapCompartments,
+  NO_DRIVER,
+  NO_TEMPLATE,
+  photoIdsOf,
+  type Answer,
+  type Check,
+  type Facts,
+  type Reader,
+  type Stop,
+  type TemplateSnapshot,
+  fieldsUsedBy,
+} from '@loadgate/shared';
 import type { MasterData } from '../cache/master-data';
 import type { Draft } from './draft';
 import { chosenAtGate } from './draft-facts';
@@ -26,7 +45,8 @@ function factsSoFar(draft: Draft, records: MasterData): Facts | null {
     ? draftLoad(draft, { vehicle, trailer }, records).compartmentProducts
     : undefined;
   const ownFields = fieldsUsedBy(draft.template?.sections ?? [], records.ownFields.all);
-  const facts = factsFrom({ ownFields,
+  const facts = factsFrom({
+    ownFields,
     vehicle,
     trailer,
     carrier,

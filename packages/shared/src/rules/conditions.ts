@@ -1,12 +1,7 @@
 import type { Facts, VehicleFacts } from '../types/facts.types';
 import type { Instance, Unit } from '../types/inspection.types';
 import type { HazardClass } from '../types/master-data.types';
-import type {
-  Condition,
-  ConditionRule,
-  RuleSubject,
-  VehicleAttribute,
-} from '../types/template.types';
+import type { Condition, ConditionRule, RuleSubject, VehicleAttribute } from '../types/template.types';
 import { exactOf, readExact } from './formulas/exact';
 import type { Judgement } from './points/point-rules';
 import type { OwnFieldGap } from '../types/own-field.types';

@@ -55,7 +55,12 @@ export const conditionRuleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('attribute'), subject, attribute: z.enum(VEHICLE_ATTRIBUTES), ...compared }),
   z.object({ kind: z.literal('hazardClass'), classes: z.array(hazardClassSchema), not }),
   z.object({ kind: z.literal('fleet'), ownFleet: z.boolean() }),
-  z.object({ kind: z.literal('field'), subject: z.enum(FIELD_SUBJECTS), key: ownKeySchema, test: fieldTestSchema }),
+  z.object({
+    kind: z.literal('field'),
+    subject: z.enum(FIELD_SUBJECTS),
+    key: ownKeySchema,
+    test: fieldTestSchema,
+  }),
   z.object({ kind: z.literal('verdict'), pointId: localIdSchema, verdicts: z.array(verdictSchema) }),
   z.object({ kind: z.literal('option'), pointId: localIdSchema, optionIds: z.array(optionIdSchema), not }),
   z.object({ kind: z.literal('number'), pointId: localIdSchema, ...compared }),

@@ -3,10 +3,17 @@ import { localize } from '../rules/text';
 import type { Condition, ConditionRule, Point } from '../types/template.types';
 import { formatNumber } from './formats';
 import { hazardClassText, type Reader } from './inspection-wording';
+import { fieldRuleText } from './own-field-wording';
+import type { OwnFieldFact } from '../types/own-field.types';
 
 type Points = ReadonlyMap<string, Point>;
 
-function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
+function ruleText(
+  rule: ConditionRule,
+  points: Points,
+  reader: Reader,
+  ownFields: readonly OwnFieldFact[],
+): string {
   const { t, language, languages } = reader;
   const anyOf = (names: string[]) => names.join(t('templates.sentence.or')) || '…';
   const sense = 'not' in rule && rule.not ? 'isNot' : 'is';
@@ -33,6 +40,8 @@ function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
       });
     case 'trailer':
       return t(rule.present ? 'templates.sentence.trailer' : 'templates.sentence.noTrailer');
+    case 'field':
+      return fieldRuleText(rule, ownFields, reader);
     case 'fleet':
       return t(rule.ownFleet ? 'templates.sentence.ownFleet' : 'templates.sentence.partner');
     case 'hazardClass':
@@ -62,9 +71,14 @@ function ruleText(rule: ConditionRule, points: Points, reader: Reader): string {
 }
 
 /** "Shown when there is a trailer, and the product is Class 3." */
-export function conditionSentence(condition: Condition | undefined, points: Points, reader: Reader): string {
+export function conditionSentence(
+  condition: Condition | undefined,
+  points: Points,
+  reader: Reader,
+  ownFields: readonly OwnFieldFact[] = [],
+): string {
   const { t } = reader;
   if (!condition || condition.rules.length === 0) return t('templates.sentence.always');
-  const rules = condition.rules.map((rule) => ruleText(rule, points, reader));
+  const rules = condition.rules.map((rule) => ruleText(rule, points, reader, ownFields));
   return t('templates.sentence.shownWhen', { rules: rules.join(t(`templates.sentence.${condition.match}`)) });
 }

@@ -1,4 +1,4 @@
-import { inEveryLanguage, type Translate } from '../i18n/translator';
+import { inEveryLanguage, readerFor } from '../i18n/translator';
 import type { Count } from '../rules/counts';
 import { productsOf } from '../rules/loads';
 import type { DecidingFact } from '../rules/receipt/recorded-facts';
@@ -8,22 +8,36 @@ import type { InspectionResult } from '../types/inspection.types';
 import type { VehicleType } from '../types/master-data.types';
 import { formatDay } from './formats';
 import { hazardClassText } from './inspection-wording';
+import { ownFactName, ownValueText } from './own-field-wording';
+import type { Reader } from './reader';
+import { ownValueOf } from '../rules/own-fields/own-values';
 
 // These texts are stored with the finding in every language, so a reader of any release needs no rule to word them.
 
 /** Keeps an explanation within the length of a stored text. */
 const MOST_CAUSES = 4;
+const LONGEST_NAME = 50;
 
 /** Lets a plate or reason read in its own direction, whatever the sentence's. */
 const isolated = (text: string) => `\u2068${text}\u2069`;
 
-function factName({ name, unit }: DecidingFact, t: Translate): string {
+function factName(fact: DecidingFact, reader: Reader): string {
+  if (fact.name === 'own') return ownFactName(fact.own, reader).slice(0, LONGEST_NAME);
+  const [{ name, unit }, { t }] = [fact, reader];
   if (!unit) return t(name === 'ownFleet' ? 'holder.carrier' : 'reportText.product');
   return `${t(name === 'type' ? 'finding.notAsked.type' : `attribute.${name}`)} · ${t(`holder.${unit}`)}`;
 }
 
-function factValue({ name, unit }: DecidingFact, facts: Facts, t: Translate): string {
+function factValue(fact: DecidingFact, facts: Facts, reader: Reader): string {
+  const { t } = reader;
   const unknown = t('finding.notAsked.unknown');
+  if (fact.name === 'own') {
+    const { holder, field } = fact.own;
+    return (
+      ownValueText(field, ownValueOf(facts[holder], field.key), reader).slice(0, LONGEST_NAME) || unknown
+    );
+  }
+  const { name, unit } = fact;
   if (name === 'ownFleet') return t(`finding.notAsked.${facts.carrier.ownFleet ? 'ownFleet' : 'partner'}`);
   if (!unit) {
     const classes = productsOf(facts).map(({ hazardClass }) =>
@@ -37,14 +51,14 @@ function factValue({ name, unit }: DecidingFact, facts: Facts, t: Translate): st
 
 /** Why a point applies although it was not asked. Where no fact differs, a date answer has run out. */
 export const notAskedText = (causes: readonly DecidingFact[], shown: Facts, recorded: Facts): LocalizedText =>
-  inEveryLanguage((t) =>
+  inEveryLanguage((t, language) =>
     [
       t(causes.length > 0 ? 'finding.notAsked.byRecords' : 'finding.notAsked.byDate'),
       ...causes.slice(0, MOST_CAUSES).map((fact) =>
         t('finding.notAsked.difference', {
-          fact: factName(fact, t),
-          recorded: factValue(fact, recorded, t),
-          shown: factValue(fact, shown, t),
+          fact: factName(fact, readerFor(language)),
+          recorded: factValue(fact, recorded, readerFor(language)),
+          shown: factValue(fact, shown, readerFor(language)),
         }),
       ),
     ].join(' '),

@@ -34,6 +34,13 @@ export function MasterDataHub() {
               onPress={() => navigation.dispatch(StackActions.push('MasterData', { kind }))}
             />
           ))}
+          <ListRow
+            testID="own-fields"
+            icon="form-textbox"
+            title={t('records.field.fields')}
+            subtitle={t('ownFields.about')}
+            onPress={() => navigation.navigate('OwnFields')}
+          />
         </RowGroup>
       </Section>
       <QueryState query={overview}>{(data) => <Attention overview={data} />}</QueryState>

@@ -6,6 +6,7 @@ import {
   mergeRecords,
   type AnyFields,
   type MasterKind,
+  ownValueOf,
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -37,6 +38,11 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
     .flatMap(({ rows }) => rows.flat())
     .filter(
       ({ key, type }) => key in differing && !isUnset(duplicate[key]) && type !== 'date' && type !== 'emails',
+    );
+  const droppedOwn = wording
+    .own(kind, duplicate)
+    .filter(
+      ({ field, value }) => value && ownValueOf(duplicate, field.key) !== ownValueOf(merged, field.key),
     );
 
   return (
@@ -73,7 +79,7 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
           )}
         </Card>
       </Section>
-      {dropped.length > 0 && (
+      {dropped.length + droppedOwn.length > 0 && (
         <Section title={t('records.merge.drops', { name: wording.name(kind, duplicate) })}>
           <Card>
             {dropped.map((field) => (
@@ -82,6 +88,9 @@ export function MergePreview({ kind, duplicate, survivor, laterDates, onLaterDat
                 label={wording.label(field)}
                 value={wording.value(duplicate, field, names)}
               />
+            ))}
+            {droppedOwn.map(({ field, label, value }) => (
+              <Fact key={field.id} label={label} value={value} />
             ))}
           </Card>
         </Section>

@@ -16,15 +16,20 @@ import {
   type Names,
   type RecordField,
   type RecordKind,
+  fieldsInUse,
+  ownFieldName,
+  ownValueOf,
+  ownValueText,
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useReader } from '../../hooks/useReader';
 import { useTheme } from '../../theme';
 import { useDocumentTypes } from './record-queries';
+import { useOwnFields } from '../own-fields/useOwnFields';
 
 export interface ChangeLine {
-  /** The field, with the document type where it is one of several. */
+  /** The field, or the document type or key of an own field where it holds several. */
   key: string;
   field: RecordField;
   label: string;
@@ -42,7 +47,9 @@ const isLeftToRight = (field: MasterField) =>
 /** Records in words: the same in lists, pages, history, conflicts and merges. */
 export function useRecordWording() {
   const { t } = useTranslation();
-  const { languages } = useReader();
+  const reader = useReader();
+  const { languages } = reader;
+  const ownFields = useOwnFields();
   const { rtl } = useTheme();
   const format = useFormat();
   const documentTypes = useDocumentTypes().data;
@@ -119,6 +126,30 @@ export function useRecordWording() {
     });
   }
 
+  /** The organisation's own fields in use, each with the record's value. The value is empty where there is none. */
+  const own = (kind: RecordKind, record: AnyFields) =>
+    fieldsInUse(ownFields, kind).map((field) => ({
+      field,
+      label: ownFieldName(field, reader),
+      value: ownValueText(field, ownValueOf(record, field.key), reader),
+    }));
+
+  function ownLines(kind: RecordKind, before: AnyFields, after: AnyFields): ChangeLine[] {
+    return Object.keys({ ...before.fields, ...after.fields }).flatMap((key) => {
+      const [from, to] = [ownValueOf(before, key), ownValueOf(after, key)];
+      if (from === to) return [];
+      const field = ownFields.find((each) => each.kind === kind && each.key === key);
+      const shown = (held: typeof from) => ownValueText(field, held, reader) || t('records.value.none');
+      return {
+        key,
+        field: 'fields',
+        label: field ? ownFieldName(field, reader) : key,
+        from: shown(from),
+        to: shown(to),
+      };
+    });
+  }
+
   function changeLines(kind: RecordKind, changes: FieldChanges, names: Names = {}): ChangeLine[] {
     const [before, after] = [sideOf(changes, 'from'), sideOf(changes, 'to')];
     const shown = (side: AnyFields, field: MasterField) => {
@@ -135,6 +166,7 @@ export function useRecordWording() {
     return fieldsOf(kind).flatMap((field) => {
       const { key } = field;
       if (!(key in changes)) return [];
+      if (field.type === 'ownValues') return ownLines(kind, before, after);
       if (field.type === 'documents') return documentLines(before.documents, after.documents);
       return { key, field: key, label: label(field), from: shown(before, field), to: shown(after, field) };
     });
@@ -143,5 +175,5 @@ export function useRecordWording() {
   const name = (kind: RecordKind, record: AnyFields) => value(record, nameFieldOf(kind));
   const labelled = (record: AnyFields, field: MasterField) =>
     t('records.value.labelled', { label: label(field), value: value(record, field) });
-  return { name, line, label, value, labelled, documentName, changeLines };
+  return { name, line, label, value, labelled, own, documentName, changeLines };
 }

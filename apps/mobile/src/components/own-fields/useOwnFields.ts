@@ -1,4 +1,4 @@
-import { inFieldOrder } from '@loadgate/shared';
+import { fieldsInUse, inFieldOrder } from '@loadgate/shared';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../../stores';
@@ -7,4 +7,10 @@ import { device } from '../../stores';
 export function useOwnFields() {
   const table = useStore(device().master.store, (master) => master.ownFields);
   return useMemo(() => inFieldOrder(table.all), [table]);
+}
+
+/** Those that one kind's forms and pages show. */
+export function useFieldsInUse(kind: string) {
+  const all = useOwnFields();
+  return useMemo(() => fieldsInUse(all, kind), [all, kind]);
 }

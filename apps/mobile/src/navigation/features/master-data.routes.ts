@@ -41,6 +41,14 @@ export const masterDataRoutes: ScreenTable = {
         require('../../screens/manager/RecordDuplicatesScreen') as typeof import('../../screens/manager/RecordDuplicatesScreen')
       ).RecordDuplicatesScreen,
   },
+  OwnFields: {
+    path: 'own-fields',
+    roles: MANAGERS,
+    load: () =>
+      (
+        require('../../screens/manager/OwnFieldsScreen') as typeof import('../../screens/manager/OwnFieldsScreen')
+      ).OwnFieldsScreen,
+  },
   DueDocuments: {
     path: 'due-documents',
     roles: MANAGERS,

@@ -1,4 +1,19 @@
-import { compartmentRecords, factsFrom, hasNoDriver, isWorse, joinSightings, judgeSubmission, mapCompartments, NO_DRIVER, readerFor, refusalFields, settledFollowUp, type AcceptedInspection, type Submission, fieldsUsedBy } from '@loadgate/shared';
+import {
+  compartmentRecords,
+  factsFrom,
+  hasNoDriver,
+  isWorse,
+  joinSightings,
+  judgeSubmission,
+  mapCompartments,
+  NO_DRIVER,
+  readerFor,
+  refusalFields,
+  settledFollowUp,
+  type AcceptedInspection,
+  type Submission,
+  fieldsUsedBy,
+} from '@loadgate/shared';
 import type { Caller } from '../access/policy';
 import { namedDefects } from '../defects/cited-defects';
 import { RequestError } from '../support/request-error';

@@ -1,4 +1,12 @@
-import { searchKey, TOWED_TYPES, type RecordKind, type RecordOf, type RecordQuery, fieldsInUse, type OwnField } from '@loadgate/shared';
+import {
+  searchKey,
+  TOWED_TYPES,
+  type RecordKind,
+  type RecordOf,
+  type RecordQuery,
+  fieldsInUse,
+  type OwnField,
+} from '@loadgate/shared';
 import { and, eq, inArray, like, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../database/connection';
@@ -12,7 +20,11 @@ import { columnOf, isoInstant, recordJson, tableOf } from './record-store';
 import { readOwnFields } from '../own-fields/read-own-fields';
 
 /** Search keys hold only letters and digits, so nothing in a word can act as a wildcard. */
-export const matchesSearch = (searchText: PgColumn | SQL, search = '', otherwise?: (word: string) => SQL | undefined) =>
+export const matchesSearch = (
+  searchText: PgColumn | SQL,
+  search = '',
+  otherwise?: (word: string) => SQL | undefined,
+) =>
   and(
     ...search
       .split(/\s+/)
@@ -25,7 +37,9 @@ export const matchesSearch = (searchText: PgColumn | SQL, search = '', otherwise
 const hasChoiceNamed = (kind: RecordKind, fields: OwnField[], word: string) =>
   or(
     ...fields.flatMap(({ key, choices }) => {
-      const named = choices.filter(({ label }) => Object.values(label).some((text) => searchKey(text).includes(word)));
+      const named = choices.filter(({ label }) =>
+        Object.values(label).some((text) => searchKey(text).includes(word)),
+      );
       const values = named.map(({ value }) => value);
       return values.length > 0 ? inArray(sql`${columnOf(kind, 'fields')} ->> ${key}::text`, values) : [];
     }),

@@ -1,4 +1,14 @@
-import { ownValueOf, ownValueSchema, fieldErrorMap, type AnyFields, type RecordKind, type Translate, fieldsInUse, fittingValues, type FieldsOf } from '@loadgate/shared';
+import {
+  ownValueOf,
+  ownValueSchema,
+  fieldErrorMap,
+  type AnyFields,
+  type RecordKind,
+  type Translate,
+  fieldsInUse,
+  fittingValues,
+  type FieldsOf,
+} from '@loadgate/shared';
 import type { Db } from '../../database/connection';
 import { RequestError, type Wording } from '../support/request-error';
 import { readOwnFields } from './read-own-fields';
@@ -29,7 +39,12 @@ export async function requireOwnValues(
 }
 
 /** For a record made from an inspection's facts, which is never refused: values that fit no field are left out. */
-export async function withFittingValues<Kind extends RecordKind>(tx: Db, orgId: string, kind: Kind, record: FieldsOf<Kind>): Promise<FieldsOf<Kind>> {
+export async function withFittingValues<Kind extends RecordKind>(
+  tx: Db,
+  orgId: string,
+  kind: Kind,
+  record: FieldsOf<Kind>,
+): Promise<FieldsOf<Kind>> {
   const { fields }: AnyFields = record;
   if (!fields) return record;
   return { ...record, fields: fittingValues(fieldsInUse(await readOwnFields(tx, orgId), kind), { fields }) };

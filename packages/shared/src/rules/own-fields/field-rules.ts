@@ -1,7 +1,6 @@
-import { calendarDateSchema } from '../../types/common.types';
 import type { OwnField, OwnValue } from '../../types/own-field.types';
 import type { FieldRule, FieldTest } from '../../types/template.types';
-import { addDays } from '../calendar';
+import { addDays, isCalendarDate } from '../calendar';
 import { COMPARE } from '../compare';
 import type { ConditionScope, Outcome } from '../conditions';
 import { productsOf } from '../loads';
@@ -9,15 +8,14 @@ import type { TemplateProblemKind } from '../points/point-rules';
 import { foldText, isBlank } from '../text';
 import { findOwnField, ownValueOf } from './own-values';
 
-const isDay = (text: string) => calendarDateSchema.safeParse(text).success;
-
 /** Undefined where the value is unknown, or not of the type that the test is for. */
 function meetsTest(test: FieldTest, value: OwnValue | undefined): boolean | undefined {
   if (test.type === 'yesNo') return typeof value === 'boolean' ? value === test.is : undefined;
   if (test.type === 'number')
     return typeof value === 'number' ? COMPARE[test.comparison](value, test.value) : undefined;
   if (typeof value !== 'string') return undefined;
-  if (test.type === 'date') return isDay(value) ? COMPARE[test.comparison](value, test.day) : undefined;
+  if (test.type === 'date')
+    return isCalendarDate(value) ? COMPARE[test.comparison](value, test.day) : undefined;
   const matches =
     test.type === 'choice' ? test.values.includes(value) : foldText(value) === foldText(test.text.trim());
   return matches !== Boolean(test.not);
@@ -45,7 +43,7 @@ export function fieldRuleProblem(
     case 'number':
       return test.unreadable !== undefined && 'unreadableRule';
     case 'date':
-      return !isDay(test.day) && 'emptyRule';
+      return !isCalendarDate(test.day) && 'emptyRule';
     case 'yesNo':
       return false;
     case 'choice': {
@@ -64,7 +62,7 @@ export function valuesAround(test: FieldTest): OwnValue[] {
     case 'number':
       return [-1, -1e-6, 0, 1e-6, 1].map((step) => test.value + step);
     case 'date':
-      return isDay(test.day) ? [-1, 0, 1].map((days) => addDays(test.day, days)) : [];
+      return isCalendarDate(test.day) ? [-1, 0, 1].map((days) => addDays(test.day, days)) : [];
     case 'yesNo':
       return [true, false];
     case 'choice':

@@ -47,6 +47,12 @@ const VALUE_SCHEMAS = {
 export const ownValueSchema = ({ type, choices }: OwnFieldFact): z.ZodType<OwnValue, OwnValue> =>
   type === 'choice' ? z.enum(choices.map(({ value }) => value)) : VALUE_SCHEMAS[type];
 
+/** For a form. The values of other fields, such as retired ones, pass as they are. */
+export const schemaOfOwnValues = (fields: readonly OwnFieldFact[]): z.ZodType<OwnValues, OwnValues> =>
+  z
+    .object(Object.fromEntries(fields.map((field) => [field.key, ownValueSchema(field).optional()])))
+    .catchall(z.unknown()) as z.ZodType<OwnValues, OwnValues>;
+
 /** The values as they are stored: `changes` over `values`, without those that were cleared. */
 export const withOwnValues = (values: OwnValues | undefined, changes?: OwnValues): OwnValues =>
   Object.fromEntries(
@@ -68,5 +74,7 @@ export const fittingValues = (fields: readonly OwnFieldFact[], record: { fields?
 /** What a search looks through. Dates are left out, since their digits would match most numbers. */
 export const searchedValues = ({ fields = {} }: { fields?: OwnValues }) =>
   Object.values(fields).flatMap((value) =>
-    typeof value === 'number' || (typeof value === 'string' && !/^\d{4}-\d\d-\d\d$/.test(value)) ? String(value) : [],
+    typeof value === 'number' || (typeof value === 'string' && !/^\d{4}-\d\d-\d\d$/.test(value))
+      ? String(value)
+      : [],
   );

@@ -32,7 +32,11 @@ const namedBy = new WeakMap<readonly Section[], Set<string>>();
 
 function namedFields(sections: readonly Section[]): Set<string> {
   const named =
-    namedBy.get(sections) ?? new Set([...fieldRulesOf(sections).map(({ subject, key }) => `${kindOfHolder(subject)}.${key}`), ...sections.flatMap(({ points }) => points).flatMap(formulaFields)]);
+    namedBy.get(sections) ??
+    new Set([
+      ...fieldRulesOf(sections).map(({ subject, key }) => `${kindOfHolder(subject)}.${key}`),
+      ...sections.flatMap(({ points }) => points).flatMap(formulaFields),
+    ]);
   namedBy.set(sections, named);
   return named;
 }

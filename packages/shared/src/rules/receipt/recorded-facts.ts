@@ -4,6 +4,8 @@ import { VEHICLE_ATTRIBUTES, type VehicleAttribute } from '../../types/template.
 import { unitsOf } from '../conditions';
 import { compartmentsOf, withZeroAsUnknown } from '../counts';
 import { productsOf } from '../loads';
+import { ownFactsOf, withOwnFacts, withRecordedValues, type OwnFact } from '../own-fields/fact-values';
+import { ownValueOf } from '../own-fields/own-values';
 
 function recordedUnit(shown: VehicleFacts, record: VehicleFacts | null): VehicleFacts {
   if (!record) return shown;
@@ -22,17 +24,26 @@ function recordedProduct(shown: Facts['product'], record: Facts['product']): Fac
 }
 
 /** The facts by the server's records. What the inspector supplied stands wherever the records say nothing. */
-export const recordedFacts = (shown: Facts, current: Facts): Facts =>
-  withZeroAsUnknown({
+export function recordedFacts(shown: Facts, current: Facts): Facts {
+  const ownFields = [...(current.ownFields ?? [])];
+  // A field may have been deleted since the tablet asked for it.
+  for (const field of shown.ownFields ?? [])
+    if (!ownFields.some(({ kind, key }) => kind === field.kind && key === field.key)) ownFields.push(field);
+  const recorded = withZeroAsUnknown({
     ...current,
+    ...(ownFields.length > 0 && { ownFields }),
     vehicle: recordedUnit(shown.vehicle, current.vehicle),
     trailer: shown.trailer && recordedUnit(shown.trailer, current.trailer),
     product: recordedProduct(shown.product, current.product),
   });
+  return withRecordedValues(recorded, shown, current);
+}
 
 /** One of the facts that decide which points apply. */
 export type DecidingFact =
-  { name: 'type' | VehicleAttribute; unit: Unit } | { name: 'ownFleet' | 'hazardClass'; unit?: undefined };
+  | { name: 'type' | VehicleAttribute; unit: Unit }
+  | { name: 'ownFleet' | 'hazardClass'; unit?: undefined }
+  | { name: 'own'; own: OwnFact; unit?: undefined };
 
 const classesOf = (facts: Facts) =>
   productsOf(facts)
@@ -47,11 +58,18 @@ export function differingFacts(shown: Facts, recorded: Facts): DecidingFact[] {
   );
   if (shown.carrier.ownFleet !== recorded.carrier.ownFleet) differing.push({ name: 'ownFleet' });
   if (classesOf(shown) !== classesOf(recorded)) differing.push({ name: 'hazardClass' });
+  for (const own of ownFactsOf(recorded))
+    if (own.value !== ownValueOf(shown[own.holder], own.field.key)) differing.push({ name: 'own', own });
   return differing;
 }
 
 /** The recorded facts, with this one as the tablet showed it. */
-export function withShownFact(recorded: Facts, shown: Facts, { name, unit }: DecidingFact): Facts {
+export function withShownFact(recorded: Facts, shown: Facts, fact: DecidingFact): Facts {
+  if (fact.name === 'own') {
+    const { holder, field } = fact.own;
+    return withOwnFacts(recorded, [{ ...fact.own, value: ownValueOf(shown[holder], field.key) }]);
+  }
+  const { name, unit } = fact;
   if (unit) return { ...recorded, [unit]: { ...recorded[unit], [name]: shown[unit]?.[name] } };
   return name === 'ownFleet'
     ? { ...recorded, carrier: shown.carrier }

@@ -2,12 +2,15 @@ import { HAZARD_CLASSES, VEHICLE_TYPES } from '../../types/master-data.types';
 import type { Condition, ConditionRule } from '../../types/template.types';
 import { judgeCondition } from '../conditions';
 import { SAMPLE_TRUCK, SAMPLE_UNITS, truckFacts, type SampleTruck } from './sample-truck';
+import { valuesAround } from '../own-fields/field-rules';
+import { FACT_HOLDERS } from '../../types/own-field.types';
 
 const UNITS = VEHICLE_TYPES.map((type) => SAMPLE_UNITS[type]);
 
 /** Rules can only contradict each other where they ask about the same thing. */
 function topicOf(rule: ConditionRule): string {
   if (rule.kind === 'attribute') return `${rule.subject}.${rule.attribute}`;
+  if (rule.kind === 'field') return `${rule.subject}.fields.${rule.key}`;
   return rule.kind === 'vehicleType' ? 'trailer' : rule.kind;
 }
 
@@ -27,6 +30,11 @@ function trucksFor(rule: ConditionRule): Partial<SampleTruck>[] {
         const unit = { ...SAMPLE_UNITS.rigid, [rule.attribute]: value };
         return [null, unit].map((trailer) => ({ vehicle: unit, trailer }));
       });
+    case 'field':
+      return valuesAround(rule.test).map((value) => ({
+        trailer: SAMPLE_UNITS.trailer,
+        fields: Object.fromEntries(FACT_HOLDERS.map((holder) => [holder, { [rule.key]: value }])),
+      }));
     default:
       return [{}];
   }

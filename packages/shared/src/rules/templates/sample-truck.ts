@@ -1,6 +1,7 @@
 import { factsSchema, type Facts } from '../../types/facts.types';
 import type { HazardClass, VehicleType } from '../../types/master-data.types';
 import type { VehicleAttribute } from '../../types/template.types';
+import type { FactHolder, OwnFieldFact, OwnValues } from '../../types/own-field.types';
 
 export type SampleUnit = { type: VehicleType } & Record<VehicleAttribute, number | null>;
 
@@ -10,6 +11,8 @@ export interface SampleTruck {
   trailer: SampleUnit | null;
   hazardClass: HazardClass;
   ownFleet: boolean;
+  /** The values of the organisation's own fields. */
+  fields?: Partial<Record<FactHolder, OwnValues>>;
 }
 
 export const SAMPLE_UNITS: Record<VehicleType, SampleUnit> = {
@@ -29,7 +32,10 @@ export const SAMPLE_TRUCK: SampleTruck = {
 let blankFacts: Facts | undefined;
 
 /** Facts with nothing against the truck, so that only the template decides the result. */
-export function truckFacts({ vehicle, trailer, hazardClass, ownFleet }: SampleTruck): Facts {
+export function truckFacts(
+  { vehicle, trailer, hazardClass, ownFleet, fields = {} }: SampleTruck,
+  ownFields?: OwnFieldFact[],
+): Facts {
   const blank = (blankFacts ??= factsSchema.parse({
     vehicle: { plate: 'AB-123-CD', type: 'rigid' },
     carrier: { name: '-' },
@@ -39,9 +45,11 @@ export function truckFacts({ vehicle, trailer, hazardClass, ownFleet }: SampleTr
   }));
   return {
     ...blank,
-    vehicle: { ...blank.vehicle, ...vehicle },
-    trailer: trailer && { ...blank.vehicle, ...trailer },
-    carrier: { ...blank.carrier, ownFleet },
-    product: blank.product && { ...blank.product, hazardClass },
+    vehicle: { ...blank.vehicle, ...vehicle, fields: fields.vehicle },
+    trailer: trailer && { ...blank.vehicle, ...trailer, fields: fields.trailer },
+    carrier: { ...blank.carrier, ownFleet, fields: fields.carrier },
+    driver: { ...blank.driver, fields: fields.driver },
+    product: blank.product && { ...blank.product, hazardClass, fields: fields.product },
+    ownFields,
   };
 }

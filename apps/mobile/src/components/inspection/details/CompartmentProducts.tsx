@@ -47,7 +47,7 @@ export function CompartmentProducts({
     const sameMain = changed.productId === fields.productId;
     onChange({
       ...changed,
-      supplied: sameMain ? fields.supplied : withoutSupplied(fields.supplied, 'hazardClass'),
+      supplied: sameMain ? fields.supplied : withoutSupplied(fields.supplied, 'product'),
     });
   }
 

@@ -1,9 +1,10 @@
-import { attributeQuestions, needsAnswer } from '@loadgate/offline';
+import { attributeQuestions, needsAnswer, ownQuestions } from '@loadgate/offline';
 import { HAZARD_CLASSES, hazardClassText, type VehicleAttribute, type VehicleType } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { Card, Columns, NumberField, SelectField, Stack, Text, typedNumberText } from '../../common';
 import { AsLastTime } from './AsLastTime';
 import type { DetailsProps } from './resolve-details';
+import { OwnGapField } from './OwnGapField';
 
 /** Asks for what the template needs and master data does not say. */
 export function GapFields(props: DetailsProps) {
@@ -17,7 +18,8 @@ export function GapFields(props: DetailsProps) {
   const { gaps, trailer } = details;
   const questions = attributeQuestions(gaps);
   const asksHazardClass = gaps.includes('hazardClass');
-  if (questions.length === 0 && !asksHazardClass) return null;
+  const own = details.onRecord ? ownQuestions(details.onRecord, gaps) : [];
+  if (questions.length === 0 && own.length === 0 && !asksHazardClass) return null;
 
   function errorOf(attribute: VehicleAttribute, typed?: string, type?: VehicleType) {
     if (!needsAnswer(attribute, typed, type)) return undefined;
@@ -47,6 +49,9 @@ export function GapFields(props: DetailsProps) {
             onChange={(typed) => onChange({ supplied: { ...supplied, [gap]: typedNumberText(typed) } })}
             testID={`gap-${gap}`}
           />
+        ))}
+        {own.map((question) => (
+          <OwnGapField key={question.gap} question={question} {...props} />
         ))}
         {asksHazardClass && (
           <SelectField

@@ -19,7 +19,7 @@ export function ProductField(props: DetailsProps) {
     onChange({
       productId,
       ...(!productId && { compartmentProductIds: undefined }),
-      supplied: withoutSupplied(fields.supplied, 'hazardClass'),
+      supplied: withoutSupplied(fields.supplied, 'product'),
     });
   const options = master.products.all
     .filter(({ archived }) => !archived)

@@ -25,7 +25,12 @@ function setTrailer(fields: DraftFields, trailerId: string | null, typed?: Unlis
 
 function setDriver(fields: DraftFields, driverId: string | null, typed?: UnlistedDriver): DraftFields {
   if (driverId === fields.driverId) return fields;
-  return { ...fields, driverId, unlisted: { ...fields.unlisted, driver: typed } };
+  return {
+    ...fields,
+    driverId,
+    unlisted: { ...fields.unlisted, driver: typed },
+    supplied: withoutSupplied(fields.supplied, 'driver'),
+  };
 }
 
 // "No trailer" is said of one truck, so the next still brings its usual one.
@@ -35,8 +40,11 @@ export const withTrailer = (fields: DraftFields, trailerId: string | null, typed
 export const withDriver = (fields: DraftFields, driverId: string, typed?: UnlistedDriver) =>
   markedByHand(setDriver(fields, driverId, typed), 'driver', true);
 
+const suppliedFor = ({ supplied, carrierId }: DraftFields, nextCarrierId: string | null) =>
+  nextCarrierId === carrierId ? supplied : withoutSupplied(supplied, 'carrier');
+
 export const withCarrier = (fields: DraftFields, carrierId: string) =>
-  markedByHand({ ...fields, carrierId }, 'carrier', true);
+  markedByHand({ ...fields, carrierId, supplied: suppliedFor(fields, carrierId) }, 'carrier', true);
 
 /**
  * A truck brings its carrier, usual trailer and usual driver, and takes away those that came with the last one.
@@ -66,7 +74,7 @@ export function withVehicle(
     carrierId,
     plate: vehicle?.plate ?? typed?.plate ?? '',
     unlisted: { ...fields.unlisted, vehicle: typed },
-    supplied: withoutSupplied(fields.supplied, 'vehicle'),
+    supplied: withoutSupplied(suppliedFor(fields, carrierId), 'vehicle'),
   };
   const trailerId = keepsTrailer
     ? fields.trailerId

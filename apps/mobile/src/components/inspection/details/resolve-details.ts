@@ -6,7 +6,23 @@ import {
   type DraftFields,
   type MasterData,
 } from '@loadgate/offline';
-import { factGaps, factsFrom, fitsAsWellAsAny, fitsLoad, fitsUnits, isSameVersion, loadsOf, metresBetween, positionOf, snapshotOf, templateFits, type Depot, type Position, type Template, fieldsUsedBy } from '@loadgate/shared';
+import {
+  factGaps,
+  factsFrom,
+  fitsAsWellAsAny,
+  fitsLoad,
+  fitsUnits,
+  isSameVersion,
+  loadsOf,
+  metresBetween,
+  positionOf,
+  snapshotOf,
+  templateFits,
+  type Depot,
+  type Position,
+  type Template,
+  fieldsUsedBy,
+} from '@loadgate/shared';
 import { followUpOf } from './follow-up';
 import { hasAnswers } from './subject-changes';
 
@@ -105,6 +121,7 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
     suited: suitsLoad && fitsUnits(templateVehicleTypes, unitTypes),
     follows: followUpOf(fields, [vehicle?.plate, trailer?.plate]),
     gaps,
+    onRecord,
     facts,
   };
 }

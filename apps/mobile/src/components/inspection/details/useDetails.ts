@@ -1,4 +1,4 @@
-import { hasUnansweredGap, type Draft } from '@loadgate/offline';
+import { hasUnansweredGap, type Draft, hasUnreadableValue } from '@loadgate/offline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,9 @@ export function useDetails(draft: Draft | undefined) {
   const details = resolveDetails(fields, { master, branchId, position, remembered: { depotId, templateId } });
   const { facts, template, templateVehicleTypes, templateLoads, suited, depot, product, gaps, follows } =
     details;
-  const unanswered = hasUnansweredGap(gaps, fields.supplied, details);
+  const unanswered =
+    hasUnansweredGap(gaps, fields.supplied, details) ||
+    hasUnreadableValue(details.onRecord, gaps, fields.supplied);
   const ready = draft && facts && template && suited && depot && !unanswered;
 
   const goOn = () => {

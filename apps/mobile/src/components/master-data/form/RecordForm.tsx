@@ -1,4 +1,4 @@
-import { hasField, type RecordKind } from '@loadgate/shared';
+import { hasField, type RecordKind, ownFieldName } from '@loadgate/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
@@ -28,6 +28,9 @@ import { DocumentInputs } from './DocumentInputs';
 import { RecordClashDialog } from './RecordClashDialog';
 import { RecordInput } from './RecordInput';
 import { useRecordForm, type PlateHolder, type RecordFormStart } from './useRecordForm';
+import { useFieldsInUse } from '../../own-fields/useOwnFields';
+import { FormOwnValues } from '../../own-fields/FormOwnValues';
+import { useReader } from '../../../hooks/useReader';
 
 /** Adds a record, or changes the one given. */
 export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: RecordKind }) {
@@ -35,6 +38,8 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
   const navigation = useNavigation();
   const queries = useQueryClient();
   const wording = useRecordWording();
+  const reader = useReader();
+  const own = useFieldsInUse(kind);
   const [uploads, setUploads] = useState(0);
   const scroll = useRef<ScrollView>(null);
 
@@ -111,6 +116,18 @@ export function RecordForm({ kind, record, awaited }: RecordFormStart & { kind: 
         />
       )}
       {otherGroups}
+      {own.length > 0 && (
+        <Section title={t('records.field.fields')}>
+          <Card>
+            <FormOwnValues
+              control={form.control}
+              name="fields"
+              fields={own}
+              labelOf={(field) => ownFieldName(field, reader)}
+            />
+          </Card>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { AnyFields, Names, RecordKind } from '@loadgate/shared';
+import { useTranslation } from 'react-i18next';
 import { Text } from '../../common';
 import { KINDS } from '../record-kinds';
 import { RecordBadges } from '../RecordBadges';
@@ -12,6 +13,7 @@ interface RecordCardProps {
 
 /** The inside of a record's card. */
 export function RecordCard({ kind, record, names }: RecordCardProps) {
+  const { t } = useTranslation();
   const wording = useRecordWording();
   const known = KINDS[kind].summary.filter((field) => wording.value(record, field, names));
   const lines = [
@@ -19,6 +21,12 @@ export function RecordCard({ kind, record, names }: RecordCardProps) {
       known.filter((field) => !field.labelled).map((field) => wording.value(record, field, names)),
     ),
     ...known.filter((field) => field.labelled).map((field) => wording.labelled(record, field)),
+    wording.line(
+      wording
+        .own(kind, record)
+        .filter(({ field, value }) => field.inList && value)
+        .map(({ label, value }) => t('records.value.labelled', { label, value })),
+    ),
   ];
   return (
     <>

@@ -30,6 +30,14 @@ export function RecordFacts({ kind, record }: { kind: RecordKind; record: Stored
               <Fact label={wording.label(field)} value={wording.value(record, field, names)} />
             </View>
           ))}
+          {wording
+            .own(kind, record)
+            .filter(({ value }) => value || kind !== 'vehicles')
+            .map(({ field, label, value }) => (
+              <View key={field.id} style={styles.cell}>
+                <Fact label={label} value={value} />
+              </View>
+            ))}
         </View>
         {position && <PositionMap position={position} label={t('records.form.position')} />}
       </Card>

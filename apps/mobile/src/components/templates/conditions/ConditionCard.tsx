@@ -18,8 +18,10 @@ import { FormCard } from '../form/FormCard';
 import { useItemField } from '../form/ItemForm';
 import { AnswerRuleFields } from './AnswerRuleFields';
 import { FactRuleFields } from './FactRuleFields';
-import { answerRule, FACT_TOPICS, factRule } from './rule-starts';
+import { answerRule, FACT_TOPICS, factRule, fieldRule } from './rule-starts';
 import { Either } from './RuleParts';
+import { FieldRuleFields, fieldOptions } from './FieldRuleFields';
+import { useOwnFields } from '../../own-fields/useOwnFields';
 
 const MOST_RULES = 20;
 const FAULTS = [
@@ -27,6 +29,7 @@ const FAULTS = [
   'laterPoint',
   'wrongPointType',
   'deletedOption',
+  'missingOwnField',
   'impossibleVerdict',
   'emptyRule',
   'unreadableRule',
@@ -41,11 +44,12 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
   const styles = useStyles();
   const editor = useEditor();
   const points = useSettledPoints();
+  const ownFields = useOwnFields();
   const problem = useProblemText(owner.id, ...FAULTS);
   const section = useEditorState(({ settled: { sections } }) =>
     owner.kind === 'point' ? sectionOfPoint(sections, owner.id) : sections.find(({ id }) => id === owner.id),
   );
-  const [adding, setAdding] = useState<'topic' | 'point' | null>(null);
+  const [adding, setAdding] = useState<'topic' | 'point' | 'field' | null>(null);
   const { match = 'all', rules = [] } = condition ?? {};
   const perUnit = section?.repeat !== undefined && section.repeat.kind !== 'manual';
 
@@ -84,6 +88,8 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
   }
 
   function fieldsOf(rule: ConditionRule, index: number) {
+    if (rule.kind === 'field')
+      return <FieldRuleFields rule={rule} onChange={setRule(index)} perUnit={perUnit} />;
     if (!('pointId' in rule)) {
       const subjects = RULE_SUBJECTS.filter((subject) => perUnit || subject !== 'unit');
       return <FactRuleFields rule={rule} onChange={setRule(index)} subjects={subjects} />;
@@ -112,12 +118,12 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
   return (
     <FormCard title={t('templates.field.condition')}>
       <Text testID="condition-sentence" color={rules.length > 0 ? 'primary' : 'muted'}>
-        {conditionSentence(condition, points, reader)}
+        {conditionSentence(condition, points, reader, ownFields)}
       </Text>
       {owner.kind === 'point' && section?.condition && (
         <Text variant="meta" color="muted">
           {t('templates.sectionCondition', {
-            sentence: conditionSentence(section.condition, points, reader),
+            sentence: conditionSentence(section.condition, points, reader, ownFields),
           })}
         </Text>
       )}
@@ -157,14 +163,27 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
         onPress={() => setAdding('topic')}
         testID="add-condition"
       />
-      {adding && (
+      {adding === 'field' && (
+        <OptionSheet
+          title={t('templates.rule.field')}
+          options={fieldOptions(ownFields, reader)}
+          emptyTitle={t('ownFields.noneForRule')}
+          selected={[]}
+          onClose={() => setAdding(null)}
+          onPick={({ value }) => {
+            const field = ownFields.find(({ id }) => id === value);
+            if (field) add(fieldRule(field, perUnit));
+          }}
+        />
+      )}
+      {adding && adding !== 'field' && (
         <OptionSheet
           key={adding}
           title={t(adding === 'topic' ? 'templates.rule.dependsOn' : 'templates.rule.answer')}
           options={
             adding === 'point'
               ? earlierPoints()
-              : ([...FACT_TOPICS, 'answer'] as const).map((value) => ({
+              : ([...FACT_TOPICS, 'field', 'answer'] as const).map((value) => ({
                   value,
                   label: t(`templates.rule.${value}`),
                 }))
@@ -176,7 +195,7 @@ export function ConditionCard({ owner }: { owner: ItemSelection }) {
             const topic = FACT_TOPICS.find((known) => known === value);
             if (adding === 'point') readPoint(value, add);
             else if (topic) add(factRule(topic, perUnit ? 'unit' : 'combination'));
-            else setAdding('point');
+            else setAdding(value === 'field' ? 'field' : 'point');
           }}
         />
       )}

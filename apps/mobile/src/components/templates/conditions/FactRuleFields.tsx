@@ -6,6 +6,7 @@ import {
   type RuleSubject,
   VEHICLE_ATTRIBUTES,
   VEHICLE_TYPES,
+  type FieldRule,
 } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +16,7 @@ import { Amount, Either, type RuleProps, Sense } from './RuleParts';
 // Whole numbers only, so that 3.5 meant as tonnes is not read as kilograms.
 const countSchema = z.int().min(0);
 
-interface FactRuleProps extends RuleProps<Exclude<ConditionRule, AnswerRule>> {
+interface FactRuleProps extends RuleProps<Exclude<ConditionRule, AnswerRule | FieldRule>> {
   subjects: readonly RuleSubject[];
 }
 

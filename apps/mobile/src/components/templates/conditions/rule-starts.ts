@@ -5,6 +5,9 @@ import {
   possibleVerdicts,
   rulesOf,
   type RuleSubject,
+  type FieldRule,
+  type FieldTest,
+  type OwnField,
 } from '@loadgate/shared';
 
 export const FACT_TOPICS = ['hazardClass', 'vehicleType', 'attribute', 'trailer', 'fleet'] as const;
@@ -24,6 +27,24 @@ export function factRule(topic: FactTopic, subject: RuleSubject): ConditionRule 
     case 'fleet':
       return { kind: topic, ownFleet: true };
   }
+}
+
+const FIRST_TESTS: Record<OwnField['type'], FieldTest> = {
+  text: { type: 'text', text: '' },
+  number: { type: 'number', comparison: 'over', value: 0 },
+  choice: { type: 'choice', values: [] },
+  yesNo: { type: 'yesNo', is: true },
+  date: { type: 'date', comparison: 'under', day: '' },
+};
+
+export function fieldRule({ kind, key, type }: OwnField, perUnit: boolean): FieldRule {
+  const subjects = {
+    vehicles: perUnit ? 'unit' : 'vehicle',
+    drivers: 'driver',
+    carriers: 'carrier',
+    products: 'product',
+  } as const;
+  return { kind: 'field', subject: subjects[kind], key, test: FIRST_TESTS[type] };
 }
 
 export function answerRule(point: Point, kind = rulesOf(point).readBy[0]): AnswerRule {

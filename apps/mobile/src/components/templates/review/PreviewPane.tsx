@@ -1,4 +1,4 @@
-import { findPoint, hazardClassText, truckFacts } from '@loadgate/shared';
+import { findPoint, hazardClassText, truckFacts, fieldsUsedBy } from '@loadgate/shared';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import { ControlPoints } from '../../inspection/ControlPoints';
 import { useScratchMedia } from '../../inspection/useScratchMedia';
 import { useEditor, useEditorState } from '../editor/editor-context';
 import { SampleTruckSheet } from './SampleTruckSheet';
+import { useOwnFields } from '../../own-fields/useOwnFields';
 
 const StepTwo = memo(ControlPoints);
 /** The preview follows the outline a moment later, so that a keystroke never waits for both. */
@@ -51,7 +52,9 @@ export const PreviewPane = memo(function PreviewPane() {
   const [choosing, setChoosing] = useState(false);
 
   const template = useMemo(() => ({ sections }), [sections]);
-  const facts = useMemo(() => truckFacts(truck), [truck]);
+  const definitions = useOwnFields();
+  const ownFields = useMemo(() => fieldsUsedBy(sections, definitions), [sections, definitions]);
+  const facts = useMemo(() => truckFacts(truck, ownFields), [truck, ownFields]);
   const checklist = useChecklist({ template, facts, evaluatedOn: today, defaultAnswers: [] });
   const focusId =
     selection?.kind === 'section'
@@ -86,6 +89,7 @@ export const PreviewPane = memo(function PreviewPane() {
       {choosing && (
         <SampleTruckSheet
           truck={truck}
+          ownFields={ownFields}
           onChange={(next) => editor.store.setState({ truck: next })}
           onClose={() => setChoosing(false)}
         />

@@ -10,9 +10,14 @@ import {
   vehicleFieldsSchema,
   type Unit,
   type VehicleType,
+  FACT_HOLDERS,
+  kindOfHolder,
+  ownFactName,
+  schemaOfOwnValues,
+  type FactHolder,
+  type OwnFieldFact,
 } from '@loadgate/shared';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
@@ -25,6 +30,8 @@ import {
   PageSheet,
   useZodForm,
 } from '../../common';
+import { FormOwnValues } from '../../own-fields/FormOwnValues';
+import { useReader } from '../../../hooks/useReader';
 
 const unitSchema = vehicleFieldsSchema.pick({
   type: true,
@@ -41,13 +48,28 @@ const truckSchema = z.object({
 
 interface SampleTruckSheetProps {
   truck: SampleTruck;
+  /** Those that the template reads. */
+  ownFields: readonly OwnFieldFact[];
   onChange: (truck: SampleTruck) => void;
   onClose: () => void;
 }
 
-export function SampleTruckSheet({ truck, onChange, onClose }: SampleTruckSheetProps) {
-  const { t } = useTranslation();
-  const { control, formState, getValues, reset, submit } = useZodForm(truckSchema, { defaultValues: truck });
+export function SampleTruckSheet({ truck, ownFields, onChange, onClose }: SampleTruckSheetProps) {
+  const reader = useReader();
+  const { t } = reader;
+  const fieldsOf = (holder: FactHolder) => ownFields.filter(({ kind }) => kind === kindOfHolder(holder));
+  const valuesOf = (holder: FactHolder) => schemaOfOwnValues(fieldsOf(holder)).optional();
+  const ownShape = {
+    vehicle: valuesOf('vehicle'),
+    trailer: valuesOf('trailer'),
+    driver: valuesOf('driver'),
+    carrier: valuesOf('carrier'),
+    product: valuesOf('product'),
+  };
+  const { control, formState, getValues, reset, submit } = useZodForm(
+    truckSchema.extend({ fields: z.object(ownShape).optional() }),
+    { defaultValues: truck },
+  );
   const [vehicle, trailer] = useWatch({ control, name: ['vehicle', 'trailer'] });
   const done = submit((changed) => {
     onChange(changed);
@@ -113,6 +135,17 @@ export function SampleTruckSheet({ truck, onChange, onClose }: SampleTruckSheetP
         testID="sample-class"
       />
       <FormSwitch control={control} name="ownFleet" label={t('templates.rule.ownFleet')} />
+      {FACT_HOLDERS.filter((holder) => (trailer || holder !== 'trailer') && fieldsOf(holder).length > 0).map(
+        (holder) => (
+          <FormOwnValues
+            key={holder}
+            control={control}
+            name={`fields.${holder}`}
+            fields={fieldsOf(holder)}
+            labelOf={(field) => ownFactName({ holder, field }, reader)}
+          />
+        ),
+      )}
     </PageSheet>
   );
 }

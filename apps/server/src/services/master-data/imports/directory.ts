@@ -1,5 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
-import { type DocumentType, type MasterKind, nameKey, plateKey, type RecordKind, type RecordOf, fieldsInUse } from '@loadgate/shared';
+import {
+  type DocumentType,
+  type MasterKind,
+  nameKey,
+  plateKey,
+  type RecordKind,
+  type RecordOf,
+  fieldsInUse,
+} from '@loadgate/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { branches, organisations } from '../../../models/accounts.table';
 import type { Db } from '../../../database/connection';

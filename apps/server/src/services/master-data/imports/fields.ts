@@ -246,5 +246,9 @@ export function importFields(directory: Directory, interview: Interview): Import
       return [column, ...extraColumns(field.key, directory, interview)];
     });
   const documents = directory.documentTypes.map((type) => documentField(type, directory, interview));
-  return [...builtIn, ...ownColumns(directory, interview), ...documents.sort((a, b) => a.label.localeCompare(b.label))];
+  return [
+    ...builtIn,
+    ...ownColumns(directory, interview),
+    ...documents.sort((a, b) => a.label.localeCompare(b.label)),
+  ];
 }

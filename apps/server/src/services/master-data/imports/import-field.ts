@@ -1,4 +1,11 @@
-import type { AnyFields, DateOrder, ImportChoice, ImportQuestion, Translate, OwnValue } from '@loadgate/shared';
+import type {
+  AnyFields,
+  DateOrder,
+  ImportChoice,
+  ImportQuestion,
+  Translate,
+  OwnValue,
+} from '@loadgate/shared';
 import type { Cell } from '../../spreadsheets/table';
 
 /** Why a cell or row is refused. It is worded only if it is shown, since a file may hold a great many. */

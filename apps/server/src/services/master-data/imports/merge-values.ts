@@ -1,4 +1,12 @@
-import { type AnyFields, fieldNamesOf, type HeldDocument, type MasterKind, type RecordField, ownValueOf, type OwnValues } from '@loadgate/shared';
+import {
+  type AnyFields,
+  fieldNamesOf,
+  type HeldDocument,
+  type MasterKind,
+  type RecordField,
+  ownValueOf,
+  type OwnValues,
+} from '@loadgate/shared';
 import { cleanText } from '../../spreadsheets/table';
 import { keyOfCode, keyOfName } from './directory';
 import { oneLine, type RowValues } from './import-field';
@@ -58,7 +66,8 @@ function mergeOwnValues(record: AnyFields, values: RowValues): OwnValues | undef
     if (!id.startsWith(OWN_PREFIX)) continue;
     const key = id.slice(OWN_PREFIX.length);
     const value = values[`${OWN_PREFIX}${key}`];
-    if (value !== undefined && !isSame('fields', ownValueOf(record, key), value)) (merged ??= { ...record.fields })[key] = value;
+    if (value !== undefined && !isSame('fields', ownValueOf(record, key), value))
+      (merged ??= { ...record.fields })[key] = value;
   }
   return merged;
 }

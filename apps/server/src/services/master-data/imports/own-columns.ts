@@ -1,4 +1,13 @@
-import { fieldErrorMap, foldText, ownFieldHeading, ownValueOf, ownValueSchema, localize, type OwnField, type OwnValue } from '@loadgate/shared';
+import {
+  fieldErrorMap,
+  foldText,
+  ownFieldHeading,
+  ownValueOf,
+  ownValueSchema,
+  localize,
+  type OwnField,
+  type OwnValue,
+} from '@loadgate/shared';
 import { readYesNo } from '../../spreadsheets/cell-words';
 import { cleanText, type Cell } from '../../spreadsheets/table';
 import type { Directory } from './directory';
@@ -9,34 +18,56 @@ import { LENGTH, MASS, VOLUME } from './values/units';
 import { cellSaysNothing } from './values/words';
 
 type Readers = ReturnType<typeof createReaders>;
-type Rules = Pick<ImportField, 'type' | 'choices'> & { read: ValueReader<OwnValue>; write?: (value: OwnValue) => Cell | undefined };
+type Rules = Pick<ImportField, 'type' | 'choices'> & {
+  read: ValueReader<OwnValue>;
+  write?: (value: OwnValue) => Cell | undefined;
+};
 
 const spelling = (text: Cell) => foldText(oneLine(cleanText(String(text))));
 
 /** Converts a volume, mass or length. Any other unit than the field's is refused, in a cell or in the heading. */
-function numberReader(field: OwnField, id: string, headings: string[], read: Readers, { t }: Interview): ValueReader<number> {
+function numberReader(
+  field: OwnField,
+  id: string,
+  headings: string[],
+  read: Readers,
+  { t }: Interview,
+): ValueReader<number> {
   const measure = [VOLUME, MASS, LENGTH].find(({ unitNamed }) => unitNamed(field.unit));
   const unit = measure?.unitNamed(field.unit);
   return (column) => {
     const bracketed = /[([](.+)[)\]]$/.exec(column.heading)?.[1];
-    const isOwn = bracketed !== undefined && headings.some((heading) => spelling(heading) === spelling(column.heading));
-    const namesAnother = !isOwn && bracketed !== undefined && field.unit !== '' && spelling(bracketed) !== spelling(field.unit);
+    const isOwn =
+      bracketed !== undefined && headings.some((heading) => spelling(heading) === spelling(column.heading));
+    const namesAnother =
+      !isOwn && bracketed !== undefined && field.unit !== '' && spelling(bracketed) !== spelling(field.unit);
     const converts = measure && unit && unit !== 'unclear';
     if (namesAnother && !(converts && unitOfHeading(bracketed, measure)))
       return () => () => t('imports.problem.unknownUnit', { value: quoted(column.heading) });
     if (converts) return read.quantity(id, measure, unit)(column);
     const readAmount = read.number(id)(column);
     return (cell) =>
-      readAmount(field.unit && typeof cell === 'string' && cell.endsWith(field.unit) ? cell.slice(0, -field.unit.length).trim() : cell);
+      readAmount(
+        field.unit && typeof cell === 'string' && cell.endsWith(field.unit)
+          ? cell.slice(0, -field.unit.length).trim()
+          : cell,
+      );
   };
 }
 
-function choiceRules({ choices: offered }: OwnField, id: string, read: Readers, { languages }: Directory): Rules {
+function choiceRules(
+  { choices: offered }: OwnField,
+  id: string,
+  read: Readers,
+  { languages }: Directory,
+): Rules {
   const labels = new Map(offered.map(({ value, label }) => [value, localize(label, languages)]));
   // Later entries win: a label counts before a stored value that is spelled alike.
   const values = new Map([
     ...offered.map(({ value }) => [spelling(value), value] as const),
-    ...offered.flatMap(({ value, label }) => Object.values(label).map((text) => [spelling(text), value] as const)),
+    ...offered.flatMap(({ value, label }) =>
+      Object.values(label).map((text) => [spelling(text), value] as const),
+    ),
   ]);
   const choices = [...labels.values()].map((label) => ({ value: label, label }));
   return {
@@ -67,7 +98,11 @@ function ownColumn(field: OwnField, directory: Directory, interview: Interview):
         return choiceRules(field, id, read, directory);
       case 'yesNo': {
         const choices = (['yes', 'no'] as const).map((value) => ({ value, label: t(`imports.${value}`) }));
-        return { choices, read: read.word(id, choices, readYesNo), write: (value) => t(value ? 'imports.yes' : 'imports.no') };
+        return {
+          choices,
+          read: read.word(id, choices, readYesNo),
+          write: (value) => t(value ? 'imports.yes' : 'imports.no'),
+        };
       }
     }
   }

@@ -119,7 +119,9 @@ export function createReaders(interview: Interview, language: Language) {
       const columnUnit = once(
         () =>
           unitOfHeading(column.heading, measure) ??
-          ((stored === 'litre' || stored === 'kilogram') && column.cells().every(isSmall) ? 'unclear' : stored),
+          ((stored === 'litre' || stored === 'kilogram') && column.cells().every(isSmall)
+            ? 'unclear'
+            : stored),
       );
       return remembering((cell) => {
         const { amount: written, unit: word } = splitUnit(cell);
