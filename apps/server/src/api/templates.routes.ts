@@ -22,6 +22,7 @@ import {
   updateTemplate,
 } from '../services/templates/write-templates';
 import { implement } from './support/implement';
+import { readOwnFields } from '../services/own-fields/read-own-fields';
 
 export function addTemplateRoutes(app: FastifyInstance) {
   const { templates, templateLibrary: library } = routes;
@@ -68,6 +69,7 @@ export function addTemplateRoutes(app: FastifyInstance) {
       template,
       format,
       readerFor(caller.language, caller.defaultLanguage),
+      await readOwnFields(db, caller.orgId),
     );
     return { content: bytes, mimeType, fileName: `${template.name}.${format}` };
   });

@@ -99,7 +99,7 @@ export function recordHandlers(state: MemoryState) {
       const newest = newestTemplate(params.id);
       if (newest.published) return newest;
       requireRevision(newest, query.revision);
-      if (checkTemplate(newest.sections).some(({ blocking }) => blocking))
+      if (checkTemplate(newest.sections, state.liveRecords('ownFields')).some(({ blocking }) => blocking))
         throw apiError(422, 'templateInvalid');
       const template = {
         ...newest,

@@ -1,4 +1,4 @@
-import { inEveryLanguage, readerFor } from '../i18n/translator';
+import { inEveryLanguage } from '../i18n/translator';
 import type { Count } from '../rules/counts';
 import { productsOf } from '../rules/loads';
 import type { DecidingFact } from '../rules/receipt/recorded-facts';
@@ -7,7 +7,7 @@ import type { Facts } from '../types/facts.types';
 import type { InspectionResult } from '../types/inspection.types';
 import type { VehicleType } from '../types/master-data.types';
 import { formatDay } from './formats';
-import { hazardClassText } from './inspection-wording';
+import { hazardClassText, readerFor } from './inspection-wording';
 import { ownFactName, ownValueText } from './own-field-wording';
 import type { Reader } from './reader';
 import { ownValueOf } from '../rules/own-fields/own-values';

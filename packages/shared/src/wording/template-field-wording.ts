@@ -6,9 +6,11 @@ import { DEFAULT_VALID_MINUTES, type Point } from '../types/template.types';
 import { conditionSentence } from './condition-wording';
 import { hazardClassText } from './inspection-wording';
 import type { Reader } from './reader';
+import type { OwnFieldFact } from '../types/own-field.types';
 
 export interface FieldNames {
   points: ReadonlyMap<string, Point>;
+  ownFields?: readonly OwnFieldFact[];
   /** The name of a branch or product, or the title of a sheet. */
   nameOf: (id: string) => string | undefined;
 }
@@ -25,7 +27,7 @@ export const passTimeText = (minutes: number, { t }: Pick<Reader, 't'>) =>
 export function templateFieldText(
   holder: FieldHolder,
   field: TemplateField,
-  { points, nameOf }: FieldNames,
+  { points, nameOf, ownFields }: FieldNames,
   reader: Reader,
 ): string {
   const { t, languages } = reader;
@@ -41,7 +43,7 @@ export function templateFieldText(
     case 'type':
       return t(`templates.type.${holder.type ?? 'okNokNa'}`);
     case 'condition':
-      return conditionSentence(holder.condition, points, reader);
+      return conditionSentence(holder.condition, points, reader, ownFields);
     case 'repeat':
       return list(
         [

@@ -23,6 +23,7 @@ import { nextRevision } from '../support/stored';
 import { readTemplate } from './read-templates';
 import { requireFormat, requireNothingDropped } from './require-format';
 import { requireLinks } from './template-links';
+import { readOwnFields } from '../own-fields/read-own-fields';
 
 type TemplateRoutes = Routes['templates'];
 type Stored = Awaited<ReturnType<typeof readTemplate>>;
@@ -132,7 +133,9 @@ export function updateTemplate(
 export function publishTemplate(db: Db, caller: Caller, target: Target) {
   return changeTemplate(db, caller, target, async (tx, stored, nextNumber) => {
     if (stored.published) return null;
-    const faults = checkTemplate(stored.sections).filter(({ blocking }) => blocking);
+    const faults = checkTemplate(stored.sections, await readOwnFields(tx, caller.orgId)).filter(
+      ({ blocking }) => blocking,
+    );
     if (faults.length > 0) {
       const fields = templateProblemFields(faults, readerFor(caller.language, caller.defaultLanguage));
       throw new RequestError(422, 'templateInvalid', { fields });

@@ -10,6 +10,7 @@ import { rulesOf } from '../points/registry';
 import { hasNoText } from '../text';
 import { contradict } from './contradictions';
 import { pointsById, templatePlaces, type TemplatePlace } from './outline';
+import { fieldRuleProblem } from '../own-fields/field-rules';
 
 /** These are legal but seldom meant, so the manager reads them before publishing. All others stop it. */
 const WARNINGS: TemplateProblemKind[] = [
@@ -102,7 +103,12 @@ export function checkTemplate(
     const { section, point } = place;
     const { id, condition } = point ?? section;
     const earlier = point ? earlierPoints : earlierSections;
-    const faults = (condition?.rules ?? []).flatMap((rule) => ruleProblem(rule, points, earlierPoints) || []);
+    const faults = (condition?.rules ?? []).flatMap(
+      (rule) =>
+        (rule.kind === 'field'
+          ? fieldRuleProblem(rule, ownFields)
+          : ruleProblem(rule, points, earlierPoints)) || [],
+    );
     const kinds = new Set([...(point ? pointProblems(point) : sectionProblems(section)), ...faults]);
     const setup = { sections, points, earlier: earlierPoints, ownFields };
     for (const kind of point ? pointFormulaProblems(point, section, setup) : []) kinds.add(kind);

@@ -7,6 +7,7 @@ import {
   type Section,
   type TemplateContent,
   type TemplateProblem,
+  type OwnField,
 } from '@loadgate/shared';
 import { createStore } from 'zustand';
 
@@ -49,8 +50,16 @@ export const exceedsPointLimit = (sections: readonly Section[]) =>
 
 export type Editor = ReturnType<typeof createEditor>;
 
-export function createEditor(content: TemplateContent, language: string) {
-  const settle = (settled: TemplateContent) => ({ settled, problems: checkTemplate(settled.sections) });
+/** `ownFields` gives nothing until the device has them, and the server then checks them at publishing. */
+export function createEditor(
+  content: TemplateContent,
+  language: string,
+  ownFields?: () => readonly OwnField[] | undefined,
+) {
+  const settle = (settled: TemplateContent) => ({
+    settled,
+    problems: checkTemplate(settled.sections, ownFields?.()),
+  });
   const store = createStore<EditorState>(() => ({
     content,
     ...settle(content),

@@ -10,11 +10,12 @@ export async function openEditor(
   unsent: UnsentEditsStore<UnsentEdits>,
   id: string,
   { language, defaultLanguage }: { language: string; defaultLanguage: string },
+  ownFields?: Parameters<typeof createEditor>[2],
 ): Promise<EditorSession> {
   const start = (await unsent.read()) ?? (await api.templates.get({ params: { id } }));
   const content = 'base' in start ? start.content : editableContent(start);
   // Every other language falls back to the organisation's, so a new template is written in that one.
   const isTranslated = languagesUsed(templateTexts(content.sections.slice(0, 1))).includes(language);
-  const editor = createEditor(content, isTranslated ? language : defaultLanguage);
+  const editor = createEditor(content, isTranslated ? language : defaultLanguage, ownFields);
   return { editor, saver: createDraftSaver(editor, api, unsent, start) };
 }

@@ -16,7 +16,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
-import { device, useApi } from '../../../stores';
+import { device, useApi, useMasterData } from '../../../stores';
 import {
   Button,
   Callout,
@@ -90,7 +90,11 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
   const links = useCheckLinks({ followSaves: true });
   useEffect(() => void saver.refresh(), [saver]);
 
-  const problems = useMemo(() => checkTemplate(content.sections), [content]);
+  const { ready, ownFields } = useMasterData();
+  const problems = useMemo(
+    () => checkTemplate(content.sections, ready ? ownFields.all : undefined),
+    [content, ready, ownFields],
+  );
   const faults = problems.filter(({ blocking }) => blocking);
   const changes = useMemo(
     () => previous.data && diffTemplates(previous.data, content),

@@ -14,12 +14,13 @@ import { useMasterData, useSession } from '../../../stores';
 /** Puts a field's value in words. A condition may name a point of either list of sections. */
 export function useFieldText(sections: readonly Section[], others?: readonly Section[]) {
   const reader = useReader();
-  const { sheets, products } = useMasterData();
+  const { sheets, products, ownFields } = useMasterData();
   const branches = useSession((session) => session.branches);
 
   return useMemo(() => {
     const names = {
       points: pointsById([...(others ?? []), ...sections]),
+      ownFields: ownFields.all,
       nameOf: (id: string) =>
         branches.find((branch) => branch.id === id)?.name ??
         products.get(id)?.name ??
@@ -41,5 +42,5 @@ export function useFieldText(sections: readonly Section[], others?: readonly Sec
       return { first, second, language: language === reader.language ? undefined : language };
     }
     return { textOf, compare };
-  }, [sections, others, reader, sheets, products, branches]);
+  }, [sections, others, reader, sheets, products, ownFields, branches]);
 }

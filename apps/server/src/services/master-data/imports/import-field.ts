@@ -1,11 +1,4 @@
-import type {
-  AnyFields,
-  DateOrder,
-  ImportChoice,
-  ImportQuestion,
-  Translate,
-  OwnValue,
-} from '@loadgate/shared';
+import type { AnyFields, DateOrder, ImportChoice, ImportQuestion, Translate } from '@loadgate/shared';
 import type { Cell } from '../../spreadsheets/table';
 
 /** Why a cell or row is refused. It is worded only if it is shown, since a file may hold a great many. */
@@ -23,7 +16,7 @@ export interface RowValues extends AnyFields {
   /** A document's last day, under its field's id. */
   [document: `document:${string}`]: unknown;
   /** A value of one of the organisation's own fields. */
-  [own: `fields.${string}`]: OwnValue | undefined;
+  [own: `fields.${string}`]: unknown;
 }
 
 export interface Column {

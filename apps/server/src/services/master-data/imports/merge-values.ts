@@ -6,6 +6,7 @@ import {
   type RecordField,
   ownValueOf,
   type OwnValues,
+  type OwnValue,
 } from '@loadgate/shared';
 import { cleanText } from '../../spreadsheets/table';
 import { keyOfCode, keyOfName } from './directory';
@@ -65,7 +66,8 @@ function mergeOwnValues(record: AnyFields, values: RowValues): OwnValues | undef
   for (const id of Object.keys(values)) {
     if (!id.startsWith(OWN_PREFIX)) continue;
     const key = id.slice(OWN_PREFIX.length);
-    const value = values[`${OWN_PREFIX}${key}`];
+    // Its column has checked it against the field.
+    const value = values[`${OWN_PREFIX}${key}`] as OwnValue | undefined;
     if (value !== undefined && !isSame('fields', ownValueOf(record, key), value))
       (merged ??= { ...record.fields })[key] = value;
   }

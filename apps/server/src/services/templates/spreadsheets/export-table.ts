@@ -7,6 +7,7 @@ import {
   type TemplateContent,
   templatePlaces,
   templateTexts,
+  type OwnField,
 } from '@loadgate/shared';
 import { type Cell, cleanText } from '../../spreadsheets/table';
 import { writeTable } from '../../spreadsheets/write-table';
@@ -21,6 +22,7 @@ export function exportTemplateTable(
   { name, sections, validMinutes }: TemplateContent,
   format: TableFormat,
   reader: Reader,
+  ownFields?: readonly OwnField[],
 ) {
   const used = languagesUsed(templateTexts(sections));
   const columns = columnsFor([...new Set([...reader.languages, ...LANGUAGES, ...used])]);
@@ -40,7 +42,7 @@ export function exportTemplateTable(
         columns.map((column) =>
           column.field === 'validMinutes' && row === 0
             ? (validMinutes ?? '')
-            : tidy(cellOf(place, column, points, reader)),
+            : tidy(cellOf(place, column, points, reader, ownFields)),
         ),
       ),
   });

@@ -7,6 +7,7 @@ import {
   type Point,
   type Reader,
   type TemplatePlace,
+  type OwnField,
 } from '@loadgate/shared';
 import { rounded } from '../../master-data/imports/values/numbers';
 import type { Cell } from '../../spreadsheets/table';
@@ -84,6 +85,7 @@ export function cellOf(
   column: Column,
   points: Map<string, Point>,
   reader: Reader,
+  ownFields?: readonly OwnField[],
 ): Cell {
   const { section, point } = place;
   switch (column.field) {
@@ -101,7 +103,7 @@ export function cellOf(
       return conditionCell(point?.condition, points, reader);
     case 'shownWhen':
       return [section.condition, point?.condition]
-        .flatMap((condition) => (condition ? conditionSentence(condition, points, reader) : []))
+        .flatMap((condition) => (condition ? conditionSentence(condition, points, reader, ownFields) : []))
         .join(' ');
     default:
       return point ? pointCell(point, column, reader) : '';
