@@ -12,6 +12,7 @@ import type { TemplateSnapshot } from '../types/template.types';
 import { serve } from './memory-route';
 import { apiError, canSee, found, sha256Of, worksIn } from './memory-state';
 import type { MemoryFile, MemoryInspection, MemoryState, MemoryUser } from './memory-state';
+import { fieldsUsedBy } from '../rules/own-fields/used-fields';
 
 export const filePath = (inspectionId: string, mediaId: string, part: 'original' | 'annotated') =>
   `inspections/${inspectionId}/${mediaId}-${part}.jpg`;
@@ -53,6 +54,10 @@ export function inspectionHandlers(state: MemoryState) {
       product: productId ? known(recordOf('products', productId)) : null,
       compartmentProducts: compartmentRecords({ ...ids, productId }, (id) => known(recordOf('products', id))),
       documentTypes: liveRecords('documentTypes'),
+      ownFields: fieldsUsedBy(
+        state.templateVersions.get(`${ids.templateId} ${ids.templateVersion}`)?.sections ?? [],
+        liveRecords('ownFields'),
+      ),
     });
 
   function defectsBefore({ branchId, submittedAt, vehicleId, trailerId, driverId }: Submission) {

@@ -14,3 +14,9 @@ export function useFieldsInUse(kind: string) {
   const all = useOwnFields();
   return useMemo(() => fieldsInUse(all, kind), [all, kind]);
 }
+
+/** Outside a component. Undefined until the device has its copy. */
+export function knownOwnFields() {
+  const { ready, ownFields } = device().master.store.getState();
+  return ready ? ownFields.all : undefined;
+}

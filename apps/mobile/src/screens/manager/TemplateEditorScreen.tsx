@@ -9,6 +9,7 @@ import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { useApi, useSession, useUser } from '../../stores';
 import { unsentEditsStore } from '../../stores/unsent-edits';
+import { knownOwnFields } from '../../components/own-fields/useOwnFields';
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { id, pointId } = route.params;
@@ -26,7 +27,13 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   } = useQuery({
     queryKey: ['template-editor', id, visit],
     queryFn: () =>
-      openEditor(api, unsentEditsStore('template', user.id, id), id, { language, defaultLanguage }),
+      openEditor(
+        api,
+        unsentEditsStore('template', user.id, id),
+        id,
+        { language, defaultLanguage },
+        knownOwnFields,
+      ),
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,
