@@ -11,7 +11,7 @@ export type { Table } from './cache/table';
 export { withheldTemplates } from './cache/unreadable';
 export { latestHistory } from './cache/vehicle-history';
 export { createDevice, type Device } from './device';
-export { holdsCriticalNok } from './inspections/critical-nok';
+export { criticalNoks, holdsCriticalNok, shareAUnit } from './inspections/critical-nok';
 export { EMPTY_FIELDS } from './inspections/draft';
 export type {
   Draft,

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import { useReader } from '../../hooks/useReader';
+import { useSession } from '../../stores';
 import { Badge, Button, Card, Row, Text } from '../common';
 import { ActionStatusBadge } from './ActionStatusBadge';
 
@@ -12,8 +13,9 @@ export function ActionSubject({ action }: { action: CorrectiveAction }) {
   const reader = useReader();
   const branchTime = useBranchTime();
   const navigation = useNavigation();
+  const timeZone = useSession(({ timezones }) => timezones[action.branchId]);
   const { finding } = action;
-  const detail = finding && findingDetail(finding, reader);
+  const detail = finding && findingDetail(finding, reader, timeZone);
   return (
     <Card>
       <Row wrap gap="xs">

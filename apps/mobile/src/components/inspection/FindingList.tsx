@@ -8,13 +8,15 @@ import { LongRowGroup } from './LongRowGroup';
 
 interface FindingListProps {
   findings: readonly Finding[];
+  /** The branch's, for the day on which a defect was first found. */
+  timeZone: string | undefined;
   checks?: readonly Check[];
   onOpen?: (check: Check) => void;
   /** Under a point's finding, such as its photos. */
   renderEvidence?: (check: Check) => ReactNode;
 }
 
-export function FindingList({ findings, checks = [], onOpen, renderEvidence }: FindingListProps) {
+export function FindingList({ findings, timeZone, checks = [], onOpen, renderEvidence }: FindingListProps) {
   const { t } = useTranslation();
   if (findings.length === 0) return null;
   const byKey = new Map(checks.map((check) => [check.key, check]));
@@ -24,7 +26,12 @@ export function FindingList({ findings, checks = [], onOpen, renderEvidence }: F
       check?.key ?? `${answerKey(finding.pointId, finding.instance)} ${finding.checkId} ${finding.about}`;
     return (
       <View key={key}>
-        <FindingRow finding={finding} check={check} onPress={check && onOpen && (() => onOpen(check))} />
+        <FindingRow
+          finding={finding}
+          check={check}
+          timeZone={timeZone}
+          onPress={check && onOpen && (() => onOpen(check))}
+        />
         {check && renderEvidence?.(check)}
       </View>
     );

@@ -16,14 +16,15 @@ interface FindingRowProps {
   finding: Finding;
   /** The point that gave it, unless it comes from master data. */
   check: Check | undefined;
+  timeZone: string | undefined;
   onPress?: () => void;
 }
 
-export function FindingRow({ finding, check, onPress }: FindingRowProps) {
+export function FindingRow({ finding, check, timeZone, onPress }: FindingRowProps) {
   const reader = useReader();
   const { t } = reader;
   const tone = finding.critical ? 'nok' : 'warning';
-  const detail = findingDetail(finding, reader);
+  const detail = findingDetail(finding, reader, timeZone);
   const valueOf = (given: Check) =>
     finding.repaired
       ? repairText(given, reader)

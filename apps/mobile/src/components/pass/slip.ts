@@ -61,7 +61,7 @@ export function slipOf(report: Report, reader: Reader): PrintedPage {
     : [];
   const reasons = findings
     .slice(0, MOST_FINDINGS)
-    .map((finding): Row => [findingTitle(finding, reader), findingDetail(finding, reader)]);
+    .map((finding): Row => [findingTitle(finding, reader), findingDetail(finding, reader, report.timezone)]);
   const more = findings.length - reasons.length;
   const plates = [vehicle.plate, trailer?.plate].filter(Boolean).join(' + ');
 

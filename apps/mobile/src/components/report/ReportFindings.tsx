@@ -16,7 +16,12 @@ export function ReportFindings({ shown }: { shown: ShownReport }) {
       </View>
     );
   return (
-    <FindingList findings={shown.report.findings} checks={shown.checks} renderEvidence={renderEvidence} />
+    <FindingList
+      findings={shown.report.findings}
+      timeZone={shown.report.timezone}
+      checks={shown.checks}
+      renderEvidence={renderEvidence}
+    />
   );
 }
 

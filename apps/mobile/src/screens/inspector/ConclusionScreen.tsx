@@ -8,6 +8,7 @@ import { DraftFindings } from '../../components/inspection/conclusion/DraftFindi
 import { Signatures } from '../../components/inspection/conclusion/Signatures';
 import { SkippedCriticalPoints } from '../../components/inspection/conclusion/SkippedCriticalPoints';
 import { StrandedDefects } from '../../components/inspection/conclusion/StrandedDefects';
+import { UnfiledDefects, useUnfiledDefects } from '../../components/inspection/defects/UnfiledDefects';
 import { ClosedStep } from '../../components/inspection/steps/ClosedStep';
 import { SettlingRow } from '../../components/inspection/steps/SettlingRow';
 import { StepScreen } from '../../components/inspection/steps/StepScreen';
@@ -62,7 +63,9 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
     refused?.draft === draft
       ? refused.blockers
       : [...evaluation.blockers, ...mustSignAgain.map((reason): Blocker => ({ reason }))];
-  const remaining = blockers.length + stranded.length;
+  const unfiled = useUnfiledDefects(draft);
+  const toFinishFirst = result === 'fail' ? 0 : unfiled.filter(({ isOwn }) => isOwn).length;
+  const remaining = blockers.length + stranded.length + toFinishFirst;
 
   useEffect(() => {
     if (result === 'fail') signalRefusal();
@@ -82,7 +85,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
   // A truck is never shown as cleared while a point could still fail it.
   const decided =
     result === 'fail' ||
-    (stranded.length === 0 &&
+    (stranded.length + toFinishFirst === 0 &&
       checks.every(({ verdict, problems }) => verdict !== null || problems.length === 0));
   const footer = (
     <Stack grow gap="sm">
@@ -131,6 +134,7 @@ function ConclusionStep({ draft, navigation }: Pick<Props, 'navigation'> & { dra
           {result === 'fail' && blockers.some(({ check }) => check) && (
             <TurnAwayButton onPress={() => openTurnAway(id, 'defect')} />
           )}
+          {result !== 'fail' && <UnfiledDefects unfiled={unfiled} />}
           <StrandedDefects draftId={id} defects={stranded} />
           {mustSignAgain.length > 0 && (
             <Callout

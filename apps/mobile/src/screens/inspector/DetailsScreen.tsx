@@ -4,6 +4,7 @@ import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Callout, Card, Columns, EmptyState, LoadingState, Stack } from '../../components/common';
 import { OpenDefects } from '../../components/inspection/defects/OpenDefects';
+import { UnfiledDefects, useUnfiledDefects } from '../../components/inspection/defects/UnfiledDefects';
 import { AlreadyAtGate } from '../../components/inspection/details/AlreadyAtGate';
 import { CarrierField } from '../../components/inspection/details/CarrierField';
 import { DetailsFooter } from '../../components/inspection/details/DetailsFooter';
@@ -51,6 +52,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   const { form, question, position, unanswered, incomplete, goOn, turnAway } = useDetails(draft);
   const { fields, details, master } = form;
   const refused = useLocalInspection(fields.follows?.inspectionId);
+  const unfiled = useUnfiledDefects(draft);
   const frame = { step: 'details', draftId: draft?.id, plate: fields.plate } as const;
 
   if (elsewhere) {
@@ -112,6 +114,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
           testID="follows"
         />
       )}
+      <UnfiledDefects unfiled={unfiled} />
       {fields.plate !== '' && <AlreadyAtGate plate={fields.plate} />}
       {refusals.length > 0 && (
         <VerdictBanner

@@ -101,6 +101,27 @@ describe('turning a truck away', () => {
     expect(screen.queryByTestId('blockers')).toBeNull();
   });
 
+  test('a critical NOK left in a draft stops another draft from clearing that truck', async () => {
+    const { fleet, tablet } = await startTestDevice();
+    const { drafts } = tablet.device;
+    const left = drafts.create({ ...detailsOf(fleet), answers: [sampleAnswer('tyres', 'nok')] });
+    await open('Conclusion', { draftId: await fillDraft(tablet.device, fleet) });
+    expect(screen.getByTestId('submit-inspection')).toBeDisabled();
+    expect(screen.getByTestId('verdict')).not.toHaveTextContent(/Cleared/);
+    await press('open-unfinished');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { draftId: left.id } });
+  });
+
+  test("a colleague's draft, which nobody else can finish, names its critical NOK and stops nothing", async () => {
+    const { fleet, tablet } = await startTestDevice();
+    const { drafts } = tablet.device;
+    const left = drafts.create({ ...detailsOf(fleet), answers: [sampleAnswer('tyres', 'nok')] });
+    await drafts.stored.change(left.id, (draft) => ({ ...draft, authorId: 'a-colleague' }));
+    await open('Conclusion', { draftId: await fillDraft(tablet.device, fleet) });
+    expect(screen.getByTestId('unfiled-defect')).toHaveTextContent(/colleague.*tyres/i);
+    expect(screen.getByTestId('submit-inspection')).toBeEnabled();
+  });
+
   test('the driver reads what they sign, and may refuse', async () => {
     const { fleet, tablet } = await startTestDevice();
     const draftId = await fillDraft(tablet.device, fleet, { nok: 'tyres' });

@@ -8,8 +8,10 @@ import { BeforeAndAfter } from '../BeforeAndAfter';
 import { FindingList } from '../FindingList';
 import { useDraftMedia } from '../steps/useDraftMedia';
 
+type DraftFindingsProps = { draft: Draft } & Omit<ComponentProps<typeof FindingList>, 'timeZone'>;
+
 /** The findings that are about to be signed for. A repair shows its photos, since they are what clears the truck. */
-export function DraftFindings({ draft, ...list }: { draft: Draft } & ComponentProps<typeof FindingList>) {
+export function DraftFindings({ draft, ...list }: DraftFindingsProps) {
   const { files } = useDraftMedia(draft);
   const renderEvidence = (check: Check) =>
     isRepaired(check) && (
@@ -20,7 +22,7 @@ export function DraftFindings({ draft, ...list }: { draft: Draft } & ComponentPr
         />
       </View>
     );
-  return <FindingList {...list} renderEvidence={renderEvidence} />;
+  return <FindingList {...list} timeZone={draft.branch.timezone} renderEvidence={renderEvidence} />;
 }
 
 // Lines the photos up with the finding's text, past its icon.

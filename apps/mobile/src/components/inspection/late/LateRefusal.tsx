@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBranchTime } from '../../../hooks/useBranchTime';
-import { device } from '../../../stores';
+import { device, useSession } from '../../../stores';
 import { BarText, contentWidth, makeStyles, space } from '../../../theme';
 import { Button, Callout, Columns, Stack, SwitchField, Text } from '../../common';
 import { WhoWasAlerted } from '../../report/WhoWasAlerted';
@@ -27,6 +27,7 @@ export function LateRefusal({ inspection, more }: LateRefusalProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const branchTime = useBranchTime();
+  const timeZone = useSession(({ timezones }) => timezones[branchId]);
   const { bottom, left, right } = useSafeAreaInsets();
   // It comes up under a moving finger, so dismissing takes two taps in two places.
   const [understood, setUnderstood] = useState(false);
@@ -54,7 +55,7 @@ export function LateRefusal({ inspection, more }: LateRefusalProps) {
         <Columns min={340} gap="lg">
           <Stack gap="lg">
             {!findings.some(({ critical }) => critical) && <Text>{t('inspection.late.noReasons')}</Text>}
-            <FindingList findings={findings} />
+            <FindingList findings={findings} timeZone={timeZone} />
           </Stack>
           {facts && (
             <Stack gap="lg">

@@ -1,6 +1,6 @@
 import { findingDetail, findingTitle } from '@loadgate/shared';
 import { useReader } from '../../../hooks/useReader';
-import { device, useQueue } from '../../../stores';
+import { device, useQueue, useSession } from '../../../stores';
 import { Callout, Text } from '../../common';
 
 /** For Home: the user's passes to which the server added remarks. They stop no truck, so they interrupt nobody. */
@@ -8,9 +8,10 @@ export function LateRemarks() {
   const reader = useReader();
   const { t } = reader;
   const lateVerdicts = useQueue((queue) => queue.lateVerdicts);
+  const timezones = useSession((session) => session.timezones);
   return lateVerdicts
     .filter(({ result }) => result !== 'fail')
-    .map(({ id, plate, findings }) => (
+    .map(({ id, plate, branchId, findings }) => (
       <Callout
         key={id}
         tone="warning"
@@ -24,7 +25,9 @@ export function LateRemarks() {
       >
         {findings.map((finding, index) => (
           <Text key={index}>
-            {[findingTitle(finding, reader), findingDetail(finding, reader)].filter(Boolean).join(' · ')}
+            {[findingTitle(finding, reader), findingDetail(finding, reader, timezones[branchId])]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         ))}
       </Callout>
