@@ -1,11 +1,13 @@
 import {
   answerKey,
   beforeRepairOf,
+  countPointOf,
+  evaluateInspection,
   hasFormulas,
-  instancesOf,
   isBlank,
   judgeCondition,
   judgeValue,
+  passesIn,
   type Answer,
   type Check,
   type Facts,
@@ -17,9 +19,11 @@ import {
 
 export type StrandedDefect = Pick<Check, 'key' | 'point' | 'instance' | 'answer'>;
 
-/** An axle, compartment or unit that the facts no longer have, read back from its key. */
+/** An axle, compartment, unit or item that is no longer there, read back from its key. */
 function formerInstance({ repeat }: Section, { instance: key }: Answer): Instance | undefined {
-  if (!repeat || repeat.kind === 'manual') return undefined;
+  if (!repeat) return undefined;
+  if (repeat.kind === 'manual')
+    return { key, kind: repeat.kind, number: Number(key), itemLabel: repeat.itemLabel };
   const [name, number] = key.split('.');
   const unit = name === 'trailer' ? 'trailer' : 'vehicle';
   return repeat.kind === 'unit'
@@ -65,24 +69,36 @@ function factsAllow(section: Section, point: Point, instance: Instance | undefin
   return [section, point].every(({ condition }) => judgeCondition(condition, scope) !== false);
 }
 
+/** A calculated verdict needs its whole item, so the answers are judged again as if no number of items were given. */
+function noksOfAllItems(input: InspectionInput): Set<string> {
+  const countPoints = new Set(input.template.sections.flatMap((section) => countPointOf(section) ?? []));
+  if (countPoints.size === 0) return new Set();
+  const answers = input.answers.filter(({ pointId }) => !countPoints.has(pointId));
+  const { checks } = evaluateInspection({ ...input, answers });
+  return new Set(checks.flatMap(({ key, verdict }) => (verdict === 'nok' ? key : [])));
+}
+
 /**
- * The NOKs on points that other facts have taken away since, such as compartment 6 of a tanker that now has 4.
+ * The NOKs on points that other facts or a lower number of items have taken away since, such as compartment 6 of a tanker that now has 4.
  * The evaluation no longer sees them, so the truck would be cleared with a defect that somebody saw.
  */
 export function strandedDefects({ template, facts, answers, evaluatedOn }: InspectionInput) {
+  const itemNoks = noksOfAllItems({ template, facts, answers, evaluatedOn });
+  const passesOf = passesIn({ template, facts, answers, evaluatedOn });
   const points = new Map(
     template.sections.flatMap((section) => {
-      const instances = instancesOf(section, facts, answers);
+      const instances = passesOf(section);
       return section.points.map((point) => [point.id, { section, point, instances }] as const);
     }),
   );
   return answers.flatMap((answer): StrandedDefect[] => {
     const asked = points.get(answer.pointId);
-    if (!asked || !wasNok(asked.point, answer, evaluatedOn)) return [];
+    const key = answerKey(answer.pointId, answer.instance);
+    if (!asked || !(itemNoks.has(key) || wasNok(asked.point, answer, evaluatedOn))) return [];
     const { section, point, instances } = asked;
     const present = instances.filter((instance) => (instance?.key ?? '') === answer.instance);
     if (present.some((instance) => factsAllow(section, point, instance, facts))) return [];
     const instance = present[0] ?? formerInstance(section, answer);
-    return [{ key: answerKey(point.id, answer.instance), point, instance, answer: beforeRepairOf(answer) }];
+    return [{ key, point, instance, answer: beforeRepairOf(answer) }];
   });
 }

@@ -33,4 +33,6 @@ export interface CheckGroup {
   section: Section;
   instance: Instance | undefined;
   checks: Check[];
+  /** An earlier point gives the number of items, so the inspector neither adds nor removes one. */
+  counted?: true;
 }

@@ -21,6 +21,7 @@ import {
   missingPhoto,
   photoIdsOf,
 } from './repairs';
+import { countIn, countPointOf, judgedAsCount } from './repeat-counts';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
 import { isExcused, lacksDefect, turnedAwayFinding } from './turning-away';
@@ -90,9 +91,12 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   const { firstUseOf, noteCode } = createUsedCodes();
   const judgedOf = (pointId: string) => sources.get(pointId)?.judged ?? [];
   const checklist = { homes: homesOf(template.sections), judgedOf };
+  const countPoints = new Set(template.sections.map(countPointOf));
 
   for (const section of template.sections) {
-    for (const instance of instancesOf(section, facts, answers)) {
+    const count = sources.get(countPointOf(section) ?? '')?.judged[0]?.judgement;
+    const counted = count && count.verdict !== 'na' && { counted: true as const };
+    for (const instance of instancesOf(section, facts, answers, countIn(count?.value))) {
       const concerning = (pointId: string) => {
         const source = sources.get(pointId);
         return (source?.judged ?? []).filter((judged) =>
@@ -117,7 +121,8 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
         const judgeScope = { today: evaluatedOn, facts, section, instance, earlier, checklist, firstUseOf };
-        const judgement = judgeAnswer(point, typed, judgeScope);
+        const alone = judgeAnswer(point, typed, judgeScope);
+        const judgement = countPoints.has(point.id) ? judgedAsCount(alone) : alone;
         const answer = judgement.value === typed.value ? typed : { ...typed, value: judgement.value };
         const repair = judgeRepair(point, answer, judgement, judgeScope);
         const check: Check = {
@@ -138,7 +143,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         sources.set(point.id, source);
       }
       if (checks.length > 0)
-        groups.push({ key: answerKey(section.id, instance?.key), section, instance, checks });
+        groups.push({ key: answerKey(section.id, instance?.key), section, instance, checks, ...counted });
     }
   }
   return groups;

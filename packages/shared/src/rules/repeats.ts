@@ -40,11 +40,13 @@ export function instancesOf(
   section: Section,
   facts: Facts,
   answers: readonly Answer[],
+  /** The number of items, where an earlier point gave it. */
+  itemCount?: number,
 ): (Instance | undefined)[] {
   if (!section.repeat) return [undefined];
   const { kind, itemLabel } = section.repeat;
   if (kind === 'manual')
-    return countUpTo(answeredCount(section, answers)).map((number) => ({
+    return countUpTo(itemCount ?? answeredCount(section, answers)).map((number) => ({
       key: String(number),
       kind,
       number,

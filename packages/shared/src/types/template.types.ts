@@ -130,8 +130,15 @@ export const sectionSchema = z.object({
   id: localIdSchema,
   title: localizedTextSchema.default({}),
   condition: conditionSchema.optional(),
-  /** `itemLabel` names the items of a manual repeat: "Extinguisher" gives "Extinguisher 2". */
-  repeat: z.object({ kind: z.enum(REPEAT_KINDS), itemLabel: localizedTextSchema.optional() }).optional(),
+  repeat: z
+    .object({
+      kind: z.enum(REPEAT_KINDS),
+      /** Names the items of a manual repeat: "Extinguisher" gives "Extinguisher 2". */
+      itemLabel: localizedTextSchema.optional(),
+      /** The earlier point whose number says how many items a manual repeat has. Empty while none is chosen. */
+      countFrom: localIdSchema.or(z.literal('')).optional(),
+    })
+    .optional(),
   points: z.array<z.ZodType<Point, z.input<typeof pointSchema>>>(pointSchema).max(LIMITS.templatePoints),
 });
 export type Section = z.infer<typeof sectionSchema>;

@@ -8,6 +8,14 @@ import type { OwnFieldFact } from '../types/own-field.types';
 
 type Points = ReadonlyMap<string, Point>;
 
+/** A point's label in quotes, for a sentence. */
+export const pointName = (point: Point | undefined, { t, languages }: Reader) =>
+  point
+    ? t('templates.sentence.quoted', {
+        text: localize(point.label, languages) || t('templates.unnamedPoint'),
+      })
+    : t('templates.sentence.deletedPoint');
+
 function ruleText(
   rule: ConditionRule,
   points: Points,
@@ -19,9 +27,7 @@ function ruleText(
   const sense = 'not' in rule && rule.not ? 'isNot' : 'is';
   const source = 'pointId' in rule ? points.get(rule.pointId) : undefined;
   const quote = (text: string) => t('templates.sentence.quoted', { text });
-  const point = source
-    ? quote(localize(source.label, languages) || t('templates.unnamedPoint'))
-    : t('templates.sentence.deletedPoint');
+  const point = pointName(source, reader);
   const amount =
     'comparison' in rule
       ? `${t(`templates.comparison.${rule.comparison}`)} ${rule.unreadable === undefined ? formatNumber(rule.value, language) : '…'}`

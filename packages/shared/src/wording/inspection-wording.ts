@@ -70,7 +70,8 @@ export const checkRequirementText = (check: Check, reader: Reader) =>
   rulesOf(check.point).requirementText(check.point, reader, check);
 
 export const problemText = (problem: PointProblem, point: AnyPoint, reader: Reader): string =>
-  rulesOf(point).problemText?.(point, problem, reader) ?? reader.t(`blocker.${problem}`);
+  rulesOf(point).problemText?.(point, problem, reader) ??
+  reader.t(`blocker.${problem}`, { most: LIMITS.sectionRepeats });
 
 /** The reason alone; `checkTitle` names its point. */
 export function blockerText({ reason, check }: Blocker, reader: Reader): string {

@@ -1,9 +1,11 @@
 import type { FieldHolder, TemplateField } from '../rules/templates/differences';
 import { type PointSettings, SETTING_TEXTS } from '../rules/points/registry';
 import { yesNoText } from '../rules/points/settings';
+import { countPointOf, repeatChoiceOf } from '../rules/repeat-counts';
 import { localize } from '../rules/text';
 import { DEFAULT_VALID_MINUTES, type Point } from '../types/template.types';
-import { conditionSentence } from './condition-wording';
+import { conditionSentence, pointName } from './condition-wording';
+import { formulaText } from './formula-wording';
 import { hazardClassText } from './inspection-wording';
 import type { Reader } from './reader';
 import type { OwnFieldFact } from '../types/own-field.types';
@@ -44,13 +46,20 @@ export function templateFieldText(
       return t(`templates.type.${holder.type ?? 'okNokNa'}`);
     case 'condition':
       return conditionSentence(holder.condition, points, reader, ownFields);
-    case 'repeat':
+    case 'repeat': {
+      const countPoint = countPointOf(holder);
       return list(
         [
-          t(`templates.repeat.${holder.repeat?.kind ?? 'none'}`),
+          t(`templates.repeat.${repeatChoiceOf(holder)}`),
+          countPoint ? pointName(points.get(countPoint), reader) : '',
           localize(holder.repeat?.itemLabel, languages),
         ].filter(Boolean),
       );
+    }
+    case 'formula':
+    case 'minFormula':
+    case 'maxFormula':
+      return formulaText(holder[field], { points, ownFields }, reader);
     case 'sheetId':
       return holder.sheetId ? named(holder.sheetId) : '';
     case 'branchIds':

@@ -1,9 +1,9 @@
 import { answerText } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../common';
+import { Field, Text } from '../common';
 import { useChecklistTools } from '../inspection/checklist/checklist-context';
 import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
-import { FormulaSetting } from './FormulaSetting';
+import { FormulaInput } from '../templates/formulas/FormulaInput';
 import { NumberSettings } from './NumberPoint';
 import type { AnswerInputProps, CheckOfType, PointView } from './point-view';
 import { ReportWorking, Working } from './Working';
@@ -28,7 +28,9 @@ function CalculatedSettings() {
   const { t } = useTranslation();
   return (
     <>
-      <FormulaSetting field="formula" />
+      <Field label={t('templates.field.formula')}>
+        <FormulaInput field="formula" />
+      </Field>
       <NumberSettings decimalsHint={t('templates.hint.calculatedDecimals')} />
     </>
   );

@@ -13,11 +13,12 @@ import { useReader } from '../../hooks/useReader';
 import { Callout, Columns, NumberField } from '../common';
 import { useChecklistTools, useTyped } from '../inspection/checklist/checklist-context';
 import { OrNotApplicable } from '../inspection/points/OrNotApplicable';
+import { SkippedSections } from '../inspection/points/SkippedSections';
 import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
 import { useEditorState } from '../templates/editor/editor-context';
 import { useItemId, useItemProblem } from '../templates/form/ItemForm';
 import { PointNumber, PointSwitch, PointText } from '../templates/form/PointInputs';
-import { FormulaSetting } from './FormulaSetting';
+import { LimitInput } from '../templates/formulas/LimitInput';
 import type { AnswerInputProps, CheckOfType, PointView } from './point-view';
 import { ReportWorking, Working } from './Working';
 
@@ -69,6 +70,7 @@ function NumberFeedback({ check }: { check: CheckOfType<'number'> }) {
         asRead={number === null ? '' : quantityText(number, check.point, language)}
       />
       <Working check={check} />
+      {number === 0 && <SkippedSections pointId={check.point.id} />}
     </>
   );
 }
@@ -92,12 +94,8 @@ export function NumberSettings({ decimalsHint }: { decimalsHint?: string }) {
   const { t } = useTranslation();
   return (
     <>
-      <Columns min={120}>
-        <PointNumber field="min" />
-        <PointNumber field="max" />
-      </Columns>
-      <FormulaSetting field="minFormula" />
-      <FormulaSetting field="maxFormula" />
+      <LimitInput side="min" />
+      <LimitInput side="max" />
       <Columns min={120}>
         <PointText field="unit" />
         <PointNumber field="decimals" hint={decimalsHint} />

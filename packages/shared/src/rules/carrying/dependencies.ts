@@ -4,6 +4,7 @@ import { emptyAnswer } from '../answers';
 import type { CheckedTemplate } from '../checks';
 import { concerns } from '../concerns';
 import { formulaInputsOf } from '../formulas/point-formulas';
+import { countPointOf } from '../repeat-counts';
 
 /** A point in one pass through its section. */
 export interface Place {
@@ -12,10 +13,13 @@ export interface Place {
   instance: Instance | undefined;
 }
 
-/** The ids of the earlier points whose answers a point depends on: those that its formulas and conditions read. */
+/** The ids of the earlier points whose answers a point depends on: those that its formulas, conditions and repeat read. */
 function dependenciesOf(point: Point, section: Section): string[] {
   const rules = [section.condition, point.condition].flatMap((condition) => condition?.rules ?? []);
-  return [...rules.flatMap((rule) => ('pointId' in rule ? rule.pointId : [])), ...formulaInputsOf(point)];
+  return [
+    ...rules.flatMap((rule) => ('pointId' in rule ? rule.pointId : [])),
+    ...formulaInputsOf(point),
+  ].concat(countPointOf(section) ?? []);
 }
 
 /** Read from the key alone, since a draft has no facts while Step 1 is being changed. */

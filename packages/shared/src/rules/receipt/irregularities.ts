@@ -5,7 +5,7 @@ import type { Section } from '../../types/template.types';
 import { answerKey, judgeValue } from '../answers';
 import { unsoundCompartments } from '../loads';
 import { recheckKey } from '../rechecks';
-import { instancesOf } from '../repeats';
+import { passesIn } from '../section-passes';
 
 /** Something that no release of the app sends. `key` is an answer key, a media id, or the path of a fact or recheck. */
 export interface Irregularity {
@@ -35,9 +35,10 @@ export function irregularities(
   evaluatedOn: string,
 ): Irregularity[] {
   const { answers, media, rechecks = [] } = submission;
+  const passesOf = passesIn({ template: { sections }, facts, answers, evaluatedOn });
   const places = new Map(
     sections.flatMap((section) => {
-      const passes = new Set(instancesOf(section, facts, answers).map((instance) => instance?.key ?? ''));
+      const passes = new Set(passesOf(section).map((instance) => instance?.key ?? ''));
       return section.points.map((point) => [point.id, { point, section, passes }] as const);
     }),
   );

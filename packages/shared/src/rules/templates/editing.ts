@@ -9,6 +9,7 @@ import { takesAnswer } from '../answers';
 import { FORMULA_SETTINGS } from '../formulas/formula.types';
 import { formulaInputsOf } from '../formulas/point-formulas';
 import { withPointIds } from '../formulas/read-formula';
+import { countPointOf } from '../repeat-counts';
 import { templatePoints } from './outline';
 
 // Every edit returns new sections and leaves untouched points as the same objects, which undo and rendering rely on.
@@ -181,11 +182,11 @@ export function withUniqueIds(sections: readonly Section[]): Section[] {
   return sections.map((section) => uniqueSection({ ...section, points: section.points.map(uniquePoint) }));
 }
 
-/** The sections and points whose conditions or formulas read one of these points. */
+/** The sections and points whose conditions, formulas or repeats read one of these points. */
 export function dependentCount(sections: readonly Section[], pointIds: ReadonlySet<string>): number {
   return [...sections, ...templatePoints(sections).filter(({ id }) => !pointIds.has(id))].filter(
     (item) =>
       item.condition?.rules.some((rule) => 'pointId' in rule && pointIds.has(rule.pointId)) ||
-      ('type' in item && formulaInputsOf(item).some((id) => pointIds.has(id))),
+      ('type' in item ? formulaInputsOf(item) : [countPointOf(item) ?? '']).some((id) => pointIds.has(id)),
   ).length;
 }

@@ -7,6 +7,7 @@ import { pointFormulaProblems } from '../formulas/formula-problems';
 import { mayPassLimits } from '../inspection-size';
 import type { TemplateProblemKind } from '../points/point-rules';
 import { rulesOf } from '../points/registry';
+import { countProblems } from '../repeat-counts';
 import { hasNoText } from '../text';
 import { contradict } from './contradictions';
 import { pointsById, templatePlaces, type TemplatePlace } from './outline';
@@ -19,6 +20,7 @@ const WARNINGS: TemplateProblemKind[] = [
   'criticalNeverFails',
   'alwaysFails',
   'mayPassLimits',
+  'countMayBeZero',
 ];
 
 export interface TemplateProblem extends Partial<TemplatePlace> {
@@ -114,6 +116,7 @@ export function checkTemplate(
     for (const kind of point ? pointFormulaProblems(point, section, setup) : []) kinds.add(kind);
     const notForDay = point && goodForDayProblem(point, section);
     if (notForDay) kinds.add(notForDay);
+    if (!point) for (const kind of countProblems(section, sections)) kinds.add(kind);
     if (earlier.has(id)) kinds.add('duplicateId');
     if (faults.length === 0 && neverApplies(place)) kinds.add('neverApplies');
     earlier.add(id);

@@ -80,7 +80,15 @@ export function changeTemplateText(sections: readonly Section[], entry: Template
     return changeSection(
       sections,
       section.id,
-      role === 'title' ? { title: text } : { repeat: { kind: 'manual', itemLabel: text } },
+      role === 'title'
+        ? { title: text }
+        : {
+            repeat: {
+              ...sections.find(({ id }) => id === section.id)?.repeat,
+              kind: 'manual',
+              itemLabel: text,
+            },
+          },
     );
   const current = findPoint(sections, point.id);
   const patch = current && textListsOf(current)[role]?.set(current, text, entry.index);

@@ -47,6 +47,7 @@ function Progress() {
   const total = useCount('all');
   const done = total - useCount('missing');
   const label = t('checklist.progress', { done, total });
+  const moreMayFollow = useChecklistState((state) => state.moreMayFollow);
   return (
     <Stack grow gap="xs">
       <Row gap="xs">
@@ -64,10 +65,22 @@ function Progress() {
         >
           {label}
         </Text>
+        {moreMayFollow && (
+          <Text
+            variant="meta"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            testID="more-may-follow"
+            style={styles.more}
+          >
+            {t('checklist.orMore')}
+          </Text>
+        )}
       </Row>
       <ProgressBar
         value={total > 0 ? done / total : 1}
-        label={label}
+        label={moreMayFollow ? t('checklist.moreMayFollow', { progress: label }) : label}
         tone={done === total ? 'ok' : 'primary'}
       />
     </Stack>
@@ -76,6 +89,8 @@ function Progress() {
 
 const useStyles = makeStyles(({ colors }) => ({
   count: { flexShrink: 1 },
+  // Where the line is too short, these words give way before the numbers do.
+  more: { flex: 1 },
   bar: {
     paddingVertical: space.xs,
     backgroundColor: colors.card,

@@ -1,4 +1,10 @@
-import { evaluateInspection, type Check, type Evaluation, type InspectionInput } from '@loadgate/shared';
+import {
+  evaluateInspection,
+  morePointsMayFollow,
+  type Check,
+  type Evaluation,
+  type InspectionInput,
+} from '@loadgate/shared';
 import { shallow } from 'zustand/shallow';
 
 export type PointFilter = 'all' | 'missing' | 'nok';
@@ -15,6 +21,7 @@ export interface ChecklistState {
   template: InspectionInput['template'];
   hasTrailer: boolean;
   evaluation: Evaluation;
+  moreMayFollow: boolean;
   /** By answer key. A check keeps its identity until its card has something new to show. */
   checks: ReadonlyMap<string, Check>;
   /** For the list's rows: it changes only when a point appears or disappears, so its verdicts may be old. */
@@ -55,10 +62,14 @@ export function judgeChecklist(input: InspectionInput, previous?: ChecklistState
     samePoints &&= before !== undefined;
     checks.set(check.key, before && showsTheSame(before, check) ? before : check);
   }
+  samePoints &&= evaluation.groups.every(
+    ({ counted }, at) => counted === previous?.outline.groups[at]?.counted,
+  );
   return {
     template: input.template,
     hasTrailer: input.facts.trailer !== null,
     evaluation,
+    moreMayFollow: morePointsMayFollow(input.template.sections, input.facts, evaluation.checks),
     checks,
     outline: previous && samePoints ? previous.outline : evaluation,
   };

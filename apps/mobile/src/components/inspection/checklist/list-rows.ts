@@ -12,7 +12,7 @@ export function listRows(groups: readonly CheckGroup[], hidden: ReadonlySet<stri
     const { section, instance } = group;
     const shown = group.checks.filter(({ key }) => !hidden.has(key));
     if (shown.length === 0) return [];
-    const byHand = instance?.kind === 'manual';
+    const byHand = instance?.kind === 'manual' && !group.counted;
     const count = instance?.number ?? 1;
     const last = groups[index + 1]?.section !== section;
     return [

@@ -31,7 +31,9 @@ export function StrandedDefects({ draftId, defects }: { draftId: string; defects
       testID="stranded-defect"
     >
       <Text bold>{describe(defect)}</Text>
-      <Text>{t('inspection.stranded.why')}</Text>
+      <Text>
+        {t(defect.instance?.kind === 'manual' ? 'inspection.stranded.whyCount' : 'inspection.stranded.why')}
+      </Text>
     </Callout>
   ));
 }

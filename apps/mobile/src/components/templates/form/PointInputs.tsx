@@ -50,7 +50,10 @@ export function PointText({
   );
 }
 
-export function PointNumber({ field, ...rest }: InputProps<'min' | 'max' | 'decimals'>) {
+export function PointNumber({
+  field,
+  ...rest
+}: InputProps<'min' | 'max' | 'decimals'> & { hideLabel?: boolean }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [value, change] = useItemField(field);

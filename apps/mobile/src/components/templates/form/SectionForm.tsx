@@ -1,11 +1,20 @@
-import { hasNoText, REPEAT_KINDS } from '@loadgate/shared';
+import {
+  countPointsFor,
+  hasNoText,
+  localize,
+  REPEAT_CHOICES,
+  repeatChoiceOf,
+  repeatFor,
+} from '@loadgate/shared';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Field } from '../../common';
+import { useReader } from '../../../hooks/useReader';
+import { Button, Callout, ChipGroup, Field, SelectField } from '../../common';
 import { ConditionCard } from '../conditions/ConditionCard';
+import { useEditorState } from '../editor/editor-context';
 import { useItemActions } from '../editor/useItemActions';
 import { FormCard } from './FormCard';
-import { ItemForm, useItemField, useItemId } from './ItemForm';
+import { ItemForm, useItemField, useItemId, useItemProblem } from './ItemForm';
 import { WordingInput } from './WordingInput';
 
 function TitleInput() {
@@ -27,24 +36,55 @@ function TitleInput() {
   );
 }
 
+function CountPointInput({ value, onChange }: { value?: string; onChange: (pointId: string) => void }) {
+  const { t, languages } = useReader();
+  const sections = useEditorState(({ settled }) => settled.sections);
+  const options = countPointsFor(sections, useItemId())
+    .map(({ id, label }) => ({ value: id, label: localize(label, languages) || t('templates.unnamedPoint') }))
+    .reverse();
+  const warning = useItemProblem('countMayBeZero');
+  return (
+    <>
+      <SelectField
+        label={t('templates.column.countFrom')}
+        hint={t('templates.hint.countFrom')}
+        error={useItemProblem('countPoint')}
+        emptyTitle={t('templates.noCountPoint')}
+        options={options}
+        value={value}
+        onChange={onChange}
+        testID="section-count-field"
+      />
+      {!!warning && <Callout tone="warning" message={warning} />}
+    </>
+  );
+}
+
 function RepeatInput() {
   const { t } = useTranslation();
   const [repeat, change] = useItemField('repeat');
+  const choice = repeatChoiceOf({ repeat });
   const label = t('templates.field.repeat');
   return (
     <>
       <Field label={label} hint={repeat && t('templates.hint.repeat')}>
         <ChipGroup
           label={label}
-          options={(['none', ...REPEAT_KINDS] as const).map((value) => ({
+          options={REPEAT_CHOICES.map((value) => ({
             value,
             label: t(`templates.repeat.${value}`),
           }))}
-          value={repeat?.kind ?? 'none'}
-          onChange={(kind) => change(kind === 'none' ? undefined : { ...repeat, kind })}
+          value={choice}
+          onChange={(next) => change(repeatFor(next, repeat))}
           testID="section-repeat"
         />
       </Field>
+      {repeat && choice === 'counted' && (
+        <CountPointInput
+          value={repeat.countFrom}
+          onChange={(countFrom) => change({ ...repeat, countFrom })}
+        />
+      )}
       {repeat?.kind === 'manual' && (
         <WordingInput
           label={t('templates.column.itemLabel')}

@@ -1,4 +1,4 @@
-import { localize, type Point, type Section } from '@loadgate/shared';
+import { localize, type Point, type Section, repeatChoiceOf } from '@loadgate/shared';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
@@ -83,7 +83,7 @@ export const SectionItem = memo(function SectionItem({
   const name = localize(section.title, useWording()) || t('templates.unnamedSection');
   const notes = [
     t('templates.pointCount', { count: section.points.length }),
-    section.repeat && t(`templates.repeat.${section.repeat.kind}`),
+    section.repeat && t(`templates.repeat.${repeatChoiceOf(section)}`),
     section.condition && t('templates.conditional'),
   ];
   return (

@@ -29,7 +29,7 @@ export function settingColumn(field: Field, type?: PointType) {
 const FIELDS: Field[] = [
   'title', 'label', 'type', 'critical', 'naAllowed', 'photoRequired', 'goodForDay', 'hint', 'legalReference', 'nokComments', 'about',
   ...SETTING_FIELDS,
-  'repeat', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules', 'validMinutes',
+  'repeat', 'countFrom', 'itemLabel', 'shownWhen', 'sectionId', 'id', 'sheetId', 'sectionRules', 'rules', 'validMinutes',
 ];
 
 const TRANSLATED: readonly Field[] = ['title', 'label', 'hint', 'nokComments', 'options', 'itemLabel'];

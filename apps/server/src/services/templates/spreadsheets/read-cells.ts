@@ -3,7 +3,8 @@ import {
   FAULT_SUBJECTS,
   patched,
   POINT_TYPES,
-  REPEAT_KINDS,
+  REPEAT_CHOICES,
+  repeatFor,
   rulesOf,
   type Section,
   withTranslation,
@@ -18,7 +19,7 @@ import { CellError, type RowCell } from './row-cells';
 const typeNamed = lookupOf(POINT_TYPES, (type, t) => [t(`templates.type.${type}`)], {
   'pass/fail': 'okNokNa', 'yes/no': 'okNokNa', 'oui/non': 'okNokNa', numeric: 'number', numérique: 'number', list: 'choice', liste: 'choice',
 });
-const repeatNamed = lookupOf(['none', ...REPEAT_KINDS], (kind, t) => [t(`templates.repeat.${kind}`)]);
+const repeatNamed = lookupOf(REPEAT_CHOICES, (kind, t) => [t(`templates.repeat.${kind}`)]);
 // prettier-ignore
 const aboutNamed = lookupOf(['unsaid', ...FAULT_SUBJECTS], (about, t) => [t(`templates.about.${about}`)], {
   truck: 'vehicle', tractor: 'vehicle', camion: 'vehicle', tracteur: 'vehicle', remorque: 'trailer', chauffeur: 'driver', chargement: 'load',
@@ -123,6 +124,6 @@ export function readSection(old: Section, cells: RowCell[]): Section {
     if (field !== 'repeat') return section;
     const kind = readYesNo(text) === false ? 'none' : repeatNamed(text);
     if (!kind) throw new CellError(cell, 'unknownRepeat');
-    return patched(section, { repeat: kind === 'none' ? undefined : { ...section.repeat, kind } });
+    return patched(section, { repeat: repeatFor(kind, section.repeat) });
   }, old);
 }

@@ -11,6 +11,7 @@ import { readNumber } from '../../master-data/imports/values/numbers';
 import { type Cell, cleanText } from '../../spreadsheets/table';
 import type { Field } from './columns';
 import { readCondition } from './condition-cells';
+import { withCountPoint } from './count-cell';
 import type { Notice } from './notices';
 import { rewordedOptions } from './row-notices';
 import { readPoint, readSection } from './read-cells';
@@ -18,7 +19,14 @@ import { CellError, type RowCell } from './row-cells';
 import { TableDraft, wordingKey } from './table-draft';
 import { cellOf } from './write-cells';
 
-const SECTION_FIELDS: readonly Field[] = ['sectionId', 'title', 'repeat', 'itemLabel', 'sectionRules'];
+const SECTION_FIELDS: readonly Field[] = [
+  'sectionId',
+  'title',
+  'repeat',
+  'countFrom',
+  'itemLabel',
+  'sectionRules',
+];
 
 export type FileCell = Omit<RowCell, 'changed'>;
 
@@ -131,7 +139,11 @@ export class RowReader {
 
     const compared = this.compare(cells, { section: home, point: old?.point });
     this.requireAgreement(home.id, cells, row);
-    const section = this.withCondition(readSection(home, compared), compared, 'sectionRules');
+    const section = this.withCondition(
+      withCountPoint(readSection(home, compared), compared, this.readPoints, this.points),
+      compared,
+      'sectionRules',
+    );
     draft.put(section, undefined);
     const point = old && this.withCondition(readPoint(old.point, !old.section, compared), compared, 'rules');
     if (point) this.readPoints.set(point.id, point);

@@ -2,10 +2,12 @@ import {
   type AnyPoint,
   choiceOptions,
   conditionSentence,
+  countPointOf,
   localize,
   type LocalizedText,
   type Point,
   type Reader,
+  repeatChoiceOf,
   type TemplatePlace,
   type OwnField,
 } from '@loadgate/shared';
@@ -94,7 +96,9 @@ export function cellOf(
     case 'title':
       return section.title[column.language] ?? '';
     case 'repeat':
-      return section.repeat ? reader.t(`templates.repeat.${section.repeat.kind}`) : '';
+      return section.repeat ? reader.t(`templates.repeat.${repeatChoiceOf(section)}`) : '';
+    case 'countFrom':
+      return countPointOf(section) ?? '';
     case 'itemLabel':
       return section.repeat?.itemLabel?.[column.language] ?? '';
     case 'sectionRules':
