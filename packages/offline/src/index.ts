@@ -28,6 +28,7 @@ export { needsManager, type LocalInspection, type QueueState, type UploadState }
 export { SIGNERS, statementOf, statementOn, validSignatures, type Signer } from './inspections/signatures';
 export { strandedDefects, type StrandedDefect } from './inspections/stranded-defects';
 export {
+  askedGaps,
   attributeQuestions,
   hasUnansweredGap,
   needsAnswer,
@@ -40,3 +41,4 @@ export type { FileStore, KeyValueStore, Platform, RecordStore, Tabs } from './pl
 export { SaveError } from './storage/save-error';
 export { oneAtATime, singleTab } from './tasks';
 export { hasUnreadableValue, isUnreadableValue, ownQuestions } from './inspections/supplied-values';
+export { type FigureQuestion, figureQuestions, isFigureAmiss } from './inspections/supplied-figures';

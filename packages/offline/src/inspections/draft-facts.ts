@@ -1,7 +1,6 @@
 import {
   blockOnSamePerson,
   defaultsOf,
-  factGaps,
   factsFrom,
   fitsLoad,
   fitsUnits,
@@ -20,7 +19,7 @@ import { dequal } from 'dequal';
 import type { MasterData } from '../cache/master-data';
 import type { DraftFields } from './draft';
 import { draftLoad } from './draft-load';
-import { hasUnansweredGap, withSupplied } from './supplied-facts';
+import { askedGaps, hasUnansweredGap, withSupplied } from './supplied-facts';
 
 type Records = Pick<
   MasterData,
@@ -114,7 +113,7 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
     documentTypes: records.documentTypes.all,
     ownFields: fieldsUsedBy(template.sections, records.ownFields.all),
   });
-  const gaps = factGaps(template.sections, onRecord);
+  const gaps = askedGaps(template.sections, onRecord, supplied);
   const unitTypes = unitsOf(onRecord).map(({ facts }) => facts.type);
   const facts = withSupplied(onRecord, gaps, supplied);
   const holds =

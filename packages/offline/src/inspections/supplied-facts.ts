@@ -1,4 +1,5 @@
 import {
+  factGaps,
   hazardClassSchema,
   isTankerWithoutCompartments,
   parseDecimal,
@@ -6,6 +7,7 @@ import {
   vehicleFieldsSchema,
   type FactGap,
   type Facts,
+  type Section,
   type Unit,
   type VehicleAttribute,
   type VehicleFacts,
@@ -13,6 +15,7 @@ import {
   type FactHolder,
 } from '@loadgate/shared';
 import type { DraftFields } from './draft';
+import { figureQuestions, isFigureAmiss, withSuppliedFigures } from './supplied-figures';
 import { withSuppliedValues } from './supplied-values';
 
 type Supplied = DraftFields['supplied'];
@@ -45,7 +48,7 @@ type UnitTypes = Record<Unit, { type: VehicleType } | null | undefined>;
 export const hasUnansweredGap = (gaps: readonly FactGap[], supplied: Supplied, units: UnitTypes) =>
   attributeQuestions(gaps).some(({ unit, attribute, gap }) =>
     needsAnswer(attribute, supplied[gap], units[unit]?.type),
-  );
+  ) || figureQuestions(gaps).some((question) => isFigureAmiss(question, gaps, supplied));
 
 /** The facts with what the inspector said about their gaps. What master data knows is never replaced. */
 export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: Supplied): Facts {
@@ -68,7 +71,16 @@ export function withSupplied(facts: Facts, gaps: readonly FactGap[], supplied: S
     trailer: facts.trailer && completed('trailer', facts.trailer),
     product: facts.product && hazardClass ? { ...facts.product, hazardClass } : facts.product,
   };
-  return withSuppliedValues(completedFacts, gaps, supplied);
+  return withSuppliedValues(withSuppliedFigures(completedFacts, gaps, supplied), gaps, supplied);
+}
+
+/** What Step 1 asks. Which capacities are missing is known only once the number of compartments is. */
+export function askedGaps(sections: readonly Section[], onRecord: Facts, supplied: Supplied): FactGap[] {
+  const gaps = factGaps(sections, onRecord);
+  const counts = gaps.filter((gap) => gap.endsWith('.compartments') && supplied[gap]);
+  if (counts.length === 0) return gaps;
+  const figures = figureQuestions(factGaps(sections, withSupplied(onRecord, counts, supplied)));
+  return [...gaps.filter((gap) => figureQuestions([gap]).length === 0), ...figures.map(({ gap }) => gap)];
 }
 
 /** Forgets what was said about a record that has been swapped. */

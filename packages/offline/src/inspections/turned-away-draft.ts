@@ -3,7 +3,6 @@ import {
   beforeRepairOf,
   checkTitle,
   evaluateInspection,
-  factGaps,
   factsFrom,
   LIMITS,
   mapCompartments,
@@ -23,7 +22,7 @@ import type { Draft } from './draft';
 import { chosenAtGate } from './draft-facts';
 import { draftLoad } from './draft-load';
 import { typedNoks } from './stranded-defects';
-import { withSupplied } from './supplied-facts';
+import { askedGaps, withSupplied } from './supplied-facts';
 
 type Detailed = Draft & { facts: Facts; template: TemplateSnapshot };
 
@@ -56,7 +55,11 @@ function factsSoFar(draft: Draft, records: MasterData): Facts | null {
     compartmentProducts,
     documentTypes,
   });
-  return withSupplied(facts, factGaps(draft.template?.sections ?? [], facts), draft.supplied);
+  return withSupplied(
+    facts,
+    askedGaps(draft.template?.sections ?? [], facts, draft.supplied),
+    draft.supplied,
+  );
 }
 
 function withDetails(draft: Draft, { records, evaluatedOn }: Gate): Detailed | null {

@@ -232,3 +232,27 @@ test('a tap renders its own card and no other', () => {
   type('a', 'Cracked', 'nok-comment');
   drawn().forEach((props, index) => expect(props).toBe(before[index]));
 });
+
+test('a calculation follows its input, shows its working, and sets its NOK comment aside once it passes', () => {
+  const gross = {
+    type: 'calculated',
+    unit: 'kg',
+    formula: '${litres} * 0.8 + 10000',
+    maxFormula: '${vehicle.permittedMassKg}',
+  };
+  const form = show([samplePoint('litres', { type: 'number' }), samplePoint('gross', gross)]);
+  expect(card('gross').getByTestId('working')).toHaveTextContent(/Waits for “litres”/);
+
+  type('litres', '20001');
+  expect(card('gross').getByTestId('working')).toHaveTextContent(/20,001 × 0.8 \+ 10,000 = 26,000.8 kg/);
+  expect(card('gross').getByTestId('answer-feedback')).toHaveTextContent('NOK · At most 26,000 kg');
+  type('gross', 'Too heavy', 'nok-comment');
+
+  type('litres', '20000');
+  expect(card('gross').getByTestId('calculated-value')).toHaveTextContent('26,000 kg');
+  expect(form.get('gross')).toMatchObject({ comment: '', setAside: { comment: 'Too heavy' } });
+
+  press('litres', 'answer-na');
+  expect(card('gross').getByTestId('not-calculated')).toHaveTextContent(/“litres” is NA.*record the NOK/);
+  expect(card('gross').getByTestId('nok-comment')).toHaveDisplayValue('Too heavy');
+});

@@ -22,7 +22,7 @@ export const FORMULA_FIELDS = {
 } as const satisfies Record<FormulaSubject, readonly string[]>;
 
 /** A field's value, or the failure and what Step 1 can ask for to mend it. */
-type Reading = number | { failure: Failure; gap?: FactGap };
+type Reading = number | { failure: Failure; gaps?: FactGap[] };
 type Unknown = Extract<Failure, { reason: 'unknown' }>;
 
 function ownReading(
@@ -34,7 +34,7 @@ function ownReading(
   const value = ownValueOf(record, key);
   if (typeof value === 'number') return value;
   const own = findOwnField(facts.ownFields, holder, key)?.label;
-  return { failure: { reason: 'unknown', holder, own }, gap: `${holder}.fields.${key}` } satisfies Reading;
+  return { failure: { reason: 'unknown', holder, own }, gaps: [`${holder}.fields.${key}`] } satisfies Reading;
 }
 
 function unitReading(holder: Unit, unit: VehicleFacts | null, key: string, facts: Facts): Reading {
@@ -46,7 +46,7 @@ function unitReading(holder: Unit, unit: VehicleFacts | null, key: string, facts
     builtIn === 'capacityLitres'
       ? (unit.capacityLitres ?? (unit.type === 'tractor' ? 0 : null))
       : attributeOf(unit, builtIn);
-  return value ?? { failure: { reason: 'unknown', holder, builtIn }, gap: `${holder}.${builtIn}` };
+  return value ?? { failure: { reason: 'unknown', holder, builtIn }, gaps: [`${holder}.${builtIn}`] };
 }
 
 function productReading(
@@ -54,7 +54,7 @@ function productReading(
   key: string,
   facts: Facts,
 ): Reading {
-  if (!product) return { failure: { reason: 'unknown', holder: 'product' }, gap: 'product' };
+  if (!product) return { failure: { reason: 'unknown', holder: 'product' }, gaps: ['product'] };
   const isMain = product === facts.product;
   if (key !== 'densityKgPerLitre') {
     const reading = ownReading('product', product, key, facts);
@@ -63,7 +63,7 @@ function productReading(
   return (
     product.densityKgPerLitre ?? {
       failure: { reason: 'unknown', holder: 'product', builtIn: key },
-      gap: isMain ? 'product.densityKgPerLitre' : `product.densityKgPerLitre.${product.id}`,
+      gaps: [isMain ? 'product.densityKgPerLitre' : `product.densityKgPerLitre.${product.id}`],
     }
   );
 }
@@ -89,7 +89,10 @@ function readingsOf(
       const number = instance?.number;
       if (!compartment || !number || key !== 'capacityLitres') return [{ failure: { reason: 'unreadable' } }];
       const failure = { reason: 'unknown', holder: unit, compartment: number } as const;
-      return [compartment.capacityLitres ?? { failure, gap: `${unit}.compartmentLitres.${number}` }];
+      // Capacities are kept as a list, so those before it are asked for too.
+      const known = facts[unit]?.compartmentLitres?.length ?? 0;
+      const gapAt = (_: unknown, index: number) => `${unit}.compartmentLitres.${known + index + 1}` as const;
+      return [compartment.capacityLitres ?? { failure, gaps: Array.from({ length: number - known }, gapAt) }];
     }
     case 'product': {
       const others = Object.values(facts.compartmentProducts ?? {}).filter((other) => other !== null);
@@ -114,7 +117,7 @@ export const fieldGaps = (
   facts: Facts,
 ): FactGap[] =>
   readingsOf(reference, instance, facts).flatMap((reading) =>
-    typeof reading === 'number' ? [] : (reading.gap ?? []),
+    typeof reading === 'number' ? [] : (reading.gaps ?? []),
   );
 
 /** The vehicle and trailer, or all their compartments. A failure where their number is not known. */

@@ -6,6 +6,7 @@ import { compartmentsOf, withZeroAsUnknown } from '../counts';
 import { productsOf } from '../loads';
 import { ownFactsOf, withOwnFacts, withRecordedValues, type OwnFact } from '../own-fields/fact-values';
 import { ownValueOf } from '../own-fields/own-values';
+import { withRecordedFigures } from './recorded-figures';
 
 function recordedUnit(shown: VehicleFacts, record: VehicleFacts | null): VehicleFacts {
   if (!record) return shown;
@@ -36,7 +37,7 @@ export function recordedFacts(shown: Facts, current: Facts): Facts {
     trailer: shown.trailer && recordedUnit(shown.trailer, current.trailer),
     product: recordedProduct(shown.product, current.product),
   });
-  return withRecordedValues(recorded, shown, current);
+  return withRecordedValues(withRecordedFigures(recorded, shown, current), shown, current);
 }
 
 /** One of the facts that decide which points apply. */

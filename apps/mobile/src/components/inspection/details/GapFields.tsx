@@ -1,8 +1,9 @@
-import { attributeQuestions, needsAnswer, ownQuestions } from '@loadgate/offline';
+import { attributeQuestions, figureQuestions, needsAnswer, ownQuestions } from '@loadgate/offline';
 import { HAZARD_CLASSES, hazardClassText, type VehicleAttribute, type VehicleType } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { Card, Columns, NumberField, SelectField, Stack, Text, typedNumberText } from '../../common';
 import { AsLastTime } from './AsLastTime';
+import { FigureField } from './FigureField';
 import type { DetailsProps } from './resolve-details';
 import { OwnGapField } from './OwnGapField';
 
@@ -17,9 +18,10 @@ export function GapFields(props: DetailsProps) {
   const { t } = useTranslation();
   const { gaps, trailer } = details;
   const questions = attributeQuestions(gaps);
+  const figures = figureQuestions(gaps);
   const asksHazardClass = gaps.includes('hazardClass');
   const own = details.onRecord ? ownQuestions(details.onRecord, gaps) : [];
-  if (questions.length === 0 && own.length === 0 && !asksHazardClass) return null;
+  if (questions.length === 0 && figures.length === 0 && own.length === 0 && !asksHazardClass) return null;
 
   function errorOf(attribute: VehicleAttribute, typed?: string, type?: VehicleType) {
     if (!needsAnswer(attribute, typed, type)) return undefined;
@@ -52,6 +54,9 @@ export function GapFields(props: DetailsProps) {
         ))}
         {own.map((question) => (
           <OwnGapField key={question.gap} question={question} {...props} />
+        ))}
+        {figures.map((question) => (
+          <FigureField key={question.gap} question={question} {...props} />
         ))}
         {asksHazardClass && (
           <SelectField

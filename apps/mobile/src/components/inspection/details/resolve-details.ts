@@ -1,4 +1,5 @@
 import {
+  askedGaps,
   chosenAtGate,
   draftLoad,
   withheldTemplates,
@@ -7,7 +8,6 @@ import {
   type MasterData,
 } from '@loadgate/offline';
 import {
-  factGaps,
   factsFrom,
   fitsAsWellAsAny,
   fitsLoad,
@@ -97,7 +97,7 @@ export function resolveDetails(fields: DraftFields, { master, branchId, position
         })
       : undefined;
   // Gaps are those of the records, so that a question stays in view once it is answered.
-  const gaps = onRecord && template ? factGaps(template.sections, onRecord) : [];
+  const gaps = onRecord && template ? askedGaps(template.sections, onRecord, fields.supplied) : [];
   const facts = onRecord && withSupplied(onRecord, gaps, fields.supplied);
   const suitsLoad = fitsLoad(templateLoads, ...(facts ? loadsOf(product?.id, facts) : loads));
 
