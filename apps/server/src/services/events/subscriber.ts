@@ -11,7 +11,7 @@ interface TransactionSubscriber<Type extends EventType> {
 export interface JobSubscriber<Type extends EventType = EventType> {
   on: Type[];
   /** May return further events, which are published once however often it runs. */
-  job(event: ServerEvent<Type>): Promise<ServerEvent[] | void>;
+  job(event: ServerEvent<Type>): Promise<ServerEvent[] | undefined> | Promise<void>;
   /** How many jobs start together. */
   batchSize?: number;
   /** Slow jobs run on beside later ones, up to this many. */

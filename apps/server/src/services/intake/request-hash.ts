@@ -1,38 +1,44 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { submissionSchema, type Submission } from '@loadgate/shared';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { legacyRequestHash } from './legacy-request-hash';
 
 /** Tells these hashes from those that releases 0.1 and 0.2 stored. */
 const PREFIX = '2:';
 
-const fieldOf = (schema: z.core.$ZodType | undefined, name: string) => {
-  if (schema instanceof z.ZodRecord) return schema.valueType;
-  return schema instanceof z.ZodObject ? (schema.shape as z.ZodRawShape)[name] : undefined;
-};
+type Definition = z.core.$ZodTypes['_zod']['def'];
+
+function fieldOf(definition: Definition | undefined, name: string) {
+  if (definition?.type === 'record') return definition.valueType;
+  return definition?.type === 'object' ? definition.shape[name] : undefined;
+}
 
 /**
  * The value without the fields that equal their default, with keys in alphabetical order. A release that adds a field
  * with a default therefore leaves it unchanged.
  */
 function withoutDefaults(schema: z.core.$ZodType | undefined, value: unknown): unknown {
-  if (schema instanceof z.ZodDefault)
-    return isDeepStrictEqual(value, schema.def.defaultValue)
-      ? undefined
-      : withoutDefaults(schema.unwrap(), value);
-  if (schema instanceof z.ZodOptional) return withoutDefaults(schema.unwrap(), value) ?? undefined;
-  if (schema instanceof z.ZodNullable) return withoutDefaults(schema.unwrap(), value);
+  const definition = (schema as z.core.$ZodTypes | undefined)?._zod.def;
+  switch (definition?.type) {
+    case 'default':
+      return isDeepStrictEqual(value, definition.defaultValue)
+        ? undefined
+        : withoutDefaults(definition.innerType, value);
+    case 'optional':
+      return withoutDefaults(definition.innerType, value) ?? undefined;
+    case 'nullable':
+      return withoutDefaults(definition.innerType, value);
+  }
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value))
     return value.map((item) =>
-      withoutDefaults(schema instanceof z.ZodArray ? schema.element : undefined, item),
+      withoutDefaults(definition?.type === 'array' ? definition.element : undefined, item),
     );
-  return Object.fromEntries(
-    Object.entries(value)
-      .sort(([one], [other]) => (one < other ? -1 : 1))
-      .map(([name, field]) => [name, withoutDefaults(fieldOf(schema, name), field)]),
-  );
+  const sorted: Record<string, unknown> = {};
+  for (const name of Object.keys(value).sort())
+    sorted[name] = withoutDefaults(fieldOf(definition, name), Reflect.get(value, name));
+  return sorted;
 }
 
 /** The same for the same content by the same author, whoever sends it and whichever release receives it. */

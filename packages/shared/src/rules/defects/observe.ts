@@ -61,8 +61,8 @@ function checkStatements({ checks, findings, trailerId }: ObservedInput): Statem
       if (!answer.carriedFrom && verdict === 'nok') outcome = 'fault';
       if (!answer.carriedFrom && verdict === 'ok' && !isDoubted) outcome = 'ok';
       const { comment, photoIds } = answer;
-      const scope = scopeOf(check, trailerId !== null);
-      return { ...scope, checkId, outcome, comment, photoIds, finding, isRecheck: false };
+      const { position, holders } = scopeOf(check, trailerId !== null);
+      return { position, holders, checkId, outcome, comment, photoIds, finding, isRecheck: false };
     });
 }
 
@@ -91,14 +91,17 @@ export function observe(inspection: ObservedInput): Observed {
 
   for (const statement of [...checkStatements(inspection), ...recheckStatements(inspection)]) {
     const { holders, checkId, position, outcome, finding, photoIds } = statement;
-    for (const holderId of holders.flatMap((holder) => ids[holder] ?? [])) {
+    for (const holder of holders) {
+      const holderId = ids[holder];
+      if (holderId === null) continue;
       const key = keyOf(holderId, checkId);
       const said = observations.get(key) ?? [];
       said.push(statement);
       observations.set(key, said);
 
+      if (outcome !== 'fault' || !finding) continue;
       const seen = sightings.get(`${key}|${position}`);
-      if (outcome !== 'fault' || !finding || (seen && (seen.finding.critical || !finding.critical))) continue;
+      if (seen && (seen.finding.critical || !finding.critical)) continue;
       sightings.set(`${key}|${position}`, {
         branchId,
         holderId,
