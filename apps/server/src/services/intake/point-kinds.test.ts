@@ -48,6 +48,12 @@ test('a required photo is enforced, and photos and a seal used twice reach the P
     fields: { placard: 'This point needs a photo', rear: 'This point needs a photo' },
   });
 
+  const failedPhoto = (photoIds) =>
+    answers(photoIds).map((one) => (one.pointId === 'rear' ? { ...one, value: 'nok' } : one));
+  await expect(submit(failedPhoto)).rejects.toMatchObject({
+    fields: { rear: 'Not a possible answer to this point' },
+  });
+
   const report = await submit(answers);
   expect(report).toMatchObject({ result: 'passWithRemarks', findings: [{ pointId: 'valve' }] });
   expect([report.photos.length, report.answers.length]).toEqual([1, 4]);

@@ -5,10 +5,7 @@ export const photoPoint = definePointType(
   {},
   {
     needsValue: false,
-    judge(_point, { value, photoIds }) {
-      if (value && value !== 'ok') return refuse('invalidValue');
-      return photoIds.length > 0 ? accept(null) : refuse('unanswered');
-    },
+    judge: (_point, { photoIds }) => (photoIds.length > 0 ? accept(null) : refuse('unanswered')),
     valueMedia: null,
     takes: 'photos',
     alwaysAsked: true,

@@ -4,6 +4,7 @@ import { LIMITS } from '../../types/limits';
 import type { Section } from '../../types/template.types';
 import { answerKey, judgeValue } from '../answers';
 import { unsoundCompartments } from '../loads';
+import { rulesOf } from '../points/registry';
 import { recheckKey } from '../rechecks';
 import { passesIn } from '../section-passes';
 
@@ -14,6 +15,7 @@ export interface Irregularity {
     | 'unknownInstance'
     | 'noSuchPart'
     | 'answeredTwice'
+    | 'invalidValue'
     | 'listedTwice'
     | 'countUnknown'
     | 'unsoundLoad'
@@ -50,6 +52,8 @@ export function irregularities(
     if (!place) found.push({ reason: 'unknownPoint', key });
     else if (!isInstanceKey(place.section, instance)) found.push({ reason: 'unknownInstance', key });
     else if (answered.has(key)) found.push({ reason: 'answeredTwice', key });
+    // A photo or an instruction ignores its value, but a NOK must not vanish.
+    else if (value === 'nok' && rulesOf(place.point).takes) found.push({ reason: 'invalidValue', key });
     else if (!place.passes.has(instance)) {
       const { verdict, problem, value: read } = judgeValue(place.point, value, evaluatedOn);
       // A number whose calculated limit cannot be known here is not harmless.
