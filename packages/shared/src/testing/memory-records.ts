@@ -13,6 +13,7 @@ import { type Template, templateSchema } from '../types/template.types';
 import { serve } from './memory-route';
 import { alreadyHas, apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
 import type { MemoryState, RecordRow, SyncedRecord } from './memory-state';
+import { freeKeyFor, labelIn, settledChoices } from '../rules/own-fields/definitions';
 
 const EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
 
@@ -45,7 +46,7 @@ export function recordHandlers(state: MemoryState) {
     );
   }
 
-  const crud = (entity: Exclude<SyncEntity, 'templates'>) => [
+  const crud = (entity: Exclude<SyncEntity, 'templates' | 'ownFields'>) => [
     serve(routes[entity].create, ({ body }) => {
       const earlier = state.liveRecords(entity).find(({ id }) => id === body.id);
       if (earlier && (entity === 'sheets' || !alreadyHas(earlier, body)))
@@ -81,7 +82,19 @@ export function recordHandlers(state: MemoryState) {
   }
 
   return [
-    ...syncEntitySchema.options.filter((entity) => entity !== 'templates').flatMap(crud),
+    ...syncEntitySchema.options
+      .filter((entity) => entity !== 'templates' && entity !== 'ownFields')
+      .flatMap(crud),
+    serve(routes.ownFields.list, () => ({ items: state.liveRecords('ownFields'), nextCursor: null })),
+    serve(routes.ownFields.create, ({ body }) => {
+      const field = {
+        ...body,
+        label: labelIn(body.label, 'en'),
+        choices: settledChoices(body.choices, [], 'en'),
+      };
+      const key = body.key ?? freeKeyFor(field, state.liveRecords('ownFields'));
+      return save('ownFields', { ...field, key, ...state.stamp(body.id) });
+    }),
     serve(routes.templates.create, ({ body }) => saveDraft({ ...body, ...state.stamp(body.id) }, 1)),
     serve(routes.templates.get, ({ params }) => newestTemplate(params.id)),
     serve(routes.templates.update, ({ params, body }) => {

@@ -182,6 +182,41 @@ describe('Step 1', () => {
     });
   });
 
+  test('an own field that is not on record is asked for, and no other field reaches the facts', async () => {
+    const { api, fleet, tablet } = await startTestDevice();
+    for (const label of ['Tare', 'Lease'])
+      await api.ownFields.create({ body: { kind: 'vehicles', label, type: 'number' } });
+    await api.vehicles.update({ params: fleet.vehicle, body: { fields: { lease: 4711 } } });
+    const heavy = {
+      kind: 'field',
+      subject: 'vehicle',
+      key: 'tare',
+      test: { type: 'number', comparison: 'over', value: 7500 },
+    };
+    const points = [
+      samplePoint('horn'),
+      samplePoint('chocks', { condition: { match: 'all', rules: [heavy] } }),
+    ];
+    await api.templates.update({ params: fleet.template, body: { sections: [{ id: 'all', points }] } });
+    await api.templates.publish({ params: fleet.template });
+    await tablet.device.master.refresh();
+    expect(tablet.device.master.store.getState().vehicles.search('4711')).toMatchObject([
+      { id: fleet.vehicle.id },
+    ]);
+    await open('InspectionDetails');
+    await pick('vehicle', fleet.vehicle);
+    await pick('driver', fleet.driver);
+
+    await type('gap-vehicle.fields.tare', '7-0');
+    await press('to-points');
+    expect(draftOf(tablet).facts).toBeNull();
+    await type('gap-vehicle.fields.tare', '7000');
+    await press('to-points');
+    expect(screen.getByTestId('point-horn')).toBeOnTheScreen();
+    expect(screen.queryByTestId('point-chocks')).toBeNull();
+    expect(draftOf(tablet).facts.vehicle.fields).toEqual({ tare: 7000 });
+  });
+
   test('an unlisted tanker has at least one compartment', async () => {
     const rule = {
       kind: 'attribute',
