@@ -3,7 +3,7 @@ import {
   beforeRepairOf,
   countPointOf,
   evaluateInspection,
-  hasFormulas,
+  followsOthers,
   isBlank,
   judgeCondition,
   judgeValue,
@@ -31,10 +31,12 @@ function formerInstance({ repeat }: Section, { instance: key }: Answer): Instanc
     : { key, kind: repeat.kind, unit, number: Number(number), namesUnit: true };
 }
 
-/** Formulas cannot be worked out without the facts that they had, so there the NOK's comment is what tells. */
+/** A formula, or a seal used twice, cannot be judged on its own, so there the NOK's comment is what tells. */
 function wasNok(point: Point, answer: Answer, evaluatedOn: string): boolean {
   const { value, comment } = beforeRepairOf(answer);
-  return judgeValue(point, value, evaluatedOn).verdict === 'nok' || (hasFormulas(point) && !isBlank(comment));
+  return (
+    judgeValue(point, value, evaluatedOn).verdict === 'nok' || (followsOthers(point) && !isBlank(comment))
+  );
 }
 
 /** Every NOK that was entered, whether or not its point applies now. */

@@ -1,6 +1,11 @@
+import type { Point } from '../types/template.types';
 import type { Check } from './check.types';
 import { codeKey } from './code-patterns';
+import { hasFormulas } from './formulas/point-formulas';
 import { rulesOf } from './points/registry';
+
+/** Whether a point's verdict rests on other answers too: by a formula, or because a seal may be used only once. */
+export const followsOthers = (point: Point) => hasFormulas(point) || rulesOf(point).codeOf !== undefined;
 
 /** The seals and labels of one inspection, in the checklist's order. */
 export function createUsedCodes() {

@@ -50,6 +50,14 @@ test.each([
   expect(carried(offered([visit(6)], 15, changes))).toEqual(expected);
 });
 
+test('a point is asked when it depends on one that another driver has to answer', () => {
+  const condition = { match: 'all', rules: [{ ...afterLift.rules[0], pointId: 'helmet' }] };
+  const [horn, helmet] = points;
+  const dependent = { ...template, sections: [sampleSection('s', [helmet, { ...horn, condition }])] };
+  const first = visit(6, [], { template: dependent });
+  expect(offered([first], 15, { template: dependent, driverId: 'omar' })).toEqual([]);
+});
+
 test('the latest visit decides, a voided one does not count, and an OK keeps its first source', () => {
   for (const value of ['nok', 'na'])
     expect(carried(offered([visit(9, [sampleAnswer('horn', value)]), visit(6)], 15))).toEqual(['helmet']);

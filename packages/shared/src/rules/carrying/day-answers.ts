@@ -22,7 +22,10 @@ interface Visit extends CarrySubject {
 export function dayAnswers(reports: readonly Report[], visit: Visit, now: number): Answer[] {
   const latest = new Map<string, Answer>();
   const oldestFirst = reports
-    .filter(({ voided, vehicleId }) => !voided && vehicleId === visit.vehicleId)
+    .filter(
+      ({ voided, vehicleId, template }) =>
+        !voided && vehicleId === visit.vehicleId && template.id === visit.template.id,
+    )
     .sort((one, other) => Date.parse(one.submittedAt) - Date.parse(other.submittedAt));
 
   for (const report of oldestFirst) {
@@ -33,9 +36,10 @@ export function dayAnswers(reports: readonly Report[], visit: Visit, now: number
     for (const { section, checks } of evaluation.groups) {
       for (const check of checks) {
         const { key, point, verdict } = check;
-        if (verdict === null || !unchanged.has(point.id)) continue;
-        if (!isSameSubject(report, visit, { ...check, section })) continue;
-        const answer = point.goodForDay && verdict === 'ok' ? offer(check) : undefined;
+        const speaks =
+          verdict !== null && unchanged.has(point.id) && isSameSubject(report, visit, { ...check, section });
+        if (!speaks && latest.has(key)) continue;
+        const answer = speaks && point.goodForDay && verdict === 'ok' ? offer(check) : undefined;
         const isToday =
           answer?.carriedFrom && dayIn(report.timezone, answer.carriedFrom.answeredAt) === today;
         latest.set(key, isToday ? answer : emptyAnswer(point.id, check.answer.instance));

@@ -1,5 +1,5 @@
 import {
-  hasFormulas,
+  followsOthers,
   isBlank,
   LIMITS,
   type Answer,
@@ -59,10 +59,7 @@ export function withEvidenceFor(
   return photoRequired ? { ...moved, photoIds: [...answer.photoIds, ...moved.photoIds] } : moved;
 }
 
-/** Whether its verdict rests on other answers too: by a formula, or because a seal may be used only once. */
-export const followsOthers = (point: Point) => hasFormulas(point) || point.type === 'scan';
-
-/** Such a point turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
+/** A formula or a seal turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
 export function movedEvidence(
   before: ReadonlyMap<string, Check>,
   now: readonly Check[],

@@ -1,6 +1,7 @@
 import {
   emptyAnswer,
   evaluateInspection,
+  followsOthers,
   judgeValue,
   type Answer,
   type Check,
@@ -10,7 +11,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { judgeChecklist } from './checklist-state';
-import { followsOthers, movedEvidence, withEvidenceFor, type DraftAnswer } from './nok-evidence';
+import { movedEvidence, withEvidenceFor, type DraftAnswer } from './nok-evidence';
 import { useAnswerForm } from './useAnswerForm';
 
 interface ChecklistInput extends Pick<InspectionInput, 'template' | 'facts' | 'defects' | 'evaluatedOn'> {

@@ -1,4 +1,4 @@
-import { localize, type Point, type Section, repeatChoiceOf } from '@loadgate/shared';
+import { localize, type Point, type Section, repeatChoiceOf, takesAnswer } from '@loadgate/shared';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../../hooks/useReader';
@@ -82,7 +82,7 @@ export const SectionItem = memo(function SectionItem({
   const { t } = useTranslation();
   const name = localize(section.title, useWording()) || t('templates.unnamedSection');
   const notes = [
-    t('templates.pointCount', { count: section.points.length }),
+    t('templates.pointCount', { count: section.points.filter(takesAnswer).length }),
     section.repeat && t(`templates.repeat.${repeatChoiceOf(section)}`),
     section.condition && t('templates.conditional'),
   ];
@@ -111,7 +111,7 @@ export const PointItem = memo(function PointItem({ point, faulty }: { point: Poi
         </Text>
         <Marks
           faulty={faulty}
-          critical={point.critical}
+          critical={point.critical && takesAnswer(point)}
           notes={[point.condition && t('templates.conditional')]}
         />
       </Stack>

@@ -9,6 +9,7 @@ import {
   placePath,
   type TemplateContent,
   type TemplateProblem,
+  takesAnswer,
   templatePoints,
   templateTexts,
 } from '@loadgate/shared';
@@ -101,6 +102,7 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
     [previous.data, content],
   );
   const points = templatePoints(content.sections);
+  const asked = points.filter(takesAnswer);
 
   const publishing = useMutation({
     mutationFn: () => api.templates.publish({ params: { id: base.id }, query: { revision: base.revision } }),
@@ -161,7 +163,7 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
       <TranslationGaps content={content} />
       {version === 1 ? (
         <Text color="muted">
-          {`${t('templates.pointCount', { count: points.length })} · ${t('templates.criticalCount', { count: points.filter(({ critical }) => critical).length })}. ${t('templates.adviserNotice')}`}
+          {`${t('templates.pointCount', { count: asked.length })} · ${t('templates.criticalCount', { count: asked.filter(({ critical }) => critical).length })}. ${t('templates.adviserNotice')}`}
         </Text>
       ) : (
         <Section title={t('templates.change.since', { version: version - 1 })}>
