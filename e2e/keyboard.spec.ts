@@ -116,7 +116,7 @@ test('after a reload, the address stays with a screen that the back button does 
   await expect(page).toHaveURL(/reports$/);
 
   await shown(page, 'nav-home').click();
-  await shown(page, 'nav-master-data').click();
+  await shown(page, 'link-master-data').click();
   await shown(page, 'kind-carriers').click();
   await shown(page, 'add-record').click();
   await expect(page).toHaveURL(/edit-record/);

@@ -1,6 +1,17 @@
 import { qrSvg } from '@loadgate/shared';
-import type { Page } from '@playwright/test';
+import { chromium, type LaunchOptions, type Page } from '@playwright/test';
 import { shown } from './pages';
+
+/** Saves what a page shows as a video of one frame. */
+export const film = (page: Page, path: string) => page.screenshot({ path, type: 'jpeg', quality: 80 });
+
+/** A Chromium whose own fake camera plays that video. It reads the file anew each time that the camera starts. */
+export const launchWithCamera = (options: LaunchOptions, video: string) =>
+  chromium.launch({
+    ...options,
+    channel: 'chromium',
+    args: [...(options.args ?? []), `--use-file-for-fake-video-capture=${video}`],
+  });
 
 const CAMERA = 'fake-camera';
 

@@ -21,7 +21,7 @@ export function ImportQuestions({ questions, answers, onAnswer }: ImportQuestion
         const options =
           id === 'encoding' ? choices : [...choices, { value: 'skip', label: t('imports.questions.skip') }];
         const input = {
-          label: text,
+          label: id === 'encoding' ? t('imports.questions.encoding') : text,
           options,
           value: answers[id],
           onChange: (value: string) => onAnswer(id, value),
@@ -29,7 +29,8 @@ export function ImportQuestions({ questions, answers, onAnswer }: ImportQuestion
         };
         return (
           <Card key={id} tone={answers[id] ? 'ok' : 'warning'}>
-            <Text variant="cardTitle">{text}</Text>
+            <Text variant="cardTitle">{input.label}</Text>
+            {id === 'encoding' && <Text color="muted">{text}</Text>}
             {options.length > MOST_CHIPS ? <SelectField {...input} hideLabel /> : <ChipGroup {...input} />}
           </Card>
         );

@@ -94,7 +94,7 @@ export function PassAnswer({ query, onNext }: { query: PassQuery; onNext: () => 
         {t(marked ? 'pass.check.usedUp' : advice)}
       </Text>
       <KnowledgeAge check={check} />
-      {pass && <PassFacts pass={pass} loadedAt={loadedAt} withPlates />}
+      {pass && <PassFacts pass={pass} loadedAt={loadedAt} reason={reason} withPlates />}
     </Screen>
   );
 }

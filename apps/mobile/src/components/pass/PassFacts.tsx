@@ -1,4 +1,4 @@
-import { isolateLeftToRight, type Pass } from '@loadgate/shared';
+import { isolateLeftToRight, type Pass, type PassProblem } from '@loadgate/shared';
 import { useTranslation } from 'react-i18next';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import { useMasterData } from '../../stores';
@@ -7,11 +7,13 @@ import { Card, Columns, Fact, Text } from '../common';
 interface PassFactsProps {
   pass: Pass;
   loadedAt: string | null;
+  /** Why it is not good. One that ended early is not said to be valid until later. */
+  reason?: PassProblem | null;
   /** For the loading bay, which compares the plates with the truck. */
   withPlates?: boolean;
 }
 
-export function PassFacts({ pass, loadedAt, withPlates }: PassFactsProps) {
+export function PassFacts({ pass, loadedAt, reason, withPlates }: PassFactsProps) {
   const { t } = useTranslation();
   const branchTime = useBranchTime();
   const depot = useMasterData().depots.get(pass.depotId)?.name;
@@ -45,7 +47,8 @@ export function PassFacts({ pass, loadedAt, withPlates }: PassFactsProps) {
       <Columns min={200}>
         {loadedAt
           ? fact(t('pass.loadedAt'), branchTime(loadedAt, pass.branchId))
-          : fact(t('pass.validUntil'), branchTime(pass.validUntil, pass.branchId))}
+          : (!reason || reason === 'expired') &&
+            fact(t('pass.validUntil'), branchTime(pass.validUntil, pass.branchId))}
         {fact(t('reportText.depot'), depot)}
       </Columns>
       {withPlates && fact(t('pass.number'), isolateLeftToRight(pass.number))}

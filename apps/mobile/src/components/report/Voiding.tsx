@@ -2,7 +2,7 @@ import { MANAGERS, voidLines, type Report } from '@loadgate/shared';
 import { useState } from 'react';
 import { useReader } from '../../hooks/useReader';
 import { useUser } from '../../stores';
-import { Button, Callout } from '../common';
+import { Button, Callout, Stack, Text } from '../common';
 import { truckName } from '../inspection/truck-name';
 import { VoidSheet } from './VoidSheet';
 
@@ -10,13 +10,14 @@ import { VoidSheet } from './VoidSheet';
 export function VoidBanner({ report }: { report: Report }) {
   const reader = useReader();
   return (
-    <Callout
-      tone="warning"
-      icon="file-cancel-outline"
-      title={reader.t('voiding.title')}
-      message={[truckName(report.facts), ...voidLines(report, reader)].join('\n')}
-      testID="report-void"
-    />
+    <Callout tone="warning" icon="file-cancel-outline" title={reader.t('voiding.title')} testID="report-void">
+      <Stack gap="sm">
+        <Text variant="cardTitle">{truckName(report.facts)}</Text>
+        {voidLines(report, reader).map((line) => (
+          <Text key={line}>{line}</Text>
+        ))}
+      </Stack>
+    </Callout>
   );
 }
 

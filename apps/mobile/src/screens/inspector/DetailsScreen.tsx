@@ -24,6 +24,7 @@ import { UpdateNotice } from '../../components/sync/UpdateNotice';
 import { useReader } from '../../hooks/useReader';
 import type { ScreenProps } from '../../navigation/types';
 import { device, useLocalInspection, useSession, useToday } from '../../stores';
+import { useBreakpoint } from '../../theme';
 
 /** Long enough for this step to be on screen, and over before anyone has read it. */
 const PRELOAD_AFTER_MS = 100;
@@ -48,6 +49,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
       ? branches.find(({ id }) => id === draft.branchId)
       : undefined,
   );
+  const isPhone = useBreakpoint() === 'phone';
   const today = useToday();
   const { form, question, position, unanswered, incomplete, goOn, turnAway } = useDetails(draft);
   const { fields, details, master } = form;
@@ -91,6 +93,8 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
   const refusals = details.facts
     ? recordFindings(details.facts, today).filter(({ critical }) => critical)
     : [];
+  // Under the truck where there are two columns. In one, they would push the driver out of view.
+  const openDefects = <OpenDefects defects={fields.defects} />;
   const showEnd = () => scroll.current?.scrollToEnd();
   const next = () => {
     goOn();
@@ -124,11 +128,14 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
       )}
       {draft && refusals.length > 0 && <TurnAwayButton onPress={turnAway} />}
       <Columns min={340} gap="lg">
-        <Card>
-          <UnitField unit="vehicle" {...form} />
-          <UnitField unit="trailer" {...form} />
-          <CarrierField {...form} />
-        </Card>
+        <Stack gap="lg">
+          <Card>
+            <UnitField unit="vehicle" {...form} />
+            <UnitField unit="trailer" {...form} />
+            <CarrierField {...form} />
+          </Card>
+          {!isPhone && openDefects}
+        </Stack>
         <Stack gap="lg">
           {/* At the top of its column, where no truck's history can push it out of view. */}
           <Card>
@@ -140,7 +147,7 @@ const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft | undefi
             <UpdateNotice unitTypes={form.details.unitTypes} />
             <DepotField {...form} />
           </Card>
-          <OpenDefects defects={fields.defects} />
+          {isPhone && openDefects}
           <GapFields {...form} />
           <TimeAndPlace startedAt={draft?.startedAt} position={position} />
         </Stack>

@@ -113,7 +113,7 @@ function EndedPass({ pass, reason, loadedAt }: { pass: Pass; reason: PassProblem
   return (
     <>
       <Callout tone="nok" message={t(`pass.problem.${reason}.advice`)} />
-      <PassFacts pass={pass} loadedAt={loadedAt} withPlates />
+      <PassFacts pass={pass} loadedAt={loadedAt} reason={reason} withPlates />
     </>
   );
 }

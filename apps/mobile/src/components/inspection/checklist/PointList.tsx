@@ -56,6 +56,7 @@ export const PointList = memo(function PointList({ filter, hidden, guide, listRe
         keyExtractor={keyOf}
         getItemType={kindOf}
         onScroll={guide.onScroll}
+        onContentSizeChange={guide.onResize}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         testID="point-list"

@@ -14,6 +14,8 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
   let move: ReturnType<typeof setTimeout> | undefined;
   let release: ReturnType<typeof setTimeout> | undefined;
   let moving: ReturnType<typeof setTimeout> | undefined;
+  /** A card that had not yet grown when the pause ended, as on a slow tablet. */
+  let growing: { key: string; height: number } | undefined;
 
   const releaseAtRest = () => !release && !moving && tapsBlocked.setState(false);
 
@@ -34,6 +36,7 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
       leadIndex,
       top,
       bottom,
+      height: layout.height,
       room,
       inView: top >= scrolled - 1 && bottom <= scrolled + room + 1,
     };
@@ -41,6 +44,7 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
 
   /** Blocks taps while the list scrolls itself, so that a double tap never answers another point. */
   function blockTapsAnd(thenMove: () => void) {
+    growing = undefined;
     clearTimeout(move);
     clearTimeout(release);
     tapsBlocked.setState(true);
@@ -80,8 +84,21 @@ function createGuide(currentList: () => FlashListRef<ListRow> | null) {
     showEnd,
     /** After an answer. `reshaped` says that cards have grown, shrunk, come or gone. */
     scrollAfterAnswer(key: string, nextKey: string | undefined, reshaped: boolean) {
-      if (reshaped || locate(nextKey)?.inView === false)
-        blockTapsAnd(() => (nextKey ? showNext(key, nextKey) : showWhole(key)));
+      growing = undefined;
+      if (!reshaped && locate(nextKey)?.inView !== false) return;
+      const height = locate(key)?.height;
+      blockTapsAnd(() => {
+        if (nextKey) return showNext(key, nextKey);
+        showWhole(key);
+        if (height && locate(key)?.height === height) growing = { key, height };
+      });
+    },
+    onResize() {
+      const card = growing && locate(growing.key);
+      if (!growing || !card || card.height <= growing.height) return;
+      const { key } = growing;
+      growing = undefined;
+      if (!card.inView) blockTapsAnd(() => showWhole(key));
     },
     jumpTo: (key: string) =>
       blockTapsAnd(() => {

@@ -8,7 +8,8 @@ export function AboutChoice({ check }: { check: Check }) {
   const { t } = reader;
   const hasTrailer = useChecklistState((state) => state.hasTrailer);
   const { point, instance, answer, recheck } = check;
-  if (recheck || subjectOf(point, instance, hasTrailer)) return null;
+  // A repair on the spot leaves no defect to place.
+  if (recheck || answer.beforeRepair || subjectOf(point, instance, hasTrailer)) return null;
   const options = FAULT_SUBJECTS.filter((subject) => subject !== 'trailer' || hasTrailer).map((value) => ({
     value,
     label: t(value === 'load' ? 'recheck.about.load' : `holder.${value}`),

@@ -1,8 +1,9 @@
 import { defectHoldersText, foundOnText, type KnownDefect } from '@loadgate/shared';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../../hooks/useReader';
 import { device, useSession } from '../../../stores';
-import { Stack, Text } from '../../common';
+import { Row, Stack, Text } from '../../common';
 import type { MediaSource } from '../../media/media-source';
 import { ThumbnailStrip } from '../../media/ThumbnailStrip';
 
@@ -21,15 +22,26 @@ export const DefectDetails = memo(function DefectDetails({ defect }: { defect: K
     caption: defect.comment,
   }));
   return (
-    <Stack gap="xs" testID="open-defect">
-      <Text variant="label" color={defect.critical ? 'nok' : 'warning'}>
-        {t('recheck.openSince', { date: foundOnText(defect, reader, timezone) })}
-      </Text>
-      <Text variant="meta" color="muted">
-        {defectHoldersText(defect, reader)}
-      </Text>
-      {!!defect.comment && <Text selectable>{defect.comment}</Text>}
-      <ThumbnailStrip items={photos} />
-    </Stack>
+    <Row wrap align="flex-start" testID="open-defect">
+      <Stack gap="xs" style={styles.words}>
+        <Text variant="label" color={defect.critical ? 'nok' : 'warning'}>
+          {t('recheck.openSince', { date: foundOnText(defect, reader, timezone) })}
+        </Text>
+        <Text variant="meta" color="muted">
+          {defectHoldersText(defect, reader)}
+        </Text>
+        {!!defect.comment && <Text selectable>{defect.comment}</Text>}
+      </Stack>
+      {photos.length > 0 && (
+        <View style={styles.photos}>
+          <ThumbnailStrip items={photos} />
+        </View>
+      )}
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  photos: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { tabletCode } from '@loadgate/shared';
+import { isolateLeftToRight, tabletCode } from '@loadgate/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function AlreadyAtGate({ plate }: { plate: string }) {
           icon="ticket-confirmation-outline"
           title={t('gate.alreadyCleared.title')}
           message={t('gate.alreadyCleared.message', {
-            number: pass.number,
+            number: isolateLeftToRight(pass.number),
             time: branchTime(pass.validUntil, branchId),
           })}
           testID="already-cleared"

@@ -16,14 +16,16 @@ export function CarriedCard({ check }: { check: Check }) {
   return (
     <Row wrap justify="flex-end" style={styles.card} testID={`point-${key}`}>
       <Stack gap="none" style={styles.words}>
-        <Text>{label}</Text>
+        <Row wrap gap="sm">
+          <Text>{label}</Text>{' '}
+          {verdict && (
+            <Badge {...verdictLook[verdict]} label={answerText(check, reader) || t(`verdict.${verdict}`)} />
+          )}
+        </Row>
         <Text variant="meta" color="muted" testID="carried-from">
           {carriedText(answerTo(check), timezone, reader)}
         </Text>
       </Stack>
-      {verdict && (
-        <Badge {...verdictLook[verdict]} label={answerText(check, reader) || t(`verdict.${verdict}`)} />
-      )}
       <Button
         variant="outline"
         label={t('carried.afresh')}
@@ -43,5 +45,5 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 * textScale },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale },
 }));

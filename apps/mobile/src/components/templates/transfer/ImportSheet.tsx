@@ -98,7 +98,8 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
       {preview && <Text variant="cardTitle">{preview.file.name}</Text>}
       {preview?.encodingChoices && (
         <SelectField
-          label={t('imports.question.encoding')}
+          label={t('imports.questions.encoding')}
+          hint={t('imports.question.encoding')}
           options={preview.encodingChoices}
           value={preview.choices.encoding}
           onChange={(encoding) => read({ ...preview.choices, file: preview.file, encoding })}
