@@ -106,6 +106,7 @@ test('with two tablets offline, a refused truck gets a pass only after its repai
   expect(slip.text).not.toContain('Done');
   expect(slip.pages).toHaveLength(1);
 
+  // From here on, the gate's screen stays in front of the bay's camera.
   await film(gate, camera);
   await shown(bay, 'check-pass').click();
   await expect(shown(bay, 'verdict')).toContainText(/Cleared to load.*AB-123-CD/s);
@@ -130,8 +131,8 @@ test('with two tablets offline, a refused truck gets a pass only after its repai
     .poll(async () => (await org.manager.api.actions.list()).items)
     .toMatchObject([{ status: 'done' }]);
   await shown(bay, 'next-truck').click();
-  await expect(shown(bay, 'knowledge-age')).toHaveCount(0);
   await expect(shown(bay, 'verdict')).toContainText('already used');
+  await expect(shown(bay, 'knowledge-age')).toHaveCount(0);
   const pdf = await org.manager.api.reports.pdf({ params: { id } });
   expect((await pdfContents(pdf.bytes)).text).toContain(number);
 });

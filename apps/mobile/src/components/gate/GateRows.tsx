@@ -128,6 +128,7 @@ function Acknowledge({ loading: { id, plate } }: { loading: GateLoading }) {
   return (
     <IconButton
       icon="check"
+      color="primary"
       label={t('gate.acknowledge', { plate })}
       disabled={acknowledging.isPending}
       onPress={() => acknowledging.mutate()}

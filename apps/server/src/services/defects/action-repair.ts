@@ -18,11 +18,19 @@ export function shownRepair({ role }: Caller): SQL<CorrectiveAction['repair']> {
     else (${repair} - 'photoIds') || '{"inspectionId": null, "comment": "", "photos": []}' end`;
 }
 
+/** Selects the action of the repair on the spot that closed a row of `defect_sightings`. Both have the same photos. */
+export const repairsOnTheSpotOf = (seen: SQL) => sql`select spot.id from actions spot
+  where spot.inspection_id = ${seen}.repaired_in and (spot.carrier_id = ${seen}.carrier_id) is true
+    and spot.finding ->> 'repaired' = 'true' and spot.repair -> 'photoIds' = ${seen}.repair -> 'photoIds' offset 0`;
+
 /** A condition on actions: those that a report raised, and those of the earlier defects that it names. */
 export const listedUnder = (inspectionId: string) => sql`${actions.id} = any(array(
   select raised.id from actions raised where raised.inspection_id = ${inspectionId}
   union
   select action_id from defect_sightings where inspection_id = ${inspectionId} and withdrawn_at is null
+  union
+  select action_id from defect_sightings seen
+  where repaired_in = ${inspectionId} and exists(${repairsOnTheSpotOf(sql`seen`)})
   union
   select named.action_id
   from inspection_contents, json_array_elements(content -> 'findings') as listed(finding), lateral (

@@ -4,6 +4,7 @@ import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
 import { notifyingOf } from '../support/live-notices';
 import { timeOrderedId } from '../support/time-ordered-id';
+import { repairsOnTheSpotOf } from './action-repair';
 import { assignActions } from './assign-actions';
 import type { StoredSighting } from './sightings';
 
@@ -35,6 +36,15 @@ const write = prepared<never, Record<string, string | string[]>>(
     from ${sentActions('moved')}
     where actions.id = any(${sql.placeholder('actionIds')}::uuid[]) and actions.id = sent.id
       and (sent.open <> (status in ('open', 'inProgress')) or sent.repair is distinct from actions.repair)`,
+);
+
+// One that a manager has already taken up stays.
+const withdrawSecondActions = prepared<never, { sightingIds: string[] }>(
+  'withdraw_second_actions',
+  sql`update actions set withdrawn_at = now(), revision = revision + 1, updated_at = now()
+    where status = 'done' and note = '' and owner_id is null and id = any(array(
+      select second.id from defect_sightings seen, lateral (${repairsOnTheSpotOf(sql`seen`)}) second
+      where seen.id = any(${sql.placeholder('sightingIds')}::uuid[])))`,
 );
 
 /** An action is done once none of its sightings is open. The last repair is its evidence. */
@@ -86,4 +96,7 @@ export async function settle(
     moved: JSON.stringify(moved),
     actionIds: moved.map(({ id }) => id),
   });
+  // A defect that is found again and fixed on the spot stays one action.
+  const sightingIds = changed.flatMap(({ id, repair }) => (repair?.photoIds.length ? id : []));
+  if (sightingIds.length > 0) await withdrawSecondActions(tx, { sightingIds });
 }

@@ -11,8 +11,8 @@ beforeAll(async () => {
 });
 
 /** The tyres were NOK, and are OK now. */
-function repaired() {
-  const filled = gate.fill({ nok: ['tyres'] });
+function repaired(at = gate) {
+  const filled = at.fill({ nok: ['tyres'] });
   const id = randomUUID();
   const { pointId, ...beforeRepair } = filled.body.answers[0];
   filled.body.answers[0] = { pointId, value: 'ok', comment: 'Spare fitted', photoIds: [id], beforeRepair };
@@ -43,6 +43,25 @@ test('a repair on the spot clears the truck with a remark, counts in the top 10 
   });
   expect(next.result).toBe('pass');
 });
+
+test.each(['first', 'last'])(
+  'a defect found again and fixed on the spot stays one action, when its first report arrives %s',
+  async (order) => {
+    const other = await (await sharedTestServer()).createOrg();
+    const otherGate = await setUpGate(other);
+    const { api } = other.manager;
+    const [found, fixed] = [otherGate.fill({ nok: ['tyres'] }).body, repaired(otherGate).body];
+    const anHourAgo = new Date(Date.now() - 3_600_000).toISOString();
+    Object.assign(found, { startedAt: anHourAgo, submittedAt: anHourAgo });
+    for (const body of order === 'first' ? [found, fixed] : [fixed, found])
+      await api.inspections.submit({ body });
+
+    for (const query of [{}, { inspectionId: found.id }, { inspectionId: fixed.id }])
+      expect((await api.actions.list({ query })).items).toMatchObject([
+        { inspectionId: found.id, status: 'done', repair: { comment: 'Spare fitted' } },
+      ]);
+  },
+);
 
 test.each([
   ['was no NOK', ({ answers }) => (answers[0].beforeRepair.value = 'ok')],
