@@ -15,6 +15,8 @@ import { createPacer } from '../../support/pacing';
 import { EncodingNeeded } from '../../spreadsheets/decode-text';
 import { readTable } from '../../spreadsheets/read-table';
 import type { TableRow } from '../../spreadsheets/table';
+import { readForm } from '../xlsform/form-sheets';
+import { previewForm } from '../xlsform/import-form';
 import { type Column, columnOf, type Field } from './columns';
 import { readBoldRows } from '../../spreadsheets/bold-rows';
 import { type Notice, wordNotices } from './notices';
@@ -92,6 +94,13 @@ export async function previewTemplateTable(
       problems: [{ row: 0, field: '', message }],
     };
   }
+  const form = await readForm(bytes, table, defaultLanguage);
+  if (form)
+    return {
+      ...(await previewForm(sections, form, removeUnlisted, reader)),
+      spellings: table.encodingChoices,
+    };
+
   const columns = table.columns.flatMap((heading, index): FileColumn | [] => {
     const column = columnOf(heading, defaultLanguage);
     return column ? { ...column, heading, index } : [];
