@@ -12,21 +12,17 @@ import {
   signBoth,
   startInspection,
 } from './support/inspection';
-import { createTemplate, expectSaved, fromMenu, publish, selectPoint } from './support/templates';
+import {
+  addPoint,
+  addSection,
+  createTemplate,
+  expectSaved,
+  fromMenu,
+  publish,
+  selectPoint,
+} from './support/templates';
 
 test.use({ viewport: { width: 1440, height: 900 } });
-
-async function addSection(page: Page, title: string) {
-  await shown(page, 'add-section').click();
-  await shown(page, 'section-title-field').fill(title);
-}
-
-async function addPoint(page: Page, label: string, type: string) {
-  await page.getByTestId('add-point').last().click();
-  await shown(page, 'point-label-field').fill(label);
-  await shown(page, `point-type-${type}`).click();
-  await shown(page, 'point-critical-field').click();
-}
 
 async function chooseFile(page: Page, name: string, content: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');

@@ -10,6 +10,19 @@ export async function createTemplate(page: Page, name: string) {
   return /templates\/([\w-]{36})/.exec(page.url())![1]!;
 }
 
+export async function addSection(page: Page, title: string) {
+  await shown(page, 'add-section').click();
+  await shown(page, 'section-title-field').fill(title);
+}
+
+/** A critical point at the end of the last section. */
+export async function addPoint(page: Page, label: string, type: string) {
+  await page.getByTestId('add-point').last().click();
+  await shown(page, 'point-label-field').fill(label);
+  await shown(page, `point-type-${type}`).click();
+  await shown(page, 'point-critical-field').click();
+}
+
 export const selectPoint = (page: Page, label: string) =>
   page.getByTestId('outline-point').filter({ hasText: label }).click();
 
