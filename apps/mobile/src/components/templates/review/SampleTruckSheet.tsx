@@ -2,6 +2,7 @@ import {
   HAZARD_CLASSES,
   hazardClassSchema,
   hazardClassText,
+  productFieldsSchema,
   SAMPLE_UNITS,
   type SampleTruck,
   TOWED_TYPES,
@@ -44,6 +45,8 @@ const truckSchema = z.object({
   trailer: unitSchema.nullable(),
   hazardClass: hazardClassSchema,
   ownFleet: z.boolean(),
+  compartmentLitres: vehicleFieldsSchema.shape.capacityLitres,
+  densityKgPerLitre: productFieldsSchema.shape.densityKgPerLitre,
 });
 
 interface SampleTruckSheetProps {
@@ -134,6 +137,21 @@ export function SampleTruckSheet({ truck, ownFields, onChange, onClose }: Sample
         options={HAZARD_CLASSES.map((value) => ({ value, label: hazardClassText(value, { t }) }))}
         testID="sample-class"
       />
+      <Columns min={150}>
+        <FormNumber
+          control={control}
+          name="compartmentLitres"
+          label={t('templates.preview.compartmentLitres')}
+          placeholder={t('templates.preview.unknown')}
+        />
+        <FormNumber
+          noThousands
+          control={control}
+          name="densityKgPerLitre"
+          label={t('calculation.density')}
+          placeholder={t('templates.preview.unknown')}
+        />
+      </Columns>
       <FormSwitch control={control} name="ownFleet" label={t('templates.rule.ownFleet')} />
       {FACT_HOLDERS.filter((holder) => (trailer || holder !== 'trailer') && fieldsOf(holder).length > 0).map(
         (holder) => (
