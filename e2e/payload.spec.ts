@@ -77,7 +77,6 @@ async function buildPayloadCheck(desk: Page) {
 
   await shown(desk, 'sample-truck').click();
   await desk.getByLabel(/^Tare/).fill('9000');
-  await screenshots(desk, 'sample-truck');
   await shown(desk, 'sample-done').click();
   const preview = shown(desk, 'preview');
   for (const index of [0, 1]) await preview.getByTestId('answer-input').nth(index).fill('5000');

@@ -7,7 +7,7 @@ import { formulaText } from '../../wording/formula-wording';
 import { readerFor } from '../../wording/inspection-wording';
 import { pointsById } from '../templates/outline';
 import { checkTemplate } from '../templates/publishing-checks';
-import { offeredValues } from './offered-values';
+import { offeredValues, suitsOneProductOnly } from './offered-values';
 import { type FormulaPiece, piecesOf, UNBEGUN_FORMULA, withoutValue, writePieces } from './pieces';
 import { readFormula } from './read-formula';
 import { writeFormula } from './write-formula';
@@ -101,6 +101,12 @@ test.each(['round(${extra}, 1)', '-${extra}', '1 2', '1 + )', 'max(1, 2)'])(
     expect(piecesOf(text)).toBeUndefined();
   },
 );
+
+test('the manager is told when a formula cannot take a load of several products', () => {
+  const density = '${product.densityKgPerLitre}';
+  expect(suitsOneProductOnly(`sum(\${litres}) * ${density}`, 'gross', sections)).toBe(true);
+  expect(suitsOneProductOnly(`sum(\${litres} * ${density})`, 'gross', sections)).toBe(false);
+});
 
 test('a value leaves with its operation and its empty brackets', () => {
   const without = (text: string, index: number) => writePieces(withoutValue(piecesOf(text) ?? [], index));

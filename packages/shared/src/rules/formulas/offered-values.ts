@@ -7,8 +7,9 @@ import { pointsById, templatePoints } from '../templates/outline';
 import { FORMULA_FIELDS } from './formula-fields';
 import { formulaProblems } from './formula-problems';
 import type { Formula, FormulaFunction, FormulaSubject } from './formula.types';
-import { homesOf } from './passes';
+import { homesOf, placedReferences } from './passes';
 import { type FormulaPiece, openBrackets, writePieces } from './pieces';
+import { readFormula } from './read-formula';
 
 const over = (name: FormulaFunction, values: Formula[]) =>
   values.map((value): Formula => ({ kind: 'call', name, args: [value] }));
@@ -34,6 +35,17 @@ export function formulaProblemsOf(
 ) {
   const section = sectionOfPoint(sections, pointId);
   return section ? formulaProblems(text, section, setupFor(pointId, sections, ownFields)) : [];
+}
+
+/** Whether a formula reads "the" product in a template whose compartments may each hold another. */
+export function suitsOneProductOnly(text: string, pointId: string, sections: readonly Section[]): boolean {
+  const { tree } = readFormula(text);
+  const section = sectionOfPoint(sections, pointId);
+  if (!tree || !section || !sections.some(({ repeat }) => repeat?.kind === 'compartment')) return false;
+  return placedReferences(tree, section, homesOf(sections)).some(
+    ({ reference, here }) =>
+      reference.kind === 'field' && reference.subject === 'product' && here.repeat?.kind !== 'compartment',
+  );
 }
 
 /** The values that may follow `before` in a formula of this point, the likeliest first. Publishing accepts each. */

@@ -4,6 +4,7 @@ import {
   type FormulaSetting,
   formulaText,
   piecesOf,
+  suitsOneProductOnly,
   UNBEGUN_FORMULA,
 } from '@loadgate/shared';
 import { useMemo, useState } from 'react';
@@ -63,6 +64,11 @@ export function FormulaInput({ field, eager = false }: { field: FormulaSetting; 
       {problem && (
         <Callout tone="warning" message={t(`templates.problem.${problem}`)} testID="formula-problem" />
       )}
+      {!problem && suitsOneProductOnly(text, pointId, sections) && (
+        <Text variant="meta" color="muted">
+          {t('formula.builder.oneProduct')}
+        </Text>
+      )}
       {pieces && (
         <Row justify="flex-end">
           <Button
@@ -79,5 +85,5 @@ export function FormulaInput({ field, eager = false }: { field: FormulaSetting; 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  box: { padding: space.md, borderRadius: radius.control, borderWidth: 1, borderColor: colors.divider },
+  box: { padding: space.sm, borderRadius: radius.control, borderWidth: 1, borderColor: colors.divider },
 }));

@@ -11,7 +11,7 @@ import {
 } from '@loadgate/shared';
 import { useState } from 'react';
 import { useReader } from '../../../hooks/useReader';
-import { makeStyles, radius, target } from '../../../theme';
+import { makeStyles, radius, space, target } from '../../../theme';
 import { Button, Chip, Icon, IconButton, OptionSheet, Row, Text, toast, Touchable } from '../../common';
 import { asLabel, type FormulaNames } from './useFormulaNames';
 import { ValueMenu } from './ValueMenu';
@@ -50,24 +50,33 @@ export function FormulaMenus({ pieces, names, eager, onChange }: FormulaMenusPro
       at >= pieces.length && awaitsValue([piece]),
     );
 
-  const sign = (operator: FormulaOperator, onPress: () => void, isNext = false) => (
+  const operatorKey = (operator: FormulaOperator) => (
     <Touchable
+      key={operator}
       once
       role="button"
       aria-label={operatorText(operator, reader)}
-      onPress={onPress}
-      style={[styles.sign, isNext && styles.nextSign]}
-      testID={isNext ? `formula-${operator}` : 'formula-operator'}
+      onPress={() => put({ kind: 'operator', operator })}
+      style={[styles.sign, styles.key]}
+      testID={`formula-${operator}`}
     >
       <Icon name={ICONS[operator]} color="primary" size={20} />
     </Touchable>
   );
 
   function shown(piece: FormulaPiece, index: number) {
-    const label = asLabel(pieceText(piece, names, reader));
+    const words = pieceText(piece, names, reader);
     const edit = () => setPlace(index);
-    if (piece.kind === 'value') return <Chip label={label} onPress={edit} testID="formula-value" />;
-    return piece.kind === 'operator' ? sign(piece.operator, edit) : <Text variant="cardTitle">{label}</Text>;
+    if (piece.kind === 'value') return <Chip label={asLabel(words)} onPress={edit} testID="formula-value" />;
+    if (piece.kind !== 'operator') return <Text variant="cardTitle">{asLabel(words)}</Text>;
+    // A word, since × beside a chip looks like a button that removes it.
+    return (
+      <Touchable once role="button" onPress={edit} style={styles.sign} testID="formula-operator">
+        <Text variant="label" color="primary">
+          {words}
+        </Text>
+      </Touchable>
+    );
   }
 
   const complete = !awaitsValue(pieces);
@@ -87,11 +96,9 @@ export function FormulaMenus({ pieces, names, eager, onChange }: FormulaMenusPro
           ))}
         </Row>
       )}
-      <Row wrap gap="xs">
+      <Row wrap gap="none">
         {complete ? (
-          OPERATORS.map((operator) => (
-            <Row key={operator}>{sign(operator, () => put({ kind: 'operator', operator }), true)}</Row>
-          ))
+          OPERATORS.map(operatorKey)
         ) : (
           <Button
             variant="tint"
@@ -161,11 +168,12 @@ export function FormulaMenus({ pieces, names, eager, onChange }: FormulaMenusPro
 const useStyles = makeStyles(({ tones }) => ({
   piece: { maxWidth: '100%' },
   sign: {
-    width: target.min,
-    height: target.min,
+    minWidth: target.min,
+    minHeight: target.min,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  nextSign: { backgroundColor: tones.primary.tint },
+  key: { marginEnd: 2, backgroundColor: tones.primary.tint },
 }));
