@@ -86,3 +86,18 @@ test('publishing asks whether a reworded point is the same check, and keeps the 
   expect(await templates.get({ params })).toMatchObject({ version: 2, published: true, checkIds });
   expect(screen.queryByTestId('point-same-as-field-clear')).toBeNull();
 });
+
+test('a scan shows what its pattern accepts and cannot be good for the day, and an instruction hides Critical and NA', async () => {
+  const { fleet } = await startTestDevice({ role: 'manager' });
+  renderScreens({ TemplateEditor: TemplateEditorScreen }, { id: fleet.template.id, pointId: 'tyres' });
+  fireEvent.press(await screen.findByTestId('point-type-scan'));
+  fireEvent.changeText(screen.getByTestId('point-pattern-field'), 'SL-9999');
+  expect(screen.getByTestId('pattern-example')).toHaveTextContent(/SL-1234/);
+  fireEvent.press(screen.getByTestId('point-good-for-day-field'));
+  await screen.findAllByText(/cannot be good for the day/, {}, { timeout: 10_000 });
+
+  fireEvent.press(screen.getByTestId('point-type-instruction'));
+  for (const field of ['critical', 'na-allowed', 'good-for-day'])
+    expect(screen.queryByTestId(`point-${field}-field`)).toBeNull();
+  await screen.findByText('Draft of version 2 · Saved', {}, { timeout: 10_000 });
+});
