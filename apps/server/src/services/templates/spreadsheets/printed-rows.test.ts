@@ -49,6 +49,10 @@ test.each(['Horn\nABS\nMirrors', 'HORN\nABS\nMIRRORS'])(
   },
 );
 
+test('a row in capitals that stays a point is listed, in case it is a heading', async () => {
+  expect((await lay('Label\nHorn\nWHEELS\nNuts')).notices).toMatchObject([{ row: 3 }]);
+});
+
 test('bold type marks the headings of a script that has no capitals', async () => {
   const rows = [['Label'], ['المقصورة'], ['البوق'], ['المرايا']];
   const cells = new Map([['1,0', { value: 'المقصورة', style: { font: { bold: true } } }]]);

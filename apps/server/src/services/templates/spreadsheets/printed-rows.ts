@@ -67,8 +67,11 @@ export function readPrintedRows(all: Row[], boldRows: ReadonlySet<number>) {
   });
   const headings = headingRowsOf(listed, boldRows);
 
-  const rows = listed.map((row): Row => {
+  const rows = listed.map((row, at): Row => {
     const label = loneLabel(row);
+    const below = listed[at + 1]?.known.find(({ field }) => field === 'label');
+    if (headings.size === 0 && label && inCapitals(label.text) && below && !inCapitals(below.text))
+      note('maybeHeading', row, label);
     const labels = row.known.filter(({ field }) => field === 'label');
     const trimmed = labels.map((cell) => ({ ...cell, text: withoutEnding(cell.text) }));
     if (label && headings.has(row)) {
