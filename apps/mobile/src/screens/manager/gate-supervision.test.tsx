@@ -137,7 +137,9 @@ test('Step 1 says that a truck is open elsewhere, and offline that it is already
   await tablet.setOnline(false);
   await submitInspection(tablet.device, fleet);
   renderInApp(<AlreadyAtGate plate={fleet.vehicle.plate} />);
-  expect(await screen.findByTestId('already-cleared')).toHaveTextContent(/Pass \d{4}-\d{4} is good until/);
+  expect(await screen.findByTestId('already-cleared')).toHaveTextContent(
+    /Pass \u2066\d{4}-\d{4}\u2069 is good until/,
+  );
   expect(screen.queryByTestId('open-elsewhere')).toBeNull();
 });
 
