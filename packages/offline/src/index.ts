@@ -21,6 +21,7 @@ export type {
   UnlistedUnit,
   WrongEntry,
 } from './inspections/draft';
+export { withLastReadings } from './cache/last-readings';
 export { draftLoad, withCompartmentFilled } from './inspections/draft-load';
 export { chosenAtGate } from './inspections/draft-facts';
 export { followUpsOf } from './inspections/follow-ups';

@@ -1,4 +1,4 @@
-import type { InspectionResult, LocalizedText, MediaEntry, Report } from '@loadgate/shared';
+import type { InspectionResult, LocalizedText, MediaEntry, Reading, Report } from '@loadgate/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
@@ -74,6 +74,8 @@ export const inspections = pgTable(
     driverName: text().notNull(),
     depotName: text().notNull(),
     nokPointIds: text().array().notNull(),
+    /** Null where it read no odometer. */
+    readings: jsonb().$type<Reading[]>(),
     /** A voided report stays readable, and counts nowhere. */
     voidedAt: instant(),
     /** See `flagInspection`. Null, which is false, on reports that an earlier release stored. */
@@ -91,6 +93,12 @@ export const inspections = pgTable(
     index('inspections_trailer')
       .on(table.trailerId, table.effectiveAt, table.branchId, table.orgId)
       .where(sql`trailer_id is not null`),
+    index('inspections_vehicle_readings')
+      .on(table.vehicleId, table.effectiveAt)
+      .where(sql`readings is not null`),
+    index('inspections_trailer_readings')
+      .on(table.trailerId, table.effectiveAt)
+      .where(sql`readings is not null and trailer_id is not null`),
     index('inspections_driver').on(table.driverId, table.effectiveAt),
     index('inspections_product')
       .on(table.productId, table.effectiveAt)

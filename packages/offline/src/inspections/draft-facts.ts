@@ -120,5 +120,5 @@ export function currentFacts(fields: DraftFields, records: Records): Facts | nul
     fitsUnits(fields.templateVehicleTypes, unitTypes) &&
     fitsLoad(fields.templateLoads, ...loadsOf(fields.productId, facts)) &&
     !hasUnansweredGap(gaps, supplied, onRecord);
-  return holds ? facts : null;
+  return holds ? { ...facts, ...(seen.lastReadings && { lastReadings: seen.lastReadings }) } : null;
 }

@@ -1,10 +1,12 @@
 import {
   CLOCK_TOLERANCE_MS,
   dayIn,
+  hasOdometer,
   isRecheckAnswer,
   passPeriod,
   passVisitOf,
   prepareSubmission,
+  readingsIn,
   submissionSchema,
   type Blocker,
   type FilledInspection,
@@ -128,6 +130,7 @@ export function createOutbox(context: Context, parts: Parts) {
       media: media.filter(({ id }) => used.has(id)),
       result: evaluation.result,
       findings: evaluation.findings,
+      readings: hasOdometer(template.sections) ? readingsIn(evaluation.checks) : undefined,
       queuedAt,
       recordsAsOf: draft.recordsAsOf,
       heading: {

@@ -9,6 +9,7 @@ import {
   type InspectionResult,
   type Pass,
   type PassVisit,
+  type Reading,
   type Report,
 } from '@loadgate/shared';
 import type { LocalMedia } from './draft';
@@ -27,6 +28,8 @@ export interface StoredInspection {
   media: LocalMedia[];
   result: InspectionResult;
   findings: Finding[];
+  /** Absent where it read no odometer. */
+  readings?: Reading[];
   /** Rises with each submission, whatever the clock does. */
   queuedAt: number;
   /** See `Draft.recordsAsOf`. */
@@ -52,7 +55,7 @@ interface LateVerdict {
 /** An inspection's place in the queue. It can always be rebuilt, at the cost of sending the record again. */
 export interface OutboxEntry extends Pick<
   StoredInspection,
-  'authorId' | 'kitId' | 'result' | 'findings' | 'queuedAt'
+  'authorId' | 'kitId' | 'result' | 'findings' | 'readings' | 'queuedAt'
 > {
   id: string;
   branchId: string;
@@ -99,6 +102,7 @@ export function entryFor({
   kitId,
   result,
   findings,
+  readings,
   queuedAt,
   heading,
   passPeriod,
@@ -115,6 +119,7 @@ export function entryFor({
     kitId,
     result,
     findings,
+    readings,
     queuedAt,
     submittedAt,
     day: evaluatedOn,

@@ -1,7 +1,9 @@
+import type { LastReading } from '../types/facts.types';
 import type { Answer, Instance, Verdict } from '../types/inspection.types';
 import type { KnownDefect, NamedDefect } from '../types/recheck.types';
 import type { Point, Section } from '../types/template.types';
 import type { Calculation } from './formulas/calculation.types';
+import type { DocumentOnRecord } from './known/documents';
 import type { PointProblem } from './points/point-rules';
 
 /** A point that applies, in one pass through its section. */
@@ -21,6 +23,10 @@ export interface Check {
   calculation?: Calculation;
   /** For a seal that is NOK because it is used twice: where it came first. */
   sameCodeAs?: Pick<Check, 'point' | 'instance'>;
+  /** For a date that is tied to a document. */
+  onRecord?: DocumentOnRecord;
+  /** For an odometer. */
+  lastReading?: LastReading;
   /** The open defects that it answers. */
   defects?: KnownDefect[];
   /** It is no point of the template: it asks whether this defect is repaired. */

@@ -9,6 +9,7 @@ import { concerns } from './concerns';
 import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope } from './conditions';
 import { homesOf } from './formulas/passes';
 import { passedLimits } from './inspection-size';
+import { noteRecords, withKnownFindings } from './known/known-checks';
 import type { Judgement, PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
 import { foundAgain, withRechecks, type RecheckInput } from './rechecks';
@@ -142,6 +143,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
         source.judged.push({ instance, judgement, beforeRepair: repair?.before });
         sources.set(point.id, source);
       }
+      for (const check of checks) noteRecords(check, facts);
       if (checks.length > 0)
         groups.push({ key: answerKey(section.id, instance?.key), section, instance, checks, ...counted });
     }
@@ -173,12 +175,13 @@ export function evaluateInspection(input: InspectionInput): Evaluation {
   const groups = withRechecks(applicableGroups(input), input);
   const checks = groups.flatMap((group) => group.checks);
   const { stopped } = input;
-  const findings = [
+  const found = [
     ...(stopped ? [turnedAwayFinding(stopped)] : []),
     ...recordFindings(input.facts, input.evaluatedOn),
     ...checks.filter(({ verdict }) => verdict === 'nok').map(findingOf),
     ...checks.filter(isRepaired).map(repairFindingOf),
   ];
+  const findings = withKnownFindings(found, checks, input.evaluatedOn);
 
   const blockers: Blocker[] = passedLimits(groups).map((reason) => ({ reason }));
   let photoCount = 0;

@@ -56,7 +56,7 @@ export function isExcused({ reason, check }: Lack, stop: Stop): boolean {
   if (reason === 'photoNeeded') return !check?.answer.beforeRepair;
   if (reason === 'commentRequired' || reason === 'photoRequired')
     return !check?.answer.beforeRepair && !(stop.reason === 'defect' && check?.point.critical);
-  return ['unanswered', 'signerNameRequired', 'driverSig'].includes(reason);
+  return ['unanswered', 'signerNameRequired', 'lowerReading', 'driverSig'].includes(reason);
 }
 
 /** Whether a critical defect is given as the reason, and none was found. */

@@ -38,6 +38,7 @@ export const POINT_OF_EACH_TYPE: { [Type in PointType]: PointOfType<Type> } = {
     minFormula: '10 * 2',
     maxFormula: '100 - 20',
     outsideLimits: true,
+    odometer: true,
   },
   calculated: {
     ...common('perAxle'),
@@ -64,6 +65,8 @@ export const POINT_OF_EACH_TYPE: { [Type in PointType]: PointOfType<Type> } = {
     ...common('approval'),
     type: 'date',
     monthOnly: true,
+    documentTypeId: 'licence',
+    documentOf: 'driver',
     dateRule: { kind: 'notExpired', graceMonths: 3 },
   },
   text: { ...common('remarks'), type: 'text', multiline: true },

@@ -34,6 +34,8 @@ export const answerSchema = z.object({
   instance: z.string().max(20).default(''),
   ...evidenceShape,
   signerName: shortTextSchema.optional(),
+  /** The inspector's word that an odometer shows this value, although it is lower than the last. */
+  confirmedReading: z.number().optional(),
   /** The inspector's word, where neither the point nor its repeat says. */
   about: faultSubjectSchema.optional(),
   /** The NOK that was put right during the inspection. The answer itself is the one given afterwards. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema, idSchema, localizedTextSchema } from './common.types';
+import { unitSchema } from './answer.types';
+import { calendarDateSchema, idSchema, instantSchema, localizedTextSchema } from './common.types';
 import { optionalFields, schemaOfFields } from './field-schema';
 import type { FieldDescriptor } from './field.types';
 import { documentTypeFieldsSchema } from './master-data.types';
@@ -33,6 +34,15 @@ export type ProductFacts = z.infer<typeof productFactsSchema>;
 export const byCompartment = <Value extends z.ZodType>(value: Value) =>
   z.record(z.string().regex(/^(vehicle|trailer)\.[1-9]\d?$/), value.nullable());
 
+/** What an odometer showed. `measure` is its point's unit, such as "km". */
+const readingSchema = z.object({ unit: unitSchema, measure: z.string().max(20), value: z.number() });
+export type Reading = z.infer<typeof readingSchema>;
+
+export const lastReadingSchema = readingSchema.extend({ at: instantSchema });
+export type LastReading = z.infer<typeof lastReadingSchema>;
+
+export const MOST_READINGS = 100;
+
 /** The inspection's own copy of what Step 1 showed. Later edits to master data never reach it. */
 export const factsSchema = z.object({
   vehicle: vehicleFactsSchema,
@@ -41,6 +51,8 @@ export const factsSchema = z.object({
   driver: factsOf(MASTER_FIELDS.drivers).extend({ documents, fields }),
   depot: factsOf(MASTER_FIELDS.depots),
   product: productFactsSchema.nullable().default(null),
+  /** Only where the template has an odometer. */
+  lastReadings: z.array(lastReadingSchema).max(MOST_READINGS).optional(),
   /** Only the compartments that do not take `product`. */
   compartmentProducts: byCompartment(productFactsSchema.extend({ id: idSchema })).optional(),
   /** What the values under `fields` mean. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common.types';
 import { openDefectSchema } from './defect.types';
+import { lastReadingSchema } from './facts.types';
 import { findingSchema, resultSchema } from './inspection.types';
 import {
   carrierSchema,
@@ -76,6 +77,8 @@ export const vehicleHistorySchema = z.object({
   submittedAt: instantSchema,
   result: resultSchema,
   openDefects: z.array(findingSchema),
+  /** Its last odometer readings, where it has any. */
+  readings: z.array(lastReadingSchema.omit({ unit: true }).extend({ inspectionId: idSchema })).optional(),
 });
 export type VehicleHistory = z.infer<typeof vehicleHistorySchema>;
 

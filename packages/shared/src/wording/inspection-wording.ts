@@ -10,6 +10,7 @@ import { LIMITS } from '../types/limits';
 import type { HazardClass } from '../types/master-data.types';
 import type { AnyPoint } from '../types/template.types';
 import { formatDay } from './formats';
+import { besideRecord } from './known-wording';
 import type { Reader } from './reader';
 import { earlierDefectText } from './recheck-wording';
 
@@ -58,8 +59,11 @@ export function findingDetail(finding: Finding, reader: Reader, timeZone?: strin
 }
 
 /** What a report shows beside the verdict: a quantity, a date, a signer's name. Empty where the verdict says it all. */
-export const answerText = ({ point, verdict, answer, calculation }: Check, reader: Reader) =>
-  verdict === null || verdict === 'na' ? '' : rulesOf(point).valueText(point, answer, reader, calculation);
+export function answerText(check: Check, reader: Reader): string {
+  const { point, verdict, answer, calculation } = check;
+  if (verdict === null || verdict === 'na') return '';
+  return besideRecord(rulesOf(point).valueText(point, answer, reader, calculation), check, reader);
+}
 
 /** What an answer must be to pass: "At least 1.6 mm". Empty where anything does. */
 export const requirementText = (point: AnyPoint, reader: Reader) =>

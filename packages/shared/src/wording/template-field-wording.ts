@@ -1,3 +1,4 @@
+import { LICENCE } from '../rules/known/documents';
 import type { FieldHolder, TemplateField } from '../rules/templates/differences';
 import { type PointSettings, SETTING_TEXTS } from '../rules/points/registry';
 import { yesNoText } from '../rules/points/settings';
@@ -13,7 +14,7 @@ import type { OwnFieldFact } from '../types/own-field.types';
 export interface FieldNames {
   points: ReadonlyMap<string, Point>;
   ownFields?: readonly OwnFieldFact[];
-  /** The name of a branch or product, or the title of a sheet. */
+  /** The name of a branch, product or document type, or the title of a sheet. */
   nameOf: (id: string) => string | undefined;
 }
 
@@ -62,6 +63,10 @@ export function templateFieldText(
       return formulaText(holder[field], { points, ownFields }, reader);
     case 'sheetId':
       return holder.sheetId ? named(holder.sheetId) : '';
+    case 'documentTypeId':
+      return holder.documentTypeId && holder.documentTypeId !== LICENCE
+        ? named(holder.documentTypeId)
+        : settingText(holder, field, reader);
     case 'branchIds':
       return list((holder.branchIds ?? []).map(named)) || t('templates.allBranches');
     case 'vehicleTypes':

@@ -256,3 +256,25 @@ test('a calculation follows its input, shows its working, and sets its NOK comme
   expect(card('gross').getByTestId('not-calculated')).toHaveTextContent(/“litres” is NA.*record the NOK/);
   expect(card('gross').getByTestId('nok-comment')).toHaveDisplayValue('Too heavy');
 });
+
+test('the date on record is confirmed with one tap, and another can be typed', () => {
+  const form = show([samplePoint('licence', { type: 'date', documentTypeId: 'licence' })]);
+  expect(card('licence').queryByTestId('answer-input')).toBeNull();
+  press('licence', 'answer-on-record');
+  expect(form.get('licence').value).toBe('2099-12-31');
+  press('licence', 'other-date');
+  expect(form.get('licence').value).toBeNull();
+  expect(card('licence').getByTestId('answer-on-record')).not.toBeChecked();
+});
+
+test('an odometer shows its last reading, and a lower one is confirmed', () => {
+  const lastReadings = [{ unit: 'vehicle', measure: 'km', value: 950, at: '2027-01-01T08:00:00.000Z' }];
+  show([samplePoint('km', { type: 'number', unit: 'km', odometer: true })], {
+    facts: sampleFacts({ lastReadings }),
+  });
+  expect(card('km').getByTestId('last-reading')).toHaveTextContent(/950 km/);
+  type('km', '900');
+  expect(card('km').getByTestId('answer-feedback')).toHaveTextContent(/Lower than the last reading/);
+  press('km', 'confirm-reading');
+  expect(card('km').getByTestId('last-reading')).toHaveTextContent(/remark/);
+});

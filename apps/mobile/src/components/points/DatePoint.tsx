@@ -1,28 +1,95 @@
-import { type DateRule, monthCountSchema, patched } from '@loadgate/shared';
+import {
+  confirmableDate,
+  formatDay,
+  monthCountSchema,
+  patched,
+  recordText,
+  type DateRule,
+} from '@loadgate/shared';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, DateField, Field } from '../common';
+import { Button, ChipGroup, DateField, Field, Text } from '../common';
 import { useChecklistTools } from '../inspection/checklist/checklist-context';
+import { AnswerButton } from '../inspection/points/AnswerButton';
 import { OrNotApplicable } from '../inspection/points/OrNotApplicable';
 import { AnswerFeedback } from '../inspection/points/AnswerFeedback';
+import { verdictLook } from '../inspection/verdict-look';
 import { DraftNumber } from '../templates/form/DraftNumber';
 import { useItemField } from '../templates/form/ItemForm';
 import { PointSwitch } from '../templates/form/PointInputs';
+import { DocumentTie } from './DocumentTie';
 import type { AnswerInputProps, PointView } from './point-view';
 
+/** The date on record is confirmed with one tap. Any other is typed. */
 function DateAnswer({ check, given, title }: AnswerInputProps<'date'>) {
-  const { change } = useChecklistTools();
+  const { change, answer, reader } = useChecklistTools();
+  const { t, language } = reader;
+  const [typing, setTyping] = useState(false);
+  const { point, onRecord } = check;
+  const offered = confirmableDate(point, onRecord);
+  const value = typeof given.value === 'string' && given.value !== 'na' ? given.value : null;
+  const differs = !!value && value !== offered;
+  const field = (
+    <DateField
+      hideLabel
+      size="glove"
+      label={title}
+      precision={point.monthOnly ? 'month' : 'day'}
+      value={value}
+      onChange={(typed) => {
+        if (offered) setTyping(true);
+        change(check, { value: typed });
+      }}
+      testID="answer-input"
+    />
+  );
+  const note = (text: string) => (
+    <Text variant="meta" color="muted" testID="date-on-record">
+      {text}
+    </Text>
+  );
+  if (!offered || !onRecord?.expiresOn)
+    return (
+      <>
+        <OrNotApplicable check={check}>{field}</OrNotApplicable>
+        {onRecord && note(recordText(check, reader))}
+      </>
+    );
+
+  const confirm = () => {
+    setTyping(false);
+    answer(check, offered);
+  };
+  const typeAnother = () => {
+    setTyping(true);
+    change(check, { value: null });
+  };
+  const failsByRecord = value === offered && check.verdict === 'nok';
   return (
-    <OrNotApplicable check={check}>
-      <DateField
-        hideLabel
-        size="glove"
-        label={title}
-        precision={check.point.monthOnly ? 'month' : 'day'}
-        value={typeof given.value === 'string' && given.value !== 'na' ? given.value : null}
-        onChange={(value) => change(check, { value })}
-        testID="answer-input"
-      />
-    </OrNotApplicable>
+    <>
+      <OrNotApplicable check={check}>
+        <AnswerButton
+          {...verdictLook[failsByRecord ? 'nok' : 'ok']}
+          label={t('known.confirm', { date: formatDay(onRecord.expiresOn, language) })}
+          chosen={value === offered}
+          onPress={confirm}
+          style={null}
+          testID="answer-on-record"
+        />
+      </OrNotApplicable>
+      {typing || differs ? (
+        field
+      ) : (
+        <Button
+          variant="tint"
+          size="min"
+          label={t('known.otherDate')}
+          onPress={typeAnother}
+          testID="other-date"
+        />
+      )}
+      {differs && note(t('known.worseDecides'))}
+    </>
   );
 }
 
@@ -38,6 +105,7 @@ function DateSettings() {
   const label = t('templates.field.dateRule');
   return (
     <>
+      <DocumentTie />
       <Field label={label}>
         <ChipGroup
           label={label}

@@ -19,6 +19,7 @@ import { useEditorState } from '../templates/editor/editor-context';
 import { useItemId, useItemProblem } from '../templates/form/ItemForm';
 import { PointNumber, PointSwitch, PointText } from '../templates/form/PointInputs';
 import { LimitInput } from '../templates/formulas/LimitInput';
+import { LastReading } from './LastReading';
 import type { AnswerInputProps, CheckOfType, PointView } from './point-view';
 import { ReportWorking, Working } from './Working';
 
@@ -71,6 +72,7 @@ function NumberFeedback({ check }: { check: CheckOfType<'number'> }) {
       />
       <Working check={check} />
       {number === 0 && <SkippedSections pointId={check.point.id} />}
+      {check.lastReading && <LastReading check={check} value={number} />}
     </>
   );
 }
@@ -106,11 +108,21 @@ export function NumberSettings({ decimalsHint }: { decimalsHint?: string }) {
   );
 }
 
+function TypedNumberSettings() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NumberSettings />
+      <PointSwitch field="odometer" hint={t('templates.hint.odometer')} />
+    </>
+  );
+}
+
 export const numberView: PointView<'number'> = {
   icon: 'numeric',
   Input: NumberAnswer,
   Feedback: NumberFeedback,
   answeredByVerdict: false,
-  Settings: NumberSettings,
+  Settings: TypedNumberSettings,
   ReportDetail: ReportWorking,
 };

@@ -10,6 +10,7 @@ import {
   type RecordKind,
   type RecordOf,
   type Submission,
+  type Unit,
   type Visit,
 } from '@loadgate/shared';
 import { sql } from 'drizzle-orm';
@@ -21,6 +22,7 @@ import { lastRestoredAt } from '../../models/restores.table';
 import { criticalSightingsAt, sightingsOfReports, type NamedSighting } from '../defects/cited-defects';
 import { recordJson, tableOf } from '../master-data/record-store';
 import { ownFieldsOf } from '../own-fields/read-own-fields';
+import { lastReadingsOf, type StoredReadings } from '../reports/last-readings';
 
 const CITED_IDS = [
   'id',
@@ -70,6 +72,8 @@ export interface Cited {
   followed: (Visit & { orgId: string }) | null;
   /** Of the critical defects that its truck, trailer and driver had when it was made. */
   criticalSightings: OpenDefect[];
+  /** In its branch, before it was made. */
+  readings: Record<Unit, StoredReadings | null>;
   recheckedSightings: NamedSighting[];
   templateOrgId: string | null;
   /** When the version of that number was published. */
@@ -151,6 +155,9 @@ const blockedDrivers = sql`array(
 
 const holderIds = sql`array[${idOf('vehicles', 'vehicleId')}, ${idOf('vehicles', 'trailerId')}, ${idOf('drivers', 'driverId')}]`;
 
+const readingsBefore = (field: keyof Citation) =>
+  lastReadingsOf(idOf('vehicles', field), sql`branch_id = c."branchId" and effective_at <= c."effectiveAt"`);
+
 const columns = sql.raw(
   [...CITED_IDS, 'orgId', 'authorId', 'followsId'].map((name) => `"${name}" uuid`).join(', '),
 );
@@ -181,6 +188,7 @@ const selectCited = prepared<Cited, { citations: string }>(
      from inspections where id = c."followsId") as followed,
     ${criticalSightingsAt(sql`c."branchId"`, holderIds, sql`c."effectiveAt"`)} as "criticalSightings",
     ${sightingsOfReports(sql`c."branchId"`, sql`c."recheckedIds"`)} as "recheckedSightings",
+    json_build_object('vehicle', ${readingsBefore('vehicleId')}, 'trailer', ${readingsBefore('trailerId')}) as readings,
     (select org_id from templates where id = c."templateId") as "templateOrgId",
     (select published_at::text from template_versions where template_id = c."templateId" and version = c."templateVersion") as "publishedAt",
     ${lastRestoredAt} as "restoredAt",

@@ -1,14 +1,15 @@
 import {
   answerKey,
   countedCheckOf,
+  countFreshAnswers,
+  flagInspection,
   isTurnedAway,
   NO_DRIVER,
   NO_TEMPLATE,
   observe,
   plateKey,
+  readingsIn,
   snapshotOf,
-  countFreshAnswers,
-  flagInspection,
 } from '@loadgate/shared';
 import type { actions, alerts } from '../../models/follow-up.table';
 import type {
@@ -70,6 +71,7 @@ function nokCounts(judged: Judged) {
 function summaryOf(judged: Judged): InspectionRows['inspection'] {
   const { submission, records, template, judgement, authorId, receivedAt } = judged;
   const { vehicle, trailer, carrier, driver, depot } = judgement.facts;
+  const readings = readingsIn(judgement.checks);
   return {
     id: submission.id,
     ...ownerOf(judged),
@@ -87,6 +89,7 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     submittedAt: new Date(submission.submittedAt),
     receivedAt,
     result: judgement.result,
+    readings: readings.length > 0 ? readings : undefined,
     findingCount: judgement.findings.length,
     plate: vehicle.plate,
     plateKey: plateKey(vehicle.plate),

@@ -107,6 +107,9 @@ function judgeByRecords(
     template,
     currentFacts: factsFrom({ ...records, ownFields: fieldsUsedBy(template.sections, records.ownFields) }),
     lookalikes: records.lookalikes,
+    lastReadings: (['vehicle', 'trailer'] as const).flatMap((unit) =>
+      (records.readings[unit] ?? []).map((reading) => ({ ...reading, unit })),
+    ),
     standing: { ...combinationOf(records), defects: joinSightings(records.criticalSightings) },
     citedDefect: namedDefects(records.recheckedSightings, combinationOf(records)),
     timezone: records.branch.timezone,
@@ -121,6 +124,7 @@ function judgeByRecords(
   const ownCopy = {
     currentFacts: judgement.facts,
     lookalikes: { vehicles: [], drivers: [] },
+    lastReadings: undefined,
     standing: undefined,
     carry: undefined,
   };

@@ -9,6 +9,7 @@ import { vehicles } from '../../models/master-data.table';
 import { inBranchesOf, type Caller } from '../access/policy';
 import { openDefectBytes, openDefectsOf } from '../defects/open-defects';
 import { isoInstant, liveIn } from '../master-data/record-store';
+import { lastReadingsOf } from '../reports/last-readings';
 import { rowsThatFit } from '../support/page-bytes';
 import type { QueryOf } from '../support/request-types';
 import { resumeRound, writtenSince } from './rounds';
@@ -45,14 +46,15 @@ async function lastResults(db: Db, caller: Caller, wanted: SQL | undefined, limi
   }
   const { rows } = await db.execute<Omit<VehicleHistory, 'openDefects'>>(sql`
     select ${vehicles.id}, ${inspections.id} as "inspectionId", ${inspections.result},
-      ${isoInstant(inspections.effectiveAt)} as "submittedAt"
+      ${isoInstant(inspections.effectiveAt)} as "submittedAt",
+      ${lastReadingsOf(sql`${vehicles.id}`, inBranchesOf(caller, inspections))} as readings
     from ${vehicles}, lateral (
       ${lastAs(inspections.vehicleId, 'vehicle_id')} union all ${lastAs(inspections.trailerId, 'trailer_id')}
       order by effective_at desc, received_at desc limit 1
     ) ${inspections}
     where ${and(liveIn('vehicles', caller.orgId), wanted)}
     order by ${vehicles.id} limit ${limit}`);
-  return rows;
+  return rows.map((row) => ({ ...row, readings: row.readings ?? undefined }));
 }
 
 /** The first vehicles, each with its worst defects, as far as they fit in a page. */

@@ -5,9 +5,11 @@ import { calculatedLimits, judgeCalculation, resultOfWorked } from '../formulas/
 import { formulaColumn, formulaSchema, numberPoint, quantityText } from './number';
 import { definePointType } from './point-rules';
 
+const withoutOdometer = <Parts extends { odometer?: unknown }>({ odometer, ...others }: Parts) => others;
+
 /** A number that nobody types. Its limits, unit and columns are those of a number; its decimals are only for show. */
 export const calculatedPoint = definePointType(
-  { formula: formulaSchema, ...numberPoint.settings },
+  { formula: formulaSchema, ...withoutOdometer(numberPoint.settings) },
   {
     needsValue: false,
     computesValue: true,
@@ -28,7 +30,7 @@ export const calculatedPoint = definePointType(
     },
     requirementText: numberPoint.requirementText,
     problemText: (_point, problem, { t }) => (problem === 'unanswered' ? t('calculation.waits') : undefined),
-    settingTexts: { formula: (formula) => formula ?? '', ...numberPoint.settingTexts },
+    settingTexts: { formula: (formula) => formula ?? '', ...withoutOdometer(numberPoint.settingTexts) },
 
     canFail: numberPoint.canFail,
     *publishingProblems(point) {
@@ -40,7 +42,7 @@ export const calculatedPoint = definePointType(
     unit: numberPoint.unit,
 
     texts: {},
-    columns: { formula: formulaColumn('formula'), ...numberPoint.columns },
+    columns: { formula: formulaColumn('formula'), ...withoutOdometer(numberPoint.columns) },
     columnAtFault: { ...numberPoint.columnAtFault, formulaMissing: 'formula' },
   },
 );

@@ -23,6 +23,8 @@ const settings = {
     .optional(),
   /** Turns the limits round: at most `min` or at least `max` passes, as for the fill level against surge. */
   outsideLimits: z.boolean().optional(),
+  /** It is held against the truck's last reading. */
+  odometer: z.boolean().optional(),
 };
 type Settings = z.infer<z.ZodObject<typeof settings>>;
 type NumberSetting = 'min' | 'max' | 'decimals';
@@ -103,6 +105,7 @@ export const numberPoint = definePointType(settings, {
     maxFormula: (formula) => formula ?? '',
     unreadable: (texts) => Object.values(texts ?? {}).join(' · '),
     outsideLimits: yesNoText,
+    odometer: yesNoText,
   },
 
   canFail: (point) => hasLimit(point, 'min') || hasLimit(point, 'max'),
@@ -126,6 +129,7 @@ export const numberPoint = definePointType(settings, {
     minFormula: formulaColumn('minFormula'),
     maxFormula: formulaColumn('maxFormula'),
     outsideLimits: flagColumn('outsideLimits'),
+    odometer: flagColumn('odometer'),
   },
   columnAtFault: { minAboveMax: 'min', outsideNeedsRange: 'outsideLimits' },
 });

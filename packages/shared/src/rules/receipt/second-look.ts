@@ -1,6 +1,7 @@
-import type { Facts } from '../../types/facts.types';
+import type { Facts, LastReading } from '../../types/facts.types';
 import type { Answer, Finding, Stop } from '../../types/inspection.types';
 import type { Template } from '../../types/template.types';
+import { datesText } from '../../wording/known-wording';
 import {
   futureDateText,
   unknownCountWording,
@@ -13,6 +14,7 @@ import { unitsOf } from '../conditions';
 import { unknownCounts, type Count } from '../counts';
 import { evaluateInspection, findingOf, type Check } from '../evaluate';
 import { fitsBranch, fitsUnits } from '../facts';
+import { latestReadings } from '../known/odometer';
 import { reservedFinding } from '../record-findings';
 import { fitsLoad, loadsOf } from '../templates/choosing';
 import { identityFindings, type Lookalikes } from './identity-findings';
@@ -30,6 +32,8 @@ export interface ServerRecords {
   /** The facts as the server's records give them now. */
   currentFacts: Facts;
   lookalikes: Lookalikes;
+  /** The last odometer readings before this inspection. */
+  lastReadings?: LastReading[];
 }
 
 interface Seen {
@@ -63,22 +67,29 @@ const futureDateFindings = (checks: readonly Check[]): Finding[] =>
     .filter(({ problems }) => problems.includes('futureDate'))
     .map((check) => ({ ...findingOf(check), explanation: futureDateText() }));
 
-/** The report's own working has the tablet's numbers, so a NOK that only the records give brings theirs. */
+/** The report's own working has the tablet's numbers and dates, so a NOK that only the records give brings theirs. */
 function withWorking(findings: Finding[], checks: readonly Check[]): Finding[] {
-  const calculated = new Map(checks.flatMap((check) => (check.calculation ? [[check.key, check]] : [])));
+  const calculated = new Map(
+    checks.flatMap((check) => (check.calculation || check.onRecord ? [[check.key, check]] : [])),
+  );
   return findings.map((finding) => {
     const check = calculated.get(answerKey(finding.pointId, finding.instance));
-    return check ? { ...finding, explanation: byRecordsText(check) } : finding;
+    return check
+      ? { ...finding, explanation: check.onRecord ? datesText(check) : byRecordsText(check) }
+      : finding;
   });
 }
 
 /** Judges the answers again, by the server's own records and date. */
 export function secondLook(
   seen: Seen,
-  { template, currentFacts, lookalikes }: ServerRecords,
+  { template, currentFacts, lookalikes, lastReadings = [] }: ServerRecords,
 ): { findings: Finding[]; uncounted: Count[] } {
   const { facts: shown, answers, day, stopped } = seen;
-  const recorded = recordedFacts(shown, currentFacts);
+  const recorded = {
+    ...recordedFacts(shown, currentFacts),
+    lastReadings: latestReadings([...lastReadings, ...(shown.lastReadings ?? [])]),
+  };
   const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
   const { groups, checks, findings: found } = evaluateInspection(byRecords);
   const findings = withWorking(found, checks);

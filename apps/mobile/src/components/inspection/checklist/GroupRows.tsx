@@ -1,5 +1,6 @@
 import {
   addRepeat,
+  compartmentLoadText,
   instanceText,
   LIMITS,
   localize,
@@ -18,6 +19,7 @@ export function GroupHeading({ group, removable }: { group: CheckGroup; removabl
   const { reader } = useChecklistTools();
   const { section, instance } = group;
   const checks = group.checks.filter(({ point }) => takesAnswer(point));
+  const load = useChecklistState(({ facts }) => compartmentLoadText(facts, instance, reader));
   const done = useChecklistState(
     (state) => checks.filter(({ key }) => state.checks.get(key)?.problems.length === 0).length,
   );
@@ -28,6 +30,7 @@ export function GroupHeading({ group, removable }: { group: CheckGroup; removabl
           {localize(section.title, reader.languages)}
         </Text>
         {instance && <Badge tone="primary" label={instanceText(instance, reader)} />}
+        {!!load && <Badge label={load} testID="compartment-load" />}
       </Row>
       {checks.length > 0 && (
         <Text variant="label" color={done === checks.length ? 'ok' : 'muted'}>

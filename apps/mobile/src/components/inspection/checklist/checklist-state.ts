@@ -19,6 +19,7 @@ export const FILTERS: Record<PointFilter, (check: Check) => boolean> = {
 
 export interface ChecklistState {
   template: InspectionInput['template'];
+  facts: InspectionInput['facts'];
   hasTrailer: boolean;
   evaluation: Evaluation;
   moreMayFollow: boolean;
@@ -67,6 +68,7 @@ export function judgeChecklist(input: InspectionInput, previous?: ChecklistState
   );
   return {
     template: input.template,
+    facts: input.facts,
     hasTrailer: input.facts.trailer !== null,
     evaluation,
     moreMayFollow: morePointsMayFollow(input.template.sections, input.facts, evaluation.checks),

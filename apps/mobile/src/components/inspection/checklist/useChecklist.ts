@@ -2,7 +2,7 @@ import {
   emptyAnswer,
   evaluateInspection,
   followsOthers,
-  judgeValue,
+  judgeAnswer,
   type Answer,
   type Check,
   type InspectionInput,
@@ -44,8 +44,13 @@ export function useChecklist({ template, facts, defects, evaluatedOn, defaultAns
 
     /** Changes an answer without computing the verdicts again. Call `judge` afterwards. */
     function enter(check: Check, changes: Partial<DraftAnswer>) {
-      const verdictOf = ({ value }: Answer) =>
-        judgeValue(check.point, value, latest.current.evaluatedOn).verdict;
+      const scope = {
+        today: latest.current.evaluatedOn,
+        facts: latest.current.facts,
+        instance: check.instance,
+        earlier: () => [],
+      };
+      const verdictOf = (answer: Answer) => judgeAnswer(check.point, answer, scope).verdict;
       const before = answerTo(check);
       const now = { ...before, ...changes };
       // Whatever is entered now makes the answer this inspector's own.

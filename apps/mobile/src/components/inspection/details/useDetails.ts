@@ -1,9 +1,9 @@
-import { hasUnansweredGap, type Draft, hasUnreadableValue } from '@loadgate/offline';
+import { hasUnansweredGap, hasUnreadableValue, withLastReadings, type Draft } from '@loadgate/offline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/types';
-import { device, useMasterData, usePreference, useSession } from '../../../stores';
+import { device, useBranchInspections, useMasterData, usePreference, useSession } from '../../../stores';
 import { toast } from '../../common';
 import { usePosition } from '../steps/usePosition';
 import { openTurnAway } from '../turn-away/open-turn-away';
@@ -15,6 +15,7 @@ export function useDetails(draft: Draft | undefined) {
   const navigation = useNavigation<ScreenProps<'InspectionDetails'>['navigation']>();
   const { t } = useTranslation();
   const master = useMasterData();
+  const inspections = useBranchInspections();
   const activeBranchId = useSession((session) => session.activeBranch?.id ?? '');
   const branchId = draft?.branchId ?? activeBranchId;
   const [depotId, rememberDepot] = usePreference(`depot.${branchId}`);
@@ -35,7 +36,10 @@ export function useDetails(draft: Draft | undefined) {
     setChecked(true);
     if (!ready) return;
     device().drafts.update(draft.id, {
-      facts,
+      facts: withLastReadings(facts, template, fields, {
+        history: device().master.history.getState(),
+        inspections,
+      }),
       template,
       templateVehicleTypes,
       templateLoads,

@@ -34,7 +34,9 @@ export function PointSwitch({ field, ...rest }: InputProps<FieldHolding<boolean>
 export function PointText({
   field,
   ...rest
-}: InputProps<Exclude<FieldHolding<string>, 'id' | 'type' | 'sheetId' | 'about'>>) {
+}: InputProps<
+  Exclude<FieldHolding<string>, 'id' | 'type' | 'sheetId' | 'about' | 'documentTypeId' | 'documentOf'>
+>) {
   const { t } = useTranslation();
   const [value = '', change] = useItemField(field);
   return (

@@ -14,7 +14,7 @@ import { useMasterData, useSession } from '../../../stores';
 /** Puts a field's value in words. A condition may name a point of either list of sections. */
 export function useFieldText(sections: readonly Section[], others?: readonly Section[]) {
   const reader = useReader();
-  const { sheets, products, ownFields } = useMasterData();
+  const { sheets, products, ownFields, documentTypes } = useMasterData();
   const branches = useSession((session) => session.branches);
 
   return useMemo(() => {
@@ -24,7 +24,7 @@ export function useFieldText(sections: readonly Section[], others?: readonly Sec
       nameOf: (id: string) =>
         branches.find((branch) => branch.id === id)?.name ??
         products.get(id)?.name ??
-        (localize(sheets.get(id)?.title, reader.languages) || undefined),
+        (localize(sheets.get(id)?.title ?? documentTypes.get(id)?.name, reader.languages) || undefined),
     };
     const textOf = (holder: FieldHolder, field: TemplateField, languages = reader.languages) =>
       templateFieldText(holder, field, names, { ...reader, languages });
@@ -42,5 +42,5 @@ export function useFieldText(sections: readonly Section[], others?: readonly Sec
       return { first, second, language: language === reader.language ? undefined : language };
     }
     return { textOf, compare };
-  }, [sections, others, reader, sheets, products, ownFields, branches]);
+  }, [sections, others, reader, sheets, products, ownFields, documentTypes, branches]);
 }
