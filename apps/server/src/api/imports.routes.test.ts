@@ -33,6 +33,50 @@ const addDriver = (fullName, licenceNo) =>
   api.drivers.create({ body: { fullName, licenceNo, licenceExpiry: '2030-01-01', carrierId: carrier.id } });
 const tankers = () => ({ defaults: { carrierId: carrier.id, type: 'tanker' } });
 
+describe('tanks and densities', () => {
+  const capacities = async () => (await stored('vehicles')).map(({ compartmentLitres }) => compartmentLitres);
+
+  it('reads capacities from one cell, in order, and takes its own export back unchanged', async () => {
+    const cells = ['5000/7000', '"5 000, 7 000"', '5/7 m³', '5000 L + 7000 L', '5000/7000/0'];
+    const file = [
+      'Plate,Compartment capacities',
+      ...cells.map((cell, row) => `T-${row},${cell}`),
+      'U-1,5000//7000',
+    ];
+    expect(faults(await commit('vehicles', file.join('\n'), tankers()))).toEqual(['7 compartmentLitres']);
+    expect(await capacities()).toEqual(cells.map(() => [5000, 7000]));
+    for (const format of TABLE_FORMATS) {
+      const { bytes } = await api.imports.export({ params: { kind: 'vehicles' }, query: { format } });
+      expect(tally(await preview('vehicles', bytes))).toEqual([0, 0, 5, 0]);
+    }
+    expect(tally(await preview('vehicles', 'Plate,compartmentLitres\nT-0,7000/5000'))).toEqual([0, 1, 0, 0]);
+  });
+
+  it('reads numbered columns, and refuses a gap or another count', async () => {
+    const file =
+      'Plate,Compartments,Comp 1,Comp 2,Comp 3\nA-1,2,5000,7000,\nA-2,,5000,,9000\nA-3,3,5000,7000,';
+    expect(faults(await commit('vehicles', file, tankers()))).toEqual([
+      '3 compartment:2',
+      '4 compartmentLitres',
+    ]);
+    expect(await capacities()).toEqual([[5000, 7000]]);
+    const refused = await errorOf(addVehicle('B-1', { compartments: 3, compartmentLitres: [5000] }));
+    expect(refused.fields).toHaveProperty('compartmentLitres');
+  });
+
+  it('takes 840 for 0.84 only where the file or the user says that it is in kg/m³', async () => {
+    const unclear = await preview('products', 'Name,Density\nDiesel,840\nPetrol,"0,745"');
+    expect(faults(unclear)).toEqual(['2 densityKgPerLitre']);
+    await commit('products', 'Name,Density\nDiesel,840', { answers: { [unclear.questions[0].id]: 'yes' } });
+    await commit('products', 'Name,Density (kg/m³)\nJet,804\nPetrol,0.745 kg/L');
+    expect((await stored('products')).map(({ densityKgPerLitre }) => densityKgPerLitre)).toEqual([
+      0.84, 0.804, 0.745,
+    ]);
+    const refused = await errorOf(api.products.create({ body: { name: 'Oil', densityKgPerLitre: 840 } }));
+    expect(refused.fields).toHaveProperty('densityKgPerLitre');
+  });
+});
+
 describe('field cases', () => {
   it('separators and encodings give identical records', async () => {
     const texts = [
