@@ -14,6 +14,7 @@ import { serve } from './memory-route';
 import { alreadyHas, apiError, found, requireRevision, sha256Of, worksIn } from './memory-state';
 import type { MemoryState, RecordRow, SyncedRecord } from './memory-state';
 import { freeKeyFor, labelIn, settledChoices } from '../rules/own-fields/definitions';
+import { ownFieldSchema } from '../types/own-field.types';
 
 const EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
 
@@ -28,7 +29,7 @@ export function recordHandlers(state: MemoryState) {
     return record;
   }
 
-  function save(entity: SyncEntity, fields: object) {
+  function save(entity: Exclude<SyncEntity, 'ownFields'>, fields: object) {
     const record = masterRecordsSchema.shape[entity].element.parse(fields);
     if ('carrierId' in record && records.get(record.carrierId)?.removed !== false)
       throw apiError(422, 'unknownReference');
@@ -93,7 +94,7 @@ export function recordHandlers(state: MemoryState) {
         choices: settledChoices(body.choices, [], 'en'),
       };
       const key = body.key ?? freeKeyFor(field, state.liveRecords('ownFields'));
-      return save('ownFields', { ...field, key, ...state.stamp(body.id) });
+      return store('ownFields', ownFieldSchema.parse({ ...field, key, ...state.stamp(body.id) }));
     }),
     serve(routes.templates.create, ({ body }) => saveDraft({ ...body, ...state.stamp(body.id) }, 1)),
     serve(routes.templates.get, ({ params }) => newestTemplate(params.id)),

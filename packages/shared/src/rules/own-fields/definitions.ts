@@ -56,7 +56,7 @@ export function settledChoices(
 }
 
 /** `key` names a text under `field.custom`. */
-export interface OwnFieldProblem {
+interface OwnFieldProblem {
   path: (string | number)[];
   key: 'nameInOneLanguage' | 'fieldKeyTaken' | 'labelTwice' | 'noChoices';
 }

@@ -1,20 +1,16 @@
 import { z } from 'zod';
 import { calendarDateSchema, nameSchema } from '../../types/common.types';
-import {
-  OWN_FIELD_KINDS,
-  type FactHolder,
-  type OwnField,
-  type OwnFieldFact,
-  type OwnFieldKind,
-  type OwnValue,
-  type OwnValues,
+import type {
+  FactHolder,
+  OwnField,
+  OwnFieldFact,
+  OwnFieldKind,
+  OwnValue,
+  OwnValues,
 } from '../../types/own-field.types';
 
 /** Within it, a spreadsheet keeps a whole number's every digit. */
-export const LARGEST_OWN_NUMBER = 1e12;
-
-export const takesOwnFields = (kind: string): kind is OwnFieldKind =>
-  OWN_FIELD_KINDS.some((each) => each === kind);
+const LARGEST_OWN_NUMBER = 1e12;
 
 /** `unit` is the vehicle or trailer that a repeat is about. */
 export const kindOfHolder = (holder: FactHolder | 'unit'): OwnFieldKind =>
