@@ -27,7 +27,7 @@ export { chosenAtGate } from './inspections/draft-facts';
 export { followUpsOf } from './inspections/follow-ups';
 export { needsManager, type LocalInspection, type QueueState, type UploadState } from './inspections/queue';
 export { SIGNERS, statementOf, statementOn, validSignatures, type Signer } from './inspections/signatures';
-export { strandedDefects, type StrandedDefect } from './inspections/stranded-defects';
+export { strandedDefects, withoutDefect, type StrandedDefect } from './inspections/stranded-defects';
 export {
   askedGaps,
   attributeQuestions,

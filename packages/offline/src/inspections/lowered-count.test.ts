@@ -1,6 +1,6 @@
 import { sampleAnswer, sampleFacts, samplePoint } from '@loadgate/shared/testing';
 import { expect, test } from 'vitest';
-import { strandedDefects } from './stranded-defects';
+import { strandedDefects, withoutDefect } from './stranded-defects';
 
 const sections = [
   { id: 'main', title: {}, points: [samplePoint('howMany', { type: 'number' })] },
@@ -8,7 +8,11 @@ const sections = [
     id: 'items',
     title: {},
     repeat: { kind: 'manual' as const, countFrom: 'howMany' },
-    points: [samplePoint('seal'), samplePoint('mass', { type: 'number', minFormula: '2 * 3' })],
+    points: [
+      samplePoint('seal'),
+      samplePoint('mass', { type: 'number', minFormula: '2 * 3' }),
+      samplePoint('twice', { type: 'calculated', formula: '${mass} * 2', max: 20 }),
+    ],
   },
 ];
 
@@ -24,4 +28,12 @@ test('lowering the number of items strands their NOKs, those against a calculate
   expect(stranded(1, 'seal', 'nok')).toEqual([['seal|2', 2]]);
   expect(stranded(0, 'mass', 5)).toEqual([['mass|2', 2]]);
   expect(stranded(0, 'mass', 6)).toEqual([]);
+});
+
+test('a calculated NOK is stranded before it has a comment, and is withdrawn with its inputs', () => {
+  const answers = [sampleAnswer('howMany', 1), sampleAnswer('mass', 11, { instance: '2' })];
+  const input = { template: { sections }, facts: sampleFacts(), answers, evaluatedOn: '2027-01-10' };
+  const defects = strandedDefects(input);
+  expect(defects.map(({ key }) => key)).toEqual(['twice|2']);
+  expect(strandedDefects({ ...input, answers: defects.reduce(withoutDefect, answers) })).toEqual([]);
 });

@@ -17,7 +17,10 @@ import {
   type Section,
 } from '@loadgate/shared';
 
-export type StrandedDefect = Pick<Check, 'key' | 'point' | 'instance' | 'answer'>;
+export type StrandedDefect = Pick<Check, 'key' | 'point' | 'instance' | 'answer'> & {
+  /** A calculated NOK is withdrawn with the answers that it comes from. */
+  inputKeys?: string[];
+};
 
 /** An axle, compartment, unit or item that is no longer there, read back from its key. */
 function formerInstance({ repeat }: Section, { instance: key }: Answer): Instance | undefined {
@@ -71,36 +74,62 @@ function factsAllow(section: Section, point: Point, instance: Instance | undefin
   return [section, point].every(({ condition }) => judgeCondition(condition, scope) !== false);
 }
 
-/** A calculated verdict needs its whole item, so the answers are judged again as if no number of items were given. */
-function noksOfAllItems(input: InspectionInput): Set<string> {
+/**
+ * The NOKs of the items beyond a lowered number. A calculated verdict needs its whole item, so the answers are judged
+ * again as if no number of items were given.
+ */
+function noksOfDroppedItems(input: InspectionInput, passesOf: ReturnType<typeof passesIn>): StrandedDefect[] {
   const countPoints = new Set(input.template.sections.flatMap((section) => countPointOf(section) ?? []));
-  if (countPoints.size === 0) return new Set();
+  if (countPoints.size === 0) return [];
   const answers = input.answers.filter(({ pointId }) => !countPoints.has(pointId));
-  const { checks } = evaluateInspection({ ...input, answers });
-  return new Set(checks.flatMap(({ key, verdict }) => (verdict === 'nok' ? key : [])));
+  const given = new Set(answers.map(({ pointId, instance }) => answerKey(pointId, instance)));
+  return evaluateInspection({ ...input, answers }).groups.flatMap(({ section, instance, checks }) => {
+    const isDropped = countPointOf(section) && (instance?.number ?? 0) > passesOf(section).length;
+    if (!isDropped || !checks.some(({ key }) => given.has(key))) return [];
+    const others = checks.flatMap((check) =>
+      check.verdict === 'nok' || check.answer.beforeRepair ? [] : check.key,
+    );
+    return checks
+      .filter(({ verdict }) => verdict === 'nok')
+      .map(({ key, point, answer }) => ({
+        key,
+        point,
+        instance,
+        answer,
+        ...(point.type === 'calculated' && { inputKeys: others }),
+      }));
+  });
 }
 
 /**
- * The NOKs on points that other facts or a lower number of items have taken away since, such as compartment 6 of a tanker that now has 4.
- * The evaluation no longer sees them, so the truck would be cleared with a defect that somebody saw.
+ * The NOKs on points that other facts or a lower number have taken away since, such as compartment 6 of a tanker that
+ * now has 4. The evaluation no longer sees them, so the truck would be cleared with a defect that somebody saw.
  */
 export function strandedDefects({ template, facts, answers, evaluatedOn }: InspectionInput) {
-  const itemNoks = noksOfAllItems({ template, facts, answers, evaluatedOn });
-  const passesOf = passesIn({ template, facts, answers, evaluatedOn });
+  const input = { template, facts, answers, evaluatedOn };
+  const passesOf = passesIn(input);
   const points = new Map(
     template.sections.flatMap((section) => {
       const instances = passesOf(section);
       return section.points.map((point) => [point.id, { section, point, instances }] as const);
     }),
   );
-  return answers.flatMap((answer): StrandedDefect[] => {
+  const typed = answers.flatMap((answer): StrandedDefect[] => {
     const asked = points.get(answer.pointId);
     const key = answerKey(answer.pointId, answer.instance);
-    if (!asked || !(itemNoks.has(key) || wasNok(asked.point, answer, evaluatedOn))) return [];
+    if (!asked || !wasNok(asked.point, answer, evaluatedOn)) return [];
     const { section, point, instances } = asked;
     const present = instances.filter((instance) => (instance?.key ?? '') === answer.instance);
     if (present.some((instance) => factsAllow(section, point, instance, facts))) return [];
     const instance = present[0] ?? formerInstance(section, answer);
     return [{ key, point, instance, answer: beforeRepairOf(answer) }];
   });
+  return [
+    ...new Map(
+      [...typed, ...noksOfDroppedItems(input, passesOf)].map((defect) => [defect.key, defect]),
+    ).values(),
+  ];
 }
+
+export const withoutDefect = (answers: readonly Answer[], { key, inputKeys = [] }: StrandedDefect) =>
+  answers.filter(({ pointId, instance }) => ![key, ...inputKeys].includes(answerKey(pointId, instance)));

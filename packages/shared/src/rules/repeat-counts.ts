@@ -8,7 +8,7 @@ import { type Judgement, refuse, type TemplateProblemKind } from './points/point
 
 /** How often a section is checked, as the editor and a spreadsheet put it. */
 export const REPEAT_CHOICES = ['none', ...REPEAT_KINDS, 'counted'] as const;
-export type RepeatChoice = (typeof REPEAT_CHOICES)[number];
+type RepeatChoice = (typeof REPEAT_CHOICES)[number];
 
 /** The id of the point that gives the number of items. Empty while none is chosen. */
 export const countPointOf = ({ repeat }: Pick<Section, 'repeat'>) =>

@@ -101,3 +101,36 @@ test('a scan shows what its pattern accepts and cannot be good for the day, and 
     expect(screen.queryByTestId(`point-${field}-field`)).toBeNull();
   await screen.findByText('Draft of version 2 · Saved', {}, { timeout: 10_000 });
 });
+
+test('a limit is calculated from menus, or typed where they cannot express it, and the number comes back', async () => {
+  const { fleet, tablet } = await startTestDevice({ role: 'manager' });
+  const params = { id: fleet.template.id };
+  renderScreens({ TemplateEditor: TemplateEditorScreen }, { ...params, pointId: 'tyres' });
+
+  fireEvent.press(await screen.findByTestId('point-type-number'));
+  fireEvent.changeText(screen.getByTestId('point-max-field'), '40');
+  fireEvent.press(screen.getByTestId('max-kind-calculated'));
+  fireEvent.press(await screen.findByText('Vehicle’s permitted mass'));
+  fireEvent.press(screen.getByTestId('formula-*'));
+  fireEvent.press(await screen.findByTestId('option-constant'));
+  fireEvent.changeText(screen.getByTestId('constant-field'), '0,97');
+  fireEvent.press(screen.getByTestId('constant-done'));
+  expect(screen.getByTestId('formula-words')).toHaveTextContent('Vehicle’s permitted mass times 0.97');
+
+  await waitFor(() => expect(screen.getByText('Draft of version 2 · Saved')).toBeTruthy(), {
+    timeout: 10_000,
+  });
+  const [point] = (await tablet.device.api().templates.get({ params })).sections[0].points;
+  expect([point.max, point.maxFormula]).toEqual([undefined, '${vehicle.permittedMassKg} * 0.97']);
+
+  fireEvent.press(screen.getByTestId('formula-mode'));
+  fireEvent.changeText(screen.getByTestId('formula-text'), 'abs(${vehicle.axles})');
+  expect(screen.getByTestId('formula-words')).toHaveTextContent(
+    'Absolute value of vehicle’s number of axles',
+  );
+  expect(screen.queryByTestId('formula-mode')).toBeNull();
+
+  fireEvent.press(screen.getByTestId('max-kind-constant'));
+  expect(screen.getByTestId('point-max-field')).toHaveDisplayValue('40');
+  await screen.findByText('Draft of version 2 · Saved', {}, { timeout: 10_000 });
+});

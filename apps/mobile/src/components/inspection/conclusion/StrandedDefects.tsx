@@ -1,5 +1,5 @@
-import type { StrandedDefect } from '@loadgate/offline';
-import { answerKey, checkTitle, LIMITS } from '@loadgate/shared';
+import { type StrandedDefect, withoutDefect } from '@loadgate/offline';
+import { checkTitle, LIMITS } from '@loadgate/shared';
 import { useReader } from '../../../hooks/useReader';
 import { device } from '../../../stores';
 import { Callout, confirm, Text } from '../../common';
@@ -17,7 +17,7 @@ export function StrandedDefects({ draftId, defects }: { draftId: string; defects
     if (!(await confirm({ ...question, confirmLabel: label, destructive: true }))) return;
     const note = t('inspection.stranded.note', { defect: describe(defect) });
     device().drafts.update(draftId, ({ answers, comment }) => ({
-      answers: answers.filter(({ pointId, instance }) => answerKey(pointId, instance) !== defect.key),
+      answers: withoutDefect(answers, defect),
       comment: [comment, note].filter(Boolean).join('\n').slice(0, LIMITS.longText),
     }));
   }
