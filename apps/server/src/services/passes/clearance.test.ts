@@ -209,9 +209,13 @@ describe('the feed of passes', () => {
 });
 
 // Last, since a restore is the whole server's.
-it('ends every earlier pass at a restore, also one that arrives afterwards', async () => {
+it('ends every earlier pass at a restore, also one that arrives afterwards, by any clock', async () => {
   const { submit, ask } = await openGate();
   await recordRestore(server.ctx.db);
   await submit(at(1));
   expect(await ask()).toMatchObject({ cleared: false, reason: 'voided', detail: 'restored' });
+
+  // As a tablet whose clock is a day ahead sends it again.
+  await submit({ ...at(-24 * 60), origin: { recordsAsOf: minutesAgo(30), earlierResult: 'pass' } });
+  expect(await ask()).toMatchObject({ cleared: false, detail: 'restored' });
 });

@@ -1,4 +1,5 @@
 import { sampleImage, samplePoint } from '@loadgate/shared/testing';
+import { checkClearances, readServer } from './pass-promises';
 import type { World } from './world';
 
 const keep = (table: Map<string, object>, record) => void table.set(record.id, record);
@@ -58,6 +59,29 @@ export const officeSteps = {
     const params = { id: fleet.template.id };
     await templates.update({ params, body: { sections: [{ ...section, points }] } });
     keep(records.templates, await templates.publish({ params }));
+  },
+
+  'ask for clearances': checkClearances,
+
+  async 'void a report'(world: World) {
+    const report = world.chance.pick((await readServer(world)).slice(0, 4));
+    if (!report) return;
+    await world.org.manager.api.reports.void({ params: report, body: { reason: 'Wrong truck' } });
+    world.excused.add(report.id);
+    await checkClearances(world);
+  },
+
+  async 'close or reopen an action'(world: World) {
+    const { actions } = world.org.manager.api;
+    const action = world.chance.pick(
+      (await actions.list()).items.filter(({ pointId }) => pointId === 'tyres'),
+    );
+    if (!action) return;
+    const status = action.status === 'open' ? 'verified' : 'open';
+    await actions.update({ params: action, body: { status } });
+    if (status === 'verified')
+      for (const { id, plate } of await readServer(world)) if (plate === action.plate) world.excused.add(id);
+    await checkClearances(world);
   },
 
   async 'disable an account'({ org, disabled }: World) {

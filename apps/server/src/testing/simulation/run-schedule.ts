@@ -5,11 +5,20 @@ import { officeSteps } from './office-steps';
 import { calmDown, checkPromises } from './promises';
 import { backUp } from './restore-steps';
 import { tabletSteps } from './tablet-steps';
+import { verdictSteps } from './verdict-steps';
 import { createWorld, type World } from './world';
 
-const STEPS = 45;
+const STEPS = 40;
 const WEIGHTS = {
-  submit: 18,
+  submit: 14,
+  'check passes': 7,
+  'inspect again': 4,
+  'ask for clearances': 3,
+  'try the other gate': 3,
+  'fix on the spot': 2,
+  'turn away': 2,
+  'void a report': 3,
+  'close or reopen an action': 2,
   answer: 8,
   sign: 5,
   'change the truck': 4,
@@ -53,7 +62,7 @@ async function takeStep(world: World, log: string[]) {
   if (chance.happens(0.3)) tablet.disk.full = false;
   if (name in officeSteps) return officeSteps[name](world);
   try {
-    await tabletSteps[name](world, site, device);
+    await (tabletSteps[name] ?? verdictSteps[name])(world, site, device);
   } catch (error) {
     if (!isShownToUser(error)) throw error;
   }

@@ -1,20 +1,26 @@
 import { SIGNERS, statementOn } from '@loadgate/offline';
 import { detailsOf } from '@loadgate/offline/testing';
-import { evaluateInspection, isRecheckAnswer } from '@loadgate/shared';
+import { evaluateInspection, isRecheckAnswer, photoIdsOf } from '@loadgate/shared';
 import { sampleAnswer, sampleImage, sha256Of } from '@loadgate/shared/testing';
 import type { World } from './world';
 
-const userOf = (device) => device.session.store.getState().user;
+export const userOf = (device) => device.session.store.getState().user;
 
-async function newImage(world: World) {
+export async function newImage(world: World) {
   const image = sampleImage(++world.serial);
   world.images.set(await sha256Of(image.bytes), image.bytes);
   return image;
 }
 
+export function startDraft({ entered }: World, site, device, fields): string {
+  const { id } = device.drafts.create(fields);
+  entered.set(id, { authorId: userOf(device).id, site, savedComment: 0, fate: 'draft', submissions: [] });
+  return id;
+}
+
 /** One of the user's drafts, or a new one from what the tablet has cached, however stale. */
-function someDraft(world: World, site, device) {
-  const { chance, fleet, entered } = world;
+export function someDraft(world: World, site, device) {
+  const { chance, fleet } = world;
   const authorId = userOf(device)?.id;
   const own = device.drafts.stored.all().filter((draft) => draft.authorId === authorId);
   if (own.length > 0 && chance.happens(0.7)) return chance.pick(own).id;
@@ -35,9 +41,7 @@ function someDraft(world: World, site, device) {
     };
   const [last] = device.queue.store.getState().mine;
   const follows = last?.result === 'fail' ? { kind: 'replacement', inspectionId: last.id } : null;
-  const { id } = device.drafts.create({ ...detailsOf({ ...fleet, ...chosen }), follows });
-  entered.set(id, { authorId, site, savedComment: 0, fate: 'draft', submissions: [] });
-  return id;
+  return startDraft(world, site, device, { ...detailsOf({ ...fleet, ...chosen }), follows });
 }
 
 async function answerPoint(world: World, { drafts }, id: string, pointId: string) {
@@ -50,7 +54,7 @@ async function answerPoint(world: World, { drafts }, id: string, pointId: string
   if (isNok && world.chance.happens(0.5)) await drafts.annotate(id, photoIds[0], await newImage(world));
 }
 
-const pointsOf = (draft) => draft?.template.sections.flatMap(({ points }) => points) ?? [];
+export const pointsOf = (draft) => draft?.template.sections.flatMap(({ points }) => points) ?? [];
 
 // No point of the simulation depends on the day.
 const checksOf = (draft) => (draft ? evaluateInspection({ ...draft, evaluatedOn: '2027-01-01' }).checks : []);
@@ -64,7 +68,8 @@ const noksOf = (draft) =>
 /** Worked out here, not by the shared rules. */
 function resultOf(draft, vehicle = draft.facts.vehicle) {
   if (vehicle.blockedReason !== null || noksOf(draft).includes('tyres')) return 'fail';
-  return noksOf(draft).length > 0 ? 'passWithRemarks' : 'pass';
+  const isRepaired = draft.answers.some(({ beforeRepair }) => beforeRepair);
+  return noksOf(draft).length > 0 || isRepaired ? 'passWithRemarks' : 'pass';
 }
 
 const resultByCache = (device, draft) =>
@@ -98,15 +103,15 @@ async function recheckDefects(world: World, { drafts }, id: string) {
 async function answerTheRest(world: World, device, id: string) {
   await device.defects.applyStored(id);
   for (const point of pointsOf(device.drafts.get(id))) {
-    if (!device.drafts.get(id)?.answers.some(({ pointId }) => pointId === point.id))
+    if (!device.drafts.get(id)?.answers.some(({ pointId, value }) => pointId === point.id && value !== null))
       await answerPoint(world, device, id, point.id);
   }
   await recheckDefects(world, device, id);
 }
 
-function expectedOf(world: World, device, draft) {
+export function expectedOf(world: World, device, draft) {
   const answers = draft.answers.filter((answer) => !isRecheckAnswer(answer));
-  const used = [draft.inspectorSig, draft.driverSig, ...answers.flatMap(({ photoIds }) => photoIds)];
+  const used = [draft.inspectorSig, draft.driverSig, ...answers.flatMap(photoIdsOf)];
   const bytesOf = (file) => (file ? world.images.get(file.sha256) : undefined);
   const files = draft.media
     .filter(({ id }) => used.includes(id))
@@ -117,6 +122,35 @@ function expectedOf(world: World, device, draft) {
     comment: draft.comment,
     files: Object.fromEntries(files),
   };
+}
+
+export async function submitDraft(world: World, device, id: string) {
+  const { drafts, outbox } = device;
+  await answerTheRest(world, device, id);
+  // Old signatures are left in place, whether or not they still hold.
+  for (const signer of SIGNERS) if (!drafts.get(id)?.[signer]) await sign(world, device, id, signer);
+  await device.master.catchUp();
+  const [entered, draft] = [world.entered.get(id), drafts.get(id)];
+  if (!draft) return;
+  const expected = expectedOf(world, device, draft);
+  entered.submissions.push(expected);
+  // A draft whose discarding was cut short by a kill is still there to submit.
+  if (entered.fate !== 'submitted') entered.fate = 'unsure';
+  const taps = world.chance.happens(0.2) ? [1, 2] : [1];
+  const [{ blockers }] = await Promise.all(taps.map(() => outbox.submit(id))).finally(() =>
+    // A sync may land between the tap and the write.
+    expected.results.push(resultByCache(device, draft)),
+  );
+  for (const { reason, check } of blockers) {
+    // A defect can arrive, or a carried answer lapse, between the last answer and the tap.
+    if (check?.defects || (check && draft.answers.some(({ carriedFrom }) => carriedFrom))) continue;
+    if (!SIGNERS.includes(reason)) throw new Error(`A complete draft was blocked: ${reason}`);
+    world.count('signed again');
+    await sign(world, device, id, reason);
+  }
+  if (blockers.length > 0) return;
+  entered.fate = 'submitted';
+  world.count('submitted');
 }
 
 export const tabletSteps = {
@@ -132,33 +166,7 @@ export const tabletSteps = {
 
   async submit(world: World, site, device) {
     const id = someDraft(world, site, device);
-    if (!id) return;
-    const { drafts, outbox } = device;
-    await answerTheRest(world, device, id);
-    // Old signatures are left in place, whether or not they still hold.
-    for (const signer of SIGNERS) if (!drafts.get(id)?.[signer]) await sign(world, device, id, signer);
-    await device.master.catchUp();
-    const [entered, draft] = [world.entered.get(id), drafts.get(id)];
-    if (!draft) return;
-    const expected = expectedOf(world, device, draft);
-    entered.submissions.push(expected);
-    // A draft whose discarding was cut short by a kill is still there to submit.
-    if (entered.fate !== 'submitted') entered.fate = 'unsure';
-    const taps = world.chance.happens(0.2) ? [1, 2] : [1];
-    const [{ blockers }] = await Promise.all(taps.map(() => outbox.submit(id))).finally(() =>
-      // A sync may land between the tap and the write.
-      expected.results.push(resultByCache(device, draft)),
-    );
-    for (const { reason, check } of blockers) {
-      // A defect can arrive between the last answer and the tap.
-      if (check?.defects) continue;
-      if (!SIGNERS.includes(reason)) throw new Error(`A complete draft was blocked: ${reason}`);
-      world.count('signed again');
-      await sign(world, device, id, reason);
-    }
-    if (blockers.length > 0) return;
-    entered.fate = 'submitted';
-    world.count('submitted');
+    if (id) await submitDraft(world, device, id);
   },
 
   async sign(world: World, site, device) {

@@ -1,7 +1,8 @@
 import { createTestTablet } from '@loadgate/offline/testing';
-import { addSampleFleet } from '@loadgate/shared/testing';
+import { addSampleFleet, samplePoint } from '@loadgate/shared/testing';
 import type { TestServer } from '../test-server';
 import { chanceFrom } from './chance';
+import type { Said } from './defect-model';
 import { faultyLink } from './faulty-link';
 
 /** What the person at the tablet did and was told, kept apart from all that the code under test stores. */
@@ -35,6 +36,12 @@ export async function createWorld(
   const chance = chanceFrom(seed);
   const org = await server.createOrg();
   const fleet = await addSampleFleet(org.manager.api, org.branchId);
+  const { templates } = org.manager.api;
+  const points = [samplePoint('lights', { label: { en: 'Lights' } })];
+  const sections = [{ id: 'cab', title: { en: 'Cab' }, points }];
+  const shortTemplate = await templates.publish({
+    params: await templates.create({ body: { name: 'Without tyres', sections } }),
+  });
   const people = [org.inspector, await org.addUser('inspector'), org.manager];
   const sites = [1, 2].map((number) => {
     const link = faultyLink(server.url, chanceFrom(seed * 3 + number), count);
@@ -51,19 +58,25 @@ export async function createWorld(
     count,
     org,
     fleet,
+    shortTemplate,
     people,
     sites,
     disabled: new Set<string>(),
     entered: new Map<string, Entered>(),
     /** What the screen showed when each signature was given. */
     signed: new Map<string, { vehicleId: string; result: string }>(),
+    /** Each inspection that has been seen on a tablet or on the server. */
+    said: new Map<string, Said>(),
+    /** The reports that a manager voided, or whose defects a manager may have closed. */
+    excused: new Set<string>(),
+    endedPasses: new Set<string>(),
     /** The bytes behind each stored file's hash. */
     images: new Map<string, Uint8Array>(),
     /** Master data as the manager's saves returned it. */
     records: {
       vehicles: new Map([[fleet.vehicle.id, fleet.vehicle]]),
       drivers: new Map([[fleet.driver.id, fleet.driver]]),
-      templates: new Map([[fleet.template.id, fleet.template]]),
+      templates: new Map([fleet.template, shortTemplate].map((template) => [template.id, template])),
       sheets: new Map(),
     },
     serial: 0,
