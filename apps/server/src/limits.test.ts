@@ -47,7 +47,7 @@ test('a template may have 2,000 points and a section 50 repeats, and no more of 
   expect([over.status, Object.keys(over.fields)]).toEqual([422, ['p1|51']]);
 });
 
-test('an inspection may have 5,000 answers, and the refusal of more names that limit', async () => {
+test('an inspection may have 5,000 answers, and the rejection of more names that limit', async () => {
   const template = await publish(125);
   expect(await submit({ ...template, answers: answersTo(125, 40) })).toMatchObject({ result: 'pass' });
   expect(await errorOf(submit({ ...template, answers: answersTo(125, 41) }))).toMatchObject({
@@ -84,8 +84,8 @@ test('a small workbook whose rows share one long text is refused', async () => {
 
 test('a sheet image with a side that no JPEG could have is refused', async () => {
   const file = new Blob([await plainImage('png', 'red', LIMITS.imageSide + 1, 1)]);
-  const refusal = await errorOf(manager.library.upload({ files: { file } }));
-  expect(refusal).toMatchObject({ status: 413, code: 'imageSide' });
+  const rejection = await errorOf(manager.library.upload({ files: { file } }));
+  expect(rejection).toMatchObject({ status: 413, code: 'imageSide' });
 });
 
 test.each([{}, 1])('a body filled to 5 MB with answers such as %j is refused', async (answer) => {

@@ -380,7 +380,7 @@ describe('after a backup was restored', () => {
         stop();
         yield;
         const hasArrived = () => vi.waitFor(() => report(id), 30_000);
-        // The files go first, and each refusal is slow to come back.
+        // The files go first, and each rejection is slow to come back.
         link.refuses = '/inspections/missing';
         link.beforeFailing = async (path) => {
           if (path !== '/photos') return;

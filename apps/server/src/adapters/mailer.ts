@@ -31,7 +31,7 @@ const TIMEOUT_MS = 20_000;
 /** A server may scan a mail before it answers. Giving up meanwhile would send it twice. */
 const REPLY_TIMEOUT_MS = 120_000;
 
-/** These codes blame the mailbox. Other refusals, such as of relaying, end once the settings are put right. */
+/** These codes blame the mailbox. Other rejections, such as of relaying, end once the settings are put right. */
 const noSuchAddress = z.object({
   command: z.literal('RCPT TO'),
   response: z.string().regex(/^5\d\d[ -](5\.1\.(1|2|3|6|10)|5\.2\.1)\b/),

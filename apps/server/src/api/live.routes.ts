@@ -35,7 +35,7 @@ export async function addLiveRoute(app: FastifyInstance) {
 
   app.get('/live', { websocket: true }, (socket, request) => {
     let saidHello = false;
-    // A socket waits until it has joined or is gone, so one that ignores its refusal is ended too.
+    // A socket waits until it has joined or is gone, so one that ignores its rejection is ended too.
     const leaveWaitingRoom = enterWaitingRoom(request.ip, (why) => {
       const isSilent = why === 'late' && !saidHello;
       socket.close(isSilent ? LIVE_CLOSE_CODES.notSignedIn : LIVE_CLOSE_CODES.overloaded);

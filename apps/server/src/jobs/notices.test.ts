@@ -98,7 +98,7 @@ test('mail outlasts a mail server that is down and a restart, and comments stay 
   mail.down = true;
   const { id } = await gate.submit({ nok: ['lights'], comment: '<script>alert(1)</script>' });
   expect((await org.manager.api.alerts.list()).items).toMatchObject([{ inspectionId: id }]);
-  await eventually(() => expect(mail.refusals).toBeGreaterThan(0));
+  await eventually(() => expect(mail.rejections).toBeGreaterThan(0));
 
   await server.close();
   mail.down = false;
@@ -201,7 +201,7 @@ test('mails that hang hold up no other mail, push or PDF, and each is sent once 
   expect(recipients.filter((to) => to.startsWith('hanging')).sort()).toEqual(alertEmails);
 });
 
-test('a mailbox that does not exist ends the retries, a refusal to relay does not, and a resent mail keeps its id', async () => {
+test('a mailbox that does not exist ends the retries, a rejected relay does not, and a resent mail keeps its id', async () => {
   const mailer = await openMailer({ ...mail.settings, MAIL_FROM: 'The gate <gate@test.example>' });
   const sendTo = (name) => mailer.send({ id: 'one', to: `${name}@carrier.example`, subject: 'A', text: 'B' });
   expect(await sendTo('nobody')).toBe('noSuchAddress');

@@ -22,21 +22,26 @@ const wholeText = (stream) => text(stream).catch(() => undefined);
 
 /** It has no mailbox for `nobody@`, does not relay to `relayed@`, and keeps `hanging…@` waiting until `release`. */
 export async function startMailMock() {
-  const mock = { down: false, refusals: 0, hanging: [], received: [] as { to: string[]; source: string }[] };
+  const mock = {
+    down: false,
+    rejections: 0,
+    hanging: [],
+    received: [] as { to: string[]; source: string }[],
+  };
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect(_session, done) {
-      if (mock.down) mock.refusals++;
+      if (mock.down) mock.rejections++;
       done(mock.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : undefined);
     },
     onRcptTo({ address }, _session, done) {
       if (address.startsWith('hanging')) return void mock.hanging.push(done);
-      const refusal = { nobody: '5.1.1 User unknown', relayed: '5.7.1 Relaying denied' }[
+      const rejection = { nobody: '5.1.1 User unknown', relayed: '5.7.1 Relaying denied' }[
         address.split('@')[0]
       ];
-      done(refusal && Object.assign(new Error(refusal), { responseCode: 550 }));
+      done(rejection && Object.assign(new Error(rejection), { responseCode: 550 }));
     },
     async onData(stream, { envelope }, done) {
       const source = await wholeText(stream);

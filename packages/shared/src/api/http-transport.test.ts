@@ -83,7 +83,7 @@ test('calls that meet a 401 together share one refresh', async () => {
 });
 
 test.each([
-  ['a refusal', refused(401), null],
+  ['a rejection', refused(401), null],
   ['a 503', refused(503), TOKENS],
   ["a portal's page", [200, '<html></html>'], TOKENS],
 ])('a refresh answered by %s', async (_, reply, left) => {

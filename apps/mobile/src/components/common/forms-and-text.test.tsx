@@ -30,8 +30,8 @@ function BranchForm({ save }) {
 }
 
 test("a form shows its own and the server's errors beside the field, and keeps what was typed", async () => {
-  const refusal = new ApiError(409, { code: 'taken', message: 'Refusé', fields: { name: 'Déjà pris' } });
-  const save = jest.fn().mockRejectedValueOnce(refusal).mockRejectedValueOnce(new NetworkError());
+  const rejection = new ApiError(409, { code: 'taken', message: 'Refusé', fields: { name: 'Déjà pris' } });
+  const save = jest.fn().mockRejectedValueOnce(rejection).mockRejectedValueOnce(new NetworkError());
   renderInApp(<BranchForm save={save} />, 'fr');
   const pressSave = () => act(async () => fireEvent.press(screen.getByText('Save')));
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { ListRow, RowGroup, Section, Text } from '../common';
-import { GATE_LANES, LANE_LOOK, lanesOf } from '../gate/gate-board';
+import { GATE_GROUPS, GROUP_LOOK, groupsOf } from '../gate/gate-board';
 import { useGateBoard } from '../gate/gate-queries';
 
 /** The Gate screen's three counts, for all depots of the active branch. */
@@ -13,7 +13,7 @@ export function GateSummary() {
   const navigation = useNavigation();
   const now = useNow();
   const board = useGateBoard().data;
-  const lanes = board && lanesOf(board, now);
+  const groups = board && groupsOf(board, now);
   const open = () => navigation.navigate('Gate');
   return (
     <Section
@@ -22,14 +22,14 @@ export function GateSummary() {
       testID="gate-summary"
     >
       <RowGroup>
-        {GATE_LANES.map((lane) => (
+        {GATE_GROUPS.map((group) => (
           <ListRow
-            key={lane}
-            {...LANE_LOOK[lane]}
-            title={t(`gate.${lane}.title`)}
-            trailing={<Text variant="title">{lanes ? format.number(lanes[lane].length) : '—'}</Text>}
+            key={group}
+            {...GROUP_LOOK[group]}
+            title={t(`gate.${group}.title`)}
+            trailing={<Text variant="title">{groups ? format.number(groups[group].length) : '—'}</Text>}
             onPress={open}
-            testID={`gate-count-${lane}`}
+            testID={`gate-count-${group}`}
           />
         ))}
       </RowGroup>

@@ -1,9 +1,8 @@
 import {
   byField,
-  byItem,
   byLanguage,
   freeKeyFor,
-  localize,
+  ownChoicesRule,
   ownFieldProblems,
   ownFieldSchema,
   ownKeySchema,
@@ -30,10 +29,7 @@ export type OwnFieldContent = z.infer<typeof contentSchema>;
 
 const BLANK: OwnFieldContent = { key: '', label: {}, type: 'text', unit: '', choices: [], inList: true };
 
-const JOIN = byField<OwnFieldContent>({
-  label: byLanguage,
-  choices: byItem((choice) => choice.value || localize(choice.label, []), byField({ label: byLanguage })),
-});
+const JOIN = byField<OwnFieldContent>({ label: byLanguage, choices: ownChoicesRule });
 
 const requestOf = ({ choices, key, ...rest }: Partial<OwnFieldContent>) => ({
   ...rest,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup, EmptyState, QueryState, Screen } from '../../components/common';
 import { useGateBoard } from '../../components/gate/gate-queries';
-import { GateLanes } from '../../components/gate/GateLanes';
+import { GateGroups } from '../../components/gate/GateGroups';
 import { useBranchTime } from '../../hooks/useBranchTime';
 import type { ScreenProps } from '../../navigation/types';
 import { useMasterData, useOnline, useSession } from '../../stores';
@@ -54,7 +54,7 @@ export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
                   testID="gate-stale"
                 />
               )}
-              <GateLanes board={board} branchId={branch.id} depotId={depot?.id} />
+              <GateGroups board={board} branchId={branch.id} depotId={depot?.id} />
             </>
           )}
         </QueryState>

@@ -50,7 +50,7 @@ async function openSite(role) {
   return { ...site, gate, tablets, tabletKeys, truck, loading, silent };
 }
 
-test('the Gate screen shows each lane, follows a change, keeps to a depot, and says when it is not live', async () => {
+test('the Gate screen shows each group, follows a change, keeps to a depot, and says when it is not live', async () => {
   const { api, fleet, tablet, gate, truck, loading } = await openSite('manager');
   const other = await api.depots.create({ body: { branchId: fleet.depot.branchId, name: 'Other' } });
   await tablet.device.master.refresh();

@@ -17,6 +17,7 @@ import {
   Stack,
   type Option,
 } from '../../components/common';
+import { UnlistedEdits } from '../../components/saving/UnlistedEdits';
 import { NEW_SHEET } from '../../components/sheets/editor/useSheetStart';
 import { PointLinks } from '../../components/sheets/PointLinks';
 import { SheetLibraryCard } from '../../components/sheets/SheetLibraryCard';
@@ -88,6 +89,7 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
   };
   const create = { label: t('sheets.create'), icon: 'plus', onPress: () => edit() } as const;
   const gaps = usage?.criticalWithoutSheet ?? [];
+  const unlisted = unsaved.find((id) => id !== NEW_SHEET && !sheets.some((sheet) => sheet.id === id));
   const usedBy = openId ? usage?.pointsBySheet[openId] : undefined;
 
   return (
@@ -145,8 +147,9 @@ export function SheetLibraryScreen({ navigation }: ScreenProps<'SheetLibrary'>) 
         }
         header={
           !query &&
-          (gaps.length > 0 || unsaved.includes(NEW_SHEET)) && (
+          (gaps.length > 0 || !!unlisted || unsaved.includes(NEW_SHEET)) && (
             <Stack>
+              {!!unlisted && <UnlistedEdits onOpen={() => edit(unlisted)} />}
               {unsaved.includes(NEW_SHEET) && (
                 <Callout
                   icon="content-save-edit-outline"

@@ -110,11 +110,11 @@ test('what could not have passed Submit is refused by point, in the sender’s l
     { pointId: 'lights', value: 'nok' },
     { pointId: 'brakes', value: 'ok' },
   ];
-  const refusal = await errorOf(
+  const rejection = await errorOf(
     send(gate.fill({ answers, driverSig: null }).body, await org.addUser('inspector', { language: 'fr' })),
   );
-  expect(refusal).toMatchObject({ status: 422, message: 'L’inspection est incomplète.' });
-  expect(Object.keys(refusal.fields).sort()).toEqual(['brakes', 'driverSig', 'horn', 'lights', 'tyres']);
+  expect(rejection).toMatchObject({ status: 422, message: 'L’inspection est incomplète.' });
+  expect(Object.keys(rejection.fields).sort()).toEqual(['brakes', 'driverSig', 'horn', 'lights', 'tyres']);
   expect(await errorOf(send(gate.fill({ templateVersion: 2 }).body))).toMatchObject({
     status: 422,
     code: 'unpublishedTemplate',

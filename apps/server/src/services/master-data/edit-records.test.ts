@@ -100,11 +100,11 @@ describe('changes', () => {
     const vehicle = await addVehicle('AB-1', { axles: 2 });
     await api.vehicles.update({ params: vehicle, body: { axles: 3, revision: 1 } });
     await api.vehicles.update({ params: vehicle, body: { axles: 4, revision: 2 } });
-    const refusal = await errorOf(
+    const rejection = await errorOf(
       org.admin.api.vehicles.update({ params: vehicle, body: { axles: 5, revision: 1 } }),
     );
-    expect(refusal).toMatchObject({ status: 409, code: 'staleRevision' });
-    expect(refusal.details).toMatchObject({
+    expect(rejection).toMatchObject({ status: 409, code: 'staleRevision' });
+    expect(rejection.details).toMatchObject({
       changes: { axles: { from: 2, to: 4 } },
       changedBy: ['Test manager'],
       current: { axles: 4, revision: 3 },

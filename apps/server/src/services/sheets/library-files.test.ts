@@ -78,7 +78,7 @@ test.each([
   ['a PDF with a password', samplePdf(['Secret'], { locked: true }), 422, /password/],
   ['over 25 MB', Buffer.concat([jpeg], LIMITS.fileBytes + 1), 413, /25 MB/],
 ])('%s is refused with its cause', async (_, bytes, status, message) => {
-  const refusal = await errorOf(upload(bytes));
-  expect(refusal.status).toBe(status);
-  expect(refusal.message).toMatch(message);
+  const rejection = await errorOf(upload(bytes));
+  expect(rejection.status).toBe(status);
+  expect(rejection.message).toMatch(message);
 });

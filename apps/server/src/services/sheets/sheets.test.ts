@@ -99,10 +99,10 @@ test('a sheet holds only files of its own organisation, and no other organisatio
   const [org, other] = [await server.createOrg(), await server.createOrg()];
   const own = await uploadImage(org, 'red');
   for (const path of [await uploadImage(other, 'red'), own.replace(/\w+\.jpg$/, 'absent.jpg')]) {
-    const refusal = await errorOf(
+    const rejection = await errorOf(
       org.manager.api.sheets.create({ body: { title: { en: 'Tyres' }, mediaPaths: [own, path] } }),
     );
-    expect([refusal.status, Object.keys(refusal.fields)]).toEqual([422, ['mediaPaths.1']]);
+    expect([rejection.status, Object.keys(rejection.fields)]).toEqual([422, ['mediaPaths.1']]);
   }
   expect((await org.manager.api.sheets.list()).items).toEqual([]);
 

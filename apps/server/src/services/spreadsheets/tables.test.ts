@@ -218,7 +218,7 @@ describe('any input', () => {
       { seed: 5 },
     ));
 
-  it('gives a table or a refusal for damaged bytes', async () => {
+  it('gives a table or an error for damaged bytes', async () => {
     const samples = [
       await workbook({
         rows: [

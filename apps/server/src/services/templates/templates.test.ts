@@ -53,9 +53,9 @@ test('editing a published template makes version 2, and version 1 stays as it wa
 
 test('publishing names each faulty point and changes nothing', async () => {
   const params = await draft({ max: 1 });
-  const refusal = await errorOf(org.manager.api.templates.publish({ params }));
-  expect(refusal.status).toBe(422);
-  expect(refusal.fields).toEqual({ tread: 'Walk-around › Tread: The minimum is above the maximum.' });
+  const rejection = await errorOf(org.manager.api.templates.publish({ params }));
+  expect(rejection.status).toBe(422);
+  expect(rejection.fields).toEqual({ tread: 'Walk-around › Tread: The minimum is above the maximum.' });
   expect(await org.manager.api.templates.get({ params })).toMatchObject({ published: false, revision: 1 });
 });
 
@@ -104,8 +104,8 @@ test('inspectors see no draft and change nothing; another organisation sees noth
 test("refuses another organisation's branch and an unknown sheet", async () => {
   const { branchId } = await server.createOrg();
   const body = { name: 'Gate', branchIds: [branchId], sections: sectionsWith({ sheetId: randomUUID() }) };
-  const refusal = await errorOf(org.manager.api.templates.create({ body }));
-  expect([refusal.status, Object.keys(refusal.fields)]).toEqual([422, ['tread', 'branchIds']]);
+  const rejection = await errorOf(org.manager.api.templates.create({ body }));
+  expect([rejection.status, Object.keys(rejection.fields)]).toEqual([422, ['tread', 'branchIds']]);
 });
 
 test('retiring makes no version, a copy starts as a draft, and an unused template can be deleted', async () => {

@@ -19,7 +19,7 @@ jsep.addBinaryOp('div', 10);
 export type FormulaFault = 'formulaUnreadable' | 'formulaTooBig' | 'formulaFunction';
 export type FormulaReading = { tree: Formula; fault?: undefined } | { tree?: undefined; fault: FormulaFault };
 
-class Refusal extends Error {
+class FormulaError extends Error {
   readonly fault: FormulaFault;
   constructor(fault: FormulaFault) {
     super(fault);
@@ -49,22 +49,23 @@ const isDecimalCount = (formula: Formula) =>
   formula.kind === 'number' && /^(\d|1[0-5])$/.test(formula.digits);
 
 function parse(text: string): Formula {
-  if (text.length > FORMULA_LENGTH) throw new Refusal('formulaTooBig');
-  if (/[^\w\s.,()*/+-]/.test(text.replace(REFERENCE, ' '))) throw new Refusal('formulaUnreadable');
+  if (text.length > FORMULA_LENGTH) throw new FormulaError('formulaTooBig');
+  if (/[^\w\s.,()*/+-]/.test(text.replace(REFERENCE, ' '))) throw new FormulaError('formulaUnreadable');
   // jsep reads JavaScript, so each reference goes in as a name: $0, $1 and so on.
   const references = new Map<string, FormulaReference>();
   const source = text.replace(REFERENCE, (_all, name: string) => {
     references.set(`$${references.size}`, referenceNamed(name.trim()));
     return ` $${references.size - 1} `;
   });
-  if (bracketDepth(source) > MAX_DEPTH || /([+-]\s*){20}/.test(source)) throw new Refusal('formulaTooBig');
+  if (bracketDepth(source) > MAX_DEPTH || /([+-]\s*){20}/.test(source))
+    throw new FormulaError('formulaTooBig');
 
   let commas = 0;
   function convert(expression: jsep.Expression): Formula {
     const node = expression as jsep.CoreExpression;
     if (node.type === 'Literal' && DIGITS.test(node.raw))
       return { kind: 'number', digits: node.raw.replace(/^\./, '0.').replace(/\.$/, '') };
-    if (node.type === 'Literal' && /^[\d.]+$/.test(node.raw)) throw new Refusal('formulaTooBig');
+    if (node.type === 'Literal' && /^[\d.]+$/.test(node.raw)) throw new FormulaError('formulaTooBig');
     const reference = node.type === 'Identifier' && references.get(node.name);
     if (reference) return reference;
     if (node.type === 'UnaryExpression') {
@@ -74,22 +75,25 @@ function parse(text: string): Formula {
     const operator = node.type === 'BinaryExpression' && OPERATORS[node.operator];
     if (operator)
       return { kind: 'operation', operator, left: convert(node.left), right: convert(node.right) };
-    if (node.type !== 'CallExpression') throw new Refusal('formulaUnreadable');
+    if (node.type !== 'CallExpression') throw new FormulaError('formulaUnreadable');
 
     const callee = node.callee as jsep.CoreExpression;
-    if (callee.type !== 'Identifier' || references.has(callee.name)) throw new Refusal('formulaUnreadable');
-    if (!isFunction(callee.name)) throw new Refusal('formulaFunction');
+    if (callee.type !== 'Identifier' || references.has(callee.name))
+      throw new FormulaError('formulaUnreadable');
+    if (!isFunction(callee.name)) throw new FormulaError('formulaFunction');
     const [least, most] = FORMULA_FUNCTIONS[callee.name];
-    if (node.arguments.length < least || node.arguments.length > most) throw new Refusal('formulaFunction');
+    if (node.arguments.length < least || node.arguments.length > most)
+      throw new FormulaError('formulaFunction');
     const args = node.arguments.map(convert);
-    if (callee.name === 'round' && args[1] && !isDecimalCount(args[1])) throw new Refusal('formulaFunction');
+    if (callee.name === 'round' && args[1] && !isDecimalCount(args[1]))
+      throw new FormulaError('formulaFunction');
     commas += node.arguments.length - 1;
     return { kind: 'call', name: callee.name, args };
   }
 
   const tree = convert(jsep(source.replace(/\s/g, ' ')));
   // jsep lets a space stand for a comma, which would read sum(1 000) as 1.
-  if (commas !== source.split(',').length - 1) throw new Refusal('formulaUnreadable');
+  if (commas !== source.split(',').length - 1) throw new FormulaError('formulaUnreadable');
   return tree;
 }
 
@@ -104,7 +108,7 @@ export function readFormula(text: string): FormulaReading {
   try {
     reading = { tree: parse(text) };
   } catch (error) {
-    reading = { fault: error instanceof Refusal ? error.fault : 'formulaUnreadable' };
+    reading = { fault: error instanceof FormulaError ? error.fault : 'formulaUnreadable' };
   }
   if (readings.size >= KEPT_READINGS) readings.clear();
   readings.set(text, reading);

@@ -72,6 +72,26 @@ export function byField<Item extends object>(
   };
 }
 
+/** Joins each group of fields as one value, and the rest by `rule`. A clash is reported at the group's first field. */
+export function withFieldGroups<Item extends object>(
+  groups: NoInfer<readonly (readonly [keyof Item & string, ...(keyof Item & string)[]])[]>,
+  rule: JoinRule<Item>,
+): JoinRule<Item> {
+  return (versions, place) => {
+    let { mine, theirs } = versions;
+    for (const group of groups) {
+      const partOf = (item?: Item) => Object.fromEntries(group.map((field) => [field, item?.[field]]));
+      if (onlyChange(mapVersions<Item | undefined, unknown>(versions, partOf))) continue;
+      const [first] = group;
+      const side = place.choose([...place.path, first], { mine: mine[first], theirs: theirs[first] });
+      const chosen = partOf(versions[side]);
+      mine = { ...mine, ...chosen };
+      theirs = { ...theirs, ...chosen };
+    }
+    return rule({ base: versions.base, mine, theirs }, place);
+  };
+}
+
 /** Two translators of one text do not clash. */
 export const byLanguage: JoinRule<LocalizedText> = byField();
 

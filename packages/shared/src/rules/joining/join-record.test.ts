@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { joinEdits } from './join-edits';
-import { recordJoinRule } from './join-record';
+import { ownChoicesRule, recordJoinRule } from './join-record';
 
 const held = (typeId, expiresOn = '2020-01-01') => ({ typeId, expiresOn, reference: '', scanPath: null });
 
@@ -32,4 +32,13 @@ test('joins a document type’s name by language, and whom it applies to by item
   expect(clashes).toEqual([]);
   expect(joined.name).toEqual({ en: 'Cover', fr: 'Assurance' });
   expect([...joined.appliesTo].sort()).toEqual(['rigid', 'tanker', 'tractor']);
+});
+
+test('a new choice whose reply was lost is not added twice, whatever value the server gave it', () => {
+  const label = { en: 'Red', fr: 'Rouge' };
+  const theirs = [{ value: 'Rouge', label }];
+  expect(joinEdits(ownChoicesRule, { base: [], mine: [{ value: '', label }], theirs })).toEqual({
+    joined: theirs,
+    clashes: [],
+  });
 });

@@ -52,7 +52,7 @@ export type SaveOutcome<Stored> =
   | { status: 'undecided' }
   | { status: 'gone'; gone: GoneError };
 
-export const isRefusedRequest = (error: unknown): error is ApiError =>
+export const isRejectedRequest = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status < 500;
 
 const isNotFound = (error: unknown) => error instanceof ApiError && error.status === 404;
@@ -118,7 +118,7 @@ export async function saveEdits<Stored extends { revision: number }, Content>(
       Object.assign(state, { base: await target.send(content, state.base), unanswered: null });
       return undefined;
     } catch (error) {
-      if (isRefusedRequest(error) || error instanceof GoneError) state.unanswered = earlier;
+      if (isRejectedRequest(error) || error instanceof GoneError) state.unanswered = earlier;
       const newer = isOutdated(error) || isNotFound(error) ? await fetchChanged() : undefined;
       if (newer) return newer;
       // An earlier try created it, and it has been deleted since.

@@ -15,9 +15,15 @@ function partsOf(value: unknown): Record<string, unknown> | undefined {
 
 const trimmed = (value: unknown) => (typeof value === 'string' ? value.trim() : value);
 
-/** Deep equality that ignores what forms and the server write differently: spaces around a text, and absent, null or empty. */
+/**
+ * Deep equality that ignores what forms and the server write differently: spaces around a text, and absent, null or empty.
+ * An object that holds a null is not empty: `sameAs: { checkId: null }` is a manager's answer.
+ */
 export function sameValue(one: unknown, other: unknown): boolean {
   if (trimmed(one) === trimmed(other)) return true;
   const [a, b] = [partsOf(trimmed(one)), partsOf(trimmed(other))];
-  return !!a && !!b && Object.keys({ ...a, ...b }).every((key) => sameValue(a[key], b[key]));
+  if (!a || !b) return false;
+  const parts = { ...a, ...b };
+  if ((!one || !other) && Object.values(parts).includes(null)) return false;
+  return Object.keys(parts).every((key) => sameValue(a[key], b[key]));
 }

@@ -67,6 +67,42 @@ test('a point that one edited stays, in its section, when the other deleted the 
   expect(merged.sections[1]).toMatchObject({ id: 'b', points: [{ id: 'b2', critical: true }] });
 });
 
+test('a point moved to another section keeps the other’s edit, even if they deleted that section', () => {
+  const moved = contentWith(placePoint(base.sections, 'a1', 'c', 0));
+  const edited = contentWith(removeSection(changed('a1', { about: 'driver' }).sections, 'c'));
+  for (const { joined, clashes } of [join(moved, edited), join(edited, moved)]) {
+    expect(clashes).toEqual([]);
+    expect(joined.sections[2]).toMatchObject({ id: 'c', points: [{ id: 'a1', about: 'driver' }] });
+  }
+});
+
+test('the answer that a point is a check of its own survives a colleague’s save', () => {
+  const [own, other] = [changed('a1', { sameAs: { checkId: null } }), changed('a1', { critical: true })];
+  for (const { joined } of [join(own, other), join(other, own)])
+    expect(findPoint(joined.sections, 'a1')).toMatchObject({ sameAs: { checkId: null }, critical: true });
+});
+
+test('a number and a formula for the same limit clash, and only the chosen one stays', () => {
+  const [mine, theirs] = [changed('a1', { min: 1, max: 8 }), changed('a1', { maxFormula: '2 * 5' })];
+  expect(join(mine, theirs).clashes).toMatchObject([{ path: ['points', 'a1', 'max'] }]);
+  const pointIf = (side: 'mine' | 'theirs') =>
+    findPoint(join(mine, theirs, { 'points|a1|max': side }).joined.sections, 'a1');
+  expect(pointIf('mine')).toEqual(findPoint(mine.sections, 'a1'));
+  expect(pointIf('theirs')).toEqual({ ...findPoint(theirs.sections, 'a1'), min: 1 });
+});
+
+test('two people who each narrow a template’s loads do not offer it for every load', () => {
+  const limited: TemplateContent = { ...base, hazardClasses: ['3'], productIds: ['diesel'] };
+  const [mine, theirs] = [
+    { ...limited, hazardClasses: [] },
+    { ...limited, productIds: [] },
+  ];
+  expect(joinEdits(templateRule, { base: limited, mine, theirs })).toMatchObject({
+    joined: mine,
+    clashes: [{ path: ['hazardClasses'] }],
+  });
+});
+
 test('merging with someone who did nothing, or the same, changes nothing', () => {
   fc.assert(
     fc.property(editedTemplate, (edited) => {

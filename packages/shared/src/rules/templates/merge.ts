@@ -10,11 +10,12 @@ import {
   joinItems,
   joinKeys,
   type JoinRule,
+  withFieldGroups,
   within,
 } from '../joining/join-edits';
 import { GoneError, type SaveTarget } from '../joining/save-edits';
 import { mapVersions } from '../joining/versions';
-import { contentOf } from './differences';
+import { contentOf, type TemplateField } from './differences';
 import { withUniqueIds } from './editing';
 
 type Option = string | ChoiceOption;
@@ -33,12 +34,27 @@ const optionRule: JoinRule<Option> = ({ base, mine, theirs }, place) =>
 /** Points are joined across the whole template, each with the id of its section, since either side may move one. */
 type PlacedPoint = AnyPoint & { sectionId: string };
 
-const pointRule = byField<PlacedPoint>({
+// A limit is a number or a formula. Joined apart, one person's formula would hide the other's number.
+const LIMIT_GROUPS = [
+  ['min', 'minFormula'],
+  ['max', 'maxFormula'],
+] as const;
+
+// Joined apart, both lists could end up empty, which means "every load".
+const LOAD_GROUP = ['hazardClasses', 'productIds'] as const;
+
+/** The fields that a clash at `field` decides. */
+export const fieldsJoinedWith = (field: TemplateField): readonly TemplateField[] =>
+  [...LIMIT_GROUPS, LOAD_GROUP].find(([first]) => first === field) ?? [field];
+
+const pointFields = byField<PlacedPoint>({
   label: byLanguage,
   hint: byLanguage,
   nokComments: byText,
   options: byItem((option) => (typeof option === 'string' ? option : option.id), optionRule),
 });
+
+const pointRule = withFieldGroups(LIMIT_GROUPS, pointFields);
 
 const sectionRule = byField<Omit<Section, 'points'>>({
   title: byLanguage,
@@ -46,7 +62,7 @@ const sectionRule = byField<Omit<Section, 'points'>>({
 });
 
 // The lists of types and branches are joined whole: item by item they could end up empty, which means "all".
-const settingsRule = byField<Omit<TemplateContent, 'sections'>>();
+const settingsRule = withFieldGroups([LOAD_GROUP], byField<Omit<TemplateContent, 'sections'>>());
 
 function partsOf({ sections, ...settings }: TemplateContent) {
   const placed = sections.flatMap(({ id, points }) => points.map((point) => ({ ...point, sectionId: id })));

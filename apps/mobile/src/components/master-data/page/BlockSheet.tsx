@@ -20,7 +20,7 @@ export function BlockSheet({ kind, record, onClose }: BlockSheetProps) {
   const { refresh } = useRecordChanges();
   const form = useZodForm(schema, { defaultValues: { blockedReason: '' } });
   const block = form.submit(async (values) => {
-    // Refreshed after a refusal too, so that a second try is made on the newest revision.
+    // Refreshed after an error too, so that a second try is made on the newest revision.
     await recordApi(kind)
       .update({ params: { id: record.id }, body: { ...values, revision: record.revision } })
       .finally(refresh);

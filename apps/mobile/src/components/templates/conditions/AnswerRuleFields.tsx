@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { useReader } from '../../../hooks/useReader';
 import { ChipGroup } from '../../common';
 import { answerRule } from './rule-starts';
-import { Amount, type RuleProps, Sense } from './RuleParts';
+import { Amount, type RuleProps, Sense, Ticks } from './RuleParts';
 
 const valueSchema = z.number();
 
@@ -36,18 +36,12 @@ function Test({ rule, onChange, source }: RuleProps<AnswerRule> & { source: Poin
   const names = new Map(
     optionsOf(source).map((option) => [option.id, localize(option.label, languages) || '…']),
   );
-  // A deleted option stays in view until it is unticked.
-  const offered = new Set([...names.keys(), ...rule.optionIds]);
   return (
     <>
       <Sense rule={rule} onChange={onChange} />
-      <ChipGroup
-        multiple
+      <Ticks
         label={label}
-        options={[...offered].map((value) => ({
-          value,
-          label: names.get(value) ?? t('templates.sentence.deletedOption'),
-        }))}
+        names={names}
         value={rule.optionIds}
         onChange={(optionIds) => onChange({ ...rule, optionIds })}
         testID="rule-options"

@@ -15,7 +15,7 @@ import { useReader } from '../../../hooks/useReader';
 import { ChipGroup, Columns, DateField, SelectField, TextField } from '../../common';
 import { useOwnFields } from '../../own-fields/useOwnFields';
 import { fieldRule } from './rule-starts';
-import { Amount, Either, Sense, type RuleProps } from './RuleParts';
+import { Amount, Either, Sense, type RuleProps, Ticks } from './RuleParts';
 
 const UNITS = ['vehicle', 'trailer', 'unit'] as const;
 const valueSchema = z.number();
@@ -84,18 +84,12 @@ function Test({ rule: test, onChange, field }: RuleProps<FieldTest> & { field: O
       );
     case 'choice': {
       const names = new Map(field.choices.map((choice) => [choice.value, localize(choice.label, languages)]));
-      // A deleted choice stays in view until it is unticked.
-      const offered = new Set([...names.keys(), ...test.values]);
       return (
         <>
           <Sense rule={test} onChange={onChange} />
-          <ChipGroup
-            multiple
+          <Ticks
             label={label}
-            options={[...offered].map((value) => ({
-              value,
-              label: names.get(value) ?? t('templates.sentence.deletedOption'),
-            }))}
+            names={names}
             value={test.values}
             onChange={(values) => onChange({ ...test, values })}
             testID="rule-choices"

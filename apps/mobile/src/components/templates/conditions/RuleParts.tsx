@@ -47,6 +47,25 @@ export function Sense<Rule extends { not?: boolean }>({ rule, onChange }: RulePr
   );
 }
 
+interface TicksProps {
+  label: string;
+  /** What can be ticked, by id. */
+  names: ReadonlyMap<string, string>;
+  value: string[];
+  onChange: (value: string[]) => void;
+  testID: string;
+}
+
+/** A deleted option stays in view until it is unticked. */
+export function Ticks({ names, ...rest }: TicksProps) {
+  const { t } = useTranslation();
+  const options = [...new Set([...names.keys(), ...rest.value])].map((value) => ({
+    value,
+    label: names.get(value) ?? t('templates.sentence.deletedOption'),
+  }));
+  return <ChipGroup multiple options={options} {...rest} />;
+}
+
 export function Amount<Rule extends { comparison: Comparison; value: number; unreadable?: string }>({
   rule,
   onChange,

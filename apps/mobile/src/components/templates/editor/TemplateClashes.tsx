@@ -2,6 +2,7 @@ import {
   type Clash,
   languageName,
   type FieldHolder,
+  fieldsJoinedWith,
   findPoint,
   LANGUAGES,
   localize,
@@ -51,19 +52,17 @@ export function TemplateClashes({ question }: { question: ClashQuestion<Template
     // Every other path of `templateRule` names a field.
     const known = field as TemplateField;
     const name = t(`templates.field.${known}`);
-    const language = inside.at(-1);
-    if (
-      language &&
-      language !== 'kind' &&
-      [clash.mine, clash.theirs].some((value) => typeof value === 'string')
-    ) {
+    const language = known === 'repeat' ? inside[1] : inside.at(-1);
+    if (language && [clash.mine, clash.theirs].some((value) => typeof value === 'string'))
       return worded(`${name} (${languageName(language)})`, (_, side) => String(clash[side] ?? ''));
-    }
     return worded(name, (content) => {
       const at = placeIn(content, path);
       const holder: FieldHolder = at?.point ?? at?.section ?? content;
-      const inEachLanguage = LANGUAGES.map((tag) => textOf(holder, known, [tag, ...languages]));
-      return [...new Set([textOf(holder, known), ...inEachLanguage])].join('\n');
+      const texts = fieldsJoinedWith(known).flatMap((each) => [
+        textOf(holder, each),
+        ...LANGUAGES.map((tag) => textOf(holder, each, [tag, ...languages])),
+      ]);
+      return [...new Set(texts)].filter(Boolean).join('\n');
     });
   }
 

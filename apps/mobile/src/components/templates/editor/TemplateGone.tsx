@@ -17,7 +17,7 @@ export function TemplateGone({ gone }: { gone: GoneError }) {
   const { editor, saver } = useEditorSession();
   const [copy] = useState(() => ({ id: randomUUID(), state: {} }));
   const deleted = gone.reason === 'deleted';
-  // The list no longer shows a deleted template, so its edits could not be opened again.
+  // Leaving is the way to drop the edits of a deleted template.
   const allowLeave = useUnsavedGuard(deleted, saver.forget);
   const { mutate: run, isPending } = useMutation({
     mutationFn: (command: () => Promise<unknown>) => command(),

@@ -5,7 +5,7 @@ import {
   editableContent,
   type EditsHolder,
   type GoneError,
-  isRefusedRequest,
+  isRejectedRequest,
   type LoadgateApi,
   saveEdits,
   type Template,
@@ -125,7 +125,7 @@ export function createDraftSaver(
       while (current() !== onServer) if (!(await saveOnce(false))) return;
       setState({ status: 'saved', error: undefined });
     } catch (error) {
-      setState(isRefusedRequest(error) ? { status: 'refused', error } : { status: 'offline' });
+      setState(isRejectedRequest(error) ? { status: 'refused', error } : { status: 'offline' });
     } finally {
       setState({ base: sending.base });
     }

@@ -26,7 +26,7 @@ export function DraftNumber({ value, unreadable, schema, onChange, ...field }: D
     onChange({ unreadable: typedNumberText(typed) });
   }
 
-  const refusal =
+  const invalid =
     unreadable === undefined
       ? undefined
       : schema.safeParse(parseDecimal(unreadable), { error: fieldErrorMap(t) }).error;
@@ -34,7 +34,7 @@ export function DraftNumber({ value, unreadable, schema, onChange, ...field }: D
     <NumberField
       {...field}
       value={unreadable ?? value}
-      error={refusal?.issues[0]?.message}
+      error={invalid?.issues[0]?.message}
       onChange={change}
     />
   );

@@ -118,10 +118,10 @@ export function PublishSheet({ onClose }: { onClose: () => void }) {
     onError: () => void saver.refresh(),
   });
   const { error } = publishing;
-  const refusal = error instanceof ApiError ? error : undefined;
-  const failure = refusal?.is('staleRevision')
+  const apiError = error instanceof ApiError ? error : undefined;
+  const failure = apiError?.is('staleRevision')
     ? t('templates.publish.changedMeanwhile')
-    : error && [errorMessage(t, error), ...Object.values(refusal?.fields ?? {}).slice(0, 5)].join('\n');
+    : error && [errorMessage(t, error), ...Object.values(apiError?.fields ?? {}).slice(0, 5)].join('\n');
 
   return (
     <PageSheet

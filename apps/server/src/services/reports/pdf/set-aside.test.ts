@@ -66,8 +66,8 @@ test('a report that keeps killing it is set aside alone, until a manager tries a
   expect((await manager.reports.setAsidePdfs()).items).toMatchObject([params]);
 
   await rm(inData('KILL'));
-  const refusal = await errorOf(inspector.reports.pdf({ params }));
-  expect(refusal).toMatchObject({ status: 409, code: 'pdfSetAside' });
+  const rejection = await errorOf(inspector.reports.pdf({ params }));
+  expect(rejection).toMatchObject({ status: 409, code: 'pdfSetAside' });
   expect(await manager.reports.retryPdf({ params })).toMatchObject({ pdfSetAside: false });
   await eventually(params, WITH_PDF);
   expect((await manager.reports.setAsidePdfs()).items).toEqual([]);

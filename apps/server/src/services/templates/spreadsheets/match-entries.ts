@@ -8,7 +8,7 @@ export interface Wording {
   wording: string;
 }
 
-const refusal = ({ cell, wording }: Wording, reason: CellError['reason'], other = '') =>
+const cellError = ({ cell, wording }: Wording, reason: CellError['reason'], other = '') =>
   new CellError(cell, reason, { value: wording.slice(0, 80), other });
 
 /** Finds the old entries that a wording names: in its own language, else in any. */
@@ -48,7 +48,7 @@ function refuseSwaps(reworded: { wording: Wording; old: LocalizedText }[]) {
         crossed > likeness(one.now, one.before) &&
         crossed > likeness(other.now, other.before)
       )
-        throw refusal(one.wording, 'unclearEntry');
+        throw cellError(one.wording, 'unclearEntry');
     }
 }
 
@@ -78,10 +78,10 @@ export function matchEntries(
     let { places } = first;
     for (const other of known) {
       places = places.filter((place) => other.places.includes(place));
-      if (places.length === 0) throw refusal(first, 'listOutOfStep', other.cell.heading);
+      if (places.length === 0) throw cellError(first, 'listOutOfStep', other.cell.heading);
     }
     const place = places.length === 1 ? places[0] : places.find((each) => sameLength && each === index);
-    if (place === undefined || taken.has(place)) throw refusal(first, 'unclearEntry');
+    if (place === undefined || taken.has(place)) throw cellError(first, 'unclearEntry');
     taken.add(place);
     return place;
   });
@@ -90,7 +90,7 @@ export function matchEntries(
   const stranger = entries.find((_, index) => named[index] === undefined);
   const shown = stranger?.find(({ wording }) => wording) ?? stranger?.[0];
   if (!inPlace && shown && taken.size < olds.length && !mayReplace(taken.size))
-    throw refusal(shown, 'unclearEntry');
+    throw cellError(shown, 'unclearEntry');
 
   const matched = inPlace ? entries.map((_, index) => index) : named;
   entries[0]?.forEach((_, column) => {

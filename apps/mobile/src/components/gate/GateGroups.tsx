@@ -5,37 +5,37 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { Card, Columns, Section, Text } from '../common';
 import { LongRowGroup } from '../inspection/LongRowGroup';
-import { lanesOf, type GateLane } from './gate-board';
+import { groupsOf, type GateGroup } from './gate-board';
 import { ClearedRow, LoadingRow, RefusedRow } from './GateRows';
 
 const FIRST_ROWS = 10;
 
-interface GateLanesProps {
+interface GateGroupsProps {
   board: GateBoard;
   branchId: string;
   depotId: string | undefined;
 }
 
 /** Side by side where there is room. */
-export function GateLanes({ board, branchId, depotId }: GateLanesProps) {
+export function GateGroups({ board, branchId, depotId }: GateGroupsProps) {
   const now = useNow();
-  const { cleared, refused, loaded } = lanesOf(board, now, depotId);
+  const { cleared, refused, loaded } = groupsOf(board, now, depotId);
   const unacknowledged = new Set(board.unacknowledged.map(({ id }) => id));
   const problemsFirst = [...loaded].sort((one, other) => Number(!one.problem) - Number(!other.problem));
   return (
     <Columns min={280} gap="lg">
-      <Lane
-        lane="cleared"
+      <Group
+        group="cleared"
         items={cleared}
         renderRow={(truck) => <ClearedRow key={truck.inspectionId} truck={truck} now={now} />}
       />
-      <Lane
-        lane="refused"
+      <Group
+        group="refused"
         items={refused}
         renderRow={(truck) => <RefusedRow key={truck.inspectionId} truck={truck} branchId={branchId} />}
       />
-      <Lane
-        lane="loaded"
+      <Group
+        group="loaded"
         items={problemsFirst}
         renderRow={(loading) => (
           <LoadingRow
@@ -50,22 +50,22 @@ export function GateLanes({ board, branchId, depotId }: GateLanesProps) {
   );
 }
 
-interface LaneProps<Item> {
-  lane: GateLane;
+interface GroupProps<Item> {
+  group: GateGroup;
   items: Item[];
   renderRow: (item: Item) => ReactNode;
 }
 
-function Lane<Item>({ lane, items, renderRow }: LaneProps<Item>) {
+function Group<Item>({ group, items, renderRow }: GroupProps<Item>) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Section title={`${t(`gate.${lane}.title`)} · ${format.number(items.length)}`} testID={`gate-${lane}`}>
+    <Section title={`${t(`gate.${group}.title`)} · ${format.number(items.length)}`} testID={`gate-${group}`}>
       {items.length > 0 ? (
         <LongRowGroup items={items} first={FIRST_ROWS} renderRow={renderRow} />
       ) : (
         <Card>
-          <Text color="muted">{t(`gate.${lane}.empty`)}</Text>
+          <Text color="muted">{t(`gate.${group}.empty`)}</Text>
         </Card>
       )}
     </Section>
