@@ -13,7 +13,7 @@ import { useBranchTime } from '../../hooks/useBranchTime';
 import { useReader } from '../../hooks/useReader';
 import { useApi } from '../../stores';
 import { Badge, errorMessage, IconButton, ListRow, Text, toast } from '../common';
-import { LANE_LOOK } from './gate-board';
+import { GROUP_LOOK } from './gate-board';
 import { useRefreshGate } from './gate-queries';
 
 const ENDS_SOON_MINUTES = 30;
@@ -45,7 +45,7 @@ export function ClearedRow({ truck, now }: { truck: ClearedTruck; now: number })
   return (
     <ListRow
       {...useTruckRow(truck)}
-      {...LANE_LOOK.cleared}
+      {...GROUP_LOOK.cleared}
       subtitle={joined([truck.passNumber, truck.productName])}
       testID="gate-cleared-item"
     >
@@ -66,7 +66,7 @@ export function RefusedRow({ truck, branchId }: { truck: RefusedTruck; branchId:
   return (
     <ListRow
       {...useTruckRow(truck)}
-      {...LANE_LOOK.refused}
+      {...GROUP_LOOK.refused}
       subtitle={joined([branchTime(truck.refusedAt, branchId), truck.carrierName])}
       testID="gate-refused-item"
     >
@@ -99,7 +99,7 @@ export function LoadingRow({ loading, unacknowledged, testID }: LoadingRowProps)
   return (
     <ListRow
       {...useTruckRow(loading)}
-      {...(problem ? { icon: 'alert-octagon-outline', tone: 'nok' } : LANE_LOOK.loaded)}
+      {...(problem ? { icon: 'alert-octagon-outline', tone: 'nok' } : GROUP_LOOK.loaded)}
       subtitle={joined([branchTime(loading.loadedAt, loading.branchId), loading.byName])}
       action={unacknowledged && <Acknowledge loading={loading} />}
       testID={testID}
