@@ -75,7 +75,7 @@ export function mergeRecords<Stored extends MasterRecord>(
       return our.includes(their) ? our : `${our}\n${their}`;
     return kept;
   }
-  const merged = fieldsOf(kind).map((field) => [field.key, merge(field, survivor, duplicate)]);
+  const merged = fieldsOf(kind).map((field) => [field.key, merge(field, survivor, duplicate)] as const);
   const record = { ...survivor, ...Object.fromEntries(merged) };
   if (!capacitiesDisagree(record)) return record;
   // The count and the capacities describe one tank, so they cannot come from two records that differ.

@@ -57,9 +57,8 @@ export function searchedTexts(kind: RecordKind, record: AnyFields) {
     const value = field.searched && record[field.key];
     if (!value) continue;
     const isCode = field.type === 'text' && field.format && field.format !== 'person';
-    texts[isCode ? 'codes' : 'names'].push(
-      ...(typeof value === 'object' ? Object.values(value) : [String(value)]),
-    );
+    const parts: unknown[] = typeof value === 'object' ? Object.values(value) : [value];
+    texts[isCode ? 'codes' : 'names'].push(...parts.map(String));
   }
   return texts;
 }

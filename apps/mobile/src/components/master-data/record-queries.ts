@@ -79,8 +79,8 @@ export function useRecordNames(records: AnyFields[]): Names {
   );
   const found = useQueries({ queries: cited.map(({ kind, id }) => recordOptions(kind, id)) });
   return Object.fromEntries([
-    ...cited.map(({ kind, id }, index) => [id, recordName(kind, found[index]?.data ?? {})]),
-    ...branches.map(({ id, name }) => [id, name]),
+    ...cited.map(({ kind, id }, index) => [id, recordName(kind, found[index]?.data ?? {})] as const),
+    ...branches.map(({ id, name }) => [id, name] as const),
   ]);
 }
 

@@ -20,7 +20,6 @@ import {
   templateFits,
   type Depot,
   type Position,
-  type Template,
   fieldsUsedBy,
 } from '@loadgate/shared';
 import { followUpOf } from './follow-up';
