@@ -183,13 +183,16 @@ function visitOf(judged: Judged): Visit {
   const { submission, records, judgement } = judged;
   const at = judgement.effectiveAt.toISOString();
   const observed = observe({
-    ...judgement,
-    ...ownerOf(judged),
-    ...combinationOf(records),
     id: submission.id,
+    branchId: submission.branchId,
+    carrierId: records.carrier.id,
     at,
+    checks: judgement.checks,
+    findings: judgement.findings,
+    rechecks: judgement.rechecks,
+    ...combinationOf(records),
   });
-  return { ...observed, inspectorName: records.author.displayName };
+  return { inspectorName: records.author.displayName, ...observed };
 }
 
 /** For the findings that are no defect, whose actions come from `receiveDefects`. A repair on the spot is done at once. */
@@ -208,8 +211,8 @@ function plainActionsOf(judged: Judged, visit: Visit): InspectionRows['actions']
   return judgement.findings
     .filter((finding) => !defects.has(finding) && !finding.earlierDefect && !isTurnedAway(finding))
     .map((finding) => ({
-      ...ownerOf(judged),
       inspectionId,
+      ...ownerOf(judged),
       id: timeOrderedId(createdAt),
       pointId: finding.pointId,
       finding,
@@ -222,11 +225,12 @@ function plainActionsOf(judged: Judged, visit: Visit): InspectionRows['actions']
     }));
 }
 
+// Own fields come before a spread: Node 20 builds `{ ...a, b }` many times more slowly than `{ b, ...a }`.
 export function rowsOf(judged: Judged): InspectionRows {
   const { submission, requestHash, receivedAt: createdAt, records } = judged;
   const { alertKind, effectiveAt, day, media } = judged.judgement;
   const inspectionId = submission.id;
-  const about = { ...ownerOf(judged), inspectionId };
+  const about = { inspectionId, ...ownerOf(judged) };
   const inspection = summaryOf(judged);
   const visit = visitOf(judged);
 
@@ -238,12 +242,12 @@ export function rowsOf(judged: Judged): InspectionRows {
       content: contentOf(judged),
     } satisfies ContentRow),
     state: { inspectionId, missingFiles: media.length },
-    files: media.map((entry, position) => ({ ...entry, inspectionId, position })),
-    nokPoints: nokCounts(judged).map((counted) => ({ ...about, ...counted, effectiveAt, day })),
+    files: media.map((entry, position) => ({ inspectionId, position, ...entry })),
+    nokPoints: nokCounts(judged).map((counted) => ({ effectiveAt, day, ...about, ...counted })),
     alert: alertKind
       ? {
-          ...about,
           id: timeOrderedId(createdAt),
+          ...about,
           kind: alertKind,
           createdAt,
           recipients: records.carrier.alertEmails,

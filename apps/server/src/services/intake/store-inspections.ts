@@ -17,7 +17,7 @@ import { prepared } from '../../database/prepared';
 import { receiveDefects } from '../defects/receive-defects';
 import type { ServerEvent } from '../events/events';
 import { endPassesOfVoidedSources } from '../passes/end-passes';
-import { rememberReportValues, saveReportValues } from '../reports/report-values';
+import { rememberReportValues, unsavedReportValues, writeReportValues } from '../reports/report-values';
 import { notifyingOf } from '../support/live-notices';
 import type { InspectionRows } from './inspection-rows';
 
@@ -50,7 +50,7 @@ function eventsOf({ inspection, alert, files }: InspectionRows): ServerEvent[] {
   return events;
 }
 
-async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): Promise<InspectionRows[]> {
+async function insertNew(tx: Db, batch: InspectionRows[]): Promise<InspectionRows[]> {
   // Of copies in one batch, only one is written.
   const distinct = [...new Map(batch.map((rows) => [rows.inspection.id, rows])).values()];
   const json = (pick: (rows: InspectionRows) => object) => JSON.stringify(distinct.flatMap(pick));
@@ -81,12 +81,6 @@ async function insertNew(ctx: ServerContext, tx: Db, batch: InspectionRows[]): P
     tx,
     added.flatMap(({ pass }) => (pass?.sourceIds.length ? pass.inspectionId : [])),
   );
-  await saveReportValues(
-    ctx,
-    tx,
-    added.flatMap(({ values }) => values),
-  );
-  await ctx.publish(tx, added.flatMap(eventsOf));
   return added;
 }
 
@@ -98,13 +92,14 @@ export async function storeInspections(
   ctx: ServerContext,
   prepare: (tx: Db) => InspectionRows[] | Promise<InspectionRows[]>,
 ): Promise<boolean[]> {
-  const { batch, added } = await ctx.db.transaction(async (tx) => {
+  const { batch, added, values } = await ctx.db.transaction(async (tx) => {
     const batch = await prepare(tx);
-    return { batch, added: await insertNew(ctx, tx, batch) };
+    const added = await insertNew(tx, batch);
+    const values = unsavedReportValues(ctx, added.flatMap((rows) => rows.values));
+    await writeReportValues(tx, values);
+    await ctx.publish(tx, added.flatMap(eventsOf));
+    return { batch, added, values };
   });
-  rememberReportValues(
-    ctx,
-    added.flatMap(({ values }) => values),
-  );
+  rememberReportValues(ctx, values);
   return batch.map((rows) => added.includes(rows));
 }

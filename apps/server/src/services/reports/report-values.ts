@@ -1,5 +1,6 @@
 import { localize, nameKey, type LocalizedText, type Routes } from '@loadgate/shared';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Resources } from '../../context';
 import type { Db } from '../../database/connection';
@@ -14,12 +15,12 @@ export type ReportValue = Owned & { kind: ReportValueKind; value: string; label:
 const MOST_CHOICES = 100;
 
 export function reportValue(
-  owner: Owned,
+  { orgId, branchId, carrierId }: Owned,
   kind: ReportValueKind,
   value: string,
   label: string | LocalizedText,
 ): ReportValue {
-  return { ...owner, kind, value, label: typeof label === 'string' ? { und: label } : label };
+  return { orgId, branchId, carrierId, kind, value, label: typeof label === 'string' ? { und: label } : label };
 }
 
 export const NIL_ID = '00000000-0000-0000-0000-000000000000';
@@ -34,7 +35,7 @@ const keyOf = ({ orgId, kind, value, branchId, carrierId }: ReportValue) =>
   `${orgId} ${kind} ${branchId} ${carrierId} ${value}`;
 
 // Nearly every inspection cites values that are already there, and then none is written.
-const savedLabels = perServer(() => new LRUCache<string, string>({ max: 50_000 }));
+const savedLabels = perServer(() => new LRUCache<string, LocalizedText>({ max: 50_000 }));
 
 const upsert = prepared<never, { values: string }>(
   'save_report_values',
@@ -53,15 +54,16 @@ export async function writeReportValues(tx: Db, values: ReportValue[]) {
   if (values.length > 0) await upsert(tx, { values: JSON.stringify(distinct(values)) });
 }
 
-export function saveReportValues(ctx: Resources, tx: Db, values: ReportValue[]) {
-  const isUnsaved = (value: ReportValue) =>
-    savedLabels(ctx).get(keyOf(value)) !== JSON.stringify(value.label);
-  return writeReportValues(tx, distinct(values).filter(isUnsaved));
+/** Those that this server has not yet saved with the same label. */
+export function unsavedReportValues(ctx: Resources, values: ReportValue[]): ReportValue[] {
+  const saved = savedLabels(ctx);
+  const byKey = new Map(values.map((value) => [keyOf(value), value]));
+  return [...byKey].flatMap(([key, value]) => (isEqual(saved.get(key), value.label) ? [] : value));
 }
 
 /** Call only once the transaction that saved them has committed. */
 export function rememberReportValues(ctx: Resources, values: ReportValue[]) {
-  for (const value of distinct(values)) savedLabels(ctx).set(keyOf(value), JSON.stringify(value.label));
+  for (const value of values) savedLabels(ctx).set(keyOf(value), value.label);
 }
 
 const valuesVisibleTo = (caller: Caller, kind: ReportValueKind) =>
