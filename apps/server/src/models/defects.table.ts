@@ -29,7 +29,7 @@ export const defectSightings = pgTable(
     hasComment: boolean().notNull(),
     finding: json().$type<Finding>().notNull(),
     photoIds: uuid().array().notNull(),
-    /** Null only within the transaction that stores it. */
+    /** Null only while `upgradeDefects` runs. */
     actionId: uuid(),
     /** These three are of the first later inspection that found it repaired. */
     repairedAt: instant(),

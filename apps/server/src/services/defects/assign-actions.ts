@@ -1,5 +1,5 @@
 import { defectKey, positionsMeet } from '@loadgate/shared';
-import { groupBy } from 'es-toolkit';
+import { groupInMap } from '../support/group-in-map';
 import type { StoredSighting } from './sightings';
 
 const openUntil = ({ repair }: StoredSighting) => (repair ? Date.parse(repair.at) : Infinity);
@@ -37,7 +37,7 @@ function faultsOf(inOrder: readonly StoredSighting[]): StoredSighting[][] {
   }
   for (const [earlier, later] of sameFaults(inOrder))
     if (rootOf(earlier) !== rootOf(later)) parents.set(rootOf(later), rootOf(earlier));
-  return Object.values(groupBy(inOrder, (sighting) => rootOf(sighting).id));
+  return [...groupInMap(inOrder, rootOf).values()];
 }
 
 /**

@@ -1,8 +1,9 @@
 import { closingAnswer } from '@loadgate/shared';
-import { groupBy, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
+import { groupInMap } from '../support/group-in-map';
 import type { StoredSighting } from './sightings';
 import { visitColumns, VISITS_AT_ONCE, type ReadVisit, type Visit, type VisitRow } from './stored-visits';
 
@@ -12,12 +13,12 @@ const comesBefore = (visit: Visit, { repair }: StoredSighting) =>
 
 /** Notes on each sighting the first of these inspections that closes it, unless an earlier one has. */
 export function applyRepairs(sightings: readonly StoredSighting[], visits: readonly Visit[]) {
-  const byHolder = groupBy(sightings, ({ holderId }) => holderId);
+  const byHolder = groupInMap(sightings, ({ holderId }) => holderId);
   for (const visit of visits)
-    for (const sighting of visit.holderIds.flatMap((holderId) => byHolder[holderId] ?? [])) {
+    for (const sighting of visit.holderIds.flatMap((holderId) => byHolder.get(holderId) ?? [])) {
       if (sighting.dismissed || !comesBefore(visit, sighting)) continue;
       const { seenAt, reopenedAt } = sighting;
-      const ok = closingAnswer(visit, { ...sighting, lastSeenAt: seenAt, reopenedAt: reopenedAt ?? seenAt });
+      const ok = closingAnswer(visit, { lastSeenAt: seenAt, ...sighting, reopenedAt: reopenedAt ?? seenAt });
       if (!ok) continue;
       const { id: inspectionId, at, inspectorName: byName } = visit;
       sighting.repair = { inspectionId, at, byName, comment: ok.comment, photoIds: ok.photoIds };
@@ -64,7 +65,7 @@ export async function findRepairs(
   for (let left = sightings; ;) {
     left = left.filter(({ repair, dismissed }) => !repair && !dismissed);
     if (left.length === 0) return;
-    const wanted = Object.values(groupBy(left, ({ branchId, holderId }) => branchId + holderId))
+    const wanted = [...groupInMap(left, ({ branchId, holderId }) => branchId + holderId).values()]
       .flatMap((ofHolder) => minBy(ofHolder, ({ seenAt }) => Date.parse(seenAt)) ?? [])
       .map(({ branchId, holderId, seenAt }) => ({
         branchId,

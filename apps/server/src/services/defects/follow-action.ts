@@ -21,7 +21,7 @@ export async function dismissDefects(tx: Db, actionId: string) {
   const actionIds = [...new Set(rows.map((row) => row.actionId))].filter((id) => id !== actionId);
   if (actionIds.length === 0) return;
   const sightings = await readSightings(tx, isOneOf(defectSightings.actionId, actionIds));
-  await settle(tx, sightings, () => undefined, actionIds);
+  await settle(tx, sightings, () => undefined, { staleActionIds: actionIds });
 }
 
 /** A manager has reopened the action, so no repair made until now counts. */

@@ -4,7 +4,7 @@ import { prepared } from '../../database/prepared';
 import { openUntil } from '../../models/defects.table';
 import { applyRepairs, findRepairs } from './find-repairs';
 import { settle } from './settle';
-import { withSameActions, type StoredSighting } from './sightings';
+import { asStored, withSameActions, type NewSighting, type StoredSighting } from './sightings';
 import { visitReader, type Visit } from './stored-visits';
 
 const selectAffected = prepared<StoredSighting, { holders: string }>(
@@ -17,21 +17,24 @@ const selectAffected = prepared<StoredSighting, { holders: string }>(
 );
 
 /**
- * Closes what these inspections found repaired, and gives their own sightings an action. They were stored in this
- * transaction, which holds their branches' locks. An inspection that came in earlier may already have closed theirs.
+ * Closes what these inspections found repaired, and stores their own sightings, each with an action. They were
+ * stored in this transaction, which holds their branches' locks. An inspection that came in earlier may already have
+ * closed theirs.
  */
-export async function receiveDefects(tx: Db, visits: Visit[]) {
+export async function receiveDefects(tx: Db, visits: Visit[], unsaved: NewSighting[]) {
   const newestFirst = visits.toSorted((one, other) => Date.parse(other.at) - Date.parse(one.at));
   const earliestOfHolder = new Map(
     newestFirst.flatMap(({ branchId, holderIds, at }) =>
       holderIds.map((holderId) => [branchId + holderId, { branchId, holderId, at }]),
     ),
   );
-  const sightings = await selectAffected(tx, { holders: JSON.stringify([...earliestOfHolder.values()]) });
-  await settle(tx, sightings, async () => {
-    const own = sightings.filter(({ actionId }) => actionId === null);
+  const standing = await selectAffected(tx, { holders: JSON.stringify([...earliestOfHolder.values()]) });
+  const own = unsaved.map(asStored);
+  const sightings = [...standing, ...own];
+  async function findClosings() {
     const ids = visits.map(({ id }) => id);
     await findRepairs(tx, visitReader(tx), own, ids);
     applyRepairs(sightings, visits);
-  });
+  }
+  await settle(tx, sightings, findClosings, { unsaved });
 }

@@ -53,7 +53,7 @@ export async function redoDefects(tx: Db, inspectionId: string) {
     sql`repaired_in = ${inspectionId} or ${isOneOf(defectSightings.actionId, actionIds)}`,
   );
   const closedByIt = sightings.filter(({ repair }) => repair?.inspectionId === inspectionId);
-  await settle(tx, sightings, () => searchAgain(tx, closedByIt), actionIds);
+  await settle(tx, sightings, () => searchAgain(tx, closedByIt), { staleActionIds: actionIds });
   await announce(tx, [{ changed: 'defects', orgId }]);
 }
 

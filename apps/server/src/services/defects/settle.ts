@@ -1,12 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { groupBy, maxBy } from 'es-toolkit';
+import { maxBy, partition } from 'es-toolkit';
 import type { Db } from '../../database/connection';
+import { insertFromJson } from '../../database/json-rows';
 import { prepared } from '../../database/prepared';
+import { defectSightings } from '../../models/defects.table';
+import { groupInMap } from '../support/group-in-map';
 import { notifyingOf } from '../support/live-notices';
 import { timeOrderedId } from '../support/time-ordered-id';
 import { repairsOnTheSpotOf } from './action-repair';
 import { assignActions } from './assign-actions';
-import type { StoredSighting } from './sightings';
+import type { NewSighting, StoredSighting } from './sightings';
 
 /** For the `returning` of a write to `defect_sightings`: tells the organisation's tablets to fetch their defects. */
 export const notifyTablets = notifyingOf('defects', sql`org_id`);
@@ -14,21 +17,30 @@ export const notifyTablets = notifyingOf('defects', sql`org_id`);
 const sentActions = (placeholder: string) =>
   sql`json_to_recordset(${sql.placeholder(placeholder)}::text::json) as sent(id uuid, "sightingId" uuid, open boolean, repair jsonb)`;
 
+const raisingColumns = sql`id, org_id, branch_id, carrier_id, inspection_id, point_id, finding`;
+
 // `= any` keeps each update a look-up by key, whatever the tables held when the plan was made.
 const write = prepared<never, Record<string, string | string[]>>(
   'settle_defects',
-  sql`with changed as (
+  sql`with added as (
+      ${insertFromJson(defectSightings, 'added')} returning ${raisingColumns}, ${notifyTablets}
+    ), changed as (
       update defect_sightings seen
-      set action_id = sent."actionId", repair = sent.repair, repaired_at = (sent.repair ->> 'at')::timestamptz,
-        repaired_in = (sent.repair ->> 'inspectionId')::uuid, written_in = default
-      from json_to_recordset(${sql.placeholder('sightings')}::text::json) as sent(id uuid, "actionId" uuid, repair jsonb)
+      set action_id = sent."actionId", repair = sent.repair, repaired_at = sent."repairedAt",
+        repaired_in = sent."repairedIn", written_in = default
+      from json_to_recordset(${sql.placeholder('sightings')}::text::json)
+        as sent(id uuid, "actionId" uuid, repair jsonb, "repairedAt" timestamptz, "repairedIn" uuid)
       where seen.id = any(${sql.placeholder('sightingIds')}::uuid[]) and seen.id = sent.id
       returning ${notifyTablets}
     ), raised as (
       insert into actions (id, org_id, branch_id, carrier_id, inspection_id, point_id, finding, automatic, kind, status, note, created_at, repair)
       select sent.id, org_id, branch_id, carrier_id, inspection_id, point_id, finding, true, 'corrective',
         case when sent.open then 'open' else 'done' end, '', (select received_at from inspections where id = seen.inspection_id), sent.repair
-      from ${sentActions('raised')}, lateral (select * from defect_sightings where id = sent."sightingId" offset 0) seen
+      from ${sentActions('raised')} join (
+        select ${raisingColumns} from added
+        union all
+        select ${raisingColumns} from defect_sightings where id = any(${sql.placeholder('raiserIds')}::uuid[])
+      ) seen on seen.id = sent."sightingId"
     )
     update actions
     set status = case when sent.open = (status in ('open', 'inProgress')) then status when sent.open then 'open' else 'done' end,
@@ -54,16 +66,31 @@ function stateOf(sightings: StoredSighting[]) {
   return { open, repair: maxBy(repairs, ({ at }) => Date.parse(at)) ?? null };
 }
 
+/** The columns of a sighting that settling decides. */
+const outcomeOf = ({ id, actionId, repair }: StoredSighting) => ({
+  id,
+  actionId,
+  repair,
+  repairedAt: repair?.at,
+  repairedIn: repair?.inspectionId,
+});
+
+interface SettleOptions {
+  /** The actions whose sightings the caller has already changed. */
+  staleActionIds?: (string | null)[];
+  /** The rows of those sightings that are not stored yet. They are written once, with their outcome. */
+  unsaved?: NewSighting[];
+}
+
 /**
  * Lets `findClosings` set the sightings' repairs, then stores what changed and brings their actions into line.
  * `sightings` must hold all of each action's, and the branch's defects must be locked.
- * `staleActionIds` are those whose sightings the caller has already changed.
  */
 export async function settle(
   tx: Db,
   sightings: StoredSighting[],
   findClosings: () => Promise<void> | void,
-  staleActionIds: (string | null)[] = [],
+  { staleActionIds = [], unsaved = [] }: SettleOptions = {},
 ) {
   const before = new Map(sightings.map((sighting) => [sighting.id, { ...sighting }]));
   await findClosings();
@@ -80,18 +107,23 @@ export async function settle(
   if (stale.size === 0) return;
   for (const { actionId } of raisers) stale.delete(actionId);
 
-  const byAction = groupBy(sightings, ({ actionId }) => actionId ?? '');
-  const moved = Object.entries(byAction)
-    .filter(([id]) => stale.has(id))
-    .map(([id, ofAction]) => ({ id, ...stateOf(ofAction) }));
+  const byAction = groupInMap(sightings, ({ actionId }) => actionId);
+  const moved = [...byAction].flatMap(([id, ofAction]) =>
+    id && stale.has(id) ? { id, ...stateOf(ofAction) } : [],
+  );
   const raised = raisers.map(({ id: sightingId, actionId }) => ({
     id: actionId,
     sightingId,
-    ...stateOf(byAction[actionId ?? ''] ?? []),
+    ...stateOf(byAction.get(actionId) ?? []),
   }));
+  // An unsaved sighting has just been given its action, so it is among the changed.
+  const rows = new Map(unsaved.map((row) => [row.id, row]));
+  const [added, updated] = partition(changed.map(outcomeOf), ({ id }) => rows.has(id));
   await write(tx, {
-    sightings: JSON.stringify(changed.map(({ id, actionId, repair }) => ({ id, actionId, repair }))),
-    sightingIds: changed.map(({ id }) => id),
+    added: JSON.stringify(added.map((outcome) => Object.assign(outcome, rows.get(outcome.id)))),
+    sightings: JSON.stringify(updated),
+    sightingIds: updated.map(({ id }) => id),
+    raiserIds: raisers.flatMap(({ id }) => (rows.has(id) ? [] : id)),
     raised: JSON.stringify(raised),
     moved: JSON.stringify(moved),
     actionIds: moved.map(({ id }) => id),

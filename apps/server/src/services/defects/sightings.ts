@@ -48,6 +48,26 @@ export const newSightings = (orgId: string, { sightings }: Observed): NewSightin
     photoIds: seen.photoIds,
   }));
 
+/** A new sighting as it would be read back: open, and with no action yet. */
+export const asStored = (sighting: NewSighting): StoredSighting => ({
+  id: sighting.id,
+  orgId: sighting.orgId,
+  branchId: sighting.branchId,
+  carrierId: sighting.carrierId,
+  inspectionId: sighting.inspectionId,
+  holderId: sighting.holderId,
+  checkId: sighting.checkId,
+  position: sighting.position,
+  pointId: sighting.pointId,
+  instance: sighting.instance,
+  seenAt: sighting.seenAt.toISOString(),
+  reopenedAt: null,
+  dismissed: false,
+  actionId: null,
+  raisedAction: false,
+  repair: null,
+});
+
 /** Selects `StoredSighting`s: those whose `id` and `action_id` the query gives, and all others of the same actions. */
 export const withSameActions = (chosen: SQL) => sql`
   with chosen as materialized (${chosen})

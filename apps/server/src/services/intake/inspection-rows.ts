@@ -99,7 +99,11 @@ function summaryOf(judged: Judged): InspectionRows['inspection'] {
     driverName: driver.fullName,
     depotName: depot.name,
     ...flagInspection({
-      ...submission,
+      lat: submission.lat,
+      lng: submission.lng,
+      startedAt: submission.startedAt,
+      submittedAt: submission.submittedAt,
+      wrongDeviceTime: submission.wrongDeviceTime,
       receivedAt: receivedAt.toISOString(),
       depot,
       turnedAway: submission.stopped !== undefined,

@@ -77,7 +77,7 @@ function requireRecords({ submission, sender }: Arrival, cited: Cited): Records 
     submission,
     (id) => cited.otherProducts?.[id] ?? cited.product,
   );
-  return { ...cited, branch, author, vehicle, carrier, driver, depot, compartmentProducts };
+  return { compartmentProducts, ...cited, branch, author, vehicle, carrier, driver, depot };
 }
 
 /** A merged record's id gives way to the survivor's. */
@@ -99,8 +99,8 @@ function judgeByRecords(
   template: UsedTemplate,
 ) {
   const subject = {
-    ...combinationOf(records),
     carrierId: records.carrier.id,
+    ...combinationOf(records),
     ...loadOf(records),
   };
   const receiver = {
@@ -110,7 +110,7 @@ function judgeByRecords(
     lastReadings: (['vehicle', 'trailer'] as const).flatMap((unit) =>
       (records.readings[unit] ?? []).map((reading) => ({ ...reading, unit })),
     ),
-    standing: { ...combinationOf(records), defects: joinSightings(records.criticalSightings) },
+    standing: { defects: joinSightings(records.criticalSightings), ...combinationOf(records) },
     citedDefect: namedDefects(records.recheckedSightings, combinationOf(records)),
     timezone: records.branch.timezone,
     language: records.author.language,
@@ -164,5 +164,5 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
   const recovered =
     predatesRestore(submission, cited) &&
     (template.isCopy || byOwnCopy || cited.citesRecovered || cited.authorIsUnknown || !cited.depotIsInBranch);
-  return { ...arrival, submission: { ...submission, follows }, records, template, judgement, recovered };
+  return { records, template, judgement, recovered, ...arrival, submission: { ...submission, follows } };
 }

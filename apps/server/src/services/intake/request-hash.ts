@@ -36,8 +36,10 @@ function withoutDefaults(schema: z.core.$ZodType | undefined, value: unknown): u
       withoutDefaults(definition?.type === 'array' ? definition.element : undefined, item),
     );
   const sorted: Record<string, unknown> = {};
-  for (const name of Object.keys(value).sort())
-    sorted[name] = withoutDefaults(fieldOf(definition, name), Reflect.get(value, name));
+  for (const name of Object.keys(value).sort()) {
+    const field = withoutDefaults(fieldOf(definition, name), Reflect.get(value, name));
+    if (field !== undefined) sorted[name] = field;
+  }
   return sorted;
 }
 

@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../database/connection';
-import { defectSightings } from '../../models/defects.table';
 import { actions, alerts } from '../../models/follow-up.table';
 import {
   inspectionContents,
@@ -33,7 +32,6 @@ const insertAll = prepared<{ id: string; awaitsRecheck: boolean }, Record<string
     states as (${dependent(reportStates, 'states')}),
     files as (${dependent(inspectionFiles, 'files')}),
     noks as (${dependent(nokPoints, 'nokPoints')}),
-    sighted as (${dependent(defectSightings, 'sightings')}),
     opened as (${dependent(actions, 'actions')}),
     issued as (${dependent(passes, 'passes')}),
     raised as (${dependent(alerts, 'alerts')})
@@ -60,7 +58,6 @@ async function insertNew(tx: Db, batch: InspectionRows[]): Promise<InspectionRow
     states: json((rows) => rows.state),
     files: json((rows) => rows.files),
     nokPoints: json((rows) => rows.nokPoints),
-    sightings: json((rows) => rows.sightings),
     actions: json((rows) => rows.actions),
     passes: json((rows) => rows.pass ?? []),
     alerts: json((rows) => rows.alert ?? []),
@@ -69,13 +66,12 @@ async function insertNew(tx: Db, batch: InspectionRows[]): Promise<InspectionRow
   const added = distinct.filter(({ inspection }) => ids.has(inspection.id));
   if (added.length === 0) return added;
 
-  if (
-    inserted.some(({ awaitsRecheck }) => awaitsRecheck) ||
-    added.some(({ sightings }) => sightings.length > 0)
-  )
+  const sightings = added.flatMap((rows) => rows.sightings);
+  if (sightings.length > 0 || inserted.some(({ awaitsRecheck }) => awaitsRecheck))
     await receiveDefects(
       tx,
       added.map(({ visit }) => visit),
+      sightings,
     );
   await endPassesOfVoidedSources(
     tx,
@@ -95,7 +91,10 @@ export async function storeInspections(
   const { batch, added, values } = await ctx.db.transaction(async (tx) => {
     const batch = await prepare(tx);
     const added = await insertNew(tx, batch);
-    const values = unsavedReportValues(ctx, added.flatMap((rows) => rows.values));
+    const values = unsavedReportValues(
+      ctx,
+      added.flatMap((rows) => rows.values),
+    );
     await writeReportValues(tx, values);
     await ctx.publish(tx, added.flatMap(eventsOf));
     return { batch, added, values };

@@ -20,7 +20,14 @@ export function reportValue(
   value: string,
   label: string | LocalizedText,
 ): ReportValue {
-  return { orgId, branchId, carrierId, kind, value, label: typeof label === 'string' ? { und: label } : label };
+  return {
+    orgId,
+    branchId,
+    carrierId,
+    kind,
+    value,
+    label: typeof label === 'string' ? { und: label } : label,
+  };
 }
 
 export const NIL_ID = '00000000-0000-0000-0000-000000000000';

@@ -107,7 +107,7 @@ export function judgeSubmission(
   const facts = submission.facts ?? currentFacts;
   const evaluatedOn = submission.evaluatedOn ?? dayIn(timezone, submission.submittedAt);
   const rechecks = withCitedDefects(submission.rechecks, receiver.citedDefect);
-  const atGate = evaluateInspection({ ...submission, rechecks, template, facts, evaluatedOn });
+  const atGate = evaluateInspection({ template, ...submission, rechecks, facts, evaluatedOn });
 
   // An open defect that the tablet knew of can make a NOK critical, so its word is taken for that.
   const excused = mayComeFromApp(submission)
@@ -145,8 +145,15 @@ export function judgeSubmission(
   const shown = isWorse(earlier, deviceResult) ? earlier : deviceResult;
   const byRecords = withLateFindings(atGate.findings, recheck.findings, language);
   const { defects = [], ...knownAs } = receiver.standing ?? {};
-  const seen = { at: effectiveAt.toISOString(), checks: atGate.checks, findings: byRecords, rechecks };
-  const explained = withStandingDefects({ ...submission, ...knownAs, ...seen }, defects, receiver);
+  const seen = {
+    at: effectiveAt.toISOString(),
+    checks: atGate.checks,
+    findings: byRecords,
+    ...submission,
+    ...knownAs,
+    rechecks,
+  };
+  const explained = withStandingDefects(seen, defects, receiver);
   const findings = withLateFindings(explained, shownResultFindings(shown, explained), language);
   const result = resultOf(findings);
   return {
