@@ -80,6 +80,9 @@ export const vehicles = pgTable(
       .on(table.orgId, table.plateKey)
       .where(sql`deleted_at is null`),
     index('vehicles_order').on(table.orgId, table.sortKey, table.id),
+    index('vehicles_merged')
+      .on(table.mergedIntoId)
+      .where(sql`merged_into_id is not null`),
     index('vehicles_changes').on(table.orgId, table.changeNumber, table.id),
   ],
 );
@@ -102,6 +105,9 @@ export const drivers = pgTable(
     index('drivers_blocked')
       .on(table.orgId)
       .where(sql`blocked_reason is not null and deleted_at is null`),
+    index('drivers_merged')
+      .on(table.mergedIntoId)
+      .where(sql`merged_into_id is not null`),
     index('drivers_changes').on(table.orgId, table.changeNumber, table.id),
   ],
 );

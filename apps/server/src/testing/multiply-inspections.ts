@@ -6,11 +6,12 @@ const TABLES = [
   'alerts',
   'actions',
   'passes',
+  'defect_sightings',
   'report_states',
   'inspection_contents',
   'inspection_files',
 ];
-const ID_COLUMNS = ['id', 'inspection_id'];
+const ID_COLUMNS = ['id', 'inspection_id', 'action_id'];
 const TIME_COLUMNS = [
   'effective_at',
   'submitted_at',
@@ -18,18 +19,21 @@ const TIME_COLUMNS = [
   'created_at',
   'issued_at',
   'valid_until',
+  'seen_at',
 ];
 const HOURS_APART = 24;
 
-function copied(column: string) {
+function copied(column: string): string {
   if (ID_COLUMNS.includes(column)) return `md5(${column}::text || copy)::uuid`;
   if (TIME_COLUMNS.includes(column)) return `${column} - copy * interval '${HOURS_APART} hours'`;
+  // The defects of earlier days have been closed.
+  if (column === 'dismissed_at') return copied('seen_at');
   if (column === 'day') return 'day - copy';
   // Only a report's own page reads its content, by id.
   return column === 'content' ? `'{}'` : `"${column}"`;
 }
 
-/** Repeats every stored inspection, with its findings, alert, actions and file list, on each of `days` earlier days. */
+/** Repeats every stored inspection, with its findings, defects, pass, alert, actions and file list, on each of `days` earlier days. */
 export async function multiplyInspections(databaseUrl: string, days: number) {
   await Promise.all(
     TABLES.map(async (table) => {

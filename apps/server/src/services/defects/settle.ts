@@ -11,8 +11,8 @@ import { repairsOnTheSpotOf } from './action-repair';
 import { assignActions } from './assign-actions';
 import type { NewSighting, StoredSighting } from './sightings';
 
-/** For the `returning` of a write to `defect_sightings`: tells the organisation's tablets to fetch their defects. */
-export const notifyTablets = notifyingOf('defects', sql`org_id`);
+/** For the `returning` of a write to `defect_sightings`: tells the branch's tablets to fetch their defects. */
+export const notifyTablets = notifyingOf('defects');
 
 const sentActions = (placeholder: string) =>
   sql`json_to_recordset(${sql.placeholder(placeholder)}::text::json) as sent(id uuid, "sightingId" uuid, open boolean, repair jsonb)`;

@@ -46,6 +46,15 @@ test('a block is announced to the staff who asked, once it can be fetched, and t
   expect([await inspector.next(), await strangerSocket.next()]).toEqual([4401, 4401]);
 });
 
+test("an inspection does not make another branch's tablets fetch", async () => {
+  const { org, gate, listen, block } = await setUp();
+  const branch = await org.admin.api.branches.create({ body: { name: 'Elsewhere' } });
+  const elsewhere = await listen(await org.addUser('inspector', { branchIds: [branch.id] }));
+  await gate.submit({ nok: ['horn'] });
+  await block();
+  expect(await elsewhere.next()).toEqual(MASTER_DATA);
+});
+
 test("typing a template's draft is not announced, and publishing it is", async () => {
   const { org, gate, listen } = await setUp();
   const { api } = org.admin;

@@ -3,7 +3,7 @@ import { throttle, type ThrottledFunction } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Resources } from '../../context';
 import { accountsOf, authenticate } from '../access/authenticate';
-import { canSee, receivesAlert, type Person } from '../access/policy';
+import { canSee, receivesAlert, worksIn, type Person } from '../access/policy';
 import { LIVE_CHANNEL, type LiveNotice, type VoidedReport } from '../support/live-notices';
 import { RequestError } from '../support/request-error';
 import { loadAlerts } from './alerts';
@@ -22,17 +22,24 @@ interface Listener {
   socket: LiveSocket;
   caller: Person;
   wantsChanges: boolean;
+  throttled: Map<LiveChange, ThrottledFunction<() => void>>;
 }
 
 function tellOfChange({ socket, wantsChanges }: Listener, what: LiveChange) {
   if (wantsChanges) socket.send(JSON.stringify({ type: 'changed', what } satisfies LiveEvent));
 }
 
+function tellThrottled(listener: Listener, what: LiveChange) {
+  const intervalMs = what === 'passes' ? PASS_INTERVAL_MS : CHANGE_INTERVAL_MS;
+  const tell = listener.throttled.get(what) ?? throttle(() => tellOfChange(listener, what), intervalMs);
+  listener.throttled.set(what, tell);
+  tell();
+}
+
 /** Tells this process's open sockets of the alerts and changes that any process commits. */
 export async function startLiveHub(ctx: Resources) {
   const byOrganisation = new Map<string, Set<Listener>>();
   const socketsOfUser = new Map<string, number>();
-  const throttledChanges = new Map<string, ThrottledFunction<() => void>>();
   const everyone = () => [...byOrganisation.values()].flatMap((listeners) => [...listeners]);
 
   function add(listener: Listener) {
@@ -47,6 +54,7 @@ export async function startLiveHub(ctx: Resources) {
     const { id, orgId } = listener.caller;
     const listeners = byOrganisation.get(orgId);
     if (!listeners?.delete(listener)) return;
+    for (const tell of listener.throttled.values()) tell.cancel();
     if (listeners.size === 0) byOrganisation.delete(orgId);
     const open = socketsOfUser.get(id) ?? 0;
     if (open > 1) socketsOfUser.set(id, open - 1);
@@ -94,17 +102,12 @@ export async function startLiveHub(ctx: Resources) {
       if (wantsChanges && canSee(caller, report)) socket.send(message);
   }
 
-  function tellStaff(orgId: string, what: LiveChange) {
-    for (const listener of byOrganisation.get(orgId) ?? [])
-      if (STAFF.includes(listener.caller.role)) tellOfChange(listener, what);
-  }
-
-  function tellStaffThrottled(orgId: string, what: LiveChange) {
-    const key = `${orgId} ${what}`;
-    const intervalMs = what === 'passes' ? PASS_INTERVAL_MS : CHANGE_INTERVAL_MS;
-    const tell = throttledChanges.get(key) ?? throttle(() => tellStaff(orgId, what), intervalMs);
-    throttledChanges.set(key, tell);
-    tell();
+  function tellStaff({ changed, orgId, branchId }: Extract<LiveNotice, { changed: LiveChange }>) {
+    for (const listener of byOrganisation.get(orgId) ?? []) {
+      const { caller } = listener;
+      if (branchId ? worksIn(caller, { orgId, branchId }) : STAFF.includes(caller.role))
+        tellThrottled(listener, changed);
+    }
   }
 
   // Notices come in commit order and are handled in turn, changes of access first. So no alert raised
@@ -116,9 +119,7 @@ export async function startLiveHub(ctx: Resources) {
     const waiting = notices.splice(0, 1000);
     const changed = new Set(waiting.flatMap((notice) => ('accessOf' in notice ? notice.accessOf : [])));
     if (changed.size > 0) await recheck(everyone().filter(({ caller }) => changed.has(caller.id)));
-    for (const notice of waiting)
-      if ('changed' in notice && byOrganisation.has(notice.orgId))
-        tellStaffThrottled(notice.orgId, notice.changed);
+    for (const notice of waiting) if ('changed' in notice) tellStaff(notice);
     for (const notice of waiting) if ('voided' in notice) tellOfVoiding(notice.voided);
     await deliver(
       waiting.flatMap((notice) =>
@@ -141,7 +142,8 @@ export async function startLiveHub(ctx: Resources) {
   return {
     /** Throws the same errors as an HTTP request with this token. Returns the function that removes the socket. */
     async join(socket: LiveSocket, accessToken: string, wantsChanges: boolean): Promise<() => void> {
-      const listener = { socket, wantsChanges, caller: await authenticate(ctx, accessToken) };
+      const caller = await authenticate(ctx, accessToken);
+      const listener: Listener = { socket, wantsChanges, caller, throttled: new Map() };
       add(listener);
       try {
         // Again, in case their access changed just before the listener was added.
@@ -155,7 +157,8 @@ export async function startLiveHub(ctx: Resources) {
     },
     async stop() {
       disconnectAll();
-      await inTurn(() => throttledChanges.forEach((tell) => tell.cancel()));
+      // Waits for the notices that are being handled.
+      await inTurn(() => undefined);
     },
   };
 }

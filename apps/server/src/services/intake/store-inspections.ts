@@ -35,7 +35,7 @@ const insertAll = prepared<{ id: string; awaitsRecheck: boolean }, Record<string
     opened as (${dependent(actions, 'actions')}),
     issued as (${dependent(passes, 'passes')}),
     raised as (${dependent(alerts, 'alerts')})
-  select id, ${notifyingOf('passes', sql`org_id`)},
+  select id, ${notifyingOf('passes')},
     awaits_recheck(branch_id, array[vehicle_id, trailer_id, driver_id], effective_at) as "awaitsRecheck"
   from (select * from added order by branch_id) stored`,
 );

@@ -67,5 +67,5 @@ export async function endPassesHeldBackBy(tx: Db, sightings: SQL) {
       from held where passes.inspection_id = held.inspection_id
     )
     update inspections set written_in = default where id = any(array(select inspection_id from held))
-    returning ${notifyingOf('passes', sql`org_id`)}`);
+    returning ${notifyingOf('passes')}`);
 }

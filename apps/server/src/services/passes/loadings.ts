@@ -46,7 +46,7 @@ async function store(
     byId: by.id,
     byName: by.displayName,
   });
-  await announce(tx, [{ changed: 'passes', orgId }]);
+  await announce(tx, [{ changed: 'passes', orgId, branchId }]);
   await ctx.publish(tx, [{ type: 'passUsed', loadingId: id, inspectionId, orgId, branchId, loadedAt }]);
 }
 

@@ -10,15 +10,16 @@ export type VoidedReport = Record<'inspectionId' | 'orgId' | 'branchId' | 'carri
 /** Sent through PostgreSQL, so that every process hears it, after the commit and in commit order. */
 export type LiveNotice =
   | { alertId: string; orgId: string }
-  | { changed: LiveChange; orgId: string }
+  /** With a branch, only its staff are told. */
+  | { changed: LiveChange; orgId: string; branchId?: string }
   | { accessOf: string }
   | { voided: VoidedReport };
 
 export const notifying = (notice: LiveNotice) => sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`;
 
-/** The same for each row's own organisation. PostgreSQL sends equal notices of one transaction once. */
-export const notifyingOf = (changed: LiveChange, orgId: SQL) =>
-  sql`pg_notify(${LIVE_CHANNEL}, json_build_object('changed', ${changed}::text, 'orgId', ${orgId})::text)`;
+/** The same for each row's own `org_id` and `branch_id`. PostgreSQL sends equal notices of one transaction once. */
+export const notifyingOf = (changed: LiveChange) =>
+  sql`pg_notify(${LIVE_CHANNEL}, json_build_object('changed', ${changed}::text, 'orgId', org_id, 'branchId', branch_id)::text)`;
 
 const notifyAll = prepared<never, { payloads: string[] }>(
   'live_notices',
