@@ -1,0 +1,2 @@
+CREATE INDEX "drivers_merged" ON "drivers" USING btree ("merged_into_id") WHERE merged_into_id is not null;--> statement-breakpoint
+CREATE INDEX "vehicles_merged" ON "vehicles" USING btree ("merged_into_id") WHERE merged_into_id is not null;
