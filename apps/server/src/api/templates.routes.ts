@@ -2,6 +2,7 @@ import { fitsFormat, readerFor, routes } from '@loadgate/shared';
 import type { FastifyInstance } from 'fastify';
 import { listCheckLinks, listChecks } from '../services/checks/known-checks';
 import { takeTurn } from '../services/master-data/imports/import-turns';
+import { correctStarter, listCorrectable } from '../services/templates/starters/correct-starter';
 import { installStarterTemplate } from '../services/templates/starters/install-starter-template';
 import { exportTemplateTable } from '../services/templates/spreadsheets/export-table';
 import { previewTemplateTable } from '../services/templates/spreadsheets/import-table';
@@ -61,6 +62,10 @@ export function addTemplateRoutes(app: FastifyInstance) {
   );
   implement(app, library.installStarter, ({ ctx, caller, params, query }) =>
     installStarterTemplate(ctx, caller, params.starter, query.id),
+  );
+  implement(app, library.starterCorrections, ({ caller }) => listCorrectable(db, caller));
+  implement(app, library.correctStarter, ({ ctx, caller, params, templateFormat }) =>
+    correctStarter(ctx, caller, { ...params, templateFormat }),
   );
 
   implement(app, library.exportTable, async ({ caller, params, query: { format } }) => {

@@ -234,6 +234,8 @@ export const ACCESS_RULES: Record<string, AccessRule | AccessRule[]> = {
     files: { file: new Blob(['Label\nHorn']) },
   })),
   'templateLibrary.installStarter': own('ma', () => ({ params: { starter: 'site' } })),
+  'templateLibrary.starterCorrections': own('ma'),
+  'templateLibrary.correctStarter': ofOrg('ma', byId('template')),
 
   'sheets.list': own('ima'),
   'sheets.create': ofOrg('ma', ({ ids }) => ({ body: newSheet(ids) })),

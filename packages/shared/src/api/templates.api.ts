@@ -3,6 +3,7 @@ import { MANAGERS, STAFF } from '../types/account.types';
 import {
   idParamsSchema,
   idSchema,
+  localizedTextSchema,
   nameSchema,
   pageOf,
   pageQuerySchema,
@@ -144,12 +145,31 @@ export const templateRoutes = {
     installStarter: {
       method: 'POST',
       path: '/starter-templates/:starter',
-      summary: 'Add a starter template as a draft, with its explanatory sheets',
+      summary: 'Add a starter template as a draft, with the sheets, document types and fields that it needs',
       access: MANAGERS,
       params: z.object({ starter: z.enum(STARTER_TEMPLATES) }),
       query: newIdSchema,
       reply: templateSchema,
       status: 201,
+    },
+    starterCorrections: {
+      method: 'GET',
+      path: '/starter-corrections',
+      summary: 'List the templates that come from a starter which has been corrected since',
+      access: MANAGERS,
+      reply: z.object({ templateIds: z.array(idSchema) }),
+    },
+    correctStarter: {
+      method: 'POST',
+      path: '/templates/:id/starter-corrections',
+      summary: 'Join its starter’s corrections into a template’s draft. Nothing is published',
+      access: MANAGERS,
+      params: idParamsSchema,
+      reply: z.object({
+        template: templateSchema,
+        /** The points and sections where the organisation's own edit was kept in place of a correction. */
+        keptEdits: z.array(localizedTextSchema),
+      }),
     },
   },
 } as const satisfies RouteGroups;

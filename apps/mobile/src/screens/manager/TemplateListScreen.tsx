@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, EmptyState, PageSheet, QueryState, Screen, SearchField } from '../../components/common';
 import { NameSheet } from '../../components/templates/library/NameSheet';
 import { StarterCards } from '../../components/templates/library/StarterCards';
+import { StarterCorrections } from '../../components/templates/library/StarterCorrections';
 import { TemplateRows } from '../../components/templates/library/TemplateRows';
 import { useTemplateCommands } from '../../components/templates/library/useTemplateCommands';
 import { TEMPLATES_KEY, useTemplateSummaries } from '../../components/templates/template-queries';
@@ -71,6 +72,7 @@ export function TemplateListScreen() {
         )
       }
     >
+      <StarterCorrections templates={summaries.data ?? []} commands={commands} />
       <QueryState
         query={summaries}
         isEmpty={(items) => items.length === 0}

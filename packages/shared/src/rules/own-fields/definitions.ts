@@ -63,7 +63,7 @@ interface OwnFieldProblem {
 
 const wordings = (label: LocalizedText) =>
   Object.values(label).flatMap((text) => foldText(text.trim()) || []);
-const shareWording = (a: LocalizedText, b: LocalizedText) =>
+export const shareWording = (a: LocalizedText, b: LocalizedText) =>
   wordings(a).some((text) => wordings(b).includes(text));
 
 /** Labels must differ, or an import could not tell which column or choice is meant. The form and the server both ask. */

@@ -1,4 +1,10 @@
-import { ApiError, readTemplateFile, type StarterTemplate, type TemplateSummary } from '@loadgate/shared';
+import {
+  ApiError,
+  localize,
+  readTemplateFile,
+  type StarterTemplate,
+  type TemplateSummary,
+} from '@loadgate/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -64,6 +70,17 @@ export function useTemplateCommands(beforeOpening: () => void) {
       createOnce(starter, (id) => api.templateLibrary.installStarter({ params: { starter }, query: { id } })),
   });
 
+  const correction = useMutation({
+    ...shared,
+    async mutationFn({ id }: TemplateSummary) {
+      const { keptEdits } = await api.templateLibrary.correctStarter({ params: { id } });
+      const names = keptEdits.map((label) => localize(label, reader.languages)).join('\n');
+      if (names)
+        await tell(t('templates.corrections.keptTitle'), `${t('templates.corrections.kept')}\n\n${names}`);
+      open({ id });
+    },
+  });
+
   async function importFile() {
     const file = await pickTable();
     if (!file) return;
@@ -107,6 +124,8 @@ export function useTemplateCommands(beforeOpening: () => void) {
       ),
     install: (starter: StarterTemplate) => installation.mutate(starter),
     installing: installation.isPending ? installation.variables : undefined,
+    correct: (template: TemplateSummary) => correction.mutate(template),
+    correcting: correction.isPending ? correction.variables.id : undefined,
     importFile: () => run(importFile),
     toggleRetired: (template: TemplateSummary) => run(() => toggleRetired(template)),
     remove: (template: TemplateSummary) => run(() => remove(template)),

@@ -71,6 +71,7 @@ export const STARTER_SHEETS: Record<StarterSheetKey, StarterSheet> = {
       ['nuts-loose', 'notAcceptable'],
     ],
   },
+  roadworthiness: { regulation: '49 CFR 396.17', tags: [] },
   brakes: { regulation: 'DVSA; 49 CFR 396.11', tags: [] },
   steering: { regulation: 'DVSA; 49 CFR 396.11', tags: [] },
   coupling: { regulation: 'DVSA; 49 CFR 396.11', tags: [] },

@@ -1,6 +1,7 @@
 import {
   FAULT_SUBJECTS,
   type ChoiceOption,
+  type Comparison,
   type Condition,
   type ConditionRule,
   type FaultSubject,
@@ -13,8 +14,8 @@ import { type StarterKey, starterText } from '../../support/starter-texts';
 
 export type StarterPointId = StarterKey<'points'>;
 
-/** A point that names its sheet by topic, since the sheet's id differs in each organisation. */
-export type StarterPoint = Point & { sheet?: StarterSheetKey };
+/** A point that names its sheet and its document type by topic, since their ids differ in each organisation. */
+export type StarterPoint = Point & { sheet?: StarterSheetKey; document?: StarterKey<'documents'> };
 export type StarterSection = Omit<Section, 'points'> & { points: StarterPoint[] };
 
 export const section = (id: StarterKey<'sections'>) => ({ id, title: starterText('sections', id) });
@@ -29,11 +30,13 @@ const ABOUT: Partial<Record<FaultSubject, StarterPointId[]>> = {
   load: [
     'adr-scope', 'transport-document', 'approval-type', 'tank-code', 'orange-plates', 'placards', 'compartment-state',
     'previous-product', 'surge-level', 'maximum-fill', 'cleaning-document', 'tanker-immobilised', 'no-ignition',
-    'loader-signature', 'lashing', 'existing-damage', 'spotter', 'escort',
+    'loader-signature', 'lashing', 'existing-damage', 'spotter', 'escort', 'approval-too-low', 'compartment-capacity',
+    'fill-level', 'seal', 'total-quantity', 'loaded-mass', 'unit-loaded-mass',
   ],
   vehicle: [
     'odometer', 'other-warnings', 'steering', 'seat-belts', 'view', 'horn', 'emergency-kit', 'front-tyre-age',
     'hour-meter', 'site-belt', 'rollover', 'site-steering', 'site-view', 'site-horn', 'beacon', 'radio',
+    'view-clear', 'site-view-clear',
   ],
   trailer: ['landing-legs'],
 };
@@ -54,7 +57,7 @@ export const minor = (id: StarterPointId, settings?: Partial<StarterPoint>): Sta
 });
 
 /** A NOK here refuses the truck. Its condition says when it applies, so NA is off unless `settings` allow it. */
-export const critical = (id: StarterPointId, sheet: StarterSheetKey, settings?: Partial<Point>) =>
+export const critical = (id: StarterPointId, sheet: StarterSheetKey, settings?: Partial<StarterPoint>) =>
   minor(id, { critical: true, naAllowed: false, sheet, ...settings });
 
 /** An option's key is `<point id>/<option id>`. */
@@ -67,6 +70,20 @@ export const failing = (key: StarterKey<'options'>): ChoiceOption => ({ ...passi
 export const when = (...rules: ConditionRule[]): Condition => ({ match: 'all', rules });
 export const whenAny = (...rules: ConditionRule[]): Condition => ({ match: 'any', rules });
 export const carrying = (...classes: HazardClass[]): ConditionRule => ({ kind: 'hazardClass', classes });
+
+export const failed = (pointId: StarterPointId): ConditionRule => ({
+  kind: 'verdict',
+  pointId,
+  verdicts: ['nok'],
+});
+export const chose = (pointId: StarterPointId, ...optionIds: string[]) =>
+  ({ kind: 'option', pointId, optionIds }) satisfies ConditionRule;
+export const numberIs = (pointId: StarterPointId, comparison: Comparison, value: number): ConditionRule => ({
+  kind: 'number',
+  pointId,
+  comparison,
+  value,
+});
 
 export const NOT_EXPIRED = { type: 'date', dateRule: { kind: 'notExpired' } } as const;
 export const MISSING = comment('missing');

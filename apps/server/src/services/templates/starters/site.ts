@@ -1,6 +1,6 @@
-import type { ConditionRule } from '@loadgate/shared';
 import {
   critical,
+  failed,
   failing,
   hint,
   minor,
@@ -14,19 +14,19 @@ import {
 } from './parts';
 
 const SITE_RULE = '29 CFR 1926.601';
-const failed = (pointId: string): ConditionRule => ({ kind: 'verdict', pointId, verdicts: ['nok'] });
 
 export const siteSections: StarterSection[] = [
   {
     ...section('operator'),
     points: [
-      minor('site-induction', { ...NOT_EXPIRED, naAllowed: false }),
+      minor('site-induction', { ...NOT_EXPIRED, document: 'induction', naAllowed: false }),
       minor('protective-wear'),
       minor('hour-meter', {
         type: 'number',
         unit: 'h',
         decimals: 1,
         min: 0,
+        odometer: true,
         condition: when({ kind: 'fleet', ownFleet: true }),
       }),
     ],
@@ -72,6 +72,7 @@ export const siteSections: StarterSection[] = [
       critical('parking-brake', 'brakes'),
       critical('site-steering', 'steering'),
       minor('site-view'),
+      critical('site-view-clear', 'lights', { condition: when(failed('site-view')) }),
     ],
   },
   {

@@ -1,26 +1,29 @@
-import type { ConditionRule } from '@loadgate/shared';
 import {
   carrying,
+  chose,
   comment,
   critical,
-  failing,
   hint,
   minor,
   MISSING,
-  passing,
   section,
   type StarterSection,
   when,
+  whenAny,
 } from './parts';
-import { DANGEROUS, extinguishers, fireFighting, papers, units } from './tanker-vehicle';
+import { compartments, mass, massOfEachUnit } from './tanker-load';
+import {
+  approvalAgainstLoad,
+  DANGEROUS,
+  extinguishers,
+  fireFighting,
+  fireTotals,
+  NEEDS_FL,
+  papers,
+  units,
+} from './tanker-vehicle';
 
 const ADR_EQUIPMENT = { legalReference: 'ADR 8.1.5', nokComments: [MISSING, comment('unusable')] };
-const TO_BE_FILLED: ConditionRule = {
-  kind: 'option',
-  pointId: 'compartment-state',
-  optionIds: ['unused'],
-  not: true,
-};
 
 const equipment: StarterSection = {
   ...section('equipment'),
@@ -48,53 +51,18 @@ const equipment: StarterSection = {
   ],
 };
 
-const compartments: StarterSection = {
-  ...section('compartments'),
-  repeat: { kind: 'compartment' },
-  points: [
-    critical('compartment-state', 'compartments', {
-      type: 'choice',
-      options: [
-        passing('compartment-state/clean'),
-        passing('compartment-state/drained'),
-        failing('compartment-state/residue'),
-        passing('compartment-state/unused'),
-      ],
-    }),
-    minor('previous-product', {
-      type: 'text',
-      naAllowed: false,
-      condition: when({ kind: 'option', pointId: 'compartment-state', optionIds: ['drained', 'residue'] }),
-    }),
-    critical('valves-shut', 'compartments'),
-    critical('surge-level', 'fill-level', {
-      type: 'number',
-      unit: '%',
-      decimals: 0,
-      min: 20,
-      max: 80,
-      outsideLimits: true,
-      naAllowed: true,
-      hint: hint('surge-level'),
-      legalReference: 'ADR 4.3.2.2.4',
-      condition: when(DANGEROUS, TO_BE_FILLED),
-    }),
-    critical('maximum-fill', 'fill-level', { condition: when(TO_BE_FILLED) }),
-  ],
-};
-
 const gantry: StarterSection = {
   ...section('gantry'),
   points: [
     minor('cleaning-document', {
       type: 'text',
-      condition: when({ kind: 'option', pointId: 'compartment-state', optionIds: ['clean'] }),
+      condition: when(chose('compartment-state', 'clean')),
     }),
     critical('tanker-immobilised', 'brakes'),
     critical('no-ignition', 'ignition-sources', { legalReference: 'ADR 7.5.9', condition: when(DANGEROUS) }),
     critical('earthing', 'earthing', {
       legalReference: 'ADR 7.5.10',
-      condition: when(carrying('2.1', '3', '4.2')),
+      condition: whenAny(carrying('2.1', '3', '4.2'), NEEDS_FL),
     }),
     critical('earth-resistance', 'earthing', {
       type: 'number',
@@ -119,4 +87,16 @@ const gantry: StarterSection = {
   ],
 };
 
-export const tankerSections = [papers, units, fireFighting, extinguishers, equipment, compartments, gantry];
+export const tankerSections = [
+  papers,
+  units,
+  approvalAgainstLoad,
+  fireFighting,
+  extinguishers,
+  fireTotals,
+  equipment,
+  compartments,
+  mass,
+  massOfEachUnit,
+  gantry,
+];

@@ -1,6 +1,7 @@
 import {
   comment,
   critical,
+  failed,
   failing,
   hint,
   minor,
@@ -21,6 +22,7 @@ export const truckSections: StarterSection[] = [
         unit: 'km',
         decimals: 0,
         min: 0,
+        odometer: true,
         condition: when({ kind: 'fleet', ownFleet: true }),
       }),
       critical('brakes', 'brakes', {
@@ -45,6 +47,7 @@ export const truckSections: StarterSection[] = [
         nokComments: [comment('cut-or-frayed'), comment('does-not-latch')],
       }),
       minor('view'),
+      critical('view-clear', 'lights', { condition: when(failed('view')) }),
       minor('horn'),
       minor('emergency-kit', {
         sheet: 'extinguishers',
@@ -57,12 +60,12 @@ export const truckSections: StarterSection[] = [
     ...section('outside'),
     repeat: { kind: 'unit' },
     points: [
-      minor('annual-inspection', {
+      critical('annual-inspection', 'roadworthiness', {
         type: 'date',
         dateRule: { kind: 'maxAgeMonths', months: 12 },
-        naAllowed: false,
       }),
       minor('lamps', { sheet: 'lights', nokComments: [comment('lamp-out'), comment('lens-broken')] }),
+      critical('brake-lamps', 'lights', { condition: when(failed('lamps')) }),
       critical('fuel-leak', 'leaks'),
       critical('body-secure', 'load-securing'),
     ],
@@ -110,7 +113,7 @@ export const truckSections: StarterSection[] = [
     points: [
       critical('coupling-locked', 'coupling'),
       critical('coupling-lines', 'coupling'),
-      minor('landing-legs'),
+      critical('landing-legs', 'coupling', { naAllowed: true }),
     ],
   },
   {
@@ -126,7 +129,7 @@ export const truckSections: StarterSection[] = [
       minor('existing-damage', {
         type: 'text',
         multiline: true,
-        condition: when({ kind: 'verdict', pointId: 'floor', verdicts: ['nok'] }),
+        condition: when(failed('floor')),
       }),
     ],
   },
