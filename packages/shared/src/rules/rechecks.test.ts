@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleAnswer as answer, sampleFacts, sampleId, samplePoint as point } from '../testing/samples';
 import { submissionSchema } from '../types/inspection.types';
-import { findingDetail, readerFor, refusalFields } from '../wording/inspection-wording';
+import { findingDetail, readerFor, rejectionFields } from '../wording/inspection-wording';
 import { checkIdOf } from './checks';
 import { observe, repairIn } from './defects/observe';
 import { evaluateInspection } from './evaluate';
@@ -152,7 +152,7 @@ test('a recheck sent over HTTP needs no evidence, but a defect that the server k
   });
   expect(send({ ...reference, repaired: true, photoIds: [sampleId(7)] }).accepted).toBe(false);
 
-  const refusedAt = (...rechecks) => Object.keys(refusalFields(send(...rechecks), readerFor('en')));
+  const refusedAt = (...rechecks) => Object.keys(rejectionFields(send(...rechecks), readerFor('en')));
   expect(refusedAt({ ...reference, pointId: 'misspelt', repaired: false })).toEqual(['rechecks.0']);
   expect(refusedAt({ ...reference, repaired: true }, { ...reference, repaired: false })).toEqual([
     'rechecks.1',

@@ -100,7 +100,7 @@ const FIELD_OF_LIMIT: Partial<Record<Blocker['reason'], string>> = {
 };
 
 /** The `fields` of the 422 for an inspection that could not have passed Submit. */
-export function refusalFields(
+export function rejectionFields(
   { blockers, irregularities }: { blockers: Blocker[]; irregularities: Irregularity[] },
   reader: Reader,
 ): Record<string, string> {

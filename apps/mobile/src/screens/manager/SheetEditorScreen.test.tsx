@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BLANK_SHEET } from '../../components/sheets/editor/sheet-form';
 import { renderScreens } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
+import { SheetLibraryScreen } from '../shared/SheetLibraryScreen';
 import { SheetEditorScreen } from './SheetEditorScreen';
 
 jest.mock('../../device/PdfDocument', () => ({}));
@@ -57,4 +58,15 @@ test('a clash shows both titles, and the work can be saved as a new sheet after 
   expect(await screen.findByTestId('gone-notice')).toHaveTextContent(/deleted/);
   await press('keep-work');
   await waitFor(async () => expect(await titles()).toContain('My horn'));
+});
+
+test('the library links to unsent edits of a sheet that a colleague deleted', async () => {
+  const { tablet, user, sheets } = await setUp();
+  const base = await sheets.create({ body: { title: { en: 'Horn' } } });
+  const edits = { id: base.id, base, values: { ...BLANK_SHEET, title: { en: 'My horn' } } };
+  await tablet.device.records.set(`sheet-edits/${user.id}/${base.id}`, JSON.stringify(edits));
+  await sheets.remove({ params: { id: base.id } });
+  renderScreens({ SheetLibrary: SheetLibraryScreen, SheetEditor: SheetEditorScreen });
+  await press('open-unlisted-edits');
+  expect(await screen.findByTestId('field-title-en')).toHaveDisplayValue('My horn');
 });

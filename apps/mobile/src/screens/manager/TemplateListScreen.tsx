@@ -2,8 +2,9 @@ import { foldText, type TemplateSummary } from '@loadgate/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, PageSheet, QueryState, Screen, SearchField } from '../../components/common';
+import { UnlistedEdits } from '../../components/saving/UnlistedEdits';
 import { NameSheet } from '../../components/templates/library/NameSheet';
 import { StarterCards } from '../../components/templates/library/StarterCards';
 import { StarterCorrections } from '../../components/templates/library/StarterCorrections';
@@ -32,6 +33,7 @@ export function TemplateListScreen() {
   const [search, setSearch] = useState('');
   const close = () => setDialog(undefined);
   const commands = useTemplateCommands(close);
+  const unlisted = unsent.data?.find((id) => summaries.data?.every((listed) => listed.id !== id));
 
   const ways = (
     <>
@@ -73,6 +75,11 @@ export function TemplateListScreen() {
       }
     >
       <StarterCorrections templates={summaries.data ?? []} commands={commands} />
+      {!!unlisted && (
+        <View style={styles.notice}>
+          <UnlistedEdits onOpen={() => commands.open({ id: unlisted })} />
+        </View>
+      )}
       <QueryState
         query={summaries}
         isEmpty={(items) => items.length === 0}
@@ -114,4 +121,7 @@ export function TemplateListScreen() {
   );
 }
 
-const styles = StyleSheet.create({ empty: { gap: space.lg, padding: space.lg } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg, paddingTop: space.md },
+  empty: { gap: space.lg, padding: space.lg },
+});

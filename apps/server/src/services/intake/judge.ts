@@ -8,7 +8,7 @@ import {
   mapCompartments,
   NO_DRIVER,
   readerFor,
-  refusalFields,
+  rejectionFields,
   settledFollowUp,
   type AcceptedInspection,
   type Submission,
@@ -152,7 +152,7 @@ export function judge(arrival: Arrival, cited: Cited, published: PublishedTempla
   const { judgement, byOwnCopy } = judgeByRecords(arrival, records, template);
   if (!judgement.accepted) {
     throw new RequestError(422, 'inspectionIncomplete', {
-      fields: refusalFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
+      fields: rejectionFields(judgement, readerFor(sender.language, sender.defaultLanguage)),
     });
   }
   const visit = {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleAnswer as answer, sampleFacts, sampleId, samplePoint as point } from '../../testing/samples';
 import { findingSchema, submissionSchema } from '../../types/inspection.types';
-import { findingDetail, findingTitle, readerFor, refusalFields } from '../../wording/inspection-wording';
+import { findingDetail, findingTitle, readerFor, rejectionFields } from '../../wording/inspection-wording';
 import { answerKey } from '../answers';
 import { evaluateInspection } from '../evaluate';
 import { factGaps } from '../fact-gaps';
@@ -93,7 +93,7 @@ test.each([
   [{ answers: [answer('tyres', 'nok', { comment: 'Cord', photoIds: [sampleId(7)] })] }, 'tyres'],
   [{ driverSig: PHOTO }, 'driverSig'],
 ])('%j is refused, naming %s', (change, field) => {
-  expect(Object.keys(refusalFields(receive(filled(change)), readerFor('en')))).toEqual([field]);
+  expect(Object.keys(rejectionFields(receive(filled(change)), readerFor('en')))).toEqual([field]);
 });
 
 test('Submit refuses what would pass the size limit of the request', () => {
@@ -165,7 +165,7 @@ const valves = {
 const valve = (number, value = 'ok') =>
   answer('valve', value, { instance: `vehicle.${number}`, comment: 'Seen', photoIds: [PHOTO] });
 const fromApp = (rest) => filled({ result: 'pass', ...rest });
-const fieldsOf = (judged) => Object.keys(refusalFields(judged, readerFor('en')));
+const fieldsOf = (judged) => Object.keys(rejectionFields(judged, readerFor('en')));
 const worded = ({ findings }, language = 'en') =>
   findings.map((finding) => [findingTitle, findingDetail].map((word) => word(finding, readerFor(language))));
 
