@@ -99,13 +99,6 @@ export const inspections = pgTable(
     index('inspections_trailer_readings')
       .on(table.trailerId, table.effectiveAt)
       .where(sql`readings is not null and trailer_id is not null`),
-    // Without these two, the last reading of a truck that has none would be sought in its whole past.
-    index('inspections_vehicle_readings')
-      .on(table.vehicleId, table.effectiveAt)
-      .where(sql`readings is not null`),
-    index('inspections_trailer_readings')
-      .on(table.trailerId, table.effectiveAt)
-      .where(sql`trailer_id is not null and readings is not null`),
     index('inspections_driver').on(table.driverId, table.effectiveAt),
     index('inspections_product')
       .on(table.productId, table.effectiveAt)
