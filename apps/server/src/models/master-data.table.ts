@@ -150,6 +150,7 @@ export const documentTypes = pgTable(
     warningDays: integer().notNull(),
     whenExpired: text().$type<DocumentType['whenExpired']>().notNull(),
     whenMissing: text().$type<DocumentType['whenMissing']>().notNull(),
+    onlyWhereAsked: boolean().notNull().default(false),
     archived: archived(),
   },
   (table) => [index('document_types_changes').on(table.orgId, table.changeNumber, table.id)],

@@ -43,7 +43,7 @@ export function requiredDocuments(
 ): DocumentFact[] {
   return documentTypes
     .filter((type) => !type.archived && type.appliesTo.includes(holder))
-    .map(({ id, name, warningDays, whenExpired, whenMissing }) => {
+    .map(({ id, name, warningDays, whenExpired, whenMissing, onlyWhereAsked }) => {
       const dates = held.filter(({ typeId }) => typeId === id).map(({ expiresOn }) => expiresOn);
       return {
         typeId: id,
@@ -52,6 +52,7 @@ export function requiredDocuments(
         whenExpired,
         whenMissing,
         expiresOn: dates.sort().at(-1) ?? null,
+        ...(onlyWhereAsked && { onlyWhereAsked }),
       };
     });
 }

@@ -88,8 +88,8 @@ function holderFindings(facts: Facts, holder: Holder, today: string): Finding[] 
       expiresOn: record.licenceExpiry,
     });
   }
-  for (const { typeId, name, expiresOn, whenExpired, whenMissing } of record.documents) {
-    if (expiresOn !== null && !isPast(expiresOn, today)) continue;
+  for (const { typeId, name, expiresOn, whenExpired, whenMissing, onlyWhereAsked } of record.documents) {
+    if (onlyWhereAsked || (expiresOn !== null && !isPast(expiresOn, today))) continue;
     const critical = (expiresOn === null ? whenMissing : whenExpired) === 'refusal';
     findings.push({
       ...about,

@@ -11,7 +11,13 @@ import { OWN_FIELD_KINDS, ownFieldFactSchema, ownValuesSchema } from './own-fiel
 /** A document that its holder must have, with the organisation's rule for it. No date means missing. */
 export const documentFactSchema = documentTypeFieldsSchema
   .pick({ warningDays: true, whenExpired: true, whenMissing: true })
-  .extend({ typeId: idSchema, name: localizedTextSchema, expiresOn: calendarDateSchema.nullable() });
+  .extend({
+    typeId: idSchema,
+    name: localizedTextSchema,
+    expiresOn: calendarDateSchema.nullable(),
+    /** Only a date point that is tied to it can give a finding. Left out when off, as in older inspections. */
+    onlyWhereAsked: z.boolean().optional(),
+  });
 export type DocumentFact = z.infer<typeof documentFactSchema>;
 
 const documents = z.array(documentFactSchema).default([]);

@@ -139,6 +139,7 @@ export const MASTER_FIELDS = {
     { key: 'warningDays', type: 'number', whole: true, min: 0, max: 730, default: 30, hint: 'warningDays', form: ['atGate', 3] },
     { key: 'whenExpired', ...severity, default: 'refusal', form: ['atGate', 1], listColumn: 2 },
     { key: 'whenMissing', ...severity, default: 'remark', hint: 'whenMissing', form: ['atGate', 2], listColumn: 3 },
+    { key: 'onlyWhereAsked', type: 'yesNo', default: false, hint: 'onlyWhereAsked', form: ['atGate', 0], listColumn: 4, labelled: true },
     archived,
   ],
 } as const satisfies Record<string, readonly FieldDescriptor[]>;

@@ -154,6 +154,8 @@ export const dueDocumentSchema = z.object({
   expiresOn: calendarDateSchema.nullable(),
   /** Whether it gives "Do not load", now or once it has expired. */
   refuses: z.boolean(),
+  /** Whether it counts only on templates that ask for it. */
+  onlyWhereAsked: z.boolean().default(false),
 });
 export type DueDocument = z.infer<typeof dueDocumentSchema>;
 

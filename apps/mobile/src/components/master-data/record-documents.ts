@@ -39,6 +39,8 @@ export function documentLinesOf(
     const state = documentState(fact, today);
     const severity = state === 'missing' ? fact.whenMissing : state === 'expired' && fact.whenExpired;
     const held = documents.find(({ typeId }) => typeId === fact.typeId);
+    if (fact.onlyWhereAsked)
+      return { typeId: fact.typeId, held, state: held ? state : 'notRequired', refuses: false };
     return { typeId: fact.typeId, held, state, refuses: severity === 'refusal' };
   });
   const others = documents

@@ -39,13 +39,18 @@ export function DueDocumentsScreen({ route, navigation }: ScreenProps<'DueDocume
     wording.name(kind, { [nameFieldOf(kind).key]: holderName });
   const title = ({ name }: DueDocument) => localize(name, languages);
   const lastDay = ({ expiresOn }: DueDocument) => (expiresOn ? format.day(expiresOn) : t('finding.missing'));
-  const effect = ({ refuses }: DueDocument) => (
-    <Badge
-      tone={refuses ? 'nok' : 'warning'}
-      icon={refuses ? 'cancel' : 'alert-outline'}
-      label={t(refuses ? 'records.value.refusal' : 'records.value.remark')}
-    />
-  );
+  const effect = ({ refuses, onlyWhereAsked }: DueDocument) =>
+    onlyWhereAsked ? (
+      <Text variant="meta" color="muted">
+        {t('records.field.onlyWhereAsked')}
+      </Text>
+    ) : (
+      <Badge
+        tone={refuses ? 'nok' : 'warning'}
+        icon={refuses ? 'cancel' : 'alert-outline'}
+        label={t(refuses ? 'records.value.refusal' : 'records.value.remark')}
+      />
+    );
   const effectTitle = t(state === 'missing' ? 'records.field.whenMissing' : 'records.field.whenExpired');
   const columns: Column<DueDocument>[] = [
     { key: 'holder', title: t('records.document.holder'), render: holder, flex: 1.3 },

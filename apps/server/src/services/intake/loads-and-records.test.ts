@@ -96,22 +96,30 @@ describe('a load of several products', () => {
   });
 });
 
-test('a date that passed at the gate fails once, with both dates, where the record has expired', async () => {
-  const type = await api.documentTypes.create({ body: { name: { en: 'Tank test' }, appliesTo: ['rigid'] } });
-  await changeVehicle({ documents: [{ typeId: type.id, expiresOn: '2098-03-15' }] });
-  const template = await publish([{ id: 'tank', type: 'date', documentTypeId: type.id }]);
-  const filled = { ...template, answers: [{ pointId: 'tank', value: '2099-01-31' }] };
-  const first = await gate.submit(filled);
-  expect(first.result).toBe('pass');
-  expect(await pdfText(first)).toMatch(/On the paper: .*2099.*on record: .*2098/);
+test.for([
+  ['counts everywhere', false],
+  ['counts only where asked', true],
+])(
+  'a date that passed at the gate fails once, with both dates, where the record has expired: a type that %s',
+  async ([, onlyWhereAsked]) => {
+    const type = await api.documentTypes.create({
+      body: { name: { en: 'Tank test' }, appliesTo: ['rigid'], onlyWhereAsked },
+    });
+    await changeVehicle({ documents: [{ typeId: type.id, expiresOn: '2098-03-15' }] });
+    const template = await publish([{ id: 'tank', type: 'date', documentTypeId: type.id }]);
+    const filled = { ...template, answers: [{ pointId: 'tank', value: '2099-01-31' }] };
+    const first = await gate.submit(filled);
+    expect(first.result).toBe('pass');
+    expect(await pdfText(first)).toMatch(/On the paper: .*2099.*on record: .*2098/);
 
-  const { facts } = await api.reports.get({ params: first });
-  await changeVehicle({ documents: [{ typeId: type.id, expiresOn: '2020-03-15' }] });
-  const { findings } = await api.reports.get({ params: await gate.submit({ ...filled, facts }) });
-  expect(findings).toMatchObject([
-    { pointId: 'tank', critical: true, comment: expect.stringMatching(/2099.*2020/) },
-  ]);
-});
+    const { facts } = await api.reports.get({ params: first });
+    await changeVehicle({ documents: [{ typeId: type.id, expiresOn: '2020-03-15' }] });
+    const { findings } = await api.reports.get({ params: await gate.submit({ ...filled, facts }) });
+    expect(findings).toMatchObject([
+      { pointId: 'tank', critical: true, comment: expect.stringMatching(/2099.*2020/) },
+    ]);
+  },
+);
 
 test('an odometer that runs backwards leaves one remark, and a voided report counts for nothing', async () => {
   const template = await publish([{ id: 'km', type: 'number', unit: 'km', odometer: true }]);

@@ -58,29 +58,29 @@ function dueDocuments(orgId: string, today: string): SQL {
     ${table.searchText} as search_text, ${carrierId} as carrier_id`;
   const held = HOLDERS.map(
     (holder) => sql`
-      select ${holderColumns(holder)}, rule.id as type_id, rule.warn_until,
+      select ${holderColumns(holder)}, rule.id as type_id, rule.warn_until, rule.only_where_asked,
         (select max(held ->> 'expiresOn') from jsonb_array_elements(${holder.table.documents}) held
          where held ->> 'typeId' = rule.id) as expires_on
       from ${holder.table} join rule on ${holder.role} = any(rule.applies_to)
       where ${inUse(holder.kind)}`,
   );
   const licences = sql`
-    select ${holderColumns(HOLDERS[1])}, '', ${addDays(today, LICENCE_WARNING_DAYS)}::text, ${drivers.licenceExpiry}::text
+    select ${holderColumns(HOLDERS[1])}, '', ${addDays(today, LICENCE_WARNING_DAYS)}::text, false, ${drivers.licenceExpiry}::text
     from ${drivers} where ${inUse('drivers')}`;
   // `offset 0` has each date looked up once, rather than at each mention.
   return sql`(
     with rule as materialized (
-      select id::text, applies_to, (${today}::text::date + warning_days)::text as warn_until
+      select id::text, applies_to, only_where_asked, (${today}::text::date + warning_days)::text as warn_until
       from ${documentTypes} where ${inUse('documentTypes')})
     select *, case when expires_on is null then 'missing' when expires_on < ${today}::text then 'expired' else 'expiring' end as state
     from (${sql.join([...held, licences], sql` union all `)} offset 0) required
-    where expires_on is null or expires_on <= warn_until
+    where (expires_on is null and not only_where_asked) or expires_on <= warn_until
   ) due`;
 }
 
 type DueRow = Pick<
   DueDocument,
-  'kind' | 'holderId' | 'holderName' | 'carrierName' | 'typeId' | 'expiresOn' | 'refuses'
+  'kind' | 'holderId' | 'holderName' | 'carrierName' | 'typeId' | 'expiresOn' | 'refuses' | 'onlyWhereAsked'
 > & {
   name: DueDocument['name'] | null;
   sortKey: string;
@@ -108,7 +108,7 @@ export async function listDueDocuments(db: Db, caller: Caller, query: DueQuery) 
   const { rows } = await db.execute<DueRow>(sql`
     select due.kind, holder_id as "holderId", holder_name as "holderName", due.sort_key as "sortKey",
       expires_on as "expiresOn", ${carriers.name} as "carrierName", ${documentTypes.id} as "typeId", ${documentTypes.name},
-      coalesce(${severity} = 'refusal', false) as refuses
+      coalesce(${severity} = 'refusal', false) as refuses, due.only_where_asked as "onlyWhereAsked"
     from (select * from ${dueDocuments(caller.orgId, today)} where ${wanted} order by ${order} limit ${paging.limit}) due
     join ${carriers} on ${carriers.id} = due.carrier_id
     left join ${documentTypes} on ${documentTypes.id} = nullif(due.type_id, '')::uuid

@@ -46,11 +46,11 @@ export function withKnownFindings(findings: Finding[], checks: readonly Check[],
   const replaced = new Set<string>();
   for (const { key, point, verdict, answer, onRecord } of known) {
     if (!onRecord || point.type !== 'date' || verdict !== 'nok') continue;
-    const { typeId, holder, refusesExpired } = onRecord;
+    const { typeId, holder, expiresOn, refusesExpired } = onRecord;
     const ofRecord = answerKey(typeId === LICENCE ? LICENCE_POINT_ID : documentPointId(typeId), holder);
-    const expiry = paperExpiry(point, answer.value);
+    const expired = [paperExpiry(point, answer.value), expiresOn].some((day) => day && isPast(day, today));
     replaced.add(ofRecord);
-    if (critical.has(ofRecord) || (refusesExpired && expiry && isPast(expiry, today))) critical.add(key);
+    if (critical.has(ofRecord) || (refusesExpired && expired)) critical.add(key);
   }
   const kept = findings.filter((finding) => !replaced.has(keyOf(finding)));
   return [

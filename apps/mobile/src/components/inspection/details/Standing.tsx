@@ -31,7 +31,9 @@ const STATE_LOOK = {
 /** What master data says about a truck, trailer, driver or carrier: a block, and each document that it must hold. */
 export function Standing({ holder, kind, record, master }: StandingProps) {
   const { t } = useReader();
-  const documents = requiredDocuments(kind, record.documents, master.documentTypes.all);
+  const documents = requiredDocuments(kind, record.documents, master.documentTypes.all).filter(
+    ({ onlyWhereAsked, expiresOn }) => !onlyWhereAsked || expiresOn !== null,
+  );
   if (!record.blockedReason && !record.provisional && documents.length === 0) return null;
   return (
     <Stack gap="sm" testID={`standing-${holder}`}>

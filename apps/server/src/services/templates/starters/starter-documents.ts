@@ -40,12 +40,13 @@ export async function installDocumentType(ctx: Resources, caller: Caller, key: D
   const existing = matching.find(({ archived }) => !archived) ?? matching[0];
   if (existing) return existing.id;
 
-  // A type holds for every template and load, so by itself it refuses nobody. The starter's critical points do.
+  // Installing a starter must change no other template's verdict, so only the starter's own points judge these.
   const fields = RECORD_FIELDS.documentTypes.parse({
     name,
     appliesTo: HELD_BY[key],
     whenExpired: 'remark',
     whenMissing: 'remark',
+    onlyWhereAsked: true,
   });
   const wasDeleted = (await ctx.db.$count(documentTypes, eq(documentTypes.id, id))) > 0;
   return (await createRecord(ctx, caller, 'documentTypes', { ...fields, id: wasDeleted ? undefined : id }))

@@ -1,6 +1,8 @@
 import {
+  addDays,
   changePoint,
   checkTemplate,
+  dayIn,
   findPoint,
   LANGUAGES,
   lacksTranslation,
@@ -12,7 +14,7 @@ import {
   templateTexts,
 } from '@loadgate/shared';
 import { expect, test } from 'vitest';
-import { sharedTestServer, type TestOrganisation } from '../../../testing';
+import { setUpGate, sharedTestServer, type TestOrganisation } from '../../../testing';
 import { RELEASED_STARTERS } from './correct-starter';
 import { installLinks, withLinks } from './starter-links';
 
@@ -43,7 +45,7 @@ test('each starter arrives as a draft that publishes as it is, with no gap in an
   }
 });
 
-test('the tanker adds its document types and fields once, and those types refuse no truck by themselves', async () => {
+test('the tanker adds its document types and fields once', async () => {
   const org = await server.createOrg();
   const { documentTypes, ownFields } = org.manager.api;
   const [first] = await Promise.all([install(org, 'tanker'), install(org, 'tanker')]);
@@ -51,10 +53,33 @@ test('the tanker adds its document types and fields once, and those types refuse
   await documentTypes.update({ params: { id: items[0]!.id }, body: { name: { en: 'Renamed' } } });
 
   expect((await install(org, 'tanker')).sections).toEqual(first.sections);
-  expect((await documentTypes.list()).items).toMatchObject(
-    Array(4).fill({ whenMissing: 'remark', whenExpired: 'remark' }),
-  );
+  expect((await documentTypes.list()).items).toMatchObject(Array(4).fill({ onlyWhereAsked: true }));
   expect((await ownFields.list()).items).toHaveLength(3);
+});
+
+test('installing a starter changes no other template’s verdict, and lists nobody as missing a document', async () => {
+  const org = await server.createOrg();
+  const { documentTypes, drivers, records, vehicles } = org.admin.api;
+  const gate = await setUpGate(org);
+  await vehicles.update({ params: { id: gate.vehicle.id }, body: { type: 'tanker' } });
+  for (const starter of STARTER_TEMPLATES) await install(org, starter);
+
+  expect((await gate.submit()).result).toBe('pass');
+  expect((await records.overview({ query: {} })).documents).toEqual({ expired: 0, expiring: 0, missing: 0 });
+  expect((await records.dueDocuments({ query: { state: 'missing' } })).items).toEqual([]);
+
+  const { items } = await documentTypes.list();
+  const [lapsed, lapsing] = items.filter(({ appliesTo }) => appliesTo.includes('driver'));
+  const documents = [
+    { typeId: lapsed.id, expiresOn: '2020-03-15' },
+    { typeId: lapsing.id, expiresOn: addDays(dayIn('UTC', new Date()), 10) },
+  ];
+  await drivers.update({ params: { id: gate.driver.id }, body: { documents } });
+  expect((await gate.submit()).result).toBe('pass');
+  expect((await records.overview({ query: {} })).documents).toEqual({ expired: 1, expiring: 1, missing: 0 });
+  expect((await records.dueDocuments({ query: { state: 'expiring' } })).items).toMatchObject([
+    { typeId: lapsing.id, onlyWhereAsked: true },
+  ]);
 });
 
 test('the tanker uses the organisation’s own types and fields, but never a tare in tonnes', async () => {

@@ -31,6 +31,7 @@ const holding = (dates: Record<string, string>) =>
     name: { en: key },
     expiresOn,
     whenExpired: 'remark',
+    onlyWhereAsked: true,
   }));
 const LATER = '2028-01-31';
 const tank = (changes = {}, dates = {}) => ({

@@ -1,0 +1,1 @@
+ALTER TABLE "document_types" ADD COLUMN "only_where_asked" boolean DEFAULT false NOT NULL;
