@@ -10,7 +10,7 @@ import { judgeCondition, meetsAnswerRule, type AnswerRule, type ConditionScope }
 import { homesOf } from './formulas/passes';
 import { passedLimits } from './inspection-size';
 import { noteRecords, withKnownFindings } from './known/known-checks';
-import type { Judgement, PointProblem } from './points/point-rules';
+import { refuse, type Judgement, type PointProblem } from './points/point-rules';
 import { rulesOf } from './points/registry';
 import { foundAgain, withRechecks, type RecheckInput } from './rechecks';
 import { recordFindings } from './record-findings';
@@ -25,7 +25,7 @@ import {
 import { countIn, countPointOf, judgedAsCount } from './repeat-counts';
 import { instancesOf } from './repeats';
 import { criticalFirst, resultOf } from './results';
-import { isExcused, lacksDefect, turnedAwayFinding } from './turning-away';
+import { isExcused, lacksDefect, turnedAwayFinding, uncheckedIfUncalculated } from './turning-away';
 import { createUsedCodes } from './used-codes';
 
 export type { Check, CheckGroup };
@@ -76,6 +76,8 @@ interface Judged {
   beforeRepair: Judgement | undefined;
 }
 
+const UNANSWERED = refuse('unanswered');
+
 function problemsOf(point: AnyPoint, answer: Answer, { verdict, problem }: Judgement): PointProblem[] {
   if (problem) return [problem];
   if (verdict === 'ok')
@@ -91,7 +93,10 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
   const groups: CheckGroup[] = [];
   const { firstUseOf, noteCode } = createUsedCodes();
   const judgedOf = (pointId: string) => sources.get(pointId)?.judged ?? [];
-  const checklist = { homes: homesOf(template.sections), judgedOf };
+  // The points that are hidden only until an earlier one is answered. A formula waits for them.
+  const pending = new Map<string, Omit<Judged, 'beforeRepair'>[]>();
+  const judgedOrPending = (pointId: string) => [...judgedOf(pointId), ...(pending.get(pointId) ?? [])];
+  const checklist = { homes: homesOf(template.sections), judgedOf: judgedOrPending };
   const countPoints = new Set(template.sections.map(countPointOf));
 
   for (const section of template.sections) {
@@ -114,11 +119,26 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
             (unansweredMayMeetRules && judgement.problem === 'unanswered'),
         );
       const scope: ConditionScope = { facts, unit: instance?.unit, instance, judgeAnswerRule };
-      if (judgeCondition(section.condition, scope) === false) continue;
+      const isOpen = ({ pointId }: AnswerRule) =>
+        judgedOrPending(pointId).some(
+          (judged) =>
+            judged.judgement.problem &&
+            concerns(judged.instance, instance, checklist.homes.get(pointId)?.section === section),
+        );
+      const ahead = {
+        ...scope,
+        judgeAnswerRule: (rule: AnswerRule) => judgeAnswerRule(rule) || isOpen(rule),
+      };
+      if (judgeCondition(section.condition, ahead) === false) continue;
+      const sectionApplies = judgeCondition(section.condition, scope) !== false;
 
       const checks: Check[] = [];
       for (const point of section.points) {
-        if (judgeCondition(point.condition, scope) === false) continue;
+        if (!sectionApplies || judgeCondition(point.condition, scope) === false) {
+          if (judgeCondition(point.condition, ahead) !== false)
+            pending.set(point.id, [...(pending.get(point.id) ?? []), { instance, judgement: UNANSWERED }]);
+          continue;
+        }
         const key = answerKey(point.id, instance?.key);
         const typed = given.get(key) ?? emptyAnswer(point.id, instance?.key);
         const judgeScope = { today: evaluatedOn, facts, section, instance, earlier, checklist, firstUseOf };
@@ -137,7 +157,7 @@ function applicableGroups(input: InspectionInput): CheckGroup[] {
           ...(judgement.calculation && { calculation: judgement.calculation }),
           ...repair?.outcome,
         };
-        checks.push(noteCode(check));
+        checks.push(noteCode(input.stopped ? uncheckedIfUncalculated(check) : check));
 
         const source = sources.get(point.id) ?? { section, judged: [] };
         source.judged.push({ instance, judgement, beforeRepair: repair?.before });

@@ -2,6 +2,9 @@ import { inEveryLanguage } from '../i18n/translator';
 import type { Answer, Finding, Stop, Submission } from '../types/inspection.types';
 import type { Driver } from '../types/master-data.types';
 import type { TemplateSnapshot } from '../types/template.types';
+import type { Check } from './check.types';
+import { failuresOf } from './formulas/limits';
+import { isBlank } from './text';
 
 const TURNED_AWAY_POINT_ID = '@turnedAway';
 
@@ -45,6 +48,19 @@ export const isTurnedAway = ({ pointId }: Finding) => pointId === TURNED_AWAY_PO
 
 /** A point that applies and was never answered, which only the report of a truck that was turned away can have. */
 export const isUnchecked = ({ problems }: { problems: readonly string[] }) => problems.includes('unanswered');
+
+/**
+ * A truck may be turned away before anyone is asked for its tare. A calculation that fails for want of such a value,
+ * and that the inspector has said nothing about, was not checked. As a NOK it would stay with the truck as a defect.
+ */
+export function uncheckedIfUncalculated(check: Check): Check {
+  const { verdict, calculation, answer } = check;
+  const isNoted = !isBlank(answer.comment) || answer.photoIds.length > 0 || answer.beforeRepair;
+  const lacksValue = calculation && failuresOf(calculation).some(({ reason }) => reason === 'unknown');
+  return verdict === 'nok' && lacksValue && !isNoted
+    ? { ...check, verdict: null, problems: ['unanswered'] }
+    : check;
+}
 
 interface Lack {
   reason: string;

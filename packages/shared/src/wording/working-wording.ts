@@ -58,6 +58,14 @@ export const workingTexts = (check: Check, reader: Reader): string[] =>
     ? []
     : [...equationTexts(check, reader), ...failureTexts(check, reader), ...codeFaultTexts(check, reader)];
 
+/** The value, the limit and the working that stand beside the finding of a formula or a seal. */
+export function failedWorkingTexts(check: Check | undefined, reader: Reader): string[] {
+  const working = check?.verdict === 'nok' ? workingTexts(check, reader) : [];
+  if (!check || working.length === 0) return [];
+  const measured = [answerText(check, reader), checkRequirementText(check, reader)];
+  return [measured.filter(Boolean).join(' · '), ...working];
+}
+
 /** Explains a NOK that only the server's records give, since the report's own working shows the tablet's numbers. */
 export const byRecordsText = (check: Check) =>
   inEveryLanguage((t, language) => {

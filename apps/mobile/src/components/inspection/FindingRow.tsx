@@ -30,7 +30,8 @@ export function FindingRow({ finding, check, timeZone, onPress }: FindingRowProp
       ? repairText(given, reader)
       : answerText(given.answer.beforeRepair ? checkBeforeRepair(given) : given, reader);
   const measured = check ? [valueOf(check), checkRequirementText(check, reader)] : [];
-  const working = check && !finding.repaired && workingTexts(check, reader).join('\n');
+  // A NOK that only the server's records give brings its own working.
+  const working = check?.verdict === 'nok' && workingTexts(check, reader).join('\n');
   return (
     <ListRow
       icon={finding.critical ? 'close-octagon' : 'alert'}

@@ -2,6 +2,7 @@ import { sampleAnswer, sampleFacts, sampleId, samplePoint } from '@loadgate/shar
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
+import { DraftSheetsContext } from '../inspection/checklist/checklist-context';
 import { useChecklist } from '../inspection/checklist/useChecklist';
 import { ControlPoints } from '../inspection/ControlPoints';
 import { useScratchMedia } from '../inspection/useScratchMedia';
@@ -20,14 +21,18 @@ beforeAll(() => startTestDevice());
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function show(points, defaultAnswers = []) {
+function show(points, defaultAnswers = [], { facts = sampleFacts(), sheets = [] } = {}) {
   const template = { sections: [{ id: 'main', title: { en: 'Main' }, points }] };
-  const input = { template, facts: sampleFacts(), evaluatedOn: '2027-01-06', defaultAnswers };
+  const input = { template, facts, evaluatedOn: '2027-01-06', defaultAnswers };
   let form;
   function Preview() {
     const checklist = useChecklist(input);
     form = checklist.form;
-    return <ControlPoints checklist={checklist} media={useScratchMedia()} />;
+    return (
+      <DraftSheetsContext value={sheets}>
+        <ControlPoints checklist={checklist} media={useScratchMedia()} />
+      </DraftSheetsContext>
+    );
   }
   renderInApp(<Preview />);
   return form;
@@ -80,4 +85,25 @@ test('an instruction has no button and counts in no counter', async () => {
   expect(screen.getByTestId('progress')).toHaveTextContent('0 of 1');
   await press('rear', 'answer-na');
   expect(screen.getByTestId('section-main')).toHaveTextContent('Main1/1');
+});
+
+test('an instruction shows the first picture of its sheet', () => {
+  const mediaNotes = { 'clamp.jpg': { example: null, caption: { en: 'Clamp on bare metal' } } };
+  const sheet = { id: sampleId(2), mediaPaths: ['manual.pdf', 'clamp.jpg', 'cable.jpg'], mediaNotes };
+  show([samplePoint('earth', { type: 'instruction', sheetId: sheet.id })], [], { sheets: [sheet] });
+  expect(inCard('earth', 'sheet-figure-plain')).toHaveTextContent('Clamp on bare metal');
+});
+
+test('a calculated NOK that Step 1 turns OK has its comment set aside, and back if it is NOK again', () => {
+  const points = [samplePoint('axles', { type: 'calculated', formula: '${vehicle.axles}', max: 2 })];
+  const reopen = (answers, axles) => {
+    const form = show(points, answers, { facts: sampleFacts({ vehicle: { axles } }) });
+    return { form, close: () => (screen.unmount(), form.all()) };
+  };
+  const first = reopen([], 3);
+  fireEvent.changeText(inCard('axles', 'nok-comment'), 'Too many');
+
+  const corrected = reopen(first.close(), 2).close();
+  expect(corrected).toMatchObject([{ comment: '', setAside: { comment: 'Too many' } }]);
+  expect(reopen(corrected, 3).form.get('axles').comment).toBe('Too many');
 });

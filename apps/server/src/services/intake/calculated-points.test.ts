@@ -64,8 +64,10 @@ test('a load at the limit passes, and one litre more fails with its working in t
   expect([report.result, report.answers.at(-1).value]).toEqual(['fail', 26_000.84]);
   await uploadFiles(org.inspector, over);
   const { text } = await pdfContents((await org.manager.api.reports.pdf({ params: report })).bytes);
-  expect(text).toContain('(12,000 + 10,001) × 0.84 + 7,520 = 26,000.84 kg');
-  expect(text).toContain('At most 26,000 kg');
+  const working = '(12,000 + 10,001) × 0.84 + 7,520 = 26,000.84 kg';
+  const [findings, answers] = text.split('Control points');
+  expect(findings).toContain(`Gross 26,000.84 kg · At most 26,000 kg ${working}`);
+  expect(answers).toContain(working);
 });
 
 test('the density on record decides where the tablet had a lower one', async () => {
@@ -80,4 +82,11 @@ test('the density on record decides where the tablet had a lower one', async () 
 
 test('publishing refuses a field that the organisation does not have', async () => {
   await expect(publish('${vehicle.tare}')).rejects.toMatchObject({ status: 422 });
+});
+
+test('turning a truck away makes no defect of a calculation that lacks a value', async () => {
+  const { id } = await publish('${vehicle.capacityLitres} * ${product.densityKgPerLitre}');
+  const stopped = { reason: 'driverRefused', note: '' };
+  const { findings } = await reportOf(gate.fill({ templateId: id, answers: [], stopped }));
+  expect(findings.map(({ pointId }) => pointId)).toEqual(['@turnedAway']);
 });

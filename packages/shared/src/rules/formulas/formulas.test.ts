@@ -262,3 +262,20 @@ test('a copied section’s formulas follow the copies, and deleting a point coun
   });
   expect(dependentCount([section], new Set(['a']))).toBe(1);
 });
+
+test('a total waits for a point that an unanswered question may still show', () => {
+  const after = (pointId) => ({
+    condition: { match: 'all', rules: [{ kind: 'verdict', pointId, verdicts: ['ok'] }] },
+  });
+  const sections = [
+    once(samplePoint('carried'), samplePoint('reachable', after('carried'))),
+    sampleSection('weights', [number('kg')], after('reachable')),
+    sampleSection('totals', [calculated('total', 'sum(${kg})', { min: 12 })]),
+  ];
+  expect(last(sections, [])).toMatchObject({ verdict: null, problems: ['unanswered'] });
+  expect(last(sections, [sampleAnswer('carried', 'ok')]).verdict).toBeNull();
+  expect(last(sections, [sampleAnswer('carried', 'na')])).toMatchObject({
+    verdict: 'nok',
+    answer: { value: 0 },
+  });
+});

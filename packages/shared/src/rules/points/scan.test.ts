@@ -85,3 +85,7 @@ test('a seal used twice is put right on the spot only by another', () => {
     sealed({ value: 'A1' }, { value, beforeRepair, photoIds: [crypto.randomUUID()] }).result;
   expect([replacedBy('A2'), replacedBy('a1')]).toEqual(['passWithRemarks', 'fail']);
 });
+
+test('the answer "nok" is a NOK, and not the name of a seal', () => {
+  expect(judgeValue(samplePoint('seal', { type: 'scan' }), 'nok', '2027-01-06').verdict).toBe('nok');
+});

@@ -16,7 +16,8 @@ export const scanPoint = definePointType(settings, {
     const code = pattern || tidy === 'na' ? codeInCapitals(tidy) : tidy;
     if (code === '') return refuse('unanswered');
     if (code.length > LIMITS.shortText) return refuse('codeTooLong');
-    const fits = !pattern || fitOf(code, pattern) === 'fits';
+    // A script that answers "nok" means a verdict, not a seal of that name.
+    const fits = code.toUpperCase() !== 'NOK' && (!pattern || fitOf(code, pattern) === 'fits');
     return accept(code, fits && (codeMayRepeat === true || !firstUseOf?.(code)));
   },
   valueMedia: null,

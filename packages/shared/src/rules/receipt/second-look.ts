@@ -91,7 +91,7 @@ export function secondLook(
     lastReadings: latestReadings([...lastReadings, ...(shown.lastReadings ?? [])]),
   };
   const byRecords = { template, answers, facts: recorded, evaluatedOn: day, unansweredMayMeetRules: true };
-  const { groups, checks, findings: found } = evaluateInspection(byRecords);
+  const { groups, checks, findings: found } = evaluateInspection({ ...byRecords, stopped });
   const findings = withWorking(found, checks);
   // Nobody claims that the checklist of a truck that was turned away is complete, or the right one.
   if (stopped)

@@ -10,12 +10,14 @@ import {
 
 type Evidence = Pick<Answer, 'comment' | 'photoIds'>;
 
-/** An answer as a draft keeps it. Submit drops the two extra fields, and any photo that only they cite. */
+/** An answer as a draft keeps it. Submit drops the extra fields, and any photo that only they cite. */
 export interface DraftAnswer extends Answer {
   /** While it is NOK: the comment and photos from before, which are restored when it stops being NOK. */
   beforeNok?: Evidence & { answered: boolean };
   /** While it is not NOK: what was added while it was, which comes back if it is NOK again. */
   setAside?: Evidence;
+  /** The evidence is that of a formula's or a seal's NOK, which Step 1 can undo while the checklist is closed. */
+  wasNok?: true;
 }
 
 const isEmpty = ({ comment, photoIds }: Evidence) => isBlank(comment) && photoIds.length === 0;
@@ -59,7 +61,7 @@ export function withEvidenceFor(
   return photoRequired ? { ...moved, photoIds: [...answer.photoIds, ...moved.photoIds] } : moved;
 }
 
-/** A formula or a seal turns NOK, and back, when another answer changes. Returns the answers whose evidence moves with that. */
+/** A formula or a seal turns NOK, and back, when another answer or a fact changes. Returns the answers whose evidence moves with that. */
 export function movedEvidence(
   before: ReadonlyMap<string, Check>,
   now: readonly Check[],
@@ -69,9 +71,12 @@ export function movedEvidence(
     const was = before.get(check.key);
     if (!was || !followsOthers(check.point)) return [];
     const answer = answerTo(check);
-    if (answer.beforeRepair || (isEmpty(answer) && !answer.setAside)) return [];
-    const moved = withEvidenceFor(answer, was.verdict, check.verdict, check.point);
-    return moved === answer ? [] : moved;
+    const { beforeRepair, setAside, wasNok } = answer;
+    if (beforeRepair || (isEmpty(answer) && !setAside && !wasNok)) return [];
+    const shown = setAside && was.verdict === 'nok' ? 'ok' : was.verdict;
+    const moved = withEvidenceFor(answer, wasNok ? 'nok' : shown, check.verdict, check.point);
+    const isNok = check.verdict === 'nok' || undefined;
+    return moved === answer && isNok === wasNok ? [] : { ...moved, wasNok: isNok };
   });
 }
 

@@ -88,6 +88,11 @@ export function useChecklist({ template, facts, defects, evaluatedOn, defaultAns
   }, [form, store]);
 
   useEffect(() => form.subscribe((changed) => changed === 'all' && checklist.judge()), [form, checklist]);
+  // Other facts can turn a formula's verdict, also while the checklist was closed.
+  useEffect(() => {
+    const { checks, evaluation, current } = store.getState();
+    if (movedEvidence(checks, evaluation.checks, checklist.answerTo).length > 0) checklist.judge(current);
+  }, [facts, store, checklist]);
   return checklist;
 }
 

@@ -4,9 +4,11 @@ import {
   carriedText,
   type Check,
   checkBeforeRepair,
+  checkOfFinding,
   checkRequirementText,
   checkTitle,
   evaluateInspection,
+  failedWorkingTexts,
   findingDetail,
   findingTitle,
   formatInstant,
@@ -61,6 +63,7 @@ export function reportContent(report: Report) {
     const reason = file && report.lostMedia?.includes(file.id) ? 'lost' : 'neverReceived';
     return { path, caption, absence: t(`reportText.${path ? 'unreadable' : reason}`) };
   };
+  const checksByKey = new Map(checks.map((check) => [check.key, check]));
   const repairs = new Map(checks.filter(isRepaired).map((check) => [check.key, check]));
   const repairLines = (check: Check | undefined) =>
     check ? [line(t('repair.title'), repairText(check, reader)), set(check.answer.comment)] : [];
@@ -123,6 +126,7 @@ export function reportContent(report: Report) {
       severity: t(finding.critical ? 'finding.critical' : 'finding.remark'),
       title: set(findingTitle(finding, reader)),
       lines: [
+        ...failedWorkingTexts(checkOfFinding(finding, checksByKey), reader).map(set),
         set(findingDetail(finding, reader, report.timezone)),
         finding.foundOnReceipt ? t('finding.foundOnReceipt') : '',
         ...repairLines(repairs.get(answerKey(finding.pointId, finding.instance))),

@@ -134,6 +134,8 @@ class FormSheet {
 
 export interface Form {
   title: LocalizedText;
+  /** Conditions, formulas and a later import all go by the questions' names. */
+  hasNames: boolean;
   survey: FormRow[];
   choices: FormRow[];
   ignoredColumns: string[];
@@ -159,8 +161,8 @@ export async function readForm(bytes: Buffer, first: Table, ownLanguage: string)
   const [type, name] = ['type', 'name'].map((wanted) =>
     columnsOf(table).find((each) => each.name === wanted),
   );
-  if (!type || !name) return undefined;
-  if (!named && !table.rows.some(({ cells }) => TYPE_OF_NO_TABLE.test(String(cells[type.index]))))
+  if (!type) return undefined;
+  if (!(named && name) && !table.rows.some(({ cells }) => TYPE_OF_NO_TABLE.test(String(cells[type.index]))))
     return undefined;
 
   const notices: Notice[] = [];
@@ -172,6 +174,7 @@ export async function readForm(bytes: Buffer, first: Table, ownLanguage: string)
   const title = settings?.cell('formtitle').slice(0, TEMPLATE_TEXT_LENGTH);
   return {
     title: title ? { [language]: title } : {},
+    hasNames: name !== undefined,
     survey: survey.rows,
     choices: choices?.rows ?? [],
     ignoredColumns: [...survey.unread, ...(choices?.unread ?? [])],

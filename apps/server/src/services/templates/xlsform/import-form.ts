@@ -63,6 +63,7 @@ export async function previewForm(
     ignoredColumns: [],
     problems: [{ row, field: '', message }],
   });
+  if (!form.hasNames) return refuse(t('templates.table.noNameColumn'));
   const tooMany = t('field.custom.tooManyPoints', { maximum: LIMITS.templatePoints });
   if (form.survey.length > 5 * LIMITS.templatePoints) return refuse(tooMany);
 

@@ -283,3 +283,10 @@ test.each([
 ])('a form with an unmatched group or no question is refused', async (survey, row) => {
   expect(await bring(survey)).toMatchObject({ sections: [], problems: [{ row }] });
 });
+
+test('a form with no name column is told so', async () => {
+  const file = await workbook({ survey: [{ type: 'select_one state', label: 'Tyres' }], choices: STATES });
+  const options = { removeUnlisted: false, defaultLanguage: 'en' };
+  const { problems } = await previewTemplateTable([], file, options, readerFor('en'));
+  expect(problems).toMatchObject([{ message: expect.stringContaining('no “name” column') }]);
+});
