@@ -2,7 +2,6 @@ import { sampleAnswer, sampleFacts, sampleId, samplePoint } from '@loadgate/shar
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render-screen';
 import { startTestDevice } from '../../testing/test-device';
-import { DraftSheetsContext } from '../inspection/checklist/checklist-context';
 import { useChecklist } from '../inspection/checklist/useChecklist';
 import { ControlPoints } from '../inspection/ControlPoints';
 import { useScratchMedia } from '../inspection/useScratchMedia';
@@ -28,11 +27,7 @@ function show(points, defaultAnswers = [], { facts = sampleFacts(), sheets = [] 
   function Preview() {
     const checklist = useChecklist(input);
     form = checklist.form;
-    return (
-      <DraftSheetsContext value={sheets}>
-        <ControlPoints checklist={checklist} media={useScratchMedia()} />
-      </DraftSheetsContext>
-    );
+    return <ControlPoints checklist={checklist} media={useScratchMedia()} sheets={sheets} />;
   }
   renderInApp(<Preview />);
   return form;
@@ -87,10 +82,11 @@ test('an instruction has no button and counts in no counter', async () => {
   expect(screen.getByTestId('section-main')).toHaveTextContent('Main1/1');
 });
 
-test('an instruction shows the first picture of its sheet', () => {
+test('an instruction shows the first picture of its sheet', async () => {
   const mediaNotes = { 'clamp.jpg': { example: null, caption: { en: 'Clamp on bare metal' } } };
   const sheet = { id: sampleId(2), mediaPaths: ['manual.pdf', 'clamp.jpg', 'cable.jpg'], mediaNotes };
   show([samplePoint('earth', { type: 'instruction', sheetId: sheet.id })], [], { sheets: [sheet] });
+  await act(() => jest.advanceTimersByTimeAsync(20));
   expect(inCard('earth', 'sheet-figure-plain')).toHaveTextContent('Clamp on bare metal');
 });
 

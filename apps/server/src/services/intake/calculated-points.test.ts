@@ -90,3 +90,12 @@ test('turning a truck away makes no defect of a calculation that lacks a value',
   const { findings } = await reportOf(gate.fill({ templateId: id, answers: [], stopped }));
   expect(findings.map(({ pointId }) => pointId)).toEqual(['@turnedAway']);
 });
+
+test('publishing refuses a date tied to a type of document that the organisation does not have', async () => {
+  const points = [{ id: 'test', label: { en: 'Tank test' }, type: 'date', documentTypeId: randomUUID() }];
+  const { api } = org.admin;
+  const { id } = await api.templates.create({ body: { name: 'Foreign', sections: [{ id: 's', points }] } });
+  await expect(api.templates.publish({ params: { id } })).rejects.toMatchObject({
+    code: 'templateLinkMissing',
+  });
+});
