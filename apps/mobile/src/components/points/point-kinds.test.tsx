@@ -87,7 +87,7 @@ test('an instruction shows the first picture of its sheet', async () => {
   const sheet = { id: sampleId(2), mediaPaths: ['manual.pdf', 'clamp.jpg', 'cable.jpg'], mediaNotes };
   show([samplePoint('earth', { type: 'instruction', sheetId: sheet.id })], [], { sheets: [sheet] });
   await act(() => jest.advanceTimersByTimeAsync(20));
-  expect(inCard('earth', 'sheet-figure-plain')).toHaveTextContent('Clamp on bare metal');
+  expect(inCard('earth', 'sheet-figure-plain')).toHaveTextContent(/Clamp on bare metal/);
 });
 
 test('a calculated NOK that Step 1 turns OK has its comment set aside, and back if it is NOK again', () => {
