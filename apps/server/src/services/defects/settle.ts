@@ -17,6 +17,9 @@ export const notifyTablets = notifyingOf('defects');
 const sentActions = (placeholder: string) =>
   sql`json_to_recordset(${sql.placeholder(placeholder)}::text::json) as sent(id uuid, "sightingId" uuid, open boolean, repair jsonb)`;
 
+/** The subquery hides the list's length. Seeing that it is often empty, PostgreSQL would plan every call anew. */
+const listed = (placeholder: string) => sql`array(select unnest(${sql.placeholder(placeholder)}::uuid[]))`;
+
 const raisingColumns = sql`id, org_id, branch_id, carrier_id, inspection_id, point_id, finding`;
 
 // `= any` keeps each update a look-up by key, whatever the tables held when the plan was made.
@@ -30,7 +33,7 @@ const write = prepared<never, Record<string, string | string[]>>(
         repaired_in = sent."repairedIn", written_in = default
       from json_to_recordset(${sql.placeholder('sightings')}::text::json)
         as sent(id uuid, "actionId" uuid, repair jsonb, "repairedAt" timestamptz, "repairedIn" uuid)
-      where seen.id = any(${sql.placeholder('sightingIds')}::uuid[]) and seen.id = sent.id
+      where seen.id = any(${listed('sightingIds')}) and seen.id = sent.id
       returning ${notifyTablets}
     ), raised as (
       insert into actions (id, org_id, branch_id, carrier_id, inspection_id, point_id, finding, automatic, kind, status, note, created_at, repair)
@@ -39,14 +42,14 @@ const write = prepared<never, Record<string, string | string[]>>(
       from ${sentActions('raised')} join (
         select ${raisingColumns} from added
         union all
-        select ${raisingColumns} from defect_sightings where id = any(${sql.placeholder('raiserIds')}::uuid[])
+        select ${raisingColumns} from defect_sightings where id = any(${listed('raiserIds')})
       ) seen on seen.id = sent."sightingId"
     )
     update actions
     set status = case when sent.open = (status in ('open', 'inProgress')) then status when sent.open then 'open' else 'done' end,
       repair = sent.repair, revision = revision + 1, updated_at = now()
     from ${sentActions('moved')}
-    where actions.id = any(${sql.placeholder('actionIds')}::uuid[]) and actions.id = sent.id
+    where actions.id = any(${listed('actionIds')}) and actions.id = sent.id
       and (sent.open <> (status in ('open', 'inProgress')) or sent.repair is distinct from actions.repair)`,
 );
 
