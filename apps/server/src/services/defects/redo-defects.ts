@@ -1,6 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
-import { branches } from '../../models/accounts.table';
 import { defectSightings } from '../../models/defects.table';
 import { actions } from '../../models/follow-up.table';
 import { inspections } from '../../models/inspections.table';
@@ -59,18 +58,13 @@ export async function redoDefects(tx: Db, inspectionId: string) {
 
 /**
  * Gives a duplicate's defects to the survivor, once its reports have moved. An OK under either name then closes a
- * defect found under the other.
+ * defect found under the other. The defects of every branch must be locked.
  */
 export async function moveDefects(
   tx: Db,
   { orgId, kind, fromId, toId }: { orgId: string; kind: string; fromId: string; toId: string },
 ) {
   if (!['vehicles', 'drivers', 'carriers'].includes(kind)) return;
-  const all = await tx.select({ id: branches.id }).from(branches).where(eq(branches.orgId, orgId));
-  await lockDefects(
-    tx,
-    all.map(({ id }) => id),
-  );
   const field = kind === 'carriers' ? 'carrierId' : 'holderId';
   await tx
     .update(defectSightings)

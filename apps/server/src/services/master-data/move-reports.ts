@@ -1,7 +1,7 @@
 import { MASTER_KINDS, recordName, type MasterKind } from '@loadgate/shared';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { users } from '../../models/accounts.table';
+import { branches, users } from '../../models/accounts.table';
 import type { Db } from '../../database/connection';
 import { actions, alerts } from '../../models/follow-up.table';
 import {
@@ -11,6 +11,7 @@ import {
   type ReportValueKind,
 } from '../../models/inspections.table';
 import { moveDefects } from '../defects/redo-defects';
+import { lockDefects } from '../defects/sightings';
 import { withChange } from '../support/change-number';
 import { nextRevision } from '../support/stored';
 import { INSPECTION_LINKS } from './record-links';
@@ -48,6 +49,12 @@ async function moveFilterChoices(tx: Db, { orgId, kind, fromId, toId, toName }: 
 /** Files a duplicate's reports under the survivor. Their facts, plates and names stay as they were. */
 export async function moveReports(tx: Db, move: Move) {
   const { orgId, kind, fromId, toId } = move;
+  // Before any report's row, as a voiding does, so that the two cannot deadlock.
+  const all = await tx.select({ id: branches.id }).from(branches).where(eq(branches.orgId, orgId));
+  await lockDefects(
+    tx,
+    all.map(({ id }) => id),
+  );
   // A renewed `written_in` makes tablets fetch the survivor's history again.
   const renewed = kind === 'vehicles' ? sql`, written_in = default` : sql``;
   for (const column of INSPECTION_LINKS[kind]) {
