@@ -26,6 +26,7 @@ export interface Head {
   /** Pages of a sync that has not ended. Half a sync could show a vehicle without the rule that refuses it. */
   staged: string[];
   stagedReplaces: boolean;
+  /** Without one, the next sync fetches everything. */
   cursor?: string;
 }
 
@@ -159,7 +160,7 @@ export function createFeed(
           // Another tab moved the cache on, or it was cleared: this page no longer follows from it.
           if (current.cursor !== since) return current;
           more = page.hasMore;
-          return append(since === undefined ? NO_HEAD : current, page);
+          return append(current, { ...page, reset: page.reset || since === undefined });
         });
       }
     },

@@ -32,6 +32,15 @@ const rebuildSearchTexts = {
     }),
 };
 
+/**
+ * For a step after which synced records have more fields: the older app dropped those that a newer server sent.
+ * Without a cursor the next sync fetches everything, and the stored copy serves until that has ended.
+ */
+const fetchCachesAgain = {
+  keys: /^cache\/[^/]+\/(master|history)-[^/]+\/head$/,
+  rewrite: (head: Head): Head => ({ ...head, cursor: undefined }),
+};
+
 /** A draft of 0.2.0 has no copy of its branch, and does not say what was signed. Its signatures count for it as last saved. */
 async function completeDraft(draft: Omit<StoredDraft, 'branch'>, records: RecordStore) {
   if ('branch' in draft) return draft;
@@ -93,6 +102,7 @@ export const UPGRADE_STEPS: UpgradeStep[] = [
       { keys: /^draft\//, rewrite: completeDraft },
       { keys: /^outbox\//, rewrite: completeEntry },
       rebuildSearchTexts,
+      fetchCachesAgain,
     ],
     move: (records, tabs) => tabs.exclusively(CACHE, () => shareMasterData(records)),
   },

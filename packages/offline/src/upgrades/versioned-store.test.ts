@@ -57,6 +57,21 @@ test('an old store opens whole with no network, in two tabs at once, and is upgr
   expect(written).toEqual([]);
 });
 
+test('fields that the older app dropped from synced records arrive with the first sync after its update', async () => {
+  const { tablet, fleet } = await oldTablet();
+  const { records } = tablet.disk;
+  for (const [key, text] of records)
+    if (key.includes('/master-')) records.set(key, text.replaceAll('"type":', '"dropped":'));
+  const { master } = await tablet.restart();
+  const vehicle = () => master.store.getState().vehicles.get(fleet.vehicle.id);
+  expect(vehicle()).toMatchObject({ plate: 'AB-123-CD' });
+  expect(vehicle().type).toBeUndefined();
+
+  await tablet.setOnline(true);
+  await tablet.runTimers(15_000);
+  expect(vehicle().type).toBe(fleet.vehicle.type);
+});
+
 test('an upgrade killed at any write goes on at the next start', async () => {
   let killed = true;
   let writes = 0;
