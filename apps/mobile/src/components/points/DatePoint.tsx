@@ -83,6 +83,7 @@ function DateAnswer({ check, given, title }: AnswerInputProps<'date'>) {
         <Button
           variant="tint"
           size="min"
+          icon="calendar-edit"
           label={t('known.otherDate')}
           onPress={typeAnother}
           testID="other-date"

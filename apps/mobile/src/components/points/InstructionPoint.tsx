@@ -1,12 +1,14 @@
 import { arrangeSheetFiles, localize } from '@loadgate/shared';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSheet } from '../../stores';
 import { Row, Text } from '../common';
 import { DraftSheetsContext, useChecklistTools } from '../inspection/checklist/checklist-context';
 import { SheetFigure } from '../sheets/SheetFigure';
 import type { AnswerInputProps, PointView } from './point-view';
+
+/** Small enough to leave the next point in view. */
+const PICTURE_WIDTH = 240;
 
 /** The first picture of the point's sheet, or its first pair of examples. A tap opens the whole sheet. */
 function InstructionPicture({ check, title }: AnswerInputProps<'instruction'>) {
@@ -18,7 +20,7 @@ function InstructionPicture({ check, title }: AnswerInputProps<'instruction'>) {
   const { comparisons, images } = arrangeSheetFiles(sheet);
   const paths = comparisons[0] ?? images.slice(0, 1);
   return (
-    <Row align="stretch" style={styles.pictures}>
+    <Row align="stretch" style={{ maxWidth: paths.length * PICTURE_WIDTH }}>
       {paths.map((path) => {
         const { example = null, caption } = sheet.mediaNotes[path] ?? {};
         const label = example ? reader.t(`sheets.example.${example}`) : title;
@@ -48,5 +50,3 @@ export const instructionView: PointView<'instruction'> = {
   Settings: InstructionSettings,
   ReportDetail: null,
 };
-
-const styles = StyleSheet.create({ pictures: { maxWidth: 420 } });

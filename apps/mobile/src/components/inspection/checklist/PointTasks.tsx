@@ -34,8 +34,12 @@ export function PointTasks({ tasks, sheets }: PointTasksProps) {
     const photoId = await media.add('photo', photo);
     const photoIds = [...answerTo(check).photoIds, photoId];
     // Where the photo is the answer, it takes the place of an NA.
-    change(check, rulesOf(check.point).takes === 'photos' ? { photoIds, value: null } : { photoIds });
-    begin({ kind: 'annotate', check, photoId });
+    const isTheAnswer = rulesOf(check.point).takes === 'photos';
+    change(check, isTheAnswer ? { photoIds, value: null } : { photoIds });
+    // A photo that the template asks for shows no defect to mark, so it costs no further tap.
+    const isAskedFor = isTheAnswer || !!check.point.photoRequired;
+    if (isAskedFor && check.verdict !== 'nok') onEnd();
+    else begin({ kind: 'annotate', check, photoId });
   };
 
   const keepSignature = async (png: FileContent) => {

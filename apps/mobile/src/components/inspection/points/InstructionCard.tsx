@@ -15,7 +15,7 @@ export function InstructionCard({ check }: { check: Check }) {
   const { Input: Picture } = viewOf(point);
   return (
     <View style={styles.card} testID={`point-${key}`}>
-      <Row align="flex-start">
+      <Row>
         <Stack grow gap="xs">
           <Text variant="cardTitle">{localize(point.label, reader.languages)}</Text>
           {!!hint && <Text>{hint}</Text>}
