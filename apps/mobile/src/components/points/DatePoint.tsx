@@ -1,5 +1,6 @@
 import {
   confirmableDate,
+  dateRuleOf,
   formatDay,
   monthCountSchema,
   patched,
@@ -31,9 +32,9 @@ function DateAnswer({ check, given, title }: AnswerInputProps<'date'>) {
   const differs = !!value && value !== offered;
   const field = (
     <DateField
-      hideLabel
+      hideLabel={!offered}
       size="glove"
-      label={title}
+      label={offered ? t('known.paperDate') : title}
       precision={point.monthOnly ? 'month' : 'day'}
       value={value}
       onChange={(typed) => {
@@ -102,7 +103,13 @@ const DATE_RULES: Record<'none' | DateRule['kind'], DateRule | undefined> = {
 
 function DateSettings() {
   const { t } = useTranslation();
-  const [rule, change] = useItemField('dateRule');
+  const [dateRule, change] = useItemField('dateRule');
+  const [documentTypeId] = useItemField('documentTypeId');
+  const rule = dateRuleOf({ dateRule, documentTypeId });
+  // An expired document never passes, so "Any date" is no choice for one.
+  const kinds = (['notExpired', 'maxAgeMonths', 'none'] as const).filter(
+    (kind) => kind !== 'none' || !documentTypeId,
+  );
   const label = t('templates.field.dateRule');
   return (
     <>
@@ -110,7 +117,7 @@ function DateSettings() {
       <Field label={label}>
         <ChipGroup
           label={label}
-          options={(['notExpired', 'maxAgeMonths', 'none'] as const).map((value) => ({
+          options={kinds.map((value) => ({
             value,
             label: t(`templates.dateRule.${value}`),
           }))}

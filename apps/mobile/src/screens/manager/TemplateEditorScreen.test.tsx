@@ -90,11 +90,13 @@ test('publishing asks whether a reworded point is the same check, and keeps the 
 test('a scan shows what its pattern accepts and cannot be good for the day, and an instruction hides Critical and NA', async () => {
   const { fleet } = await startTestDevice({ role: 'manager' });
   renderScreens({ TemplateEditor: TemplateEditorScreen }, { id: fleet.template.id, pointId: 'tyres' });
-  fireEvent.press(await screen.findByTestId('point-type-scan'));
+  fireEvent.press(await screen.findByTestId('point-good-for-day-field'));
+  fireEvent.press(screen.getByTestId('point-type-scan'));
   fireEvent.changeText(screen.getByTestId('point-pattern-field'), 'SL-9999');
   expect(screen.getByTestId('pattern-example')).toHaveTextContent(/SL-1234/);
-  fireEvent.press(screen.getByTestId('point-good-for-day-field'));
   await screen.findAllByText(/cannot be good for the day/, {}, { timeout: 10_000 });
+  fireEvent.press(screen.getByTestId('point-good-for-day-field'));
+  expect(screen.queryByTestId('point-good-for-day-field')).toBeNull();
 
   fireEvent.press(screen.getByTestId('point-type-instruction'));
   for (const field of ['critical', 'na-allowed', 'good-for-day'])

@@ -3,7 +3,7 @@ import { takesAnswer } from '../answers';
 import { rulesOf } from '../points/registry';
 
 /** A signature, a seal and a photo belong to the inspection that they were given for. A calculation is done again. */
-export function isAlwaysAsked(point: AnyPoint): boolean {
+export function isAlwaysAsked(point: Pick<AnyPoint, 'type' | 'photoRequired'>): boolean {
   const { valueMedia, computesValue, alwaysAsked } = rulesOf(point);
   return [valueMedia, computesValue, alwaysAsked, point.photoRequired].some(Boolean);
 }

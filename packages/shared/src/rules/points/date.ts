@@ -28,7 +28,7 @@ function lastValidDay(day: string, rule: DateRule, monthOnly: boolean): string {
 }
 
 /** A document that has run out never passes, even where the manager has set no rule. */
-const ruleOf = ({ dateRule, documentTypeId }: Settings): DateRule | undefined =>
+export const dateRuleOf = ({ dateRule, documentTypeId }: Settings): DateRule | undefined =>
   dateRule ?? (documentTypeId ? { kind: 'notExpired' } : undefined);
 
 const asksExpiry = ({ dateRule }: Settings) => dateRule?.kind !== 'maxAgeMonths';
@@ -61,7 +61,7 @@ export const datePoint = definePointType(settings, {
   needsValue: true,
   judge(point, answer, { today, facts, instance }) {
     const { monthOnly = false } = point;
-    const dateRule = ruleOf(point);
+    const dateRule = dateRuleOf(point);
     if (typeof answer.value !== 'string') return refuse('invalidValue');
     const given = latinDigits(answer.value);
     const day = monthOnly && given.length === 7 ? `${given}-01` : given;
@@ -81,7 +81,7 @@ export const datePoint = definePointType(settings, {
   valueMedia: null,
 
   valueText: (_point, { value }, { language }) => formatDay(String(value), language),
-  requirementText: (point, reader) => ruleText(ruleOf(point), reader),
+  requirementText: (point, reader) => ruleText(dateRuleOf(point), reader),
   settingTexts: {
     monthOnly: yesNoText,
     dateRule: ruleText,
@@ -89,7 +89,7 @@ export const datePoint = definePointType(settings, {
     documentOf: (holder, { t }) => t(holder ? `holder.${holder}` : 'templates.value.anyHolder'),
   },
 
-  canFail: (point) => ruleOf(point) !== undefined,
+  canFail: (point) => dateRuleOf(point) !== undefined,
   publishingProblems: ({ dateRule }) => (dateRule?.unreadable === undefined ? [] : ['unreadableNumber']),
   readBy: ['verdict'],
 

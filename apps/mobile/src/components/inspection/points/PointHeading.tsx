@@ -1,4 +1,4 @@
-import { localize, type Point } from '@loadgate/shared';
+import { localize, rulesOf, type Point } from '@loadgate/shared';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
@@ -31,13 +31,15 @@ export const PointHeading = memo(function PointHeading({ answerKey, point, place
         </Text>
         <Row gap="none" style={styles.tools}>
           {!!point.sheetId && <SheetButton sheetId={point.sheetId} onPress={() => open('sheet')} />}
-          <IconButton
-            size="control"
-            icon="camera-outline"
-            label={t('checklist.photoOf', { label })}
-            onPress={() => open('photo')}
-            testID="add-photo"
-          />
+          {rulesOf(point).takes !== 'photos' && (
+            <IconButton
+              size="control"
+              icon="camera-outline"
+              label={t('checklist.photoOf', { label })}
+              onPress={() => open('photo')}
+              testID="add-photo"
+            />
+          )}
         </Row>
       </Row>
       {!!hint && (

@@ -1,4 +1,12 @@
-import { hasNoText, type Point, POINT_TYPES, type PointType, rulesOf, takesAnswer } from '@loadgate/shared';
+import {
+  hasNoText,
+  isAlwaysAsked,
+  type Point,
+  POINT_TYPES,
+  type PointType,
+  rulesOf,
+  takesAnswer,
+} from '@loadgate/shared';
 import { memo, type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -104,6 +112,7 @@ function RulesCard() {
   const [type = 'okNokNa'] = useItemField('type');
   const notForDay = useItemProblem('loadForDay', 'typeNotForDay');
   const [photoRequired] = useItemField('photoRequired');
+  const [goodForDay] = useItemField('goodForDay');
   return (
     <FormCard>
       <PointSwitch field="critical" hint={t('templates.hint.critical')} />
@@ -112,7 +121,9 @@ function RulesCard() {
       {(photoRequired || !rulesOf({ type }).takes) && (
         <PointSwitch field="photoRequired" hint={t('templates.hint.photoRequired')} />
       )}
-      <PointSwitch field="goodForDay" hint={t('templates.hint.goodForDay')} error={notForDay} />
+      {(goodForDay || !isAlwaysAsked({ type, photoRequired })) && (
+        <PointSwitch field="goodForDay" hint={t('templates.hint.goodForDay')} error={notForDay} />
+      )}
     </FormCard>
   );
 }
