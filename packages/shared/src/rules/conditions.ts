@@ -1,54 +1,12 @@
-import type { Facts, VehicleFacts } from '../types/facts.types';
-import type { Instance, Unit } from '../types/inspection.types';
 import type { HazardClass } from '../types/master-data.types';
-import type { Condition, ConditionRule, RuleSubject, VehicleAttribute } from '../types/template.types';
+import type { Condition, ConditionRule, RuleSubject } from '../types/template.types';
 import { exactOf, readExact } from './formulas/exact';
 import type { Judgement } from './points/point-rules';
-import type { OwnFieldGap } from '../types/own-field.types';
+import type { AnswerRule, ConditionScope, Outcome } from './condition.types';
 import { compartmentOf, productsOf } from './loads';
 import { COMPARE } from './compare';
 import { judgeFieldRule } from './own-fields/field-rules';
-
-/** A number that only formulas read. One ends in a compartment's number, or in the id of a product besides the main one. */
-export type FigureGap =
-  `${Unit}.capacityLitres` | `${Unit}.compartmentLitres.${number}` | `product.densityKgPerLitre${string}`;
-
-/** Something that the template needs and master data does not say. Step 1 asks for it. */
-export type FactGap = 'product' | 'hazardClass' | `${Unit}.${VehicleAttribute}` | OwnFieldGap | FigureGap;
-
-/** True, false, or undecided for want of these facts. Undecided shows the point: a gap never hides a check. */
-export type Outcome = boolean | FactGap[];
-
-export type AnswerRule = Extract<ConditionRule, { pointId: string }>;
-
-export interface ConditionScope {
-  facts: Facts;
-  /** The vehicle or trailer that the current repeat is about. */
-  unit: Unit | undefined;
-  instance?: Instance;
-  judgeAnswerRule: (rule: AnswerRule) => Outcome;
-}
-
-export interface PresentUnit {
-  unit: Unit;
-  facts: VehicleFacts;
-}
-
-export function unitsOf({ vehicle, trailer }: Facts): PresentUnit[] {
-  const front: PresentUnit = { unit: 'vehicle', facts: vehicle };
-  return trailer ? [front, { unit: 'trailer', facts: trailer }] : [front];
-}
-
-/** Null where unknown. A tractor carries no load, so nobody is asked for its compartments. */
-export function attributeOf(vehicle: VehicleFacts, attribute: VehicleAttribute): number | null {
-  return vehicle[attribute] ?? (attribute === 'compartments' && vehicle.type === 'tractor' ? 0 : null);
-}
-
-export function attributeGaps(units: PresentUnit[], attribute: VehicleAttribute): FactGap[] {
-  return units
-    .filter(({ facts }) => attributeOf(facts, attribute) === null)
-    .map(({ unit }) => `${unit}.${attribute}` as const);
-}
+import { attributeGaps, attributeOf, type PresentUnit, unitsOf } from './units';
 
 function subjectUnits(subject: RuleSubject, { facts, unit = 'vehicle' }: ConditionScope): PresentUnit[] {
   const wanted = subject === 'unit' ? unit : subject;

@@ -1,6 +1,6 @@
 import type { Facts, VehicleFacts } from '../types/facts.types';
 import type { Instance, Unit } from '../types/inspection.types';
-import { attributeOf } from './conditions';
+import { attributeOf } from './units';
 import type { CheckGroup } from './evaluate';
 import { isTankerWithoutCompartments } from './records';
 import { REPEAT_ATTRIBUTES } from './repeats';

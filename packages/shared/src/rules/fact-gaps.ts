@@ -1,13 +1,9 @@
 import type { Facts } from '../types/facts.types';
 import type { Section } from '../types/template.types';
-import {
-  attributeGaps,
-  judgeCondition,
-  unitsOf,
-  type ConditionScope,
-  type FactGap,
-  type Outcome,
-} from './conditions';
+import type { FactGap } from '../types/gap.types';
+import type { ConditionScope, Outcome } from './condition.types';
+import { judgeCondition } from './conditions';
+import { attributeGaps, unitsOf } from './units';
 import type { Homes } from './formulas/calculation.types';
 import { formulaGaps } from './formulas/formula-gaps';
 import { homesOf } from './formulas/passes';

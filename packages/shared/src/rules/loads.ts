@@ -1,10 +1,10 @@
+import type { Instance } from '../types/answer.types';
 import type { Facts, ProductFacts, VehicleFacts } from '../types/facts.types';
-import type { Instance, Submission } from '../types/inspection.types';
 
 /** The products that an inspection or a draft names. */
 export interface CitedLoad {
   productId: string | null;
-  compartmentProductIds?: Submission['compartmentProductIds'] | null;
+  compartmentProductIds?: Record<string, string | null> | null;
 }
 
 /** Changes what each compartment holds. An empty one stays empty. */

@@ -1,9 +1,9 @@
-import type { Facts, VehicleFacts } from '../types/facts.types';
+import type { Facts, VehicleFacts, VehicleAttribute } from '../types/facts.types';
 import type { Answer, Instance, Unit } from '../types/inspection.types';
 import { LIMITS } from '../types/limits';
-import type { Section, VehicleAttribute } from '../types/template.types';
+import type { Section } from '../types/template.types';
 import { emptyAnswer } from './answers';
-import { attributeOf, unitsOf } from './conditions';
+import { attributeOf, unitsOf } from './units';
 
 export const REPEAT_ATTRIBUTES = { axle: 'axles', compartment: 'compartments' } as const satisfies Record<
   string,

@@ -20,8 +20,6 @@ interface Fault {
   when?: (request: AnyRequest) => boolean;
 }
 
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
-
 /**
  * The part of the API that a tablet uses, kept in maps. The server's contract.test.ts runs the same tests on both.
  * A route with no handler answers 501, so a new route needs one only when a test of the app calls it.

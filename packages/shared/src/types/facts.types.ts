@@ -33,6 +33,9 @@ function factsOf<Field extends FieldDescriptor>(fields: readonly Field[]) {
 export const vehicleFactsSchema = factsOf(MASTER_FIELDS.vehicles).extend({ documents, fields });
 export type VehicleFacts = z.infer<typeof vehicleFactsSchema>;
 
+export const VEHICLE_ATTRIBUTES = ['permittedMassKg', 'axles', 'compartments'] as const;
+export type VehicleAttribute = (typeof VEHICLE_ATTRIBUTES)[number];
+
 export const productFactsSchema = factsOf(MASTER_FIELDS.products).extend({ fields });
 export type ProductFacts = z.infer<typeof productFactsSchema>;
 

@@ -16,13 +16,11 @@ import {
   shortTextSchema,
   storedShape,
 } from './common.types';
+import { VEHICLE_ATTRIBUTES } from './facts.types';
 import { importChoiceSchema, importProblemSchema } from './import.types';
 import { LIMITS } from './limits';
 import { hazardClassSchema, vehicleTypeSchema } from './master-data.types';
 import { FIELD_SUBJECTS, ownKeySchema } from './own-field.types';
-
-export const VEHICLE_ATTRIBUTES = ['permittedMassKg', 'axles', 'compartments'] as const;
-export type VehicleAttribute = (typeof VEHICLE_ATTRIBUTES)[number];
 
 export const COMPARISONS = ['under', 'atMost', 'equals', 'atLeast', 'over'] as const;
 export type Comparison = (typeof COMPARISONS)[number];

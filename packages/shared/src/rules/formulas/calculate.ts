@@ -2,21 +2,14 @@ import Fraction from 'fraction.js';
 import type { Instance } from '../../types/answer.types';
 import type { Facts } from '../../types/facts.types';
 import { concerns } from '../concerns';
-import type { Judgement } from '../points/point-rules';
-import type { Homes, Repeating, Worked } from './calculation.types';
+import type { Checklist } from '../points/point-rules';
+import type { Repeating, Worked } from './calculation.types';
 import { exactOf, exactText, readExact, rounded } from './exact';
 import { fieldTerm, partsOfTruck } from './formula-fields';
 import type { Formula } from './formula.types';
 import { type Call, directReferences, isAggregate, repeatingOf, spreadOf } from './passes';
 import { readFormula } from './read-formula';
 import { combined, failed, firstFailure, type Term, valued, ZERO } from './terms';
-
-/** The checklist so far, as formulas read it. */
-export interface Checklist {
-  homes: Homes;
-  /** Each pass in which an earlier point applies. */
-  judgedOf: (pointId: string) => readonly { instance: Instance | undefined; judgement: Judgement }[];
-}
 
 interface Pass {
   section: Repeating;

@@ -1,6 +1,7 @@
 import type { Instance, Unit } from '../../types/answer.types';
 import type { Facts, ProductFacts, VehicleFacts } from '../../types/facts.types';
-import { attributeOf, type FactGap, unitsOf } from '../conditions';
+import type { FactGap } from '../../types/gap.types';
+import { attributeOf, unitsOf } from '../units';
 import { compartmentOf } from '../loads';
 import { findOwnField, ownValueOf } from '../own-fields/own-values';
 import type { Failure } from './calculation.types';

@@ -1,7 +1,8 @@
 import type { Instance } from '../../types/answer.types';
 import type { Facts } from '../../types/facts.types';
 import type { Point, Section } from '../../types/template.types';
-import { attributeGaps, type FactGap, unitsOf } from '../conditions';
+import type { FactGap } from '../../types/gap.types';
+import { attributeGaps, unitsOf } from '../units';
 import { instancesOf } from '../repeats';
 import type { Homes } from './calculation.types';
 import { fieldGaps } from './formula-fields';

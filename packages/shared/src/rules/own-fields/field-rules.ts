@@ -2,7 +2,7 @@ import type { OwnField, OwnValue } from '../../types/own-field.types';
 import type { FieldRule, FieldTest } from '../../types/template.types';
 import { addDays, isCalendarDate } from '../calendar';
 import { COMPARE } from '../compare';
-import type { ConditionScope, Outcome } from '../conditions';
+import type { ConditionScope, Outcome } from '../condition.types';
 import { productsOf } from '../loads';
 import type { TemplateProblemKind } from '../points/point-rules';
 import { foldText, isBlank } from '../text';

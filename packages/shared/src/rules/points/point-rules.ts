@@ -4,8 +4,7 @@ import type { Answer, AnswerValue, Instance, Verdict } from '../../types/answer.
 import type { LocalizedText } from '../../types/common.types';
 import type { Facts } from '../../types/facts.types';
 import type { Reader } from '../../wording/reader';
-import type { Checklist } from '../formulas/calculate';
-import type { Calculation, Repeating } from '../formulas/calculation.types';
+import type { Calculation, Homes, Repeating } from '../formulas/calculation.types';
 import type { ChoiceOption, SettingColumn } from './settings';
 
 /** What keeps an answer from being complete, named by its text. */
@@ -24,6 +23,13 @@ export const accept = (value: AnswerValue, passes = true): Judgement => ({
   verdict: passes ? 'ok' : 'nok',
   value,
 });
+
+/** The checklist so far, as formulas read it. */
+export interface Checklist {
+  homes: Homes;
+  /** Each pass in which an earlier point applies. */
+  judgedOf: (pointId: string) => readonly { instance: Instance | undefined; judgement: Judgement }[];
+}
 
 /** What a judge may read besides its own answer. */
 export interface JudgeScope {

@@ -2,7 +2,7 @@ import type { Facts } from '../../types/facts.types';
 import type { Finding } from '../../types/inspection.types';
 import type { Driver, Vehicle } from '../../types/master-data.types';
 import { driverBlockText, otherPlateWording, plateBlockText } from '../../wording/receipt-wording';
-import { unitsOf } from '../conditions';
+import { unitsOf } from '../units';
 import { plateKey } from '../plates';
 import { blockFinding, blockOnSamePerson, reservedFinding } from '../record-findings';
 

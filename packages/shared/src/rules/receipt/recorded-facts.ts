@@ -1,7 +1,11 @@
-import type { Facts, VehicleFacts } from '../../types/facts.types';
+import {
+  type Facts,
+  type VehicleFacts,
+  VEHICLE_ATTRIBUTES,
+  type VehicleAttribute,
+} from '../../types/facts.types';
 import type { Unit } from '../../types/inspection.types';
-import { VEHICLE_ATTRIBUTES, type VehicleAttribute } from '../../types/template.types';
-import { unitsOf } from '../conditions';
+import { unitsOf } from '../units';
 import { compartmentsOf, withZeroAsUnknown } from '../counts';
 import { productsOf } from '../loads';
 import { ownFactsOf, withOwnFacts, withRecordedValues, type OwnFact } from '../own-fields/fact-values';

@@ -10,7 +10,7 @@ import {
 } from '../../wording/receipt-wording';
 import { byRecordsText } from '../../wording/working-wording';
 import { answerKey } from '../answers';
-import { unitsOf } from '../conditions';
+import { unitsOf } from '../units';
 import { unknownCounts, type Count } from '../counts';
 import { evaluateInspection, findingOf, type Check } from '../evaluate';
 import { fitsBranch, fitsUnits } from '../facts';

@@ -1,7 +1,6 @@
-import { factsSchema, type Facts } from '../../types/facts.types';
+import { factsSchema, type Facts, type VehicleAttribute } from '../../types/facts.types';
 import { LIMITS } from '../../types/limits';
 import type { HazardClass, VehicleType } from '../../types/master-data.types';
-import type { VehicleAttribute } from '../../types/template.types';
 import type { FactHolder, OwnFieldFact, OwnValues } from '../../types/own-field.types';
 
 export type SampleUnit = { type: VehicleType } & Record<VehicleAttribute, number | null>;
