@@ -1,7 +1,7 @@
 import { fillDraft, submitInspection } from '@loadgate/offline/testing';
 import { routes } from '@loadgate/shared';
 import { apiError, sampleAnswer, samplePoint } from '@loadgate/shared/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Text } from 'react-native';
@@ -293,8 +293,7 @@ describe('Step 2', () => {
     expect(screen.getByTestId('draft-save-failed')).toBeOnTheScreen();
     tablet.disk.full = false;
     await act(async () => fireEvent.press(screen.getByText('Try again')));
-    await act(tablet.settle);
-    expect(screen.queryByTestId('draft-save-failed')).toBeNull();
+    await waitFor(() => expect(screen.queryByTestId('draft-save-failed')).toBeNull());
     expect(draftOf(tablet).answers).toMatchObject([{ value: 'na' }, { value: 'nok' }]);
   });
 });
