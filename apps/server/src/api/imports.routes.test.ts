@@ -69,8 +69,9 @@ describe('tanks and densities', () => {
     expect(faults(unclear)).toEqual(['2 densityKgPerLitre']);
     await commit('products', 'Name,Density\nDiesel,840', { answers: { [unclear.questions[0].id]: 'yes' } });
     await commit('products', 'Name,Density (kg/m³)\nJet,804\nPetrol,0.745 kg/L');
+    await commit('products', 'Name,Density (kg/L)\nResidual oil,0.95\nSolvent,810g/L');
     expect((await stored('products')).map(({ densityKgPerLitre }) => densityKgPerLitre)).toEqual([
-      0.84, 0.804, 0.745,
+      0.84, 0.804, 0.745, 0.95, 0.81,
     ]);
     const refused = await errorOf(api.products.create({ body: { name: 'Oil', densityKgPerLitre: 840 } }));
     expect(refused.fields).toHaveProperty('densityKgPerLitre');

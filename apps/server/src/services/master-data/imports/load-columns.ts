@@ -96,7 +96,7 @@ export function joinCompartments(values: RowValues, t: Interview['t']): { field:
   return [];
 }
 
-const PER_CUBIC_METRE = / ?(kg ?(\/|per) ?m[3³]|kg.?m-3|g ?\/ ?l\b)/i;
+const PER_CUBIC_METRE = / ?(kg ?(\/|per) ?m[3³]|kg.?m-3|(?<![a-z])g ?\/ ?l\b)/i;
 const PER_LITRE = / ?(kg ?\/ ?(l|dm[3³])|g ?\/ ?(ml|cm[3³])|t ?\/ ?m[3³])$/i;
 /** Nothing that a truck carries is denser, in kg/L. */
 const DENSEST = 14;
