@@ -151,13 +151,18 @@ export function withRechecks(groups: CheckGroup[], input: Input): CheckGroup[] {
   return [...groupOf(sent, 'reportTitle'), ...groups];
 }
 
+/** All that a report keeps of an earlier defect. Its comment and photos may be another carrier's. */
+function withoutEvidence(defect: RecheckedDefect): RecheckedDefect {
+  const { checkId, position, holders, label, critical, foundAt, repeat } = defect;
+  return { checkId, position, holders, label, critical, foundAt, ...(repeat && { repeat }) };
+}
+
 /** The answered cards as they are sent and stored. Undefined where there is none, as in a request without rechecks. */
 export function rechecksOf(checks: readonly Check[]): Recheck[] | undefined {
   const rechecks = checks.flatMap(({ recheck, verdict, answer: { comment, photoIds } }) => {
     if (!recheck || !verdict) return [];
-    const { inspectionId, pointId, instance, checkId, position, holders, label, critical, foundAt } = recheck;
-    const copy = { checkId, position, holders, label, critical, foundAt };
-    const defect = recheck.repeat ? { ...copy, repeat: recheck.repeat } : copy;
+    const { inspectionId, pointId, instance } = recheck;
+    const defect = withoutEvidence(recheck);
     return [{ inspectionId, pointId, instance, repaired: verdict === 'ok', comment, photoIds, defect }];
   });
   return rechecks.length > 0 ? rechecks : undefined;
@@ -167,7 +172,11 @@ export function rechecksOf(checks: readonly Check[]): Recheck[] | undefined {
 export const withCitedDefects = (
   rechecks: readonly Recheck[] | undefined,
   citedDefect: ((reference: DefectReference) => RecheckedDefect | undefined) | undefined,
-) => rechecks?.map((recheck) => ({ ...recheck, defect: recheck.defect ?? citedDefect?.(recheck) }));
+) =>
+  rechecks?.map((recheck) => {
+    const defect = recheck.defect ?? citedDefect?.(recheck);
+    return { ...recheck, defect: defect && withoutEvidence(defect) };
+  });
 
 /** The answers to the template's own points. An instruction has none, unless a script gave it a note or photo. */
 export const checklistAnswers = (checks: readonly Check[]): Answer[] =>
