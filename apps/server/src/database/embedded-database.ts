@@ -38,7 +38,8 @@ export async function runUpkeep(engine: Engine) {
     select format('%s %I.%I', case when n_dead_tup > 500 + n_live_tup / 5 or n_ins_since_vacuum > 1000 + n_live_tup / 10
                                    then 'vacuum analyze' else 'analyze' end, schemaname, relname) as command
     from pg_stat_user_tables
-    where n_mod_since_analyze > 50 + n_live_tup / 10 or n_dead_tup > 500 + n_live_tup / 5`);
+    where (n_mod_since_analyze > 50 + n_live_tup / 10 or n_dead_tup > 500 + n_live_tup / 5)
+      and relid not in (select oid from pg_class where 'autovacuum_enabled=false' = any(reloptions))`);
   for (const { command } of rows) await engine.exec(command);
   await engine.exec('checkpoint');
 }

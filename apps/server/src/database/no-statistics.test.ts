@@ -11,6 +11,14 @@ const [VISITS, TRUCKS] = [400, 60];
 let server, org, gate;
 beforeAll(async () => {
   server = await startTestServer();
+  // Or a slow machine would gather statistics meanwhile, and with them rightly read so small a fleet whole.
+  const tables = await server.ctx.db.execute(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  for (const { tablename } of tables.rows)
+    await server.ctx.db.execute(
+      sql`alter table ${sql.identifier(tablename)} set (autovacuum_enabled = false)`,
+    );
   org = await server.createOrg();
   gate = await setUpGate(org);
   for (let n = 1; n < TRUCKS; n++)
@@ -25,6 +33,9 @@ afterAll(() => server.close());
 /** How many table rows and index entries the work reads. */
 const rowsReadBy = (work) =>
   server.ctx.db.transaction(async (tx) => {
+    expect((await tx.execute(sql`select tablename from pg_stats where schemaname = 'public'`)).rows).toEqual(
+      [],
+    );
     const soFar = sql`select sum(pg_stat_get_xact_tuples_returned(oid))::int as count from pg_class
       where relnamespace = 'public'::regnamespace`;
     const before = (await tx.execute(soFar)).rows[0].count;

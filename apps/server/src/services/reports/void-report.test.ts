@@ -1,12 +1,14 @@
 import { buffer } from 'node:stream/consumers';
-import { beforeAll, expect, test, vi } from 'vitest';
-import { errorOf, setUpGate, sharedTestServer, uploadFiles, type TestServer } from '../../testing';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { errorOf, setUpGate, startTestServer, uploadFiles, type TestServer } from '../../testing';
 import { pdfContents } from '../../testing/pdf-contents';
 import { openLive } from '../../testing/test-socket';
 import { openVerified } from '../media/verify-file';
 
 let server: TestServer;
-beforeAll(async () => void (server = await sharedTestServer()));
+// Not the shared one, whose typesetter may still be busy with the reports of other test files.
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
 
 const body = { reason: 'It was the truck behind' };
 
@@ -115,26 +117,33 @@ test("the carrier and the branch's staff hear of it at once, and nobody else doe
   expect(heard).toMatchObject([passed, passed, othersPassed].map(({ id }) => ({ inspectionId: id })));
 });
 
-test('its stored PDF is unchanged, and both routes serve it behind a page that says it is void', async () => {
-  const { org, api, sent, params } = await refusal();
-  await uploadFiles(org.inspector, sent);
-  const original = Buffer.from((await api.reports.pdf({ params })).bytes);
-  const { pdfPath } = await api.reports.void({ params, body: { reason: '#strong[Wrong] <truck>' } });
-  expect((await buffer((await openVerified(server.ctx.media, pdfPath)).stream)).equals(original)).toBe(true);
-
-  const filed = await pdfContents(original);
-  for (const served of [
-    await api.reports.pdf({ params }),
-    await api.media.get({ params: { '*': pdfPath } }),
-  ]) {
-    const { text, images } = await pdfContents(served.bytes);
-    expect(text.endsWith(filed.text)).toBe(true);
-    expect(text.slice(0, -filed.text.length)).toMatch(
-      /This report is void.*Reason: #strong\[Wrong\] <truck>/,
+// It starts the typesetter, which alone may take a minute on a busy machine, and then gives it six tasks.
+test(
+  'its stored PDF is unchanged, and both routes serve it behind a page that says it is void',
+  { timeout: 180_000 },
+  async () => {
+    const { org, api, sent, params } = await refusal();
+    await uploadFiles(org.inspector, sent);
+    const original = Buffer.from((await api.reports.pdf({ params })).bytes);
+    const { pdfPath } = await api.reports.void({ params, body: { reason: '#strong[Wrong] <truck>' } });
+    expect((await buffer((await openVerified(server.ctx.media, pdfPath)).stream)).equals(original)).toBe(
+      true,
     );
-    expect(images).toHaveLength(filed.images.length);
-  }
-});
+
+    const filed = await pdfContents(original);
+    for (const served of [
+      await api.reports.pdf({ params }),
+      await api.media.get({ params: { '*': pdfPath } }),
+    ]) {
+      const { text, images } = await pdfContents(served.bytes);
+      expect(text.endsWith(filed.text)).toBe(true);
+      expect(text.slice(0, -filed.text.length)).toMatch(
+        /This report is void.*Reason: #strong\[Wrong\] <truck>/,
+      );
+      expect(images).toHaveLength(filed.images.length);
+    }
+  },
+);
 
 test('actions added by hand are withdrawn with their report, which then takes no more', async () => {
   const { api, params } = await refusal();
