@@ -1,5 +1,12 @@
 import { expect, ONLINE_ONLY, screenshots, shown, signIn, test } from './support';
-import { answer, finishInspection, startInspection } from './support/inspection';
+import {
+  answer,
+  closePass,
+  finishInspection,
+  goToConclusion,
+  signBoth,
+  startInspection,
+} from './support/inspection';
 
 test.use(ONLINE_ONLY);
 
@@ -45,7 +52,12 @@ test('an inspector who is moved is warned before Submit, and the former branch h
 
   await answer(page, 'tyres', 'ok');
   await answer(page, 'lights', 'ok');
-  await finishInspection(page);
+  await goToConclusion(page);
+  await signBoth(page);
+  await shown(page, 'submit-inspection').click();
+  // She can no longer learn what would end a pass of that branch.
+  await expect(shown(page, 'no-pass')).toBeVisible();
+  await closePass(page);
   await shown(page, 'home-sync-status').click();
   await expect(shown(page, 'upload-problem')).toContainText('A manager of that branch');
   await screenshots(page, 'former-branch-queue');

@@ -35,26 +35,6 @@ function FollowedPass({ route, navigation }: Props) {
   const [query, setQuery] = useState({ inspectionId: id });
   const { check, error } = usePassCheck(query, { atOnce: true });
   const result = useLocalInspection(id)?.result;
-
-  if (!check?.pass)
-    return (
-      <Screen title={t('pass.title')}>
-        {!!error && <ErrorState error={error} onRetry={() => setQuery({ inspectionId: id })} />}
-        {!error && !check && <LoadingState />}
-        {check && (
-          <>
-            <KnowledgeAge check={check} />
-            <EmptyState
-              icon="qrcode-remove"
-              title={t('pass.problem.none.title')}
-              message={t('pass.absent.message')}
-            />
-          </>
-        )}
-      </Screen>
-    );
-
-  const reason = result === 'fail' ? 'overruled' : check.reason;
   const footer = (
     <SettlingRow>
       <Button
@@ -74,6 +54,26 @@ function FollowedPass({ route, navigation }: Props) {
       />
     </SettlingRow>
   );
+
+  if (!check?.pass)
+    return (
+      <Screen title={t('pass.title')} footer={check && footer} testID={check && 'no-pass'}>
+        {!!error && <ErrorState error={error} onRetry={() => setQuery({ inspectionId: id })} />}
+        {!error && !check && <LoadingState />}
+        {check && (
+          <>
+            <KnowledgeAge check={check} />
+            <EmptyState
+              icon="qrcode-remove"
+              title={t('pass.problem.none.title')}
+              message={t('pass.absent.message')}
+            />
+          </>
+        )}
+      </Screen>
+    );
+
+  const reason = result === 'fail' ? 'overruled' : check.reason;
   return (
     <Screen
       title={t('pass.title')}

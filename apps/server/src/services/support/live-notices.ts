@@ -1,5 +1,5 @@
 import type { LiveChange } from '@loadgate/shared';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
 
