@@ -30,7 +30,12 @@ import {
   recordQuerySchema,
   recordUsesSchema,
 } from '../types/record.types';
-import { defectsPageSchema, historyPageSchema, masterPageSchema, syncQuerySchema } from '../types/sync.types';
+import {
+  defectChangesSchema,
+  historyPageSchema,
+  masterPageSchema,
+  syncQuerySchema,
+} from '../types/sync.types';
 import { crudRoutes, type RouteGroups } from './route';
 import { salvageHistoryPage, salvageMasterPage } from './salvage-sync';
 import { ownFieldRequestSchema, ownFieldSchema } from '../types/own-field.types';
@@ -154,7 +159,7 @@ export const masterDataRoutes = {
       summary: "Fetch the open defects of a branch's vehicles and drivers",
       access: STAFF,
       query: syncQuerySchema,
-      reply: defectsPageSchema,
+      reply: defectChangesSchema,
     },
   },
 } as const satisfies RouteGroups;

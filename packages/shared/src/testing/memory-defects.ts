@@ -1,6 +1,6 @@
 import { openDefectsAfter } from '../rules/defects/follow-defects';
 import { observe } from '../rules/defects/observe';
-import type { OpenDefect } from '../types/defect.types';
+import type { OpenDefect } from '../types/sighting.types';
 import type { MemoryInspection, MemoryState } from './memory-state';
 
 /** What these inspections leave open. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common.types';
-import { openDefectSchema } from './defect.types';
+import { openDefectSchema } from './sighting.types';
 import { lastReadingSchema } from './facts.types';
 import { findingSchema, resultSchema } from './inspection.types';
 import {
@@ -95,8 +95,8 @@ export const historyPageSchema = z.object({
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 
 /** Each item replaces all that was known of one vehicle's or driver's open defects in the branch. `id` is theirs. */
-export const defectsPageSchema = z.object({
+export const defectChangesSchema = z.object({
   items: z.array(z.object({ id: idSchema, defects: z.array(openDefectSchema) })),
   ...progressShape,
 });
-export type DefectsPage = z.infer<typeof defectsPageSchema>;
+export type DefectChanges = z.infer<typeof defectChangesSchema>;

@@ -1,4 +1,4 @@
-import type { DefectsPage, Routes } from '@loadgate/shared';
+import type { DefectChanges, Routes } from '@loadgate/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Db } from '../../database/connection';
 import { defectSightings, isOpenSighting } from '../../models/defects.table';
@@ -26,7 +26,7 @@ export async function syncDefects(
   db: Db,
   caller: Caller,
   { branchId, since, limit = PAGE_SIZE }: QueryOf<Routes['sync']['defects']>,
-): Promise<DefectsPage> {
+): Promise<DefectChanges> {
   await requireBranch(db, caller, branchId);
   const { from, after, progress } = await resumeRound(db, caller.orgId, branchId, since);
   const { holderId, orgId, writtenIn } = defectSightings;

@@ -1,4 +1,4 @@
-import type { OpenDefect } from '../../types/defect.types';
+import type { OpenDefect } from '../../types/sighting.types';
 import { isBlank } from '../text';
 import { repairIn, type Observation, type Observed } from './observe';
 

@@ -1,4 +1,4 @@
-import type { OpenDefect } from '../../types/defect.types';
+import type { OpenDefect } from '../../types/sighting.types';
 import type { Answer, Finding, Recheck } from '../../types/inspection.types';
 import type { DefectReference } from '../../types/recheck.types';
 import { answerKey } from '../answers';

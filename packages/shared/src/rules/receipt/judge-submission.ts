@@ -1,6 +1,6 @@
 import type { AlertKind } from '../../types/alert.types';
 import type { Language } from '../../types/common.types';
-import type { OpenDefect } from '../../types/defect.types';
+import type { OpenDefect } from '../../types/sighting.types';
 import type { Facts } from '../../types/facts.types';
 import type {
   Answer,

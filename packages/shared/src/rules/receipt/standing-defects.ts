@@ -1,5 +1,5 @@
 import type { Language } from '../../types/common.types';
-import type { OpenDefect } from '../../types/defect.types';
+import type { OpenDefect } from '../../types/sighting.types';
 import type { Finding } from '../../types/inspection.types';
 import { notRecheckedText } from '../../wording/receipt-wording';
 import { dayIn } from '../calendar';
