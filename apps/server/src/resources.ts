@@ -9,10 +9,7 @@ import { openDatabase } from './database/database';
 import { copyEmbedded } from './database/embedded-copy';
 import { FolderInUse } from './database/folder-lock';
 import { loadSigningSecret } from './services/access/tokens';
-import { upgradeChecks } from './services/checks/upgrade-checks';
-import { upgradeDefects } from './services/defects/upgrade-defects';
-import { updateStoredKeys } from './services/master-data/stored-keys';
-import { upgradeFlags } from './services/reports/upgrade-flags';
+import { upgradeStoredData } from './services/upgrades/upgrade-stored-data';
 
 /** Either S3 setting asks for that store, so that half of them is refused rather than filling a local disk unseen. */
 async function openMediaStore({ DATA_DIR }: Config, env: Environment) {
@@ -38,13 +35,7 @@ export async function openResources(
     const media = await openMediaStore(config, env);
     const { db } = database;
     const signingSecret = await loadSigningSecret(db);
-    const progress = (step: string) => log.info(step);
-    await db.transaction(async (tx) => {
-      await updateStoredKeys(tx, progress);
-      await upgradeChecks(tx, progress);
-      await upgradeFlags(tx, progress);
-      await upgradeDefects(tx, progress);
-    });
+    await db.transaction((tx) => upgradeStoredData(tx, (step) => log.info(step)));
     return { config, env, log, database, db, media, signingSecret };
   } catch (error) {
     await database.close();

@@ -10,9 +10,6 @@ import type { Db } from '../../database/connection';
 import { paths } from '../../paths';
 import { StartupError } from '../../startup-error';
 import { hasOrganisation } from '../accounts/organisations';
-import { upgradeChecks } from '../checks/upgrade-checks';
-import { upgradeDefects } from '../defects/upgrade-defects';
-import { updateStoredKeys } from '../master-data/stored-keys';
 import { verifyInspectionFiles } from '../media/inspection-files';
 import {
   JOBS_FILE,
@@ -25,7 +22,7 @@ import {
 } from './backup-folder';
 import { storedTables } from './catalogue';
 import { recordRestore } from './record-restore';
-import { upgradeFlags } from '../reports/upgrade-flags';
+import { upgradeStoredData } from '../upgrades/upgrade-stored-data';
 
 const STATEMENT_LETTERS = 2_000_000;
 const FILES_A_STEP = 1000;
@@ -105,10 +102,7 @@ export async function restoreBackup(
       await loadTable(tx, folder, name, columns);
     }
     await apply(tx, migrations.slice(manifest.migrations));
-    await updateStoredKeys(tx, progress);
-    await upgradeChecks(tx, progress);
-    await upgradeFlags(tx, progress);
-    await upgradeDefects(tx, progress);
+    await upgradeStoredData(tx, progress);
     await recordRestore(tx);
   });
   await db.execute(sql`analyze`);
